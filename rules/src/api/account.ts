@@ -1,0 +1,88 @@
+import { z } from "zod";
+import { idSchema, teamNumberSchema, timeSchema } from "../records";
+import { seasonIdSchema } from "../season";
+
+export const errorSchema = z.object({ code: z.string(), message: z.string() });
+export type ErrorBody = z.infer<typeof errorSchema>;
+
+const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .check(z.email("Enter an email address such as name@school.org."));
+const passwordText = z.string().max(200, "Use at most 200 characters.");
+export const passwordSchema = passwordText.min(8, "Use at least 8 characters.");
+
+export const signUpSchema = z.object({
+  email: emailSchema,
+  password: passwordSchema,
+  displayName: z
+    .string()
+    .trim()
+    .max(60, "Use at most 60 characters.")
+    .optional(),
+});
+export const signInSchema = z.object({
+  email: emailSchema,
+  password: passwordText.min(1, "Enter your password."),
+});
+
+export const userSchema = z.object({
+  id: idSchema,
+  email: z.string(),
+  displayName: z.string(),
+});
+export const signedInSchema = z.object({ token: z.string(), user: userSchema });
+export type User = z.infer<typeof userSchema>;
+export type SignedIn = z.infer<typeof signedInSchema>;
+
+/** Leaves out both halves of 0/O, 1/I/L, 2/Z, 5/S and 8/B, and 6, which passes for G. */
+export const joinCodeAlphabet = "ACDEFGHJKMNPQRTUVWXY3479";
+
+const teamNameSchema = z
+  .string()
+  .trim()
+  .min(1, "Enter your team's name.")
+  .max(100, "Use at most 100 characters.");
+export const newWorkspaceSchema = z.object({
+  teamNumber: teamNumberSchema,
+  teamName: teamNameSchema,
+  seasonId: seasonIdSchema.optional(),
+});
+export const workspacePatchSchema = newWorkspaceSchema
+  .partial()
+  .extend({
+    ownerId: idSchema
+      .optional()
+      .describe("Hands the captain's role to this member."),
+  });
+export const joinSchema = z.object({
+  joinCode: z
+    .string()
+    .max(40)
+    .overwrite((code) => code.replace(/[\s-]/g, "").toUpperCase())
+    .length(6, "A join code has 6 characters."),
+});
+
+export const workspaceSchema = z.object({
+  id: idSchema,
+  teamNumber: z.int(),
+  teamName: z.string(),
+  joinCode: z.string(),
+  ownerId: idSchema.describe("The captain."),
+  seasonId: z.string(),
+  createdAt: timeSchema,
+});
+export const memberSchema = z.object({
+  workspaceId: idSchema,
+  userId: idSchema,
+  displayName: z.string(),
+  email: z.string(),
+  role: z.enum(["captain", "member"]),
+  joinedAt: timeSchema,
+});
+export type Workspace = z.infer<typeof workspaceSchema>;
+export type NewWorkspace = z.infer<typeof newWorkspaceSchema>;
+export type WorkspacePatch = z.infer<typeof workspacePatchSchema>;
+export type Member = z.infer<typeof memberSchema>;

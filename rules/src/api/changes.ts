@@ -1,0 +1,45 @@
+import { z } from "zod";
+import { recordSchemas, timeSchema } from "../records";
+import { workspaceSchema } from "./account";
+
+const page = {
+  cursor: timeSchema.describe("Pass it as `since` next time."),
+  more: z.boolean().describe("Ask again at once: the page was full."),
+  epoch: z
+    .string()
+    .describe(
+      "Changes when the server is restored from a backup. Then pull everything again.",
+    ),
+};
+
+export function pageSchema<Item extends z.ZodType>(item: Item) {
+  return z.object({ items: z.array(item), ...page });
+}
+
+type Lists = {
+  [Name in keyof typeof recordSchemas]: z.ZodArray<
+    (typeof recordSchemas)[Name]
+  >;
+};
+const lists = Object.fromEntries(
+  Object.entries(recordSchemas).map(([name, schema]) => [
+    name,
+    z.array(schema),
+  ]),
+) as Lists;
+
+export const changesSchema = z.object({
+  items: z
+    .object(lists)
+    .partial()
+    .describe(
+      "Changed records by collection. One without changes is left out.",
+    ),
+  ...page,
+  serverTime: timeSchema,
+  seasonsVersion: z
+    .string()
+    .describe("Changes when a season is added or corrected."),
+  workspace: workspaceSchema,
+});
+export type Changes = z.infer<typeof changesSchema>;

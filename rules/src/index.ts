@@ -1,0 +1,8 @@
+// The app imports by folder ("@toolbox/rules/scoring"), so that a screen loads only what it uses.
+export * from "./api";
+export * from "./clock";
+export * from "./merge";
+export * from "./records";
+export * from "./scoring";
+export * from "./scouting";
+export * from "./season";

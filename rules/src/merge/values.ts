@@ -1,0 +1,29 @@
+import { v5 } from "uuid";
+
+export type Fields = Record<string, unknown>;
+
+export function isFields(value: unknown): value is Fields {
+  return typeof value === "object" && value !== null && !Array.isArray(value);
+}
+
+/** JSON in which equal values are equal text, whatever their key order. Absent and null are one. */
+function canonical(value: unknown): string {
+  return JSON.stringify(value ?? null, (_key, child: unknown) =>
+    isFields(child)
+      ? Object.fromEntries(
+          Object.entries(child).sort(([a], [b]) => (a < b ? -1 : 1)),
+        )
+      : child,
+  );
+}
+
+export function sameValue(a: unknown, b: unknown): boolean {
+  if (typeof a !== "object" && typeof b !== "object") return a === b;
+  return a === b || canonical(a) === canonical(b);
+}
+
+/** Names one value of one field at one time, the same on every device. */
+export function versionId(field: string, at: string, value: unknown): string {
+  const name = new TextEncoder().encode(`${field}\n${at}\n${canonical(value)}`);
+  return v5(name, v5.URL).slice(-12);
+}

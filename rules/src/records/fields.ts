@@ -1,0 +1,36 @@
+import { z } from "zod";
+import { limits } from "./limits";
+
+export const alliances = ["red", "blue"] as const;
+export const levels = ["practice", "qualification", "playoff"] as const;
+export type Alliance = (typeof alliances)[number];
+export type Level = (typeof levels)[number];
+
+function wholeNumber(name: string, max: number): z.ZodInt {
+  const message = `A ${name} is a whole number from 1 to ${max}.`;
+  return z.int(message).min(1, message).max(max, message);
+}
+
+export const teamNumberSchema = wholeNumber("team number", 99_999);
+export const matchNumberSchema = wholeNumber("match number", 999);
+export const allianceSchema = z.enum(alliances);
+export const levelSchema = z.enum(levels);
+export const idSchema = z.guid("An id is a UUID.").toLowerCase();
+export const shortText = z
+  .string()
+  .max(limits.shortText, `Use at most ${limits.shortText} characters.`);
+export const longText = z
+  .string()
+  .max(limits.longText, `Use at most ${limits.longText} characters.`);
+export const teamList = z.array(teamNumberSchema).max(4);
+
+/** Any ISO time with a zone, rewritten in UTC to the millisecond so that times compare as text. */
+export const timeSchema = z.iso
+  .datetime({
+    offset: true,
+    error: "Use an ISO time such as 2027-01-09T16:30:00.000Z.",
+  })
+  .overwrite((time) =>
+    Number.isNaN(Date.parse(time)) ? time : new Date(time).toISOString(),
+  )
+  .regex(/^\d{4}-/, "Use a time from the years 0000 to 9999.");

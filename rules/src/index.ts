@@ -7,3 +7,4 @@ export * from "./records";
 export * from "./scoring";
 export * from "./scouting";
 export * from "./season";
+export * from "./stats";

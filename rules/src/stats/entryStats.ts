@@ -1,0 +1,133 @@
+import { halfOf, periodStarts, type Half } from "../clock";
+import type { MatchEvent } from "../records";
+import { tally } from "../scoring";
+import { countsFromEvents } from "../scouting/estimate";
+import type { ScoutingAction, Season } from "../season";
+
+/** A saved entry, or a match that is still being scouted. */
+export type Observed = {
+  events: readonly MatchEvent[];
+  noShow?: boolean;
+  endedAt?: number;
+};
+
+export type Span = { from: number; to: number };
+
+export type EntryStats = {
+  /** The calculator's formula over this robot's events. */
+  estimatedScore: number;
+  /** The same, with the season's own worth for the actions that have one. */
+  contribution: number;
+  scoreIn: Record<Half, number>;
+  contributionIn: Record<Half, number>;
+  /** Event key → how many. A missing key is 0. */
+  countsIn: Record<Half, Record<string, number>>;
+  made: number;
+  missed: number;
+  /** From 0 to 1. Absent when nothing was attempted. */
+  accuracy?: number;
+  /** Mean seconds from one volley to the next. Absent without two volleys in one half. */
+  secondsBetweenVolleys?: number;
+  stops: Span[];
+  secondsStopped: number;
+  pointsGivenAway: number;
+};
+
+/** "3 made" and "1 missed" are two taps for one volley, so taps this close count as one. */
+const volleySeconds = 2;
+
+export function mean(values: readonly number[]): number | undefined {
+  return values.length === 0
+    ? undefined
+    : values.reduce((sum, value) => sum + value, 0) / values.length;
+}
+
+function volleyGaps(attempts: readonly MatchEvent[]): number[] {
+  const gaps: number[] = [];
+  let volley: MatchEvent | undefined;
+  for (const event of attempts) {
+    if (volley && halfOf(volley.period) === halfOf(event.period)) {
+      if (event.t - volley.t <= volleySeconds) continue;
+      gaps.push(event.t - volley.t);
+    }
+    volley = event;
+  }
+  return gaps;
+}
+
+/** A robot that never moves again is stopped until the match ends. */
+function stopSpans(
+  events: readonly MatchEvent[],
+  roleOf: (event: MatchEvent) => ScoutingAction["role"],
+  end: number,
+): Span[] {
+  const spans: Span[] = [];
+  let from: number | undefined;
+  for (const event of events) {
+    if (roleOf(event) === "stopped") from ??= event.t;
+    if (roleOf(event) === "resumed" && from !== undefined) {
+      spans.push({ from, to: Math.min(event.t, end) });
+      from = undefined;
+    }
+  }
+  if (from !== undefined) spans.push({ from, to: end });
+  return spans.filter((span) => span.to > span.from);
+}
+
+function workOut(season: Season, entry: Observed): EntryStats {
+  const events = entry.noShow
+    ? []
+    : [...entry.events].sort((a, b) => a.t - b.t);
+  const actions = new Map(season.actions.map((action) => [action.key, action]));
+  const roleOf = ({ key }: MatchEvent) => actions.get(key)?.role;
+
+  const countsIn: EntryStats["countsIn"] = { auto: {}, teleop: {} };
+  const worth = { auto: 0, teleop: 0 };
+  const atFaceValue: MatchEvent[] = [];
+  const attempts: MatchEvent[] = [];
+  const launched = { made: 0, missed: 0 };
+  for (const event of events) {
+    const half = halfOf(event.period);
+    countsIn[half][event.key] = (countsIn[half][event.key] ?? 0) + event.count;
+    const action = actions.get(event.key);
+    if (action?.contribution === undefined) atFaceValue.push(event);
+    else worth[half] += action.contribution * event.count;
+    if (action?.role === "made" || action?.role === "missed") {
+      launched[action.role] += event.count;
+      attempts.push(event);
+    }
+  }
+
+  const score = tally(season, countsFromEvents(season, events));
+  const rest = tally(season, countsFromEvents(season, atFaceValue));
+  const { end } = periodStarts(season);
+  const stops = stopSpans(events, roleOf, Math.min(entry.endedAt ?? end, end));
+  const tried = launched.made + launched.missed;
+  return {
+    estimatedScore: score.own,
+    contribution: rest.own + worth.auto + worth.teleop,
+    scoreIn: { auto: score.auto, teleop: score.own - score.auto },
+    contributionIn: {
+      auto: rest.auto + worth.auto,
+      teleop: rest.own - rest.auto + worth.teleop,
+    },
+    countsIn,
+    ...launched,
+    accuracy: tried === 0 ? undefined : launched.made / tried,
+    secondsBetweenVolleys: mean(volleyGaps(attempts)),
+    stops,
+    secondsStopped: stops.reduce((sum, { from, to }) => sum + to - from, 0),
+    pointsGivenAway: score.given,
+  };
+}
+
+const worked = new WeakMap<Observed, { season: Season; stats: EntryStats }>();
+
+/** Kept per entry object, so replace an entry to change it. */
+export function entryStats(season: Season, entry: Observed): EntryStats {
+  const kept = worked.get(entry);
+  if (kept?.season === season) return kept.stats;
+  const stats = workOut(season, entry);
+  worked.set(entry, { season, stats });
+  return stats;
+}

@@ -1,0 +1,4 @@
+export * from "./entryStats";
+export * from "./measures";
+export * from "./ranking";
+export * from "./teamStats";

@@ -215,7 +215,10 @@ function normalised(
 }
 
 /** Whether a write claims a time that no wrong clock explains, and would win for ever. */
-export function isTooFarAhead(record: AnyRecord, now: number): boolean {
+export function isTooFarAhead(
+  record: Pick<AnyRecord, "updatedAt" | "fieldTimes">,
+  now: number,
+): boolean {
   return (
     Date.parse(record.updatedAt) >
       now + limits.yearsAhead * 365.25 * 86_400_000 ||

@@ -1,0 +1,160 @@
+import {
+  isTooFarAhead,
+  readUnit,
+  unitAsFields,
+  writeForChange,
+  writeForCopy,
+  type Write,
+} from "@toolbox/rules/merge";
+import {
+  collectionNames,
+  type AnyRecord,
+  type CollectionName,
+} from "@toolbox/rules/records";
+import type { Replica } from "./replica";
+import type { Received, RecordLists, WriteItem } from "./types";
+
+export type Edit = {
+  name: CollectionName;
+  id: string;
+  change: Record<string, unknown>;
+  seen?: AnyRecord | null;
+  dismiss?: string[];
+};
+
+/** The record after `write`, or an error with the reason that the server would give. */
+function checked(
+  replica: Replica,
+  name: CollectionName,
+  id: string,
+  onto: AnyRecord | undefined,
+  write: Write,
+): { record: AnyRecord; changed: boolean } {
+  const result = replica.apply(name, id, onto, write);
+  if (result.outcome === "refused") throw new Error(result.message);
+  if (result.outcome === "wrongId")
+    throw new Error("That team number or name belongs to another record.");
+  return result;
+}
+
+export function existing(
+  replica: Replica,
+  name: CollectionName,
+  id: string,
+): AnyRecord {
+  const record = replica.view(name, id);
+  if (!record) throw new Error("That record is not on this device.");
+  return record;
+}
+
+/** One write that makes every change of `earlier` and then that of `last`. */
+function folded(name: CollectionName, earlier: Write[], last: Write): Write {
+  let result: Write = { ...last, base: {} };
+  for (const write of [...earlier, last]) {
+    const base =
+      write.base ??
+      writeForChange(name, undefined, write, write.updatedAt).base ??
+      {};
+    for (const unit of Object.keys(base))
+      result = {
+        ...result,
+        ...unitAsFields(result, unit, readUnit(write, unit)),
+      };
+    result.base = { ...base, ...result.base };
+    if (write.dismiss)
+      result.dismiss = [
+        ...new Set([...(result.dismiss ?? []), ...write.dismiss]),
+      ];
+  }
+  return result;
+}
+
+export async function queueEdit(
+  replica: Replica,
+  seasonId: string,
+  { name, id, change, seen, dismiss }: Edit,
+): Promise<void> {
+  const current = replica.view(name, id);
+  const updatedAt = new Date(
+    Math.max(
+      replica.serverNow(),
+      current ? Date.parse(current.updatedAt) + 1 : 0,
+    ),
+  ).toISOString();
+  const write: Write = {
+    seasonId,
+    ...writeForChange(
+      name,
+      seen === null ? undefined : (seen ?? current),
+      change,
+      updatedAt,
+    ),
+    ...(dismiss && { dismiss }),
+  };
+  checked(replica, name, id, current, write);
+  if (!dismiss && Object.keys(write.base ?? {}).length === 0) return;
+
+  const queued = replica.writesOf(name, id);
+  const refused = queued.find((item) => item.problem !== undefined);
+  if (!refused)
+    return replica.enqueue([
+      { kind: "write", key: replica.newKey(), name, id, write },
+    ]);
+
+  // The edit mends a refused write, so it takes the place of that one and of those held up behind it.
+  const held = queued.slice(queued.indexOf(refused));
+  const mended = folded(
+    name,
+    held.map((item) => item.write),
+    write,
+  );
+  await replica.enqueue([
+    { kind: "write", key: refused.key, name, id, write: mended },
+  ]);
+  await replica.dequeue(held.slice(1));
+}
+
+export async function queueRetry(replica: Replica, key: string): Promise<void> {
+  const item = replica.items.get(key);
+  if (item?.problem === undefined) return;
+  const next = { ...item, problem: undefined };
+  // A time that the server can never accept was never stored there, so it is safe to replace.
+  if (
+    next.kind === "write" &&
+    !next.write.copy &&
+    isTooFarAhead(next.write, replica.serverNow())
+  )
+    next.write = {
+      ...next.write,
+      createdAt: undefined,
+      updatedAt: new Date(replica.serverNow()).toISOString(),
+    };
+  await replica.enqueue([next]);
+}
+
+export async function queueReceived(
+  replica: Replica,
+  bundle: RecordLists,
+): Promise<Received> {
+  const counts = { added: 0, updated: 0, unchanged: 0 };
+  const items: WriteItem[] = [];
+  for (const name of collectionNames) {
+    const taken = new Map<string, AnyRecord>();
+    for (const offered of bundle[name] ?? []) {
+      const { id } = offered;
+      const current = taken.get(id) ?? replica.view(name, id);
+      const write = writeForCopy(offered);
+      const { record, changed } = checked(replica, name, id, current, write);
+      if (changed && isTooFarAhead(record, replica.serverNow()))
+        throw new Error(
+          "A record is dated many years ahead. Check the date on both devices.",
+        );
+      counts[!changed ? "unchanged" : current ? "updated" : "added"] += 1;
+      if (!changed) continue;
+      taken.set(id, record);
+      items.push({ kind: "write", key: replica.newKey(), name, id, write });
+    }
+  }
+  await replica.enqueue(items);
+  return counts;
+}

@@ -1,0 +1,147 @@
+import { ApiError } from "../api/errors";
+import { pull } from "./pull";
+import { push } from "./push";
+import type { Replica } from "./replica";
+import type { Ended, Engine, EngineDeps, SyncApi } from "./types";
+
+const pollMs = 5000;
+const firstBackoffMs = 1000;
+const longestBackoffMs = 60_000;
+
+export type Runner = Pick<Engine, "sync" | "setActive" | "close"> & {
+  /** Sends soon, if active. */
+  flush(): void;
+};
+
+function endedBy(error: unknown): Ended | undefined {
+  if (!(error instanceof ApiError)) return undefined;
+  if (error.status === 403 && error.code === "not_member") return error.code;
+  if (error.status === 410 && error.code === "workspace_deleted")
+    return error.code;
+  return undefined;
+}
+
+/** Decides when to talk to the server, and what each kind of failure means. */
+export function createRunner(
+  replica: Replica,
+  given: EngineDeps,
+  loaded: Promise<void>,
+): Runner {
+  const stalled = new Set<string>();
+  let active = false;
+  let closed = false;
+  let failures = 0;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let running: Promise<void> | undefined;
+  let following: Promise<void> | undefined;
+
+  // After close the token may be another user's, so nothing more is sent and no reply is used.
+  async function whileOpen<T>(call: () => Promise<T>): Promise<T> {
+    if (closed) throw new Error("Sync is closed.");
+    const reply = await call();
+    if (closed) throw new Error("Sync is closed.");
+    return reply;
+  }
+  const api: SyncApi = {
+    put: (...args) => whileOpen(() => given.api.put(...args)),
+    changes: (...args) => whileOpen(() => given.api.changes(...args)),
+    uploadPhoto: (...args) => whileOpen(() => given.api.uploadPhoto(...args)),
+  };
+  const deps = { ...given, api };
+
+  function showReachable(reachable: boolean): void {
+    if (replica.store.getState().reachable !== reachable)
+      replica.store.setState({ reachable });
+  }
+
+  async function pullAndShow(): ReturnType<typeof pull> {
+    try {
+      const outcome = await pull(replica, deps);
+      showReachable(true);
+      return outcome;
+    } catch (error) {
+      if (error instanceof ApiError)
+        showReachable(error.status > 0 && error.status < 500);
+      throw error;
+    }
+  }
+
+  async function exchange(): Promise<void> {
+    // A copy can only be kept safely once it is known which epoch it is from.
+    if (replica.position.epoch === undefined) await pullAndShow();
+    let failure: unknown;
+    try {
+      await push(replica, deps, "write", stalled);
+    } catch (error) {
+      if (error instanceof ApiError && error.status === 401) throw error;
+      failure = error;
+    }
+    if ((await pullAndShow()) === "recovered")
+      await push(replica, deps, "write", stalled);
+    await push(replica, deps, "photo", stalled);
+    if (failure) throw failure;
+  }
+
+  async function handle(error: unknown): Promise<void> {
+    failures += 1;
+    if (closed) return;
+    const ended = endedBy(error);
+    if (ended) {
+      await replica.inTurn(async () => {
+        await replica.storePosition({ offset: replica.position.offset, ended });
+        await replica.dropCopies();
+        replica.publish();
+      });
+    } else if (error instanceof ApiError && error.status === 401) {
+      active = false;
+      deps.onSignedOut();
+    }
+  }
+
+  async function round(): Promise<void> {
+    try {
+      await loaded;
+      await exchange();
+      failures = 0;
+    } catch (error) {
+      // If storage fails here too, the next round meets the same reply and tries again.
+      await handle(error).catch(() => undefined);
+    }
+    running = undefined;
+    schedule(
+      failures === 0
+        ? pollMs
+        : Math.min(longestBackoffMs, firstBackoffMs * 2 ** (failures - 1)),
+    );
+  }
+
+  function sync(): Promise<void> {
+    if (closed) return Promise.resolve();
+    clearTimeout(timer);
+    if (!running) return (running = round());
+    // The round under way may have missed the caller's save, so one more follows it.
+    return (following ??= running.then(() => {
+      following = undefined;
+      return sync();
+    }));
+  }
+
+  function schedule(delayMs: number): void {
+    clearTimeout(timer);
+    if (active && !closed) timer = setTimeout(() => void sync(), delayMs);
+  }
+
+  return {
+    sync,
+    flush: () => schedule(0),
+    setActive(next) {
+      active = next;
+      failures = 0;
+      schedule(0);
+    },
+    close() {
+      closed = true;
+      clearTimeout(timer);
+    },
+  };
+}

@@ -1,0 +1,107 @@
+import type { Changes } from "@toolbox/rules/api";
+import type { Write } from "@toolbox/rules/merge";
+import type {
+  AnyRecord,
+  CollectionName,
+  Records,
+} from "@toolbox/rules/records";
+import type { Season } from "@toolbox/rules/season";
+import type { StoreApi } from "zustand/vanilla";
+import type { KeyValue } from "../storage/types";
+
+/** The calls that sync makes. Each rejects with an `ApiError`. */
+export type SyncApi = {
+  /** Resolves with the server's copy, after a 200 or a 409. */
+  put(
+    workspaceId: string,
+    name: CollectionName,
+    id: string,
+    write: Write,
+  ): Promise<AnyRecord>;
+  changes(workspaceId: string, since?: string): Promise<Changes>;
+  uploadPhoto(workspaceId: string, photoId: string): Promise<void>;
+};
+
+export type EngineDeps = {
+  userId: string;
+  workspaceId: string;
+  api: SyncApi;
+  storage: KeyValue;
+  now(): number;
+  newId(): string;
+  seasonId(): string;
+  findSeason(id: string): Season | undefined;
+  onSignedOut(): void;
+  onChanges(changes: Changes): void;
+};
+
+/** Some of a record's fields. Null clears one. */
+export type Change<Name extends CollectionName> = {
+  [Field in keyof Records[Name]]?: Records[Name][Field] | null;
+};
+
+type Queued = {
+  /** Unique, and sorts in the order of sending. */
+  key: string;
+  name: CollectionName;
+  /** The record's id. */
+  id: string;
+  /** Why the server refused it. Such an item waits for the user. */
+  problem?: string;
+};
+export type WriteItem = Queued & { kind: "write"; write: Write };
+export type PhotoItem = Queued & { kind: "photo"; photoId: string };
+export type QueueItem = WriteItem | PhotoItem;
+
+export type RecordLists = Partial<{
+  [Name in CollectionName]: Records[Name][];
+}>;
+export type Received = { added: number; updated: number; unchanged: number };
+export type Ended = "not_member" | "workspace_deleted";
+
+export type EngineState = {
+  /** False while only the queue, the schedule and the competitions have been read. */
+  loaded: boolean;
+  /** Server copies with the queue laid over them, deleted ones included. */
+  records: { [Name in CollectionName]: ReadonlyMap<string, Records[Name]> };
+  queue: QueueItem[];
+  /** Ids of the records that have something in the queue. */
+  unsent: ReadonlySet<string>;
+  reachable: boolean;
+  ended?: Ended;
+};
+
+/** `seen` is the record as the form opened: null if there was none, left out for the current one. */
+type Edit = <Name extends CollectionName>(
+  name: Name,
+  id: string,
+  change: Change<Name>,
+  seen?: Records[Name] | null,
+) => Promise<void>;
+
+/** Every edit resolves once it is stored on this device, and rejects with a message for the user. */
+export type Engine = {
+  store: StoreApi<EngineState>;
+  /** Saves a form, which also brings back a deleted record. */
+  save: Edit;
+  /** Changes some fields and leaves a deleted record deleted. */
+  patch: Edit;
+  remove(name: CollectionName, id: string): Promise<void>;
+  restore(name: CollectionName, id: string): Promise<void>;
+  addPhoto(photoId: string, teamRecordId: string): Promise<void>;
+  /** Takes in records from a hand-over or a backup: all of them or none. */
+  receive(bundle: RecordLists): Promise<Received>;
+  resolveConflict(
+    name: CollectionName,
+    id: string,
+    conflictId: string,
+    choice: "restore" | "dismiss",
+  ): Promise<void>;
+  retry(itemKey: string): Promise<void>;
+  discard(itemKey: string): Promise<void>;
+  /** One push and pull. Never rejects. */
+  sync(): Promise<void>;
+  /** While active it polls, sends each save at once and backs off after failures. */
+  setActive(active: boolean): void;
+  close(): void;
+};

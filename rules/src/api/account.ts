@@ -50,13 +50,11 @@ export const newWorkspaceSchema = z.object({
   teamName: teamNameSchema,
   seasonId: seasonIdSchema.optional(),
 });
-export const workspacePatchSchema = newWorkspaceSchema
-  .partial()
-  .extend({
-    ownerId: idSchema
-      .optional()
-      .describe("Hands the captain's role to this member."),
-  });
+export const workspacePatchSchema = newWorkspaceSchema.partial().extend({
+  ownerId: idSchema
+    .optional()
+    .describe("Hands the captain's role to this member."),
+});
 export const joinSchema = z.object({
   joinCode: z
     .string()

@@ -1,0 +1,117 @@
+import expo from "eslint-config-expo/flat.js";
+import { defineConfig, globalIgnores } from "eslint/config";
+import globals from "globals";
+import { readdirSync } from "node:fs";
+
+// What each shared folder of mobile/lib may import. Any other folder is a tool.
+const layers = {
+  storage: [],
+  device: ["storage", "api"],
+  api: ["storage", "device"],
+  sync: ["storage", "api"],
+  components: ["device"],
+  workspace: ["sync", "storage", "api", "device", "components"],
+};
+const folders = readdirSync(new URL("mobile/lib", import.meta.url)).filter(
+  (name) => !name.includes("."),
+);
+const zones = folders.map((folder) => ({
+  target: `mobile/lib/${folder}`,
+  from: "mobile/lib",
+  except: [folder, "colors.ts", ...(layers[folder] ?? Object.keys(layers))],
+  message:
+    "Imports run tool → workspace → sync → storage, api. Tools don't import each other.",
+}));
+const tests = ["**/*.test.*", "**/test/**"];
+const notInHermes = [
+  "toSorted",
+  "groupBy",
+  "fromAsync",
+  "RelativeTimeFormat",
+  "PluralRules",
+];
+
+export default defineConfig([
+  globalIgnores([
+    "**/dist",
+    "**/.expo",
+    "mobile/android",
+    "mobile/ios",
+    "test-results",
+  ]),
+  expo,
+  {
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    settings: { react: { version: "19" } },
+    rules: {
+      // tsc and the bundlers check these, and far faster.
+      "import/namespace": "off",
+      "import/named": "off",
+      "import/export": "off",
+      "import/no-unresolved": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+    },
+  },
+  {
+    files: ["{mobile,rules,server}/**/*.{ts,tsx}"],
+    ignores: tests,
+    rules: {
+      "import/no-restricted-paths": [
+        "error",
+        {
+          basePath: import.meta.dirname,
+          zones: [
+            ...zones,
+            { target: "mobile/lib", from: "mobile/app" },
+            { target: ["rules", "server"], from: "mobile" },
+            { target: ["rules", "mobile"], from: "server" },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ["mobile/**/*.{ts,tsx}", "rules/src/**/*.ts"],
+    ignores: tests,
+    rules: {
+      "no-restricted-properties": [
+        "error",
+        ...notInHermes.map((property) => ({
+          property,
+          message: "Hermes lacks it.",
+        })),
+      ],
+      "no-restricted-imports": [
+        "error",
+        {
+          paths: [
+            {
+              name: "@toolbox/rules",
+              message:
+                "Import by folder, so that a screen loads only what it uses.",
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ["rules/src/**/*.ts"],
+    ignores: tests,
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        { patterns: ["node:*", "react*", "expo*"] },
+      ],
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            "MemberExpression[object.name='Date'][property.name='now'], NewExpression[callee.name='Date'][arguments.length=0]",
+          message: "Rules are handed the time.",
+        },
+      ],
+    },
+  },
+]);

@@ -1,0 +1,2 @@
+import "./lib/device/startUp";
+import "expo-router/entry";

@@ -1,0 +1,17 @@
+const { readFileSync } = require("node:fs");
+
+/** Replaces `inlineIcons(["undo"])` with `{ undo: "<path data>" }`, so only the icons in use ship. */
+module.exports = ({ types }) => ({
+  visitor: {
+    CallExpression(call) {
+      if (call.node.callee.name !== "inlineIcons") return;
+      const paths = call.node.arguments[0].elements.map(({ value: name }) => {
+        const file = require.resolve(
+          `@material-symbols/svg-500/rounded/${name}.svg`,
+        );
+        return [name, / d="([^"]+)"/.exec(readFileSync(file, "utf8"))[1]];
+      });
+      call.replaceWith(types.valueToNode(Object.fromEntries(paths)));
+    },
+  },
+});

@@ -1,0 +1,60 @@
+import { errorSchema } from "@toolbox/rules/api";
+import axios, { type AxiosRequestConfig } from "axios";
+import type { z } from "zod";
+import { builtInServer } from "../device/serverAddress";
+import { useAccount } from "../storage/account";
+import { ApiError } from "./errors";
+
+let bearer: { token: string; onRefused(): void } | undefined;
+
+export function setBearer(next: typeof bearer): void {
+  bearer = next;
+}
+
+export function serverUrl(): string {
+  return useAccount.getState().server ?? builtInServer;
+}
+
+export function authHeaders(): Record<string, string> {
+  return bearer ? { Authorization: `Bearer ${bearer.token}` } : {};
+}
+
+/** Calls the server and parses its reply. A captive portal also says 200, so a reply that doesn't parse counts as no reply. */
+export async function call<Reply>(
+  reply: z.ZodType<Reply>,
+  config: AxiosRequestConfig,
+): Promise<Reply> {
+  const sentWith = bearer;
+  const unreachable = (): ApiError =>
+    new ApiError(
+      0,
+      "unreachable",
+      "Can't reach the server. Check your connection and try again.",
+    );
+  const response = await axios
+    .request<unknown>({
+      baseURL: serverUrl(),
+      timeout: 15_000,
+      validateStatus: null,
+      ...config,
+      headers: { ...authHeaders(), ...config.headers },
+    })
+    .catch(() => {
+      throw unreachable();
+    });
+  const { status, data } = response;
+  const refusal = status >= 400 ? errorSchema.safeParse(data).data : undefined;
+  if (refusal) {
+    if (
+      status === 401 &&
+      sentWith === bearer &&
+      !config.url?.startsWith("/auth/login")
+    )
+      sentWith?.onRefused();
+    throw new ApiError(status, refusal.code, refusal.message);
+  }
+  const parsed =
+    status < 300 || status === 409 ? reply.safeParse(data) : undefined;
+  if (!parsed?.success) throw unreachable();
+  return parsed.data;
+}

@@ -1,0 +1,99 @@
+import type { ReactNode } from "react";
+import Svg, { Path } from "react-native-svg";
+import { colors } from "../colors";
+
+/** Replaced at build time with the Material Symbols paths: see inlineIcons.babel.js. */
+declare function inlineIcons<const Name extends string>(
+  names: Name[],
+): Record<Name, string>;
+
+const paths = inlineIcons([
+  "add",
+  "arrow_back_ios_new",
+  "arrow_downward",
+  "arrow_upward",
+  "assignment",
+  "balance",
+  "block",
+  "calculate",
+  "calendar_month",
+  "check",
+  "chevron_right",
+  "close",
+  "cloud_off",
+  "cloud_upload",
+  "content_copy",
+  "delete",
+  "description",
+  "download",
+  "drag_indicator",
+  "draw",
+  "edit",
+  "error",
+  "flag",
+  "grass",
+  "groups",
+  "help",
+  "history",
+  "image",
+  "info",
+  "keyboard_arrow_down",
+  "keyboard_arrow_up",
+  "local_florist",
+  "local_parking",
+  "logout",
+  "more_vert",
+  "newspaper",
+  "notifications",
+  "open_in_new",
+  "pause",
+  "photo_camera",
+  "play_arrow",
+  "qr_code",
+  "qr_code_scanner",
+  "redo",
+  "refresh",
+  "remove",
+  "restart_alt",
+  "save",
+  "search",
+  "settings",
+  "share",
+  "shield",
+  "star",
+  "stop",
+  "swap_horiz",
+  "table",
+  "target",
+  "timer",
+  "trophy",
+  "tune",
+  "undo",
+  "upload",
+  "warning",
+  "water_drop",
+  "zoom_in",
+  "zoom_out",
+]);
+
+export type IconName = keyof typeof paths;
+
+export function isIconName(name: string | undefined): name is IconName {
+  return name !== undefined && Object.hasOwn(paths, name);
+}
+
+export function Icon({
+  name,
+  size = 24,
+  color = colors.text.strong,
+}: {
+  name: IconName;
+  size?: number;
+  color?: string;
+}): ReactNode {
+  return (
+    <Svg width={size} height={size} viewBox="0 -960 960 960" aria-hidden>
+      <Path d={paths[name]} fill={color} />
+    </Svg>
+  );
+}

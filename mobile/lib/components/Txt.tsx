@@ -1,0 +1,57 @@
+import type { ReactNode } from "react";
+import { StyleSheet, Text, type TextProps } from "react-native";
+import { colors, fonts } from "../colors";
+
+const strong = { fontFamily: fonts.medium, color: colors.text.strong };
+const kinds = StyleSheet.create({
+  title: { ...strong, fontSize: 30 },
+  heading: { ...strong, fontSize: 20 },
+  control: { ...strong, fontSize: 16 },
+  label: { ...strong, fontSize: 14 },
+  body: { fontFamily: fonts.regular, color: colors.text.body, fontSize: 14 },
+  badge: { ...strong, fontSize: 12 },
+  count: { ...strong, fontSize: 36 },
+});
+const styles = StyleSheet.create({
+  digits: { fontVariant: ["tabular-nums"] },
+  center: { textAlign: "center" },
+});
+
+type Props = TextProps & {
+  kind?: keyof typeof kinds;
+  color?: string;
+  center?: boolean;
+};
+
+export function Txt({
+  kind = "body",
+  color,
+  center,
+  style,
+  ...rest
+}: Props): ReactNode {
+  return (
+    <Text
+      {...rest}
+      style={[
+        kinds[kind],
+        styles.digits,
+        color !== undefined && { color },
+        center && styles.center,
+        style,
+      ]}
+    />
+  );
+}
+
+export function ErrorText({
+  children,
+}: {
+  children: string | undefined;
+}): ReactNode {
+  return children ? (
+    <Txt role="alert" color={colors.text.error}>
+      {children}
+    </Txt>
+  ) : null;
+}

@@ -1,0 +1,37 @@
+import { useRef, useState } from "react";
+
+export function messageOf(error: unknown): string {
+  return error instanceof Error
+    ? error.message
+    : "Something went wrong. Try again.";
+}
+
+type Action = {
+  run(task: () => unknown): void;
+  busy: boolean;
+  error: string | undefined;
+};
+
+/** Runs one task at a time, and keeps its failure to show. */
+export function useAction(): Action {
+  const running = useRef(false);
+  const [busy, setBusy] = useState(false);
+  const [error, setError] = useState<string>();
+  async function run(task: () => unknown): Promise<void> {
+    if (running.current) return;
+    running.current = true;
+    setError(undefined);
+    try {
+      const result = task();
+      if (result instanceof Promise) {
+        setBusy(true);
+        await result;
+      }
+    } catch (failure) {
+      setError(messageOf(failure));
+    }
+    running.current = false;
+    setBusy(false);
+  }
+  return { run: (task) => void run(task), busy, error };
+}

@@ -1,0 +1,23 @@
+import { File, Paths } from "expo-file-system";
+
+// Only the id is stored anywhere, since the iOS container moves between launches.
+const fileOf = (id: string): File =>
+  new File(Paths.document, `photo-${id}.jpg`);
+
+/** Copies a picked photo out of the cache, to keep until and after it is uploaded. */
+export async function keepPhoto(id: string, uri: string): Promise<void> {
+  await new File(uri).copy(fileOf(id));
+}
+
+export async function localPhotoUri(id: string): Promise<string | undefined> {
+  const file = fileOf(id);
+  return file.exists ? file.uri : undefined;
+}
+
+/** The photo as FormData takes it. React Native reads a file part from its `uri`. */
+export async function photoPart(id: string): Promise<Blob | undefined> {
+  const uri = await localPhotoUri(id);
+  return uri
+    ? ({ uri, name: "photo.jpg", type: "image/jpeg" } as unknown as Blob)
+    : undefined;
+}

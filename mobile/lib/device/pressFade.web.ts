@@ -1,0 +1,5 @@
+export const pressFade = {
+  transitionProperty: "background-color",
+  transitionDuration: "100ms",
+  userSelect: "none",
+};

@@ -1,0 +1,12 @@
+import type { User, Workspace } from "@toolbox/rules/api";
+import { keptStore } from "./keptStore";
+
+type Account = {
+  /** Set when the address from the build was changed on Sign in. */
+  server?: string;
+  user?: User;
+  workspaces: Workspace[];
+  workspaceId?: string;
+};
+
+export const useAccount = keptStore<Account>("account", { workspaces: [] });

@@ -1,0 +1,16 @@
+import { shippedSeasons, type Season } from "@toolbox/rules/season";
+import { keptStore } from "./keptStore";
+
+/** The server's seasons, which replace the shipped ones once they have been fetched. */
+export const useServerSeasons = keptStore<{
+  version?: string;
+  seasons?: Season[];
+}>("seasons", {});
+
+export function findSeason(id: string): Season | undefined {
+  const match = (season: Season): boolean => season.id === id;
+  return (
+    useServerSeasons.getState().seasons?.find(match) ??
+    shippedSeasons().find(match)
+  );
+}

@@ -1,0 +1,89 @@
+import {
+  currentCompetition,
+  type CollectionName,
+  type Competition,
+  type Records,
+} from "@toolbox/rules/records";
+import { shippedSeasons, type Season } from "@toolbox/rules/season";
+import { createContext, useContext, useMemo } from "react";
+import { useStore } from "zustand";
+import { keptStore, type KeptStore } from "../storage/keptStore";
+import { useServerSeasons } from "../storage/seasons";
+import type { EngineState } from "../sync/types";
+import type { Session } from "./session";
+
+export const SessionContext = createContext<Session | undefined>(undefined);
+
+/** The engine, user and workspace. Every route but sign-in and Workspace choice has them. */
+export function useWorkspace(): Session {
+  const session = useContext(SessionContext);
+  if (!session) throw new Error("No workspace is open.");
+  return session;
+}
+
+export function useSyncState<Slice>(
+  select: (state: EngineState) => Slice,
+): Slice {
+  return useStore(useWorkspace().engine.store, select);
+}
+
+/** A collection without its deleted records, of every season. */
+export function useRecords<Name extends CollectionName>(
+  name: Name,
+): Records[Name][] {
+  const records = useSyncState(
+    (state) => state.records[name] as ReadonlyMap<string, Records[Name]>,
+  );
+  return useMemo(
+    () => [...records.values()].filter(({ deleted }) => !deleted),
+    [records],
+  );
+}
+
+/** One record, which may be deleted. */
+export function useRecord<Name extends CollectionName>(
+  name: Name,
+  id: string | undefined,
+): Records[Name] | undefined {
+  return useSyncState((state) =>
+    (state.records[name] as ReadonlyMap<string, Records[Name]>).get(id ?? ""),
+  );
+}
+
+export function useSeasons(): Season[] {
+  return useServerSeasons((state) => state.seasons) ?? shippedSeasons();
+}
+
+/** A record's season, or with no id the workspace's. */
+export function useSeason(id?: string): Season {
+  const { workspace } = useWorkspace();
+  const season = useSeasons().find(
+    (known) => known.id === (id ?? workspace.seasonId),
+  );
+  if (!season)
+    throw new Error(
+      "This season's rules haven't reached this phone yet. Connect once to fetch them.",
+    );
+  return season;
+}
+
+/** The competition that the workspace is at, if one was chosen. */
+export function useCompetition(): Competition | undefined {
+  return currentCompetition(
+    useRecords("competitions"),
+    useWorkspace().workspace.seasonId,
+  );
+}
+
+const drafts = new Map<string, unknown>();
+
+/** This user's phone-only state for this workspace, such as a match in progress. Wait for its `loaded`. */
+export function localStore<Value extends object>(
+  { user, workspace }: Session,
+  name: string,
+  initial: Value,
+): KeptStore<Value> {
+  const key = `local/${user.id}/${workspace.id}/${name}`;
+  if (!drafts.has(key)) drafts.set(key, keptStore(key, initial));
+  return drafts.get(key) as KeptStore<Value>;
+}

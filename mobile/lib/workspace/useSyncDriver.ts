@@ -1,0 +1,27 @@
+import NetInfo from "@react-native-community/netinfo";
+import { useEffect } from "react";
+import { AppState } from "react-native";
+import { create } from "zustand";
+import type { Engine } from "../sync/types";
+
+export const useConnected = create<boolean>(() => true);
+
+/** Runs the engine while the app is in front and the phone has a connection. */
+export function useSyncDriver(engine: Engine | undefined): void {
+  useEffect(() => {
+    // netinfo's own probe calls a Google address, and fails on a network that only has our server.
+    NetInfo.configure({ reachabilityShouldRun: () => false });
+    return NetInfo.addEventListener(({ isConnected }) =>
+      useConnected.setState(isConnected !== false, true),
+    );
+  }, []);
+
+  const connected = useConnected();
+  useEffect(() => {
+    const follow = (): void =>
+      engine?.setActive(connected && AppState.currentState !== "background");
+    follow();
+    const listener = AppState.addEventListener("change", follow);
+    return () => listener.remove();
+  }, [engine, connected]);
+}

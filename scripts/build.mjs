@@ -1,0 +1,73 @@
+import { readdirSync, readFileSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { brotliCompressSync, constants, gzipSync } from "node:zlib";
+import { expoEnv, root, run, whenStale } from "./shell.mjs";
+
+const shared = [
+  "rules",
+  "package.json",
+  "package-lock.json",
+  "scripts/build.mjs",
+];
+const web = join(root, "dist/web");
+
+await whenStale(
+  "dist/.server-built",
+  ["server", ...shared],
+  "Building the server…",
+  async () => {
+    const { build } = await import("esbuild");
+    const { dependencies } = JSON.parse(
+      readFileSync(join(root, "package.json"), "utf8"),
+    );
+    await build({
+      absWorkingDir: root,
+      entryPoints: ["server/src/cli.ts"],
+      outdir: "dist/server",
+      bundle: true,
+      splitting: true,
+      platform: "node",
+      format: "esm",
+      target: "node20",
+      external: Object.keys(dependencies),
+    });
+  },
+);
+
+await whenStale(
+  "dist/.web-built",
+  ["mobile", ...shared],
+  "Building the web app (a minute or two)…",
+  async () => {
+    run("npx expo export --platform web --output-dir ../dist/web", {
+      cwd: "mobile",
+      env: expoEnv,
+    });
+
+    const { generateSW } = await import("workbox-build");
+    await generateSW({
+      globDirectory: web,
+      globPatterns: ["**/*"],
+      // Fonts are exported under assets/…/node_modules, which workbox ignores by default.
+      globIgnores: ["metadata.json"],
+      maximumFileSizeToCacheInBytes: 20_000_000,
+      navigateFallback: "/app/index.html",
+      swDest: join(web, "sw.js"),
+      inlineWorkboxRuntime: true,
+      clientsClaim: true,
+      sourcemap: false,
+    });
+
+    for (const name of readdirSync(web, { recursive: true })) {
+      if (!/\.(m?js|html|css|ttf|wasm)$/.test(name)) continue;
+      const bytes = readFileSync(join(web, name));
+      writeFileSync(join(web, `${name}.gz`), gzipSync(bytes));
+      writeFileSync(
+        join(web, `${name}.br`),
+        brotliCompressSync(bytes, {
+          params: { [constants.BROTLI_PARAM_QUALITY]: 6 },
+        }),
+      );
+    }
+  },
+);

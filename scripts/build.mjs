@@ -1,4 +1,10 @@
-import { readdirSync, readFileSync, writeFileSync } from "node:fs";
+import {
+  readdirSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  writeFileSync,
+} from "node:fs";
 import { join } from "node:path";
 import { brotliCompressSync, constants, gzipSync } from "node:zlib";
 import { expoEnv, root, run, whenStale } from "./shell.mjs";
@@ -39,10 +45,13 @@ await whenStale(
   ["mobile", ...shared],
   "Building the web app (a minute or two)…",
   async () => {
-    run("npx expo export --platform web --output-dir ../dist/web", {
+    run("npx expo export --platform web", {
       cwd: "mobile",
       env: expoEnv,
     });
+
+    rmSync(web, { recursive: true, force: true });
+    renameSync(join(root, "mobile/dist"), web);
 
     const { generateSW } = await import("workbox-build");
     await generateSW({

@@ -1,0 +1,1 @@
+export { CompetitionChooser as default } from "../lib/competition/ui/CompetitionChooser";

@@ -1,0 +1,1 @@
+export { WorkspaceChoice as default } from "../lib/account/ui/WorkspaceChoice";

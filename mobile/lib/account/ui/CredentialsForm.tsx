@@ -1,0 +1,135 @@
+import { signInSchema, signUpSchema } from "@toolbox/rules/api";
+import { router } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { postCredentials } from "../../api/auth";
+import { serverUrl } from "../../api/client";
+import { Button } from "../../components/Button";
+import { Row } from "../../components/Card";
+import { Field } from "../../components/Field";
+import { fieldErrors } from "../../components/fieldErrors";
+import { Screen } from "../../components/Screen";
+import { ErrorText, Txt } from "../../components/Txt";
+import { useAction } from "../../components/useAction";
+import { canChangeServer } from "../../device/serverAddress";
+import { useAccount } from "../../storage/account";
+import { acceptSignIn } from "../../workspace/session";
+
+const modes = {
+  login: {
+    title: "Sign in",
+    schema: signInSchema,
+    other: "Create an account",
+    otherRoute: "/sign-up",
+    password: "current-password",
+  },
+  signup: {
+    title: "Sign up",
+    schema: signUpSchema,
+    other: "I have an account",
+    otherRoute: "/sign-in",
+    password: "new-password",
+  },
+} as const;
+
+export function CredentialsForm({
+  mode,
+}: {
+  mode: keyof typeof modes;
+}): ReactNode {
+  const { title, schema, other, otherRoute, password } = modes[mode];
+  const [form, setForm] = useState({
+    email: "",
+    password: "",
+    displayName: "",
+    server: serverUrl(),
+  });
+  const [errors, setErrors] = useState(fieldErrors(undefined));
+  const { run, busy, error } = useAction();
+  const bind = (name: keyof typeof form) => ({
+    value: form[name],
+    error: errors[name],
+    onChangeText: (text: string) =>
+      setForm((held) => ({ ...held, [name]: text })),
+  });
+
+  const submit = (): void =>
+    run(async () => {
+      const parsed = schema.safeParse({
+        ...form,
+        displayName: form.displayName || undefined,
+      });
+      const address = form.server.trim().replace(/(\/app)?\/*$/, "");
+      setErrors({
+        ...fieldErrors(parsed.error),
+        server: address ? undefined : "Enter your team's server address.",
+      });
+      if (!parsed.success || !address) return;
+      if (address !== serverUrl())
+        await useAccount.keep({
+          server: /^https?:\/\//i.test(address)
+            ? address
+            : `https://${address}`,
+        });
+      await acceptSignIn(await postCredentials(mode, parsed.data));
+    });
+
+  return (
+    <Screen>
+      <Txt kind="title" role="heading">
+        {title}
+      </Txt>
+      <Txt>
+        Robotics Toolbox needs a connection this once. After that it works with
+        no signal.
+      </Txt>
+      {mode === "signup" && (
+        <Field
+          label="Your name"
+          hint="Teammates see it on what you scout."
+          autoComplete="name"
+          {...bind("displayName")}
+        />
+      )}
+      <Field
+        label="Email"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        {...bind("email")}
+      />
+      <Field
+        label="Password"
+        secureTextEntry
+        autoComplete={password}
+        autoCapitalize="none"
+        returnKeyType="go"
+        onSubmitEditing={submit}
+        {...bind("password")}
+      />
+      {canChangeServer && (
+        <Field
+          label="Server address"
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          {...bind("server")}
+        />
+      )}
+      <ErrorText>{error}</ErrorText>
+      <Row style={{ justifyContent: "space-between", flexWrap: "wrap" }}>
+        <Button
+          variant="plain"
+          label={other}
+          onPress={() => router.replace(otherRoute)}
+        />
+        <Button
+          variant="accent"
+          label={title}
+          disabled={busy}
+          onPress={submit}
+        />
+      </Row>
+    </Screen>
+  );
+}

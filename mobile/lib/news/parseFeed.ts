@@ -1,0 +1,84 @@
+import { decodeHTMLStrict } from "entities/decode";
+import { XMLParser } from "fast-xml-parser";
+import { z } from "zod";
+
+export const newsItemSchema = z.object({
+  guid: z.string(),
+  title: z.string(),
+  /** Null when the feed gives no web address for the article. */
+  link: z.string().nullable(),
+  published: z.string().nullable(),
+  summary: z.string(),
+});
+export type NewsItem = z.infer<typeof newsItemSchema>;
+
+const MAX_ITEMS = 100;
+const MAX_LENGTH = 280;
+
+const parser = new XMLParser({
+  parseTagValue: false,
+  trimValues: false,
+  htmlEntities: true,
+  isArray: (name) => name === "item",
+});
+
+const field = z.string().trim().catch("");
+const itemSchema = z.object({
+  guid: field,
+  title: field,
+  link: field,
+  pubDate: field,
+  description: field,
+});
+const feedSchema = z.object({
+  rss: z.object({
+    channel: z.union([
+      z.object({ item: z.array(z.unknown()).default([]) }),
+      z.string().transform(() => ({ item: [] })),
+    ]),
+  }),
+});
+
+export function isWebLink(link: string): boolean {
+  return /^https?:\/\/\S+$/i.test(link);
+}
+
+function shortened(text: string): string {
+  const line = text.replace(/\s+/g, " ").trim();
+  if (line.length <= MAX_LENGTH) return line;
+  const wordEnd = line.lastIndexOf(" ", MAX_LENGTH);
+  return `${line.slice(0, wordEnd > 0 ? wordEnd : MAX_LENGTH)}…`;
+}
+
+function withoutMarkup(html: string): string {
+  return html
+    .replace(/<(script|style)\b[^]*?(<\/\1>|$)|<!--[^]*?(-->|$)/gi, " ")
+    .replace(/<\/?(a|b|i|u|em|strong|span|sup|sub)(\s[^<>]*)?>/gi, "")
+    .replace(/<\/?[a-z][^<>]*>/gi, " ");
+}
+
+/** The newest items of an RSS 2.0 feed, as plain text. Throws on anything that is not a feed. */
+export function parseFeed(xml: string): NewsItem[] {
+  const items = new Map<string, NewsItem>();
+  for (const entry of feedSchema.parse(parser.parse(xml)).rss.channel.item) {
+    const item = itemSchema.safeParse(entry).data;
+    if (!item) continue;
+    const summary = shortened(
+      decodeHTMLStrict(withoutMarkup(item.description)),
+    );
+    const title = shortened(decodeHTMLStrict(item.title)) || summary;
+    const guid = item.guid || item.link || title;
+    if (!title || items.has(guid)) continue;
+    const time = Date.parse(item.pubDate);
+    items.set(guid, {
+      guid,
+      title,
+      link: isWebLink(item.link) ? item.link : null,
+      published: Number.isNaN(time) ? null : new Date(time).toISOString(),
+      summary: summary === title ? "" : summary,
+    });
+  }
+  return [...items.values()]
+    .sort((a, b) => (b.published ?? "").localeCompare(a.published ?? ""))
+    .slice(0, MAX_ITEMS);
+}

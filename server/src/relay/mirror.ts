@@ -1,0 +1,131 @@
+import { createHash, randomUUID } from "node:crypto";
+import { mkdir, readFile, rename, rm, writeFile } from "node:fs/promises";
+import { join } from "node:path";
+import { z } from "zod";
+
+const copySchema = z.object({
+  format: z.literal(1),
+  version: z.string(),
+  sizeBytes: z.number(),
+  publishedAt: z.iso.date(),
+  checkedAt: z.number(),
+  etag: z.string().nullable(),
+});
+export type Copy = z.infer<typeof copySchema>;
+
+export interface MirrorOptions {
+  url: string;
+  folder: string;
+  maxBytes: number;
+  /** False for a reply that must not replace the copy, such as an error page sent with 200. */
+  accepts(body: Buffer): boolean;
+  onFailure(error: unknown): void;
+  /** Aborted when the server closes. */
+  signal: AbortSignal;
+}
+
+const FETCH_LIMIT_MS = 120_000;
+
+const digest = (content: Buffer | string): string =>
+  createHash("sha256").update(content).digest("hex").slice(0, 12);
+
+/** The last good copy, on disk, of a file whose address stays the same when its content changes. */
+export class Mirror {
+  private checking?: Promise<void>;
+  private readonly folder: string;
+
+  constructor(private readonly options: MirrorOptions) {
+    this.folder = join(options.folder, digest(options.url));
+  }
+
+  pathOf({ version }: Copy): string {
+    return join(this.folder, version);
+  }
+
+  async stored(): Promise<Copy | undefined> {
+    try {
+      return copySchema.parse(
+        JSON.parse(await readFile(join(this.folder, "copy.json"), "utf8")),
+      );
+    } catch {
+      return undefined; // Missing or damaged: the next check fetches it afresh.
+    }
+  }
+
+  /** Asks the source, then gives the best copy there is. A slow fetch goes on after `waitMs`. */
+  async latest(waitMs: number): Promise<Copy | undefined> {
+    this.checking ??= this.check()
+      .catch(this.options.onFailure)
+      .finally(() => (this.checking = undefined));
+    let timer: NodeJS.Timeout | undefined;
+    await Promise.race([
+      this.checking,
+      new Promise((resolve) => (timer = setTimeout(resolve, waitMs))),
+    ]);
+    clearTimeout(timer);
+    return this.stored();
+  }
+
+  private async check(): Promise<void> {
+    const old = await this.stored();
+    const reply = await fetch(this.options.url, {
+      headers: old?.etag ? { "if-none-match": old.etag } : {},
+      signal: AbortSignal.any([
+        this.options.signal,
+        AbortSignal.timeout(FETCH_LIMIT_MS),
+      ]),
+    });
+    if (old && reply.status === 304) return this.record(old);
+    const body = await this.bodyOf(reply);
+    const version = digest(body);
+    const etag = reply.headers.get("etag");
+    if (old?.version === version) return this.record({ ...old, etag });
+
+    const modified = Date.parse(reply.headers.get("last-modified") ?? "");
+    const publishedAt = new Date(modified || Date.now())
+      .toISOString()
+      .slice(0, 10);
+    await this.write(version, body);
+    await this.record({
+      format: 1,
+      version,
+      sizeBytes: body.length,
+      publishedAt,
+      etag,
+    });
+    if (old) await rm(this.pathOf(old), { force: true });
+  }
+
+  private async bodyOf(reply: Response): Promise<Buffer> {
+    if (!reply.ok || !reply.body) {
+      await reply.body?.cancel();
+      throw new Error(`The source answered ${reply.status}.`);
+    }
+    const chunks: Uint8Array[] = [];
+    let size = 0;
+    for await (const chunk of reply.body) {
+      size += chunk.length;
+      if (size > this.options.maxBytes)
+        throw new Error(`The file is over ${this.options.maxBytes} bytes.`);
+      chunks.push(chunk);
+    }
+    const body = Buffer.concat(chunks);
+    if (!this.options.accepts(body))
+      throw new Error("The source sent another kind of file.");
+    return body;
+  }
+
+  private record(copy: Omit<Copy, "checkedAt">): Promise<void> {
+    return this.write(
+      "copy.json",
+      JSON.stringify({ ...copy, checkedAt: Date.now() }),
+    );
+  }
+
+  private async write(name: string, content: Buffer | string): Promise<void> {
+    await mkdir(this.folder, { recursive: true });
+    const partial = join(this.folder, `${randomUUID()}.part`);
+    await writeFile(partial, content, { flush: true });
+    await rename(partial, join(this.folder, name));
+  }
+}

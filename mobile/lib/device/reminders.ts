@@ -1,0 +1,71 @@
+import * as Notifications from "expo-notifications";
+import type { Reminder, ReminderPermission } from "./remindersTypes";
+
+const CHANNEL = "matches";
+
+export const reminderCaveat: string | undefined = undefined;
+export const refusalHelp =
+  "Notifications are off for this app. Allow them in your phone’s Settings to get reminders.";
+
+// Without a handler, a reminder that falls due while the app is open is not shown.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
+/** Android asks for permission only once a channel exists. On iOS this does nothing. */
+async function createChannel(): Promise<void> {
+  await Notifications.setNotificationChannelAsync(CHANNEL, {
+    name: "Match reminders",
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+export async function reminderPermission(): Promise<ReminderPermission> {
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted) return "granted";
+  return canAskAgain ? "unasked" : "refused";
+}
+
+export async function askReminderPermission(): Promise<ReminderPermission> {
+  await createChannel();
+  const { granted } = await Notifications.requestPermissionsAsync();
+  return granted ? "granted" : "refused";
+}
+
+/** Makes the phone's pending notifications exactly these, and leaves alone those that already are. */
+export async function holdReminders(reminders: Reminder[]): Promise<void> {
+  const missing = new Map(reminders.map((one) => [one.id, one]));
+  for (const {
+    identifier,
+    content,
+  } of await Notifications.getAllScheduledNotificationsAsync()) {
+    const wanted = missing.get(identifier);
+    if (
+      wanted &&
+      wanted.at === content.data?.at &&
+      wanted.title === content.title &&
+      wanted.body === content.body
+    )
+      missing.delete(identifier);
+    else await Notifications.cancelScheduledNotificationAsync(identifier);
+  }
+  if (missing.size > 0) await createChannel();
+  for (const { id, at, title, body } of missing.values()) {
+    // iOS throws on a date that passed while the calls above ran.
+    if (at <= Date.now()) continue;
+    await Notifications.scheduleNotificationAsync({
+      identifier: id,
+      content: { title, body, sound: true, data: { at } },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date: at,
+        channelId: CHANNEL,
+      },
+    });
+  }
+}

@@ -1,0 +1,34 @@
+import type { Sound } from "@toolbox/rules/season";
+import { sounds } from "@toolbox/rules/season";
+import { Asset } from "expo-asset";
+import { soundFiles, type SoundBank } from "./soundFiles";
+
+/** Safari wants a tap for each audio element, but only one for a whole audio context. */
+export function openSounds(): SoundBank {
+  const context = new AudioContext();
+  const load = async (sound: Sound): Promise<AudioBuffer> => {
+    const reply = await fetch(Asset.fromModule(soundFiles[sound]).uri);
+    return context.decodeAudioData(await reply.arrayBuffer());
+  };
+  const buffers = new Map(sounds.map((sound) => [sound, load(sound)]));
+  // A file that failed to load is reported by `play`.
+  void Promise.allSettled(buffers.values());
+  let waking: Promise<void> | undefined;
+  return {
+    wake() {
+      waking = context.resume();
+    },
+    async play(sound) {
+      const buffer = await buffers.get(sound);
+      await waking;
+      // A suspended context would save the sound up and play it at the next tap.
+      if (context.state !== "running") throw new Error("Sound is blocked.");
+      const source = new AudioBufferSourceNode(context, { buffer });
+      source.connect(context.destination);
+      source.start();
+    },
+    release() {
+      void context.close();
+    },
+  };
+}

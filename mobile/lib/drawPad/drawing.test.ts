@@ -1,0 +1,49 @@
+import { limits } from "@toolbox/rules/records";
+import { expect, test } from "vitest";
+import {
+  drawingOf,
+  extended,
+  hasRoom,
+  pathOf,
+  stepDrawing,
+  toPoint,
+} from "./drawing";
+
+const stroke = (color) => ({ color, width: 4, points: [[0.5, 0.5]] });
+const [red, blue, green] = ["#ff0000", "#0000ff", "#00ff00"].map(stroke);
+const after = (start, ...steps) =>
+  steps
+    .map((step) =>
+      typeof step === "string" ? { type: step } : { type: "add", stroke: step },
+    )
+    .reduce(stepDrawing, drawingOf(start)).strokes;
+
+test("undo and redo walk through strokes, and a new stroke ends the redo", () => {
+  expect(after([], red, blue, "undo")).toEqual([red]);
+  expect(after([], red, blue, "undo", "undo", "undo", "redo", "redo")).toEqual([
+    red,
+    blue,
+  ]);
+  expect(after([], red, blue, "undo", green, "redo")).toEqual([red, green]);
+});
+
+test("a clear can be undone, and so can a reopened plan's strokes", () => {
+  expect(after([red, blue], "clear")).toEqual([]);
+  expect(after([red, blue], "clear", "undo")).toEqual([red, blue]);
+  expect(after([red, blue], "undo", "undo", "redo")).toEqual([red]);
+});
+
+test("points are the same on every size of pad, and stay on it", () => {
+  expect(toPoint(80, 160, 320)).toEqual(toPoint(200, 400, 800));
+  expect(toPoint(-9, 999, 320)).toEqual([0, 1]);
+});
+
+test("a finger at rest adds no points, and a tap is a dot", () => {
+  expect(extended([[0.5, 0.5]], [0.501, 0.5])).toHaveLength(1);
+  expect(pathOf([[0.5, 0.5]])).toBe("M180.0 180.0L180.0 180.0");
+});
+
+test("a full plan takes no more strokes", () => {
+  expect(hasRoom([red], blue)).toBe(true);
+  expect(hasRoom(Array(limits.strokesPerPlan).fill(red), blue)).toBe(false);
+});

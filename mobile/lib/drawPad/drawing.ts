@@ -1,0 +1,100 @@
+import { limits, type Stroke } from "@toolbox/rules/records";
+
+export type Point = Stroke["points"][number];
+
+/** Strokes are drawn on a square of this many units, whatever the size of the screen. */
+export const PAD_UNITS = 360;
+
+export const inks = [
+  { name: "Red", color: "#ff5c5c" },
+  { name: "Blue", color: "#4da3ff" },
+  { name: "Green", color: "#3ee679" },
+  { name: "Yellow", color: "#f5c518" },
+  { name: "Purple", color: "#b59aff" },
+  { name: "White", color: "#ffffff" },
+] as const;
+
+export const nibs = [
+  { name: "Thin", width: 2 },
+  { name: "Medium", width: 4 },
+  { name: "Thick", width: 8 },
+] as const;
+
+/** A position on a pad `side` wide, as fractions of it. A finger that leaves the pad stays on its edge. */
+export function toPoint(x: number, y: number, side: number): Point {
+  const fraction = (value: number): number =>
+    Math.round(Math.min(1, Math.max(0, value / side)) * 1000) / 1000;
+  return [fraction(x), fraction(y)];
+}
+
+/** Drops a point too near the last one to see, which keeps plans small. */
+export function extended(points: Point[], point: Point): Point[] {
+  const last = points[points.length - 1];
+  const near =
+    last && Math.hypot(point[0] - last[0], point[1] - last[1]) < 0.006;
+  return near ? points : [...points, point];
+}
+
+/** An SVG path. Its first point is repeated, so that a tap shows as a dot. */
+export function pathOf(points: Point[]): string {
+  const pairs = points.map(
+    ([x, y]) => `${(x * PAD_UNITS).toFixed(1)} ${(y * PAD_UNITS).toFixed(1)}`,
+  );
+  return pairs.length === 0 ? "" : `M${pairs[0]}L${pairs.join(" ")}`;
+}
+
+export function hasRoom(strokes: Stroke[], stroke: Stroke): boolean {
+  const points = strokes.reduce(
+    (sum, one) => sum + one.points.length,
+    stroke.points.length,
+  );
+  return (
+    strokes.length < limits.strokesPerPlan && points <= limits.pointsPerPlan
+  );
+}
+
+export type Drawing = {
+  past: Stroke[][];
+  strokes: Stroke[];
+  future: Stroke[][];
+};
+export type DrawingStep =
+  { type: "add"; stroke: Stroke } | { type: "undo" | "redo" | "clear" };
+
+/** A reopened plan can be undone stroke by stroke too, so it needs no stored history. */
+export function drawingOf(strokes: Stroke[]): Drawing {
+  return { past: [], strokes, future: [] };
+}
+
+export function canUndo({ past, strokes }: Drawing): boolean {
+  return past.length > 0 || strokes.length > 0;
+}
+
+export function stepDrawing(drawing: Drawing, step: DrawingStep): Drawing {
+  const { past, strokes, future } = drawing;
+  switch (step.type) {
+    case "add":
+      return {
+        past: [...past, strokes],
+        strokes: [...strokes, step.stroke],
+        future: [],
+      };
+    case "clear":
+      return strokes.length === 0
+        ? drawing
+        : { past: [...past, strokes], strokes: [], future: [] };
+    case "undo":
+      if (!canUndo(drawing)) return drawing;
+      return {
+        past: past.slice(0, -1),
+        strokes: past[past.length - 1] ?? strokes.slice(0, -1),
+        future: [strokes, ...future],
+      };
+    case "redo": {
+      const [next, ...rest] = future;
+      return next
+        ? { past: [...past, strokes], strokes: next, future: rest }
+        : drawing;
+    }
+  }
+}

@@ -1,0 +1,58 @@
+import { z } from "zod";
+import {
+  allianceSchema,
+  levelSchema,
+  matchNumberSchema,
+  shortText,
+  teamNumberSchema,
+} from "../records/fields";
+
+const MOST_TEAMS = 4;
+
+/** Anything but digits becomes NaN, which the number's own rule then refuses in its own words. */
+function toNumber(text: string): number {
+  return /^\d+$/.test(text) ? Number(text) : NaN;
+}
+
+const typedTeams = z
+  .string()
+  .transform((text) =>
+    text
+      .split(/[\s,;.]+/)
+      .filter(Boolean)
+      .map(toNumber),
+  )
+  .pipe(
+    z
+      .array(teamNumberSchema)
+      .max(MOST_TEAMS, `List at most ${MOST_TEAMS} teams.`),
+  );
+
+const moment = (message: string) =>
+  z.number(message).transform((time) => new Date(time).toISOString());
+
+/** The schedule's form as it is typed and picked, to a scheduled match's fields. */
+export const matchFormSchema = z
+  .object({
+    eventName: shortText.trim(),
+    level: levelSchema,
+    matchNumber: z.string().trim().transform(toNumber).pipe(matchNumberSchema),
+    alliance: allianceSchema,
+    partners: typedTeams,
+    opponents: typedTeams,
+    startTime: moment("Choose the day and time of the match."),
+    queueTime: moment("Choose a queue time, or turn it off.").optional(),
+  })
+  .refine(({ startTime, queueTime }) => !queueTime || queueTime <= startTime, {
+    path: ["queueTime"],
+    error: "The queue time can’t be after the start.",
+  })
+  .refine(
+    ({ partners, opponents }) =>
+      !opponents.some((team) => partners.includes(team)),
+    {
+      path: ["opponents"],
+      error: "A team can’t be both a partner and an opponent.",
+    },
+  );
+export type MatchForm = z.input<typeof matchFormSchema>;

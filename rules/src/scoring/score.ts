@@ -1,7 +1,13 @@
 import type { ScoringElement, Season, Section } from "../season";
+import { maxOf } from "../season/maxOf";
+
+export { maxOf };
 
 /** One alliance's column: element key → count, 0 or 1, or option index. A missing key is 0. */
 export type Counts = Readonly<Record<string, number>>;
+
+/** Both alliances' columns. */
+export type Columns = { red: Counts; blue: Counts };
 
 export type Tally = Record<Section, number> & {
   /** Points this column earns its own alliance. */
@@ -11,15 +17,6 @@ export type Tally = Record<Section, number> & {
 };
 
 export type AllianceScore = Tally & { received: number; total: number };
-
-/** No real match comes near this; it bounds a counter that has no maximum of its own. */
-const largestCount = 999;
-
-export function maxOf(element: ScoringElement): number {
-  if (typeof element.points !== "number")
-    return Object.keys(element.points).length - 1;
-  return element.kind === "toggle" ? 1 : (element.max ?? largestCount);
-}
 
 export function pointsFor(element: ScoringElement, value: number): number {
   if (typeof element.points !== "number")
@@ -58,7 +55,7 @@ export function tally(season: Season, counts: Counts): Tally {
 
 export function scoreMatch(
   season: Season,
-  sheet: { red: Counts; blue: Counts },
+  sheet: Columns,
 ): { red: AllianceScore; blue: AllianceScore } {
   const red = tally(season, sheet.red);
   const blue = tally(season, sheet.blue);

@@ -1,11 +1,8 @@
 import type { Season } from "../season";
-import { maxOf, type Counts } from "./score";
+import { maxOf, type Columns } from "./score";
 
 /** What makes a sheet impossible under a season's rules, each as "path: reason". */
-export function sheetProblems(
-  season: Season,
-  sheet: { red: Counts; blue: Counts },
-): string[] {
+export function sheetProblems(season: Season, sheet: Columns): string[] {
   const problems: string[] = [];
   const elements = new Map(
     season.elements.map((element) => [element.key, element]),

@@ -1,46 +1,136 @@
+import { maxOf } from "./maxOf";
 import type { Season } from "./schema";
 
 type Path = (string | number)[];
 type Mistake = { path: Path; message: string };
 
-/** Mistakes that no single field shows: repeated keys, and references to keys that don't exist. */
+/** Mistakes that no single field shows, such as repeated keys and references to keys that don't exist. */
 export function seasonMistakes(season: Season): Mistake[] {
-  const mistakes: Mistake[] = [];
-  const report = (path: Path, message: string): void =>
-    void mistakes.push({ path, message });
-  const elementKeys = new Set(season.elements.map(({ key }) => key));
+  return [
+    ...repeatedKeys(season),
+    ...elementMistakes(season),
+    ...referenceMistakes(season),
+    ...clockMistakes(season),
+    ...questionMistakes(season),
+  ];
+}
 
-  for (const list of [
-    "elements",
-    "combos",
-    "actions",
-    "pitQuestions",
-  ] as const) {
+function* repeatedKeys(season: Season): Generator<Mistake> {
+  const keyed = (list: { key: string }[], ...path: Path) =>
+    list.map(({ key }, index) => ({ key, path: [...path, index, "key"] }));
+  // Ranking bonuses name elements and combos alike, so those two share one set of keys.
+  for (const group of [
+    [...keyed(season.elements, "elements"), ...keyed(season.combos, "combos")],
+    keyed(season.actions, "actions"),
+    keyed(season.pitQuestions, "pitQuestions"),
+    keyed(season.ranking?.bonuses ?? [], "ranking", "bonuses"),
+  ]) {
     const seen = new Set<string>();
-    season[list].forEach(({ key }, index) => {
-      if (seen.has(key))
-        report([list, index, "key"], `"${key}" is used twice.`);
+    for (const { key, path } of group) {
+      if (seen.has(key)) yield { path, message: `"${key}" is used twice.` };
       seen.add(key);
-    });
+    }
   }
-  season.elements.forEach((element, index) => {
-    if ((element.kind === "choice") === (typeof element.points === "number")) {
-      report(
-        ["elements", index, "points"],
+}
+
+function* elementMistakes(season: Season): Generator<Mistake> {
+  for (const [index, element] of season.elements.entries()) {
+    const at = (field: string, message: string): Mistake => ({
+      path: ["elements", index, field],
+      message,
+    });
+    if (element.period === "penalty" && element.awardedTo !== "opponent")
+      yield at(
+        "awardedTo",
+        'A penalty pays the other alliance: use "opponent".',
+      );
+    if (
+      element.max !== undefined &&
+      element.kind !== "count" &&
+      element.max !== maxOf(element)
+    )
+      yield at("max", "Only a count takes a max.");
+    if ((element.kind === "choice") === (typeof element.points === "number"))
+      yield at(
+        "points",
         "A choice takes a map of options; other kinds take a number.",
       );
+    else if (typeof element.points !== "number") {
+      const labels = Object.keys(element.points);
+      const numbers = labels.filter((label) => /^\d+$/.test(label)).length;
+      if (labels.length < 2 || labels.length > 12)
+        yield at("points", "A choice has 2 to 12 options.");
+      // JSON readers move whole-number keys to the front, which would change the options' indexes.
+      else if (numbers > 0 && numbers < labels.length)
+        yield at(
+          "points",
+          'Put a word in each label, such as "Level 1": a bare number loses its place in the order.',
+        );
+      else if (Object.values(element.points)[0] !== 0)
+        yield at(
+          "points",
+          'An empty sheet holds the first option, so make it worth 0, such as "None": 0.',
+        );
     }
-  });
-  season.actions.forEach((action, index) => {
-    for (const half of ["auto", "teleop"] as const) {
-      action.countsAs?.[half]?.forEach((key, at) => {
-        if (!elementKeys.has(key))
-          report(
-            ["actions", index, "countsAs", half, at],
-            `No element has the key "${key}".`,
-          );
-      });
-    }
-  });
-  return mistakes;
+  }
+}
+
+function* referenceMistakes(season: Season): Generator<Mistake> {
+  const elements = new Map(
+    season.elements.map((element) => [element.key, element]),
+  );
+  function* check(path: Path, key: string, value = 1): Generator<Mistake> {
+    const element = elements.get(key);
+    if (!element) yield { path, message: `No element has the key "${key}".` };
+    else if (value > Math.max(1, maxOf(element)))
+      yield {
+        path,
+        message: `"${key}" goes up to ${maxOf(element)}, so it never reaches ${value}.`,
+      };
+  }
+  for (const [index, { expects }] of season.elements.entries())
+    if (expects)
+      yield* check(["elements", index, "expects", "key"], expects.key);
+  for (const [index, combo] of season.combos.entries())
+    for (const [at, { key, atLeast }] of combo.when.entries())
+      yield* check(["combos", index, "when", at, "key"], key, atLeast);
+  for (const [at, key] of (season.pieces?.of ?? []).entries())
+    yield* check(["pieces", "of", at], key);
+  for (const [index, bonus] of (season.ranking?.bonuses ?? []).entries())
+    for (const [at, key] of bonus.of.entries())
+      if (!season.combos.some((combo) => combo.key === key))
+        yield* check(["ranking", "bonuses", index, "of", at], key);
+  for (const [index, { countsAs }] of season.actions.entries())
+    for (const half of ["auto", "teleop"] as const)
+      for (const [at, key] of (countsAs?.[half] ?? []).entries())
+        yield* check(
+          ["actions", index, "countsAs", half, at],
+          key,
+          countsAs?.option,
+        );
+}
+
+function* clockMistakes(season: Season): Generator<Mistake> {
+  if (season.endgameSeconds > season.teleopSeconds)
+    yield {
+      path: ["endgameSeconds"],
+      message: "The end game is part of tele-op, so it can't be longer.",
+    };
+  const length =
+    season.autoSeconds + season.transitionSeconds + season.teleopSeconds;
+  for (const [index, { at }] of season.cues.entries())
+    if (at > length)
+      yield {
+        path: ["cues", index, "at"],
+        message: `The match ends at ${length} s.`,
+      };
+}
+
+function* questionMistakes(season: Season): Generator<Mistake> {
+  for (const [index, { kind, options }] of season.pitQuestions.entries())
+    if ((kind === "choice" || kind === "multi") !== (options !== undefined))
+      yield {
+        path: ["pitQuestions", index, "options"],
+        message: "A choice or multi question takes options; other kinds don't.",
+      };
 }

@@ -1,4 +1,6 @@
 import current from "../../seasons/biobuzz-2026.json";
+import previous from "../../seasons/decode-2025.json";
+import earlier from "../../seasons/into-the-deep-2024.json";
 import { seasonSchema, type Season } from "./schema";
 
 export const defaultSeasonId: string = current.id;
@@ -7,5 +9,7 @@ let parsed: Season[] | undefined;
 
 /** The seasons built into this release, newest first. */
 export function shippedSeasons(): Season[] {
-  return (parsed ??= [current].map((record) => seasonSchema.parse(record)));
+  return (parsed ??= [current, previous, earlier].map((record) =>
+    seasonSchema.parse(record),
+  ));
 }

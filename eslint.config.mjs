@@ -53,6 +53,8 @@ export default defineConfig([
       "import/no-named-as-default-member": "off",
     },
   },
+  // Jest's stand-ins and route maps are written with require.
+  { files: tests, rules: { "@typescript-eslint/no-require-imports": "off" } },
   {
     files: ["{mobile,rules,server}/**/*.{ts,tsx}"],
     ignores: tests,

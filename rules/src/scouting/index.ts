@@ -1,1 +1,4 @@
+export * from "./actions";
 export * from "./estimate";
+export * from "./events";
+export * from "./run";

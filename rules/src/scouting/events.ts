@@ -1,0 +1,126 @@
+import { halfOf, periodAt, periodStarts, type Timing } from "../clock";
+import type { MatchEvent } from "../records";
+import { limits } from "../records/limits";
+import type { Season } from "../season";
+import { findRecordable, recordables, type Recordable } from "./actions";
+
+export type EventInput = Omit<MatchEvent, "period">;
+export type EventEdit = { events: MatchEvent[] } | { problem: string };
+
+/** An event inside the match, at a tenth of a second, in the period that its time gives. */
+export function stampEvent(
+  timing: Timing,
+  { t, key, count }: EventInput,
+): MatchEvent {
+  // Rounding down keeps a tap at 29.99 s in auto; the 1e-6 absorbs binary fractions.
+  const tenths = Math.floor(Math.max(0, t) * 10 + 1e-6) / 10;
+  const inside = Math.min(tenths, periodStarts(timing).end);
+  return { t: inside, period: periodAt(timing, inside), key, count };
+}
+
+/** The events that fit their action's limit. The earliest keep their place. */
+export function withinLimits(
+  season: Season,
+  events: readonly MatchEvent[],
+): MatchEvent[] {
+  const limitOf = new Map(recordables(season).map((a) => [a.key, a.limit]));
+  const used = new Map<string, number>();
+  return events.filter(({ key, period, count }) => {
+    const limit = limitOf.get(key);
+    if (!limit) return true;
+    const scope = limit.per === "match" ? key : `${key}/${halfOf(period)}`;
+    const total = (used.get(scope) ?? 0) + count;
+    if (total > limit.times) return false;
+    used.set(scope, total);
+    return true;
+  });
+}
+
+function limitSentence({ label, limit }: Recordable): string {
+  const times = limit?.times === 1 ? "once" : `${limit?.times} times`;
+  return limit?.per === "period"
+    ? `${label} counts ${times} in auto and ${times} in tele-op.`
+    : `${label} counts ${times} in a match.`;
+}
+
+/** Why `event` can't join `events`, if it can't. */
+export function refusalOf(
+  season: Season,
+  events: readonly MatchEvent[],
+  event: MatchEvent,
+): string | undefined {
+  const action = findRecordable(season, event.key);
+  if (!action) return `${season.name} has no action "${event.key}".`;
+  const { count } = event;
+  if (!Number.isInteger(count) || count < 1 || count > action.maxCount)
+    return `${action.label} takes a count from 1 to ${action.maxCount}.`;
+  if (events.length >= limits.eventsPerEntry)
+    return `An entry holds at most ${limits.eventsPerEntry} events.`;
+  if (!action.limit) return undefined;
+  const alike = [...events.filter(({ key }) => key === event.key), event];
+  return withinLimits(season, alike).at(-1) === event
+    ? undefined
+    : limitSentence(action);
+}
+
+export function removeEvent(
+  events: readonly MatchEvent[],
+  index: number,
+): MatchEvent[] {
+  return events.filter((_, place) => place !== index);
+}
+
+/** Adds an event, or puts it in place of the one at `replacing`. The result is in time order. */
+export function placeEvent(
+  season: Season,
+  events: readonly MatchEvent[],
+  input: EventInput,
+  replacing = -1,
+): EventEdit {
+  const { end } = periodStarts(season);
+  if (!(input.t >= 0 && input.t <= end))
+    return { problem: `Use a time from 0 to ${end} seconds.` };
+  const event = stampEvent(season, input);
+  const others = removeEvent(events, replacing);
+  const problem = refusalOf(season, others, event);
+  if (problem) return { problem };
+  // Among events of one instant, such as "stopped" and "moving again", a changed one keeps its place.
+  others.splice(replacing < 0 ? others.length : replacing, 0, event);
+  return { events: others.sort((a, b) => a.t - b.t) };
+}
+
+/** Typed seconds, with a point or a comma. NaN for anything else. */
+export function parseSeconds(text: string): number {
+  const typed = text.trim();
+  return /^(\d+[.,]?\d*|[.,]\d+)$/.test(typed)
+    ? Number(typed.replace(",", "."))
+    : NaN;
+}
+
+/** Each action's running count, or for a choice its latest option. */
+export function runningCounts(
+  season: Season,
+  events: readonly MatchEvent[],
+): Map<string, number> {
+  const choices = recordables(season).filter(({ options }) => options);
+  const counts = new Map<string, number>();
+  for (const { key, count } of events) {
+    const replaces = choices.some((choice) => choice.key === key);
+    counts.set(key, count + (replaces ? 0 : (counts.get(key) ?? 0)));
+  }
+  return counts;
+}
+
+/** Whether the robot stands still after these events. */
+export function isStopped(
+  season: Season,
+  events: readonly MatchEvent[],
+): boolean {
+  const roles = new Map(season.actions.map(({ key, role }) => [key, role]));
+  let stopped = false;
+  for (const { key } of events) {
+    if (roles.get(key) === "stopped") stopped = true;
+    if (roles.get(key) === "resumed") stopped = false;
+  }
+  return stopped;
+}

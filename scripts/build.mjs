@@ -1,11 +1,12 @@
 import {
+  cpSync,
   readdirSync,
   readFileSync,
   renameSync,
   rmSync,
   writeFileSync,
 } from "node:fs";
-import { join } from "node:path";
+import { basename, join } from "node:path";
 import { brotliCompressSync, constants, gzipSync } from "node:zlib";
 import { expoEnv, root, run, whenStale } from "./shell.mjs";
 
@@ -52,6 +53,19 @@ await whenStale(
 
     rmSync(web, { recursive: true, force: true });
     renameSync(join(root, "mobile/dist"), web);
+
+    // The document viewer loads these on demand.
+    for (const part of [
+      "legacy/build/pdf.min.mjs",
+      "legacy/build/pdf.worker.min.mjs",
+      "standard_fonts",
+      "wasm",
+    ])
+      cpSync(
+        join(root, "node_modules/pdfjs-dist", part),
+        join(web, "pdfjs", basename(part)),
+        { recursive: true },
+      );
 
     const { generateSW } = await import("workbox-build");
     await generateSW({

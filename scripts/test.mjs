@@ -13,6 +13,7 @@ if (!launchOptions.executablePath) {
 run("npx vitest run");
 run("npx jest -c mobile/jest.config.js");
 run("npx playwright test");
+run("node scripts/checkPrebuild.mjs");
 run("npx expo export --platform ios --platform android --no-bytecode", {
   cwd: "mobile",
   env: expoEnv,

@@ -2,15 +2,14 @@ import { decodeHTMLStrict } from "entities/decode";
 import { XMLParser } from "fast-xml-parser";
 import { z } from "zod";
 
-export const newsItemSchema = z.object({
-  guid: z.string(),
-  title: z.string(),
+export interface NewsItem {
+  guid: string;
+  title: string;
   /** Null when the feed gives no web address for the article. */
-  link: z.string().nullable(),
-  published: z.string().nullable(),
-  summary: z.string(),
-});
-export type NewsItem = z.infer<typeof newsItemSchema>;
+  link: string | null;
+  published: string | null;
+  summary: string;
+}
 
 const MAX_ITEMS = 100;
 const MAX_LENGTH = 280;
@@ -57,10 +56,21 @@ function withoutMarkup(html: string): string {
     .replace(/<\/?[a-z][^<>]*>/gi, " ");
 }
 
+function entriesOf(xml: string): unknown[] {
+  try {
+    return feedSchema.parse(parser.parse(xml)).rss.channel.item;
+  } catch (cause) {
+    throw new Error(
+      "The reply wasn't the news. This Wi-Fi may need you to sign in.",
+      { cause },
+    );
+  }
+}
+
 /** The newest items of an RSS 2.0 feed, as plain text. Throws on anything that is not a feed. */
 export function parseFeed(xml: string): NewsItem[] {
   const items = new Map<string, NewsItem>();
-  for (const entry of feedSchema.parse(parser.parse(xml)).rss.channel.item) {
+  for (const entry of entriesOf(xml)) {
     const item = itemSchema.safeParse(entry).data;
     if (!item) continue;
     const summary = shortened(

@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { DocumentViewer } from "../../lib/documents/ui/DocumentViewer";
+
+export default function DocumentViewerRoute(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <DocumentViewer id={id} />;
+}

@@ -1,0 +1,1 @@
+export { DocumentLibrary as default } from "../../lib/documents/ui/DocumentLibrary";

@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { Article } from "../../lib/news/ui/Article";
+
+export default function ArticleRoute(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <Article id={id} />;
+}

@@ -1,0 +1,1 @@
+export { NewsList as default } from "../../lib/news/ui/NewsList";

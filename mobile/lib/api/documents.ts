@@ -1,0 +1,18 @@
+import {
+  documentTextSchema,
+  listedDocumentSchema,
+  type DocumentText,
+  type ListedDocument,
+} from "@toolbox/rules/api";
+import { z } from "zod";
+import { call } from "./client";
+
+export const listDocuments = (): Promise<ListedDocument[]> =>
+  call(z.array(listedDocumentSchema), { url: "/documents" });
+
+/** The first to ask for a version waits while the server reads every page. */
+export const getDocumentText = (id: string): Promise<DocumentText> =>
+  call(documentTextSchema, { url: `/documents/${id}/text`, timeout: 60_000 });
+
+export const documentFilePath = ({ id, version }: ListedDocument): string =>
+  `/documents/${id}/file?version=${version}`;

@@ -1,0 +1,139 @@
+import { useState, type ReactNode } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { IconButton } from "../../components/Button";
+import { Field } from "../../components/Field";
+import { Screen } from "../../components/Screen";
+import { Txt } from "../../components/Txt";
+import { PdfView } from "../../device/PdfView";
+import { MAX_ZOOM } from "../../device/PdfView.types";
+import { SearchResults } from "./SearchResults";
+
+const ZOOM_STEP = 0.5;
+
+type Props = { title: string; uri: string; pages: string[]; onError(): void };
+
+export function Reader({ title, uri, pages, onError }: Props): ReactNode {
+  const [jump, setJump] = useState({ page: 1 });
+  const [page, setPage] = useState(1);
+  const [typedPage, setTypedPage] = useState<string>();
+  const [zoom, setZoom] = useState(1);
+  const [query, setQuery] = useState("");
+  const [searching, setSearching] = useState(false);
+
+  function goTo(wanted: number): void {
+    const target = Math.min(Math.max(wanted, 1), pages.length);
+    setJump({ page: target });
+    setPage(target);
+    setSearching(false);
+  }
+  // iOS's number pad has no return key, so the page follows each digit.
+  function typePage(text: string): void {
+    const digits = text.replace(/\D/g, "");
+    setTypedPage(digits);
+    if (digits) goTo(Number(digits));
+  }
+
+  const controls = (
+    <View style={styles.controls}>
+      <IconButton
+        icon="zoom_out"
+        label="Zoom out"
+        disabled={zoom <= 1}
+        onPress={() => setZoom(zoom - ZOOM_STEP)}
+      />
+      <IconButton
+        icon="zoom_in"
+        label="Zoom in"
+        disabled={zoom >= MAX_ZOOM}
+        onPress={() => setZoom(zoom + ZOOM_STEP)}
+      />
+      <Field
+        hideLabel
+        label="Page number"
+        inputMode="numeric"
+        selectTextOnFocus
+        maxFontSizeMultiplier={1.2}
+        value={typedPage ?? String(page)}
+        onChangeText={typePage}
+        onBlur={() => setTypedPage(undefined)}
+        style={styles.page}
+      />
+      <Txt maxFontSizeMultiplier={1.2} style={styles.total}>
+        of {pages.length}
+      </Txt>
+      <IconButton
+        icon="keyboard_arrow_up"
+        label="Previous page"
+        disabled={page <= 1}
+        onPress={() => goTo(page - 1)}
+      />
+      <IconButton
+        icon="keyboard_arrow_down"
+        label="Next page"
+        disabled={page >= pages.length}
+        onPress={() => goTo(page + 1)}
+      />
+    </View>
+  );
+  return (
+    <Screen
+      title={title}
+      scroll={false}
+      right={
+        <IconButton
+          icon={searching ? "close" : "search"}
+          label={searching ? "Close search" : "Search"}
+          onPress={() => setSearching(!searching)}
+        />
+      }
+      below={
+        searching && (
+          <Field
+            hideLabel
+            autoFocus
+            label="Search this document"
+            placeholder="A word or rule number"
+            autoCapitalize="none"
+            autoCorrect={false}
+            value={query}
+            onChangeText={setQuery}
+          />
+        )
+      }
+    >
+      <View style={styles.fill} aria-hidden={searching}>
+        <PdfView
+          uri={uri}
+          jump={jump}
+          zoom={zoom}
+          onPage={setPage}
+          onError={onError}
+        />
+        {!searching && controls}
+      </View>
+      {searching && (
+        <SearchResults
+          pages={pages}
+          query={query}
+          onChoose={(found) => {
+            Keyboard.dismiss();
+            goTo(found);
+          }}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  controls: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 4,
+    padding: 7,
+  },
+  page: { width: 68, marginLeft: 10 },
+  total: { marginLeft: 4, marginRight: 10 },
+});

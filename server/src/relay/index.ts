@@ -1,0 +1,155 @@
+import { createReadStream } from "node:fs";
+import { readFile } from "node:fs/promises";
+import { join } from "node:path";
+import {
+  documentTextSchema,
+  errorSchema,
+  listedDocumentSchema,
+} from "@toolbox/rules/api";
+import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
+import { z } from "zod";
+import { Mirror, type MirrorOptions } from "./mirror";
+import { isWholePdf } from "./pdf";
+import { RelayedDocument } from "./relayedDocument";
+import { officialFeedUrl, readSources } from "./sources";
+
+export interface RelayOptions {
+  dataDir: string;
+  documentsFile?: string;
+  newsFeedUrl?: string;
+  /** How long a request waits for a source before taking the last good copy. */
+  waitMs?: number;
+}
+
+const MAX_PDF_BYTES = 100_000_000;
+const MAX_FEED_BYTES = 5_000_000;
+const unknownDocument = {
+  code: "not_found",
+  message: "That document is no longer listed. Check updates.",
+};
+const sourceDown = {
+  code: "source_down",
+  message: "The server can't reach the official site. Try again later.",
+};
+const superseded = {
+  code: "superseded",
+  message: "That document has just changed. Download it again.",
+};
+
+/** Documents and news. A source is contacted only when a client asks for it. */
+export const relay: FastifyPluginAsyncZod<RelayOptions> = async (
+  app,
+  { dataDir, documentsFile, newsFeedUrl = officialFeedUrl, waitMs = 10_000 },
+) => {
+  const closing = new AbortController();
+  app.addHook("preClose", async () => closing.abort());
+  const mirror = (
+    url: string,
+    maxBytes: number,
+    accepts: MirrorOptions["accepts"],
+  ): Mirror =>
+    new Mirror({
+      url,
+      maxBytes,
+      accepts,
+      folder: join(dataDir, "relay"),
+      signal: closing.signal,
+      onFailure: (error) =>
+        app.log.warn(`Could not refresh ${url}: ${String(error)}`),
+    });
+  const feed = mirror(newsFeedUrl, MAX_FEED_BYTES, (body) =>
+    body.includes("</rss>"),
+  );
+  const documents = (await readSources(documentsFile)).map(
+    (source) =>
+      new RelayedDocument(
+        source,
+        mirror(source.url, MAX_PDF_BYTES, isWholePdf),
+      ),
+  );
+  const find = (id: string): RelayedDocument | undefined =>
+    documents.find(({ source }) => source.id === id);
+  const params = z.object({ id: z.string() });
+
+  app.get(
+    "/documents",
+    {
+      schema: {
+        summary: "Check each document for a new version",
+        response: { 200: z.array(listedDocumentSchema) },
+      },
+    },
+    () =>
+      Promise.all(
+        documents.map(async (document) =>
+          document.listing(await document.mirror.latest(waitMs)),
+        ),
+      ),
+  );
+
+  app.get(
+    "/documents/:id/text",
+    {
+      schema: {
+        summary: "A document's newest version, with its text by page",
+        params,
+        response: {
+          200: documentTextSchema,
+          404: errorSchema,
+          502: errorSchema,
+        },
+      },
+    },
+    async (request, reply) => {
+      const document = find(request.params.id);
+      if (!document) return reply.code(404).send(unknownDocument);
+      const copy = await document.mirror.latest(waitMs);
+      if (!copy) return reply.code(502).send(sourceDown);
+      return { ...document.listing(copy), pages: await document.pages(copy) };
+    },
+  );
+
+  app.get(
+    "/documents/:id/file",
+    {
+      schema: {
+        summary: "The PDF. With `version`, that version or 412",
+        params,
+        querystring: z.object({ version: z.string().optional() }),
+      },
+    },
+    async (request, reply) => {
+      const document = find(request.params.id);
+      if (!document) return reply.code(404).send(unknownDocument);
+      const { version } = request.query;
+      const stored = await document.mirror.stored();
+      const copy =
+        stored && stored.version === version
+          ? stored
+          : await document.mirror.latest(waitMs);
+      if (!copy) return reply.code(502).send(sourceDown);
+      if (version && version !== copy.version)
+        return reply.code(412).send(superseded);
+      return reply
+        .type("application/pdf")
+        .header("content-length", copy.sizeBytes)
+        .send(createReadStream(document.mirror.pathOf(copy)));
+    },
+  );
+
+  app.get(
+    "/news",
+    { schema: { summary: "The news feed's XML" } },
+    async (_request, reply) => {
+      const copy = await feed.latest(waitMs);
+      if (!copy) return reply.code(502).send(sourceDown);
+      return reply
+        .type("application/rss+xml; charset=utf-8")
+        .header(
+          "age",
+          Math.max(0, Math.floor((Date.now() - copy.checkedAt) / 1000)),
+        )
+        .send(await readFile(feed.pathOf(copy)));
+    },
+  );
+};

@@ -1,0 +1,122 @@
+import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import Fastify from "fastify";
+import {
+  serializerCompiler,
+  validatorCompiler,
+} from "fastify-type-provider-zod";
+import { expect, onTestFinished, test } from "vitest";
+import { relay } from ".";
+import { readSources } from "./sources";
+import { makeManual, startSource } from "./test/source";
+
+async function setUp() {
+  const source = await startSource();
+  const dataDir = mkdtempSync(join(tmpdir(), "relay-"));
+  const documentsFile = join(dataDir, "documents.json");
+  writeFileSync(
+    documentsFile,
+    `\ufeff${JSON.stringify([{ id: "manual", title: "Manual", url: `${source.url}/manual` }])}`,
+  );
+  onTestFinished(() => {
+    source.close();
+    rmSync(dataDir, { recursive: true });
+  });
+  /** A server on the same folder, as after a restart. */
+  function start(waitMs = 50_000) {
+    const app = Fastify()
+      .setValidatorCompiler(validatorCompiler)
+      .setSerializerCompiler(serializerCompiler);
+    app.register(relay, {
+      dataDir,
+      documentsFile,
+      newsFeedUrl: `${source.url}/rss`,
+      waitMs,
+    });
+    onTestFinished(() => app.close());
+    return (url: string) => app.inject(url);
+  }
+  return { files: source.files, get: start(), start, documentsFile };
+}
+
+test("serves a 175-page manual with its text by page", async () => {
+  const { files, get } = await setUp();
+  const pdf = await makeManual("First");
+  files.set("/manual", pdf);
+  const [listed] = (await get("/documents")).json();
+  expect(listed).toMatchObject({
+    id: "manual",
+    title: "Manual",
+    sizeBytes: pdf.length,
+  });
+  expect((await get(listed.url)).rawPayload.equals(pdf)).toBe(true);
+  const { pages } = (await get("/documents/manual/text")).json();
+  expect(pages).toHaveLength(175);
+  expect(pages[174]).toBe(
+    "First edition Rule R275: a robot must fit inside the sizing tool.",
+  );
+});
+
+test("the version follows the content, and a file never goes out under another's version", async () => {
+  const { files, get } = await setUp();
+  const text = async () => (await get("/documents/manual/text")).json();
+  files.set("/manual", await makeManual("First", 1));
+  const first = await text();
+  expect(await text()).toEqual(first);
+  files.set("/manual", await makeManual("Second", 1));
+  expect((await text()).pages[0]).toContain("Second");
+  expect((await get(`${first.url}?version=${first.version}`)).statusCode).toBe(
+    412,
+  );
+});
+
+test.each([
+  ["is down", () => undefined],
+  ["never answers", () => null],
+  ["sends a web page", () => "<html>Maintenance</html>"],
+  ["is cut short", (good) => good.subarray(0, -20)],
+])(
+  "the last good copies are served, also after a restart, when the source %s",
+  async (_, spoil) => {
+    const { files, get, start } = await setUp();
+    const good = {
+      "/manual": await makeManual("First", 1),
+      "/rss": Buffer.from("<rss><channel><title>News</title></channel></rss>"),
+    };
+    for (const [path, body] of Object.entries(good)) files.set(path, body);
+    const index = (await get("/documents")).json();
+    await get("/news");
+    for (const [path, body] of Object.entries(good))
+      files.set(path, spoil(body));
+    const again = start(300);
+    expect((await again("/documents")).json()).toEqual(index);
+    expect((await again(index[0].url)).rawPayload).toEqual(good["/manual"]);
+    expect((await again("/news")).rawPayload).toEqual(good["/rss"]);
+  },
+);
+
+test("a source that was never reached is listed all the same", async () => {
+  const { get } = await setUp();
+  expect((await get("/documents")).json()).toMatchObject([
+    { id: "manual", version: "", publishedAt: null },
+  ]);
+  for (const path of [
+    "/documents/manual/file",
+    "/documents/manual/text",
+    "/news",
+  ])
+    expect((await get(path)).statusCode).toBe(502);
+  expect((await get("/documents/other/file")).statusCode).toBe(404);
+});
+
+test("a bad documents file is refused with its cause", async () => {
+  const { documentsFile } = await setUp();
+  writeFileSync(
+    documentsFile,
+    JSON.stringify([{ id: "a b", title: "A", url: "http://127.0.0.1/a" }]),
+  );
+  await expect(readSources(documentsFile)).rejects.toThrow(
+    /DOCUMENTS_FILE[^]*letters, digits/,
+  );
+});

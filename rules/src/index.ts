@@ -1,7 +1,9 @@
 // The app imports by folder ("@toolbox/rules/scoring"), so that a screen loads only what it uses.
 export * from "./api";
 export * from "./clock";
+export * from "./handover";
 export * from "./lineup";
+export * from "./lineupText";
 export * from "./merge";
 export * from "./records";
 export * from "./schedule";

@@ -1,0 +1,65 @@
+import { deflateSync, Inflate } from "fflate";
+import { isFields } from "../merge/values";
+import { collectionNames, type CollectionName, type Records } from "../records";
+import { ByteReader, pushVarint } from "./bytes";
+import { HandoverError, handoverLimits } from "./errors";
+import { pack } from "./pack";
+import { unpack } from "./unpack";
+
+/** Records by collection. They travel exactly as given; whoever stores them checks their fields. */
+export type Bundle = { [Name in CollectionName]?: readonly Records[Name][] };
+
+export function recordCount(bundle: Bundle): number {
+  return Object.values(bundle).reduce(
+    (sum, records) => sum + records.length,
+    0,
+  );
+}
+
+export function compress(bundle: Bundle): number[] {
+  const packed = pack(bundle);
+  const size: number[] = [];
+  pushVarint(size, packed.length);
+  const deflated = [...size, ...deflateSync(packed, { level: 9 })];
+  // Deflate makes a single entry longer. A size of 0 says that it was left out.
+  return deflated.length <= packed.length ? deflated : [0, ...packed];
+}
+
+/** Inflates a little at a time, and stops as soon as the data outgrows the size it stated. */
+function inflate(bytes: Uint8Array): Uint8Array {
+  const reader = new ByteReader(bytes);
+  const size = reader.varint();
+  if (size === 0) return bytes.subarray(reader.position);
+  if (size > handoverLimits.unpackedBytes) throw new HandoverError("oversized");
+  const packed = new Uint8Array(size);
+  let filled = 0;
+  const stream = new Inflate((chunk) => {
+    packed.set(chunk, filled);
+    filled += chunk.length;
+  });
+  try {
+    for (let at = reader.position; at < bytes.length; at += 4096)
+      stream.push(bytes.subarray(at, at + 4096), at + 4096 >= bytes.length);
+  } catch {
+    throw new HandoverError("damaged");
+  }
+  if (filled !== size) throw new HandoverError("damaged");
+  return packed;
+}
+
+export function expand(bytes: Uint8Array, workspaceId?: string): Bundle {
+  const data = unpack(inflate(bytes));
+  if (!isFields(data)) throw new HandoverError("damaged");
+  for (const [name, records] of Object.entries(data)) {
+    if (!Array.isArray(records) || !records.every(isFields))
+      throw new HandoverError("damaged");
+    if (!collectionNames.some((known) => known === name))
+      throw new HandoverError("newer");
+    if (
+      workspaceId &&
+      records.some((record) => record.workspaceId !== workspaceId)
+    )
+      throw new HandoverError("workspace");
+  }
+  return data;
+}

@@ -1,0 +1,128 @@
+import { compress, expand, type Bundle } from "./bundle";
+import {
+  ByteReader,
+  checksum,
+  fromBase45,
+  pushVarint,
+  toBase45,
+} from "./bytes";
+import { HandoverError, handoverLimits } from "./errors";
+
+const version = 1;
+/** With its header, a frame of this many bytes fills a version 17 code at level M. */
+const qrPieceBytes = 474;
+const filePieceBytes = 32_000;
+
+type Frame = { set: string; index: number; total: number; piece: Uint8Array };
+
+export function framesOf(
+  bytes: readonly number[],
+  pieceBytes = qrPieceBytes,
+): string[] {
+  const total = Math.ceil(bytes.length / pieceBytes);
+  if (total > handoverLimits.frames) throw new HandoverError("oversized");
+  const size = Math.ceil(bytes.length / total);
+  const set = checksum(bytes);
+  return Array.from({ length: total }, (_, index) => {
+    const head: number[] = [];
+    pushVarint(head, total);
+    if (total > 1) {
+      pushVarint(head, index);
+      head.push(...set);
+    }
+    const body = head.concat(bytes.slice(index * size, (index + 1) * size));
+    return `RCT${version}:${toBase45(checksum(body).concat(body))}`;
+  });
+}
+
+function readFrame(text: string): Frame {
+  const prefix = /^RCT([1-9]\d{0,3}):/.exec(text);
+  if (!prefix) throw new HandoverError("foreign");
+  if (Number(prefix[1]) > version) throw new HandoverError("newer");
+  if (text.length > 2 * filePieceBytes) throw new HandoverError("oversized");
+  const bytes = fromBase45(text.slice(prefix[0].length));
+  if (checksum(bytes.subarray(4)).join() !== bytes.subarray(0, 4).join())
+    throw new HandoverError("damaged");
+  const body = bytes.subarray(4);
+  const reader = new ByteReader(body);
+  const total = reader.varint();
+  if (total > handoverLimits.frames) throw new HandoverError("oversized");
+  const index = total > 1 ? reader.varint() : 0;
+  if (index >= total) throw new HandoverError("damaged");
+  const piece = body.subarray(reader.position + (total > 1 ? 4 : 0));
+  const set =
+    total > 1
+      ? body.subarray(reader.position, reader.position + 4)
+      : checksum(piece);
+  return { set: set.join(), index, total, piece };
+}
+
+function assemble(frames: readonly Frame[], workspaceId?: string): Bundle {
+  const [first] = frames;
+  if (frames.some(({ set }) => set !== first?.set))
+    throw new HandoverError("mixed");
+  const pieces = new Map(frames.map(({ index, piece }) => [index, piece]));
+  if (pieces.size !== first?.total) throw new HandoverError("incomplete");
+  const bytes = Uint8Array.from(
+    [...pieces].sort(([a], [b]) => a - b).flatMap(([, piece]) => [...piece]),
+  );
+  if (checksum(bytes).join() !== first.set) throw new HandoverError("damaged");
+  return expand(bytes, workspaceId);
+}
+
+export function toQrFrames(bundle: Bundle): string[] {
+  return framesOf(compress(bundle));
+}
+
+/** Takes frames in any order, repeats included. Throws a HandoverError that gives the reason. */
+export function fromQrFrames(
+  frames: readonly string[],
+  workspaceId?: string,
+): Bundle {
+  return assemble(frames.map(readFrame), workspaceId);
+}
+
+export function toHandoverFile(bundle: Bundle): string {
+  return `${framesOf(compress(bundle), filePieceBytes).join("\n")}\n`;
+}
+
+export function fromHandoverFile(text: string, workspaceId?: string): Bundle {
+  if (text.length > handoverLimits.fileBytes)
+    throw new HandoverError("oversized");
+  return fromQrFrames(
+    text
+      .trim()
+      .split(/[\r\n]+/)
+      .map((line) => line.trim()),
+    workspaceId,
+  );
+}
+
+/** `seen` has a flag for each frame of the hand-over in view. `bundle` comes with the last one. */
+export type FrameProgress = { seen: boolean[]; bundle?: Bundle };
+
+/**
+ * Collects codes as a camera sees them. A glimpse of a neighbour's screen loses no progress, since
+ * the last few hand-overs are collected side by side.
+ */
+export function createFrameReader(
+  workspaceId?: string,
+): (text: string) => FrameProgress {
+  const sets = new Map<string, Map<number, Frame>>();
+  return (text) => {
+    const frame = readFrame(text);
+    const frames = (sets.get(frame.set) ?? new Map<number, Frame>()).set(
+      frame.index,
+      frame,
+    );
+    sets.delete(frame.set);
+    const seen = Array.from({ length: frame.total }, (_, index) =>
+      frames.has(index),
+    );
+    if (frames.size >= frame.total)
+      return { seen, bundle: assemble([...frames.values()], workspaceId) };
+    sets.set(frame.set, frames);
+    for (const stale of [...sets.keys()].slice(0, -8)) sets.delete(stale);
+    return { seen };
+  };
+}

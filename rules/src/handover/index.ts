@@ -1,0 +1,10 @@
+export { type Bundle, recordCount } from "./bundle";
+export * from "./errors";
+export {
+  createFrameReader,
+  fromHandoverFile,
+  fromQrFrames,
+  toHandoverFile,
+  toQrFrames,
+  type FrameProgress,
+} from "./frames";

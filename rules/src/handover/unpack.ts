@@ -1,0 +1,140 @@
+import { ByteReader } from "./bytes";
+import { HandoverError, handoverLimits } from "./errors";
+import { readIntegers, unzigzag } from "./integers";
+import { readLetters } from "./letters";
+import { kind, mostDecimals, vocabulary, wordTag } from "./vocabulary";
+
+function present<Value>(value: Value | undefined): Value {
+  if (value === undefined) throw new HandoverError("damaged");
+  return value;
+}
+
+function repeat<Value>(count: number, read: () => Value): Value[] {
+  const values: Value[] = [];
+  while (values.length < count) values.push(read());
+  return values;
+}
+
+/** Reads one run of values for each distinct label, then deals them back into the labels' order. */
+function deal<Label>(
+  labels: readonly Label[],
+  read: (label: Label, count: number) => unknown[],
+): unknown[] {
+  const counts = new Map<Label, number>();
+  for (const label of labels) counts.set(label, (counts.get(label) ?? 0) + 1);
+  const runs = new Map(
+    [...counts].map(([label, count]) => [label, read(label, count).reverse()]),
+  );
+  return labels.map((label) => runs.get(label)?.pop());
+}
+
+/** The inverse of `pack`. A few bytes can claim any amount of data, so every claim is counted first. */
+export function unpack(bytes: Uint8Array): unknown {
+  const reader = new ByteReader(bytes);
+  const known = [...vocabulary];
+  const left = {
+    values: Number(handoverLimits.values),
+    weight: Number(handoverLimits.weight),
+  };
+  let epoch: number | undefined;
+
+  const spend = (budget: keyof typeof left, amount: number): void => {
+    left[budget] -= amount;
+    if (left[budget] < 0) throw new HandoverError("oversized");
+  };
+
+  const readWord = (): string => {
+    const tag = reader.varint();
+    if (tag >= wordTag.known) return present(known[tag - wordTag.known]);
+    const word =
+      tag === wordTag.plain
+        ? readLetters(reader)
+        : tag === wordTag.uuid
+          ? repeat(16, () => reader.byte().toString(16).padStart(2, "0"))
+              .join("")
+              .replace(/^(.{8})(.{4})(.{4})(.{4})/, "$1-$2-$3-$4-")
+          : repeat(reader.varint(), () =>
+              String.fromCharCode(reader.varint()),
+            ).join("");
+    known.push(word);
+    return word;
+  };
+
+  const readPlaces = (choices: number, count: number): number[] =>
+    choices > 1 ? readIntegers(reader, count) : repeat(count, () => 0);
+
+  const readWords = (count: number): string[] => {
+    const distinct = repeat(count > 1 ? reader.varint() : 1, readWord);
+    const words =
+      distinct.length === count
+        ? distinct
+        : readPlaces(distinct.length, count).map((place) =>
+            present(distinct[place]),
+          );
+    for (const word of words) spend("weight", word.length);
+    return words;
+  };
+
+  const readKeys = (): string[] => {
+    const firsts = repeat(reader.varint(), readWord);
+    return readIntegers(reader, firsts.length).flatMap((more, run) => {
+      const first = present(firsts[run]);
+      const next = vocabulary.indexOf(first) + 1;
+      spend("weight", 10 * more);
+      return [first, ...vocabulary.slice(next, next + more)];
+    });
+  };
+
+  const readObjects = (count: number, depth: number): unknown[] => {
+    const shapes = repeat(reader.varint(), readKeys);
+    const places = readPlaces(shapes.length, count);
+    const keyLists = places.map((place) => present(shapes[place]));
+    if (keyLists.reduce((sum, keys) => sum + keys.length, 0) > left.values)
+      throw new HandoverError("oversized");
+    const values = deal(keyLists.flat(), (key, size) => {
+      spend("weight", key.length * size);
+      return readColumn(size, depth + 1);
+    });
+    let at = 0;
+    return keyLists.map((keys) =>
+      Object.fromEntries(keys.map((key) => [key, values[at++]])),
+    );
+  };
+
+  const readRun = (each: number, count: number, depth: number): unknown[] => {
+    if (each <= kind.true)
+      return repeat(count, () =>
+        each === kind.null ? null : each === kind.true,
+      );
+    if (each === kind.word) return readWords(count);
+    if (each === kind.longNumber) return readWords(count).map(Number);
+    if (each === kind.object) return readObjects(count, depth);
+    if (each > kind.decimal + mostDecimals) throw new HandoverError("damaged");
+    const numbers = readIntegers(reader, count);
+    if (each === kind.list) {
+      const items = readColumn(
+        numbers.reduce((a, b) => a + b),
+        depth + 1,
+      );
+      let at = 0;
+      return numbers.map((length) => items.slice(at, (at += length)));
+    }
+    if (each !== kind.time)
+      return numbers.map((value) => value / 10 ** (each - kind.decimal));
+    const times = numbers.map((value) => unzigzag(value) + (epoch ?? 0));
+    epoch ??= times[0];
+    return times.map((time) => new Date(time).toJSON());
+  };
+
+  const readColumn = (count: number, depth: number): unknown[] => {
+    if (depth > handoverLimits.nesting) throw new HandoverError("oversized");
+    spend("values", count);
+    return deal(readIntegers(reader, count), (each, size) =>
+      readRun(each, size, depth),
+    );
+  };
+
+  const [data] = readColumn(1, 0);
+  if (reader.position !== bytes.length) throw new HandoverError("damaged");
+  return data;
+}

@@ -1,0 +1,67 @@
+import { figureOf, labelOf, levelInTitle } from "./cells";
+import { headerOf, stationOrder } from "./header";
+import type { Row } from "./rows";
+import { takeWhen } from "./when";
+
+const hasWhen = (cell: string): boolean => takeWhen(cell).rest !== cell;
+
+/** Whether each match sits on a line of its own. */
+function isTable(rows: readonly Row[]): boolean {
+  const counts = rows.map(
+    ({ cells }) => cells.join(" ").match(/(?:^|[^\d:/-])\d{3,}/g)?.length ?? 0,
+  );
+  return (
+    counts.filter((count) => count > 2).length * 4 >=
+    counts.filter((count) => count > 0).length
+  );
+}
+
+/** A table copied from a web page often arrives one cell a line. This puts each match back on one row. */
+export function regroup(rows: Row[]): Row[] {
+  if (isTable(rows)) return rows;
+  const cells = rows.flatMap(({ line, cells }) =>
+    cells.filter(Boolean).map((text) => ({ line, text })),
+  );
+  const labelled = cells.some(({ text }) => labelOf(text));
+  const starts: number[] = [];
+  let [expected, figures] = [NaN, 0];
+  cells.forEach(({ text }, at) => {
+    const value = figureOf(text)?.value ?? NaN;
+    // A bare number starts a match when it is the next in turn, and the last match has its teams.
+    const next =
+      starts.length === 0 ? value < 1000 : value === expected && figures >= 3;
+    if (labelled ? labelOf(text) : next) {
+      starts.push(at);
+      [expected, figures] = [value + 1, 0];
+    } else if (/^\d{3}/.test(text)) figures++;
+  });
+
+  const [first = 0] = starts;
+  const headings = cells.slice(0, first).map(({ text }) => text);
+  const header = headerOf(headings);
+  // Where the time comes before the match's number, each row starts that much earlier.
+  const lead = header?.includes("when")
+    ? Number(
+        header.indexOf("when") < header.indexOf("match") &&
+          hasWhen(headings[first - 1] ?? ""),
+      )
+    : Number(takeWhen(headings[first - 1] ?? "").time !== undefined);
+  const grouped: Row[] = headings
+    .filter((text) => levelInTitle(text))
+    .map((text) => ({ line: 1, cells: [text] }));
+  const names = headings.filter((text) => !/\d\d/.test(text));
+  // One cell, so that it gives the stations' order without claiming that the columns line up.
+  const order = stationOrder(names);
+  if (order) grouped.push({ line: 1, cells: [order.join(" ")] });
+  starts.forEach((start, at) => {
+    const own = cells.slice(
+      start - lead,
+      (starts[at + 1] ?? cells.length + lead) - lead,
+    );
+    grouped.push({
+      line: cells[start]?.line ?? 1,
+      cells: own.map(({ text }) => text),
+    });
+  });
+  return starts.length > 0 ? grouped : rows;
+}

@@ -1,0 +1,63 @@
+const months = "jan feb mar apr may jun jul aug sep oct nov dec".split(" ");
+const month = `(${months.join("|")})[a-z]*\\.?`;
+const day = "(\\d{1,2})(?:st|nd|rd|th)?";
+const clock =
+  /(?:\b|T)(\d{1,2})(?::(\d\d)(?::\d\d(?:\.\d+)?)?(?: ?([ap])\.?m\b\.?)?|(?:\.(\d\d))? ?([ap])\.?m\b\.?)(Z|[+-]\d\d:\d\d)?/i;
+const dateForms: [RegExp, (parts: string[]) => (string | undefined)[]][] = [
+  [/\b(\d{4})[-/.](\d\d?)[-/.](\d\d?)/, (parts) => parts],
+  [
+    new RegExp(`\\b${month} ${day}\\b(?:,? (20\\d\\d)\\b)?`, "i"),
+    ([m, d, y]) => [y, m, d],
+  ],
+  [
+    new RegExp(`\\b${day}[ -]${month}(?:,?[ -](20\\d\\d)\\b|-\\d\\d\\b)?`, "i"),
+    ([d, m, y]) => [y, m, d],
+  ],
+  // 11/7 is November in one country and July in the next, so it gives a date only when one reading is possible.
+  [
+    /\b(\d\d?)[-/.](\d\d?)[-/.](\d{4}|\d\d)\b|\b\d\d?\/\d\d?\b/,
+    ([a = "", b = "", y = ""]) =>
+      Number(a) > 12
+        ? [y.padStart(4, "20"), b, a]
+        : Number(b) > 12 || a === b
+          ? [y.padStart(4, "20"), a, b]
+          : [],
+  ],
+];
+
+export type When = { date?: string; time?: string };
+
+function isoDate([year, name = "", date = ""]: (string | undefined)[]):
+  string | undefined {
+  const number = months.indexOf(name.toLowerCase()) + 1 || name;
+  const iso = `${year}-${String(number).padStart(2, "0")}-${date.padStart(2, "0")}`;
+  return new Date(iso).toJSON()?.slice(0, 10) === iso ? iso : undefined;
+}
+
+function timeOf(found: RegExpExecArray): string | undefined {
+  const [hours = "", minutes = found[4] ?? "00", half = found[5]] =
+    found.slice(1);
+  let hour = Number(hours);
+  if (half) hour = (hour % 12) + (half.toLowerCase() === "p" ? 12 : 0);
+  // Printed schedules drop AM and PM, and no match is played at 1:00 in the night.
+  else if (/^[1-6]$/.test(hours)) hour += 12;
+  // A time in UTC says nothing of the venue's clock.
+  if (hour > 23 || Number(minutes) > 59 || found[6] === "Z") return undefined;
+  return `${String(hour).padStart(2, "0")}:${minutes}`;
+}
+
+/** Finds a time and a date in the text, and gives back what is left of it. */
+export function takeWhen(text: string): When & { rest: string } {
+  const found = clock.exec(text);
+  const time = found ? timeOf(found) : undefined;
+  const rest = text.replace(clock, " ");
+  for (const [form, order] of dateForms) {
+    const parts = form.exec(rest);
+    if (!parts) continue;
+    const date = isoDate(order(parts.slice(1)));
+    // "12 Marvels" and "Mayhem 3" only look like dates.
+    if (!date && !found && /[a-z]/i.test(parts[0])) continue;
+    return { time, date, rest: rest.replace(form, " ").trim() };
+  }
+  return { time, rest: rest.trim() };
+}

@@ -1,0 +1,47 @@
+import { create } from "qrcode";
+import { useMemo, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import Svg, { Path } from "react-native-svg";
+import { radius } from "../colors";
+
+/** The blank border that scanners need, in modules. */
+const quiet = 4;
+
+function draw(text: string): { path: string; side: number } {
+  const { size, data } = create(text, { errorCorrectionLevel: "M" }).modules;
+  let path = "";
+  for (let y = 0; y < size; y++) {
+    const row = data.subarray(y * size, (y + 1) * size).join("");
+    for (const { 0: run, index } of row.matchAll(/1+/g))
+      path += `M${index + quiet} ${y + quiet}h${run.length}v1h-${run.length}z`;
+  }
+  return { path, side: size + 2 * quiet };
+}
+
+/** Always black on white, which every scanner reads. It fills the width it is given. */
+export function QrCode({
+  text,
+  label,
+}: {
+  text: string;
+  label: string;
+}): ReactNode {
+  const { path, side } = useMemo(() => draw(text), [text]);
+  return (
+    <View accessible role="img" aria-label={label} style={styles.paper}>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${side} ${side}`}>
+        <Path d={path} fill="#000000" />
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  paper: {
+    width: "100%",
+    aspectRatio: 1,
+    borderRadius: radius.control,
+    overflow: "hidden",
+    backgroundColor: "#ffffff",
+  },
+});

@@ -1,0 +1,1 @@
+export { SheetList as default } from "../../lib/calculator/ui/SheetList";

@@ -1,0 +1,163 @@
+import { alliances } from "@toolbox/rules/records";
+import {
+  allianceNames,
+  pointsFor,
+  scoreMatch,
+  sectionNames,
+  sheetLayout,
+  worthOf,
+  type SheetDrawer,
+} from "@toolbox/rules/scoring";
+import type { ScoringElement, Season } from "@toolbox/rules/season";
+import { Fragment, useMemo, useState, type ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { colors, widths } from "../../colors";
+import { Button } from "../../components/Button";
+import { Dialog } from "../../components/Dialog";
+import { Icon } from "../../components/Icon";
+import { Touchable } from "../../components/Touchable";
+import { Txt } from "../../components/Txt";
+import { ElementRow, type RowActions, type Target } from "./ElementRow";
+import { ValuePad } from "./ValuePad";
+
+function Drawer({
+  drawer,
+  ...actions
+}: RowActions & { drawer: SheetDrawer }): ReactNode {
+  const [open, setOpen] = useState(false);
+  const [red, blue] = alliances.map((alliance) =>
+    drawer.rows
+      .flatMap(({ elements }) => elements)
+      .reduce(
+        (sum, element) =>
+          sum + pointsFor(element, actions.columns[alliance][element.key] ?? 0),
+        0,
+      ),
+  );
+  return (
+    <>
+      <Touchable
+        aria-label={`${drawer.label}: red ${red}, blue ${blue}`}
+        aria-expanded={open}
+        shades={colors.surface}
+        onPress={() => setOpen(!open)}
+        style={styles.spread}
+      >
+        <Txt kind="label" center color={colors.red.light} style={styles.side}>
+          {red} pts
+        </Txt>
+        <Txt kind="label">{drawer.label}</Txt>
+        <Icon
+          name={open ? "keyboard_arrow_up" : "keyboard_arrow_down"}
+          size={20}
+        />
+        <Txt kind="label" center color={colors.blue.light} style={styles.side}>
+          {blue} pts
+        </Txt>
+      </Touchable>
+      {open &&
+        drawer.rows.map((row) => (
+          <ElementRow key={row.elements[0]?.key} row={row} {...actions} />
+        ))}
+    </>
+  );
+}
+
+/** Every element of the season, red at the left and blue at the right. */
+export function SheetGrid({
+  season,
+  columns,
+  onSet,
+}: Pick<RowActions, "columns" | "onSet"> & { season: Season }): ReactNode {
+  const layout = useMemo(() => sheetLayout(season), [season]);
+  const [target, onEnter] = useState<Target>();
+  const [explained, onHelp] = useState<ScoringElement>();
+  const actions = { columns, onSet, onEnter, onHelp };
+  const score = scoreMatch(season, columns);
+  return (
+    <>
+      <ScrollView
+        testID="sheet-grid"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.grid}
+      >
+        {layout.map(({ section, rows, drawers }) => {
+          const [red, blue] = alliances.map((alliance) => (
+            <Txt
+              key={alliance}
+              kind="badge"
+              center
+              color={colors[alliance].light}
+              style={styles.side}
+            >
+              {allianceNames[alliance]}{" "}
+              {section === "penalty"
+                ? `gives ${score[alliance].given}`
+                : score[alliance][section]}
+            </Txt>
+          ));
+          return (
+            <Fragment key={section}>
+              <View style={[styles.spread, styles.heading]}>
+                {red}
+                <Txt kind="badge" role="heading" color={colors.accent.rest}>
+                  {sectionNames[section]}
+                </Txt>
+                {blue}
+              </View>
+              {rows.map((row) => (
+                <ElementRow key={row.elements[0]?.key} row={row} {...actions} />
+              ))}
+              {season.combos
+                .filter(({ period }) => period === section)
+                .map(({ key, label, points }) => (
+                  <Txt key={key} center>
+                    {label}: {points} more
+                  </Txt>
+                ))}
+              {drawers.map((drawer) => (
+                <Drawer key={drawer.label} drawer={drawer} {...actions} />
+              ))}
+            </Fragment>
+          );
+        })}
+      </ScrollView>
+      {target && (
+        <ValuePad
+          {...target}
+          value={columns[target.alliance][target.element.key] ?? 0}
+          onPick={(value) => {
+            onSet(target.alliance, { [target.element.key]: value });
+            onEnter(undefined);
+          }}
+          onClose={() => onEnter(undefined)}
+        />
+      )}
+      {explained && (
+        <Dialog
+          title={explained.row ?? explained.label}
+          onClose={() => onHelp(undefined)}
+        >
+          <Txt kind="label">
+            {sectionNames[explained.period]} · {worthOf(explained)}
+          </Txt>
+          {explained.help ? <Txt>{explained.help}</Txt> : null}
+          <Button label="Close" onPress={() => onHelp(undefined)} />
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {
+    width: "100%",
+    maxWidth: widths.main,
+    alignSelf: "center",
+    paddingHorizontal: 6,
+    gap: 2,
+  },
+  spread: { flexDirection: "row", alignItems: "center" },
+  heading: { paddingTop: 2 },
+  side: { flex: 1 },
+});

@@ -1,0 +1,129 @@
+import type { Alliance } from "@toolbox/rules/records";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { colors, radius, touchSize, type Shades } from "../../colors";
+import { Icon } from "../../components/Icon";
+import { Touchable } from "../../components/Touchable";
+import { Txt } from "../../components/Txt";
+
+const cellWidth = 3 * touchSize + 4;
+
+function shadesOf(alliance: Alliance | undefined, filled: boolean): Shades {
+  const rest = filled && alliance ? colors[alliance].deep : colors.surface.rest;
+  return { rest, pressed: colors.neutral.pressed, disabled: rest };
+}
+
+/** Keys joined into one control. */
+export function Cell({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.cell}>{children}</View>;
+}
+
+type KeyProps = {
+  alliance: Alliance;
+  label: string;
+  spoken: string;
+  on: boolean;
+  role?: "checkbox" | "button";
+  onPress(): void;
+};
+
+/** Filled and ticked when on, so that colour is not the only cue. */
+export function Key({
+  alliance,
+  label,
+  spoken,
+  on,
+  role = "checkbox",
+  onPress,
+}: KeyProps): ReactNode {
+  return (
+    <Touchable
+      role={role}
+      aria-label={spoken}
+      aria-checked={role === "checkbox" ? on : undefined}
+      shades={shadesOf(alliance, on)}
+      onPress={onPress}
+      style={styles.key}
+    >
+      {on && <Icon name="check" size={14} color={colors.text.white} />}
+      <Txt
+        kind="label"
+        center
+        color={on ? colors.text.white : colors[alliance].light}
+        maxFontSizeMultiplier={1.5}
+      >
+        {label}
+      </Txt>
+    </Touchable>
+  );
+}
+
+type CounterProps = {
+  /** Without one the counter is disabled. */
+  alliance: Alliance | undefined;
+  spoken: string;
+  value: number;
+  max: number;
+  onChange(value: number): void;
+  onEnter(): void;
+};
+
+export function Counter({
+  alliance,
+  spoken,
+  value,
+  max,
+  onChange,
+  onEnter,
+}: CounterProps): ReactNode {
+  const step = (by: 1 | -1, allowed: boolean): ReactNode => (
+    <Touchable
+      aria-label={`${spoken}: ${by > 0 ? "add" : "remove"} one`}
+      disabled={!alliance || !allowed}
+      shades={colors.surface}
+      onPress={() => onChange(value + by)}
+      style={styles.key}
+    >
+      <Icon
+        name={by > 0 ? "add" : "remove"}
+        color={
+          alliance && allowed ? colors[alliance].light : colors.neutral.pressed
+        }
+      />
+    </Touchable>
+  );
+  return (
+    <Cell>
+      {step(-1, value > 0)}
+      <Touchable
+        aria-label={`${spoken}: ${value}, enter a number`}
+        disabled={!alliance}
+        shades={shadesOf(alliance, value > 0)}
+        onPress={onEnter}
+        style={styles.key}
+      >
+        <Txt
+          kind="heading"
+          color={value > 0 ? colors.text.white : colors.text.body}
+          maxFontSizeMultiplier={1.5}
+        >
+          {value}
+        </Txt>
+      </Touchable>
+      {step(1, value < max)}
+    </Cell>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: cellWidth,
+    flexDirection: "row",
+    gap: 2,
+    borderRadius: radius.control,
+    overflow: "hidden",
+  },
+  key: { flex: 1, alignItems: "center", borderRadius: 0 },
+});

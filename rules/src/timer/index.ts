@@ -27,6 +27,8 @@ export type TimerReading = {
   status: "ready" | "running" | "paused" | "finished";
   /** Seconds into a whole match, whichever part of it is being timed. */
   elapsed: number;
+  /** As `elapsed`, but it runs on past the end, which tells a fresh buzzer from a missed one. */
+  reached: number;
   period: Period;
   /** Seconds on the big clock. */
   clock: number;
@@ -69,13 +71,15 @@ export function readTimer(
   now: number,
 ): TimerReading {
   const { from, to } = timerSpan(timing, run.mode);
-  const elapsed = Math.min(to, from + millisecondsRun(run, now) / 1000);
+  const reached = from + millisecondsRun(run, now) / 1000;
+  const elapsed = Math.min(to, reached);
   const still = run.banked === 0 ? "ready" : "paused";
   const live = run.startedAt === null ? still : "running";
   const autoOnly = run.mode === "auto";
   return {
     status: elapsed >= to ? "finished" : live,
     elapsed,
+    reached,
     period: autoOnly ? "auto" : periodAt(timing, elapsed),
     clock: autoOnly ? to - elapsed : fieldClockAt(timing, elapsed),
   };

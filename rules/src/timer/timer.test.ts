@@ -74,3 +74,8 @@ test("a sound plays once, and not at all when it was missed", () => {
   expect(cueDue(cues, 30, 30.1)).toBeUndefined();
   expect(cueDue(cues, 1, 41)).toBeUndefined();
 });
+
+test("the buzzer is silent when the phone wakes long after the end", () => {
+  const heard = (seconds) => cueDue(timerCues(season, "full"), 100, readTimer(season, started("full"), seconds * 1000).reached)?.sound;
+  expect([heard(158.1), heard(200)]).toEqual(["buzzer", undefined]);
+});

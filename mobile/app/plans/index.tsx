@@ -1,0 +1,1 @@
+export { PlanList as default } from "../../lib/drawPad/ui/PlanList";

@@ -1,0 +1,1 @@
+export { MatchSchedule as default } from "../../lib/schedule/ui/MatchSchedule";

@@ -1,0 +1,1 @@
+export { PracticeTimer as default } from "../lib/timer/ui/PracticeTimer";

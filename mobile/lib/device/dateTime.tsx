@@ -1,0 +1,46 @@
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { format } from "date-fns/format";
+import { startOfMinute } from "date-fns/startOfMinute";
+import type { ReactNode } from "react";
+import { Platform, Pressable, StyleSheet, Text, View } from "react-native";
+import { colors, fonts, radius, space, touchSize } from "../colors";
+import type { DateTimeProps } from "./dateTimeTypes";
+
+const parts = [
+  ["date", "EEE, MMM d"],
+  ["time", "p"],
+] as const;
+
+/** iOS picks in place. Android has only dialogs, one for the date and one for the time. */
+export function DateTimeInput({ label, value, onChange }: DateTimeProps): ReactNode {
+  const picker = {
+    value: new Date(value),
+    onValueChange: (_: unknown, date: Date) => onChange(startOfMinute(date).getTime()),
+  };
+  return (
+    <View style={styles.row}>
+      {Platform.OS === "ios" ? (
+        <DateTimePicker {...picker} mode="datetime" themeVariant="dark" accentColor={colors.accent.rest} accessibilityLabel={label} />
+      ) : (
+        parts.map(([mode, pattern]) => (
+          <Pressable
+            key={mode}
+            role="button"
+            aria-label={`${label} ${mode}, ${format(value, pattern)}`}
+            android_ripple={{ color: colors.neutral.pressed }}
+            onPress={() => DateTimePickerAndroid.open({ ...picker, mode })}
+            style={styles.box}
+          >
+            <Text style={styles.text}>{format(value, pattern)}</Text>
+          </Pressable>
+        ))
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", minHeight: touchSize, gap: space.buttons },
+  box: { flexGrow: 1, minHeight: touchSize, justifyContent: "center", paddingHorizontal: 14, borderWidth: 2, borderRadius: radius.control, borderColor: colors.neutral.rest, backgroundColor: colors.surface.rest },
+  text: { color: colors.text.strong, fontFamily: fonts.regular, fontSize: 16 },
+});

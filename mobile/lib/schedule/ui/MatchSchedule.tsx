@@ -1,0 +1,70 @@
+import { matchLabel, type ScheduledMatch } from "@toolbox/rules/records";
+import { inScheduleOrder, isPast } from "@toolbox/rules/schedule";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+import { colors, radius, space } from "../../colors";
+import { Button } from "../../components/Button";
+import { Badge, Empty, ListRow } from "../../components/Card";
+import { ListScreen } from "../../components/Screen";
+import { ErrorText } from "../../components/Txt";
+import { useAction } from "../../components/useAction";
+import { useNow } from "../../components/useNow";
+import { useRecords, useSyncState, useWorkspace } from "../../workspace/hooks";
+import { reminderSwitches, switchReminder } from "../reminderState";
+import { allianceNames, joined, teamsOf, timesOf } from "../words";
+import { ReminderNote, ReminderSwitch } from "./ReminderSwitch";
+import { RunningLate } from "./RunningLate";
+
+function MatchRow({ match, now }: { match: ScheduledMatch; now: number }): ReactNode {
+  const session = useWorkspace();
+  const on = useStore(reminderSwitches(session), (state) => state.on.includes(match.id));
+  const unsent = useSyncState((state) => state.unsent.has(match.id));
+  const { run, error } = useAction();
+  const past = isPast(match, now);
+  return (
+    <View style={styles.row}>
+      <ListRow
+        title={joined([matchLabel(match), match.eventName, past && "Played"])}
+        detail={[timesOf(match, now), teamsOf(match)].filter(Boolean).join("\n")}
+        right={<Badge label={allianceNames[match.alliance]} alliance={past ? undefined : match.alliance} />}
+        dim={past}
+        unsent={unsent}
+        onPress={() => router.push(`/schedule/${match.id}`)}
+      />
+      {!past && (
+        <ReminderSwitch label={`Remind me of ${matchLabel(match)}`} match={match} now={now} on={on} onChange={(wanted) => run(() => switchReminder(session, match.id, wanted))} />
+      )}
+      <ErrorText>{error}</ErrorText>
+    </View>
+  );
+}
+
+export function MatchSchedule(): ReactNode {
+  const now = useNow(5000);
+  const matches = useRecords("scheduled-matches");
+  return (
+    <ListScreen
+      title="Match schedule"
+      footer={<Button variant="accent" icon="add" label="Add match" onPress={() => router.push("/schedule/new")} />}
+      list={{
+        data: inScheduleOrder(matches, now),
+        keyExtractor: ({ id }) => id,
+        renderItem: ({ item }) => <MatchRow match={item} now={now} />,
+        ListHeaderComponent: matches.length > 0 ? (
+          <View style={styles.header}>
+            <RunningLate matches={matches} now={now} />
+            <ReminderNote />
+          </View>
+        ) : null,
+        ListEmptyComponent: <Empty icon="calendar_month" title="No matches yet" hint="Add your team’s matches to get a countdown on Home and a reminder to queue." />,
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.buttons, marginBottom: space.label },
+  row: { borderRadius: radius.control, backgroundColor: colors.surface.rest },
+});

@@ -11,6 +11,7 @@ import { colors } from "../lib/colors";
 import { CrashGuard, Crashed } from "../lib/components/CrashGuard";
 import { useAppFonts } from "../lib/device/fonts";
 import { KeyboardProvider } from "../lib/device/keyboard";
+import { useReminders } from "../lib/schedule/useReminders";
 import { useAccount } from "../lib/storage/account";
 import { RouteGate } from "../lib/workspace/RouteGate";
 import { startSession, useSession } from "../lib/workspace/session";
@@ -52,6 +53,7 @@ export default function RootLayout(): ReactNode {
     if (ready) void SplashScreen.hideAsync();
   }, [ready]);
   useSyncDriver(open?.engine);
+  useReminders(started, open);
 
   if (!ready) return null;
   if (!started)

@@ -16,3 +16,4 @@ jest.mock("expo-secure-store", () => {
     deleteItemAsync: async (key) => void items.delete(key),
   };
 });
+jest.mock("expo-notifications", () => require("./notifications"));

@@ -1,4 +1,6 @@
-import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from "@react-native-community/datetimepicker";
 import { format } from "date-fns/format";
 import { startOfMinute } from "date-fns/startOfMinute";
 import type { ReactNode } from "react";
@@ -12,15 +14,26 @@ const parts = [
 ] as const;
 
 /** iOS picks in place. Android has only dialogs, one for the date and one for the time. */
-export function DateTimeInput({ label, value, onChange }: DateTimeProps): ReactNode {
+export function DateTimeInput({
+  label,
+  value,
+  onChange,
+}: DateTimeProps): ReactNode {
   const picker = {
     value: new Date(value),
-    onValueChange: (_: unknown, date: Date) => onChange(startOfMinute(date).getTime()),
+    onValueChange: (_: unknown, date: Date) =>
+      onChange(startOfMinute(date).getTime()),
   };
   return (
     <View style={styles.row}>
       {Platform.OS === "ios" ? (
-        <DateTimePicker {...picker} mode="datetime" themeVariant="dark" accentColor={colors.accent.rest} accessibilityLabel={label} />
+        <DateTimePicker
+          {...picker}
+          mode="datetime"
+          themeVariant="dark"
+          accentColor={colors.accent.rest}
+          accessibilityLabel={label}
+        />
       ) : (
         parts.map(([mode, pattern]) => (
           <Pressable
@@ -40,7 +53,22 @@ export function DateTimeInput({ label, value, onChange }: DateTimeProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", minHeight: touchSize, gap: space.buttons },
-  box: { flexGrow: 1, minHeight: touchSize, justifyContent: "center", paddingHorizontal: 14, borderWidth: 2, borderRadius: radius.control, borderColor: colors.neutral.rest, backgroundColor: colors.surface.rest },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    minHeight: touchSize,
+    gap: space.buttons,
+  },
+  box: {
+    flexGrow: 1,
+    minHeight: touchSize,
+    justifyContent: "center",
+    paddingHorizontal: 14,
+    borderWidth: 2,
+    borderRadius: radius.control,
+    borderColor: colors.neutral.rest,
+    backgroundColor: colors.surface.rest,
+  },
   text: { color: colors.text.strong, fontFamily: fonts.regular, fontSize: 16 },
 });

@@ -3,9 +3,15 @@ import { useState, type CSSProperties, type ReactNode } from "react";
 import { colors, fonts, radius, touchSize } from "../colors";
 import type { DateTimeProps } from "./dateTimeTypes";
 
-export function DateTimeInput({ label, value, onChange }: DateTimeProps): ReactNode {
+export function DateTimeInput({
+  label,
+  value,
+  onChange,
+}: DateTimeProps): ReactNode {
   // The box keeps its own text, so that a half-typed date isn't wiped.
-  const [first] = useState(() => Number.isNaN(value) ? "" : format(value, "yyyy-MM-dd'T'HH:mm"));
+  const [first] = useState(() =>
+    Number.isNaN(value) ? "" : format(value, "yyyy-MM-dd'T'HH:mm"),
+  );
   return (
     <input
       type="datetime-local"

@@ -12,7 +12,9 @@ export const useReminderStatus = create<{
 }>(() => ({ failed: false }));
 
 /** The ids of the matches whose switch is on. They belong to this phone and never sync. */
-export function reminderSwitches(session: Session): KeptStore<{ on: string[] }> {
+export function reminderSwitches(
+  session: Session,
+): KeptStore<{ on: string[] }> {
   return localStore(session, "reminders", { on: [] as string[] });
 }
 
@@ -24,11 +26,17 @@ export async function allowReminders(): Promise<boolean> {
   return permission === "granted";
 }
 
-export async function switchReminder(session: Session, matchId: string, wanted: boolean): Promise<void> {
+export async function switchReminder(
+  session: Session,
+  matchId: string,
+  wanted: boolean,
+): Promise<void> {
   if (wanted && !(await allowReminders())) return;
   const switches = reminderSwitches(session);
   await switches.ready;
   const others = switches.getState().on.filter((id) => id !== matchId);
   if (!(await switches.keep({ on: wanted ? [...others, matchId] : others })))
-    throw new Error("The reminder couldn’t be stored. Free some space and try again.");
+    throw new Error(
+      "The reminder couldn’t be stored. Free some space and try again.",
+    );
 }

@@ -1,5 +1,10 @@
 import type { ScheduledMatch } from "@toolbox/rules/records";
-import { inheritedDelay, matchFormSchema, MINUTE, type MatchForm } from "@toolbox/rules/schedule";
+import {
+  inheritedDelay,
+  matchFormSchema,
+  MINUTE,
+  type MatchForm,
+} from "@toolbox/rules/schedule";
 import { useState } from "react";
 import { v4 } from "uuid";
 import { useStore } from "zustand";
@@ -9,7 +14,15 @@ import { reminderSwitches, switchReminder } from "./reminderState";
 
 function blankForm(eventName: string): MatchForm {
   const step = 5 * MINUTE;
-  return { eventName, level: "qualification", matchNumber: "", alliance: "red", partners: "", opponents: "", startTime: Math.ceil(Date.now() / step) * step + 30 * MINUTE };
+  return {
+    eventName,
+    level: "qualification",
+    matchNumber: "",
+    alliance: "red",
+    partners: "",
+    opponents: "",
+    startTime: Math.ceil(Date.now() / step) * step + 30 * MINUTE,
+  };
 }
 
 function formOf(match: ScheduledMatch): MatchForm {
@@ -21,7 +34,8 @@ function formOf(match: ScheduledMatch): MatchForm {
     partners: match.partners.join(", "),
     opponents: match.opponents.join(", "),
     startTime: Date.parse(match.startTime),
-    queueTime: match.queueTime === undefined ? undefined : Date.parse(match.queueTime),
+    queueTime:
+      match.queueTime === undefined ? undefined : Date.parse(match.queueTime),
   };
 }
 
@@ -31,37 +45,60 @@ type State = {
   errors: Record<string, string | undefined>;
   dirty: boolean;
   /** The form's times with the delay that they will have, once they are valid. */
-  times: Pick<ScheduledMatch, "startTime" | "queueTime" | "lateMinutes"> | undefined;
+  times:
+    Pick<ScheduledMatch, "startTime" | "queueTime" | "lateMinutes"> | undefined;
   remind: boolean;
   setRemind(on: boolean): void;
   save(): Promise<void>;
 };
 
-export function useMatchForm(match: ScheduledMatch | undefined, now: number): State {
+export function useMatchForm(
+  match: ScheduledMatch | undefined,
+  now: number,
+): State {
   const session = useWorkspace();
   const matches = useRecords("scheduled-matches");
-  const eventName = useCompetition()?.name ?? matches[matches.length - 1]?.eventName ?? "";
-  const [opened] = useState(() => ({ id: match?.id ?? v4(), seen: match ?? null, form: match ? formOf(match) : blankForm(eventName) }));
+  const eventName =
+    useCompetition()?.name ?? matches[matches.length - 1]?.eventName ?? "";
+  const [opened] = useState(() => ({
+    id: match?.id ?? v4(),
+    seen: match ?? null,
+    form: match ? formOf(match) : blankForm(eventName),
+  }));
   const [form, setForm] = useState(opened.form);
   const [tried, setTried] = useState(false);
-  const stored = useStore(reminderSwitches(session), ({ on }) => on.includes(opened.id));
+  const stored = useStore(reminderSwitches(session), ({ on }) =>
+    on.includes(opened.id),
+  );
   const [chosen, setRemind] = useState<boolean>();
   const remind = chosen ?? stored;
 
   const { data, error } = matchFormSchema.safeParse(form);
-  const lateMinutes = match?.lateMinutes ?? (data ? inheritedDelay(matches, data.startTime, now) : 0);
+  const lateMinutes =
+    match?.lateMinutes ??
+    (data ? inheritedDelay(matches, data.startTime, now) : 0);
   return {
     form,
     change: (fields) => setForm((before) => ({ ...before, ...fields })),
     errors: fieldErrors(tried ? error : undefined),
-    dirty: remind !== stored || JSON.stringify(form) !== JSON.stringify(opened.form),
+    dirty:
+      remind !== stored || JSON.stringify(form) !== JSON.stringify(opened.form),
     times: data && { ...data, lateMinutes },
     remind,
     setRemind,
     async save() {
       setTried(true);
       if (!data) throw new Error("Check the marked fields above.");
-      await session.engine.save("scheduled-matches", opened.id, { ...data, queueTime: data.queueTime ?? null, ...(!match && { lateMinutes }) }, opened.seen);
+      await session.engine.save(
+        "scheduled-matches",
+        opened.id,
+        {
+          ...data,
+          queueTime: data.queueTime ?? null,
+          ...(!match && { lateMinutes }),
+        },
+        opened.seen,
+      );
       if (remind !== stored) await switchReminder(session, opened.id, remind);
     },
   };

@@ -27,7 +27,11 @@ function reconcile(session: Session | undefined): void {
     try {
       const permission = await reminderPermission();
       useReminderStatus.setState({ permission });
-      await holdReminders(session && permission === "granted" ? await wantedReminders(session) : []);
+      await holdReminders(
+        session && permission === "granted"
+          ? await wantedReminders(session)
+          : [],
+      );
       useReminderStatus.setState({ failed: false });
     } catch {
       useReminderStatus.setState({ failed: true });
@@ -36,7 +40,10 @@ function reconcile(session: Session | undefined): void {
 }
 
 /** Keeps the phone's reminders in step with the schedule, whoever edits it. Signing out cancels them. */
-export function useReminders(started: boolean, session: Session | undefined): void {
+export function useReminders(
+  started: boolean,
+  session: Session | undefined,
+): void {
   useEffect(() => {
     if (!started) return;
     const again = (): void => reconcile(session);
@@ -48,7 +55,10 @@ export function useReminders(started: boolean, session: Session | undefined): vo
       usePreferences.subscribe(again),
       reminderSwitches(session).subscribe(again),
       session.engine.store.subscribe(({ records }, before) => {
-        if (records["scheduled-matches"] !== before.records["scheduled-matches"]) again();
+        if (
+          records["scheduled-matches"] !== before.records["scheduled-matches"]
+        )
+          again();
       }),
     ];
     return () => stops.forEach((stop) => stop());

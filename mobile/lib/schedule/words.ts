@@ -13,14 +13,19 @@ export function timeOfDay(time: number): string {
 /** The time, with its day unless that is today. */
 export function dayAndTime(time: number, now: number): string {
   if (differenceInCalendarDays(time, now) === 0) return timeOfDay(time);
-  const day = new Date(time).toLocaleDateString("en-US", { weekday: "short", month: "short", day: "numeric" });
+  const day = new Date(time).toLocaleDateString("en-US", {
+    weekday: "short",
+    month: "short",
+    day: "numeric",
+  });
   return `${day}, ${timeOfDay(time)}`;
 }
 
 export function countdown(milliseconds: number): string {
   const hours = Math.floor(milliseconds / 3_600_000);
   if (hours >= 48) return `${Math.floor(hours / 24)} days`;
-  if (hours >= 1) return `${hours} h ${Math.floor(milliseconds / 60_000) % 60} min`;
+  if (hours >= 1)
+    return `${hours} h ${Math.floor(milliseconds / 60_000) % 60} min`;
   return formatClock(milliseconds / 1000);
 }
 
@@ -44,9 +49,16 @@ export function teamsOf({ partners, opponents }: ScheduledMatch): string {
   ]);
 }
 
-export function reminderWords(match: ScheduledMatch, at: number): { title: string; body: string } {
+export function reminderWords(
+  match: ScheduledMatch,
+  at: number,
+): { title: string; body: string } {
   return {
     title: `Time to queue for ${matchLabel(match)}`,
-    body: joined([`${allianceNames[match.alliance]} alliance`, timesOf(match, at), teamsOf(match)]),
+    body: joined([
+      `${allianceNames[match.alliance]} alliance`,
+      timesOf(match, at),
+      teamsOf(match),
+    ]),
   };
 }

@@ -1,5 +1,15 @@
 import type { Season } from "@toolbox/rules/season";
-import { cueDue, freshRun, pauseRun, readTimer, startRun, timerCues, type TimerCue, type TimerMode, type TimerReading } from "@toolbox/rules/timer";
+import {
+  cueDue,
+  freshRun,
+  pauseRun,
+  readTimer,
+  startRun,
+  timerCues,
+  type TimerCue,
+  type TimerMode,
+  type TimerReading,
+} from "@toolbox/rules/timer";
 import { useEffect, useMemo, useRef, useState } from "react";
 import { useNow } from "../components/useNow";
 import type { SoundBank } from "../device/soundFiles";
@@ -20,9 +30,15 @@ type Timer = TimerReading & {
 
 /** The practice timer. Its run is kept on the phone, so it outlives the screen and the app. */
 export function useTimer(season: Season): Timer {
-  const useStored = localStore(useWorkspace(), "timer", { run: freshRun("full") });
+  const useStored = localStore(useWorkspace(), "timer", {
+    run: freshRun("full"),
+  });
   const { run, loaded, writeFailed } = useStored();
-  const reading = readTimer(season, run, useNow(run.startedAt === null ? 60_000 : TICK_MS));
+  const reading = readTimer(
+    season,
+    run,
+    useNow(run.startedAt === null ? 60_000 : TICK_MS),
+  );
   const { status, reached } = reading;
   const cues = useMemo(() => timerCues(season, run.mode), [season, run.mode]);
 
@@ -42,7 +58,10 @@ export function useTimer(season: Season): Timer {
     heard.current = status === "ready" ? -1 : Math.max(before, reached);
     const cue = status !== "ready" && cueDue(cues, before, reached);
     if (cue)
-      bank.current?.play(cue.sound).then(() => setSilent(false), () => setSilent(true));
+      bank.current?.play(cue.sound).then(
+        () => setSilent(false),
+        () => setSilent(true),
+      );
   }, [loaded, status, reached, cues]);
 
   // Stops the ticking once time is up.

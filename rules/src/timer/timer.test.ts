@@ -76,6 +76,11 @@ test("a sound plays once, and not at all when it was missed", () => {
 });
 
 test("the buzzer is silent when the phone wakes long after the end", () => {
-  const heard = (seconds) => cueDue(timerCues(season, "full"), 100, readTimer(season, started("full"), seconds * 1000).reached)?.sound;
+  const heard = (seconds) =>
+    cueDue(
+      timerCues(season, "full"),
+      100,
+      readTimer(season, started("full"), seconds * 1000).reached,
+    )?.sound;
   expect([heard(158.1), heard(200)]).toEqual(["buzzer", undefined]);
 });

@@ -2,7 +2,12 @@ import type { Stroke } from "@toolbox/rules/records";
 import type { Season } from "@toolbox/rules/season";
 import { memo, useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Gesture, GestureDetector, GestureHandlerRootView, type PanGesture } from "react-native-gesture-handler";
+import {
+  Gesture,
+  GestureDetector,
+  GestureHandlerRootView,
+  type PanGesture,
+} from "react-native-gesture-handler";
 import Svg, { Path } from "react-native-svg";
 import { FieldDrawing } from "../../components/FieldDrawing";
 import { extended, PAD_UNITS, pathOf, toPoint, type Point } from "../drawing";
@@ -10,21 +15,40 @@ import { extended, PAD_UNITS, pathOf, toPoint, type Point } from "../drawing";
 export type Pen = Omit<Stroke, "points">;
 
 const Line = memo(function Line({ stroke }: { stroke: Stroke }): ReactNode {
-  return <Path d={pathOf(stroke.points)} stroke={stroke.color} strokeWidth={stroke.width} strokeLinecap="round" strokeLinejoin="round" fill="none" />;
+  return (
+    <Path
+      d={pathOf(stroke.points)}
+      stroke={stroke.color}
+      strokeWidth={stroke.width}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+      fill="none"
+    />
+  );
 });
 
-const Layer = memo(function Layer({ strokes }: { strokes: Stroke[] }): ReactNode {
+const Layer = memo(function Layer({
+  strokes,
+}: {
+  strokes: Stroke[];
+}): ReactNode {
   return (
     <View style={styles.layer}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${PAD_UNITS} ${PAD_UNITS}`}>
-        {strokes.map((stroke, index) => <Line key={index} stroke={stroke} />)}
+        {strokes.map((stroke, index) => (
+          <Line key={index} stroke={stroke} />
+        ))}
       </Svg>
     </View>
   );
 });
 
 /** Follows one finger from touch to lift. A tap is a stroke of one point. */
-function tracing(side: number, show: (points: Point[]) => void, finish: (points: Point[]) => void): PanGesture {
+function tracing(
+  side: number,
+  show: (points: Point[]) => void,
+  finish: (points: Point[]) => void,
+): PanGesture {
   let points: Point[] = [];
   const reach = ({ x, y }: { x: number; y: number }): void => {
     points = extended(points, toPoint(x, y, side));
@@ -55,18 +79,34 @@ type Props = {
 export function Pad({ field, strokes, pen, onStroke }: Props): ReactNode {
   const [side, setSide] = useState(0);
   const [live, setLive] = useState<Point[]>([]);
-  const gesture = useMemo(() => tracing(side, setLive, (points) => onStroke({ ...pen, points })), [side, pen, onStroke]);
+  const gesture = useMemo(
+    () => tracing(side, setLive, (points) => onStroke({ ...pen, points })),
+    [side, pen, onStroke],
+  );
   return (
     <GestureHandlerRootView style={styles.fill}>
-      <View style={styles.room} onLayout={({ nativeEvent: { layout } }) => setSide(Math.min(layout.width, layout.height))}>
+      <View
+        style={styles.room}
+        onLayout={({ nativeEvent: { layout } }) =>
+          setSide(Math.min(layout.width, layout.height))
+        }
+      >
         {side > 0 && (
           <GestureDetector gesture={gesture}>
-            <View accessible collapsable={false} role="img" aria-label={`Field with ${strokes.length} ${strokes.length === 1 ? "stroke" : "strokes"}`} style={{ position: "absolute", width: side, height: side }}>
+            <View
+              accessible
+              collapsable={false}
+              role="img"
+              aria-label={`Field with ${strokes.length} ${strokes.length === 1 ? "stroke" : "strokes"}`}
+              style={{ position: "absolute", width: side, height: side }}
+            >
               <View style={styles.layer}>
                 <FieldDrawing field={field} />
               </View>
               <Layer strokes={strokes} />
-              <Layer strokes={live.length > 0 ? [{ ...pen, points: live }] : []} />
+              <Layer
+                strokes={live.length > 0 ? [{ ...pen, points: live }] : []}
+              />
             </View>
           </GestureDetector>
         )}

@@ -9,19 +9,38 @@ import type { Pen } from "./Pad";
 
 const widths = nibs.map(({ name, width }) => ({ label: name, value: width }));
 
-export function PenChoice({ pen, onChange }: { pen: Pen; onChange(pen: Pen): void }): ReactNode {
+export function PenChoice({
+  pen,
+  onChange,
+}: {
+  pen: Pen;
+  onChange(pen: Pen): void;
+}): ReactNode {
   return (
     <>
       <View role="radiogroup" aria-label="Colour" style={styles.inks}>
         {inks.map(({ name, color }) => (
-          <Touchable key={name} role="radio" aria-label={name} aria-checked={color === pen.color} onPress={() => onChange({ ...pen, color })} style={styles.ink}>
+          <Touchable
+            key={name}
+            role="radio"
+            aria-label={name}
+            aria-checked={color === pen.color}
+            onPress={() => onChange({ ...pen, color })}
+            style={styles.ink}
+          >
             <View style={[styles.swatch, { backgroundColor: color }]}>
               {color === pen.color && <Icon name="check" color={colors.page} />}
             </View>
           </Touchable>
         ))}
       </View>
-      <Segments<number> label="Width" hideLabel options={widths} value={pen.width} onChange={(width) => onChange({ ...pen, width })} />
+      <Segments<number>
+        label="Width"
+        hideLabel
+        options={widths}
+        value={pen.width}
+        onChange={(width) => onChange({ ...pen, width })}
+      />
     </>
   );
 }
@@ -29,5 +48,11 @@ export function PenChoice({ pen, onChange }: { pen: Pen; onChange(pen: Pen): voi
 const styles = StyleSheet.create({
   inks: { flexDirection: "row" },
   ink: { flex: 1, alignItems: "center" },
-  swatch: { width: 36, height: 36, borderRadius: radius.pill, alignItems: "center", justifyContent: "center" },
+  swatch: {
+    width: 36,
+    height: 36,
+    borderRadius: radius.pill,
+    alignItems: "center",
+    justifyContent: "center",
+  },
 });

@@ -10,21 +10,38 @@ import { useLeaveGuard } from "../../components/useLeaveGuard";
 import { Screen } from "../../components/Screen";
 import { ErrorText } from "../../components/Txt";
 import { useSeason, useWorkspace } from "../../workspace/hooks";
-import { canUndo, drawingOf, hasRoom, inks, nibs, stepDrawing } from "../drawing";
+import {
+  canUndo,
+  drawingOf,
+  hasRoom,
+  inks,
+  nibs,
+  stepDrawing,
+} from "../drawing";
 import { Pad, type Pen } from "./Pad";
 import { PenChoice } from "./PenChoice";
 
 export function PlanEditor({ plan }: { plan?: StrategyPlan }): ReactNode {
   const { engine } = useWorkspace();
   const season = useSeason(plan?.seasonId);
-  const [opened] = useState(() => ({ id: plan?.id ?? v4(), seen: plan ?? null, name: plan?.name ?? "", strokes: plan?.strokes ?? [] }));
+  const [opened] = useState(() => ({
+    id: plan?.id ?? v4(),
+    seen: plan ?? null,
+    name: plan?.name ?? "",
+    strokes: plan?.strokes ?? [],
+  }));
   const [drawing, step] = useReducer(stepDrawing, opened.strokes, drawingOf);
-  const [pen, setPen] = useState<Pen>({ color: inks[0].color, width: nibs[1].width });
+  const [pen, setPen] = useState<Pen>({
+    color: inks[0].color,
+    width: nibs[1].width,
+  });
   const [name, setName] = useState(opened.name);
   const [asking, setAsking] = useState<"save" | "delete">();
   const [full, setFull] = useState(false);
   const { strokes } = drawing;
-  const { question, leave } = useLeaveGuard(strokes !== opened.strokes || name !== opened.name);
+  const { question, leave } = useLeaveGuard(
+    strokes !== opened.strokes || name !== opened.name,
+  );
   const close = (): void => setAsking(undefined);
 
   const add = useCallback(
@@ -38,7 +55,12 @@ export function PlanEditor({ plan }: { plan?: StrategyPlan }): ReactNode {
 
   async function save(): Promise<void> {
     if (!name.trim()) throw new Error("Give the plan a name.");
-    await engine.save("plans", opened.id, { name: name.trim(), strokes }, opened.seen);
+    await engine.save(
+      "plans",
+      opened.id,
+      { name: name.trim(), strokes },
+      opened.seen,
+    );
     close();
     leave();
   }
@@ -47,33 +69,78 @@ export function PlanEditor({ plan }: { plan?: StrategyPlan }): ReactNode {
     <Screen
       title={plan?.name ?? "New plan"}
       scroll={false}
-      right={plan && <IconButton icon="delete" label="Delete plan" onPress={() => setAsking("delete")} />}
+      right={
+        plan && (
+          <IconButton
+            icon="delete"
+            label="Delete plan"
+            onPress={() => setAsking("delete")}
+          />
+        )
+      }
       footer={
         <>
-          <ErrorText>{full ? "This plan is full. Save it and start another." : undefined}</ErrorText>
+          <ErrorText>
+            {full ? "This plan is full. Save it and start another." : undefined}
+          </ErrorText>
           <PenChoice pen={pen} onChange={setPen} />
           <Row style={{ flexWrap: "wrap" }}>
-            <IconButton icon="undo" label="Undo" disabled={!canUndo(drawing)} onPress={() => step({ type: "undo" })} />
-            <IconButton icon="redo" label="Redo" disabled={drawing.future.length === 0} onPress={() => step({ type: "redo" })} />
-            <Button label="Clear" disabled={strokes.length === 0} onPress={() => step({ type: "clear" })} />
-            <Button variant="accent" label="Save" style={{ flexGrow: 1 }} onPress={() => setAsking("save")} />
+            <IconButton
+              icon="undo"
+              label="Undo"
+              disabled={!canUndo(drawing)}
+              onPress={() => step({ type: "undo" })}
+            />
+            <IconButton
+              icon="redo"
+              label="Redo"
+              disabled={drawing.future.length === 0}
+              onPress={() => step({ type: "redo" })}
+            />
+            <Button
+              label="Clear"
+              disabled={strokes.length === 0}
+              onPress={() => step({ type: "clear" })}
+            />
+            <Button
+              variant="accent"
+              label="Save"
+              style={{ flexGrow: 1 }}
+              onPress={() => setAsking("save")}
+            />
           </Row>
         </>
       }
     >
       {/* On iOS a stroke to the right would otherwise swipe the screen away. */}
       <Stack.Screen options={{ gestureEnabled: false }} />
-      <Pad field={season.fieldImage} strokes={strokes} pen={pen} onStroke={add} />
+      <Pad
+        field={season.fieldImage}
+        strokes={strokes}
+        pen={pen}
+        onStroke={add}
+      />
       {question}
       {asking === "save" && (
         <Dialog title="Save plan" onClose={close}>
-          <Field label="Plan name" autoFocus value={name} onChangeText={setName} />
+          <Field
+            label="Plan name"
+            autoFocus
+            value={name}
+            onChangeText={setName}
+          />
           <Button variant="accent" label="Save plan" onPress={save} />
           <Button label="Keep drawing" onPress={close} />
         </Dialog>
       )}
       {asking === "delete" && (
-        <Confirm title={`Delete ${opened.name}?`} message="It is deleted for the whole team." action="Delete" onConfirm={() => engine.remove("plans", opened.id).then(leave)} onClose={close} />
+        <Confirm
+          title={`Delete ${opened.name}?`}
+          message="It is deleted for the whole team."
+          action="Delete"
+          onConfirm={() => engine.remove("plans", opened.id).then(leave)}
+          onClose={close}
+        />
       )}
     </Screen>
   );

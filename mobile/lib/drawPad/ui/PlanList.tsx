@@ -6,19 +6,39 @@ import { ListScreen } from "../../components/Screen";
 import { useRecords, useSyncState } from "../../workspace/hooks";
 
 export function PlanList(): ReactNode {
-  const plans = [...useRecords("plans")].sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
+  const plans = [...useRecords("plans")].sort(
+    (a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt),
+  );
   const unsent = useSyncState((state) => state.unsent);
   return (
     <ListScreen
       title="Draw pad"
-      footer={<Button variant="accent" icon="add" label="New plan" onPress={() => router.push("/plans/new")} />}
+      footer={
+        <Button
+          variant="accent"
+          icon="add"
+          label="New plan"
+          onPress={() => router.push("/plans/new")}
+        />
+      }
       list={{
         data: plans,
         keyExtractor: ({ id }) => id,
         renderItem: ({ item }) => (
-          <ListRow title={item.name} detail={`Saved ${new Date(item.updatedAt).toLocaleString("en-US", { dateStyle: "medium", timeStyle: "short" })}`} unsent={unsent.has(item.id)} onPress={() => router.push(`/plans/${item.id}`)} />
+          <ListRow
+            title={item.name}
+            detail={`Saved ${new Date(item.updatedAt).toLocaleString("en-US", { dateStyle: "medium", timeStyle: "short" })}`}
+            unsent={unsent.has(item.id)}
+            onPress={() => router.push(`/plans/${item.id}`)}
+          />
         ),
-        ListEmptyComponent: <Empty icon="draw" title="No plans yet" hint="Sketch routes on the field and save them for your team." />,
+        ListEmptyComponent: (
+          <Empty
+            icon="draw"
+            title="No plans yet"
+            hint="Sketch routes on the field and save them for your team."
+          />
+        ),
       }}
     />
   );

@@ -1,4 +1,10 @@
-import { alliances, levelNames, levels, matchLabel, type ScheduledMatch } from "@toolbox/rules/records";
+import {
+  alliances,
+  levelNames,
+  levels,
+  matchLabel,
+  type ScheduledMatch,
+} from "@toolbox/rules/records";
 import { MINUTE } from "@toolbox/rules/schedule";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
@@ -20,10 +26,19 @@ import { useMatchForm } from "../useMatchForm";
 import { allianceNames } from "../words";
 import { ReminderNote, ReminderSwitch } from "./ReminderSwitch";
 
-const levelOptions = levels.map((value) => ({ value, label: levelNames[value] }));
-const allianceOptions = alliances.map((value) => ({ value, label: allianceNames[value] }));
+const levelOptions = levels.map((value) => ({
+  value,
+  label: levelNames[value],
+}));
+const allianceOptions = alliances.map((value) => ({
+  value,
+  label: allianceNames[value],
+}));
 
-function TimeField({ error, ...input }: DateTimeProps & { error?: string }): ReactNode {
+function TimeField({
+  error,
+  ...input
+}: DateTimeProps & { error?: string }): ReactNode {
   return (
     <View style={{ gap: space.label }}>
       <Txt kind="label">{`${input.label} time`}</Txt>
@@ -36,11 +51,14 @@ function TimeField({ error, ...input }: DateTimeProps & { error?: string }): Rea
 export function MatchEditor({ match }: { match?: ScheduledMatch }): ReactNode {
   const { engine } = useWorkspace();
   const now = useNow(5000);
-  const { form, change, errors, dirty, times, remind, setRemind, save } = useMatchForm(match, now);
+  const { form, change, errors, dirty, times, remind, setRemind, save } =
+    useMatchForm(match, now);
   const { question, leave } = useLeaveGuard(dirty);
   const asking = useAction();
   const [deleting, setDeleting] = useState(false);
-  const typed = (name: "eventName" | "matchNumber" | "partners" | "opponents") => ({
+  const typed = (
+    name: "eventName" | "matchNumber" | "partners" | "opponents",
+  ) => ({
     value: form[name],
     error: errors[name],
     onChangeText: (text: string) => change({ [name]: text }),
@@ -48,22 +66,86 @@ export function MatchEditor({ match }: { match?: ScheduledMatch }): ReactNode {
   return (
     <Screen
       title={match ? `Edit ${matchLabel(match)}` : "Add match"}
-      right={match && <IconButton icon="delete" label="Delete match" onPress={() => setDeleting(true)} />}
-      footer={<Button variant="accent" label="Save" onPress={() => save().then(leave)} />}
+      right={
+        match && (
+          <IconButton
+            icon="delete"
+            label="Delete match"
+            onPress={() => setDeleting(true)}
+          />
+        )
+      }
+      footer={
+        <Button
+          variant="accent"
+          label="Save"
+          onPress={() => save().then(leave)}
+        />
+      }
     >
       <Field label="Event" {...typed("eventName")} />
-      <Segments label="Round" options={levelOptions} value={form.level} onChange={(level) => change({ level })} />
-      <Field label="Match number" inputMode="numeric" {...typed("matchNumber")} />
-      <Segments label="Alliance" options={allianceOptions} value={form.alliance} onChange={(alliance) => change({ alliance })} />
-      <Field label="Partners" keyboardType="numbers-and-punctuation" placeholder="Team number" {...typed("partners")} />
-      <Field label="Opponents" keyboardType="numbers-and-punctuation" placeholder="Team numbers, with a comma between" {...typed("opponents")} />
-      <TimeField label="Start" value={form.startTime} error={errors.startTime} onChange={(startTime) => change({ startTime })} />
-      {times?.lateMinutes ? <Txt>{`Enter times as scheduled. The event’s delay of ${times.lateMinutes} min is added to them.`}</Txt> : null}
-      <CheckRow label="Set a time to queue" checked={form.queueTime !== undefined} onChange={(on) => change({ queueTime: on ? form.startTime - 10 * MINUTE : undefined })} />
+      <Segments
+        label="Round"
+        options={levelOptions}
+        value={form.level}
+        onChange={(level) => change({ level })}
+      />
+      <Field
+        label="Match number"
+        inputMode="numeric"
+        {...typed("matchNumber")}
+      />
+      <Segments
+        label="Alliance"
+        options={allianceOptions}
+        value={form.alliance}
+        onChange={(alliance) => change({ alliance })}
+      />
+      <Field
+        label="Partners"
+        keyboardType="numbers-and-punctuation"
+        placeholder="Team number"
+        {...typed("partners")}
+      />
+      <Field
+        label="Opponents"
+        keyboardType="numbers-and-punctuation"
+        placeholder="Team numbers, with a comma between"
+        {...typed("opponents")}
+      />
+      <TimeField
+        label="Start"
+        value={form.startTime}
+        error={errors.startTime}
+        onChange={(startTime) => change({ startTime })}
+      />
+      {times?.lateMinutes ? (
+        <Txt>{`Enter times as scheduled. The event’s delay of ${times.lateMinutes} min is added to them.`}</Txt>
+      ) : null}
+      <CheckRow
+        label="Set a time to queue"
+        checked={form.queueTime !== undefined}
+        onChange={(on) =>
+          change({ queueTime: on ? form.startTime - 10 * MINUTE : undefined })
+        }
+      />
       {form.queueTime !== undefined && (
-        <TimeField label="Queue" value={form.queueTime} error={errors.queueTime} onChange={(queueTime) => change({ queueTime })} />
+        <TimeField
+          label="Queue"
+          value={form.queueTime}
+          error={errors.queueTime}
+          onChange={(queueTime) => change({ queueTime })}
+        />
       )}
-      <ReminderSwitch label="Remind me" match={times} now={now} on={remind} onChange={(on) => asking.run(async () => setRemind(on && (await allowReminders())))} />
+      <ReminderSwitch
+        label="Remind me"
+        match={times}
+        now={now}
+        on={remind}
+        onChange={(on) =>
+          asking.run(async () => setRemind(on && (await allowReminders())))
+        }
+      />
       <ErrorText>{asking.error}</ErrorText>
       <ReminderNote />
       {question}
@@ -72,7 +154,9 @@ export function MatchEditor({ match }: { match?: ScheduledMatch }): ReactNode {
           title={`Delete ${matchLabel(match)}?`}
           message="It leaves the schedule for the whole team, and its reminder is cancelled."
           action="Delete"
-          onConfirm={() => engine.remove("scheduled-matches", match.id).then(leave)}
+          onConfirm={() =>
+            engine.remove("scheduled-matches", match.id).then(leave)
+          }
           onClose={() => setDeleting(false)}
         />
       )}

@@ -17,9 +17,17 @@ import { allianceNames, joined, teamsOf, timesOf } from "../words";
 import { ReminderNote, ReminderSwitch } from "./ReminderSwitch";
 import { RunningLate } from "./RunningLate";
 
-function MatchRow({ match, now }: { match: ScheduledMatch; now: number }): ReactNode {
+function MatchRow({
+  match,
+  now,
+}: {
+  match: ScheduledMatch;
+  now: number;
+}): ReactNode {
   const session = useWorkspace();
-  const on = useStore(reminderSwitches(session), (state) => state.on.includes(match.id));
+  const on = useStore(reminderSwitches(session), (state) =>
+    state.on.includes(match.id),
+  );
   const unsent = useSyncState((state) => state.unsent.has(match.id));
   const { run, error } = useAction();
   const past = isPast(match, now);
@@ -27,14 +35,29 @@ function MatchRow({ match, now }: { match: ScheduledMatch; now: number }): React
     <View style={styles.row}>
       <ListRow
         title={joined([matchLabel(match), match.eventName, past && "Played"])}
-        detail={[timesOf(match, now), teamsOf(match)].filter(Boolean).join("\n")}
-        right={<Badge label={allianceNames[match.alliance]} alliance={past ? undefined : match.alliance} />}
+        detail={[timesOf(match, now), teamsOf(match)]
+          .filter(Boolean)
+          .join("\n")}
+        right={
+          <Badge
+            label={allianceNames[match.alliance]}
+            alliance={past ? undefined : match.alliance}
+          />
+        }
         dim={past}
         unsent={unsent}
         onPress={() => router.push(`/schedule/${match.id}`)}
       />
       {!past && (
-        <ReminderSwitch label={`Remind me of ${matchLabel(match)}`} match={match} now={now} on={on} onChange={(wanted) => run(() => switchReminder(session, match.id, wanted))} />
+        <ReminderSwitch
+          label={`Remind me of ${matchLabel(match)}`}
+          match={match}
+          now={now}
+          on={on}
+          onChange={(wanted) =>
+            run(() => switchReminder(session, match.id, wanted))
+          }
+        />
       )}
       <ErrorText>{error}</ErrorText>
     </View>
@@ -47,18 +70,32 @@ export function MatchSchedule(): ReactNode {
   return (
     <ListScreen
       title="Match schedule"
-      footer={<Button variant="accent" icon="add" label="Add match" onPress={() => router.push("/schedule/new")} />}
+      footer={
+        <Button
+          variant="accent"
+          icon="add"
+          label="Add match"
+          onPress={() => router.push("/schedule/new")}
+        />
+      }
       list={{
         data: inScheduleOrder(matches, now),
         keyExtractor: ({ id }) => id,
         renderItem: ({ item }) => <MatchRow match={item} now={now} />,
-        ListHeaderComponent: matches.length > 0 ? (
-          <View style={styles.header}>
-            <RunningLate matches={matches} now={now} />
-            <ReminderNote />
-          </View>
-        ) : null,
-        ListEmptyComponent: <Empty icon="calendar_month" title="No matches yet" hint="Add your team’s matches to get a countdown on Home and a reminder to queue." />,
+        ListHeaderComponent:
+          matches.length > 0 ? (
+            <View style={styles.header}>
+              <RunningLate matches={matches} now={now} />
+              <ReminderNote />
+            </View>
+          ) : null,
+        ListEmptyComponent: (
+          <Empty
+            icon="calendar_month"
+            title="No matches yet"
+            hint="Add your team’s matches to get a countdown on Home and a reminder to queue."
+          />
+        ),
       }}
     />
   );

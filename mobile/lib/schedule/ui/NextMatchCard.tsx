@@ -14,12 +14,22 @@ export function NextMatchCard(): ReactNode {
   const open = (): void => router.push("/schedule");
   return match ? (
     <ListRow
-      left={<Badge label={allianceNames[match.alliance]} alliance={match.alliance} />}
+      left={
+        <Badge
+          label={allianceNames[match.alliance]}
+          alliance={match.alliance}
+        />
+      }
       title={`Next: ${matchLabel(match)} in ${countdown(expectedStart(match) - now)}`}
       detail={timesOf(match, now)}
       onPress={open}
     />
   ) : (
-    <ListRow left={<Icon name="flag" />} title="No matches coming up" detail="Add yours to get a countdown." onPress={open} />
+    <ListRow
+      left={<Icon name="flag" />}
+      title="No matches coming up"
+      detail="Add yours to get a countdown."
+      onPress={open}
+    />
   );
 }

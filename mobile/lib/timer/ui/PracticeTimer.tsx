@@ -33,13 +33,15 @@ export function PracticeTimer(): ReactNode {
   if (!timer.loaded) return <Screen title="Timer">{null}</Screen>;
 
   const { from, to } = timerSpan(season, mode);
-  const share = (at: number): `${number}%` => `${(100 * (at - from)) / (to - from || 1)}%`;
+  const share = (at: number): `${number}%` =>
+    `${(100 * (at - from)) / (to - from || 1)}%`;
   const next = timer.cues.find(({ at }) => at > elapsed);
   const color = periodColors[period];
   const running = status === "running";
   const notes = {
     ready: "Turn the volume up to hear the field sounds.",
-    running: next && `Next: ${next.label}, in ${formatClock(next.at - elapsed)}`,
+    running:
+      next && `Next: ${next.label}, in ${formatClock(next.at - elapsed)}`,
     paused: "Paused",
     finished: "Reset for another run.",
   };
@@ -48,7 +50,12 @@ export function PracticeTimer(): ReactNode {
       title="Timer"
       footer={
         <Row>
-          <Button label="Reset" icon="restart_alt" disabled={status === "ready"} onPress={() => timer.reset(mode)} />
+          <Button
+            label="Reset"
+            icon="restart_alt"
+            disabled={status === "ready"}
+            onPress={() => timer.reset(mode)}
+          />
           <Button
             variant="accent"
             label={running ? "Pause" : status === "paused" ? "Resume" : "Start"}
@@ -60,12 +67,24 @@ export function PracticeTimer(): ReactNode {
         </Row>
       }
     >
-      <Segments label="Mode" hideLabel options={modes} value={mode} onChange={(chosen) => chosen !== mode && timer.reset(chosen)} />
+      <Segments
+        label="Mode"
+        hideLabel
+        options={modes}
+        value={mode}
+        onChange={(chosen) => chosen !== mode && timer.reset(chosen)}
+      />
       <View style={styles.face}>
         <Txt kind="title" center role="status" color={color}>
           {status === "finished" ? "Time is up" : periodNames[period]}
         </Txt>
-        <Txt kind="count" center role="timer" allowFontScaling={false} style={styles.clock}>
+        <Txt
+          kind="count"
+          center
+          role="timer"
+          allowFontScaling={false}
+          style={styles.clock}
+        >
           {formatClock(timer.clock)}
         </Txt>
         <View aria-hidden style={styles.track}>
@@ -85,6 +104,17 @@ const styles = StyleSheet.create({
   main: { flex: 1 },
   face: { flexGrow: 1, justifyContent: "center", gap: space.groups },
   clock: { fontSize: 104 },
-  track: { height: 12, flexDirection: "row", overflow: "hidden", borderRadius: radius.pill, backgroundColor: colors.neutral.rest },
-  mark: { position: "absolute", width: 2, height: "100%", backgroundColor: colors.page },
+  track: {
+    height: 12,
+    flexDirection: "row",
+    overflow: "hidden",
+    borderRadius: radius.pill,
+    backgroundColor: colors.neutral.rest,
+  },
+  mark: {
+    position: "absolute",
+    width: 2,
+    height: "100%",
+    backgroundColor: colors.page,
+  },
 });

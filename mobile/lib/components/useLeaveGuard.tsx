@@ -1,0 +1,38 @@
+import { useNavigation } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { useEffect, useState, type ReactNode } from "react";
+import { Confirm } from "./Dialog";
+import { goBack } from "./Screen";
+
+type Guard = {
+  /** Render this: it is the dialog, while one is needed. */
+  question: ReactNode;
+  /** Goes back without asking, after a save or a delete. */
+  leave(): void;
+};
+
+/** Asks before a screen with unsaved changes is left. */
+export function useLeaveGuard(dirty: boolean): Guard {
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState(false);
+  const [proceed, setProceed] = useState<() => void>();
+  usePreventRemove(dirty && !leaving, ({ data }) =>
+    setProceed(() => () => navigation.dispatch(data.action)),
+  );
+  useEffect(() => {
+    if (leaving) goBack();
+  }, [leaving]);
+  return {
+    leave: () => setLeaving(true),
+    question: proceed && (
+      <Confirm
+        title="Discard changes?"
+        message="They haven’t been saved."
+        action="Discard"
+        cancel="Keep editing"
+        onConfirm={proceed}
+        onClose={() => setProceed(undefined)}
+      />
+    ),
+  };
+}

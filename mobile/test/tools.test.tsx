@@ -1,0 +1,120 @@
+import axios from "axios";
+import { setAudioModeAsync } from "expo-audio";
+import {
+  act,
+  fireEvent,
+  renderRouter,
+  screen,
+  waitFor,
+} from "expo-router/testing-library";
+import { v4 } from "uuid";
+import { useAccount } from "../lib/storage/account";
+import { usePreferences } from "../lib/storage/preferences";
+import { acceptSignIn, useSession } from "../lib/workspace/session";
+import { phone } from "./notifications";
+
+const mockPlay = jest.fn();
+jest.mock("expo-audio", () => ({
+  setAudioModeAsync: jest.fn(async () => {}),
+  createAudioPlayer: () => ({
+    seekTo: async () => {},
+    play: mockPlay,
+    release() {},
+  }),
+}));
+
+const MINUTE = 60_000;
+const slowly = { timeout: 30_000 };
+const press = async (role, name) =>
+  fireEvent.press(await screen.findByRole(role, { name }, slowly));
+const pending = () =>
+  [...phone.pending.values()].map(({ trigger }) => trigger.date);
+const engine = () => useSession.getState().open.engine;
+
+/** Starts the app offline at `initialUrl`, in a new workspace. */
+async function launch(initialUrl) {
+  axios.defaults.adapter = () => Promise.reject(new Error("No signal"));
+  const workspace = {
+    id: v4(),
+    teamNumber: 4321,
+    teamName: "Test",
+    seasonId: "biobuzz-2026",
+  };
+  await acceptSignIn({ token: "token", user: { id: v4() } });
+  await useAccount.keep({ workspaces: [workspace], workspaceId: workspace.id });
+  useSession.setState({ started: false, open: undefined });
+  renderRouter(
+    {
+      _layout: require("../app/_layout"),
+      index: require("../app/index"),
+      timer: require("../app/timer"),
+      "plans/[id]": require("../app/plans/[id]"),
+      "schedule/index": require("../app/schedule/index"),
+      "schedule/[id]": require("../app/schedule/[id]"),
+    },
+    { initialUrl },
+  );
+  await screen.findByRole("button", { name: "Back" }, slowly);
+}
+
+async function matchIn(minutes) {
+  const [id, start] = [v4(), Date.now() + minutes * MINUTE];
+  await act(() =>
+    engine().save("scheduled-matches", id, {
+      matchNumber: 5,
+      alliance: "red",
+      startTime: new Date(start).toISOString(),
+    }),
+  );
+  return { id, start };
+}
+
+beforeEach(() =>
+  Object.assign(phone, { status: "undetermined", answer: "granted" }),
+);
+afterEach(() => engine().close());
+
+test("check 11: the phone holds one reminder, which follows edits and goes with its match", async () => {
+  await launch("/schedule");
+  const { id, start } = await matchIn(20);
+  await press("switch", "Remind me of Q5");
+  await waitFor(() => expect(pending()).toEqual([start - 15 * MINUTE]));
+
+  await act(() => engine().patch("scheduled-matches", id, { lateMinutes: 25 }));
+  await waitFor(() => expect(pending()).toEqual([start + 10 * MINUTE]));
+  await act(() => usePreferences.keep({ reminderLeadMinutes: 5 }));
+  await waitFor(() => expect(pending()).toEqual([start + 20 * MINUTE]));
+
+  await press("button", /Q5/);
+  await press("button", "Delete match");
+  await press("button", "Delete");
+  await waitFor(() => expect(pending()).toEqual([]));
+});
+
+test("a refused permission disables the switch and says how to allow it", async () => {
+  phone.answer = "denied";
+  await launch("/schedule");
+  await matchIn(20);
+  await press("switch", "Remind me of Q5");
+  await screen.findByText(/Allow them in your phone’s Settings/);
+  expect(screen.getByRole("switch")).toBeDisabled();
+  expect(pending()).toEqual([]);
+});
+
+test("check 9: the timer sounds on a silenced phone, and is right after 40 s asleep", async () => {
+  await launch("/timer");
+  await press("button", "Start");
+  const started = Date.now();
+  await waitFor(() => expect(mockPlay).toHaveBeenCalledTimes(1));
+  jest.setSystemTime(started + 40_000);
+  await screen.findByText("1:58");
+  expect(mockPlay).toHaveBeenCalledTimes(1);
+  expect(setAudioModeAsync.mock.calls[0][0].playsInSilentMode).toBe(true);
+});
+
+test("a plan isn't saved without a name", async () => {
+  await launch("/plans/new");
+  await press("button", "Save");
+  await press("button", "Save plan");
+  expect(await screen.findByText("Give the plan a name.")).toBeTruthy();
+});

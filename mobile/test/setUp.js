@@ -17,3 +17,8 @@ jest.mock("expo-secure-store", () => {
   };
 });
 jest.mock("expo-notifications", () => require("./notifications"));
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: require("react-native").View,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));

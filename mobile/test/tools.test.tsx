@@ -25,8 +25,10 @@ jest.mock("expo-audio", () => ({
 
 const MINUTE = 60_000;
 const slowly = { timeout: 30_000 };
-const press = async (role, name) =>
-  fireEvent.press(await screen.findByRole(role, { name }, slowly));
+const press = async (role, name) => {
+  const control = await screen.findByRole(role, { name }, slowly);
+  await act(async () => fireEvent.press(control));
+};
 const pending = () =>
   [...phone.pending.values()].map(({ trigger }) => trigger.date);
 const engine = () => useSession.getState().open.engine;

@@ -11,17 +11,17 @@ const emailSchema = z
   .toLowerCase()
   .max(254)
   .check(z.email("Enter an email address such as name@school.org."));
+const nameText = z
+  .string()
+  .trim()
+  .regex(/^[^\u0000-\u001f]*$/, "Use one line of plain text.");
 const passwordText = z.string().max(200, "Use at most 200 characters.");
 export const passwordSchema = passwordText.min(8, "Use at least 8 characters.");
 
 export const signUpSchema = z.object({
   email: emailSchema,
   password: passwordSchema,
-  displayName: z
-    .string()
-    .trim()
-    .max(60, "Use at most 60 characters.")
-    .optional(),
+  displayName: nameText.max(60, "Use at most 60 characters.").optional(),
 });
 export const signInSchema = z.object({
   email: emailSchema,
@@ -40,9 +40,7 @@ export type SignedIn = z.infer<typeof signedInSchema>;
 /** Leaves out both halves of 0/O, 1/I/L, 2/Z, 5/S and 8/B, and 6, which passes for G. */
 export const joinCodeAlphabet = "ACDEFGHJKMNPQRTUVWXY3479";
 
-const teamNameSchema = z
-  .string()
-  .trim()
+const teamNameSchema = nameText
   .min(1, "Enter your team's name.")
   .max(100, "Use at most 100 characters.");
 export const newWorkspaceSchema = z.object({

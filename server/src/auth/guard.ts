@@ -1,0 +1,73 @@
+import { idSchema } from "@toolbox/rules/records";
+import type { FastifyInstance } from "fastify";
+import type { Db, Tables, WorkspaceRow } from "../db/tables";
+import { HttpError } from "../http/errors";
+import { noAccess, requireCaptain } from "../workspaces/access";
+import { dayMs, hashToken, sessionLifeMs } from "./sessions";
+
+export type Access = "public" | "captain";
+
+export type Caller = Tables["server"] & {
+  userId: string;
+  tokenHash: string;
+  /** On a route with `:workspaceId`: that workspace, as it was when the request arrived. */
+  workspace: WorkspaceRow;
+};
+
+export function signedOut(): HttpError {
+  return new HttpError(401, "signed_out", "Sign in to continue.", {
+    "www-authenticate": "Bearer",
+  });
+}
+
+/** One query answers all that an empty poll asks: who, whether a member, and what has changed. */
+function lookUp(db: Db, tokenHash: string, workspaceId: string) {
+  return db
+    .selectFrom("sessions")
+    .crossJoin("server")
+    .leftJoin("memberships", (join) =>
+      join
+        .onRef("memberships.userId", "=", "sessions.userId")
+        .on("memberships.workspaceId", "=", workspaceId),
+    )
+    .leftJoin("workspaces", "workspaces.id", "memberships.workspaceId")
+    .select(["sessions.userId", "usedAt", "epoch", "seasonsVersion"])
+    .selectAll("workspaces")
+    .where("tokenHash", "=", tokenHash)
+    .executeTakeFirst();
+}
+
+/** Checks each request's token and membership before its body is read. A route has to opt out. */
+export function guardRoutes(app: FastifyInstance): void {
+  const { db } = app;
+  app.decorateRequest("caller");
+  app.addHook("onRequest", async (request) => {
+    const { access } = request.routeOptions.config;
+    if (access === "public" || request.is404) return;
+
+    const token = /^Bearer +(\S+)$/i.exec(
+      request.headers.authorization ?? "",
+    )?.[1];
+    if (!token) throw signedOut();
+    const tokenHash = hashToken(token);
+    const named = (request.params as { workspaceId?: string }).workspaceId;
+    const workspaceId =
+      named === undefined ? "" : (idSchema.safeParse(named).data ?? "");
+    const found = await lookUp(db, tokenHash, workspaceId);
+    const now = Date.now();
+    if (!found || found.usedAt < now - sessionLifeMs) throw signedOut();
+
+    const { userId, usedAt, epoch, seasonsVersion, ...joined } = found;
+    const workspace = joined as WorkspaceRow;
+    if (usedAt < now - dayMs)
+      await db
+        .updateTable("sessions")
+        .set({ usedAt: now })
+        .where("tokenHash", "=", tokenHash)
+        .execute();
+    if (named !== undefined && joined.id === null)
+      throw await noAccess(db, workspaceId);
+    if (access === "captain") requireCaptain(workspace, userId);
+    request.caller = { userId, tokenHash, epoch, seasonsVersion, workspace };
+  });
+}

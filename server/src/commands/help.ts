@@ -1,0 +1,26 @@
+export const help = `Usage: robotics-toolbox [command]
+
+Commands:
+  serve                  Serve the API and the web app (the default)
+  season add FILE        Check a season's JSON, then add or correct that season
+  backup [FILE]          Copy all data to one new file
+  restore FILE           Replace all data with a backup, keeping a copy of what was there
+  reset-password EMAIL   Give an account a new password, and print it
+    --stdin              Read the new password from standard input instead
+  --help, --version
+
+Every command can run while the server does.
+
+Settings (environment variables):
+  PORT                 4321; 0 picks a free port
+  HOST                 127.0.0.1; 0.0.0.0 lets other devices connect
+  DATA_DIR             ./data
+  DATABASE_URL         postgres://user:password@host/database, in place of SQLite
+  TLS_CERT, TLS_KEY    PEM files, to serve HTTPS
+  TRUST_PROXY          Addresses or ranges of your reverse proxy, or "loopback"
+  ALLOW_ORIGINS        Other web origins that may call the API
+  WORKSPACE_LIMIT_MB   1000
+  NEWS_FEED_URL        The RSS feed to relay
+  DOCUMENTS_FILE       A JSON list of { id, title, url }
+  WEB_DIR              The web app to serve, in place of the built-in one
+  LOG_LEVEL            silent, error, warn (the default) or info`;

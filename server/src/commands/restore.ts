@@ -1,0 +1,104 @@
+import { randomUUID } from "node:crypto";
+import { chmod, copyFile, mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { sql } from "kysely";
+import {
+  copiedTables,
+  copyTables,
+  countOf,
+  describeContents,
+} from "../db/copy";
+import { lockTables } from "../db/engine";
+import { migrate } from "../db/migrations";
+import {
+  describeLocation,
+  makeDataDir,
+  withDatabase,
+  type Location,
+} from "../db/open";
+import { connectSqlite } from "../db/sqlite";
+import type { Db } from "../db/tables";
+import { PlainError, reasonOf } from "../plainError";
+import { storeShippedSeasons } from "../seasons/store";
+import { datedName, writeBackup } from "./backup";
+
+/** Checks a scratch copy of the backup and brings it up to this release. The file itself is only read. */
+async function openBackup(file: string, scratch: string): Promise<Db> {
+  let db: Db | undefined;
+  try {
+    await copyFile(file, scratch);
+    await chmod(scratch, 0o600);
+    db = await connectSqlite(scratch, "delete");
+    const { rows } = await sql<{
+      integrity_check: string;
+    }>`pragma integrity_check(1)`.execute(db);
+    if (rows[0]?.integrity_check !== "ok")
+      throw new Error("the file is damaged.");
+    if (
+      !(await db.introspection.getTables()).some(
+        ({ name }) => name === "schemaVersion",
+      )
+    )
+      throw new Error("it is not a robotics-toolbox backup.");
+    await migrate(db);
+    await storeShippedSeasons(db);
+    return db;
+  } catch (error) {
+    await db?.destroy();
+    throw new PlainError(`Can't restore ${file}: ${reasonOf(error)}`);
+  }
+}
+
+function replaceAll(db: Db, source: Db, location: Location): Promise<string> {
+  return db.transaction().execute(async (trx) => {
+    // Workspaces first, as every other transaction takes them.
+    await lockTables(trx, ["workspaces", ...copiedTables]);
+    const lines = [
+      `Restored ${describeLocation(location)} (${await describeContents(source)}).`,
+    ];
+    const hasAddedSeason = await trx
+      .selectFrom("seasons")
+      .select("id")
+      .where("source", "=", "added")
+      .executeTakeFirst();
+    if (hasAddedSeason || (await countOf(trx, "users")) > 0) {
+      makeDataDir(location.dataDir);
+      const previous = join(location.dataDir, datedName("before-restore"));
+      await writeBackup(trx, previous);
+      lines.push(
+        `What it held before is in ${previous}; restore that file to undo this.`,
+      );
+    }
+    await copyTables(source, trx);
+    await trx
+      .updateTable("server")
+      .set({ epoch: randomUUID(), seasonsVersion: randomUUID() })
+      .execute();
+    return [
+      ...lines,
+      "Phones will send what the backup lacks when they next connect.",
+    ].join("\n");
+  });
+}
+
+/** Replaces the database, all or nothing, after saving what it held. The new epoch tells phones. */
+export async function restore(
+  location: Location,
+  file: string,
+): Promise<string> {
+  const folder = await mkdtemp(join(tmpdir(), "toolbox-restore-"));
+  let source: Db | undefined;
+  try {
+    const opened = (source = await openBackup(
+      file,
+      join(folder, "backup.sqlite"),
+    ));
+    return await withDatabase(location, (db) =>
+      replaceAll(db, opened, location),
+    );
+  } finally {
+    await source?.destroy();
+    await rm(folder, { recursive: true, force: true });
+  }
+}

@@ -1,0 +1,63 @@
+import type { CollectionName } from "@toolbox/rules/records";
+import type { Kysely } from "kysely";
+
+/** Times are milliseconds since 1970, which both engines store and compare alike. */
+export interface Tables {
+  schemaVersion: { version: number };
+  /** One row. */
+  server: { epoch: string; seasonsVersion: string };
+  seasons: {
+    id: string;
+    body: string;
+    /** A shipped season follows each release; an added one stays as it was added. */
+    source: "shipped" | "added";
+    createdAt: number;
+  };
+  users: {
+    id: string;
+    email: string;
+    displayName: string;
+    passwordHash: string;
+    createdAt: number;
+  };
+  sessions: { tokenHash: string; userId: string; usedAt: number };
+  workspaces: {
+    id: string;
+    teamNumber: number;
+    teamName: string;
+    joinCode: string;
+    ownerId: string;
+    seasonId: string;
+    createdAt: number;
+    /** The latest `syncedAt` handed out. */
+    stamp: number;
+    /** What its records and photos take up. */
+    bytes: number;
+  };
+  deletedWorkspaces: { id: string; deletedAt: number };
+  memberships: { workspaceId: string; userId: string; joinedAt: number };
+  records: {
+    workspaceId: string;
+    collection: CollectionName;
+    id: string;
+    /** The id that a client made up for a record whose id comes from a natural key. */
+    alias: string | null;
+    seasonId: string;
+    syncedAt: number;
+    bytes: number;
+    /** The record's JSON, exactly as it is sent. */
+    body: string;
+  };
+  media: {
+    workspaceId: string;
+    id: string;
+    createdAt: number;
+    bytes: number;
+    image: Buffer;
+  };
+  rateLimits: { key: string; count: number; endsAt: number };
+}
+
+/** The database, or a transaction on it. */
+export type Db = Kysely<Tables>;
+export type WorkspaceRow = Tables["workspaces"];

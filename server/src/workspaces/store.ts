@@ -1,0 +1,170 @@
+import { randomUUID } from "node:crypto";
+import type {
+  NewWorkspace,
+  Workspace,
+  WorkspacePatch,
+} from "@toolbox/rules/api";
+import { defaultSeasonId } from "@toolbox/rules/season";
+import type { Db, WorkspaceRow } from "../db/tables";
+import { HttpError } from "../http/errors";
+import {
+  changeWorkspace,
+  isMember,
+  requireCaptain,
+  type Actor,
+} from "./access";
+import { unusedJoinCode } from "./joinCodes";
+
+export const workspacesPerCaptain = 50;
+
+export function toWorkspace({
+  stamp,
+  bytes,
+  createdAt,
+  ...fields
+}: WorkspaceRow): Workspace {
+  return { ...fields, createdAt: new Date(createdAt).toISOString() };
+}
+
+async function requireSeason(db: Db, id: string): Promise<void> {
+  const season = await db
+    .selectFrom("seasons")
+    .select("id")
+    .where("id", "=", id)
+    .executeTakeFirst();
+  if (!season)
+    throw new HttpError(
+      422,
+      "unknown_season",
+      `seasonId: there is no season "${id}".`,
+    );
+}
+
+export async function listWorkspaces(
+  db: Db,
+  userId: string,
+): Promise<Workspace[]> {
+  const rows = await db
+    .selectFrom("memberships")
+    .innerJoin("workspaces", "id", "workspaceId")
+    .selectAll("workspaces")
+    .where("userId", "=", userId)
+    .orderBy("joinedAt")
+    .orderBy("id")
+    .execute();
+  return rows.map(toWorkspace);
+}
+
+export function createWorkspace(
+  db: Db,
+  ownerId: string,
+  { teamNumber, teamName, seasonId = defaultSeasonId }: NewWorkspace,
+): Promise<Workspace> {
+  return db.transaction().execute(async (trx) => {
+    await requireSeason(trx, seasonId);
+    const captained = await trx
+      .selectFrom("workspaces")
+      .select("id")
+      .where("ownerId", "=", ownerId)
+      .execute();
+    if (captained.length >= workspacesPerCaptain)
+      throw new HttpError(
+        422,
+        "too_many_workspaces",
+        `You can captain ${workspacesPerCaptain} workspaces. Delete one first.`,
+      );
+    const now = Date.now();
+    const workspace = await trx
+      .insertInto("workspaces")
+      .values({
+        id: randomUUID(),
+        teamNumber,
+        teamName,
+        joinCode: await unusedJoinCode(trx),
+        ownerId,
+        seasonId,
+        createdAt: now,
+        stamp: now,
+        bytes: 0,
+      })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    await trx
+      .insertInto("memberships")
+      .values({ workspaceId: workspace.id, userId: ownerId, joinedAt: now })
+      .execute();
+    return toWorkspace(workspace);
+  });
+}
+
+export function patchWorkspace(
+  db: Db,
+  actor: Actor,
+  patch: WorkspacePatch,
+): Promise<Workspace> {
+  return changeWorkspace(db, actor, async (trx, workspace) => {
+    requireCaptain(workspace, actor.userId);
+    const {
+      seasonId = workspace.seasonId,
+      ownerId = workspace.ownerId,
+      teamName,
+      teamNumber,
+    } = patch;
+    await requireSeason(trx, seasonId);
+    if (!(await isMember(trx, { ...actor, userId: ownerId })))
+      throw new HttpError(
+        422,
+        "invalid",
+        "ownerId: the new captain must be a member of this workspace.",
+      );
+    return toWorkspace(
+      await trx
+        .updateTable("workspaces")
+        .set({ seasonId, ownerId, teamName, teamNumber })
+        .where("id", "=", workspace.id)
+        .returningAll()
+        .executeTakeFirstOrThrow(),
+    );
+  });
+}
+
+/** Its members, records and photos go with it. Only the id stays, to tell phones what happened. */
+export async function eraseWorkspace(trx: Db, id: string): Promise<void> {
+  await trx.deleteFrom("workspaces").where("id", "=", id).execute();
+  await trx
+    .insertInto("deletedWorkspaces")
+    .values({ id, deletedAt: Date.now() })
+    .execute();
+}
+
+export function deleteWorkspace(db: Db, actor: Actor): Promise<void> {
+  return changeWorkspace(db, actor, (trx, workspace) => {
+    requireCaptain(workspace, actor.userId);
+    return eraseWorkspace(trx, workspace.id);
+  });
+}
+
+export async function countBytes(
+  trx: Db,
+  workspaceId: string,
+  added: number,
+): Promise<void> {
+  await trx
+    .updateTable("workspaces")
+    .set((row) => ({ bytes: row("bytes", "+", added) }))
+    .where("id", "=", workspaceId)
+    .execute();
+}
+
+export function requireRoom(
+  workspace: WorkspaceRow,
+  added: number,
+  limit: number,
+): void {
+  if (added > 0 && workspace.bytes + added > limit)
+    throw new HttpError(
+      413,
+      "storage_full",
+      `This workspace has used its ${limit / 1e6} MB. Ask whoever runs the server to raise the limit.`,
+    );
+}

@@ -1,0 +1,103 @@
+import { mkdirSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { brotliCompressSync } from "node:zlib";
+import { expect, test } from "vitest";
+import { emptyStorage, password, testServer } from "./support";
+
+test("the web app is served compressed, cached by name, under a strict policy", async () => {
+  const env = await emptyStorage();
+  const webDir = join(env.DATA_DIR, "web");
+  const script = `entry-${"0a".repeat(16)}.js`;
+  mkdirSync(webDir);
+  for (const name of ["index.html", "sw.js", script])
+    writeFileSync(join(webDir, name), name);
+  writeFileSync(join(webDir, `${script}.br`), brotliCompressSync(script));
+  const { call } = await testServer("sqlite", { env, webDir });
+  const get = (url) =>
+    call("GET", url, { headers: { "accept-encoding": "gzip, br" } });
+
+  expect((await get("/")).headers.location).toBe("/app/");
+  for (const url of ["/app/", "/app/teams/1234"])
+    expect(await get(url)).toMatchObject({
+      body: "index.html",
+      headers: { "cache-control": "no-cache" },
+    });
+  const { headers } = await get("/app/sw.js");
+  expect(headers["cache-control"]).toBe("no-cache");
+  expect(headers["content-security-policy"]).toContain(
+    "script-src 'self' 'wasm-unsafe-eval';",
+  );
+  expect(JSON.stringify(headers)).not.toMatch(
+    /upgrade-insecure|strict-transport/,
+  );
+  expect((await get(`/app/${script}`)).headers).toMatchObject({
+    "content-encoding": "br",
+    "cache-control": expect.stringContaining("immutable"),
+  });
+  expect(await get(`/app/gone-${script}`)).toMatchObject({
+    status: 404,
+    headers: { "cache-control": "no-store" },
+  });
+  for (const url of ["/app/..%2fdocuments.json", "/app/%00.js", "/app/%zz"])
+    expect([400, 403, 404]).toContain((await get(url)).status);
+});
+
+test("only listed origins get CORS, and only a trusted proxy is believed", async () => {
+  const headers = {
+    origin: "http://localhost:8081",
+    "x-forwarded-proto": "https",
+  };
+  const plain = await (
+    await testServer()
+  ).call("OPTIONS", "/seasons", { headers });
+  expect(Object.keys(plain.headers).join()).not.toMatch(
+    /access-control|strict-transport/,
+  );
+  const env = {
+    ...(await emptyStorage()),
+    ALLOW_ORIGINS: "http://localhost:8081/",
+    TRUST_PROXY: "loopback",
+  };
+  const open = await (
+    await testServer("sqlite", { env })
+  ).call("OPTIONS", "/seasons", { headers });
+  expect(open).toMatchObject({
+    status: 204,
+    headers: {
+      "access-control-allow-origin": headers.origin,
+      "strict-transport-security": expect.any(String),
+    },
+  });
+});
+
+test("the OpenAPI document describes bodies and replies", async () => {
+  const { paths } = (await (await testServer()).call("GET", "/openapi.json"))
+    .body;
+  const { put } = paths["/workspaces/{workspaceId}/match-scouts/{id}"];
+  expect(
+    put.requestBody.content["application/json"].schema.properties,
+  ).toHaveProperty("events");
+  expect(Object.keys(put.responses)).toEqual(["200", "409", "default"]);
+  expect(paths["/auth/login"].post.security).toEqual([]);
+});
+
+test("no password or token reaches the log or the database", async () => {
+  let log = "";
+  const { app, call, signUp } = await testServer("sqlite", {
+    logLevel: "info",
+    logStream: { write: (line) => (log += line) },
+  });
+  const user = await signUp();
+  await call("POST", "/auth/login", {
+    body: { email: user.email, password: `${password}!` },
+  });
+  await user.call("GET", `/workspaces?token=${user.token}`);
+  expect(log).toContain("/auth/login");
+  const tables = await Promise.all(
+    ["users", "sessions", "rateLimits"].map((table) =>
+      app.db.selectFrom(table).selectAll().execute(),
+    ),
+  );
+  for (const secret of [password, user.token])
+    expect(log + JSON.stringify(tables)).not.toContain(secret);
+});

@@ -12,6 +12,7 @@ import type { App } from "./http/types";
 import { webRoutes } from "./http/web";
 import { mediaRoutes } from "./media/routes";
 import { recordRoutes } from "./records/routes";
+import { relay } from "./relay";
 import { seasonRoutes } from "./seasons/routes";
 import type { Settings } from "./settings";
 import { workspaceRoutes } from "./workspaces/routes";
@@ -86,6 +87,8 @@ export async function buildApp(settings: Settings): Promise<FastifyInstance> {
     await app.register(workspaceRoutes);
     await app.register(recordRoutes);
     await app.register(mediaRoutes);
+    const { dataDir, documentsFile, newsFeedUrl } = settings;
+    await app.register(relay, { dataDir, documentsFile, newsFeedUrl });
     await app.register(webRoutes, { webDir: settings.webDir });
     return app;
   } catch (error) {

@@ -1,13 +1,10 @@
 import { createReadStream } from "node:fs";
 import { readFile } from "node:fs/promises";
 import { join } from "node:path";
-import {
-  documentTextSchema,
-  errorSchema,
-  listedDocumentSchema,
-} from "@toolbox/rules/api";
+import { documentTextSchema, listedDocumentSchema } from "@toolbox/rules/api";
 import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
 import { z } from "zod";
+import { HttpError } from "../http/errors";
 import { Mirror, type MirrorOptions } from "./mirror";
 import { isWholePdf } from "./pdf";
 import { RelayedDocument } from "./relayedDocument";
@@ -23,18 +20,24 @@ export interface RelayOptions {
 
 const MAX_PDF_BYTES = 100_000_000;
 const MAX_FEED_BYTES = 5_000_000;
-const unknownDocument = {
-  code: "not_found",
-  message: "That document is no longer listed. Check updates.",
-};
-const sourceDown = {
-  code: "source_down",
-  message: "The server can't reach the official site. Try again later.",
-};
-const superseded = {
-  code: "superseded",
-  message: "That document has just changed. Download it again.",
-};
+const unknownDocument = (): HttpError =>
+  new HttpError(
+    404,
+    "not_found",
+    "That document is no longer listed. Check updates.",
+  );
+const sourceDown = (): HttpError =>
+  new HttpError(
+    502,
+    "source_down",
+    "The server can't reach the official site. Try again later.",
+  );
+const superseded = (): HttpError =>
+  new HttpError(
+    412,
+    "superseded",
+    "That document has just changed. Download it again.",
+  );
 
 /** Documents and news. A source is contacted only when a client asks for it. */
 export const relay: FastifyPluginAsyncZod<RelayOptions> = async (
@@ -67,8 +70,11 @@ export const relay: FastifyPluginAsyncZod<RelayOptions> = async (
         mirror(source.url, MAX_PDF_BYTES, isWholePdf),
       ),
   );
-  const find = (id: string): RelayedDocument | undefined =>
-    documents.find(({ source }) => source.id === id);
+  function find(id: string): RelayedDocument {
+    const document = documents.find(({ source }) => source.id === id);
+    if (!document) throw unknownDocument();
+    return document;
+  }
   const params = z.object({ id: z.string() });
 
   app.get(
@@ -95,16 +101,13 @@ export const relay: FastifyPluginAsyncZod<RelayOptions> = async (
         params,
         response: {
           200: documentTextSchema,
-          404: errorSchema,
-          502: errorSchema,
         },
       },
     },
-    async (request, reply) => {
+    async (request) => {
       const document = find(request.params.id);
-      if (!document) return reply.code(404).send(unknownDocument);
       const copy = await document.mirror.latest(waitMs);
-      if (!copy) return reply.code(502).send(sourceDown);
+      if (!copy) throw sourceDown();
       return { ...document.listing(copy), pages: await document.pages(copy) };
     },
   );
@@ -120,16 +123,14 @@ export const relay: FastifyPluginAsyncZod<RelayOptions> = async (
     },
     async (request, reply) => {
       const document = find(request.params.id);
-      if (!document) return reply.code(404).send(unknownDocument);
       const { version } = request.query;
       const stored = await document.mirror.stored();
       const copy =
         stored && stored.version === version
           ? stored
           : await document.mirror.latest(waitMs);
-      if (!copy) return reply.code(502).send(sourceDown);
-      if (version && version !== copy.version)
-        return reply.code(412).send(superseded);
+      if (!copy) throw sourceDown();
+      if (version && version !== copy.version) throw superseded();
       return reply
         .type("application/pdf")
         .header("content-length", copy.sizeBytes)
@@ -142,7 +143,7 @@ export const relay: FastifyPluginAsyncZod<RelayOptions> = async (
     { schema: { summary: "The news feed's XML" } },
     async (_request, reply) => {
       const copy = await feed.latest(waitMs);
-      if (!copy) return reply.code(502).send(sourceDown);
+      if (!copy) throw sourceDown();
       return reply
         .type("application/rss+xml; charset=utf-8")
         .header(

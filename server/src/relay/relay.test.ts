@@ -8,6 +8,7 @@ import {
 } from "fastify-type-provider-zod";
 import { expect, onTestFinished, test } from "vitest";
 import { relay } from ".";
+import { testServer } from "../../test/support";
 import { readSources } from "./sources";
 import { makeManual, startSource } from "./test/source";
 
@@ -119,4 +120,11 @@ test("a bad documents file is refused with its cause", async () => {
   await expect(readSources(documentsFile)).rejects.toThrow(
     /DOCUMENTS_FILE[^]*letters, digits/,
   );
+});
+
+test("documents and news are for signed-in users", async () => {
+  const { call, signUp } = await testServer();
+  for (const path of ["/documents", "/documents/manual/file", "/news"])
+    expect((await call("GET", path)).status).toBe(401);
+  expect((await (await signUp()).call("GET", "/documents")).body).toEqual([]);
 });

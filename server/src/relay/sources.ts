@@ -1,6 +1,7 @@
 import { readFile } from "node:fs/promises";
 import { documentIdSchema } from "@toolbox/rules/api";
 import { z } from "zod";
+import { PlainError, reasonOf } from "../plainError";
 import official from "./officialSources.json";
 
 const sourcesSchema = z
@@ -29,8 +30,8 @@ export async function readSources(file?: string): Promise<DocumentSource[]> {
     );
   } catch (error) {
     const reason =
-      error instanceof z.ZodError ? z.prettifyError(error) : String(error);
-    throw new Error(
+      error instanceof z.ZodError ? z.prettifyError(error) : reasonOf(error);
+    throw new PlainError(
       `DOCUMENTS_FILE (${file}) must be a JSON list of { id, title, url }.\n${reason}`,
       { cause: error },
     );

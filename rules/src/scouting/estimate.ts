@@ -12,7 +12,16 @@ export function countsFromEvents(
   events: readonly MatchEvent[],
 ): Counts {
   const counts: Record<string, number> = {};
-  for (const event of events) {
+  const carried = events
+    .filter(
+      ({ key, period }) =>
+        halfOf(period) === "auto" &&
+        season.actions.some(
+          (action) => action.key === key && action.countsAs?.carriesOver,
+        ),
+    )
+    .map((event) => ({ ...event, period: "teleop" as const }));
+  for (const event of [...carried, ...events]) {
     const action = season.actions.find(({ key }) => key === event.key);
     const targets = action
       ? (action.countsAs?.[halfOf(event.period)] ?? [])

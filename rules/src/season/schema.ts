@@ -115,6 +115,12 @@ const actionSchema = z.strictObject({
     .strictObject({
       auto: keys.optional(),
       teleop: keys.optional(),
+      carriesOver: z
+        .boolean()
+        .optional()
+        .describe(
+          "A tap in auto also fills the tele-op elements, for a piece that pays twice.",
+        ),
       option: z
         .int()
         .min(1)

@@ -1,6 +1,7 @@
 import { format } from "prettier";
 import { expect, test } from "vitest";
 import { seasonSchema, shippedSeasons } from ".";
+import { estimatedScore } from "../scouting";
 import { seasonJsonSchema } from "./jsonSchema";
 
 const decode = shippedSeasons().find(({ id }) => id === "decode-2025")!;
@@ -36,4 +37,19 @@ test("the published JSON Schema is current (vitest -u rewrites it)", async () =>
   await expect(
     await format(JSON.stringify(seasonJsonSchema()), { parser: "json" }),
   ).toMatchFileSnapshot("../../../docs/season.schema.json");
+});
+
+test("an INTO THE DEEP piece scouted in auto pays twice", () => {
+  const season = shippedSeasons().find(
+    ({ id }) => id === "into-the-deep-2024",
+  )!;
+  const sample = { key: "sampleHigh", count: 1 };
+  expect(
+    estimatedScore(season, {
+      events: [
+        { ...sample, t: 5, period: "auto" },
+        { ...sample, t: 50, period: "teleop" },
+      ],
+    }),
+  ).toBe(24);
 });

@@ -104,7 +104,7 @@ export default defineConfig([
     rules: {
       "no-restricted-imports": [
         "error",
-        { patterns: ["node:*", "react*", "expo*"] },
+        { patterns: ["node:*", "react*", "expo", "expo-*"] },
       ],
       "no-restricted-syntax": [
         "error",

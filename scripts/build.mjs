@@ -1,5 +1,6 @@
 import {
   cpSync,
+  copyFileSync,
   readdirSync,
   readFileSync,
   renameSync,
@@ -66,6 +67,12 @@ await whenStale(
         join(web, "pdfjs", basename(part)),
         { recursive: true },
       );
+
+    // The QR reader, for browsers without their own. It is served from here so that it works offline.
+    copyFileSync(
+      join(root, "node_modules/zxing-wasm/dist/reader/zxing_reader.wasm"),
+      join(web, "zxing_reader.wasm"),
+    );
 
     const { generateSW } = await import("workbox-build");
     await generateSW({

@@ -1,6 +1,7 @@
 // The app imports by folder ("@toolbox/rules/scoring"), so that a screen loads only what it uses.
 export * from "./api";
 export * from "./clock";
+export * from "./export";
 export * from "./handover";
 export * from "./lineup";
 export * from "./lineupText";

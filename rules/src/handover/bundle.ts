@@ -7,7 +7,7 @@ import { pack } from "./pack";
 import { unpack } from "./unpack";
 
 /** Records by collection. They travel exactly as given; whoever stores them checks their fields. */
-export type Bundle = { [Name in CollectionName]?: readonly Records[Name][] };
+export type Bundle = { [Name in CollectionName]?: Records[Name][] };
 
 export function recordCount(bundle: Bundle): number {
   return Object.values(bundle).reduce(

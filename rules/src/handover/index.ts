@@ -8,3 +8,4 @@ export {
   toQrFrames,
   type FrameProgress,
 } from "./frames";
+export * from "./selection";

@@ -1,3 +1,5 @@
+export * from "./coverage";
+export * from "./editing";
 export * from "./lookups";
 export * from "./nearestTeam";
 export * from "./stations";

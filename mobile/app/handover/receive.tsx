@@ -1,0 +1,1 @@
+export { ReceiveCodes as default } from "../../lib/handover/ui/ReceiveCodes";

@@ -1,0 +1,1 @@
+export { SendCodes as default } from "../../lib/handover/ui/SendCodes";

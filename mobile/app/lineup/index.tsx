@@ -1,0 +1,1 @@
+export { LineupGrid as default } from "../../lib/lineup/ui/LineupGrid";

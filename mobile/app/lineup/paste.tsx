@@ -1,0 +1,1 @@
+export { PasteLineup as default } from "../../lib/lineup/ui/PasteLineup";

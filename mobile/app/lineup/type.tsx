@@ -1,0 +1,1 @@
+export { TypeLineup as default } from "../../lib/lineup/ui/TypeLineup";

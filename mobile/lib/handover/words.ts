@@ -1,0 +1,30 @@
+import type { Bundle } from "@toolbox/rules/handover";
+import { collectionNames, type CollectionName } from "@toolbox/rules/records";
+import type { Received } from "../sync/types";
+
+const nouns: Record<CollectionName, [string, string]> = {
+  "match-scouts": ["entry", "entries"],
+  "score-sheets": ["score sheet", "score sheets"],
+  "team-scouts": ["pit record", "pit records"],
+  plans: ["plan", "plans"],
+  "scheduled-matches": ["scheduled match", "scheduled matches"],
+  competitions: ["competition", "competitions"],
+};
+
+/** "3 entries, 1 pit record". */
+export function describeBundle(bundle: Bundle): string {
+  return collectionNames
+    .flatMap((name) => {
+      const count = bundle[name]?.length;
+      return count ? `${count} ${nouns[name][count === 1 ? 0 : 1]}` : [];
+    })
+    .join(", ");
+}
+
+export function describeReceived({
+  added,
+  updated,
+  unchanged,
+}: Received): string {
+  return `${added} new, ${updated} updated, ${unchanged} already here`;
+}

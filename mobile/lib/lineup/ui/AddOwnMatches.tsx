@@ -1,0 +1,92 @@
+import { ownMatches } from "@toolbox/rules/lineup";
+import { matchLabel, type Competition } from "@toolbox/rules/records";
+import { addDays, format, parseISO } from "date-fns";
+import { useState, type ReactNode } from "react";
+import { colors } from "../../colors";
+import { Button, IconButton } from "../../components/Button";
+import { Card, Row } from "../../components/Card";
+import { Txt } from "../../components/Txt";
+import { useRecords, useWorkspace } from "../../workspace/hooks";
+
+export function AddOwnMatches({
+  competition,
+}: {
+  competition: Competition;
+}): ReactNode {
+  const { engine, workspace } = useWorkspace();
+  const scheduled = useRecords("scheduled-matches");
+  const [day, setDay] = useState(() => new Date());
+  const [outcome, setOutcome] = useState<string>();
+  const own = ownMatches(
+    competition,
+    workspace.teamNumber,
+    format(day, "yyyy-MM-dd"),
+  );
+  const timed = own.flatMap(({ startsAt, ...match }) =>
+    startsAt ? { ...match, startTime: parseISO(startsAt).toISOString() } : [],
+  );
+  const untimed = own
+    .filter(({ startsAt }) => !startsAt)
+    .map(({ fields }) => matchLabel(fields));
+
+  async function add(): Promise<void> {
+    for (const { id, fields, startTime } of timed) {
+      // A match that someone already typed into the schedule is updated, not added again.
+      const there = scheduled.find(
+        (match) =>
+          match.id === id ||
+          (matchLabel(match) === matchLabel(fields) &&
+            (match.eventName === fields.eventName ||
+              Math.abs(Date.parse(match.startTime) - Date.parse(startTime)) <
+                12 * 3_600_000)),
+      );
+      await engine.save("scheduled-matches", there?.id ?? id, {
+        ...fields,
+        startTime,
+      });
+    }
+    setOutcome(`${timed.length} in the Match schedule.`);
+  }
+
+  if (own.length === 0)
+    return <Txt>Team {workspace.teamNumber} isn’t in this line-up.</Txt>;
+  return (
+    <Card>
+      {competition.lineup.some(({ date, time }) => time && !date) && (
+        <Row>
+          <IconButton
+            icon="remove"
+            label="A day earlier"
+            onPress={() => setDay(addDays(day, -1))}
+          />
+          <Txt kind="label" center style={{ flex: 1 }}>
+            Starts {format(day, "EEE d MMM")}
+          </Txt>
+          <IconButton
+            icon="add"
+            label="A day later"
+            onPress={() => setDay(addDays(day, 1))}
+          />
+        </Row>
+      )}
+      {timed.length > 0 && (
+        <Button
+          icon="calendar_month"
+          label="Add our matches to the schedule"
+          onPress={add}
+        />
+      )}
+      {untimed.length > 0 && (
+        <Txt>
+          The line-up has no time for our {untimed.join(", ")}. Add those in the
+          Match schedule.
+        </Txt>
+      )}
+      {outcome && (
+        <Txt role="status" color={colors.good}>
+          {outcome}
+        </Txt>
+      )}
+    </Card>
+  );
+}

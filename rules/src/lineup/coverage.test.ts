@@ -1,0 +1,63 @@
+import { expect, test } from "vitest";
+import { coverageOf, isWholeTeam, ownMatches, withMatches } from ".";
+import type { LineupMatch } from "../records";
+import { scoutedEntries } from "../test/scoutedEntries";
+
+const lineup: LineupMatch[] = ["16:00", "16:30", "09:00"].map((time, at) => ({
+  level: "qualification",
+  number: at + 1,
+  red: [1111, 2222],
+  blue: [22223, 4444],
+  time,
+}));
+const entry = scoutedEntries(1)[0]!;
+
+test("coverage counts the entries that count, up to the latest played match", () => {
+  const grid = coverageOf(lineup, [
+    { ...entry, matchNumber: 2, teamNumber: 1111 },
+    { ...entry, matchNumber: 2, teamNumber: 1111 },
+    { ...entry, matchNumber: 2, teamNumber: 4444 },
+    { ...entry, matchNumber: 3, teamNumber: 4444, voided: true },
+    { ...entry, matchNumber: 99, teamNumber: 4444 },
+  ]);
+  expect(grid.map(({ played }) => played)).toEqual([true, true, false]);
+  expect(grid[1]!.robots.map(({ entries }) => entries)).toEqual([2, 0, 0, 1]);
+});
+
+test("our matches have the same ids each time, and run into the next day", () => {
+  const competition = { id: entry.competitionId!, name: "Meet", lineup };
+  const own = ownMatches(competition, 4444, "2026-11-30");
+  expect(own.map(({ startsAt }) => startsAt)).toEqual([
+    "2026-11-30T16:00",
+    "2026-11-30T16:30",
+    "2026-12-01T09:00",
+  ]);
+  expect(own[0]!.fields).toMatchObject({
+    alliance: "blue",
+    partners: [22223],
+    opponents: [1111, 2222],
+  });
+  expect(ownMatches(competition, 4444, "2027-01-01")[2]!.id).toBe(own[2]!.id);
+});
+
+test("a retyped match replaces its teams and keeps its time", () => {
+  const typed: LineupMatch = {
+    level: "qualification",
+    number: 2,
+    red: [1, 2],
+    blue: [3, 4],
+  };
+  expect(withMatches(lineup, [typed])).toEqual([
+    lineup[0],
+    { ...typed, time: "16:30" },
+    lineup[2],
+  ]);
+});
+
+test("the number pad waits while a longer number could follow", () => {
+  expect(
+    ["1111", "2222", "9999", "99999"].map((typed) =>
+      isWholeTeam(lineup, typed),
+    ),
+  ).toEqual([true, false, false, true]);
+});

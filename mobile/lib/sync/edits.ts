@@ -1,7 +1,9 @@
 import {
   isTooFarAhead,
   readUnit,
+  sameValue,
   unitAsFields,
+  unitsOf,
   writeForChange,
   writeForCopy,
   type Write,
@@ -47,26 +49,52 @@ export function existing(
   return record;
 }
 
-/** One write that makes every change of `earlier` and then that of `last`. */
-function folded(name: CollectionName, earlier: Write[], last: Write): Write {
-  let result: Write = { ...last, base: {} };
-  for (const write of [...earlier, last]) {
+/**
+ * One write that makes every change of `writes`, in order. A value that a later one overwrote
+ * without seeing it goes in `unseen` at its own time, so that the server keeps it as another version.
+ */
+function folded(
+  name: CollectionName,
+  writes: Write[],
+  last: Write,
+): { mended: Write; unseen: Write[] } {
+  let mended: Write = { ...last, base: {} };
+  const authors = new Map<string, Write>();
+  const overwritten: [string, Write][] = [];
+  for (const write of [...writes, last]) {
     const base =
       write.base ??
       writeForChange(name, undefined, write, write.updatedAt).base ??
       {};
-    for (const unit of Object.keys(base))
-      result = {
-        ...result,
-        ...unitAsFields(result, unit, readUnit(write, unit)),
+    for (const [unit, saw] of unitsOf(name, base)) {
+      const author = authors.get(unit);
+      if (
+        author &&
+        unit !== "deleted" &&
+        !sameValue(readUnit(author, unit), saw)
+      )
+        overwritten.push([unit, author]);
+      authors.set(unit, write);
+      mended = {
+        ...mended,
+        ...unitAsFields(mended, unit, readUnit(write, unit)),
       };
-    result.base = { ...base, ...result.base };
+    }
+    mended.base = { ...base, ...mended.base };
     if (write.dismiss)
-      result.dismiss = [
-        ...new Set([...(result.dismiss ?? []), ...write.dismiss]),
+      mended.dismiss = [
+        ...new Set([...(mended.dismiss ?? []), ...write.dismiss]),
       ];
   }
-  return result;
+  const unseen = overwritten.map(([unit, author]) => ({
+    ...mended,
+    ...unitAsFields(mended, unit, readUnit(author, unit)),
+    base: Object.fromEntries(
+      unit.split("+").map((field) => [field, author.base?.[field] ?? null]),
+    ),
+    updatedAt: author.updatedAt,
+  }));
+  return { mended, unseen };
 }
 
 export async function queueEdit(
@@ -103,14 +131,20 @@ export async function queueEdit(
 
   // The edit mends a refused write, so it takes the place of that one and of those held up behind it.
   const held = queued.slice(queued.indexOf(refused));
-  const mended = folded(
+  const { mended, unseen } = folded(
     name,
     held.map((item) => item.write),
     write,
   );
-  await replica.enqueue([
-    { kind: "write", key: refused.key, name, id, write: mended },
-  ]);
+  await replica.enqueue(
+    [mended, ...unseen].map((next) => ({
+      kind: "write",
+      key: next === mended ? refused.key : replica.newKey(),
+      name,
+      id,
+      write: next,
+    })),
+  );
   await replica.dequeue(held.slice(1));
 }
 

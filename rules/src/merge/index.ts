@@ -1,4 +1,4 @@
 export * from "./applyWrite";
-export { readUnit, unitAsFields } from "./units";
+export { readUnit, unitAsFields, unitsOf } from "./units";
 export { sameValue } from "./values";
 export * from "./write";

@@ -1,0 +1,1 @@
+export { SyncStatus as default } from "../lib/syncStatus/ui/SyncStatus";

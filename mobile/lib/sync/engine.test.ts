@@ -1,0 +1,218 @@
+import { randomUUID } from "node:crypto";
+import { teamScoutId } from "@toolbox/rules/records";
+import { afterEach, expect, test, vi } from "vitest";
+import { ApiError } from "../api/errors";
+import { phoneOn } from "./test/device";
+import { fakeServer } from "./test/fakeApi";
+
+const entry = (matchNumber) => ({
+  matchNumber,
+  teamNumber: 1234,
+  alliance: "red",
+});
+async function setUp(overrides?) {
+  const server = fakeServer();
+  return {
+    server,
+    phone: await phoneOn(server, overrides),
+    team: teamScoutId(server.workspace.id, 1234),
+  };
+}
+async function saveThree({ engine }) {
+  const ids = [randomUUID(), randomUUID(), randomUUID()];
+  for (const [index, id] of ids.entries())
+    await engine.save("match-scouts", id, entry(index + 1));
+  return ids;
+}
+afterEach(() => vi.useRealTimers());
+
+test.each(["edit", "retry", "discard"])(
+  "field case 8: a refused record blocks nothing, and leaves by %s",
+  async (remedy) => {
+    const { server, phone } = await setUp();
+    const [, second] = await saveThree(phone);
+    phone.api.switches.refuse = (_, id) =>
+      id === second && new ApiError(422, "invalid", "Too many launches.");
+    await phone.engine.sync();
+    await phone.restart();
+    expect(server.records().map((record) => record.matchNumber)).toEqual([
+      1, 3,
+    ]);
+    expect(phone.state().queue).toMatchObject([
+      { id: second, problem: "Too many launches." },
+    ]);
+
+    phone.api.switches.refuse = undefined;
+    if (remedy === "edit")
+      await phone.engine.save("match-scouts", second, { comments: "mended" });
+    else await phone.engine[remedy](phone.state().queue[0].key);
+    await phone.engine.sync();
+    expect(phone.state().queue).toEqual([]);
+    const stored = server.records().find(({ id }) => id === second);
+    expect(stored?.comments).toBe({ edit: "mended", retry: "" }[remedy]);
+    expect(phone.get("match-scouts", second)).toEqual(stored);
+  },
+);
+
+test("field case 9: a removed member's unsent entries can still be handed over", async () => {
+  const { server, phone, team } = await setUp();
+  const captain = await phoneOn(server);
+  await captain.engine.save("team-scouts", team, {
+    teamNumber: 1234,
+    notes: "secret",
+  });
+  await captain.engine.sync();
+  await phone.engine.sync();
+  await saveThree(phone);
+  server.removeMember(phone.userId);
+  await phone.engine.sync();
+  await phone.restart();
+  expect(phone.state().ended).toBe("not_member");
+  expect([...phone.storage.data.values()].join()).not.toContain("secret");
+
+  const bundle = {
+    "match-scouts": [...phone.state().records["match-scouts"].values()],
+  };
+  expect(await captain.engine.receive(bundle)).toEqual({
+    added: 3,
+    updated: 0,
+    unchanged: 0,
+  });
+  expect(await captain.engine.receive(bundle)).toEqual({
+    added: 0,
+    updated: 0,
+    unchanged: 3,
+  });
+  await captain.engine.sync();
+  expect(
+    server.records().filter(({ createdBy }) => createdBy === phone.userId),
+  ).toHaveLength(3);
+});
+
+test("a bundle with one bad record is not taken in at all", async () => {
+  const { server, phone } = await setUp();
+  await saveThree(phone);
+  const [good, bad] = phone.state().records["match-scouts"].values();
+  const other = await phoneOn(server);
+  await expect(
+    other.engine.receive({ "match-scouts": [good, { ...bad, teamNumber: 0 }] }),
+  ).rejects.toThrow("team number");
+  expect(other.state().queue).toEqual([]);
+});
+
+test("a save that is invalid or can't be stored is reported and not shown", async () => {
+  const { phone } = await setUp();
+  await expect(
+    phone.engine.save("match-scouts", randomUUID(), entry(1000)),
+  ).rejects.toThrow("1 to 999");
+  phone.storage.beforeWrite = () => {
+    throw new Error("Disk full");
+  };
+  await expect(
+    phone.engine.save("match-scouts", randomUUID(), entry(1)),
+  ).rejects.toThrow("Disk full");
+  expect(phone.state().records["match-scouts"].size).toBe(0);
+});
+
+test("two tabs on one storage keep each other's saves, and another user sees none", async () => {
+  const { server, phone } = await setUp({ now: () => 1_800_000_000_000 });
+  const { userId, storage, now } = phone;
+  const tab = await phoneOn(server, { userId, storage, now });
+  await Promise.all([saveThree(phone), saveThree(tab)]);
+  await phone.restart();
+  expect(phone.state().queue).toHaveLength(6);
+  expect((await phoneOn(server, { storage })).state().queue).toEqual([]);
+});
+
+test("a 401 signs out and keeps the queue", async () => {
+  const { phone } = await setUp({ onSignedOut: vi.fn() });
+  await saveThree(phone);
+  phone.api.switches.refuse = () => new ApiError(401, "signed_out", "Sign in.");
+  await phone.engine.sync();
+  expect(phone.onSignedOut).toHaveBeenCalledOnce();
+  expect(phone.state().queue.map(({ problem }) => problem)).toEqual([
+    undefined,
+    undefined,
+    undefined,
+  ]);
+});
+
+test("an item that always times out starves neither other records nor photos", async () => {
+  const { server, phone, team } = await setUp();
+  const [first] = await saveThree(phone);
+  await phone.engine.addPhoto("photo", team);
+  phone.api.switches.refuse = (_, id) =>
+    id === first && new ApiError(0, "unreachable", "Timed out.");
+  await phone.engine.sync();
+  await phone.engine.sync();
+  expect(phone.state().queue).toMatchObject([{ id: first }]);
+  expect([...server.photos]).toEqual(["photo"]);
+});
+
+test("work from a phone whose date was decades ahead goes through on retry", async () => {
+  const { server, phone } = await setUp({ now: () => Date.now() + 1e12 });
+  await saveThree(phone);
+  await phone.engine.sync();
+  expect(server.records()).toEqual([]);
+  for (const { key } of phone.state().queue) await phone.engine.retry(key);
+  await phone.engine.sync();
+  expect(server.records()).toHaveLength(3);
+});
+
+test("untouched collections and records keep their identity", async () => {
+  const { phone } = await setUp();
+  const [first, second] = await saveThree(phone);
+  await phone.engine.sync();
+  const before = phone.state();
+  await phone.engine.sync();
+  expect(phone.state()).toBe(before);
+  await phone.engine.remove("match-scouts", second);
+  expect(phone.state().records.plans).toBe(before.records.plans);
+  expect(phone.get("match-scouts", first)).toBe(
+    before.records["match-scouts"].get(first),
+  );
+});
+
+test("while active it sends at once, polls every 5 s and backs off from 1 s to 60 s", async () => {
+  vi.useFakeTimers({ now: 1_800_000_000_000 });
+  const { server, phone } = await setUp();
+  phone.api.switches.delayMs = 100;
+  phone.engine.setActive(true);
+  await saveThree(phone);
+  await vi.advanceTimersByTimeAsync(600);
+  expect(server.records()).toHaveLength(3);
+
+  const times = [];
+  phone.api.switches.delayMs = 0;
+  phone.api.switches.refuse = () =>
+    times.push(Date.now()) > 1 && new ApiError(503, "busy", "Busy.");
+  await vi.advanceTimersByTimeAsync(200_000);
+  expect(
+    times.slice(1).map((time, index) => (time - times[index]) / 1000),
+  ).toEqual([5, 1, 2, 4, 8, 16, 32, 60, 60]);
+  expect(phone.state().reachable).toBe(false);
+  phone.engine.close();
+});
+
+test("after a restore from backup, phones send what the server lost", async () => {
+  const { server, phone, team } = await setUp();
+  await phone.engine.save("team-scouts", team, {
+    teamNumber: 1234,
+    notes: "old",
+  });
+  await phone.engine.sync();
+  const restore = server.backUp();
+  await saveThree(phone);
+  await phone.engine.save("team-scouts", team, { notes: "new" });
+  await phone.engine.sync();
+  restore();
+  await phone.engine.save("team-scouts", team, { location: "Pit 4" });
+  await phone.engine.sync();
+  await phone.engine.sync();
+  expect(server.records()).toHaveLength(4);
+  expect(server.records()[0]).toMatchObject({
+    notes: "new",
+    location: "Pit 4",
+  });
+  expect(phone.state().queue).toEqual([]);
+});

@@ -1,0 +1,85 @@
+import {
+  matchLabel,
+  type AnyRecord,
+  type CollectionName,
+  type Records,
+} from "@toolbox/rules/records";
+import type { Season } from "@toolbox/rules/season";
+
+type Kind<R> = { title(record: R): string; editor(record: R): string };
+
+const kinds: { [Name in CollectionName]: Kind<Records[Name]> } = {
+  "score-sheets": {
+    title: ({ redTotal, blueTotal }) => `Score sheet ${redTotal}–${blueTotal}`,
+    editor: ({ id }) => `/sheets/${id}`,
+  },
+  "team-scouts": {
+    title: ({ teamNumber, teamName }) =>
+      `Team ${teamNumber} ${teamName}`.trim(),
+    editor: ({ teamNumber }) => `/teams/${teamNumber}`,
+  },
+  "match-scouts": {
+    title: (entry) => `${matchLabel(entry)} entry for ${entry.teamNumber}`,
+    editor: ({ id }) => `/entries/${id}`,
+  },
+  plans: {
+    title: ({ name }) => `Plan ${name}`,
+    editor: ({ id }) => `/plans/${id}`,
+  },
+  "scheduled-matches": {
+    title: (match) => `${matchLabel(match)} in the schedule`,
+    editor: ({ id }) => `/schedule/${id}`,
+  },
+  competitions: {
+    title: ({ name }) => `Competition ${name}`,
+    editor: () => "/lineup",
+  },
+};
+
+export function titleOf(
+  name: CollectionName,
+  record: AnyRecord | undefined,
+): string {
+  return record
+    ? (kinds[name] as Kind<AnyRecord>).title(record)
+    : "A record that can't be shown";
+}
+
+/** The route on which a record is edited. */
+export function editorOf(name: CollectionName, record: AnyRecord): string {
+  return (kinds[name] as Kind<AnyRecord>).editor(record);
+}
+
+/** "autoNotes" as "Auto notes". A pit question or a scoring key takes the season's label. */
+export function fieldLabel(field: string, season: Season | undefined): string {
+  const key = field.slice(field.indexOf(".") + 1);
+  const labelled = [
+    ...(season?.pitQuestions ?? []),
+    ...(season?.elements ?? []),
+  ];
+  const words = key
+    .replace("+", " and ")
+    .replace(/[A-Z]/g, (capital) => ` ${capital.toLowerCase()}`);
+  return (
+    labelled.find((item) => item.key === key)?.label ??
+    words.charAt(0).toUpperCase() + words.slice(1)
+  );
+}
+
+/** A field's value in words. Events, strokes and line-ups are counted, not listed. */
+export function valueText(value: unknown, season: Season | undefined): string {
+  if (value == null || value === "") return "Empty";
+  if (typeof value === "boolean") return value ? "Yes" : "No";
+  if (typeof value !== "object") return String(value);
+  if (Array.isArray(value))
+    return value.some((item) => typeof item === "object")
+      ? `${value.length} ${value.length === 1 ? "item" : "items"}`
+      : valueText(value.join(", "), season);
+  const parts = Object.entries(value).map(
+    ([key, child]) => `${fieldLabel(key, season)}: ${valueText(child, season)}`,
+  );
+  const nested = Object.values(value).some(
+    (child) => typeof child === "object",
+  );
+  return valueText(parts.join(nested ? "\n" : ", "), season);
+}

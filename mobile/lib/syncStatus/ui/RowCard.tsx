@@ -1,0 +1,152 @@
+import { readUnit } from "@toolbox/rules/merge";
+import { router } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { colors, space } from "../../colors";
+import { Button } from "../../components/Button";
+import { Card, Row } from "../../components/Card";
+import { Confirm } from "../../components/Dialog";
+import { Icon } from "../../components/Icon";
+import { ErrorText, Txt } from "../../components/Txt";
+import { useSeasons, useWorkspace } from "../../workspace/hooks";
+import { editorOf, fieldLabel, titleOf, valueText } from "../describe";
+import type { SyncRow } from "../rows";
+
+type RowOf<Kind extends SyncRow["kind"]> = {
+  row: Extract<SyncRow, { kind: Kind }>;
+};
+
+function Queued({ row: { item, record } }: RowOf<"item">): ReactNode {
+  const { engine } = useWorkspace();
+  const [asking, setAsking] = useState(false);
+  const title = `${item.kind === "photo" ? "Photo: " : ""}${titleOf(item.name, record)}`;
+  const refused = item.problem !== undefined;
+  return (
+    <Card>
+      <Row>
+        <Icon
+          name={refused ? "error" : "cloud_upload"}
+          size={20}
+          color={refused ? colors.text.error : colors.stale}
+        />
+        <Txt kind="control" style={styles.words}>
+          {title}
+        </Txt>
+      </Row>
+      <ErrorText>{item.problem}</ErrorText>
+      {refused && (
+        <Row style={styles.actions}>
+          {record && !record.deleted && (
+            <Button
+              label="Edit"
+              spoken={`Edit ${title}`}
+              style={styles.action}
+              onPress={() => router.push(editorOf(item.name, record))}
+            />
+          )}
+          <Button
+            label="Retry"
+            spoken={`Retry ${title}`}
+            style={styles.action}
+            onPress={() => engine.retry(item.key)}
+          />
+          <Button
+            label="Discard"
+            spoken={`Discard ${title}`}
+            style={styles.action}
+            onPress={() => setAsking(true)}
+          />
+        </Row>
+      )}
+      {asking && (
+        <Confirm
+          title="Discard this change?"
+          message="It never reached the server, so it can't be brought back."
+          action="Discard change"
+          onConfirm={() => engine.discard(item.key)}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+function Version({
+  row: { name, record, conflict },
+}: RowOf<"version">): ReactNode {
+  const { engine } = useWorkspace();
+  const season = useSeasons().find(({ id }) => id === record.seasonId);
+  const title = `${titleOf(name, record)} · ${fieldLabel(conflict.field, season)}`;
+  return (
+    <Card>
+      <Txt kind="control">{title}</Txt>
+      <Txt kind="label">Current</Txt>
+      <Txt selectable>
+        {valueText(readUnit(record, conflict.field), season)}
+      </Txt>
+      <Txt kind="label">Other version</Txt>
+      <Txt selectable>{valueText(conflict.value, season)}</Txt>
+      <Row style={styles.actions}>
+        <Button
+          label="Restore"
+          spoken={`Restore the other version of ${title}`}
+          style={styles.action}
+          onPress={() =>
+            engine.resolveConflict(name, record.id, conflict.id, "restore")
+          }
+        />
+        <Button
+          label="Dismiss"
+          spoken={`Dismiss the other version of ${title}`}
+          style={styles.action}
+          onPress={() =>
+            engine.resolveConflict(name, record.id, conflict.id, "dismiss")
+          }
+        />
+      </Row>
+    </Card>
+  );
+}
+
+function Deleted({ row: { name, record } }: RowOf<"deleted">): ReactNode {
+  const { engine } = useWorkspace();
+  const title = titleOf(name, record);
+  return (
+    <Card>
+      <Row style={styles.actions}>
+        <Txt kind="control" style={styles.words}>
+          {title}
+        </Txt>
+        <Button
+          label="Restore"
+          spoken={`Restore ${title}`}
+          onPress={() => engine.restore(name, record.id)}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+export function RowCard({ row }: { row: SyncRow }): ReactNode {
+  switch (row.kind) {
+    case "heading":
+      return (
+        <Txt kind="heading" role="heading" style={styles.heading}>
+          {row.text}
+        </Txt>
+      );
+    case "item":
+      return <Queued row={row} />;
+    case "version":
+      return <Version row={row} />;
+    case "deleted":
+      return <Deleted row={row} />;
+  }
+}
+
+const styles = StyleSheet.create({
+  heading: { marginTop: space.buttons },
+  words: { flex: 1 },
+  actions: { flexWrap: "wrap", alignItems: "flex-end" },
+  action: { flexGrow: 1 },
+});

@@ -16,11 +16,11 @@ const kinds: { [Name in CollectionName]: Kind<Records[Name]> } = {
   "team-scouts": {
     title: ({ teamNumber, teamName }) =>
       `Team ${teamNumber} ${teamName}`.trim(),
-    editor: ({ teamNumber }) => `/teams/${teamNumber}`,
+    editor: ({ teamNumber }) => `/teams/${teamNumber}/edit`,
   },
   "match-scouts": {
     title: (entry) => `${matchLabel(entry)} entry for ${entry.teamNumber}`,
-    editor: ({ id }) => `/entries/${id}`,
+    editor: ({ id }) => `/entries/${id}/edit`,
   },
   plans: {
     title: ({ name }) => `Plan ${name}`,

@@ -42,11 +42,11 @@ export function timesOf(match: ScheduledMatch, now: number): string {
   ]);
 }
 
-export function teamsOf({ partners, opponents }: ScheduledMatch): string {
-  return joined([
+export function teamsOf({ partners, opponents }: ScheduledMatch): string[] {
+  return [
     partners.length > 0 && `With ${partners.join(", ")}`,
     opponents.length > 0 && `Against ${opponents.join(", ")}`,
-  ]);
+  ].filter((line) => line !== false);
 }
 
 export function reminderWords(
@@ -58,7 +58,7 @@ export function reminderWords(
     body: joined([
       `${allianceNames[match.alliance]} alliance`,
       timesOf(match, at),
-      teamsOf(match),
+      ...teamsOf(match),
     ]),
   };
 }

@@ -54,7 +54,10 @@ function tracing(
     points = extended(points, toPoint(x, y, side));
     show(points);
   };
-  return Gesture.Pan()
+  // Callbacks chained straight onto Gesture.Pan() are compiled to worklets, each with its own copy of `points`.
+  const pan = Gesture.Pan();
+  return pan
+    .withTestId("pen")
     .runOnJS(true)
     .minDistance(0)
     .maxPointers(1)
@@ -86,6 +89,7 @@ export function Pad({ field, strokes, pen, onStroke }: Props): ReactNode {
   return (
     <GestureHandlerRootView style={styles.fill}>
       <View
+        testID="room"
         style={styles.room}
         onLayout={({ nativeEvent: { layout } }) =>
           setSide(Math.min(layout.width, layout.height))

@@ -35,9 +35,7 @@ function MatchRow({
     <View style={styles.row}>
       <ListRow
         title={joined([matchLabel(match), match.eventName, past && "Played"])}
-        detail={[timesOf(match, now), teamsOf(match)]
-          .filter(Boolean)
-          .join("\n")}
+        detail={[timesOf(match, now), ...teamsOf(match)].join("\n")}
         right={
           <Badge
             label={allianceNames[match.alliance]}

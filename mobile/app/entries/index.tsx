@@ -1,0 +1,1 @@
+export { EntryList as default } from "../../lib/matchScouting/ui/EntryList";

@@ -1,0 +1,1 @@
+export { Scout as default } from "../lib/matchScouting/ui/Scout";

@@ -1,0 +1,45 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import type { InstantProps } from "./instantProps";
+
+export { GestureHandlerRootView as TouchRoot } from "react-native-gesture-handler";
+
+/**
+ * A button that fires on touch. Pressable follows one finger at a time, so this uses a gesture
+ * that never activates, and therefore never cancels the gesture under another finger.
+ */
+export function Instant({
+  label,
+  hint,
+  onTap,
+  onHeldChange,
+  style,
+  children,
+}: InstantProps): ReactNode {
+  const touch = Gesture.Pan()
+    .manualActivation(true)
+    .runOnJS(true)
+    .onTouchesDown(({ changedTouches }) => {
+      onHeldChange(true);
+      changedTouches.forEach(() => onTap());
+    })
+    .onTouchesUp(() => onHeldChange(false))
+    .onFinalize(() => onHeldChange(false));
+  return (
+    <GestureDetector gesture={touch}>
+      <View
+        accessible
+        accessibilityRole="button"
+        accessibilityLabel={label}
+        accessibilityHint={hint}
+        accessibilityActions={[{ name: "activate" }]}
+        onAccessibilityAction={onTap}
+        collapsable={false}
+        style={style}
+      >
+        {children}
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,118 @@
+import {
+  findLineupMatch,
+  nearestTeam,
+  stationLabel,
+  stationOf,
+  stations,
+  teamAt,
+} from "@toolbox/rules/lineup";
+import { levelNames, levels } from "@toolbox/rules/records";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { colors } from "../../colors";
+import { Button } from "../../components/Button";
+import { Row } from "../../components/Card";
+import { Segments } from "../../components/Choices";
+import { Field } from "../../components/Field";
+import { Txt } from "../../components/Txt";
+import { useRecord } from "../../workspace/hooks";
+import { typedNumber, type FormErrors, type FormProps } from "../form";
+
+const levelOptions = levels.map((value) => ({
+  value,
+  label: levelNames[value],
+}));
+const allianceOptions = [
+  { value: "red", label: "Red" },
+  { value: "blue", label: "Blue" },
+] as const;
+
+/** Which robot in which match, checked against the competition's line-up if it has one. */
+export function MatchFields({
+  form,
+  onChange,
+  errors,
+}: FormProps & { errors: FormErrors }): ReactNode {
+  const lineup = useRecord("competitions", form.competitionId)?.lineup ?? [];
+  const ref = { level: form.level, matchNumber: typedNumber(form.matchNumber) };
+  const match = findLineupMatch(lineup, ref);
+  const team = typedNumber(form.teamNumber);
+  const meant = team > 0 ? nearestTeam(lineup, team, ref) : undefined;
+  const robots = stations.flatMap((station) => {
+    const value = match && teamAt(match, station);
+    return value
+      ? [{ value, label: `${stationLabel(station)}\n${value}` }]
+      : [];
+  });
+  function setTeam(teamNumber: string): void {
+    const station = match && stationOf(match, typedNumber(teamNumber));
+    onChange({ teamNumber, alliance: station?.alliance ?? form.alliance });
+  }
+  return (
+    <>
+      <Segments
+        label="Level"
+        options={levelOptions}
+        value={form.level}
+        onChange={(level) => onChange({ level })}
+      />
+      <Row style={styles.top}>
+        <Field
+          label="Match number"
+          inputMode="numeric"
+          value={form.matchNumber}
+          error={errors.matchNumber}
+          onChangeText={(matchNumber) => onChange({ matchNumber })}
+          style={styles.fill}
+        />
+        <Field
+          label="Team number"
+          inputMode="numeric"
+          value={form.teamNumber}
+          error={errors.teamNumber}
+          onChangeText={setTeam}
+          style={styles.fill}
+        />
+      </Row>
+      {meant !== undefined ? (
+        <Row>
+          <Txt
+            color={colors.stale}
+            style={styles.fill}
+          >{`${team} isn't in the line-up. Did you mean ${meant}?`}</Txt>
+          <Button
+            label={`Use ${meant}`}
+            onPress={() => setTeam(String(meant))}
+          />
+        </Row>
+      ) : (
+        match &&
+        team > 0 &&
+        !stationOf(match, team) && (
+          <Txt
+            color={colors.stale}
+          >{`The line-up doesn't have ${team} in this match.`}</Txt>
+        )
+      )}
+      {robots.length > 0 && (
+        <Segments
+          label="I watch"
+          options={robots}
+          value={team}
+          onChange={(value) => setTeam(String(value))}
+        />
+      )}
+      <Segments
+        label="Alliance"
+        options={allianceOptions}
+        value={form.alliance}
+        onChange={(alliance) => onChange({ alliance })}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { alignItems: "flex-start" },
+  fill: { flex: 1 },
+});

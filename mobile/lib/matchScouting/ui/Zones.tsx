@@ -1,0 +1,94 @@
+import type { MatchEvent } from "@toolbox/rules/records";
+import {
+  isStopped,
+  runningCounts,
+  type Recordable,
+} from "@toolbox/rules/scouting";
+import type { Season } from "@toolbox/rules/season";
+import { useMemo, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { FieldDrawing } from "../../components/FieldDrawing";
+import { zoneLayout } from "../zoneLayout";
+import { TouchRoot } from "./Instant";
+import { Zone, type OnTap } from "./Zone";
+
+type Props = {
+  season: Season;
+  events: readonly MatchEvent[];
+  landscape: boolean;
+  turn: number;
+  isClosed(key: string): boolean;
+  onTap: OnTap;
+};
+
+export function Zones({
+  season,
+  events,
+  landscape,
+  turn,
+  isClosed,
+  onTap,
+}: Props): ReactNode {
+  const { thumb, rows } = useMemo(
+    () => zoneLayout(season, landscape),
+    [season, landscape],
+  );
+  const counts = runningCounts(season, events);
+  const resume = isStopped(season, events)
+    ? season.actions.find(({ role }) => role === "resumed")
+    : undefined;
+  function zone(slot: Recordable): ReactNode {
+    const action = (slot.role === "stopped" && resume) || slot;
+    return (
+      <Zone
+        key={slot.key}
+        action={action}
+        total={action === resume ? 0 : (counts.get(action.key) ?? 0)}
+        closed={isClosed(action.key)}
+        square={landscape && slot.zone === "thumb"}
+        onTap={onTap}
+      />
+    );
+  }
+  const side = (actions: Recordable[]): ReactNode =>
+    actions.length > 0 && (
+      <View
+        style={[styles.column, !landscape && { flex: actions.length * 1.7 }]}
+      >
+        {actions.map(zone)}
+      </View>
+    );
+  return (
+    <TouchRoot style={[styles.area, landscape && styles.across]}>
+      <View style={styles.field}>
+        <FieldDrawing field={season.fieldImage} turn={turn} />
+      </View>
+      {landscape && side(thumb.filter((_, index) => index % 2 === 1))}
+      <View style={[styles.column, { flex: landscape ? 1.6 : rows.length }]}>
+        {rows.map((row, index) => (
+          <View key={index} style={styles.row}>
+            {row.map(zone)}
+          </View>
+        ))}
+      </View>
+      {side(
+        landscape
+          ? thumb.filter((_, index) => index % 2 === 0)
+          : [...thumb].reverse(),
+      )}
+    </TouchRoot>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flex: 1, gap: 8, padding: 6 },
+  across: { flexDirection: "row" },
+  field: {
+    ...StyleSheet.absoluteFill,
+    margin: 6,
+    opacity: 0.4,
+    pointerEvents: "none",
+  },
+  column: { flex: 1, gap: 4 },
+  row: { flex: 1, flexDirection: "row", gap: 4 },
+});

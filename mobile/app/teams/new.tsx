@@ -1,0 +1,1 @@
+export { TeamForm as default } from "../../lib/teams/ui/TeamForm";

@@ -1,0 +1,61 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { v4 } from "uuid";
+import { Button } from "../../components/Button";
+import { Row } from "../../components/Card";
+import { ErrorText, Txt } from "../../components/Txt";
+import { useAction } from "../../components/useAction";
+import { pickPhoto, type PhotoSource } from "../../device/photos";
+import type { PitDraft } from "../pitDraft";
+import { RobotPhoto } from "./RobotPhoto";
+
+type Props = {
+  photo: PitDraft["photo"];
+  onChange(photo: PitDraft["photo"]): void;
+};
+
+export function PhotoField({ photo, onChange }: Props): ReactNode {
+  const { run, busy, error } = useAction();
+  const pick = (source: PhotoSource) => () =>
+    run(async () => {
+      const uri = await pickPhoto(source);
+      if (uri) onChange({ id: v4(), uri });
+    });
+  return (
+    <>
+      <Txt kind="label">Photo</Txt>
+      {photo && <RobotPhoto key={photo.id} {...photo} />}
+      <ErrorText>{error}</ErrorText>
+      <Row style={styles.wrap}>
+        <Button
+          icon="photo_camera"
+          label="Camera"
+          spoken="Take a photo with the camera"
+          disabled={busy}
+          onPress={pick("camera")}
+          style={styles.grow}
+        />
+        <Button
+          icon="image"
+          label="Library"
+          spoken="Choose a photo from the library"
+          disabled={busy}
+          onPress={pick("library")}
+          style={styles.grow}
+        />
+      </Row>
+      {photo && (
+        <Button
+          variant="plain"
+          label="Remove photo"
+          onPress={() => onChange(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrap: { flexWrap: "wrap" },
+  grow: { flexGrow: 1 },
+});

@@ -1,0 +1,94 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import DraggableFlatList from "react-native-draggable-flatlist";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { space, widths } from "../../colors";
+import { IconButton } from "../../components/Button";
+import { Empty, Row } from "../../components/Card";
+import { Icon } from "../../components/Icon";
+import { Touchable } from "../../components/Touchable";
+import type { Candidate } from "../usePicks";
+
+type Props = {
+  teams: Candidate[];
+  card(team: Candidate, index: number, controls: ReactNode): ReactNode;
+  onReorder(order: Candidate[]): void;
+};
+
+/** Ordered by dragging, or by arrows, which screen readers and touch browsers need. */
+export function Shortlist({ teams, card, onReorder }: Props): ReactNode {
+  function move(team: Candidate, to: number): void {
+    const order = teams.filter(
+      ({ teamNumber }) => teamNumber !== team.teamNumber,
+    );
+    order.splice(to, 0, team);
+    onReorder(order);
+  }
+  if (teams.length === 0)
+    return (
+      <Empty
+        icon="star"
+        title="No shortlist yet"
+        hint="Tap a team’s star in the ranking to add it."
+      />
+    );
+  return (
+    <GestureHandlerRootView>
+      <DraggableFlatList
+        data={teams}
+        keyExtractor={({ teamNumber }) => String(teamNumber)}
+        onDragEnd={({ data }) => onReorder(data)}
+        activationDistance={10}
+        containerStyle={styles.fill}
+        contentContainerStyle={styles.list}
+        renderItem={({ item, drag }) => {
+          const index = teams.findIndex(
+            ({ teamNumber }) => teamNumber === item.teamNumber,
+          );
+          return (
+            <View style={styles.item}>
+              {card(
+                item,
+                index,
+                <Row>
+                  <IconButton
+                    icon="arrow_upward"
+                    label={`Move ${item.teamNumber} up`}
+                    disabled={index === 0}
+                    onPress={() => move(item, index - 1)}
+                  />
+                  <Touchable
+                    aria-label={`Drag ${item.teamNumber}`}
+                    onPressIn={drag}
+                    style={styles.handle}
+                  >
+                    <Icon name="drag_indicator" />
+                  </Touchable>
+                  <IconButton
+                    icon="arrow_downward"
+                    label={`Move ${item.teamNumber} down`}
+                    disabled={index === teams.length - 1}
+                    onPress={() => move(item, index + 1)}
+                  />
+                </Row>,
+              )}
+            </View>
+          );
+        }}
+      />
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  list: {
+    width: "100%",
+    maxWidth: widths.list,
+    alignSelf: "center",
+    paddingHorizontal: space.pageX,
+    paddingVertical: space.pageY,
+  },
+  item: { paddingBottom: space.label },
+  handle: { flex: 1, alignItems: "center" },
+});

@@ -1,0 +1,150 @@
+import { teamScoutId } from "@toolbox/rules/records";
+import { router } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { colors } from "../../colors";
+import { Button } from "../../components/Button";
+import { Confirm } from "../../components/Dialog";
+import { Field } from "../../components/Field";
+import { Screen } from "../../components/Screen";
+import { Txt } from "../../components/Txt";
+import { useLeaveGuard } from "../../components/useLeaveGuard";
+import { keepPhoto, localPhotoUri } from "../../device/photoStore";
+import { useSeason, useWorkspace } from "../../workspace/hooks";
+import {
+  addTyped,
+  draftOf,
+  readDraft,
+  readTeamNumber,
+  textFields,
+  type Answer,
+  type PitDraft,
+} from "../pitDraft";
+import { usePitRecords } from "../useTeams";
+import { PhotoField } from "./PhotoField";
+import { QuestionField } from "./QuestionField";
+
+/** A team's pit record. Without `teamNumber` it adds a team. */
+export function TeamForm({ teamNumber }: { teamNumber?: number }): ReactNode {
+  const { engine, workspace } = useWorkspace();
+  const season = useSeason();
+  const pits = usePitRecords();
+  // The record as the form opened, so that a save names only what this user changed.
+  const [seen, setSeen] = useState(() => {
+    const pit = teamNumber ? pits.get(teamNumber) : undefined;
+    return pit?.deleted ? undefined : pit;
+  });
+  const [number, setNumber] = useState(String(teamNumber ?? ""));
+  const [draft, setDraft] = useState(() => draftOf(seen));
+  const [tried, setTried] = useState(false);
+  const [merged, setMerged] = useState(false);
+  const [deleting, setDeleting] = useState(false);
+  const dirty = JSON.stringify(draft) !== JSON.stringify(draftOf(seen));
+  const { question, leave } = useLeaveGuard(dirty);
+
+  const adding = !teamNumber && !seen;
+  const team = readTeamNumber(number);
+  const { fields, errors } = readDraft(draft, season.pitQuestions);
+  const change = (part: Partial<PitDraft>): void =>
+    setDraft((held) => ({ ...held, ...part }));
+  function answer(key: string, value: Answer | undefined): void {
+    const gameData = { ...draft.gameData };
+    if (value === undefined) delete gameData[key];
+    else gameData[key] = value;
+    change({ gameData });
+  }
+
+  async function save(): Promise<void> {
+    setTried(true);
+    if (!team.success) throw new Error("Check the team number.");
+    const stored = pits.get(team.data);
+    if (!seen && stored && !stored.deleted) {
+      if (!dirty)
+        return teamNumber ? leave() : router.replace(`/teams/${team.data}`);
+      setSeen(stored);
+      setDraft(addTyped(stored, draft));
+      setMerged(true);
+      return;
+    }
+    if (Object.keys(errors).length > 0)
+      throw new Error("Check the fields marked in red.");
+    const id = teamScoutId(workspace.id, team.data);
+    const { photo } = draft;
+    if (photo?.uri && !(await localPhotoUri(photo.id)))
+      await keepPhoto(photo.id, photo.uri);
+    await engine.save(
+      "team-scouts",
+      id,
+      { teamNumber: team.data, ...fields },
+      seen ?? stored ?? null,
+    );
+    if (photo?.uri) await engine.addPhoto(photo.id, id);
+    leave();
+  }
+
+  const texts = textFields.map(({ name, label, long }) => (
+    <Field
+      key={name}
+      label={label}
+      multiline={long}
+      value={draft[name]}
+      error={errors[name]}
+      onChangeText={(text) => change({ [name]: text })}
+    />
+  ));
+  return (
+    <Screen
+      title={adding ? "Add team" : `Team ${team.data}`}
+      footer={
+        <>
+          {merged && (
+            <Txt role="alert" color={colors.stale}>
+              This team already has a record. Here it is, with what you typed
+              added. Check it, then save.
+            </Txt>
+          )}
+          <Button variant="accent" label="Save" onPress={save} />
+        </>
+      }
+    >
+      {adding && (
+        <Field
+          label="Team number"
+          inputMode="numeric"
+          value={number}
+          error={tried ? team.error?.issues[0]?.message : undefined}
+          onChangeText={setNumber}
+        />
+      )}
+      {texts.slice(0, -1)}
+      {season.pitQuestions.map((asked) => (
+        <QuestionField
+          key={asked.key}
+          question={asked}
+          answer={draft.gameData[asked.key]}
+          error={tried ? errors[`gameData.${asked.key}`] : undefined}
+          onChange={(value) => answer(asked.key, value)}
+        />
+      ))}
+      {texts.at(-1)}
+      <PhotoField photo={draft.photo} onChange={(photo) => change({ photo })} />
+      {seen && (
+        <Button
+          variant="danger"
+          icon="delete"
+          label="Delete pit record"
+          onPress={() => setDeleting(true)}
+        />
+      )}
+      {seen && deleting && (
+        <Confirm
+          title={`Delete team ${seen.teamNumber}’s pit record?`}
+          message="It goes for everyone in the workspace. The team’s match entries stay."
+          action="Delete"
+          onConfirm={() => engine.remove("team-scouts", seen.id).then(leave)}
+          onClose={() => setDeleting(false)}
+        />
+      )}
+      {question}
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import { teamScoutId, type PickStatus } from "@toolbox/rules/records";
+import type { RankedTeam } from "@toolbox/rules/stats";
+import type { Change } from "../sync/types";
+import { useWorkspace } from "../workspace/hooks";
+import { usePitRecords, useRankedTeams } from "./useTeams";
+
+export type Candidate = RankedTeam & {
+  status: PickStatus;
+  shortlistRank?: number;
+};
+
+type Picks = {
+  ranked: Candidate[];
+  shortlist: Candidate[];
+  /** Giving a team the status that it has takes it away again. */
+  mark(team: Candidate, status: PickStatus): Promise<void>;
+  toggleShortlist(team: Candidate): Promise<void>;
+  reorder(order: Candidate[]): Promise<unknown>;
+  clear(): Promise<unknown>;
+};
+
+/** Alliance selection: every team but our own, with its marks. */
+export function usePicks(): Picks {
+  const { engine, workspace } = useWorkspace();
+  const pits = usePitRecords();
+  const ranked = useRankedTeams()
+    .filter(({ teamNumber }) => teamNumber !== workspace.teamNumber)
+    .map((team) => {
+      const pit = pits.get(team.teamNumber);
+      return {
+        ...team,
+        status: pit?.pickStatus ?? "none",
+        shortlistRank: pit?.shortlistRank,
+      };
+    });
+  const shortlist = ranked
+    .filter((team) => team.shortlistRank !== undefined)
+    .sort(
+      (a, b) =>
+        (a.shortlistRank ?? 0) - (b.shortlistRank ?? 0) ||
+        a.teamNumber - b.teamNumber,
+    );
+  const patch = (
+    { teamNumber }: { teamNumber: number },
+    change: Change<"team-scouts">,
+  ) =>
+    engine.patch("team-scouts", teamScoutId(workspace.id, teamNumber), {
+      teamNumber,
+      ...change,
+    });
+  return {
+    ranked,
+    shortlist,
+    mark: (team, status) =>
+      patch(team, { pickStatus: team.status === status ? "none" : status }),
+    toggleShortlist: (team) =>
+      patch(team, {
+        shortlistRank:
+          team.shortlistRank === undefined
+            ? (shortlist.at(-1)?.shortlistRank ?? 0) + 1
+            : null,
+      }),
+    reorder: (order) =>
+      Promise.all(
+        order.map((team, index) => patch(team, { shortlistRank: index + 1 })),
+      ),
+    clear: () =>
+      Promise.all(
+        [...pits.values()]
+          .filter(
+            (pit) =>
+              pit.pickStatus !== "none" || pit.shortlistRank !== undefined,
+          )
+          .map((pit) =>
+            patch(pit, { pickStatus: "none", shortlistRank: null }),
+          ),
+      ),
+  };
+}

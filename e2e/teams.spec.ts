@@ -1,0 +1,151 @@
+import sharp from "sharp";
+import { v5 } from "uuid";
+import { expect, test } from "./support/fixtures";
+
+const button = (page, name) =>
+  page.getByRole("button", { name, exact: typeof name === "string" });
+const addPit = (member, fields) =>
+  member.put(
+    "team-scouts",
+    fields,
+    v5(String(fields.teamNumber), member.workspace.id),
+  );
+const addEntry = (member, teamNumber, matchNumber, key, count) =>
+  member.put("match-scouts", {
+    teamNumber,
+    matchNumber,
+    alliance: "red",
+    events: Array.from({ length: count }, (_, i) => ({
+      t: 40 + i * 2.5,
+      period: "teleop",
+      key,
+      count: 1,
+    })),
+  });
+async function startTeam(page, number) {
+  await button(page, "Add team").click();
+  await page.getByLabel("Team number").fill(number);
+}
+
+test("check 6: a team added twice is one record, with its photo", async ({
+  captain,
+  page,
+  joinAsMember,
+}) => {
+  await captain.open("/teams");
+  await expect(page.getByText("No teams scouted yet")).toBeVisible();
+  await startTeam(page, "1234");
+  await page.getByLabel("Team name").fill("Gears");
+  const buffer = await sharp({
+    create: { width: 1500, height: 2000, channels: 3, background: "teal" },
+  })
+    .jpeg()
+    .toBuffer();
+  const choosing = page.waitForEvent("filechooser");
+  await button(page, /from the library/).click();
+  await (
+    await choosing
+  ).setFiles({ name: "robot.jpg", mimeType: "image/jpeg", buffer });
+  await expect(page.getByAltText("Robot photo")).toBeAttached();
+  await button(page, "Save").click();
+
+  await startTeam(page, "1234");
+  await button(page, "Save").click();
+  await expect(page).toHaveURL(/teams\/1234$/);
+  await expect(page.getByAltText("Robot photo")).toBeAttached();
+  await expect
+    .poll(() => captain.list("team-scouts"))
+    .toMatchObject([{ teamName: "Gears" }]);
+
+  const other = await joinAsMember();
+  await other.open("/teams/1234");
+  await expect(other.page.getByAltText("Robot photo")).toHaveJSProperty(
+    "naturalHeight",
+    1600,
+  );
+});
+
+test("check 7: an edit of the notes reaches another member", async ({
+  captain,
+  page,
+  joinAsMember,
+}) => {
+  await addPit(captain, { teamNumber: 1234, notes: "Slow" });
+  const other = await joinAsMember();
+  await other.open("/teams/1234");
+  await expect(other.page.getByText("Slow")).toBeVisible();
+  await captain.open("/teams/1234");
+  await button(page, "Edit pit record").click();
+  await page
+    .getByRole("textbox", { name: "Notes" })
+    .fill("Fast after the repair");
+  await button(page, "Back").click();
+  await button(page, "Keep editing").click();
+  await button(page, "Save").click();
+  await expect(other.page.getByText("Fast after the repair")).toBeVisible({
+    timeout: 10_000,
+  });
+});
+
+test("check 12: a record made offline is sent on reconnecting", async ({
+  captain,
+  page,
+  joinAsMember,
+}) => {
+  const other = await joinAsMember();
+  await other.open("/teams");
+  await captain.goOffline();
+  await button(page, "Teams").click();
+  await startTeam(page, "777");
+  await button(page, "Save").click();
+  await expect(button(page, /777/)).toBeVisible();
+  await button(page, "Back").click();
+  await expect(page.getByText("Offline · 1 pending")).toBeVisible();
+  await captain.goOnline();
+  await expect(page.getByText("Online · 0 pending")).toBeVisible();
+  await expect(button(other.page, /777/)).toBeVisible();
+});
+
+test("teams are followed, ranked, marked and shortlisted", async ({
+  captain,
+  page,
+}) => {
+  await addPit(captain, { teamNumber: 11, teamName: "Unseen" });
+  await addEntry(captain, 1234, 1, "hit", 10);
+  await addEntry(captain, 1234, 1, "hit", 20);
+  await addEntry(captain, 1234, 2, "hit", 30);
+  await addEntry(captain, 22, 1, "tip", 1);
+  await addEntry(captain, 4321, 1, "tip", 5);
+  await captain.open("/teams/1234");
+  await expect(page.getByLabel("Average contribution 56.3")).toBeVisible();
+  await expect(
+    page.getByText(/Scouts disagree on Q1: contribution (25 and 50|50 and 25)/),
+  ).toBeVisible();
+
+  await captain.open("/alliance");
+  const rows = page.getByRole("button", { name: /^\d+.*match/ });
+  await expect(rows).toHaveText([/^22/, /^1234/, /^11/]);
+  await button(page, /^Rank by/).click();
+  await page.getByRole("radio", { name: "Contribution", exact: true }).click();
+  await expect(rows).toHaveText([/^1234/, /^22/, /^11/]);
+
+  const picked = page
+    .getByLabel("Status of 22")
+    .getByRole("radio", { name: "Picked" });
+  for (const checked of [true, false, true]) {
+    await picked.click();
+    await expect(picked).toBeChecked({ checked });
+  }
+  for (const team of [22, 1234]) {
+    await button(page, `Add ${team} to the shortlist`).click();
+    await button(page, `Remove ${team} from the shortlist`).waitFor();
+  }
+  await page.getByRole("radio", { name: "Shortlist (2)" }).click();
+  await expect(rows).toHaveText([/^22/, /^1234/]);
+  await button(page, "Move 1234 up").click();
+  await expect(rows).toHaveText([/^1234/, /^22/]);
+
+  await button(page, "Clear picks").click();
+  await button(page, "Clear").click();
+  await expect(page.getByText("No shortlist yet")).toBeVisible();
+});

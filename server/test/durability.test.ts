@@ -1,0 +1,81 @@
+import { randomUUID } from "node:crypto";
+import { describe, expect, test } from "vitest";
+import { builtCommand } from "./command";
+import { emptyStorage, engines, now, pullAll } from "./support";
+
+const { start } = builtCommand();
+const many = (count, make) =>
+  Promise.all(Array.from({ length: count }, (_, index) => make(index)));
+const save = (user, path, id) =>
+  user.call("PUT", `${path}/plans/${id}`, { name: id, updatedAt: now() });
+const idsOf = (records) => records.map(({ id }) => id);
+
+describe.each(engines)("on %s", (engine) => {
+  test("kill -9 during writes, 20 times, loses no acknowledged write", async () => {
+    const env = await emptyStorage(engine);
+    let server = await start(env);
+    const { captain, path } = await server.team();
+    const acknowledged = [];
+    for (let round = 0; round < 20; round++) {
+      const killAt = acknowledged.length + 3 + round;
+      await many(4, async () => {
+        for (;;) {
+          const id = randomUUID();
+          const reply = await save(server.as(captain), path, id).catch(
+            () => undefined,
+          );
+          if (!reply) return;
+          expect(reply.status).toBe(200);
+          if (acknowledged.push(id) === killAt) await server.stop("SIGKILL");
+        }
+      });
+      expect(acknowledged.length).toBeGreaterThanOrEqual(killAt);
+      server = await start(env);
+    }
+    expect(idsOf((await pullAll(server.as(captain), path)).records)).toEqual(
+      expect.arrayContaining(acknowledged),
+    );
+  }, 400_000);
+
+  test("two instances that start together miss no row under six writers", async () => {
+    const env = await emptyStorage(engine);
+    const first = engine === "sqlite" && (await start(env));
+    const servers = await Promise.all([first || start(env), start(env)]);
+    const { captain, path } = await servers[0].team();
+    const [written, seen] = [[], []];
+    let writing = true;
+    const writers = many(6, async (writer) => {
+      for (let n = 0; n < 40; n++) {
+        const { body } = await save(
+          servers[writer % 2].as(captain),
+          path,
+          randomUUID(),
+        );
+        written.push(body.id);
+      }
+    }).finally(() => (writing = false));
+    for (let [turn, cursor, last] = [0, undefined, false]; !last; turn++) {
+      last = !writing;
+      const pulled = await pullAll(servers[turn % 2].as(captain), path, cursor);
+      seen.push(...idsOf(pulled.records));
+      cursor = pulled.cursor;
+    }
+    await writers;
+    expect(seen).toHaveLength(240);
+    expect(seen.sort()).toEqual(written.sort());
+  });
+
+  test("100 phones behind one address sign up, join, write and poll with none refused", async () => {
+    const server = await start(await emptyStorage(engine));
+    const { captain, path, addMember } = await server.team();
+    const statuses = await many(100, async () => {
+      const phone = await addMember();
+      return [
+        (await save(phone, path, randomUUID())).status,
+        (await phone.call("GET", `${path}/changes`)).status,
+      ];
+    });
+    expect(new Set(statuses.flat())).toEqual(new Set([200]));
+    expect((await pullAll(captain, path)).records).toHaveLength(100);
+  });
+});

@@ -94,7 +94,7 @@ function Single(props: ElementProps): ReactNode {
       );
     const option = optionsOf(element)[value];
     return (
-      <Cell>
+      <Cell narrow={element.exclusive}>
         {option === undefined ? (
           <Key
             {...shared}
@@ -124,23 +124,21 @@ function Owned(props: ElementProps): ReactNode {
   const owner = alliances.find((alliance) => columns[alliance][element.key]);
   const value = owner ? (columns[owner][element.key] ?? 0) : 0;
   const side = (alliance: Alliance): ReactNode => (
-    <View style={styles.owner}>
-      <Cell>
-        <Key
-          alliance={alliance}
-          label={`${allianceNames[alliance]} owns`}
-          spoken={`${allianceNames[alliance]} owns ${element.label}`}
-          on={owner === alliance}
-          onPress={() =>
-            owner
-              ? onSet(alliance, {
-                  [element.key]: owner === alliance ? 0 : value,
-                })
-              : onEnter({ alliance, element })
-          }
-        />
-      </Cell>
-    </View>
+    <Cell narrow>
+      <Key
+        alliance={alliance}
+        label={`${allianceNames[alliance]} owns`}
+        spoken={`${allianceNames[alliance]} owns ${element.label}`}
+        on={owner === alliance}
+        onPress={() =>
+          owner
+            ? onSet(alliance, {
+                [element.key]: owner === alliance ? 0 : value,
+              })
+            : onEnter({ alliance, element })
+        }
+      />
+    </Cell>
   );
   const counter = (
     <Counter
@@ -224,9 +222,8 @@ export function ElementRow({
 const styles = StyleSheet.create({
   line: { flexDirection: "row", gap: 2 },
   apart: { gap: 6 },
-  name: { flexGrow: 3, flexBasis: 0 },
+  name: { flexGrow: 100, flexBasis: 0, maxWidth: 200 },
   tight: { lineHeight: 17 },
-  owner: { flexGrow: 1, flexBasis: 64, flexDirection: "row" },
   shared: {
     gap: 4,
     paddingVertical: 8,

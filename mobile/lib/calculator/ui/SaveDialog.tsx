@@ -44,9 +44,14 @@ export function SaveDialog({
   const { form, setForm, competition, columns } = draft;
   const [tried, setTried] = useState(false);
   const [saving, setSaving] = useState(false);
+  const [unfolded, setUnfolded] = useState(Boolean(form.teams ?? form.note));
   const lineup = competition?.lineup ?? [];
   const teams = teamsOf(form, lineup);
   const { details, errors } = readForm(form, lineup);
+  const summary = alliances
+    .map((alliance) => teams[alliance].join(" ").trim())
+    .filter(Boolean)
+    .join(" v ");
   const errorOf = (field: string): string | undefined =>
     tried ? errors[field] : undefined;
   const twin = useRecords("score-sheets").find(
@@ -63,7 +68,7 @@ export function SaveDialog({
 
   async function save(): Promise<void> {
     setTried(true);
-    if (!details) return;
+    if (!details) return setUnfolded(unfolded || !errors.number);
     setSaving(true);
     onSaved(await draft.save(details).finally(() => setSaving(false)));
   }
@@ -110,38 +115,49 @@ export function SaveDialog({
           />
         </Card>
       )}
-      {alliances.map((alliance) => (
-        <Row key={alliance} style={styles.teams}>
-          {teams[alliance].map((text, index) => (
-            <Field
-              key={index}
-              label={stationLabel({ alliance, position: index + 1 })}
-              placeholder="Optional"
-              inputMode="numeric"
-              value={text}
-              error={errorOf(alliance + index)}
-              onChangeText={(typed) =>
-                setForm({
-                  teams: {
-                    ...teams,
-                    [alliance]: teams[alliance].map((old, at) =>
-                      at === index ? typed : old,
-                    ),
-                  },
-                })
-              }
-              style={styles.team}
-            />
+      {unfolded ? (
+        <>
+          {" "}
+          {alliances.map((alliance) => (
+            <Row key={alliance} style={styles.teams}>
+              {teams[alliance].map((text, index) => (
+                <Field
+                  key={index}
+                  label={stationLabel({ alliance, position: index + 1 })}
+                  placeholder="Optional"
+                  inputMode="numeric"
+                  value={text}
+                  error={errorOf(alliance + index)}
+                  onChangeText={(typed) =>
+                    setForm({
+                      teams: {
+                        ...teams,
+                        [alliance]: teams[alliance].map((old, at) =>
+                          at === index ? typed : old,
+                        ),
+                      },
+                    })
+                  }
+                  style={styles.team}
+                />
+              ))}
+            </Row>
           ))}
-        </Row>
-      ))}
-      <Field
-        label="Note"
-        placeholder="Optional"
-        value={form.note}
-        error={errorOf("note")}
-        onChangeText={(note) => setForm({ note })}
-      />
+          <Field
+            label="Note"
+            placeholder="Optional"
+            value={form.note}
+            error={errorOf("note")}
+            onChangeText={(note) => setForm({ note })}
+          />
+        </>
+      ) : (
+        <Button
+          icon="edit"
+          label={summary || "Add teams or a note"}
+          onPress={() => setUnfolded(true)}
+        />
+      )}
       {sheetNotes(season, columns).map((note) => (
         <Txt key={note}>{note}</Txt>
       ))}

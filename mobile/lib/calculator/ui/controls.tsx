@@ -14,8 +14,14 @@ function shadesOf(alliance: Alliance | undefined, filled: boolean): Shades {
 }
 
 /** Keys joined into one control. */
-export function Cell({ children }: { children: ReactNode }): ReactNode {
-  return <View style={styles.cell}>{children}</View>;
+export function Cell({
+  narrow,
+  children,
+}: {
+  narrow?: boolean;
+  children: ReactNode;
+}): ReactNode {
+  return <View style={[styles.cell, narrow && styles.narrow]}>{children}</View>;
 }
 
 type KeyProps = {
@@ -125,5 +131,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     overflow: "hidden",
   },
+  narrow: { flexBasis: 2 * touchSize },
   key: { flex: 1, alignItems: "center", borderRadius: 0 },
 });

@@ -15,11 +15,11 @@
       body,
       #root {
         height: 100%;
+        overscroll-behavior: none;
       }
       body {
         margin: 0;
         overflow: hidden;
-        overscroll-behavior: none;
         background: #1f1f1f;
         color-scheme: dark;
       }

@@ -13,7 +13,7 @@ export function PdfView({
 }: PdfViewProps): ReactNode {
   const view = useRef<PdfRef>(null);
   const loaded = useRef(false);
-  // The `page` prop would miss a second jump to the same page after scrolling away.
+  // The `page` prop alone would miss a second jump to the same page after scrolling away.
   useEffect(() => {
     if (loaded.current) view.current?.setPage(jump.page);
   }, [jump]);
@@ -23,11 +23,10 @@ export function PdfView({
       source={{ uri }}
       trustAllCerts={false}
       fitPolicy={0}
+      page={jump.page}
       scale={zoom}
       maxScale={MAX_ZOOM}
       onLoadComplete={() => {
-        // Android loads again after each jump or zoom.
-        if (!loaded.current && jump.page > 1) view.current?.setPage(jump.page);
         loaded.current = true;
       }}
       onPageChanged={(page) => onPage(page)}

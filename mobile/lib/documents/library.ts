@@ -9,6 +9,7 @@ import { documentFiles } from "../device/documentFiles";
 import { keptStore } from "../storage/keptStore";
 import { useConnected } from "../workspace/useSyncDriver";
 
+const NEEDS_CONNECTION = "Needs a connection";
 const STALLED_MS = 30_000;
 
 type Library = {
@@ -57,6 +58,8 @@ export async function checkUpdates(): Promise<void> {
   if (!useConnected.getState())
     throw new Error("You're offline. Downloaded documents still open.");
   await useLibrary.keep({ index: await listDocuments() });
+  for (const [id, { problem }] of useActivity.getState())
+    if (problem === NEEDS_CONNECTION) report(id, {});
 }
 
 async function fetchCopy(id: string): Promise<ListedDocument> {
@@ -109,7 +112,7 @@ async function replaceCopy(id: string, copy?: ListedDocument): Promise<void> {
 export async function download(id: string): Promise<boolean> {
   if (useActivity.getState().get(id)?.percent !== undefined) return false;
   if (!useConnected.getState()) {
-    report(id, { problem: "Needs a connection" });
+    report(id, { problem: NEEDS_CONNECTION });
     return false;
   }
   report(id, { percent: 0 });

@@ -1,5 +1,12 @@
 import { createHash, randomUUID } from "node:crypto";
-import { mkdir, readFile, rename, rm, writeFile } from "node:fs/promises";
+import {
+  access,
+  mkdir,
+  readFile,
+  rename,
+  rm,
+  writeFile,
+} from "node:fs/promises";
 import { join } from "node:path";
 import { z } from "zod";
 
@@ -44,9 +51,11 @@ export class Mirror {
 
   async stored(): Promise<Copy | undefined> {
     try {
-      return copySchema.parse(
+      const copy = copySchema.parse(
         JSON.parse(await readFile(join(this.folder, "copy.json"), "utf8")),
       );
+      await access(this.pathOf(copy));
+      return copy;
     } catch {
       return undefined; // Missing or damaged: the next check fetches it afresh.
     }

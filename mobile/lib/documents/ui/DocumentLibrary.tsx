@@ -22,7 +22,13 @@ export function DocumentLibrary(): ReactNode {
   const updates = shelf.filter((listed) =>
     hasUpdate(listed, withId(library.copies, listed.id)),
   ).length;
-  const outcome = updates === 0 ? "No updates found" : `${updates} to update`;
+  const unreached = library.index.some(({ version }) => !version);
+  const outcome =
+    updates > 0
+      ? `${updates} to update`
+      : unreached
+        ? "Some sources weren't reached. Check again soon."
+        : "No updates found";
   const open = (id: string): void => {
     // A download may end after the reader has moved on.
     if (navigation.isFocused()) router.push(`/documents/${id}`);

@@ -26,6 +26,10 @@ export function Reader({ title, uri, pages, onError }: Props): ReactNode {
     setPage(target);
     setSearching(false);
   }
+  function zoomBy(step: number): void {
+    setZoom(zoom + step);
+    setJump({ page }); // On any change, iOS's view returns to the last page that it was given.
+  }
   // iOS's number pad has no return key, so the page follows each digit.
   function typePage(text: string): void {
     const digits = text.replace(/\D/g, "");
@@ -39,13 +43,13 @@ export function Reader({ title, uri, pages, onError }: Props): ReactNode {
         icon="zoom_out"
         label="Zoom out"
         disabled={zoom <= 1}
-        onPress={() => setZoom(zoom - ZOOM_STEP)}
+        onPress={() => zoomBy(-ZOOM_STEP)}
       />
       <IconButton
         icon="zoom_in"
         label="Zoom in"
         disabled={zoom >= MAX_ZOOM}
-        onPress={() => setZoom(zoom + ZOOM_STEP)}
+        onPress={() => zoomBy(ZOOM_STEP)}
       />
       <Field
         hideLabel

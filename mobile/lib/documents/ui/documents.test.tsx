@@ -151,7 +151,7 @@ test.each([
   },
 );
 
-test("the viewer opens the local file, and a search jumps to its page", async () => {
+test("the viewer opens the local file, and a search jumps to its page and zoom keeps the place", async () => {
   await download("manual");
   render(<DocumentViewer id="manual" />);
   const pdf = await screen.findByTestId("pdf", {}, { timeout: 60_000 });
@@ -165,4 +165,10 @@ test("the viewer opens the local file, and a search jumps to its page", async ()
   fireEvent.press(screen.getByText("Page 2"));
   expect(mockSetPage).toHaveBeenCalledWith(2);
   expect(screen.getByLabelText("Page number").props.value).toBe("2");
+  fireEvent(pdf, "pageChanged", 1);
+  fireEvent.press(screen.getByLabelText("Zoom in"));
+  expect(screen.getByTestId("pdf").props).toMatchObject({
+    page: 1,
+    scale: 1.5,
+  });
 });

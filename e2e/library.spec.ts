@@ -1,0 +1,151 @@
+import AxeBuilder from "@axe-core/playwright";
+import { writeFileSync } from "node:fs";
+import { makeManual, startSource } from "../server/src/relay/test/source";
+import { test as base, expect as promptly } from "./support/fixtures";
+
+// A first opening waits for the server to read 175 pages, and for pdf.js to load.
+const expect = promptly.configure({ timeout: 60_000 });
+
+const test = base.extend<{ source }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern.
+  source: async ({}, provide) => {
+    const source = await startSource();
+    source.files.set("/manual", await makeManual("First"));
+    source.files.set("/checklist", await makeManual("Checklist", 2));
+    await provide(source);
+    source.close();
+  },
+  settings: async ({ source }, provide, info) => {
+    const file = info.outputPath("documents.json");
+    writeFileSync(
+      file,
+      JSON.stringify([
+        {
+          id: "manual",
+          title: "Competition Manual",
+          url: `${source.url}/manual`,
+        },
+        {
+          id: "checklist",
+          title: "Inspection Checklist",
+          url: `${source.url}/checklist`,
+        },
+      ]),
+    );
+    await provide({ DOCUMENTS_FILE: file, NEWS_FEED_URL: `${source.url}/rss` });
+  },
+});
+
+const button = (page, name) => page.getByRole("button", { name, exact: true });
+const manual = (page) =>
+  page.getByRole("button", { name: /^Competition Manual/ });
+const sheet = (page) => page.locator("canvas");
+async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  expect(
+    violations.filter(
+      ({ impact }) => impact === "serious" || impact === "critical",
+    ),
+  ).toEqual([]);
+}
+
+test("check 4: a downloaded manual opens and is searched offline; another needs a connection", async ({
+  captain,
+  page,
+}) => {
+  await captain.open("/documents");
+  await expect(manual(page)).toContainText("Not downloaded");
+  await button(page, "Download Competition Manual").click();
+  await expect(manual(page)).toContainText("Downloaded");
+
+  await captain.goOffline();
+  await page.reload();
+  await page.getByRole("button", { name: /^Inspection Checklist/ }).click();
+  await expect(page.getByText("Needs a connection")).toBeVisible();
+  await expectAccessible(page);
+  await manual(page).click();
+  await expect(sheet(page)).toContainText("R101");
+  await expect(page.getByText("of 175")).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, "Search").click();
+  await page.getByLabel("Search this document").fill("r260");
+  await expectAccessible(page);
+  await page.getByRole("button", { name: /^Page 160/ }).click();
+  await expect(sheet(page)).toContainText("R260");
+  await button(page, "Next page").click();
+  await expect(page.getByLabel("Page number")).toHaveValue("161");
+  await page.getByLabel("Page number").fill("999");
+  await expect(sheet(page)).toContainText("R275");
+  await button(page, "Zoom in").click();
+  await expect(sheet(page)).toHaveCSS("width", "585px");
+});
+
+test("check 5: a newer version shows as an update, and the old copy stays until it arrives", async ({
+  captain,
+  page,
+  source,
+}) => {
+  await captain.open("/documents");
+  await manual(page).click();
+  await expect(sheet(page)).toContainText("First edition");
+  await button(page, "Back").click();
+
+  source.files.set("/manual", await makeManual("Second"));
+  await button(page, "Check updates").click();
+  await expect(manual(page)).toContainText("Update available");
+
+  await page
+    .context()
+    .route("**/documents/manual/file*", (route) => route.abort(), { times: 1 });
+  await button(page, "Update Competition Manual").click();
+  await expect(manual(page)).toContainText("Download failed, try again");
+  await manual(page).click();
+  await expect(sheet(page)).toContainText("First edition");
+  await button(page, "Back").click();
+
+  await button(page, "Update Competition Manual").click();
+  await expect(manual(page)).toContainText("Downloaded");
+  await manual(page).click();
+  await expect(sheet(page)).toContainText("Second edition");
+  await button(page, "Back").click();
+
+  const { y } = await manual(page).boundingBox();
+  const finger = await page.context().newCDPSession(page);
+  for (let x = 280; x >= 60; x -= 20)
+    await finger.send("Input.dispatchTouchEvent", {
+      type: x === 280 ? "touchStart" : "touchMove",
+      touchPoints: [{ x, y: y + 30 }],
+    });
+  await finger.send("Input.dispatchTouchEvent", {
+    type: "touchEnd",
+    touchPoints: [],
+  });
+  await expect(manual(page)).toContainText("Not downloaded");
+});
+
+test("news is empty at first, then opens its articles and stays readable offline with its age", async ({
+  captain,
+  page,
+  source,
+}) => {
+  await captain.open("/news");
+  await expect(page.getByText("No news yet")).toBeVisible();
+
+  source.files.set("/kickoff", "The full article");
+  source.files.set(
+    "/rss",
+    `<rss><channel><item><title>Kickoff &amp; beyond</title><link>${source.url}/kickoff</link><pubDate>Tue, 05 Jan 2027 12:00:00 GMT</pubDate><description>&lt;p&gt;The season starts.&lt;/p&gt;</description></item></channel></rss>`,
+  );
+  await button(page, "Refresh").click();
+  const opened = page.context().waitForEvent("page");
+  await page.getByRole("button", { name: /Kickoff & beyond/ }).click();
+  await expect((await opened).getByText("The full article")).toBeVisible();
+
+  await captain.goOffline();
+  await page.clock.setFixedTime(Date.now() + 2 * 3_600_000);
+  await page.reload();
+  await expect(page.getByText("The season starts.")).toBeVisible();
+  await expect(page.getByText("Updated 2 hours ago")).toBeVisible();
+  await expectAccessible(page);
+});

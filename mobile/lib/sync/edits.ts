@@ -62,10 +62,7 @@ function folded(
   const authors = new Map<string, Write>();
   const overwritten: [string, Write][] = [];
   for (const write of [...writes, last]) {
-    const base =
-      write.base ??
-      writeForChange(name, undefined, write, write.updatedAt).base ??
-      {};
+    const { base = {} } = write;
     for (const [unit, saw] of unitsOf(name, base)) {
       const author = authors.get(unit);
       if (
@@ -122,7 +119,8 @@ export async function queueEdit(
   checked(replica, name, id, current, write);
   if (!dismiss && Object.keys(write.base ?? {}).length === 0) return;
 
-  const queued = replica.writesOf(name, id);
+  // A copy carries other people's times and versions, which folding would lose.
+  const queued = replica.writesOf(name, id).filter((item) => !item.write.copy);
   const refused = queued.find((item) => item.problem !== undefined);
   if (!refused)
     return replica.enqueue([

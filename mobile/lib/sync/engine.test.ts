@@ -216,3 +216,29 @@ test("after a restore from backup, phones send what the server lost", async () =
   });
   expect(phone.state().queue).toEqual([]);
 });
+
+test("editing a refused copy keeps the other versions that it carries", async () => {
+  const { server, phone, team } = await setUp();
+  const [offline, other] = [await phoneOn(server), await phoneOn(server)];
+  await offline.engine.save("team-scouts", team, {
+    teamNumber: 1234,
+    notes: "one",
+  });
+  await offline.engine.save("team-scouts", team, { notes: "two" }, null);
+  await phone.engine.receive({
+    "team-scouts": [offline.get("team-scouts", team)],
+  });
+  phone.api.switches.refuse = (name) =>
+    name && new ApiError(413, "storage_full", "Full.");
+  await phone.engine.sync();
+  phone.api.switches.refuse = undefined;
+  await phone.engine.save("team-scouts", team, { location: "Pit 4" });
+  await phone.engine.retry(phone.state().queue[0].key);
+  await phone.engine.sync();
+  await other.engine.sync();
+  expect(other.get("team-scouts", team)).toMatchObject({
+    notes: "two",
+    location: "Pit 4",
+    conflicts: [{ value: "one" }],
+  });
+});

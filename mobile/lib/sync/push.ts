@@ -5,9 +5,11 @@ import type { EngineDeps, QueueItem } from "./types";
 
 const refusals = [400, 413, 415, 422];
 
-/** Items of one lane go in order. Lanes don't hold each other up. */
+/** Items of one lane go in order. Lanes don't hold each other up. A copy merges in any order. */
 function laneOf(item: QueueItem): string {
-  return item.kind === "photo" ? item.photoId : `${item.name}/${item.id}`;
+  return item.kind === "photo" || item.write.copy
+    ? item.key
+    : `${item.name}/${item.id}`;
 }
 
 /** Sends one item. False if it stays in the queue. */

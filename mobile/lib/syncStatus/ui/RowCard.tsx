@@ -113,7 +113,7 @@ function Deleted({ row: { name, record } }: RowOf<"deleted">): ReactNode {
   const title = titleOf(name, record);
   return (
     <Card>
-      <Row style={styles.actions}>
+      <Row>
         <Txt kind="control" style={styles.words}>
           {title}
         </Txt>

@@ -64,7 +64,9 @@ test("check 2: both totals follow their taps, and Reset gives 0-0 and can be und
   ).toBe(0);
   await tap(page, "Reset");
   await expectTotals(page, 0, 0);
-  await page.reload();
+  await tap(page, "Saved sheets");
+  await expect(page.getByText("No saved sheets yet")).toBeVisible();
+  await captain.open("/calculator");
   await tap(page, "Undo");
   await expectTotals(page, 20, 5);
 });
@@ -122,6 +124,17 @@ test("field case 11: a sheet saved at 40-20 reopens, saves as 45-20 and stays on
   await tap(page, "Delete sheet");
   await tap(page, "Undo delete");
   await expectTotals(page, 45, 20);
+
+  for (const name of ["Save", "Practice run", "Save sheet"])
+    await tap(page, name);
+  await expect
+    .poll(async () =>
+      (await captain.list("score-sheets")).map(({ mode, matchNumber }) => [
+        mode,
+        matchNumber,
+      ]),
+    )
+    .toEqual([["practice", undefined]]);
 });
 
 test("the official matches read as published, in at most 17 taps each on average", async ({
@@ -147,7 +160,7 @@ test("the official matches read as published, in at most 17 taps each on average
   expect(count / matches.length).toBeLessThanOrEqual(17);
 });
 
-test("field case 10: the manual's example season, added to a running server, is scored with its own values", async ({
+test("field case 10: the manual's example season, added to a running server, is scored and scouted with its own values", async ({
   server,
   captain,
   page,
@@ -186,4 +199,21 @@ test("field case 10: the manual's example season, added to a running server, is 
   await expect
     .poll(() => captain.list("score-sheets"))
     .toMatchObject([{ redTotal: 18, blueTotal: 15 }]);
+
+  await captain.open("/");
+  await page.getByRole("button", { name: /^Scout a match/ }).click();
+  await control(page, "Match number").fill("5");
+  await control(page, "Team number").fill("1234");
+  for (const name of [
+    /^Scout this match/,
+    /^Start match/,
+    /^Ring/,
+    /^End or restart/,
+    /^End and review/,
+    /^Save$/,
+  ])
+    await page.getByRole("button", { name }).click();
+  await expect
+    .poll(() => captain.list("match-scouts"))
+    .toMatchObject([{ seasonId: "ring-toss-2030", estimatedScore: 4 }]);
 });

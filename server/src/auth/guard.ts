@@ -20,26 +20,37 @@ export function signedOut(): HttpError {
   });
 }
 
-/** One query answers all that an empty poll asks: who, whether a member, and what has changed. */
-function lookUp(db: Db, tokenHash: string, workspaceId: string) {
-  return db
+/**
+ * One query answers all that an empty poll asks: who, whether a member, and what has changed.
+ * It is compiled once, since building it costs more than running it.
+ */
+function prepareLookUp(db: Db) {
+  const query = db
     .selectFrom("sessions")
     .crossJoin("server")
     .leftJoin("memberships", (join) =>
       join
         .onRef("memberships.userId", "=", "sessions.userId")
-        .on("memberships.workspaceId", "=", workspaceId),
+        .on("memberships.workspaceId", "=", "<workspaceId>"),
     )
     .leftJoin("workspaces", "workspaces.id", "memberships.workspaceId")
     .select(["sessions.userId", "usedAt", "epoch", "seasonsVersion"])
     .selectAll("workspaces")
-    .where("tokenHash", "=", tokenHash)
-    .executeTakeFirst();
+    .where("tokenHash", "=", "<tokenHash>")
+    .compile();
+  return async (workspaceId: string, tokenHash: string) => {
+    const bound: typeof query = {
+      ...query,
+      parameters: [workspaceId, tokenHash],
+    };
+    return (await db.executeQuery(bound)).rows[0];
+  };
 }
 
 /** Checks each request's token and membership before its body is read. A route has to opt out. */
 export function guardRoutes(app: FastifyInstance): void {
   const { db } = app;
+  const lookUp = prepareLookUp(db);
   app.decorateRequest("caller");
   app.addHook("onRequest", async (request) => {
     const { access } = request.routeOptions.config;
@@ -53,7 +64,7 @@ export function guardRoutes(app: FastifyInstance): void {
     const named = (request.params as { workspaceId?: string }).workspaceId;
     const workspaceId =
       named === undefined ? "" : (idSchema.safeParse(named).data ?? "");
-    const found = await lookUp(db, tokenHash, workspaceId);
+    const found = await lookUp(workspaceId, tokenHash);
     const now = Date.now();
     if (!found || found.usedAt < now - sessionLifeMs) throw signedOut();
 

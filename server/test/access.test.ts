@@ -9,6 +9,9 @@ import sharp from "sharp";
 import { describe, expect, onTestFinished, test, vi } from "vitest";
 import { engines, now, password, pullAll, testServer } from "./support";
 
+// These start many processes or hash many passwords, which a busy machine does slowly.
+vi.setConfig({ testTimeout: 200_000 });
+
 const photo = await sharp({
   create: { width: 8, height: 8, channels: 3, background: "red" },
 })

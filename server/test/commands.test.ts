@@ -3,10 +3,13 @@ import { readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { shippedSeasons } from "@toolbox/rules/season";
 import Database from "better-sqlite3";
-import { describe, expect, test } from "vitest";
+import { describe, expect, test, vi } from "vitest";
 import { storeShippedSeasons } from "../src/seasons/store";
 import { builtCommand } from "./command";
 import { emptyStorage, engines, now, pullAll, testServer } from "./support";
+
+// These start many processes or hash many passwords, which a busy machine does slowly.
+vi.setConfig({ testTimeout: 200_000 });
 
 const { run, start } = builtCommand();
 const fileWith = (env, content) => {

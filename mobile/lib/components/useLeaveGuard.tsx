@@ -1,6 +1,7 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect, useState, type ReactNode } from "react";
+import { askBeforeUnload } from "../device/unload";
 import { Confirm } from "./Dialog";
 import { goBack } from "./Screen";
 
@@ -22,6 +23,7 @@ export function useLeaveGuard(dirty: boolean): Guard {
   useEffect(() => {
     if (leaving) goBack();
   }, [leaving]);
+  useEffect(() => (dirty ? askBeforeUnload() : undefined), [dirty]);
   return {
     leave: () => setLeaving(true),
     question: proceed && (

@@ -1,1 +1,1 @@
-export { AllianceSelection as default } from "../lib/teams/ui/AllianceSelection";
+export { AllianceSelection as default } from "../lib/gestureScreens";

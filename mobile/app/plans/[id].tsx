@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { NotFound } from "../../lib/components/Screen";
-import { PlanEditor } from "../../lib/drawPad/ui/PlanEditor";
+import { PlanEditor } from "../../lib/gestureScreens";
 import { useRecord } from "../../lib/workspace/hooks";
 
 export default function PlanEditorRoute(): ReactNode {

@@ -19,8 +19,6 @@ const directives = {
   workerSrc: [self, "blob:"],
   connectSrc: [self, "blob:", "data:"],
   manifestSrc: [self],
-  // News articles.
-  frameSrc: ["https:", "http:"],
   frameAncestors: [none],
   baseUri: [none],
   formAction: [self],

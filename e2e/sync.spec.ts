@@ -44,14 +44,12 @@ test("field case 8: a refused change shows why, and can be discarded", async ({
 }) => {
   const { page, put } = captain;
   await put("plans", { name: "Defence", deleted: true });
-  await page
-    .context()
-    .route("**/workspaces/*/plans/*", (route) =>
-      route.fulfill({
-        status: 422,
-        json: { code: "invalid", message: "This plan has too many points." },
-      }),
-    );
+  await page.context().route("**/workspaces/*/plans/*", (route) =>
+    route.fulfill({
+      status: 422,
+      json: { code: "invalid", message: "This plan has too many points." },
+    }),
+  );
   await captain.open("/sync");
   await button(page, "Restore Plan Defence").click();
   await expect(page.getByText("This plan has too many points.")).toBeVisible();

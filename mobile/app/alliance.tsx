@@ -1,1 +1,6 @@
-export { AllianceSelection as default } from "../lib/gestureScreens";
+import type { ReactNode } from "react";
+import { AllianceSelection } from "../lib/gestureScreens";
+
+export default function AllianceRoute(): ReactNode {
+  return <AllianceSelection />;
+}

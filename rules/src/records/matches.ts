@@ -6,6 +6,10 @@ export const levelNames: Record<Level, string> = {
   qualification: "Qualification",
   playoff: "Playoff",
 };
+export const levelOptions = levels.map((value) => ({
+  value,
+  label: levelNames[value],
+}));
 const levelLetters: Record<Level, string> = {
   practice: "P",
   qualification: "Q",

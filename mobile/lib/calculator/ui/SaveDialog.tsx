@@ -1,5 +1,5 @@
 import { stationLabel } from "@toolbox/rules/lineup";
-import { alliances, levelNames, levels } from "@toolbox/rules/records";
+import { alliances, levelOptions } from "@toolbox/rules/records";
 import { sheetNotes, sheetTitle } from "@toolbox/rules/scoring";
 import type { Season } from "@toolbox/rules/season";
 import { router } from "expo-router";
@@ -29,10 +29,6 @@ const modes = [
   { value: "practice", label: "Practice run" },
   { value: "match", label: "Match" },
 ] as const;
-const levelOptions = levels.map((value) => ({
-  value,
-  label: levelNames[value],
-}));
 
 export function SaveDialog({
   season,

@@ -5,12 +5,7 @@ import {
   stationLabel,
   stations,
 } from "@toolbox/rules/lineup";
-import {
-  levelNames,
-  levels,
-  matchLabel,
-  type Level,
-} from "@toolbox/rules/records";
+import { levelOptions, matchLabel, type Level } from "@toolbox/rules/records";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, radius } from "../../colors";
@@ -25,11 +20,6 @@ import { useLineup, useLineupDraft } from "../useLineup";
 import { MatchRow } from "./MatchRow";
 import { NoCompetition } from "./NoCompetition";
 import { NumberPad } from "./NumberPad";
-
-const levelOptions = levels.map((value) => ({
-  value,
-  label: levelNames[value],
-}));
 
 export function TypeLineup(): ReactNode {
   const { competition, lineup, add } = useLineup();

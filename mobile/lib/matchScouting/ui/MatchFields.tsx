@@ -6,7 +6,7 @@ import {
   stations,
   teamAt,
 } from "@toolbox/rules/lineup";
-import { levelNames, levels } from "@toolbox/rules/records";
+import { levelOptions } from "@toolbox/rules/records";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { colors } from "../../colors";
@@ -18,10 +18,6 @@ import { Txt } from "../../components/Txt";
 import { useRecord } from "../../workspace/hooks";
 import { typedNumber, type FormErrors, type FormProps } from "../form";
 
-const levelOptions = levels.map((value) => ({
-  value,
-  label: levelNames[value],
-}));
 const allianceOptions = [
   { value: "red", label: "Red" },
   { value: "blue", label: "Blue" },

@@ -1,7 +1,6 @@
 import {
   alliances,
-  levelNames,
-  levels,
+  levelOptions,
   matchLabel,
   type ScheduledMatch,
 } from "@toolbox/rules/records";
@@ -26,10 +25,6 @@ import { useMatchForm } from "../useMatchForm";
 import { allianceNames } from "../words";
 import { ReminderNote, ReminderSwitch } from "./ReminderSwitch";
 
-const levelOptions = levels.map((value) => ({
-  value,
-  label: levelNames[value],
-}));
 const allianceOptions = alliances.map((value) => ({
   value,
   label: allianceNames[value],

@@ -1,7 +1,7 @@
-import { useKeepAwake } from "expo-keep-awake";
+import { useStayAwake } from "../../device/stayAwake";
 
 /** Nobody touches either phone during a hand-over, so its screen would dim. */
 export function KeepAwake(): null {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useStayAwake();
   return null;
 }

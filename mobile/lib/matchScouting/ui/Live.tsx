@@ -6,7 +6,7 @@ import {
   runEvents,
   tapRefusal,
 } from "@toolbox/rules/scouting";
-import { useKeepAwake } from "expo-keep-awake";
+import { useStayAwake } from "../../device/stayAwake";
 import { useEffect, useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
@@ -27,7 +27,7 @@ import { Zones } from "./Zones";
 const correctionSeconds = 15;
 
 export function Live({ draft }: { draft: Draft }): ReactNode {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useStayAwake();
   const { run } = draft;
   const season = useSeason(draft.seasonId);
   const store = useScoutingStore();

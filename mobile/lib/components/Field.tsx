@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from "react-native";
 import { colors, fonts, radius, space, touchSize } from "../colors";
+import { enlarged } from "../device/textScale";
 import { ErrorText, Txt } from "./Txt";
 
 type Props = Omit<TextInputProps, "style"> & {
@@ -51,7 +52,10 @@ export function Field({
           setFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, input.multiline && styles.tall, { borderColor }]}
+        style={enlarged(
+          [styles.input, input.multiline && styles.tall, { borderColor }],
+          input.maxFontSizeMultiplier,
+        )}
       />
       {error ? <ErrorText>{error}</ErrorText> : hint ? <Txt>{hint}</Txt> : null}
     </View>

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 import { colors, fonts } from "../colors";
+import { enlarged } from "../device/textScale";
 
 const strong = { fontFamily: fonts.medium, color: colors.text.strong };
 const kinds = StyleSheet.create({
@@ -33,13 +34,16 @@ export function Txt({
   return (
     <Text
       {...rest}
-      style={[
-        kinds[kind],
-        styles.digits,
-        color !== undefined && { color },
-        center && styles.center,
-        style,
-      ]}
+      style={enlarged(
+        [
+          kinds[kind],
+          styles.digits,
+          color !== undefined && { color },
+          center && styles.center,
+          style,
+        ],
+        rest.allowFontScaling === false ? 1 : rest.maxFontSizeMultiplier,
+      )}
     />
   );
 }

@@ -15,6 +15,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { colors } from "../../colors";
 import { Touchable } from "../../components/Touchable";
 import { Txt } from "../../components/Txt";
+import { useTextScale } from "../../device/textScale";
 import { Cell, Counter, Key } from "./controls";
 
 export type Target = { alliance: Alliance; element: ScoringElement };
@@ -46,7 +47,8 @@ function Line({
   side(alliance: Alliance): ReactNode;
   middle?: ReactNode;
 }): ReactNode {
-  const { fontScale, width } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useTextScale();
   const above = middle !== undefined || fontScale > 1.2 || width < 350;
   const name = (
     <Touchable

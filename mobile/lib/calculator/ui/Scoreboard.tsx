@@ -10,10 +10,11 @@ import {
 } from "@toolbox/rules/scoring";
 import type { Season } from "@toolbox/rules/season";
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { colors, radius } from "../../colors";
 import { Touchable } from "../../components/Touchable";
 import { Txt } from "../../components/Txt";
+import { useTextScale } from "../../device/textScale";
 
 type Props = {
   season: Season;
@@ -29,7 +30,7 @@ export function Scoreboard({
   ranking,
   onOpen,
 }: Props): ReactNode {
-  const roomy = useWindowDimensions().fontScale <= 1.2;
+  const roomy = useTextScale() <= 1.2;
   const score = scoreMatch(season, columns);
   const result = outcomeText(outcomeOf(score));
   const capped = { maxFontSizeMultiplier: 1.2 };

@@ -1,10 +1,11 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { colors, radius, space } from "../../colors";
 import { Icon, type IconName } from "../../components/Icon";
 import { Touchable } from "../../components/Touchable";
 import { Txt } from "../../components/Txt";
+import { useTextScale } from "../../device/textScale";
 
 const tools: [label: string, icon: IconName, route: string][] = [
   ["Calculator", "calculate", "/calculator"],
@@ -19,7 +20,7 @@ const tools: [label: string, icon: IconName, route: string][] = [
 ];
 
 export function ToolGrid(): ReactNode {
-  const flexBasis = useWindowDimensions().fontScale > 1.2 ? "45%" : "30%";
+  const flexBasis = useTextScale() > 1.2 ? "45%" : "30%";
   return (
     <View style={styles.grid}>
       {tools.map(([label, icon, route]) => (

@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
-import { ExportCard } from "../../lib/export/ui/ExportCard";
-import { HandoverHub } from "../../lib/handover/ui/HandoverHub";
+import { ExportCard, HandoverHub } from "../../lib/transferScreens";
 
 export default function Handover(): ReactNode {
   return (

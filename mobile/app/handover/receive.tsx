@@ -1,1 +1,6 @@
-export { ReceiveCodes as default } from "../../lib/handover/ui/ReceiveCodes";
+import type { ReactNode } from "react";
+import { ReceiveCodes } from "../../lib/transferScreens";
+
+export default function ReceiveRoute(): ReactNode {
+  return <ReceiveCodes />;
+}

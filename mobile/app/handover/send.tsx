@@ -1,1 +1,6 @@
-export { SendCodes as default } from "../../lib/handover/ui/SendCodes";
+import type { ReactNode } from "react";
+import { SendCodes } from "../../lib/transferScreens";
+
+export default function SendRoute(): ReactNode {
+  return <SendCodes />;
+}

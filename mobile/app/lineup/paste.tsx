@@ -1,1 +1,6 @@
-export { PasteLineup as default } from "../../lib/lineup/ui/PasteLineup";
+import type { ReactNode } from "react";
+import { PasteLineup } from "../../lib/transferScreens";
+
+export default function PasteRoute(): ReactNode {
+  return <PasteLineup />;
+}

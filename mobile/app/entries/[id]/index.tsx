@@ -1,7 +1,24 @@
-import type { ReactNode } from "react";
+import { Suspense, type ReactNode } from "react";
 import { Summary } from "../../../lib/matchScouting/ui/Summary";
-import { WithEntry } from "../../../lib/matchScouting/ui/WithEntry";
+import {
+  WithEntry,
+  type EntryProps,
+} from "../../../lib/matchScouting/ui/WithEntry";
+import { EntryCode } from "../../../lib/transferScreens";
+
+function SummaryWithCode({ entry }: EntryProps): ReactNode {
+  return (
+    <Summary
+      entry={entry}
+      code={
+        <Suspense>
+          <EntryCode entry={entry} />
+        </Suspense>
+      }
+    />
+  );
+}
 
 export default function SummaryRoute(): ReactNode {
-  return <WithEntry screen={Summary} />;
+  return <WithEntry screen={SummaryWithCode} />;
 }

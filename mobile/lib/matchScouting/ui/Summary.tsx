@@ -15,7 +15,6 @@ import {
   useWorkspace,
 } from "../../workspace/hooks";
 import { entryMark } from "../entryLists";
-import { EntryCode } from "./EntryCode";
 import { EventList } from "./EventList";
 import { Figures } from "./Figures";
 import { ScoutButton } from "./ScoutButton";
@@ -24,7 +23,10 @@ import type { EntryProps } from "./WithEntry";
 
 const wrap = { flexWrap: "wrap" } as const;
 
-export function Summary({ entry }: EntryProps): ReactNode {
+export function Summary({
+  entry,
+  code,
+}: EntryProps & { code: ReactNode }): ReactNode {
   const { id, teamNumber, alliance } = entry;
   const { engine } = useWorkspace();
   const season = useSeason(entry.seasonId);
@@ -87,7 +89,7 @@ export function Summary({ entry }: EntryProps): ReactNode {
         detail="Averages and every match"
         onPress={() => router.push(`/teams/${teamNumber}`)}
       />
-      <EntryCode entry={entry} />
+      {code}
       <Card heading="Events">
         <EventList season={season} events={entry.events} />
         {entry.events.length > 0 && (

@@ -57,8 +57,14 @@ export const relay: FastifyPluginAsyncZod<RelayOptions> = async (
       accepts,
       folder: join(dataDir, "relay"),
       signal: closing.signal,
+      // Any part of an address but its host may hold a password or key, and fetch quotes it whole.
       onFailure: (error) =>
-        app.log.warn(`Could not refresh ${url}: ${String(error)}`),
+        app.log.warn(
+          `Could not refresh ${url}: ${String(error)}`.replaceAll(
+            url,
+            `a source on ${new URL(url).host}`,
+          ),
+        ),
     });
   const feed = mirror(newsFeedUrl, MAX_FEED_BYTES, (body) =>
     body.includes("</rss>"),

@@ -29,8 +29,11 @@ export async function readSources(file?: string): Promise<DocumentSource[]> {
       JSON.parse(new TextDecoder().decode(await readFile(file))),
     );
   } catch (error) {
+    // JSON.parse quotes the text around a mistake, which may be an address's key.
     const reason =
-      error instanceof z.ZodError ? z.prettifyError(error) : reasonOf(error);
+      error instanceof z.ZodError
+        ? z.prettifyError(error)
+        : reasonOf(error).replace(/, .* is not valid JSON$/s, ".");
     throw new PlainError(
       `DOCUMENTS_FILE (${file}) must be a JSON list of { id, title, url }.\n${reason}`,
       { cause: error },

@@ -3,7 +3,9 @@ import { limits } from "@toolbox/rules/records";
 import { z } from "zod";
 import { guardRoutes } from "./auth/guard";
 import { authRoutes } from "./auth/routes";
+import { readEpoch } from "./db/epoch";
 import { openDatabase } from "./db/open";
+import { keepHouse } from "./housekeeping";
 import { notFound, sendError } from "./http/errors";
 import { addHeaders } from "./http/headers";
 import { speakJson } from "./http/json";
@@ -28,7 +30,7 @@ async function healthRoute(app: App): Promise<void> {
       },
     },
     async () => {
-      await app.db.selectFrom("server").select("epoch").execute();
+      await readEpoch(app.db);
       return { status: "ok" as const };
     },
   );
@@ -77,6 +79,7 @@ export async function buildApp(settings: Settings): Promise<FastifyInstance> {
 
   try {
     addHeaders(app, settings.allowOrigins);
+    keepHouse(app);
     guardRoutes(app);
     speakJson(app);
     if (settings.logLevel === "info") logRequests(app);

@@ -37,8 +37,10 @@ export function builtCommand() {
     onTestFinished(() => stop("SIGKILL"));
     return { child, exited, stop };
   }
-  async function run(env, ...args) {
+  const run = (...command) => runWith("", ...command);
+  async function runWith(input, env, ...args) {
     const { child, exited } = launch(env, args);
+    child.stdin.end(input);
     const [out, err, [code]] = await Promise.all([
       text(child.stdout),
       text(child.stderr),
@@ -69,5 +71,5 @@ export function builtCommand() {
     });
     return { origin, stop, as, ...api };
   }
-  return { run, start };
+  return { run, runWith, start };
 }

@@ -1,8 +1,11 @@
+import { spawnSync } from "node:child_process";
 import { randomUUID } from "node:crypto";
+import { once } from "node:events";
 import { readFileSync, writeFileSync } from "node:fs";
+import { get } from "node:https";
 import { join } from "node:path";
+import { text } from "node:stream/consumers";
 import { shippedSeasons } from "@toolbox/rules/season";
-import Database from "better-sqlite3";
 import { describe, expect, test, vi } from "vitest";
 import { storeShippedSeasons } from "../src/seasons/store";
 import { builtCommand } from "./command";
@@ -11,7 +14,7 @@ import { emptyStorage, engines, now, pullAll, testServer } from "./support";
 // These start many processes or hash many passwords, which a busy machine does slowly.
 vi.setConfig({ testTimeout: 200_000 });
 
-const { run, start } = builtCommand();
+const { run, runWith, start } = builtCommand();
 const fileWith = (env, content) => {
   const file = join(env.DATA_DIR, `${randomUUID()}.json`);
   writeFileSync(file, content);
@@ -105,42 +108,6 @@ describe.each(engines)("commands on %s", (engine) => {
       await other.app.db.selectFrom("media").selectAll().execute(),
     ).toEqual([photo]);
   });
-
-  test("data from a newer release is refused", async () => {
-    const { env, app } = await testServer(engine);
-    await app.db.insertInto("schemaVersion").values({ version: 999 }).execute();
-    await expect(testServer(engine, { env })).rejects.toThrow("newer release");
-  });
-});
-
-test("version 1 data opens whole", async () => {
-  const env = await emptyStorage();
-  new Database(join(env.DATA_DIR, "toolbox.sqlite"))
-    .exec(readFileSync("server/test/version1.sql", "utf8"))
-    .close();
-  const { call } = await testServer("sqlite", { env });
-  const { token } = (
-    await call("POST", "/auth/login", {
-      body: { email: "captain@example.org", password: "correct horse" },
-    })
-  ).body;
-  const [workspace] = (await call("GET", "/workspaces", { token })).body;
-  const path = `/workspaces/${workspace.id}`;
-  const { items } = (await call("GET", `${path}/changes`, { token })).body;
-  expect(items).toMatchObject({
-    "score-sheets": [{ red: { rings: 2 }, redTotal: 14 }],
-    "team-scouts": [{ teamNumber: 1234, notes: "Fast" }],
-    "match-scouts": [{ events: [{ t: 3, key: "rings" }], estimatedScore: 7 }],
-    plans: [{ name: "Plan A" }],
-    "scheduled-matches": [{ matchNumber: 5 }],
-    competitions: [{ name: "Qualifier" }],
-  });
-  const edited = await call(
-    "PUT",
-    `${path}/score-sheets/${items["score-sheets"][0].id}`,
-    { token, body: { red: { rings: 3 }, updatedAt: now() } },
-  );
-  expect(edited.body.redTotal).toBe(21);
 });
 
 test("season add names the path or line of each mistake", async () => {
@@ -156,23 +123,64 @@ test("season add names the path or line of each mistake", async () => {
   ).toContain("line 3");
 });
 
-test("reset-password gives a working password and ends every sign-in", async () => {
+test("reset-password gives or reads a working password, and ends every sign-in", async () => {
   const { env, signUp, call } = await testServer();
-  const user = await signUp();
-  const password = /is: (\S+)/.exec(
-    (await run(env, "reset-password", user.email.toUpperCase())).out,
+  const { email, ...user } = await signUp();
+  const signIn = async (password) =>
+    (await call("POST", "/auth/login", { body: { email, password } })).status;
+  const given = /is: (\S+)/.exec(
+    (await run(env, "reset-password", email.toUpperCase())).out,
   )[1];
   expect((await user.call("GET", "/workspaces")).status).toBe(401);
-  expect(
-    (
-      await call("POST", "/auth/login", {
-        body: { email: user.email, password },
-      })
-    ).status,
-  ).toBe(200);
+
+  const choose = (input) =>
+    runWith(input, env, "reset-password", email, "--stdin");
+  expect(await choose("short\n")).toMatchObject({
+    code: 1,
+    err: expect.stringContaining("at least 8"),
+  });
+  expect(await signIn(given)).toBe(200);
+  const chosen = " pâté en croûte ";
+  expect((await choose(`${chosen}\r\n`)).out).not.toContain(chosen.trim());
+  expect([await signIn(chosen), await signIn(given)]).toEqual([200, 401]);
 });
 
-test("a taken port and bad settings get plain messages, and a signal a clean stop", async () => {
+test("with TLS_CERT and TLS_KEY the server speaks HTTPS, and a wrong key is named", async ({
+  skip,
+}) => {
+  const env = await emptyStorage();
+  const [TLS_CERT, TLS_KEY] = ["cert", "key"].map((name) =>
+    join(env.DATA_DIR, name),
+  );
+  const [subject, address] = ["/CN=localhost", "subjectAltName=IP:127.0.0.1"];
+  const { error } = spawnSync("openssl", [
+    ..."req -x509 -newkey rsa:2048 -nodes -days 1".split(" "),
+    ...[
+      "-subj",
+      subject,
+      "-addext",
+      address,
+      "-keyout",
+      TLS_KEY,
+      "-out",
+      TLS_CERT,
+    ],
+  ]);
+  skip(error !== undefined, "openssl is not installed");
+  const { origin } = await start({ ...env, TLS_CERT, TLS_KEY });
+  const [reply] = await once(
+    get(`${origin}/health`, { ca: readFileSync(TLS_CERT) }),
+    "response",
+  );
+  expect(await text(reply)).toBe('{"status":"ok"}');
+  expect(reply.headers).toHaveProperty("strict-transport-security");
+  expect(await run({ ...env, TLS_CERT, TLS_KEY: TLS_CERT })).toMatchObject({
+    code: 1,
+    err: expect.stringMatching(/^TLS_CERT and TLS_KEY must name/),
+  });
+});
+
+test("a taken port and bad settings get plain messages with no secret, and a signal a clean stop", async () => {
   const env = await emptyStorage();
   const server = await start(env);
   const PORT = new URL(server.origin).port;
@@ -180,11 +188,16 @@ test("a taken port and bad settings get plain messages, and a signal a clean sto
     [{ PORT }, "already in use"],
     [{ PORT: "http" }, "PORT must be"],
     [{ TLS_KEY: "key.pem" }, "TLS_CERT"],
-    [{ DOCUMENTS_FILE: fileWith(env, "{") }, "DOCUMENTS_FILE"],
+    [
+      { DOCUMENTS_FILE: fileWith(env, '[{"url": "?k=s3cret"},]') },
+      "DOCUMENTS_FILE",
+    ],
+    [{ DATABASE_URL: "postgres://u:s3cret@127.0.0.1:9/db" }, "DATABASE_URL"],
+    [{ DATABASE_URL: "postgres://u:s3cret#@127.0.0.1:9/db" }, "DATABASE_URL"],
   ]) {
     const { code, err } = await run({ ...env, ...settings });
     expect([code, err]).toEqual([1, expect.stringContaining(message)]);
-    expect(err).not.toMatch(/^\s+at /m);
+    expect(err).not.toMatch(/^\s+at |cret/m);
   }
   expect((await run(env, "--help")).out).toContain("season add FILE");
   expect((await server.call("GET", "/health")).status).toBe(200);

@@ -101,3 +101,17 @@ test("no password or token reaches the log or the database", async () => {
   for (const secret of [password, user.token])
     expect(log + JSON.stringify(tables)).not.toContain(secret);
 });
+
+test.each([
+  "http://user:s3cret@127.0.0.1:9/rss.xml",
+  "http://127.0.0.1:9/s3cret/rss.xml?key=s3cret",
+])("a failure to reach %s is logged by its host alone", async (newsFeedUrl) => {
+  let log = "";
+  const { signUp } = await testServer("sqlite", {
+    newsFeedUrl,
+    logStream: { write: (line) => (log += line) },
+  });
+  expect((await (await signUp()).call("GET", "/news")).status).toBe(502);
+  expect(log).toContain("127.0.0.1:9");
+  expect(log).not.toContain("s3cret");
+});

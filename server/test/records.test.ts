@@ -2,7 +2,6 @@ import { randomUUID } from "node:crypto";
 import { gunzipSync } from "node:zlib";
 import { changesSchema } from "@toolbox/rules/api";
 import { teamScoutId } from "@toolbox/rules/records";
-import sharp from "sharp";
 import { describe, expect, test } from "vitest";
 import { engines, now, pullAll, testServer } from "./support";
 
@@ -153,37 +152,5 @@ describe.each(engines)("records on %s", (engine) => {
       ).status,
     ).toBe(200);
     expect((await pullAll(captain, path)).records).toHaveLength(1);
-  });
-
-  test("a photo is turned upright, capped, stripped of its location and stored once", async () => {
-    const server = await testServer(engine);
-    const { captain, workspace } = await server.team();
-    const photo = await sharp({
-      create: { width: 3200, height: 800, channels: 3, background: "red" },
-    })
-      .withExif({ IFD3: { GPSLatitudeRef: "N", GPSLatitude: "43/1 5/1 0/1" } })
-      .withMetadata({ orientation: 6 })
-      .jpeg()
-      .toBuffer();
-    const fields = { id: randomUUID(), workspaceId: workspace.id };
-    for (let tries = 0; tries < 2; tries++)
-      expect((await server.upload(captain, fields, photo)).body).toEqual({
-        id: fields.id,
-        url: `/media/${fields.id}`,
-      });
-    const { bytes } = await captain.call("GET", `/media/${fields.id}`);
-    const { width, height, exif } = await sharp(bytes).metadata();
-    expect([width, height, exif]).toEqual([400, 1600, undefined]);
-    expect(
-      await server.app.db.selectFrom("workspaces").select("bytes").execute(),
-    ).toEqual([{ bytes: bytes.length }]);
-    const svg =
-      '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>';
-    for (const [file, code] of [
-      [svg, "not_a_photo"],
-      ["", "not_a_photo"],
-      [Buffer.alloc(15_000_001), "too_large"],
-    ])
-      expect((await server.upload(captain, fields, file)).body.code).toBe(code);
   });
 });

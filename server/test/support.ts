@@ -3,6 +3,7 @@ import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import pg from "pg";
+import sharp from "sharp";
 import { onTestFinished } from "vitest";
 import { buildApp } from "../src/app";
 import { readSettings } from "../src/settings";
@@ -11,8 +12,13 @@ const postgresUrl = process.env.TEST_DATABASE_URL;
 export const engines = postgresUrl ? ["sqlite", "postgres"] : ["sqlite"];
 export const password = "correct horse";
 
-async function administer(statement) {
-  const client = new pg.Client(postgresUrl);
+export const smallPhoto = await sharp({
+  create: { width: 8, height: 8, channels: 3, background: "red" },
+})
+  .png()
+  .toBuffer();
+export async function onPostgres(statement, url = postgresUrl) {
+  const client = new pg.Client(url);
   await client.connect();
   await client.query(statement).finally(() => client.end());
 }
@@ -31,8 +37,8 @@ export async function emptyStorage(engine = "sqlite") {
   };
   if (engine === "sqlite") return env;
   const schema = `test_${randomUUID().replaceAll("-", "")}`;
-  await administer(`create schema ${schema}`);
-  onTestFinished(() => administer(`drop schema ${schema} cascade`));
+  await onPostgres(`create schema ${schema}`);
+  onTestFinished(() => onPostgres(`drop schema ${schema} cascade`));
   const url = new URL(postgresUrl);
   url.searchParams.set("options", `-c search_path=${schema}`);
   return { ...env, DATABASE_URL: url.href };

@@ -2,7 +2,16 @@ import { z } from "zod";
 import { idSchema, teamNumberSchema, timeSchema } from "../records";
 import { seasonIdSchema } from "../season";
 
-export const errorSchema = z.object({ code: z.string(), message: z.string() });
+export const errorSchema = z.object({
+  code: z.string(),
+  message: z.string(),
+  epoch: z
+    .string()
+    .optional()
+    .describe(
+      "With `not_member`. If it has changed, a restore may have undone the membership.",
+    ),
+});
 export type ErrorBody = z.infer<typeof errorSchema>;
 
 const emailSchema = z
@@ -43,12 +52,19 @@ export const joinCodeAlphabet = "ACDEFGHJKMNPQRTUVWXY3479";
 const teamNameSchema = nameText
   .min(1, "Enter your team's name.")
   .max(100, "Use at most 100 characters.");
-export const newWorkspaceSchema = z.object({
+const teamSchema = z.object({
   teamNumber: teamNumberSchema,
   teamName: teamNameSchema,
   seasonId: seasonIdSchema.optional(),
 });
-export const workspacePatchSchema = newWorkspaceSchema.partial().extend({
+export const newWorkspaceSchema = teamSchema.extend({
+  id: z
+    .uuid("An id is a UUID.")
+    .toLowerCase()
+    .optional()
+    .describe("Brings back a workspace that a restored server has lost."),
+});
+export const workspacePatchSchema = teamSchema.partial().extend({
   ownerId: idSchema
     .optional()
     .describe("Hands the captain's role to this member."),

@@ -36,6 +36,12 @@ export const changesSchema = z.object({
       "Changed records by collection. One without changes is left out.",
     ),
   ...page,
+  missingPhotos: z
+    .array(z.string())
+    .optional()
+    .describe(
+      "Photos that these records refer to and the server lacks. Upload any that you hold.",
+    ),
   serverTime: timeSchema,
   seasonsVersion: z
     .string()

@@ -7,4 +7,9 @@ export * from "./limits";
 export * from "./matches";
 export type { MatchEvent } from "./matchScout";
 export type { Stroke } from "./plan";
-export { pickStatuses, type PickStatus } from "./teamScout";
+export {
+  photoIdOf,
+  photosOf,
+  pickStatuses,
+  type PickStatus,
+} from "./teamScout";

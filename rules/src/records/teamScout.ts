@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { keySchema } from "../season";
+import type { Conflict } from "./envelope";
 import { longText, shortText, teamNumberSchema } from "./fields";
 
 export const pickStatuses = [
@@ -17,6 +18,27 @@ const answer = z.union([
   z.array(shortText).max(20),
 ]);
 
+const photoAddress = /^\/media\/([0-9a-f-]{36})$/;
+
+export function photoIdOf(address: unknown): string | undefined {
+  return typeof address === "string"
+    ? photoAddress.exec(address)?.[1]
+    : undefined;
+}
+
+/** The ids of the photos that a record, deleted or not, shows or keeps as other versions. */
+export function photosOf(record: {
+  photoUrl?: unknown;
+  conflicts?: Conflict[];
+}): string[] {
+  const others = (record.conflicts ?? [])
+    .filter(({ field }) => field === "photoUrl")
+    .map(({ value }) => value);
+  return [record.photoUrl, ...others].flatMap(
+    (address) => photoIdOf(address) ?? [],
+  );
+}
+
 export const teamScoutFields = {
   teamNumber: teamNumberSchema,
   teamName: shortText.default(""),
@@ -33,7 +55,7 @@ export const teamScoutFields = {
     .default({}),
   photoUrl: z
     .string()
-    .regex(/^\/media\/[0-9a-f-]{36}$/, "A photo's address is /media/<id>.")
+    .regex(photoAddress, "A photo's address is /media/<id>.")
     .optional(),
   notes: longText.default(""),
   pickStatus: z.enum(pickStatuses).default("none"),

@@ -16,7 +16,7 @@ export type Caller = Tables["server"] & {
 
 export function signedOut(): HttpError {
   return new HttpError(401, "signed_out", "Sign in to continue.", {
-    "www-authenticate": "Bearer",
+    headers: { "www-authenticate": "Bearer" },
   });
 }
 

@@ -3,11 +3,9 @@ import { networkInterfaces } from "node:os";
 import type { FastifyInstance } from "fastify";
 import { buildApp } from "../app";
 import { describeLocation } from "../db/open";
-import { sweep } from "../housekeeping";
 import { PlainError, reasonOf } from "../plainError";
 import type { Settings } from "../settings";
 
-const sweepEveryMs = 3_600_000;
 const graceMs = 5000;
 
 function listenFailure(error: unknown, { port, host }: Settings): PlainError {
@@ -47,12 +45,6 @@ function stopOnSignal(app: FastifyInstance): void {
 
 export async function serve(settings: Settings): Promise<void> {
   const app = await buildApp(settings);
-  const sweeper = setInterval(() => {
-    sweep(app.db, Date.now()).catch((error: unknown) =>
-      app.log.warn(`Housekeeping failed: ${reasonOf(error)}`),
-    );
-  }, sweepEveryMs);
-  app.addHook("onClose", async () => clearInterval(sweeper));
   await app.ready();
   try {
     await app.listen({ port: settings.port, host: settings.host });

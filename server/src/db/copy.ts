@@ -1,7 +1,10 @@
 import { sql, type Kysely } from "kysely";
 import type { Db, Tables } from "./tables";
 
-type Copied = Exclude<keyof Tables, "schemaVersion" | "rateLimits">;
+type Copied = Exclude<
+  keyof Tables,
+  "schemaVersion" | "rateLimits" | "unusedPhotos"
+>;
 
 /** All that a backup holds, parents before children: each table's key, and rows to read at a time. */
 const layout: {

@@ -107,8 +107,28 @@ async function createTables(db: Db): Promise<void> {
   for (const statement of statements) await statement.execute();
 }
 
+async function addUnusedPhotos(db: Db): Promise<void> {
+  await db.schema
+    .createTable("unusedPhotos")
+    .addColumn("workspaceId", "text", required)
+    .addColumn("id", "text", required)
+    .addColumn("since", "bigint", required)
+    .addPrimaryKeyConstraint("unusedPhotosKey", ["workspaceId", "id"])
+    .addForeignKeyConstraint(
+      "unusedPhotosOfMedia",
+      ["workspaceId", "id"],
+      "media",
+      ["workspaceId", "id"],
+      (constraint) => constraint.onDelete("cascade"),
+    )
+    .execute();
+}
+
 /** A database's version is how many of these it has had. Add to the end; never edit a released one. */
-const migrations: ((db: Db) => Promise<void>)[] = [createTables];
+const migrations: ((db: Db) => Promise<void>)[] = [
+  createTables,
+  addUnusedPhotos,
+];
 
 /** Brings the database up to date, all or nothing. Instances that start together take turns. */
 export async function migrate(db: Db): Promise<void> {

@@ -55,6 +55,8 @@ export interface Tables {
     bytes: number;
     image: Buffer;
   };
+  /** Photos that no record refers to. Backups leave this out, so a restore starts the wait afresh. */
+  unusedPhotos: { workspaceId: string; id: string; since: number };
   rateLimits: { key: string; count: number; endsAt: number };
 }
 

@@ -7,7 +7,7 @@ export class HttpError extends Error {
     readonly status: number,
     readonly code: string,
     message: string,
-    readonly headers: Record<string, string> = {},
+    readonly extra: { headers?: Record<string, string>; epoch?: string } = {},
   ) {
     super(message);
   }
@@ -42,7 +42,7 @@ export function sendError(
       { route: request.routeOptions.url, stack: error.stack },
       "request failed",
     );
-  const { status, code, message, headers } =
+  const { status, code, message, extra } =
     refusal ??
     new HttpError(
       500,
@@ -51,7 +51,7 @@ export function sendError(
     );
   void reply
     .code(status)
-    .headers({ "cache-control": "no-store", ...headers })
+    .headers({ "cache-control": "no-store", ...extra.headers })
     .type("application/json")
-    .send(JSON.stringify({ code, message }));
+    .send(JSON.stringify({ code, message, epoch: extra.epoch }));
 }

@@ -50,7 +50,7 @@ export async function spend(db: Db, buckets: Bucket[]): Promise<void> {
       429,
       "rate_limited",
       `Too many tries. Wait ${Math.ceil(seconds / 60)} min, then try again.`,
-      { "retry-after": String(seconds) },
+      { headers: { "retry-after": String(seconds) } },
     );
   }
 }

@@ -1,4 +1,5 @@
 import { limits, type CollectionName } from "@toolbox/rules/records";
+import { readEpoch } from "../db/epoch";
 import type { Db, WorkspaceRow } from "../db/tables";
 import type { RecordRow } from "./rows";
 
@@ -9,6 +10,7 @@ export type Page = {
   rows: Pick<RecordRow, "collection" | "body">[];
   cursor: string;
   more: boolean;
+  epoch: string;
 };
 
 /**
@@ -17,13 +19,21 @@ export type Page = {
  */
 export async function readPage(
   db: Db,
-  { id, stamp }: WorkspaceRow,
+  {
+    workspace: { id, stamp },
+    epoch,
+  }: { workspace: WorkspaceRow; epoch: string },
   since: string | undefined,
   collection?: CollectionName,
 ): Promise<Page> {
   const after = since ? Date.parse(since) : 0;
   if (after >= stamp)
-    return { rows: [], cursor: new Date(stamp).toISOString(), more: false };
+    return {
+      rows: [],
+      cursor: new Date(stamp).toISOString(),
+      more: false,
+      epoch,
+    };
 
   const upTo = (last: number) => {
     const range = db
@@ -51,6 +61,8 @@ export async function readPage(
         : [],
     cursor: new Date(more ? last : stamp).toISOString(),
     more,
+    // Read after the rows, so that rows from a restore never pass as the epoch's before it.
+    epoch: await readEpoch(db),
   };
 }
 

@@ -10,6 +10,7 @@ import {
 import { z } from "zod";
 import { sendJson } from "../http/json";
 import type { App } from "../http/types";
+import { missingPhotos } from "../media/uses";
 import { actorOf } from "../workspaces/access";
 import { toWorkspace } from "../workspaces/store";
 import { listJson, listsByCollectionJson, pageJson, readPage } from "./read";
@@ -35,12 +36,12 @@ export async function recordRoutes(app: App): Promise<void> {
         response: { 200: changesSchema },
       },
     },
-    async ({ caller: { workspace, epoch, seasonsVersion }, query }, reply) => {
-      const { rows, cursor, more } = await readPage(db, workspace, query.since);
+    async ({ caller, query }, reply) => {
+      const { workspace, seasonsVersion } = caller;
+      const { rows, ...page } = await readPage(db, caller, query.since);
       const rest: Omit<Changes, "items"> = {
-        cursor,
-        more,
-        epoch,
+        ...page,
+        missingPhotos: await missingPhotos(db, workspace.id, rows),
         seasonsVersion,
         serverTime: new Date().toISOString(),
         workspace: toWorkspace(workspace),
@@ -62,14 +63,14 @@ export async function recordRoutes(app: App): Promise<void> {
           response: { 200: pageSchema(record) },
         },
       },
-      async ({ caller: { workspace, epoch }, query }, reply) => {
+      async ({ caller, query }, reply) => {
         const { rows, ...rest } = await readPage(
           db,
-          workspace,
+          caller,
           query.since,
           collection,
         );
-        return sendJson(reply, pageJson(listJson(rows), { ...rest, epoch }));
+        return sendJson(reply, pageJson(listJson(rows), rest));
       },
     );
 

@@ -1,29 +1,40 @@
+import { readEpoch } from "../db/epoch";
 import type { Db, WorkspaceRow } from "../db/tables";
 import { HttpError } from "../http/errors";
 
 export type Actor = { workspaceId: string; userId: string };
+
+export async function wasDeleted(
+  db: Db,
+  workspaceId: string,
+): Promise<boolean> {
+  const deleted = await db
+    .selectFrom("deletedWorkspaces")
+    .select("id")
+    .where("id", "=", workspaceId)
+    .executeTakeFirst();
+  return deleted !== undefined;
+}
+
+export const workspaceDeleted = (): HttpError =>
+  new HttpError(
+    410,
+    "workspace_deleted",
+    "The captain deleted this workspace.",
+  );
 
 /** Why someone who is not a member is turned away. An unknown id looks like someone else's. */
 export async function noAccess(
   db: Db,
   workspaceId: string,
 ): Promise<HttpError> {
-  const deleted = await db
-    .selectFrom("deletedWorkspaces")
-    .select("id")
-    .where("id", "=", workspaceId)
-    .executeTakeFirst();
-  return deleted
-    ? new HttpError(
-        410,
-        "workspace_deleted",
-        "The captain deleted this workspace.",
-      )
-    : new HttpError(
-        403,
-        "not_member",
-        "You are not a member of this workspace. Ask its captain for the join code.",
-      );
+  if (await wasDeleted(db, workspaceId)) return workspaceDeleted();
+  return new HttpError(
+    403,
+    "not_member",
+    "You are not a member of this workspace. Ask its captain for the join code.",
+    { epoch: await readEpoch(db) },
+  );
 }
 
 export function requireCaptain(workspace: WorkspaceRow, userId: string): void {

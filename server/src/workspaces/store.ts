@@ -11,6 +11,8 @@ import {
   changeWorkspace,
   isMember,
   requireCaptain,
+  wasDeleted,
+  workspaceDeleted,
   type Actor,
 } from "./access";
 import { unusedJoinCode } from "./joinCodes";
@@ -58,7 +60,12 @@ export async function listWorkspaces(
 export function createWorkspace(
   db: Db,
   ownerId: string,
-  { teamNumber, teamName, seasonId = defaultSeasonId }: NewWorkspace,
+  {
+    id = randomUUID(),
+    teamNumber,
+    teamName,
+    seasonId = defaultSeasonId,
+  }: NewWorkspace,
 ): Promise<Workspace> {
   return db.transaction().execute(async (trx) => {
     await requireSeason(trx, seasonId);
@@ -77,7 +84,7 @@ export function createWorkspace(
     const workspace = await trx
       .insertInto("workspaces")
       .values({
-        id: randomUUID(),
+        id,
         teamNumber,
         teamName,
         joinCode: await unusedJoinCode(trx),
@@ -87,8 +94,17 @@ export function createWorkspace(
         stamp: now,
         bytes: 0,
       })
+      .onConflict((conflict) => conflict.column("id").doNothing())
       .returningAll()
-      .executeTakeFirstOrThrow();
+      .executeTakeFirst();
+    if (!workspace)
+      throw new HttpError(
+        409,
+        "workspace_exists",
+        "The server has this workspace. Ask its captain for the join code.",
+      );
+    // After the insert, which waits for a deletion that is under way.
+    if (await wasDeleted(trx, id)) throw workspaceDeleted();
     await trx
       .insertInto("memberships")
       .values({ workspaceId: workspace.id, userId: ownerId, joinedAt: now })

@@ -85,6 +85,8 @@ test("check 11: the phone holds one reminder, which follows edits and goes with 
   const { id, start } = await matchIn(20);
   await press("switch", "Remind me of Q5");
   await waitFor(() => expect(pending()).toEqual([start - 15 * MINUTE]));
+  // The preset's phone is set to the 24-hour clock.
+  expect(screen.getByText(/^Starts .*\d\d:\d\d$/)).toBeTruthy();
 
   await act(() => engine().patch("scheduled-matches", id, { lateMinutes: 25 }));
   await waitFor(() => expect(pending()).toEqual([start + 10 * MINUTE]));

@@ -7,10 +7,11 @@ import type { ReactNode } from "react";
 import { Platform, Pressable, StyleSheet, Text, View } from "react-native";
 import { colors, fonts, radius, space, touchSize } from "../colors";
 import type { DateTimeProps } from "./dateTimeTypes";
+import { timeOfDay } from "./timeText";
 
 const parts = [
-  ["date", "EEE, MMM d"],
-  ["time", "p"],
+  ["date", (time: number) => format(time, "EEE, MMM d")],
+  ["time", timeOfDay],
 ] as const;
 
 /** iOS picks in place. Android has only dialogs, one for the date and one for the time. */
@@ -35,16 +36,16 @@ export function DateTimeInput({
           accessibilityLabel={label}
         />
       ) : (
-        parts.map(([mode, pattern]) => (
+        parts.map(([mode, text]) => (
           <Pressable
             key={mode}
             role="button"
-            aria-label={`${label} ${mode}, ${format(value, pattern)}`}
+            aria-label={`${label} ${mode}, ${text(value)}`}
             android_ripple={{ color: colors.neutral.pressed }}
             onPress={() => DateTimePickerAndroid.open({ ...picker, mode })}
             style={styles.box}
           >
-            <Text style={styles.text}>{format(value, pattern)}</Text>
+            <Text style={styles.text}>{text(value)}</Text>
           </Pressable>
         ))
       )}

@@ -1,25 +1,9 @@
 import { formatClock } from "@toolbox/rules/clock";
 import { matchLabel, type ScheduledMatch } from "@toolbox/rules/records";
 import { expectedQueue, expectedStart } from "@toolbox/rules/schedule";
-import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
-import { lightFormat } from "date-fns/lightFormat";
+import { dayAndTime } from "../device/timeText";
 
 export const allianceNames = { red: "Red", blue: "Blue" } as const;
-
-export function timeOfDay(time: number): string {
-  return lightFormat(time, "h:mm a");
-}
-
-/** The time, with its day unless that is today. */
-export function dayAndTime(time: number, now: number): string {
-  if (differenceInCalendarDays(time, now) === 0) return timeOfDay(time);
-  const day = new Date(time).toLocaleDateString("en-US", {
-    weekday: "short",
-    month: "short",
-    day: "numeric",
-  });
-  return `${day}, ${timeOfDay(time)}`;
-}
 
 export function countdown(milliseconds: number): string {
   const hours = Math.floor(milliseconds / 3_600_000);
@@ -34,10 +18,11 @@ export function joined(parts: (string | false | undefined)[]): string {
 }
 
 export function timesOf(match: ScheduledMatch, now: number): string {
+  const start = expectedStart(match);
   const queue = expectedQueue(match);
   return joined([
-    `Starts ${dayAndTime(expectedStart(match), now)}`,
-    queue !== undefined && `Queue ${timeOfDay(queue)}`,
+    `Starts ${dayAndTime(start, now)}`,
+    queue !== undefined && `Queue ${dayAndTime(queue, start)}`,
     match.lateMinutes > 0 && `${match.lateMinutes} min late`,
   ]);
 }

@@ -12,6 +12,7 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "../../components/Button";
 import { Badge, Empty, ListRow } from "../../components/Card";
 import { ListScreen } from "../../components/Screen";
+import { timeOfDay } from "../../device/timeText";
 import {
   useRecord,
   useRecords,
@@ -31,7 +32,7 @@ function SheetRow({ sheet }: { sheet: ScoreSheet }): ReactNode {
   const detail = [
     sheet.seasonId !== workspace.seasonId && season?.name,
     competition?.name,
-    format(sheet.createdAt, "d MMM, HH:mm"),
+    `${format(sheet.createdAt, "d MMM")}, ${timeOfDay(Date.parse(sheet.createdAt))}`,
     [sheet.redTeams.join(" "), sheet.blueTeams.join(" ")]
       .filter(Boolean)
       .join(" v "),

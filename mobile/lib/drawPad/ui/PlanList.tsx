@@ -3,12 +3,15 @@ import type { ReactNode } from "react";
 import { Button } from "../../components/Button";
 import { Empty, ListRow } from "../../components/Card";
 import { ListScreen } from "../../components/Screen";
+import { useNow } from "../../components/useNow";
+import { dayAndTime } from "../../device/timeText";
 import { useRecords, useSyncState } from "../../workspace/hooks";
 
 export function PlanList(): ReactNode {
   const plans = [...useRecords("plans")].sort(
     (a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt),
   );
+  const now = useNow(60_000);
   const unsent = useSyncState((state) => state.unsent);
   return (
     <ListScreen
@@ -27,7 +30,7 @@ export function PlanList(): ReactNode {
         renderItem: ({ item }) => (
           <ListRow
             title={item.name}
-            detail={`Saved ${new Date(item.updatedAt).toLocaleString("en-US", { dateStyle: "medium", timeStyle: "short" })}`}
+            detail={`Saved ${dayAndTime(Date.parse(item.updatedAt), now)}`}
             unsent={unsent.has(item.id)}
             onPress={() => router.push(`/plans/${item.id}`)}
           />

@@ -4,9 +4,9 @@ import type { ReactNode } from "react";
 import { CheckRow } from "../../components/Choices";
 import { ErrorText, Txt } from "../../components/Txt";
 import { refusalHelp, reminderCaveat } from "../../device/reminders";
+import { dayAndTime } from "../../device/timeText";
 import { usePreferences } from "../../storage/preferences";
 import { useReminderStatus } from "../reminderState";
-import { dayAndTime } from "../words";
 
 type Props = {
   label: string;

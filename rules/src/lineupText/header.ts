@@ -1,16 +1,27 @@
 export const teamColumns = ["red1", "red2", "blue1", "blue2"] as const;
 export type TeamColumn = (typeof teamColumns)[number];
-export type Column = TeamColumn | "match" | "level" | "when" | "other";
+export const blueFirst: readonly TeamColumn[] = [
+  "blue1",
+  "blue2",
+  "red1",
+  "red2",
+];
+export type Column =
+  TeamColumn | "third" | "match" | "level" | "when" | "other";
 
 const headings =
   /\b(?:(?:red|blue|r|b)[ _-]?(?:alliance |team )?[12]|(?:red|blue)(?: alliance| score)?|match(?: number| no| #)?|start(?: time)?|[a-z]+)\b|#/gi;
 
+const colourInName =
+  /\b(?:red|blue) (?!red|blue|alliance|team|robot|side|score|result|win|match|time|start|field|vs?\b)[a-z]/;
+
 function columnOf(heading: string): Column {
   const word = heading.toLowerCase().replace(/\(.*\)|[^a-z\d#]/g, "");
   const team =
-    /^(?:team)?(red|blue|r|b)(?:alliance|team|robot|station)*#?([12])(?:team|number|#)*$/.exec(
+    /^(?:team)?(red|blue|r|b)(?:alliance|team|robot|station)*#?([123])(?:team|number|#)*$/.exec(
       word,
     );
+  if (team?.[2] === "3") return "third";
   if (team)
     return `${team[1]?.startsWith("r") ? "red" : "blue"}${team[2] === "1" ? 1 : 2}`;
   if (
@@ -34,14 +45,17 @@ export function headerOf(cells: readonly string[]): Column[] | undefined {
 /** The order in which a heading row puts the stations, even one that says only "Blue" and "Red". */
 export function stationOrder(
   cells: readonly string[],
-): TeamColumn[] | undefined {
+): readonly TeamColumn[] | undefined {
+  const text = cells.join(" ").toLowerCase();
   const header = headerOf(cells);
   if (header)
     return [...teamColumns].sort(
       (a, b) => header.indexOf(a) - header.indexOf(b),
     );
-  const text = cells.join(" ").toLowerCase();
   const [red, blue] = [text.search(/\bred\b/), text.search(/\bblue\b/)];
   if (red < 0 || blue < 0 || /\d\d/.test(text)) return undefined;
-  return red < blue ? [...teamColumns] : ["blue1", "blue2", "red1", "red2"];
+  // "Blue Valley Red Hawks Open" is a title.
+  if (cells.filter(Boolean).length === 1 && colourInName.test(text))
+    return undefined;
+  return red < blue ? teamColumns : blueFirst;
 }

@@ -75,6 +75,55 @@ const variants: Record<string, (rows: Table) => string> = {
         ...(at < 3 ? [`${40 + at}`, "112"] : []),
       ]),
     ),
+  "the scoring system's printed layout": (rows) =>
+    [
+      "Lakeside League Meet #2",
+      "Lakeside Qualification Schedule",
+      "Teams:27 Matches Per Team:5 Matches:34",
+      "Start Match Field Red 1 Red 2 Blue 1 Blue 2",
+      ...body(rows, ([match, time, ...teams], at) => [
+        `${at === 2 ? "Lunch\n" : ""}${time} ${match} ${1 + (at % 2)} ${teams.join(" ")}`,
+      ]),
+      "Scheduling software © 2007-2024",
+    ].join("\n"),
+  "a web table with a day, and names under the numbers": (rows) =>
+    join([
+      ["Qualifier 2"],
+      [...rows[0]!, "Red Score", "Blue Score"],
+      ...body(rows, ([match, time, ...teams]) => [
+        match!,
+        `Sat 11/7 - ${time}`,
+        ...teams.map((team) => `\n${team}\n${nameOf(team)}\n`),
+        "112",
+        "85",
+      ]),
+    ]),
+  "two lines a match, an alliance a column": (rows) =>
+    join([
+      ["Match", "Start", "Result", "Red", "Blue"],
+      ...body(rows, ([match, time, red1, red2, blue1, blue2]) => [
+        match!,
+        time!,
+        "140-85 R",
+        red1!,
+        `${blue1}\n${red2}`,
+        blue2!,
+      ]),
+    ]),
+  "blue named first on each line": (rows) =>
+    join(
+      body(rows, ([match, time, ...teams]) => [
+        `${match}:`,
+        time!,
+        "Blue:",
+        ...teams.slice(2),
+        "Red:",
+        ...teams.slice(0, 2),
+      ]),
+      " ",
+    ),
+  "colours in the title": (rows) =>
+    `Blue Valley Red Hawks Open\n${join(rows.slice(1))}`,
   "one cell a line": (rows) => join(rows, "\n"),
   "one cell a line, bare numbers after the time": (rows) =>
     join(
@@ -137,7 +186,85 @@ test("keeps the level, surrogates, date and time", () => {
   ]);
 });
 
+describe.each([",", " ", "\n"])("playoffs parted by %j", (mark) => {
+  test.each([
+    [
+      [
+        "Semifinal 1 Match 1",
+        "Semifinal 2 Match 1",
+        "Semifinal 1 Match 2",
+        "Finals Match 1",
+        "Final 2",
+      ],
+      [1, 2, 3, 7, 8],
+    ],
+    [
+      ["SF1-1", "SF-2-2", "F-1"],
+      [1, 4, 7],
+    ],
+    [
+      [
+        "Upper Bracket  Round 1 Match 1",
+        "Lower Bracket  Round 2 Match 3",
+        "Final Bracket  Round 6 Match 10",
+        "Finals 2",
+      ],
+      [1, 3, 10, 11],
+    ],
+  ])("%j", (names, numbers) => {
+    const { matches, problems } = parseLineup(
+      join(
+        names.map((name) => [name, "1111", "2222", "3333", "4444"]),
+        mark,
+      ),
+    );
+    expect(problems).toEqual([]);
+    expect(matches).toEqual(
+      numbers.map((number) => ({
+        level: "playoff",
+        number,
+        red: [1111, 2222],
+        blue: [3333, 4444],
+      })),
+    );
+  });
+});
+
+test("an evening without PM stays in the evening", () => {
+  const text = ["6:55", "7:02", "7:09", "9:00"].map(
+    (time, at) => `Q${at + 1} ${time} 1111 2222 3333 4444`,
+  );
+  expect(parseLineup(text.join("\n")).matches.map(({ time }) => time)).toEqual([
+    "18:55",
+    "19:02",
+    "19:09",
+    "09:00",
+  ]);
+});
+
+test("a spreadsheet's serial date and time are read", () => {
+  const { matches } = parseLineup(
+    "Match,Date,Time,Red 1,Red 2,Blue 1,Blue 2\n1,46347,0.4583333,11,22,33,44",
+  );
+  expect(matches).toMatchObject([{ date: "2026-11-21", time: "11:00" }]);
+});
+
 test.each([
+  ["Q1\t1111\t3333\n2222\t4444", "two lines"],
+  [
+    "Match,Red 1,Red 2,Red 3,Blue 1,Blue 2,Blue 3\nM1,11,22,33,44,55,66",
+    "three teams",
+  ],
+  ["1\n".repeat(100_000), "at most 1000 matches"],
+])("doubtful text %# gives no match, and says why", (text, reason) => {
+  expect(parseLineup(text)).toMatchObject({
+    matches: [],
+    problems: [{ reason: expect.stringContaining(reason) }],
+  });
+});
+
+test.each([
+  ["Seven,2:00 PM,1111,2222,3333,4444", 'Match is "Seven"'],
   ["Q7,2:00 PM,1111,,3333,4444", "Red 2 is empty"],
   ["Q7,2:00 PM,1111,22x2,3333,4444", "not a team number"],
   ["Q7,2:00 PM,1111,1111,3333,4444", "twice"],

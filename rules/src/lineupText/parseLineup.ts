@@ -13,8 +13,13 @@ import type { TeamColumn } from "./header";
 import { regroup } from "./regroup";
 import { rowsOf } from "./rows";
 import { teamsOf } from "./teams";
+import { unstack } from "./unstack";
 
 export const lineupTextLimit = 500_000;
+
+/** Room for the most matches, each with team names, times and scores, one cell a line. */
+const mostLines = 30_000;
+const mostNumbers = 30_000;
 
 export type LineupProblem = { line: number; reason: string };
 export type ParsedLineup = {
@@ -30,7 +35,7 @@ function matchOf(
   const { label, level, figures, order, date, time } = draft;
   if (draft.fault) return draft.fault;
   if (!label)
-    return "A match needs its number and four teams, such as Q12 1111 2222 3333 4444.";
+    return `A match needs its number and four teams, such as Q12 1111 2222 3333 4444. This line has ${figures.length} numbers.`;
   if (!teams)
     return figures.length < 4
       ? `A match needs four teams, and this one has ${figures.length}.`
@@ -73,7 +78,15 @@ export function parseLineup(text: string): ParsedLineup {
     return refusal(
       "This isn't plain text. Save it as CSV UTF-8, or copy the table and paste it.",
     );
-  const drafts = draftsOf(regroup(rowsOf(text)));
+  const tooMany = refusal(
+    `A line-up holds at most ${limits.lineupMatches} matches. Copy only the table of matches.`,
+  );
+  if (
+    text.split(/\r\n?|\n/, mostLines + 1).length > mostLines ||
+    text.split(/\d+/, mostNumbers + 1).length > mostNumbers
+  )
+    return tooMany;
+  const drafts = draftsOf(regroup(unstack(rowsOf(text))));
   if (drafts.length === 0 && text.trim())
     return refusal(
       "No match was found. Each needs its number and four teams, such as Q12 1111 2222 3333 4444.",
@@ -102,8 +115,7 @@ export function parseLineup(text: string): ParsedLineup {
         reason: `${name} is already on line ${earlier.line} with other teams.`,
       });
   }
-  if (read.size > limits.lineupMatches)
-    return refusal(`A line-up holds at most ${limits.lineupMatches} matches.`);
+  if (read.size > limits.lineupMatches) return tooMany;
   return {
     matches: inPlayingOrder([...read.values()].map(({ match }) => match)),
     problems,

@@ -1,5 +1,6 @@
-import { figureOf, labelOf, levelInTitle } from "./cells";
+import { figureOf } from "./cells";
 import { headerOf, stationOrder } from "./header";
+import { labelOf, levelInTitle } from "./labels";
 import type { Row } from "./rows";
 import { takeWhen } from "./when";
 
@@ -7,9 +8,12 @@ const hasWhen = (cell: string): boolean => takeWhen(cell).rest !== cell;
 
 /** Whether each match sits on a line of its own. */
 function isTable(rows: readonly Row[]): boolean {
-  const counts = rows.map(
-    ({ cells }) => cells.join(" ").match(/(?:^|[^\d:/-])\d{3,}/g)?.length ?? 0,
-  );
+  const counts = rows.map(({ cells }) => {
+    const figures = cells.filter(figureOf).length;
+    return figures > 3
+      ? figures
+      : (cells.join(" ").match(/(?:^|[^\d:/-])\d{3,}/g)?.length ?? 0);
+  });
   return (
     counts.filter((count) => count > 2).length * 4 >=
     counts.filter((count) => count > 0).length
@@ -31,9 +35,11 @@ export function regroup(rows: Row[]): Row[] {
     const next =
       starts.length === 0 ? value < 1000 : value === expected && figures >= 3;
     if (labelled ? labelOf(text) : next) {
+      // A title such as "Qualifier 2" reads like a match's name, but no team follows it.
+      if (starts.length === 1 && figures === 0 && labelled) starts.pop();
       starts.push(at);
       [expected, figures] = [value + 1, 0];
-    } else if (/^\d{3}/.test(text)) figures++;
+    } else if ((labelled ? /^\d/ : /^\d{3}/).test(text)) figures++;
   });
 
   const [first = 0] = starts;
@@ -46,22 +52,21 @@ export function regroup(rows: Row[]): Row[] {
           hasWhen(headings[first - 1] ?? ""),
       )
     : Number(takeWhen(headings[first - 1] ?? "").time !== undefined);
-  const grouped: Row[] = headings
-    .filter((text) => levelInTitle(text))
-    .map((text) => ({ line: 1, cells: [text] }));
+  const titles = (texts: string[]): Row[] =>
+    texts.filter(levelInTitle).map((text) => ({ line: 1, cells: [text] }));
+  const grouped = titles(headings);
   const names = headings.filter((text) => !/\d\d/.test(text));
   // One cell, so that it gives the stations' order without claiming that the columns line up.
   const order = stationOrder(names);
   if (order) grouped.push({ line: 1, cells: [order.join(" ")] });
   starts.forEach((start, at) => {
-    const own = cells.slice(
-      start - lead,
-      (starts[at + 1] ?? cells.length + lead) - lead,
+    const own = cells
+      .slice(start - lead, (starts[at + 1] ?? cells.length + lead) - lead)
+      .map(({ text }) => text);
+    grouped.push(
+      { line: cells[start]?.line ?? 1, cells: own },
+      ...titles(own.slice(4)),
     );
-    grouped.push({
-      line: cells[start]?.line ?? 1,
-      cells: own.map(({ text }) => text),
-    });
   });
   return starts.length > 0 ? grouped : rows;
 }

@@ -1,6 +1,6 @@
 import Papa from "papaparse";
 
-export type Row = { line: number; cells: string[] };
+export type Row = { line: number; cells: string[]; fault?: string };
 
 /** The mark that parts the most lines into enough cells for a match. */
 function delimiterOf(text: string): string {
@@ -24,17 +24,18 @@ export function rowsOf(raw: string): Row[] {
   // A stray quote in a team's name must not swallow the rows below it.
   if (parsed.errors.length > 0)
     parsed = Papa.parse<string[]>(text.replace(/"/g, ""), options);
-  let next = 1;
-  return parsed.data
-    .map((cells) => {
-      const line = next;
-      next += cells.join("").split("\n").length;
-      return {
+  const rows: Row[] = [];
+  let line = 1;
+  for (const cells of parsed.data) {
+    const joined = cells.join("");
+    if (/[^-:=\s]/.test(joined))
+      rows.push({
         line,
         cells: cells.map((cell) =>
           cell.replace(/\s+/g, " ").trim().slice(0, 1000),
         ),
-      };
-    })
-    .filter(({ cells }) => cells.some((cell) => /[^-:= ]/.test(cell)));
+      });
+    line += joined.split("\n").length;
+  }
+  return rows;
 }

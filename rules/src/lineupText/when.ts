@@ -48,6 +48,7 @@ function timeOf(found: RegExpExecArray): string | undefined {
 
 /** Finds a time and a date in the text, and gives back what is left of it. */
 export function takeWhen(text: string): When & { rest: string } {
+  if (/^(\d*|\D*)$/.test(text)) return { rest: text };
   const found = clock.exec(text);
   const time = found ? timeOf(found) : undefined;
   const rest = text.replace(clock, " ");
@@ -60,4 +61,25 @@ export function takeWhen(text: string): When & { rest: string } {
     return { time, date, rest: rest.replace(form, " ").trim() };
   }
   return { time, rest: rest.trim() };
+}
+
+/** A spreadsheet's own count of days (46347.5 is noon on 2026-11-21), written out. Other text stays. */
+export function fromSerial(cell: string): string {
+  const [, days, part] = /^(?:([45]\d{4})|0)([.,]\d+)?$/.exec(cell) ?? [];
+  if (!days && !part) return cell;
+  const minutes = Math.round(Number(cell.replace(",", ".")) * 1440);
+  const iso = new Date(Date.UTC(1899, 11, 30, 0, minutes)).toISOString();
+  return `${days ? iso.slice(0, 10) : ""} ${part ? iso.slice(11, 16) : ""}`;
+}
+
+/** Without AM or PM, 7:02 within an hour of 18:55 is 19:02. */
+export function following(
+  before: string | undefined,
+  time: string | undefined,
+): string | undefined {
+  if (!before || !time) return time;
+  const evening = `${parseInt(time, 10) + 12}${time.slice(2)}`;
+  const wait =
+    Date.parse(`2000-01-01T${evening}Z`) - Date.parse(`2000-01-01T${before}Z`);
+  return wait >= 0 && wait <= 3_600_000 && evening < "24" ? evening : time;
 }

@@ -99,6 +99,19 @@ export default defineConfig([
     },
   },
   {
+    files: ["mobile/**/*.tsx"],
+    ignores: tests,
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: String.raw`:matches(JSXFragment, JSXElement[openingElement.name.name!=/Txt|Text$/]) > :matches(JSXText[value=/[^\s]|^ +$/], JSXExpressionContainer[expression.type=/Literal$/][expression.raw!="null"])`,
+          message: "A phone can't draw text outside Txt, not even a space.",
+        },
+      ],
+    },
+  },
+  {
     files: ["rules/src/**/*.ts"],
     ignores: tests,
     rules: {

@@ -113,7 +113,6 @@ export function SaveDialog({
       )}
       {unfolded ? (
         <>
-          {" "}
           {alliances.map((alliance) => (
             <Row key={alliance} style={styles.teams}>
               {teams[alliance].map((text, index) => (

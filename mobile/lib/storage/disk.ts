@@ -1,16 +1,18 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import type { KeyValue } from "./types";
+import { pageSize, type KeyValue } from "./types";
 
 export const disk: KeyValue = {
   get: (key) => AsyncStorage.getItem(key),
-  async entries(prefix) {
-    const keys = (await AsyncStorage.getAllKeys()).filter((key) =>
-      key.startsWith(prefix),
-    );
-    const found = keys.length > 0 ? await AsyncStorage.multiGet(keys) : [];
-    return found.flatMap(([key, value]): [string, string][] =>
-      value === null ? [] : [[key, value]],
-    );
+  keys: async (prefix) =>
+    (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix)),
+  async scan(prefix, visit) {
+    const keys = await disk.keys(prefix);
+    for (let from = 0; from < keys.length; from += pageSize) {
+      const page = await AsyncStorage.multiGet(
+        keys.slice(from, from + pageSize),
+      );
+      for (const [, text] of page) if (text !== null) visit(text);
+    }
   },
   // AsyncStorage throws on an empty list.
   set: async (entries) =>

@@ -1,23 +1,37 @@
 import { createStore, delMany, get, promisifyRequest } from "idb-keyval";
-import type { KeyValue } from "./types";
+import { pageSize, type KeyValue } from "./types";
 
 // AsyncStorage is localStorage in a browser, which is full at 5 MB.
 const store = createStore("toolbox", "entries");
 
+function under(prefix: string, after?: IDBValidKey): IDBKeyRange {
+  return IDBKeyRange.bound(
+    after ?? prefix,
+    `${prefix}\uffff`,
+    after !== undefined,
+  );
+}
+
 export const disk: KeyValue = {
   get: async (key) => (await get<string>(key, store)) ?? null,
-  entries: (prefix) =>
-    store("readonly", async (table) => {
-      const range = IDBKeyRange.bound(prefix, `${prefix}\uffff`);
-      const [keys, values] = await Promise.all([
-        promisifyRequest(table.getAllKeys(range)),
-        promisifyRequest(table.getAll(range)),
-      ]);
-      return keys.map((key, index): [string, string] => [
-        String(key),
-        String(values[index]),
-      ]);
-    }),
+  keys: (prefix) =>
+    store("readonly", async (table) =>
+      (await promisifyRequest(table.getAllKeys(under(prefix)))).map(String),
+    ),
+  async scan(prefix, visit) {
+    let after: IDBValidKey | undefined;
+    do {
+      const range = under(prefix, after);
+      const [keys, texts] = await store("readonly", (table) =>
+        Promise.all([
+          promisifyRequest(table.getAllKeys(range, pageSize)),
+          promisifyRequest<string[]>(table.getAll(range, pageSize)),
+        ]),
+      );
+      for (const text of texts) visit(text);
+      after = keys[pageSize - 1];
+    } while (after !== undefined);
+  },
   set: (entries) =>
     store("readwrite", (table) => {
       for (const [key, value] of entries) table.put(value, key);

@@ -16,15 +16,13 @@ const readFirst: CollectionName[] = ["scheduled-matches", "competitions"];
 
 export async function openEngine(deps: EngineDeps): Promise<Engine> {
   const replica = new Replica(deps);
-  async function load(names: CollectionName[]): Promise<void> {
-    await Promise.all(names.map((name) => replica.loadCollection(name)));
-    replica.publish();
-  }
-  await replica.loadQueue();
-  await load(readFirst);
+  const load = (names: CollectionName[]): Promise<unknown> =>
+    Promise.all(names.map((name) => replica.loadCollection(name)));
+  await Promise.all([replica.loadQueue(), load(readFirst)]);
+  replica.publish();
   const loaded = load(
     collectionNames.filter((name) => !readFirst.includes(name)),
-  );
+  ).then(() => replica.publish());
   // A failed read is reported by each edit that waits for it.
   loaded.catch(() => undefined);
   const { flush, ...runner } = createRunner(replica, deps, loaded);

@@ -59,18 +59,19 @@ export class Replica {
   }
 
   async loadQueue(): Promise<void> {
-    const [position, items] = await Promise.all([
+    const [position] = await Promise.all([
       this.deps.storage.get(`${this.prefix}position`),
-      this.deps.storage.entries(`${this.prefix}queue/`),
+      this.deps.storage.scan(`${this.prefix}queue/`, (text) =>
+        this.index(JSON.parse(text)),
+      ),
     ]);
     if (position) this.position = JSON.parse(position);
-    for (const [, text] of items) this.index(JSON.parse(text));
   }
 
   async loadCollection(name: CollectionName): Promise<void> {
-    const entries = await this.deps.storage.entries(this.recordKey(name, ""));
-    for (const [, text] of entries)
-      this.hold({ name, record: JSON.parse(text) });
+    await this.deps.storage.scan(this.recordKey(name, ""), (text) =>
+      this.hold({ name, record: JSON.parse(text) }),
+    );
     this.read.add(name);
   }
 

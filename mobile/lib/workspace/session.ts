@@ -101,7 +101,7 @@ export async function refreshWorkspaces(): Promise<void> {
     ({ id }) => !listed.some((workspace) => workspace.id === id),
   );
   const queues = await Promise.all(
-    gone.map(({ id }) => disk.entries(`v1/${user.id}/${id}/queue/`)),
+    gone.map(({ id }) => disk.keys(`v1/${user.id}/${id}/queue/`)),
   );
   await useAccount.keep({
     workspaces: [

@@ -30,8 +30,7 @@ export function AccountActions(): ReactNode {
     await deleteAccount();
     await forgetUser();
     for (const area of ["v1", "v1/local"]) {
-      const entries = await disk.entries(`${area}/${user.id}/`);
-      await disk.remove(entries.map(([key]) => key));
+      await disk.remove(await disk.keys(`${area}/${user.id}/`));
     }
   }
 

@@ -9,8 +9,11 @@ export function memoryStorage() {
     data,
     beforeWrite: () => {},
     get: async (key) => data.get(key) ?? null,
-    entries: async (prefix) =>
-      [...data].filter(([key]) => key.startsWith(prefix)),
+    keys: async (prefix) =>
+      [...data.keys()].filter((key) => key.startsWith(prefix)),
+    async scan(prefix, visit) {
+      for (const [key, text] of data) if (key.startsWith(prefix)) visit(text);
+    },
     async set(entries) {
       storage.beforeWrite();
       for (const [key, text] of entries) data.set(key, text);

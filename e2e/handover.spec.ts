@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { existsSync, readFileSync, rmSync } from "node:fs";
 import { require as load } from "tsx/cjs/api";
 import { filmCodes, filmPath, withFakeCamera } from "./support/camera";
+import { chooseFile, download } from "./support/files";
 import { expect, test } from "./support/fixtures";
 
 // Playwright's own loader can't read the rules, which import JSON as bundlers do.
@@ -23,24 +24,6 @@ const belding = new URL(
 );
 const press = (page, name) => page.getByRole("button", { name }).click();
 
-async function choose(page, button, text) {
-  const chooser = page.waitForEvent("filechooser");
-  await press(page, button);
-  await (
-    await chooser
-  ).setFiles({
-    name: "file.txt",
-    mimeType: "text/plain",
-    buffer: Buffer.from(text),
-  });
-}
-
-async function download(page, button) {
-  const started = page.waitForEvent("download");
-  await press(page, button);
-  return readFileSync(await (await started).path(), "utf8");
-}
-
 /** Puts unsent entries on a member's phone, by way of a file. */
 async function give(member, robots) {
   const { user, workspace } = member;
@@ -54,7 +37,7 @@ async function give(member, robots) {
     competitionId: undefined,
   }));
   await member.open("/handover");
-  await choose(
+  await chooseFile(
     member.page,
     "Open a file",
     toHandoverFile({ "match-scouts": entries }),
@@ -174,7 +157,7 @@ test("a refused camera and a foreign file are explained", async ({
   await captain.open("/handover/receive");
   await expect(captain.page.getByText(/Allow the camera/)).toBeVisible();
   await captain.open("/handover");
-  await choose(
+  await chooseFile(
     captain.page,
     "Open a file",
     toHandoverFile({ "match-scouts": scoutedEntries(1) }),
@@ -201,7 +184,7 @@ test("a line-up is pasted, typed on, and added to the schedule once", async ({
   });
   await captain.open("/lineup");
   await press(page, "Paste or open");
-  await choose(
+  await chooseFile(
     page,
     "Open a CSV file",
     "Q1,11:00,4321,12222,13333,14444\nQ2,11:07,15555,16666,17777,4321*\nQ3,11:14,1111,2222",

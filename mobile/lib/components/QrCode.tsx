@@ -1,5 +1,5 @@
 import { create } from "qrcode";
-import { useMemo, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { radius } from "../colors";
@@ -7,7 +7,9 @@ import { radius } from "../colors";
 /** The blank border that scanners need, in modules. */
 const quiet = 4;
 
-function draw(text: string): { path: string; side: number } {
+type Drawing = { path: string; side: number };
+
+function draw(text: string): Drawing {
   const { size, data } = create(text, { errorCorrectionLevel: "M" }).modules;
   let path = "";
   for (let y = 0; y < size; y++) {
@@ -18,6 +20,15 @@ function draw(text: string): { path: string; side: number } {
   return { path, side: size + 2 * quiet };
 }
 
+function rememberDrawings(): (text: string) => Drawing {
+  const drawn = new Map<string, Drawing>();
+  return (text) => {
+    const drawing = drawn.get(text) ?? draw(text);
+    drawn.set(text, drawing);
+    return drawing;
+  };
+}
+
 /** Always black on white, which every scanner reads. It fills the width it is given. */
 export function QrCode({
   text,
@@ -26,7 +37,9 @@ export function QrCode({
   text: string;
   label: string;
 }): ReactNode {
-  const { path, side } = useMemo(() => draw(text), [text]);
+  // Codes come round again, and a slow phone takes most of a code's turn to work one out.
+  const [drawOnce] = useState(rememberDrawings);
+  const { path, side } = drawOnce(text);
   return (
     <View accessible role="img" aria-label={label} style={styles.paper}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${side} ${side}`}>

@@ -35,3 +35,10 @@ export function useAction(): Action {
   }
   return { run: (task) => void run(task), busy, error };
 }
+
+/** Await this before long work, so that the button's spinner is drawn first. */
+export function painted(): Promise<void> {
+  return new Promise((resolve) =>
+    requestAnimationFrame(() => setTimeout(resolve)),
+  );
+}

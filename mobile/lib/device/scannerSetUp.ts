@@ -5,6 +5,3 @@ export const cameraHelp =
 
 export const openCameraSettings: (() => Promise<void>) | undefined = () =>
   Linking.openSettings();
-
-/** A phone's barcode reader is built in. */
-export async function prepareScanner(): Promise<void> {}

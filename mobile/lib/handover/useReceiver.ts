@@ -1,4 +1,4 @@
-import { createFrameReader, HandoverError } from "@toolbox/rules/handover";
+import { createFrameReader } from "@toolbox/rules/handover";
 import { useCallback, useRef, useState } from "react";
 import { messageOf } from "../components/useAction";
 import { haptic } from "../device/haptics";
@@ -21,24 +21,24 @@ export function useReceiver(): Progress & {
   const [read] = useState(() => createFrameReader(workspace.id));
   const [progress, setProgress] = useState<Progress>({ seen: [] });
   const complete = useRef(false);
+  const last = useRef<string>(undefined);
 
   const onCode = useCallback(
     async (text: string) => {
-      if (complete.current) return;
+      if (complete.current || text === last.current) return;
+      last.current = text;
       try {
-        const { seen, bundle } = read(text);
+        const { seen, open } = read(text);
         setProgress({ seen });
-        if (!bundle) return;
+        if (!open) return;
         complete.current = true;
+        const bundle = open();
         const counts = describeReceived(await engine.receive(bundle));
         haptic("heavy");
         setProgress({ seen, result: { what: describeBundle(bundle), counts } });
       } catch (error) {
         // A refusal of the whole hand-over stops the scan, so that the next code doesn't hide it.
-        const stopped =
-          complete.current ||
-          (error instanceof HandoverError && error.reason === "workspace");
-        complete.current = stopped;
+        const stopped = complete.current;
         setProgress(({ seen }) => ({
           seen,
           stopped,
@@ -51,6 +51,7 @@ export function useReceiver(): Progress & {
 
   function again(): void {
     complete.current = false;
+    last.current = undefined;
     setProgress({ seen: [] });
   }
   return { ...progress, onCode, again };

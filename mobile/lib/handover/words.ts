@@ -1,5 +1,6 @@
 import type { Bundle } from "@toolbox/rules/handover";
 import { collectionNames, type CollectionName } from "@toolbox/rules/records";
+import { counted } from "../components/counted";
 import type { Received } from "../sync/types";
 
 const nouns: Record<CollectionName, [string, string]> = {
@@ -16,7 +17,7 @@ export function describeBundle(bundle: Bundle): string {
   return collectionNames
     .flatMap((name) => {
       const count = bundle[name]?.length;
-      return count ? `${count} ${nouns[name][count === 1 ? 0 : 1]}` : [];
+      return count ? counted(count, ...nouns[name]) : [];
     })
     .join(", ");
 }

@@ -3,15 +3,22 @@ import Papa from "papaparse";
 type Cell = string | number | boolean | undefined;
 export type CsvColumn<Item> = [heading: string, read: (item: Item) => Cell];
 
+// papaparse's own pattern misses a formula that has a line break in it.
+const options = { escapeFormulae: /^(\s*[=+\-@]|[\t\r])/ };
+const batchRows = 1000;
+
 /** CSV for Excel: a byte-order mark so that accents survive, and text that never runs as a formula. */
 export function toCsv<Item>(
   items: readonly Item[],
   columns: readonly CsvColumn<Item>[],
 ): string {
-  const rows = [
-    columns.map(([heading]) => heading),
-    ...items.map((item) => columns.map(([, read]) => read(item))),
-  ];
-  // papaparse's own pattern misses a formula that has a line break in it.
-  return `\uFEFF${Papa.unparse(rows, { escapeFormulae: /^(\s*[=+\-@]|[\t\r])/ })}\r\n`;
+  const parts = [Papa.unparse([columns.map(([heading]) => heading)], options)];
+  // A batch at a time, since cells take several times the memory of their text.
+  for (let at = 0; at < items.length; at += batchRows) {
+    const rows = items
+      .slice(at, at + batchRows)
+      .map((item) => columns.map(([, read]) => read(item)));
+    parts.push(Papa.unparse(rows, options));
+  }
+  return `\uFEFF${parts.join("\r\n")}\r\n`;
 }

@@ -57,20 +57,19 @@ export function toBase45(bytes: readonly number[]): string {
 }
 
 export function fromBase45(text: string): Uint8Array {
-  const bytes: number[] = [];
-  for (let at = 0; at < text.length; at += 3) {
-    const digits = [...text.slice(at, at + 3)].map((char) =>
-      alphabet.indexOf(char),
-    );
-    const value = digits.reduceRight((sum, digit) => sum * 45 + digit, 0);
-    if (
-      digits.length < 2 ||
-      digits.includes(-1) ||
-      value >= 256 ** (digits.length - 1)
-    )
+  const bytes = new Uint8Array(Math.floor((2 * text.length) / 3));
+  for (let at = 0, filled = 0; at < text.length; at += 3) {
+    const digits = Math.min(3, text.length - at);
+    let value = 0;
+    for (let place = digits - 1; place >= 0; place--) {
+      const digit = alphabet.indexOf(text.charAt(at + place));
+      if (digit < 0) throw new HandoverError("damaged");
+      value = value * 45 + digit;
+    }
+    if (digits < 2 || value >= 256 ** (digits - 1))
       throw new HandoverError("damaged");
-    if (digits.length === 3) bytes.push(value >> 8);
-    bytes.push(value & 255);
+    if (digits === 3) bytes[filled++] = value >> 8;
+    bytes[filled++] = value & 255;
   }
-  return Uint8Array.from(bytes);
+  return bytes;
 }

@@ -17,6 +17,7 @@ import { fromBase45, pushVarint, toBase45 } from "./bytes";
 import { framesOf } from "./frames";
 import { pack } from "./pack";
 import { unpack } from "./unpack";
+import version1 from "./version1.test.json";
 
 const day = { "match-scouts": scoutedEntries(38) };
 const frames = toQrFrames(day);
@@ -50,6 +51,15 @@ test("frames come back in any order with repeats, and so does a file", () => {
   expect(
     fromHandoverFile(`\uFEFF${toHandoverFile(day).replace(/\n/g, "\r\n")}`),
   ).toEqual(day);
+});
+
+test("codes and a file written by version 1 are still read", () => {
+  const { code, codes, file, records } = version1;
+  expect(fromQrFrames(code)).toEqual({
+    "match-scouts": records["match-scouts"].slice(0, 1),
+  });
+  expect(fromQrFrames(codes)).toEqual(records);
+  expect(fromHandoverFile(file)).toEqual(records);
 });
 
 test("any record survives the round trip unchanged", () => {
@@ -147,10 +157,9 @@ test("each refusal has its reason", () => {
 
 test("the camera's reader keeps its progress through a glimpse of another hand-over", () => {
   const read = createFrameReader();
-  for (const frame of frames.slice(1))
-    expect(read(frame).bundle).toBeUndefined();
+  for (const frame of frames.slice(1)) expect(read(frame).open).toBeUndefined();
   expect(
-    read(toQrFrames({ "match-scouts": scoutedEntries(9, 7) })[0]!).bundle,
+    read(toQrFrames({ "match-scouts": scoutedEntries(9, 7) })[0]!).open,
   ).toBeUndefined();
-  expect(read(frames[0]!).bundle).toEqual(day);
+  expect(read(frames[0]!).open?.()).toEqual(day);
 });

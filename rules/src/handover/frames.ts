@@ -63,9 +63,17 @@ function assemble(frames: readonly Frame[], workspaceId?: string): Bundle {
     throw new HandoverError("mixed");
   const pieces = new Map(frames.map(({ index, piece }) => [index, piece]));
   if (pieces.size !== first?.total) throw new HandoverError("incomplete");
-  const bytes = Uint8Array.from(
-    [...pieces].sort(([a], [b]) => a - b).flatMap(([, piece]) => [...piece]),
+  const ordered = [...pieces]
+    .sort(([a], [b]) => a - b)
+    .map(([, piece]) => piece);
+  const bytes = new Uint8Array(
+    ordered.reduce((sum, { length }) => sum + length, 0),
   );
+  let filled = 0;
+  for (const piece of ordered) {
+    bytes.set(piece, filled);
+    filled += piece.length;
+  }
   if (checksum(bytes).join() !== first.set) throw new HandoverError("damaged");
   return expand(bytes, workspaceId);
 }
@@ -98,8 +106,8 @@ export function fromHandoverFile(text: string, workspaceId?: string): Bundle {
   );
 }
 
-/** `seen` has a flag for each frame of the hand-over in view. `bundle` comes with the last one. */
-export type FrameProgress = { seen: boolean[]; bundle?: Bundle };
+/** `seen` has a flag for each frame of the hand-over in view. `open` comes with the last one, and may refuse. */
+export type FrameProgress = { seen: boolean[]; open?(): Bundle };
 
 /**
  * Collects codes as a camera sees them. A glimpse of a neighbour's screen loses no progress, since
@@ -120,7 +128,7 @@ export function createFrameReader(
       frames.has(index),
     );
     if (frames.size >= frame.total)
-      return { seen, bundle: assemble([...frames.values()], workspaceId) };
+      return { seen, open: () => assemble([...frames.values()], workspaceId) };
     sets.set(frame.set, frames);
     for (const stale of [...sets.keys()].slice(0, -8)) sets.delete(stale);
     return { seen };

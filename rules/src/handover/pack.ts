@@ -113,6 +113,8 @@ export function pack(data: unknown): Uint8Array {
 
   const writeObjects = (objects: Fields[], depth: number): void => {
     const columns = new Map<string, unknown[]>();
+    // Neighbours nearly always have the same keys, and then share one text for them.
+    let last = { keys: [] as string[], shape: "[]" };
     const [shapes, places] = indexed(
       objects.map((object) => {
         const keys = Object.keys(object).filter(
@@ -123,7 +125,12 @@ export function pack(data: unknown): Uint8Array {
           if (!columns.has(key)) columns.set(key, []);
           columns.get(key)?.push(object[key]);
         }
-        return JSON.stringify(keys);
+        if (
+          keys.length !== last.keys.length ||
+          keys.some((key, at) => key !== last.keys[at])
+        )
+          last = { keys, shape: JSON.stringify(keys) };
+        return last.shape;
       }),
     );
     pushVarint(out, shapes.length);
@@ -141,8 +148,12 @@ export function pack(data: unknown): Uint8Array {
     const places = placesFor(values);
     const kinds = values.map((value) => kindOf(value, places));
     writeIntegers(out, kinds);
-    for (const each of new Set(kinds)) {
-      const group = values.filter((_, at) => kinds[at] === each);
+    const present = new Set(kinds);
+    for (const each of present) {
+      const group =
+        present.size === 1
+          ? values
+          : values.filter((_, at) => kinds[at] === each);
       if (each === kind.word) writeWords(group as string[]);
       else if (each === kind.longNumber)
         writeWords(

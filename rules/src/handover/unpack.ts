@@ -20,6 +20,9 @@ function deal<Label>(
   labels: readonly Label[],
   read: (label: Label, count: number) => unknown[],
 ): unknown[] {
+  const [first] = labels;
+  if (first !== undefined && labels.every((label) => label === first))
+    return read(first, labels.length);
   const counts = new Map<Label, number>();
   for (const label of labels) counts.set(label, (counts.get(label) ?? 0) + 1);
   const runs = new Map(

@@ -5,7 +5,7 @@ import {
   type LineupMatch,
   type ScheduledMatch,
 } from "../records";
-import { inPlayingOrder, lineupTeams, matchRefOf } from "./lookups";
+import { inPlayingOrder, matchRefOf, type MatchRef } from "./lookups";
 import { stationOf } from "./stations";
 
 /** The line-up with `added` in it. A match that was there keeps its time unless the new one has its own. */
@@ -26,15 +26,9 @@ export function withMatches(
   return inPlayingOrder([...matches.values()]);
 }
 
-/** Whether the number pad can move on: five digits, or a listed team that starts no other. */
-export function isWholeTeam(
-  lineup: readonly LineupMatch[],
-  typed: string,
-): boolean {
-  const alike = lineupTeams(lineup)
-    .map(String)
-    .filter((team) => team.startsWith(typed));
-  return typed.length >= 5 || (typed.length === 4 && alike.join() === typed);
+/** The id under which a competition's match goes into the Match schedule, the same on every phone. */
+export function scheduleIdOf(competitionId: string, match: MatchRef): string {
+  return v5(matchLabel(match), competitionId);
 }
 
 export type OwnMatch = {
@@ -53,8 +47,8 @@ export type OwnMatch = {
 };
 
 /**
- * A team's matches for the Match schedule. Their ids are the same on every phone, so adding them
- * twice makes no duplicate. Times without a date start on `firstDay` and move on a day at each night.
+ * A team's matches for the Match schedule. Times without a date start
+ * on `firstDay` and move on a day at each night.
  */
 export function ownMatches(
   competition: Pick<Competition, "id" | "name" | "lineup">,
@@ -71,7 +65,7 @@ export function ownMatches(
     if (!alliance) return [];
     const ref = matchRefOf(match);
     return {
-      id: v5(matchLabel(ref), competition.id),
+      id: scheduleIdOf(competition.id, ref),
       startsAt: match.time && `${day}T${match.time}`,
       fields: {
         ...ref,

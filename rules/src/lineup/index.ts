@@ -2,4 +2,5 @@ export * from "./coverage";
 export * from "./editing";
 export * from "./lookups";
 export * from "./nearestTeam";
+export * from "./pad";
 export * from "./stations";

@@ -2,7 +2,7 @@ import type { LineupMatch } from "../records";
 import { findLineupMatch, lineupTeams, type MatchRef } from "./lookups";
 
 /** How many slips of the thumb (a digit wrong, missed, added, or two swapped) turn one number into the other. */
-export function slipsBetween(typed: number, meant: number): number {
+function slipsBetween(typed: number, meant: number): number {
   const [a, b] = [String(typed), String(meant)];
   const width = b.length + 1;
   const table: number[] = [];

@@ -1,14 +1,22 @@
-import { competitionId, type Competition } from "@toolbox/rules/records";
+import {
+  competitionId,
+  recordSchemas,
+  type Competition,
+  type MatchScout,
+} from "@toolbox/rules/records";
 import { tiers, type Tier } from "@toolbox/rules/season";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { Button } from "../../components/Button";
 import { Card, ListRow } from "../../components/Card";
 import { CheckRow, Segments } from "../../components/Choices";
+import { counted } from "../../components/counted";
+import { Confirm } from "../../components/Dialog";
 import { Field } from "../../components/Field";
-import { goBack, Screen } from "../../components/Screen";
+import { Screen } from "../../components/Screen";
 import { ErrorText, Txt } from "../../components/Txt";
-import { useAction } from "../../components/useAction";
+import { messageOf } from "../../components/useAction";
+import { useLeaveGuard } from "../../components/useLeaveGuard";
 import {
   useCompetition,
   useRecords,
@@ -33,6 +41,42 @@ function chosenAfter(current: Competition | undefined): string {
   ).toISOString();
 }
 
+/** Entries scouted before any competition was chosen can join the current one. */
+function LooseEntries({
+  into,
+  entries,
+}: {
+  into: Competition;
+  entries: MatchScout[];
+}): ReactNode {
+  const { engine } = useWorkspace();
+  const [asking, setAsking] = useState(false);
+  const what = counted(entries.length, "entry", "entries");
+  return (
+    <Card>
+      <Txt>{what} scouted with no competition chosen.</Txt>
+      <Button
+        label={`Move into ${into.name}`}
+        onPress={() => setAsking(true)}
+      />
+      {asking && (
+        <Confirm
+          title={`Move ${what}?`}
+          message={`They will count as matches of ${into.name}, for the whole team.`}
+          action="Move"
+          onConfirm={async () => {
+            for (const { id } of entries)
+              await engine.patch("match-scouts", id, {
+                competitionId: into.id,
+              });
+          }}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
 export function CompetitionChooser(): ReactNode {
   const { engine, workspace } = useWorkspace();
   const current = useCompetition();
@@ -46,18 +90,37 @@ export function CompetitionChooser(): ReactNode {
       !entry.training,
   );
   const [name, setName] = useState("");
-  const [tier, setTier] = useState<Tier>("regular");
-  const { run, error } = useAction();
+  const [nameError, setNameError] = useState<string>();
+  const [tier, setTier] = useState<Tier>();
+  const [error, setError] = useState<string>();
+  const { question, leave } = useLeaveGuard(name.trim() !== "");
+
+  /** Every tap counts, also one made while the tap before it is being stored. */
+  function change(id: string, fields: Partial<Competition>): void {
+    setError(undefined);
+    engine
+      .patch("competitions", id, fields)
+      .catch((failure) => setError(messageOf(failure)));
+  }
 
   async function add(): Promise<void> {
-    if (!name.trim()) throw new Error("Give the competition a name.");
+    const issue =
+      recordSchemas.competitions.shape.name.safeParse(name).error?.issues[0];
+    setNameError(issue?.message);
+    if (issue) return;
+    // A name that is already there chooses that competition. It keeps its tier unless one was tapped.
     await engine.save(
       "competitions",
       competitionId(workspace.id, workspace.seasonId, name),
-      { name, tier, chosenAt: chosenAfter(current) },
+      {
+        name,
+        ...(tier && { tier }),
+        chosenAt: chosenAfter(current),
+      },
     );
     setName("");
-    if (loose.length === 0) goBack();
+    setTier(undefined);
+    if (loose.length === 0) leave();
   }
 
   return (
@@ -74,46 +137,45 @@ export function CompetitionChooser(): ReactNode {
           label={name}
           detail={tierNames[tier]}
           checked={id === current?.id}
-          onChange={() =>
-            run(() =>
-              engine.patch("competitions", id, {
-                chosenAt: chosenAfter(current),
-              }),
-            )
-          }
+          onChange={() => change(id, { chosenAt: chosenAfter(current) })}
         />
       ))}
       {current && (
-        <ListRow
-          title="Line-up"
-          detail={`${current.lineup.length} matches`}
-          onPress={() => router.push("/lineup")}
-        />
-      )}
-      {current && loose.length > 0 && (
-        <Card>
-          <Txt>Entries that belong to no competition: {loose.length}</Txt>
-          <Button
-            label={`Move them into ${current.name}`}
-            onPress={async () => {
-              for (const { id } of loose)
-                await engine.patch("match-scouts", id, {
-                  competitionId: current.id,
-                });
-            }}
+        <>
+          <ListRow
+            title="Line-up"
+            detail={
+              current.lineup.length > 0
+                ? counted(current.lineup.length, "match", "matches")
+                : "Not added yet"
+            }
+            onPress={() => router.push("/lineup")}
           />
-        </Card>
+          <Segments
+            label={`Tier of ${current.name}`}
+            options={tierOptions}
+            value={current.tier}
+            onChange={(tier) => change(current.id, { tier })}
+          />
+          {loose.length > 0 && <LooseEntries into={current} entries={loose} />}
+        </>
       )}
       <Card heading="New competition">
-        <Field label="Competition name" value={name} onChangeText={setName} />
+        <Field
+          label="Competition name"
+          value={name}
+          error={nameError}
+          onChangeText={setName}
+        />
         <Segments
           label="Tier"
           options={tierOptions}
-          value={tier}
+          value={tier ?? "regular"}
           onChange={setTier}
         />
         <Button variant="accent" label="Add and choose" onPress={add} />
       </Card>
+      {question}
     </Screen>
   );
 }

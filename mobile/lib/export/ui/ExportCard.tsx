@@ -3,12 +3,12 @@ import {
   entriesCsv,
   eventsCsv,
   sheetsCsv,
-  type ExportData,
 } from "@toolbox/rules/export";
 import { useState, type ReactNode } from "react";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { Segments } from "../../components/Choices";
+import { painted } from "../../components/useAction";
 import { shareText } from "../../device/textFiles";
 import {
   useCompetition,
@@ -40,15 +40,27 @@ export function ExportCard(): ReactNode {
     competition && !wholeSeason
       ? record.competitionId === competition.id
       : record.seasonId === season.id;
-  const data: ExportData = {
-    season,
-    competitions: useRecords("competitions"),
-    entries: useRecords("match-scouts").filter(wanted),
-    sheets: useRecords("score-sheets").filter(wanted),
-    pits: useRecords("team-scouts").filter(
-      ({ seasonId }) => seasonId === season.id,
-    ),
-  };
+  const competitions = useRecords("competitions");
+  const entries = useRecords("match-scouts");
+  const sheets = useRecords("score-sheets");
+  const pits = useRecords("team-scouts");
+
+  async function send({ file, write }: (typeof tables)[number]): Promise<void> {
+    await painted();
+    const text = write({
+      season,
+      competitions,
+      entries: entries.filter(wanted),
+      sheets: sheets.filter(wanted),
+      pits: pits.filter(({ seasonId }) => seasonId === season.id),
+    });
+    await shareText(
+      `team-${workspace.teamNumber}-${file}.csv`,
+      "text/csv",
+      text,
+    );
+  }
+
   return (
     <Card heading="Export to a spreadsheet">
       {competition && (
@@ -60,19 +72,13 @@ export function ExportCard(): ReactNode {
           onChange={setWholeSeason}
         />
       )}
-      {tables.map(({ label, file, write }) => (
+      {tables.map((table) => (
         <Button
-          key={file}
+          key={table.file}
           icon="table"
-          label={label}
-          spoken={`Export ${label}`}
-          onPress={() =>
-            shareText(
-              `team-${workspace.teamNumber}-${file}.csv`,
-              "text/csv",
-              write(data),
-            )
-          }
+          label={table.label}
+          spoken={`Export ${table.label}`}
+          onPress={() => send(table)}
         />
       ))}
     </Card>

@@ -4,14 +4,16 @@ import {
   selectRecords,
   toHandoverFile,
 } from "@toolbox/rules/handover";
+import { lightFormat } from "date-fns/lightFormat";
 import { router } from "expo-router";
-import { useState, type ReactNode } from "react";
+import { useMemo, useState, type ReactNode } from "react";
 import { colors } from "../../colors";
 import { Button } from "../../components/Button";
 import { Card, ListRow } from "../../components/Card";
 import { Icon } from "../../components/Icon";
 import { Screen } from "../../components/Screen";
 import { Txt } from "../../components/Txt";
+import { painted } from "../../components/useAction";
 import { pickText } from "../../device/pickText";
 import { shareText } from "../../device/textFiles";
 import {
@@ -23,15 +25,19 @@ import { describeBundle, describeReceived } from "../words";
 
 export function HandoverHub({ children }: { children: ReactNode }): ReactNode {
   const { engine, workspace } = useWorkspace();
-  const { records, unsent, ended } = useSyncState((state) => state);
+  const records = useSyncState((state) => state.records);
+  const unsent = useSyncState((state) => state.unsent);
+  const ended = useSyncState((state) => state.ended);
   const competition = useCompetition();
   const [opened, setOpened] = useState<string>();
-  const waiting = describeBundle(
-    selectRecords(records, ({ id }) => unsent.has(id)),
+  const waiting = useMemo(
+    () => describeBundle(selectRecords(records, ({ id }) => unsent.has(id))),
+    [records, unsent],
   );
 
-  function saveFile(): Promise<void> {
-    const name = `team-${workspace.teamNumber}-backup-${new Date().toISOString().slice(0, 10)}.txt`;
+  async function saveFile(): Promise<void> {
+    await painted();
+    const name = `team-${workspace.teamNumber}-backup-${lightFormat(new Date(), "yyyy-MM-dd")}.txt`;
     return shareText(
       name,
       "text/plain",

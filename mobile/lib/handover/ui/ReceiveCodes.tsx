@@ -3,12 +3,16 @@ import { StyleSheet, View } from "react-native";
 import { colors, radius } from "../../colors";
 import { Button } from "../../components/Button";
 import { Empty } from "../../components/Card";
+import { counted } from "../../components/counted";
 import { goBack, Screen } from "../../components/Screen";
 import { ErrorText, Txt } from "../../components/Txt";
 import { Scanner } from "../../device/Scanner";
 import { cameraHelp, openCameraSettings } from "../../device/scannerSetUp";
 import { useReceiver } from "../useReceiver";
 import { KeepAwake } from "./KeepAwake";
+
+/** With more codes than this, their marks join into one bar. */
+const mostSpaced = 40;
 
 export function ReceiveCodes(): ReactNode {
   const { seen, problem, stopped, result, onCode, again } = useReceiver();
@@ -64,23 +68,34 @@ export function ReceiveCodes(): ReactNode {
       ) : (
         <>
           <KeepAwake />
-          <View style={styles.finder}>
-            <Scanner onCode={onCode} onUnavailable={onUnavailable} />
-          </View>
-          <View aria-hidden style={styles.pips}>
+          <Txt
+            kind="heading"
+            center
+            maxFontSizeMultiplier={1.3}
+            aria-live="polite"
+          >
+            {seen.length > 0
+              ? `${seen.filter(Boolean).length} of ${counted(seen.length, "code")}`
+              : "Point at a teammate’s code"}
+          </Txt>
+          <View
+            aria-hidden
+            style={[styles.pips, seen.length <= mostSpaced && styles.spaced]}
+          >
             {seen.map((got, index) => (
               <View key={index} style={[styles.pip, got && styles.got]} />
             ))}
           </View>
-          <Txt kind="heading" center aria-live="polite">
-            {seen.length > 0
-              ? `${seen.filter(Boolean).length} of ${seen.length} codes`
-              : "Point at a teammate's code"}
-          </Txt>
-          <Txt center>
-            Hold steady while the codes change. Their order doesn’t matter.
-          </Txt>
-          <ErrorText>{problem}</ErrorText>
+          <View style={styles.finder}>
+            <Scanner onCode={onCode} onUnavailable={onUnavailable} />
+          </View>
+          {problem ? (
+            <ErrorText>{problem}</ErrorText>
+          ) : (
+            <Txt center>
+              Hold steady while the codes change. Their order doesn’t matter.
+            </Txt>
+          )}
         </>
       )}
     </Screen>
@@ -97,16 +112,11 @@ const styles = StyleSheet.create({
   },
   pips: {
     flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "center",
-    gap: 4,
-    minHeight: 10,
-  },
-  pip: {
-    width: 18,
     height: 10,
     borderRadius: radius.badge,
-    backgroundColor: colors.neutral.rest,
+    overflow: "hidden",
   },
+  spaced: { gap: 2 },
+  pip: { flex: 1, backgroundColor: colors.neutral.rest },
   got: { backgroundColor: colors.good },
 });

@@ -24,25 +24,21 @@ const speeds = [
 
 function CodeLoop({ frames }: { frames: string[] }): ReactNode {
   const [pause, setPause] = useState(250);
-  const [{ step, first }, setPlace] = useState({ step: 0, first: 0 });
+  const [step, setStep] = useState(0);
   const total = frames.length;
+  // In a fixed order, one loop shows every code from wherever the other phone joins.
   useEffect(() => {
     if (total < 2) return;
-    // Each loop starts somewhere else, so that a scanner with its own beat can't keep missing one code.
-    const next =
-      step + 1 < total
-        ? { step: step + 1, first }
-        : { step: 0, first: Math.floor(Math.random() * total) };
-    const timer = setTimeout(() => setPlace(next), pause);
-    return () => clearTimeout(timer);
-  }, [step, first, total, pause]);
+    const timer = setInterval(
+      () => setStep((shown) => (shown + 1) % total),
+      pause,
+    );
+    return () => clearInterval(timer);
+  }, [total, pause]);
   return (
     <>
       <KeepAwake />
-      <QrCode
-        text={frames[(first + step) % total] ?? ""}
-        label="Hand-over code"
-      />
+      <QrCode text={frames[step] ?? ""} label="Hand-over code" />
       {total > 1 && (
         <Segments
           label={`${total} codes in turn`}
@@ -83,10 +79,10 @@ export function SendCodes(): ReactNode {
     >
       {frames ? (
         <>
-          <Txt kind="heading" center>
+          <CodeLoop frames={frames} />
+          <Txt kind="control" center>
             {what}
           </Txt>
-          <CodeLoop frames={frames} />
           <Txt center>
             On the other phone, open Hand over and tap Receive. Your own copy
             stays here.

@@ -1,26 +1,31 @@
-import { ownMatches } from "@toolbox/rules/lineup";
-import { matchLabel, type Competition } from "@toolbox/rules/records";
-import { addDays, format, parseISO } from "date-fns";
+import {
+  findLineupMatch,
+  ownMatches,
+  scheduleIdOf,
+} from "@toolbox/rules/lineup";
+import { matchLabel } from "@toolbox/rules/records";
+import { addDays } from "date-fns/addDays";
+import { lightFormat } from "date-fns/lightFormat";
+import { parseISO } from "date-fns/parseISO";
 import { useState, type ReactNode } from "react";
 import { colors } from "../../colors";
 import { Button, IconButton } from "../../components/Button";
 import { Card, Row } from "../../components/Card";
 import { Txt } from "../../components/Txt";
 import { useRecords, useWorkspace } from "../../workspace/hooks";
+import type { CompetitionProps } from "./WithCompetition";
 
-export function AddOwnMatches({
-  competition,
-}: {
-  competition: Competition;
-}): ReactNode {
+export function AddOwnMatches({ competition }: CompetitionProps): ReactNode {
   const { engine, workspace } = useWorkspace();
-  const scheduled = useRecords("scheduled-matches");
+  const scheduled = useRecords("scheduled-matches").filter(
+    ({ seasonId }) => seasonId === competition.seasonId,
+  );
   const [day, setDay] = useState(() => new Date());
   const [outcome, setOutcome] = useState<string>();
   const own = ownMatches(
     competition,
     workspace.teamNumber,
-    format(day, "yyyy-MM-dd"),
+    lightFormat(day, "yyyy-MM-dd"),
   );
   const timed = own.flatMap(({ startsAt, ...match }) =>
     startsAt ? { ...match, startTime: parseISO(startsAt).toISOString() } : [],
@@ -45,7 +50,19 @@ export function AddOwnMatches({
         startTime,
       });
     }
-    setOutcome(`${timed.length} in the Match schedule.`);
+    // When a line-up is drawn again, what was added from the old one would ring for another team's match.
+    const stale = scheduled.filter(
+      (match) =>
+        match.id === scheduleIdOf(competition.id, match) &&
+        findLineupMatch(competition.lineup, match) &&
+        !own.some(({ id }) => id === match.id),
+    );
+    for (const { id } of stale) await engine.remove("scheduled-matches", id);
+    const removed =
+      stale.length > 0
+        ? ` Removed, since we no longer play there: ${stale.map(matchLabel).join(", ")}.`
+        : "";
+    setOutcome(`${timed.length} in the Match schedule.${removed}`);
   }
 
   if (own.length === 0)
@@ -60,7 +77,12 @@ export function AddOwnMatches({
             onPress={() => setDay(addDays(day, -1))}
           />
           <Txt kind="label" center style={{ flex: 1 }}>
-            Starts {format(day, "EEE d MMM")}
+            Starts{" "}
+            {day.toLocaleDateString(undefined, {
+              weekday: "short",
+              month: "short",
+              day: "numeric",
+            })}
           </Txt>
           <IconButton
             icon="add"

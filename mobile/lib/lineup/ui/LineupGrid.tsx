@@ -10,21 +10,18 @@ import { Confirm } from "../../components/Dialog";
 import { ListScreen } from "../../components/Screen";
 import { Txt } from "../../components/Txt";
 import { useRecords, useWorkspace } from "../../workspace/hooks";
-import { useLineup } from "../useLineup";
 import { AddOwnMatches } from "./AddOwnMatches";
 import { MatchRow } from "./MatchRow";
-import { NoCompetition } from "./NoCompetition";
+import type { CompetitionProps } from "./WithCompetition";
 
-export function LineupGrid(): ReactNode {
+export function LineupGrid({ competition }: CompetitionProps): ReactNode {
   const { engine, workspace } = useWorkspace();
-  const { competition, lineup } = useLineup();
   const entries = useRecords("match-scouts");
   const sheets = useRecords("score-sheets");
   const [clearing, setClearing] = useState(false);
-  if (!competition) return <NoCompetition />;
 
   const grid = coverageOf(
-    lineup,
+    competition.lineup,
     entries.filter(({ competitionId }) => competitionId === competition.id),
     sheets.flatMap(({ competitionId, mode, level, matchNumber }) =>
       competitionId === competition.id && mode === "match" && matchNumber

@@ -4,10 +4,12 @@ import {
   type CoveredMatch,
 } from "@toolbox/rules/lineup";
 import { matchLabel } from "@toolbox/rules/records";
+import { parseISO } from "date-fns/parseISO";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, radius, touchSize } from "../../colors";
 import { Txt } from "../../components/Txt";
+import { timeOfDay } from "../../device/timeText";
 
 function coverageWords(entries: number): string {
   return entries === 0
@@ -32,12 +34,8 @@ export function MatchRow({
           {name}
         </Txt>
         {match.time && (
-          <Txt
-            kind="badge"
-            maxFontSizeMultiplier={1.2}
-            color={colors.text.body}
-          >
-            {match.time}
+          <Txt kind="badge" maxFontSizeMultiplier={1} color={colors.text.body}>
+            {timeOfDay(parseISO(`2000-01-01T${match.time}`).getTime())}
           </Txt>
         )}
       </View>
@@ -78,7 +76,7 @@ export function MatchRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: 3 },
-  name: { width: 44, justifyContent: "center" },
+  name: { width: 56, justifyContent: "center" },
   cell: {
     flex: 1,
     minHeight: touchSize,

@@ -3,38 +3,42 @@ import { lineupTextLimit, parseLineup } from "@toolbox/rules/lineupText";
 import { matchLabel } from "@toolbox/rules/records";
 import { useMemo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
 import { colors, space } from "../../colors";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
+import { counted } from "../../components/counted";
 import { Field } from "../../components/Field";
 import { goBack, ListScreen } from "../../components/Screen";
 import { Txt } from "../../components/Txt";
 import { pickText } from "../../device/pickText";
-import { useLineup, useLineupDraft } from "../useLineup";
+import { useWorkspace } from "../../workspace/hooks";
+import { addMatches, draftNotKept, useDraftStore } from "../draft";
 import { MatchRow } from "./MatchRow";
-import { NoCompetition } from "./NoCompetition";
+import type { CompetitionProps } from "./WithCompetition";
 
 const problemsShown = 20;
 
-export function PasteLineup(): ReactNode {
-  const { competition, lineup, add } = useLineup();
-  const { pasted, loaded, keep } = useLineupDraft();
+export function PasteLineup({ competition }: CompetitionProps): ReactNode {
+  const { engine } = useWorkspace();
+  const store = useDraftStore();
+  const { pasted, loaded, writeFailed } = useStore(store);
+  const show = (text: string): void => void store.keep({ pasted: text });
   const { matches, problems } = useMemo(() => parseLineup(pasted), [pasted]);
-  if (!competition) return <NoCompetition />;
   const replaced = matches.filter((match) =>
-    findLineupMatch(lineup, matchRefOf(match)),
+    findLineupMatch(competition.lineup, matchRefOf(match)),
   ).length;
 
   async function openFile(): Promise<void> {
     const text = await pickText(lineupTextLimit);
     if (text?.trim() === "") throw new Error("That file is empty.");
-    if (text) keep({ pasted: text });
+    if (text) show(text);
   }
 
   async function save(): Promise<void> {
-    await add(matches);
+    await addMatches(engine, competition.id, matches);
     // Text with lines that weren't understood stays, to be mended.
-    if (problems.length === 0) keep({ pasted: "" });
+    if (problems.length === 0) show("");
     goBack();
   }
 
@@ -45,7 +49,7 @@ export function PasteLineup(): ReactNode {
         matches.length > 0 && (
           <Button
             variant="accent"
-            label={`Save ${matches.length} ${matches.length === 1 ? "match" : "matches"}`}
+            label={`Save ${counted(matches.length, "match", "matches")}`}
             onPress={save}
           />
         )
@@ -65,7 +69,8 @@ export function PasteLineup(): ReactNode {
               autoCorrect={false}
               editable={loaded}
               value={pasted}
-              onChangeText={(text) => keep({ pasted: text })}
+              onChangeText={show}
+              error={writeFailed ? draftNotKept : undefined}
             />
             <Button icon="upload" label="Open a CSV file" onPress={openFile} />
             {problems.length > 0 && (

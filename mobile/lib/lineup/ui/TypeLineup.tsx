@@ -1,81 +1,31 @@
 import {
   coverageOf,
   findLineupMatch,
-  isWholeTeam,
+  firstFreeMatch,
   stationLabel,
   stations,
+  stepMatch,
 } from "@toolbox/rules/lineup";
-import { levelOptions, matchLabel, type Level } from "@toolbox/rules/records";
-import { useState, type ReactNode } from "react";
+import { levelOptions, matchLabel } from "@toolbox/rules/records";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, radius } from "../../colors";
-import { IconButton } from "../../components/Button";
+import { Button, IconButton } from "../../components/Button";
 import { Row } from "../../components/Card";
 import { Segments } from "../../components/Choices";
 import { Screen } from "../../components/Screen";
 import { ErrorText, Txt } from "../../components/Txt";
-import { useAction } from "../../components/useAction";
-import { haptic } from "../../device/haptics";
-import { useLineup, useLineupDraft } from "../useLineup";
+import { usePad } from "../usePad";
 import { MatchRow } from "./MatchRow";
-import { NoCompetition } from "./NoCompetition";
 import { NumberPad } from "./NumberPad";
+import type { CompetitionProps } from "./WithCompetition";
 
-export function TypeLineup(): ReactNode {
-  const { competition, lineup, add } = useLineup();
-  const { teams, loaded, keep } = useLineupDraft();
-  const { run, busy, error } = useAction();
-  const firstFree = (of: Level): number =>
-    Math.max(
-      0,
-      ...lineup
-        .filter((match) => match.level === of)
-        .map(({ number }) => number),
-    ) + 1;
-  const [level, setLevel] = useState<Level>("qualification");
-  const [matchNumber, setMatchNumber] = useState(() => firstFree(level));
-  if (!competition) return <NoCompetition />;
-  const done = teams.slice(0, -1);
-  const typed = teams[done.length] ?? "";
-  const existing = findLineupMatch(lineup, { level, matchNumber });
-  const shown =
-    existing ??
-    findLineupMatch(lineup, { level, matchNumber: matchNumber - 1 });
-
-  function finish(team: string): void {
-    keep({ teams: [...done, team] });
-    run(() => {
-      if (done.includes(team))
-        throw new Error(`Team ${team} is already in this match.`);
-      if (done.length < stations.length - 1)
-        return void keep({ teams: [...done, team, ""] });
-      const numbers = [...done, team].map(Number);
-      return add([
-        {
-          level,
-          number: matchNumber,
-          red: numbers.slice(0, 2),
-          blue: numbers.slice(2),
-        },
-      ]).then(() => {
-        keep({ teams: [] });
-        setMatchNumber(matchNumber + 1);
-      });
-    });
-  }
-
-  function press(key: string): void {
-    if (busy || !loaded) return;
-    haptic();
-    if (key === "Erase")
-      keep({ teams: typed ? [...done, typed.slice(0, -1)] : done });
-    else if (key === "Next") {
-      if (typed) finish(typed);
-    } else if (typed.length < 5 && typed + key !== "0") {
-      if (isWholeTeam(lineup, typed + key)) finish(typed + key);
-      else keep({ teams: [...done, typed + key] });
-    }
-  }
+export function TypeLineup({ competition }: CompetitionProps): ReactNode {
+  const { lineup, at, teams, problem, saveError, press, moveTo, save } =
+    usePad(competition);
+  const current = Math.max(0, teams.length - 1);
+  const existing = findLineupMatch(lineup, at);
+  const shown = existing ?? findLineupMatch(lineup, stepMatch(at, -1));
 
   return (
     <Screen
@@ -83,62 +33,72 @@ export function TypeLineup(): ReactNode {
       width="main"
       footer={<NumberPad onKey={press} />}
     >
-      <Segments
-        label="Level"
-        hideLabel
-        options={levelOptions}
-        value={level}
-        onChange={(next) => {
-          setLevel(next);
-          setMatchNumber(firstFree(next));
-        }}
-      />
       <Row>
         <IconButton
           icon="remove"
           label="Previous match"
-          disabled={matchNumber <= 1}
-          onPress={() => setMatchNumber(matchNumber - 1)}
+          disabled={at.matchNumber <= 1}
+          onPress={() => moveTo(stepMatch(at, -1))}
         />
-        <Txt kind="title" center style={styles.fill}>
-          {matchLabel({ level, matchNumber })}
+        <Txt
+          kind="title"
+          center
+          maxFontSizeMultiplier={1.2}
+          style={styles.fill}
+        >
+          {matchLabel(at)}
         </Txt>
         <IconButton
           icon="add"
           label="Next match"
-          onPress={() => setMatchNumber(matchNumber + 1)}
+          onPress={() => moveTo(stepMatch(at, 1))}
         />
       </Row>
       <Row style={styles.slots}>
-        {stations.map((station, at) => (
+        {stations.map((station, slot) => (
           <View
-            key={at}
+            key={slot}
             style={[
               styles.fill,
               styles.slot,
               { backgroundColor: colors[station.alliance].deep },
-              at === done.length && styles.current,
+              slot === current && styles.current,
             ]}
           >
             <Txt kind="badge" maxFontSizeMultiplier={1.3}>
               {stationLabel(station)}
             </Txt>
             <Txt kind="heading" maxFontSizeMultiplier={1}>
-              {teams[at] || "–"}
+              {teams[slot] || "–"}
             </Txt>
           </View>
         ))}
       </Row>
-      <ErrorText>{error}</ErrorText>
+      <ErrorText>{problem}</ErrorText>
+      {saveError && (
+        <>
+          <ErrorText>{`Not saved yet: ${saveError}`}</ErrorText>
+          <Button label="Save again" onPress={save} />
+        </>
+      )}
       <Txt>
         {existing
           ? "Typing four teams replaces this:"
           : shown
-            ? "Saved:"
+            ? saveError
+              ? "Waiting:"
+              : "Saved:"
             : "Five digits move on by themselves. Tap Next after a shorter number."}
       </Txt>
       {shown &&
         coverageOf([shown], []).map((row) => <MatchRow key="shown" {...row} />)}
+      <Segments
+        label="Level"
+        hideLabel
+        options={levelOptions}
+        value={at.level}
+        onChange={(level) => moveTo(firstFreeMatch(lineup, level))}
+      />
     </Screen>
   );
 }

@@ -89,6 +89,10 @@ export default defineConfig([
         {
           paths: [
             {
+              name: "date-fns",
+              message: "Import by function: the bundler keeps all of an index.",
+            },
+            {
               name: "@toolbox/rules",
               message:
                 "Import by folder, so that a screen loads only what it uses.",

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { AllianceSelection } from "../lib/gestureScreens";
+import { Shortlist } from "../lib/gestureScreens";
+import { AllianceSelection } from "../lib/teams/ui/AllianceSelection";
 
 export default function AllianceRoute(): ReactNode {
-  return <AllianceSelection />;
+  return <AllianceSelection Shortlist={Shortlist} />;
 }

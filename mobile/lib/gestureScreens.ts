@@ -1,3 +1,3 @@
-// The screens that need gesture-handler and reanimated. See the web sibling for why they are listed together.
+// What needs gesture-handler and reanimated. See the web sibling for why it is listed together.
 export { PlanEditor } from "./drawPad/ui/PlanEditor";
-export { AllianceSelection } from "./teams/ui/AllianceSelection";
+export { Shortlist } from "./teams/ui/Shortlist";

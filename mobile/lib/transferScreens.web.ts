@@ -1,19 +1,11 @@
-import { lazy, type ComponentType, type LazyExoticComponent } from "react";
-
-type Screens = typeof import("./transferScreens.ts");
+import { later } from "./components/later";
 
 // What two chunks share is loaded at start. One chunk for all of these keeps their libraries out of the launch.
-function later<Props>(
-  pick: (screens: Screens) => ComponentType<Props>,
-): LazyExoticComponent<ComponentType<Props>> {
-  return lazy(async () => ({
-    default: pick(await import("./transferScreens.ts")),
-  }));
-}
+const load = () => import("./transferScreens.ts");
 
-export const ExportCard = later((screens) => screens.ExportCard);
-export const HandoverHub = later((screens) => screens.HandoverHub);
-export const ReceiveCodes = later((screens) => screens.ReceiveCodes);
-export const SendCodes = later((screens) => screens.SendCodes);
-export const PasteLineup = later((screens) => screens.PasteLineup);
-export const EntryCode = later((screens) => screens.EntryCode);
+export const ExportCard = later(async () => (await load()).ExportCard);
+export const HandoverHub = later(async () => (await load()).HandoverHub);
+export const ReceiveCodes = later(async () => (await load()).ReceiveCodes);
+export const SendCodes = later(async () => (await load()).SendCodes);
+export const PasteLineup = later(async () => (await load()).PasteLineup);
+export const EntryCode = later(async () => (await load()).EntryCode);

@@ -1,6 +1,1 @@
-import type { ReactNode } from "react";
-import { ReceiveCodes } from "../../lib/transferScreens";
-
-export default function ReceiveRoute(): ReactNode {
-  return <ReceiveCodes />;
-}
+export { ReceiveCodes as default } from "../../lib/transferScreens";

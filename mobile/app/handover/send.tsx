@@ -1,6 +1,1 @@
-import type { ReactNode } from "react";
-import { SendCodes } from "../../lib/transferScreens";
-
-export default function SendRoute(): ReactNode {
-  return <SendCodes />;
-}
+export { SendCodes as default } from "../../lib/transferScreens";

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { Article } from "../../lib/news/ui/Article";
+import { Article } from "../../lib/newsScreens";
 
 export default function ArticleRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

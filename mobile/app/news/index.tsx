@@ -1,1 +1,1 @@
-export { NewsList as default } from "../../lib/news/ui/NewsList";
+export { NewsList as default } from "../../lib/newsScreens";

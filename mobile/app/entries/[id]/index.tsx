@@ -1,4 +1,4 @@
-import { Suspense, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { Summary } from "../../../lib/matchScouting/ui/Summary";
 import {
   WithEntry,
@@ -7,16 +7,7 @@ import {
 import { EntryCode } from "../../../lib/transferScreens";
 
 function SummaryWithCode({ entry }: EntryProps): ReactNode {
-  return (
-    <Summary
-      entry={entry}
-      code={
-        <Suspense>
-          <EntryCode entry={entry} />
-        </Suspense>
-      }
-    />
-  );
+  return <Summary entry={entry} code={<EntryCode entry={entry} />} />;
 }
 
 export default function SummaryRoute(): ReactNode {

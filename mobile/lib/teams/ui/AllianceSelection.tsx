@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useState, type ReactNode } from "react";
+import { useState, type ComponentType, type ReactNode } from "react";
 import { Button, IconButton } from "../../components/Button";
 import { Empty } from "../../components/Card";
 import { Segments } from "../../components/Choices";
@@ -9,10 +9,15 @@ import { ErrorText } from "../../components/Txt";
 import { useAction } from "../../components/useAction";
 import { usePicks, type Candidate } from "../usePicks";
 import { CandidateCard } from "./CandidateCard";
-import { Shortlist } from "./Shortlist";
+import type { ShortlistProps } from "./Shortlist";
 import { MeasurePicker, ScopeSwitch } from "./ViewControls";
 
-export function AllianceSelection(): ReactNode {
+/** The route hands over the shortlist, which the web build fetches only when it is opened. */
+export function AllianceSelection({
+  Shortlist,
+}: {
+  Shortlist: ComponentType<ShortlistProps>;
+}): ReactNode {
   const picks = usePicks();
   const { run, error } = useAction();
   const [onShortlist, setOnShortlist] = useState(false);

@@ -9,14 +9,18 @@ import { Icon } from "../../components/Icon";
 import { Touchable } from "../../components/Touchable";
 import type { Candidate } from "../usePicks";
 
-type Props = {
+export type ShortlistProps = {
   teams: Candidate[];
   card(team: Candidate, index: number, controls: ReactNode): ReactNode;
   onReorder(order: Candidate[]): void;
 };
 
 /** Ordered by dragging, or by arrows, which screen readers and touch browsers need. */
-export function Shortlist({ teams, card, onReorder }: Props): ReactNode {
+export function Shortlist({
+  teams,
+  card,
+  onReorder,
+}: ShortlistProps): ReactNode {
   function move(team: Candidate, to: number): void {
     const order = teams.filter(
       ({ teamNumber }) => teamNumber !== team.teamNumber,

@@ -8,6 +8,10 @@ jest.mock("@react-native-community/netinfo", () =>
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
 );
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
 jest.mock("expo-secure-store", () => {
   const items = new Map();
   return {
@@ -22,3 +26,25 @@ jest.mock("@react-native-community/datetimepicker", () => ({
   default: require("react-native").View,
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+jest.mock("expo-audio", () => {
+  const play = jest.fn();
+  return {
+    play,
+    setAudioModeAsync: jest.fn(async () => {}),
+    createAudioPlayer: () => ({ seekTo: async () => {}, play, release() {} }),
+  };
+});
+jest.mock("expo-camera", () => ({
+  Camera: { requestCameraPermissionsAsync: async () => ({ granted: true }) },
+  CameraView: "CameraView",
+}));
+jest.mock("../../node_modules/expo-keep-awake/src/ExpoKeepAwake", () => {
+  const locks = new Set();
+  return {
+    locks,
+    activate: async (tag) => void locks.add(tag),
+    deactivate: async (tag) => void locks.delete(tag),
+  };
+});
+jest.mock("react-native-pdf", () => "Pdf");
+jest.mock("react-native-webview", () => ({ WebView: "WebView" }));

@@ -1,7 +1,9 @@
 import type { ReactNode } from "react";
-import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radius, space, widths } from "../colors";
-import { AboveKeyboard } from "../device/keyboard";
+import { AboveKeyboard, FormScroll } from "../device/keyboard";
+import { Modal } from "../device/Modal";
 import { Button } from "./Button";
 import { Txt } from "./Txt";
 
@@ -15,6 +17,13 @@ export function Dialog({
   onClose(): void;
   children: ReactNode;
 }): ReactNode {
+  const insets = useSafeAreaInsets();
+  const clear = {
+    paddingTop: insets.top,
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
   return (
     <Modal
       transparent
@@ -23,22 +32,24 @@ export function Dialog({
       supportedOrientations={["portrait", "landscape"]}
     >
       <AboveKeyboard style={styles.scrim}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
-        <View style={styles.panel}>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            <Txt kind="heading" role="heading">
-              {title}
-            </Txt>
-            {children}
-          </ScrollView>
+        <View style={[styles.room, clear]}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
+          <View style={styles.panel}>
+            <FormScroll
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              <Txt kind="heading" role="heading">
+                {title}
+              </Txt>
+              {children}
+            </FormScroll>
+          </View>
         </View>
       </AboveKeyboard>
     </Modal>
@@ -80,12 +91,8 @@ export function Confirm({
 }
 
 const styles = StyleSheet.create({
-  scrim: {
-    flex: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    backgroundColor: colors.scrim,
-  },
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  room: { flex: 1, alignItems: "center", justifyContent: "center" },
   panel: {
     width: "90%",
     maxWidth: widths.main,

@@ -46,10 +46,6 @@ jest.mock(
     },
 );
 jest.mock("expo-router", () => ({ router: {} }));
-jest.mock(
-  "react-native-safe-area-context",
-  () => require("react-native-safe-area-context/jest/mock").default,
-);
 
 const listing = (version) => ({
   id: "manual",

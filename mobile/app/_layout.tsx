@@ -65,7 +65,11 @@ export default function RootLayout(): ReactNode {
       <KeyboardProvider>
         <StatusBar style="light" />
         <Stack
-          screenOptions={{ headerShown: false }}
+          // Since iOS 26 a swipe to the right anywhere goes back, unless it is kept to the edge.
+          screenOptions={{
+            headerShown: false,
+            fullScreenGestureEnabled: false,
+          }}
           screenLayout={({ route, children }) => (
             <CrashGuard>
               <Access route={route.name}>{children}</Access>

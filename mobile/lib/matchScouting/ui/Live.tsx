@@ -6,6 +6,7 @@ import {
   runEvents,
   tapRefusal,
 } from "@toolbox/rules/scouting";
+import { useHoldScreen } from "../../device/holdScreen";
 import { useStayAwake } from "../../device/stayAwake";
 import { useEffect, useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -37,6 +38,7 @@ export function Live({ draft }: { draft: Draft }): ReactNode {
   const { width, height } = useWindowDimensions();
   const landscape = width > height;
   const started = run.startedAt !== undefined;
+  useHoldScreen(started, () => setDialog("stop"));
   const observed = useMemo(
     () => ({ events: runEvents(season, run) }),
     [season, run],

@@ -1,0 +1,2 @@
+/** A browser's Back belongs to the browser. */
+export function useHoldScreen(): void {}

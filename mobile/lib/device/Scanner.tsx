@@ -18,7 +18,8 @@ export function Scanner({ onCode, onUnavailable }: ScannerProps): ReactNode {
         style={StyleSheet.absoluteFill}
         facing="back"
         barcodeScannerSettings={{ barcodeTypes: ["qr"] }}
-        onBarcodeScanned={({ data }) => onCode(data)}
+        // On Android `data` is tidied for display, and `raw` is what the code holds.
+        onBarcodeScanned={({ data, raw }) => onCode(raw ?? data)}
         onMountError={onUnavailable}
       />
     )

@@ -37,35 +37,36 @@ export async function askReminderPermission(): Promise<ReminderPermission> {
   return granted ? "granted" : "refused";
 }
 
+/**
+ * What this run of the app has scheduled. Android drops an app's alarms when it is force-stopped,
+ * yet still lists them as scheduled, so those from an earlier run are set again.
+ */
+const armed = new Map<string, string>();
+
 /** Makes the phone's pending notifications exactly these, and leaves alone those that already are. */
 export async function holdReminders(reminders: Reminder[]): Promise<void> {
   const missing = new Map(reminders.map((one) => [one.id, one]));
-  for (const {
-    identifier,
-    content,
-  } of await Notifications.getAllScheduledNotificationsAsync()) {
+  const scheduled = await Notifications.getAllScheduledNotificationsAsync();
+  for (const { identifier } of scheduled) {
     const wanted = missing.get(identifier);
-    if (
-      wanted &&
-      wanted.at === content.data?.at &&
-      wanted.title === content.title &&
-      wanted.body === content.body
-    )
+    if (wanted && armed.get(identifier) === JSON.stringify(wanted))
       missing.delete(identifier);
     else await Notifications.cancelScheduledNotificationAsync(identifier);
   }
   if (missing.size > 0) await createChannel();
-  for (const { id, at, title, body } of missing.values()) {
+  for (const reminder of missing.values()) {
+    const { id, at, title, body } = reminder;
     // iOS throws on a date that passed while the calls above ran.
     if (at <= Date.now()) continue;
     await Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, sound: true, data: { at } },
+      content: { title, body, sound: true },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
         date: at,
         channelId: CHANNEL,
       },
     });
+    armed.set(id, JSON.stringify(reminder));
   }
 }

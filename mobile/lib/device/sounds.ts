@@ -9,8 +9,13 @@ export function openSounds(): SoundBank {
     playsInSilentMode: true,
     interruptionMode: "mixWithOthers",
   });
+  // Otherwise iOS closes the audio session after each sound, which can cut off the next.
+  const options = { keepAudioSessionActive: true };
   const players = new Map(
-    sounds.map((sound) => [sound, createAudioPlayer(soundFiles[sound])]),
+    sounds.map((sound) => [
+      sound,
+      createAudioPlayer(soundFiles[sound], options),
+    ]),
   );
   return {
     wake() {},

@@ -2,8 +2,11 @@ import type { DocumentPickerAsset } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
-export function readPicked({ uri }: DocumentPickerAsset): Promise<string> {
-  return new File(uri).text();
+export async function readPicked({
+  uri,
+}: DocumentPickerAsset): Promise<string> {
+  // On iOS `text()` refuses a whole file for one byte that isn't UTF-8, as in a CSV from Excel.
+  return new TextDecoder().decode(await new File(uri).bytes());
 }
 
 /** Offers the text as a file, through the share sheet. */

@@ -1,4 +1,5 @@
 import { Component, type ReactNode } from "react";
+import { reloadPage } from "../device/unload";
 import { Button } from "./Button";
 import { Empty } from "./Card";
 import { goBack, Screen } from "./Screen";
@@ -21,6 +22,7 @@ export function Crashed({
         hint={`What you saved is safe. ${messageOf(error)}`}
       >
         <Button variant="accent" label={action} onPress={onPress} />
+        {reloadPage && <Button label="Reload the app" onPress={reloadPage} />}
       </Empty>
     </Screen>
   );

@@ -2,3 +2,5 @@
 export function askBeforeUnload(): (() => void) | undefined {
   return undefined;
 }
+
+export const reloadPage: (() => void) | undefined = undefined;

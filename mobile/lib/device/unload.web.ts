@@ -4,3 +4,6 @@ export function askBeforeUnload(): () => void {
   window.addEventListener("beforeunload", ask);
   return () => window.removeEventListener("beforeunload", ask);
 }
+
+/** React remembers that a part of the app failed to load, until the page is loaded again. */
+export const reloadPage = (): void => window.location.reload();

@@ -1,67 +1,17 @@
-import axios from "axios";
-import { setAudioModeAsync } from "expo-audio";
-import {
-  act,
-  fireEvent,
-  renderRouter,
-  screen,
-  waitFor,
-} from "expo-router/testing-library";
+import { play, setAudioModeAsync } from "expo-audio";
+import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
 import {
   fireGestureHandler,
   getByGestureTestId,
 } from "react-native-gesture-handler/jest-utils";
 import { v4 } from "uuid";
-import { useAccount } from "../lib/storage/account";
 import { usePreferences } from "../lib/storage/preferences";
-import { acceptSignIn, useSession } from "../lib/workspace/session";
+import { engine, launch, press } from "./app";
 import { phone } from "./notifications";
 
-const mockPlay = jest.fn();
-jest.mock("expo-audio", () => ({
-  setAudioModeAsync: jest.fn(async () => {}),
-  createAudioPlayer: () => ({
-    seekTo: async () => {},
-    play: mockPlay,
-    release() {},
-  }),
-}));
-
 const MINUTE = 60_000;
-const slowly = { timeout: 30_000 };
-const press = async (role, name) => {
-  const control = await screen.findByRole(role, { name }, slowly);
-  await act(async () => fireEvent.press(control));
-};
 const pending = () =>
   [...phone.pending.values()].map(({ trigger }) => trigger.date);
-const engine = () => useSession.getState().open.engine;
-
-/** Starts the app offline at `initialUrl`, in a new workspace. */
-async function launch(initialUrl) {
-  axios.defaults.adapter = () => Promise.reject(new Error("No signal"));
-  const workspace = {
-    id: v4(),
-    teamNumber: 4321,
-    teamName: "Test",
-    seasonId: "biobuzz-2026",
-  };
-  await acceptSignIn({ token: "token", user: { id: v4() } });
-  await useAccount.keep({ workspaces: [workspace], workspaceId: workspace.id });
-  useSession.setState({ started: false, open: undefined });
-  renderRouter(
-    {
-      _layout: require("../app/_layout"),
-      index: require("../app/index"),
-      timer: require("../app/timer"),
-      "plans/[id]": require("../app/plans/[id]"),
-      "schedule/index": require("../app/schedule/index"),
-      "schedule/[id]": require("../app/schedule/[id]"),
-    },
-    { initialUrl },
-  );
-  await screen.findByRole("button", { name: "Back" }, slowly);
-}
 
 async function matchIn(minutes) {
   const [id, start] = [v4(), Date.now() + minutes * MINUTE];
@@ -78,7 +28,6 @@ async function matchIn(minutes) {
 beforeEach(() =>
   Object.assign(phone, { status: "undetermined", answer: "granted" }),
 );
-afterEach(() => engine().close());
 
 test("check 11: the phone holds one reminder, which follows edits and goes with its match", async () => {
   await launch("/schedule");
@@ -113,10 +62,10 @@ test("check 9: the timer sounds on a silenced phone, and is right after 40 s asl
   await launch("/timer");
   await press("button", "Start");
   const started = Date.now();
-  await waitFor(() => expect(mockPlay).toHaveBeenCalledTimes(1));
+  await waitFor(() => expect(play).toHaveBeenCalledTimes(1));
   jest.setSystemTime(started + 40_000);
   await screen.findByText("1:58");
-  expect(mockPlay).toHaveBeenCalledTimes(1);
+  expect(play).toHaveBeenCalledTimes(1);
   expect(setAudioModeAsync.mock.calls[0][0].playsInSilentMode).toBe(true);
 });
 

@@ -1,0 +1,184 @@
+import { launch, open, press, slowly, stored, type } from "./app";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { locks } from "../../node_modules/expo-keep-awake/src/ExpoKeepAwake";
+import { act, fireEvent, render, screen } from "expo-router/testing-library";
+import {
+  DeviceEventEmitter,
+  Modal,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  TextInput,
+  View,
+} from "react-native";
+import { SafeAreaInsetsContext } from "react-native-safe-area-context";
+import { Dialog } from "../lib/components/Dialog";
+import { Screen } from "../lib/components/Screen";
+import { FormScroll } from "../lib/device/keyboard";
+import { holdReminders } from "../lib/device/reminders";
+import { disk } from "../lib/storage/disk";
+import { phone } from "./notifications";
+
+const onIos = Platform.OS === "ios" ? test : test.skip;
+const pressBack = () =>
+  act(async () => DeviceEventEmitter.emit("hardwareBackPress"));
+const topScreen = () => screen.UNSAFE_getAllByType("RNSScreen").at(-1).props;
+
+async function startMatch() {
+  await launch("/scout");
+  await type("Team number", "1234");
+  await press("button", "Scout this match");
+  await press("button", "Start match");
+}
+const tapZone = (label) =>
+  act(async () =>
+    fireEvent(screen.getByLabelText(label), "accessibilityAction"),
+  );
+
+test("a live match holds the screen, awake, until it is reviewed and saved", async () => {
+  await startMatch();
+  await tapZone("Made 3");
+  expect(locks.size).toBe(1);
+  if (Platform.OS === "ios") {
+    expect(topScreen().gestureEnabled).toBe(false);
+    await press("button", "End or restart");
+  } else await pressBack();
+  await press("button", "End and review");
+  expect(locks.size).toBe(0);
+  if (Platform.OS === "ios") expect(topScreen().gestureEnabled).toBe(true);
+
+  await press("button", "Save");
+  await screen.findByLabelText("Edit entry", {}, slowly);
+  expect(stored("match-scouts")).toMatchObject([
+    { teamNumber: 1234, events: [{ key: "hit", count: 3 }] },
+  ]);
+});
+
+test("leaving a form with typed text asks first", async () => {
+  await launch("/teams/new");
+  await type("Team name", "Gears");
+  const leave = () =>
+    Platform.OS === "android"
+      ? pressBack()
+      : act(async () =>
+          topScreen().onNativeDismissCancelled({
+            nativeEvent: { dismissCount: 1 },
+          }),
+        );
+  if (Platform.OS === "ios")
+    expect(topScreen().preventNativeDismiss).toBe(true);
+  await leave();
+  await press("button", "Keep editing");
+  expect(screen.getByLabelText("Team name")).toHaveDisplayValue("Gears");
+  await leave();
+  await press("button", "Discard");
+  expect(screen).toHavePathname("/");
+});
+
+test("a screen that crashes shows a way back, and the match in progress is still there", async () => {
+  const logged = jest.spyOn(console, "error").mockImplementation(() => {});
+  await launch("/scout", {
+    timer() {
+      throw new Error("Out of order.");
+    },
+  });
+  await type("Team number", "1234");
+  await press("button", "Scout this match");
+  await press("button", "Start match");
+  await tapZone("Made 3");
+  await open("/timer");
+  await screen.findByText(/What you saved is safe. Out of order./);
+  await press("button", "Go back");
+  await screen.findByText(/1 in all/);
+  logged.mockRestore();
+});
+
+onIos(
+  "a dialog is presented only once the one before it has gone",
+  async () => {
+    jest.useFakeTimers({ now: Date.now() + 60_000 });
+    const shown = () =>
+      screen
+        .UNSAFE_getAllByType(Modal)
+        .filter(({ props }) => props.visible)
+        .map(({ props }) => props["aria-label"]);
+    const dialogs = (...titles) => (
+      <View>
+        {titles.map((title) => (
+          <Dialog key={title} title={title} />
+        ))}
+      </View>
+    );
+    render(dialogs("First"));
+    expect(shown()).toEqual(["First"]);
+    for (const titles of [["Second"], ["Second", "Third"], ["Second"]]) {
+      screen.rerender(dialogs(...titles));
+      expect(shown()).toEqual([]);
+      act(() => jest.advanceTimersByTime(100));
+      expect(shown()).toEqual([titles.at(-1)]);
+    }
+  },
+);
+
+test.each([
+  { top: 59, bottom: 34, left: 0, right: 0 },
+  { top: 0, bottom: 21, left: 59, right: 48 },
+])("screens and dialogs stay inside the safe area %j", async (insets) => {
+  const padding = (element, side) =>
+    element
+      ? (typeof element.type === "string"
+          ? (StyleSheet.flatten(element.props.style)?.[`padding${side}`] ?? 0)
+          : 0) + padding(element.parent, side)
+      : 0;
+  for (const Frame of [Screen, Dialog]) {
+    render(
+      <SafeAreaInsetsContext value={insets}>
+        <Frame title={Frame === Dialog ? "Question" : undefined}>
+          <TextInput aria-label="Inside" />
+        </Frame>
+      </SafeAreaInsetsContext>,
+    );
+    const inside = await screen.findByLabelText("Inside");
+    expect(
+      ["Top", "Bottom", "Left", "Right"].map((side) => padding(inside, side)),
+    ).toEqual(Object.values(insets));
+  }
+});
+
+test("a form scrolls to the field being typed in only when the keyboard would cover it", () => {
+  render(<FormScroll />);
+  const { props, instance } = screen.UNSAFE_getByType(ScrollView);
+  props.innerViewRef.current = {};
+  const focused = jest
+    .spyOn(TextInput.State, "currentlyFocusedInput")
+    .mockReturnValue({ measureLayout: (_, done) => done(0, 700, 300, 96) });
+  const resize = (height) =>
+    props.onLayout({ nativeEvent: { layout: { height } } });
+  props.onScroll({ nativeEvent: { contentOffset: { y: 250 } } });
+  resize(600);
+  expect(instance.scrollTo).not.toHaveBeenCalled();
+  resize(300);
+  expect(instance.scrollTo).toHaveBeenCalledWith({ y: 528, animated: false });
+  focused.mockRestore();
+});
+
+test("a reminder left by an earlier run is set again, once", async () => {
+  const reminder = { id: "q5", at: Date.now() + 60_000, title: "Q5", body: "" };
+  const forceStopped = { identifier: "q5", content: reminder };
+  phone.pending.set("q5", forceStopped);
+  await holdReminders([reminder]);
+  const armed = phone.pending.get("q5");
+  expect(armed.trigger.date).toBe(reminder.at);
+  await holdReminders([reminder]);
+  expect(phone.pending.get("q5")).toBe(armed);
+});
+
+test("many records are read back whole, in short lists", async () => {
+  const entries = Array.from({ length: 450 }, (_, n) => [`many/${n}`, `${n}`]);
+  await disk.set(entries);
+  AsyncStorage.multiGet.mockClear();
+  expect(await disk.entries("many/")).toEqual(entries);
+  expect(AsyncStorage.multiGet.mock.calls.map(([keys]) => keys.length)).toEqual(
+    [200, 200, 50],
+  );
+});

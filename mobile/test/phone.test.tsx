@@ -177,7 +177,9 @@ test("many records are read back whole, in short lists", async () => {
   const entries = Array.from({ length: 450 }, (_, n) => [`many/${n}`, `${n}`]);
   await disk.set(entries);
   AsyncStorage.multiGet.mockClear();
-  expect(await disk.entries("many/")).toEqual(entries);
+  const texts = [];
+  await disk.scan("many/", (text) => texts.push(text));
+  expect(texts).toEqual(entries.map(([, text]) => text));
   expect(AsyncStorage.multiGet.mock.calls.map(([keys]) => keys.length)).toEqual(
     [200, 200, 50],
   );

@@ -1,6 +1,7 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect, useState, type ReactNode } from "react";
+import { useBrowserBack } from "../device/browserBack";
 import { askBeforeUnload } from "../device/unload";
 import { Confirm } from "./Dialog";
 import { goBack } from "./Screen";
@@ -20,6 +21,7 @@ export function useLeaveGuard(dirty: boolean): Guard {
   usePreventRemove(dirty && !leaving, ({ data }) =>
     setProceed(() => () => navigation.dispatch(data.action)),
   );
+  useBrowserBack(dirty && !leaving, goBack);
   useEffect(() => {
     if (leaving) goBack();
   }, [leaving]);

@@ -1,2 +1,1 @@
-/** A browser's Back belongs to the browser. */
-export function useHoldScreen(): void {}
+export { useBrowserBack as useHoldScreen } from "./browserBack";

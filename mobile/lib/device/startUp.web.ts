@@ -1,3 +1,6 @@
+// It has to listen before the router does.
+import "./browserBack";
+
 // The content policy forbids eval, which zod would otherwise try.
 Object.assign(globalThis, { __zod_globalConfig: { jitless: true } });
 

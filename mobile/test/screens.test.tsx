@@ -4,7 +4,7 @@ import { setStringAsync } from "expo-clipboard";
 import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import { router } from "expo-router";
-import { act, fireEvent, screen } from "expo-router/testing-library";
+import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
 import { shareAsync } from "expo-sharing";
 import { readdirSync } from "node:fs";
 import { join } from "node:path";
@@ -133,6 +133,7 @@ test("hand-over codes are shown and scanned, and a file is shared", async () => 
   await launchWithData();
   await open("/handover");
   await press("button", "Export Entries");
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
   expect(await new File(shareAsync.mock.calls[0][0]).text()).toMatch(/Meet,/);
 
   await open("/handover/send");

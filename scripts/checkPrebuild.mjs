@@ -56,6 +56,10 @@ function checkIos() {
     info,
     /NSPhotoLibraryUsageDescription<\/key>\s*<string>[^<]*photo of a robot/,
   );
+  assert.match(
+    info,
+    /NSLocalNetworkUsageDescription<\/key>\s*<string>[^<]*your team/,
+  );
   assert.match(info, /UIApplicationSceneManifest/);
   assert.doesNotMatch(info, /Microphone|FaceID|Location|UIBackgroundModes/);
   assert.doesNotMatch(

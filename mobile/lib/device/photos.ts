@@ -14,19 +14,24 @@ export class PhotoRefused extends Error {
 }
 
 async function shrink(uri: string): Promise<string> {
-  // The decoded image is measured, since the picker's figures can ignore its rotation.
-  const whole = await ImageManipulator.manipulate(uri).renderAsync();
-  const edge = limits.photoEdge;
-  const image =
-    Math.max(whole.width, whole.height) <= edge
-      ? whole
-      : await ImageManipulator.manipulate(uri)
-          .resize(
-            whole.width >= whole.height ? { width: edge } : { height: edge },
-          )
-          .renderAsync();
-  return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 }))
-    .uri;
+  // One context decodes the photo once: a 50-megapixel one takes 200 MB.
+  const context = ImageManipulator.manipulate(uri);
+  try {
+    // The decoded image is measured, since the picker's figures can ignore its rotation.
+    const whole = await context.renderAsync();
+    const edge = limits.photoEdge;
+    const size =
+      whole.width >= whole.height ? { width: edge } : { height: edge };
+    const image =
+      Math.max(whole.width, whole.height) <= edge
+        ? whole
+        : await context.resize(size).renderAsync();
+    return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 }))
+      .uri;
+  } finally {
+    // Android cancels the work if the context is collected before this.
+    context.release();
+  }
 }
 
 /** The temporary address of a resized JPEG, or nothing if the user backed out. */

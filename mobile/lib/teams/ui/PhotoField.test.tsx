@@ -18,6 +18,7 @@ jest.mock("expo-image-manipulator", () => ({
     manipulate(uri) {
       const [width, height] = uri.split("x").map(Number);
       const context = (saved) => ({
+        release() {},
         resize: (size) => context(JSON.stringify(size)),
         renderAsync: async () => ({
           width,

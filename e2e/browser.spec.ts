@@ -43,10 +43,10 @@ test("a live match keeps the screen awake, and outlasts a screen that fails to l
   await press("Leave it running");
   await expect.poll(held).toBe(0);
 
-  await page.route("**/js/web/timer-*", (route) => route.abort());
-  await press("Timer");
+  await page.route("**/js/web/*", (route) => route.abort());
+  await press("News");
   await press("Go back");
-  await press("Timer");
+  await press("News");
   await page.unrouteAll();
   await press("Reload the app");
   await press(/^Back$/);

@@ -124,10 +124,24 @@ async function addUnusedPhotos(db: Db): Promise<void> {
     .execute();
 }
 
+async function addIndexes({ schema }: Db): Promise<void> {
+  await schema
+    .createIndex("recordsByCollection")
+    .on("records")
+    .columns(["workspaceId", "collection", "syncedAt", "bytes"])
+    .execute();
+  await schema
+    .createIndex("workspacesByOwner")
+    .on("workspaces")
+    .column("ownerId")
+    .execute();
+}
+
 /** A database's version is how many of these it has had. Add to the end; never edit a released one. */
 const migrations: ((db: Db) => Promise<void>)[] = [
   createTables,
   addUnusedPhotos,
+  addIndexes,
 ];
 
 /** Brings the database up to date, all or nothing. Instances that start together take turns. */

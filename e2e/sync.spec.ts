@@ -1,61 +1,94 @@
 import { randomUUID } from "node:crypto";
 import { expect, test } from "./support/fixtures";
+import { doubleText, expectUsable, smallPhone } from "./support/looks";
 
-const button = (page, name) => page.getByRole("button", { name, exact: true });
+const button = (page, name) =>
+  page.getByRole("button", { name, exact: typeof name === "string" });
 
-test("the sync screen restores another version and a deleted record", async ({
+test.use({ viewport: smallPhone });
+
+test("field case 8: the sync screen restores, retries, edits and discards, with 200% text", async ({
   captain,
+  page,
 }) => {
-  const { page, put, list } = captain;
+  const { put, list } = captain;
   const id = randomUUID();
-  const base = { name: null };
-  await put("plans", { name: "Left start", base }, id);
-  await put(
-    "plans",
-    {
-      name: "Right start",
-      base,
-      updatedAt: new Date(Date.now() + 1000).toISOString(),
-    },
-    id,
-  );
-  await put("plans", { name: "Defence", deleted: true });
-  await captain.open("/sync");
-  await expect(page.getByText("Left start", { exact: true })).toBeVisible();
+  for (const [day, name] of [
+    "Left start",
+    "Centre start",
+    "Right start",
+  ].entries())
+    await put(
+      "plans",
+      {
+        name,
+        base: { name: null },
+        updatedAt: `2026-01-0${day + 1}T00:00:00Z`,
+      },
+      id,
+    );
+  for (const name of ["Edited", "Retried", "Discarded", "Waiting"])
+    await put("plans", { name, deleted: true });
+  let refusal = {
+    status: 422,
+    json: { code: "invalid", message: "This plan has too many points." },
+  };
   await page
-    .getByRole("button", { name: /^Restore the other version/ })
+    .context()
+    .route("**/workspaces/*/plans/*", (route) =>
+      refusal ? route.fulfill(refusal) : route.continue(),
+    );
+  await doubleText(page);
+  await captain.open("/sync");
+  for (const name of ["Edited", "Retried", "Discarded"]) {
+    await button(page, `Restore Plan ${name}`).click();
+    await button(page, `Retry Plan ${name}`).waitFor();
+  }
+  await expect(page.getByText(refusal.json.message)).toHaveCount(3);
+  refusal = { status: 503 };
+  await button(page, /^Restore the other version/)
+    .first()
     .click();
-  await button(page, "Restore Plan Defence").click();
+  await button(page, "Use other version").click();
+  await button(page, "Sync now").click();
+  for (const heading of [
+    "Needs attention",
+    "Other versions",
+    "Waiting to send",
+    "Recently deleted",
+  ])
+    await expect(page.getByRole("heading", { name: heading })).toBeVisible();
+  await expectUsable(page, "sync, filled");
+
+  refusal = undefined;
+  await button(page, /^Dismiss the other version/).click();
+  await expectUsable(page, "dismiss");
+  await button(page, "Drop other version").click();
+  await button(page, "Restore Plan Waiting").click();
+  await button(page, "Retry Plan Retried").click();
+  await button(page, "Discard Plan Discarded").click();
+  await expectUsable(page, "discard");
+  await button(page, "Discard change").click();
+  await button(page, "Edit Plan Edited").click();
+  await button(page, "Save").click();
+  await page.getByLabel("Plan name").fill("Mended");
+  await button(page, "Save plan").click();
   await expect
     .poll(async () =>
       (await list("plans"))
         .map(({ name, deleted }) => `${name} ${deleted}`)
         .sort(),
     )
-    .toEqual(["Defence false", "Left start false"]);
-  await expect(page.getByText("Everything is sent")).toBeVisible();
-  await expect(page.getByText(/Other versions|Recently deleted/)).toHaveCount(
-    0,
-  );
-});
-
-test("field case 8: a refused change shows why, and can be discarded", async ({
-  captain,
-}) => {
-  const { page, put } = captain;
-  await put("plans", { name: "Defence", deleted: true });
-  await page.context().route("**/workspaces/*/plans/*", (route) =>
-    route.fulfill({
-      status: 422,
-      json: { code: "invalid", message: "This plan has too many points." },
-    }),
-  );
+    .toEqual([
+      "Discarded true",
+      "Left start false",
+      "Mended false",
+      "Retried false",
+      "Waiting false",
+    ]);
   await captain.open("/sync");
-  await button(page, "Restore Plan Defence").click();
-  await expect(page.getByText("This plan has too many points.")).toBeVisible();
-  await button(page, "Discard Plan Defence").click();
-  await button(page, "Discard change").click();
   await expect(page.getByText("Everything is sent")).toBeVisible();
+  await expect(page.getByText(/Other versions|Needs attention/)).toHaveCount(0);
 });
 
 test("field case 9: removal changes the join code, and the member keeps their unsent work", async ({
@@ -80,32 +113,42 @@ test("field case 9: removal changes the join code, and the member keeps their un
   await expect(
     scout.page.getByText("You are no longer a member of this workspace"),
   ).toBeVisible();
-  await expect(button(scout.page, "Hand over to a teammate")).toBeVisible();
+  await expectUsable(scout.page, "access ended");
   await scout.open("/settings");
   await button(scout.page, "Sign out").click();
   await expect(
     scout.page.getByText(/1 change has not been sent/),
   ).toBeVisible();
   await button(scout.page, "Sign out now").click();
-  await expect(button(scout.page, "Sign in")).toBeVisible();
+
+  await scout.page.getByLabel("Email").fill(scout.email);
+  await scout.page.getByLabel("Password").fill(scout.password);
+  await button(scout.page, "Sign in").click();
+  await button(scout.page, /4321.*work is kept/).click();
+  await button(scout.page, "Access ended · 1 pending").click();
+  await expect(button(scout.page, "Hand over to a teammate")).toBeVisible();
+  await scout.open("/settings");
+  await button(scout.page, "Remove from this phone").click();
+  await button(scout.page, "Remove for good").click();
+  await expect(scout.page.getByText("Choose your team")).toBeVisible();
+  await expect(button(scout.page, /4321/)).toHaveCount(0);
 });
 
-test("settings keeps this phone's choices, and the captain can delete the workspace", async ({
+test("a second tab follows the first tab's unsent work and its sign-out", async ({
   captain,
-  server,
+  page,
 }) => {
-  const { page, token } = captain;
-  await captain.open("/settings");
-  await page.getByRole("radio", { name: "30", exact: true }).click();
-  await page.getByRole("radio", { name: /decode/i }).click();
-  await button(page, "Switch season").click();
-  await expect(page.getByRole("radio", { name: /decode/i })).toBeChecked();
-  await page.reload();
-  await expect(
-    page.getByRole("radio", { name: "30", exact: true }),
-  ).toBeChecked();
-  await button(page, "Delete workspace").click();
-  await button(page, "Delete for everyone").click();
-  await expect(page).toHaveURL(/workspaces/);
-  expect(await server.api("GET", "/workspaces", { token })).toEqual([]);
+  await captain.goOffline();
+  const second = await page.context().newPage();
+  await second.goto(page.url());
+  await expect(second.getByText("Offline · 0 pending")).toBeVisible();
+  await page.getByText("Choose a competition").click();
+  await page.getByLabel("Competition name").fill("League meet");
+  await button(page, "Add and choose").click();
+  await expect(second.getByText("Offline · 1 pending")).toBeVisible();
+  await expect(second.getByText("League meet")).toBeVisible();
+  await button(page, "Settings").click();
+  await button(page, "Sign out").click();
+  await button(page, "Sign out now").click();
+  await expect(button(second, "Sign in")).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { spawn } from "node:child_process";
+import { execFileSync, spawn } from "node:child_process";
 import { once } from "node:events";
 import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
@@ -54,5 +54,16 @@ export async function startServer(settings = {}) {
     await exited;
     rmSync(dataDir, { recursive: true, force: true });
   }
-  return { url, env, api, stop };
+  /** Takes a backup, and returns the function that restores it. */
+  function backUp() {
+    const run = (command) =>
+      execFileSync(
+        process.execPath,
+        ["dist/server/cli.js", command, join(dataDir, "backup")],
+        { env },
+      );
+    run("backup");
+    return () => run("restore");
+  }
+  return { url, env, api, backUp, stop };
 }

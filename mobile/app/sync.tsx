@@ -1,1 +1,7 @@
-export { SyncStatus as default } from "../lib/syncStatus/ui/SyncStatus";
+import type { ReactNode } from "react";
+import { SyncStatus } from "../lib/syncStatus/ui/SyncStatus";
+import { RobotPhoto } from "../lib/teams/ui/RobotPhoto";
+
+export default function Sync(): ReactNode {
+  return <SyncStatus Photo={RobotPhoto} />;
+}

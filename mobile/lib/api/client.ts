@@ -51,8 +51,15 @@ export async function call<Reply>(
       !config.url?.startsWith("/auth/login")
     )
       sentWith?.onRefused();
-    throw new ApiError(status, refusal.code, refusal.message);
+    throw new ApiError(status, refusal.code, refusal.message, refusal.epoch);
   }
+  // A proxy answers in its own words, and would do so for ever.
+  if (status === 413)
+    throw new ApiError(
+      413,
+      "too_large",
+      "The server's proxy refuses anything this large. Tell whoever runs the server.",
+    );
   const parsed =
     status < 300 || status === 409 ? reply.safeParse(data) : undefined;
   if (!parsed?.success) throw unreachable();

@@ -2,11 +2,14 @@
 export class ApiError extends Error {
   readonly status: number;
   readonly code: string;
+  /** The server's, with `not_member`. */
+  readonly epoch?: string;
 
-  constructor(status: number, code: string, message: string) {
+  constructor(status: number, code: string, message: string, epoch?: string) {
     super(message);
     this.name = "ApiError";
     this.status = status;
     this.code = code;
+    this.epoch = epoch;
   }
 }

@@ -14,6 +14,16 @@ export async function localPhotoUri(id: string): Promise<string | undefined> {
   return file.exists ? file.uri : undefined;
 }
 
+export const photoFiles = {
+  list: async (): Promise<string[]> =>
+    Paths.document
+      .list()
+      .flatMap(({ name }) => /^photo-(.+)\.jpg$/.exec(name)?.[1] ?? []),
+  async remove(ids: string[]): Promise<void> {
+    for (const file of ids.map(fileOf)) if (file.exists) file.delete();
+  },
+};
+
 /** The photo as FormData takes it. React Native reads a file part from its `uri`. */
 export async function photoPart(id: string): Promise<Blob | undefined> {
   const uri = await localPhotoUri(id);

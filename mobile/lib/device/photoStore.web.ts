@@ -1,4 +1,4 @@
-import { createStore, get, set } from "idb-keyval";
+import { createStore, delMany, get, keys, set } from "idb-keyval";
 
 const photos = createStore("toolbox-photos-v1", "photos");
 const addresses = new Map<string, string>();
@@ -17,3 +17,14 @@ export async function localPhotoUri(id: string): Promise<string | undefined> {
   if (blob) addresses.set(id, URL.createObjectURL(blob));
   return addresses.get(id);
 }
+
+export const photoFiles = {
+  list: (): Promise<string[]> => keys<string>(photos),
+  async remove(ids: string[]): Promise<void> {
+    await delMany(ids, photos);
+    for (const id of ids) {
+      URL.revokeObjectURL(addresses.get(id) ?? "");
+      addresses.delete(id);
+    }
+  },
+};

@@ -3,6 +3,7 @@ import { pageSize, type KeyValue } from "./types";
 
 // AsyncStorage is localStorage in a browser, which is full at 5 MB.
 const store = createStore("toolbox", "entries");
+const otherTabs = new BroadcastChannel("toolbox");
 
 function under(prefix: string, after?: IDBValidKey): IDBKeyRange {
   return IDBKeyRange.bound(
@@ -32,12 +33,25 @@ export const disk: KeyValue = {
       after = keys[pageSize - 1];
     } while (after !== undefined);
   },
-  set: (entries) =>
-    store("readwrite", (table) => {
+  async set(entries) {
+    await store("readwrite", (table) => {
       for (const [key, value] of entries) table.put(value, key);
       // Commit now, so that a page killed right after a tap has already handed it over.
       table.transaction.commit();
       return promisifyRequest(table.transaction);
-    }),
-  remove: (keys) => delMany(keys, store),
+    });
+    otherTabs.postMessage(entries.map(([key]) => key));
+  },
+  async remove(keys) {
+    await delMany(keys, store);
+    otherTabs.postMessage(keys);
+  },
+  watch(prefix, onChange) {
+    function hear({ data }: MessageEvent<string[]>): void {
+      const keys = data.filter((key) => key.startsWith(prefix));
+      if (keys.length > 0) onChange(keys);
+    }
+    otherTabs.addEventListener("message", hear);
+    return () => otherTabs.removeEventListener("message", hear);
+  },
 };

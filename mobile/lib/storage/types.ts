@@ -8,4 +8,6 @@ export type KeyValue = {
   keys(prefix: string): Promise<string[]>;
   set(entries: [string, string][]): Promise<void>;
   remove(keys: string[]): Promise<void>;
+  /** Reports the keys under `prefix` that another browser tab has changed, until stopped. */
+  watch?(prefix: string, onChange: (keys: string[]) => void): () => void;
 };

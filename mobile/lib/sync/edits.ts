@@ -9,7 +9,9 @@ import {
   type Write,
 } from "@toolbox/rules/merge";
 import {
+  byteLength,
   collectionNames,
+  limits,
   type AnyRecord,
   type CollectionName,
 } from "@toolbox/rules/records";
@@ -36,6 +38,11 @@ function checked(
   if (result.outcome === "refused") throw new Error(result.message);
   if (result.outcome === "wrongId")
     throw new Error("That team number or name belongs to another record.");
+  // A write also carries the values that it replaces, so it can be larger than its record.
+  if (byteLength(JSON.stringify(write)) > limits.bodyBytes)
+    throw new Error(
+      `This change is over the ${limits.bodyBytes / 1e6} MB that can be sent at once. Save it as a new record.`,
+    );
   return result;
 }
 
@@ -120,7 +127,9 @@ export async function queueEdit(
   if (!dismiss && Object.keys(write.base ?? {}).length === 0) return;
 
   // A copy carries other people's times and versions, which folding would lose.
-  const queued = replica.writesOf(name, id).filter((item) => !item.write.copy);
+  const queued = replica.queue
+    .writesOf(name, id)
+    .filter((item) => !item.write.copy);
   const refused = queued.find((item) => item.problem !== undefined);
   if (!refused)
     return replica.enqueue([
@@ -137,17 +146,21 @@ export async function queueEdit(
   await replica.enqueue(
     [mended, ...unseen].map((next) => ({
       kind: "write",
-      key: next === mended ? refused.key : replica.newKey(),
+      // A key of its own, which sorts next: another tab may be about to send and remove the refused item.
+      key:
+        next === mended
+          ? `${refused.key}-${replica.newKey()}`
+          : replica.newKey(),
       name,
       id,
       write: next,
     })),
   );
-  await replica.dequeue(held.slice(1));
+  await replica.dequeue(held);
 }
 
 export async function queueRetry(replica: Replica, key: string): Promise<void> {
-  const item = replica.items.get(key);
+  const item = replica.queue.get(key);
   if (item?.problem === undefined) return;
   const next = { ...item, problem: undefined };
   // A time that the server can never accept was never stored there, so it is safe to replace.

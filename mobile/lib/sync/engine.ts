@@ -7,6 +7,7 @@ import {
   queueRetry,
   type Edit,
 } from "./edits";
+import { queuePhotos } from "./photos";
 import { Replica } from "./replica";
 import { createRunner } from "./runner";
 import type { Engine, EngineDeps } from "./types";
@@ -18,13 +19,19 @@ export async function openEngine(deps: EngineDeps): Promise<Engine> {
   const replica = new Replica(deps);
   const load = (names: CollectionName[]): Promise<unknown> =>
     Promise.all(names.map((name) => replica.loadCollection(name)));
-  await Promise.all([replica.loadQueue(), load(readFirst)]);
-  replica.publish();
-  const loaded = load(
-    collectionNames.filter((name) => !readFirst.includes(name)),
-  ).then(() => replica.publish());
+  const publish = (): void => replica.publish();
+  const first = Promise.all([replica.loadQueue(), load(readFirst)]).then(
+    publish,
+  );
+  const loaded = first
+    .then(() =>
+      load(collectionNames.filter((name) => !readFirst.includes(name))),
+    )
+    .then(publish);
   // A failed read is reported by each edit that waits for it.
   loaded.catch(() => undefined);
+  const stopFollowing = replica.follow(loaded);
+  await first;
   const { flush, ...runner } = createRunner(replica, deps, loaded);
 
   function commit<T>(job: () => Promise<T>): Promise<T> {
@@ -54,6 +61,10 @@ export async function openEngine(deps: EngineDeps): Promise<Engine> {
 
   return {
     ...runner,
+    close() {
+      stopFollowing?.();
+      runner.close();
+    },
     store: replica.store,
     save: (name, id, change, seen) =>
       edit(() => ({ name, id, change: { ...change, deleted: false }, seen })),
@@ -67,17 +78,7 @@ export async function openEngine(deps: EngineDeps): Promise<Engine> {
     remove: (name, id) => setDeleted(name, id, true),
     restore: (name, id) => setDeleted(name, id, false),
     addPhoto: (photoId, id) =>
-      commit(() =>
-        replica.enqueue([
-          {
-            kind: "photo",
-            key: replica.newKey(),
-            name: "team-scouts",
-            id,
-            photoId,
-          },
-        ]),
-      ),
+      commit(() => queuePhotos(replica, [{ id, photoId }])),
     receive: (bundle) => commit(() => queueReceived(replica, bundle)),
     resolveConflict: (name, id, conflictId, choice) =>
       edit(() => {
@@ -96,8 +97,10 @@ export async function openEngine(deps: EngineDeps): Promise<Engine> {
     retry: (key) => commit(() => queueRetry(replica, key)),
     discard: (key) =>
       commit(async () => {
-        const item = replica.items.get(key);
+        const item = replica.queue.get(key);
         if (item) await replica.dequeue([item]);
+        // Otherwise the server would ask for it again.
+        if (item?.kind === "photo") await deps.photos.remove([item.photoId]);
       }),
   };
 }

@@ -5,6 +5,7 @@ import {
   type AnyRecord,
   type CollectionName,
 } from "@toolbox/rules/records";
+import { queuePhotos, wantedPhotos } from "./photos";
 import type { Copy, Replica } from "./replica";
 import type { EngineDeps, WriteItem } from "./types";
 
@@ -58,10 +59,12 @@ async function recover(replica: Replica, deps: EngineDeps): Promise<void> {
   let page = await deps.api.changes(deps.workspaceId);
   const { epoch } = page;
   const copies = copiesIn(page);
+  const uploads = await wantedPhotos(deps.photos, page);
   while (page.more) {
     page = await deps.api.changes(deps.workspaceId, page.cursor);
     if (page.epoch !== epoch) return recover(replica, deps);
     copies.push(...copiesIn(page));
+    uploads.push(...(await wantedPhotos(deps.photos, page)));
   }
   const offset = Date.parse(page.serverTime) - deps.now();
   const theirs = new Map(
@@ -80,6 +83,7 @@ async function recover(replica: Replica, deps: EngineDeps): Promise<void> {
             write: writeForCopy(held),
           });
     await replica.enqueue(lacking);
+    await queuePhotos(replica, uploads);
     await storePage(replica, copies, page, offset);
   });
   deps.onChanges(page);
@@ -97,11 +101,20 @@ export async function pull(
       return "recovered";
     }
     const offset = Date.parse(page.serverTime) - deps.now();
-    const fresh = copiesIn(page).filter(
-      ({ name, record }) =>
-        replica.copies[name].get(record.id)?.syncedAt !== record.syncedAt,
-    );
-    await replica.inTurn(() => storePage(replica, fresh, page, offset));
+    const uploads = await wantedPhotos(deps.photos, page);
+    const stored = await replica.inTurn(async () => {
+      // Another tab has pulled meanwhile, and its copies may be newer than these.
+      const { position } = replica;
+      if (position.cursor !== cursor || position.epoch !== epoch) return false;
+      const fresh = copiesIn(page).filter(
+        ({ name, record }) =>
+          replica.copies[name].get(record.id)?.syncedAt !== record.syncedAt,
+      );
+      await queuePhotos(replica, uploads);
+      await storePage(replica, fresh, page, offset);
+      return true;
+    });
+    if (!stored) continue;
     deps.onChanges(page);
     if (!page.more) return "current";
   }

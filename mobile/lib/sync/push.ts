@@ -20,7 +20,7 @@ async function send(
 ): Promise<boolean> {
   const { api, workspaceId } = deps;
   const { name, id } = item;
-  const isCurrent = (): boolean => replica.items.get(item.key) === item;
+  const isCurrent = (): boolean => replica.queue.get(item.key) === item;
   let record;
   try {
     if (item.kind === "photo") await api.uploadPhoto(workspaceId, item.photoId);
@@ -64,8 +64,8 @@ export async function push(
 ): Promise<void> {
   const ranks = new Map([...stalled].map((lane, index) => [lane, index + 1]));
   const rank = (item: QueueItem): number => ranks.get(laneOf(item)) ?? 0;
-  const items = replica
-    .queue()
+  const items = replica.queue
+    .inOrder()
     .filter((item) => item.kind === kind)
     .sort((a, b) => rank(a) - rank(b));
   const blocked = new Set<string>();
@@ -76,7 +76,7 @@ export async function push(
   for (const [index, item] of items.entries()) {
     const lane = laneOf(item);
     if (item.problem !== undefined) blocked.add(lane);
-    if (blocked.has(lane) || replica.items.get(item.key) !== item) continue;
+    if (blocked.has(lane) || replica.queue.get(item.key) !== item) continue;
     stalled.delete(lane);
     try {
       if (!(await send(replica, deps, item))) blocked.add(lane);

@@ -5,13 +5,8 @@ import {
   type CollectionName,
 } from "@toolbox/rules/records";
 import { createStore } from "zustand/vanilla";
-import type {
-  Ended,
-  EngineDeps,
-  EngineState,
-  QueueItem,
-  WriteItem,
-} from "./types";
+import { Queue } from "./queue";
+import type { Ended, EngineDeps, EngineState, QueueItem } from "./types";
 
 export type Copy = { name: CollectionName; record: AnyRecord };
 export type Position = {
@@ -28,9 +23,6 @@ function perCollection<T>(make: () => T): Record<CollectionName, T> {
   ) as Record<CollectionName, T>;
 }
 
-const byKey = (a: QueueItem, b: QueueItem): number => (a.key < b.key ? -1 : 1);
-const orderDigits = 15;
-
 /** One user's data for one workspace on this device. Every change is stored before it is shown. */
 export class Replica {
   readonly store = createStore<EngineState>(() => ({
@@ -41,16 +33,15 @@ export class Replica {
     reachable: true,
   }));
   readonly copies = perCollection(() => new Map<string, AnyRecord>());
-  readonly items = new Map<string, QueueItem>();
+  /** Changed only through `enqueue` and `dequeue`. */
+  readonly queue = new Queue();
   position: Position = { offset: 0 };
 
   private readonly deps: EngineDeps;
   private readonly prefix: string;
-  private readonly writes = perCollection(() => new Map<string, WriteItem[]>());
   private readonly stale = perCollection(() => new Set<string>());
   private readonly read = new Set<CollectionName>();
   private queueChanged = false;
-  private lastOrder = 0;
   private turn: Promise<unknown> = Promise.resolve();
 
   constructor(deps: EngineDeps) {
@@ -88,14 +79,8 @@ export class Replica {
 
   /** The random part keeps two tabs on one storage from taking the same key. */
   newKey(place: "first" | "last" = "last"): string {
-    const order =
-      place === "first"
-        ? 0
-        : (this.lastOrder = Math.max(
-            this.lastOrder + 1,
-            Math.floor(this.deps.now()),
-          ));
-    return `${String(order).padStart(orderDigits, "0")}-${this.deps.newId()}`;
+    const now = place === "last" ? this.deps.now() : undefined;
+    return `${this.queue.nextOrder(now)}-${this.deps.newId()}`;
   }
 
   apply(
@@ -114,15 +99,10 @@ export class Replica {
     });
   }
 
-  /** A record's queued writes, in order. */
-  writesOf(name: CollectionName, id: string): WriteItem[] {
-    return this.writes[name].get(id) ?? [];
-  }
-
-  /** The server's copy with the queue laid over it. */
+  /** The server's copy with the queue laid over it. Someone whose access has ended sees only the queue. */
   view(name: CollectionName, id: string): AnyRecord | undefined {
-    let record = this.copies[name].get(id);
-    for (const { write } of this.writesOf(name, id)) {
+    let record = this.position.ended ? undefined : this.copies[name].get(id);
+    for (const { write } of this.queue.writesOf(name, id)) {
       const result = this.apply(name, id, record, write);
       if ("changed" in result && result.changed) record = result.record;
     }
@@ -163,7 +143,7 @@ export class Replica {
     await this.deps.storage.set([
       [`${this.prefix}position`, JSON.stringify(position)],
     ]);
-    this.position = position;
+    this.moveTo(position);
   }
 
   async dropCopies(): Promise<void> {
@@ -172,10 +152,22 @@ export class Replica {
         [...this.copies[name].keys()].map((id) => this.recordKey(name, id)),
       ),
     );
-    for (const name of collectionNames) {
-      for (const id of this.copies[name].keys()) this.stale[name].add(id);
-      this.copies[name].clear();
-    }
+    for (const name of collectionNames) this.copies[name].clear();
+  }
+
+  /** Takes in what another tab stores, once `loaded`, until the returned function is called. */
+  follow(loaded: Promise<void>): (() => void) | undefined {
+    const { storage } = this.deps;
+    return storage.watch?.(this.prefix, (keys) => {
+      this.inTurn(async () => {
+        await loaded;
+        const texts = await Promise.all(keys.map((key) => storage.get(key)));
+        for (const [index, key] of keys.entries())
+          this.adopt(key, JSON.parse(texts[index] ?? "null"));
+        this.publish();
+        // What can't be read now is still stored, and is read at the next launch.
+      }).catch(() => undefined);
+    });
   }
 
   /** Shows what has changed since the last call. Everything else keeps its identity. */
@@ -194,7 +186,7 @@ export class Replica {
       next.records = { ...(next.records ?? state.records), [name]: shown };
     }
     if (this.queueChanged) {
-      next.queue = this.queue();
+      next.queue = this.queue.inOrder();
       next.unsent = new Set(next.queue.map(({ id }) => id));
       this.queueChanged = false;
     }
@@ -202,10 +194,6 @@ export class Replica {
       next.loaded = true;
     if (state.ended !== this.position.ended) next.ended = this.position.ended;
     if (Object.keys(next).length > 0) this.store.setState(next);
-  }
-
-  queue(): QueueItem[] {
-    return [...this.items.values()].sort(byKey);
   }
 
   private recordKey(name: CollectionName, id: string): string {
@@ -221,27 +209,40 @@ export class Replica {
     this.stale[name].add(record.id);
   }
 
-  private index(item: QueueItem): void {
-    this.unindex(item);
-    this.items.set(item.key, item);
-    this.lastOrder = Math.max(
-      this.lastOrder,
-      Number(item.key.slice(0, orderDigits)),
-    );
-    if (item.kind === "write")
-      this.writes[item.name].set(
-        item.id,
-        [...this.writesOf(item.name, item.id), item].sort(byKey),
-      );
+  private moveTo(position: Position): void {
+    if (position.ended !== this.position.ended)
+      for (const name of collectionNames)
+        for (const id of this.copies[name].keys()) this.stale[name].add(id);
+    this.position = position;
   }
 
-  private unindex({ key, kind, name, id }: QueueItem): void {
-    this.items.delete(key);
+  private adopt(key: string, value: unknown): void {
+    const [area, part = "", id = ""] = key.slice(this.prefix.length).split("/");
+    if (area === "position") this.moveTo((value as Position) ?? { offset: 0 });
+    else if (area === "queue") {
+      const held = this.queue.get(part);
+      if (value) this.index(value as QueueItem);
+      else if (held) this.unindex(held);
+    } else {
+      const name = part as CollectionName;
+      if (value) this.copies[name].set(id, value as AnyRecord);
+      else this.copies[name].delete(id);
+      this.stale[name].add(id);
+    }
+  }
+
+  private index(item: QueueItem): void {
+    this.queue.add(item);
+    this.noteChange(item);
+  }
+
+  private unindex(item: QueueItem): void {
+    this.queue.delete(item);
+    this.noteChange(item);
+  }
+
+  private noteChange({ kind, name, id }: QueueItem): void {
     this.queueChanged = true;
-    if (kind !== "write") return;
-    const others = this.writesOf(name, id).filter((item) => item.key !== key);
-    if (others.length > 0) this.writes[name].set(id, others);
-    else this.writes[name].delete(id);
-    this.stale[name].add(id);
+    if (kind === "write") this.stale[name].add(id);
   }
 }

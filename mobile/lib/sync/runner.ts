@@ -1,7 +1,7 @@
 import { ApiError } from "../api/errors";
 import { pull } from "./pull";
 import { push } from "./push";
-import type { Replica } from "./replica";
+import type { Position, Replica } from "./replica";
 import type { Ended, Engine, EngineDeps, SyncApi } from "./types";
 
 const pollMs = 5000;
@@ -13,9 +13,12 @@ export type Runner = Pick<Engine, "sync" | "setActive" | "close"> & {
   flush(): void;
 };
 
-function endedBy(error: unknown): Ended | undefined {
+function endedBy(error: unknown, { epoch }: Position): Ended | undefined {
   if (!(error instanceof ApiError)) return undefined;
-  if (error.status === 403 && error.code === "not_member") return error.code;
+  if (error.status === 403 && error.code === "not_member")
+    return epoch && error.epoch && epoch !== error.epoch
+      ? "forgotten"
+      : error.code;
   if (error.status === 410 && error.code === "workspace_deleted")
     return error.code;
   return undefined;
@@ -68,7 +71,8 @@ export function createRunner(
 
   async function exchange(): Promise<void> {
     // A copy can only be kept safely once it is known which epoch it is from.
-    if (replica.position.epoch === undefined) await pullAndShow();
+    const { epoch, ended } = replica.position;
+    if (epoch === undefined || ended) await pullAndShow();
     let failure: unknown;
     try {
       await push(replica, deps, "write", stalled);
@@ -85,11 +89,17 @@ export function createRunner(
   async function handle(error: unknown): Promise<void> {
     failures += 1;
     if (closed) return;
-    const ended = endedBy(error);
+    const ended = endedBy(error, replica.position);
     if (ended) {
       await replica.inTurn(async () => {
-        await replica.storePosition({ offset: replica.position.offset, ended });
-        await replica.dropCopies();
+        const { position } = replica;
+        // The old epoch is what starts a recovery once the user is let in again.
+        if (ended === "forgotten")
+          await replica.storePosition({ ...position, ended });
+        else {
+          await replica.storePosition({ offset: position.offset, ended });
+          await replica.dropCopies();
+        }
         replica.publish();
       });
     } else if (error instanceof ApiError && error.status === 401) {

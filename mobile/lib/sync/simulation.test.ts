@@ -1,12 +1,16 @@
-import { test } from "vitest";
+import { describe, test } from "vitest";
+import { engines } from "../../../server/test/support";
 import { fakeServer } from "./test/fakeApi";
+import { realServer } from "./test/realServer";
 import { simulate } from "./test/simulate";
 
-const seeds = Array.from(
-  { length: Number(process.env.SYNC_SEEDS ?? 8) },
-  (_, seed) => seed,
-);
-
-test.each(seeds)("six phones converge and lose nothing, seed %i", (seed) =>
-  simulate(seed, (now) => fakeServer({ now, pageSize: 7 })),
-);
+describe.each(["fake", ...engines])("on %s", (kind) => {
+  const length = Number(process.env.SYNC_SEEDS ?? (kind === "fake" ? 8 : 2));
+  test.each(Array.from({ length }, (_, seed) => seed))(
+    "six phones converge and lose nothing, seed %i",
+    (seed) =>
+      simulate(seed, (now) =>
+        kind === "fake" ? fakeServer({ now, pageSize: 7 }) : realServer(kind),
+      ),
+  );
+});

@@ -22,11 +22,18 @@ export type SyncApi = {
   uploadPhoto(workspaceId: string, photoId: string): Promise<void>;
 };
 
+/** The photo files on this device, which all its users and workspaces share. */
+export type PhotoFiles = {
+  list(): Promise<string[]>;
+  remove(ids: string[]): Promise<void>;
+};
+
 export type EngineDeps = {
   userId: string;
   workspaceId: string;
   api: SyncApi;
   storage: KeyValue;
+  photos: PhotoFiles;
   now(): number;
   newId(): string;
   seasonId(): string;
@@ -57,7 +64,8 @@ export type RecordLists = Partial<{
   [Name in CollectionName]: Records[Name][];
 }>;
 export type Received = { added: number; updated: number; unchanged: number };
-export type Ended = "not_member" | "workspace_deleted";
+/** `forgotten`: a restore may have undone the membership, so the copies are hidden but kept. */
+export type Ended = "not_member" | "workspace_deleted" | "forgotten";
 
 export type EngineState = {
   /** False while only the queue, the schedule and the competitions have been read. */

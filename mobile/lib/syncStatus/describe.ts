@@ -58,6 +58,7 @@ export function fieldLabel(field: string, season: Season | undefined): string {
     ...(season?.elements ?? []),
   ];
   const words = key
+    .replace(/Url$/, "")
     .replace("+", " and ")
     .replace(/[A-Z]/g, (capital) => ` ${capital.toLowerCase()}`);
   return (

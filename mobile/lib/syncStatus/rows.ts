@@ -7,7 +7,7 @@ import {
 import type { EngineState, QueueItem } from "../sync/types";
 
 export type SyncRow = { key: string } & (
-  | { kind: "heading"; text: string }
+  | { kind: "heading"; text: string; hint?: string }
   | { kind: "item"; item: QueueItem; record: AnyRecord | undefined }
   | {
       kind: "version";
@@ -18,11 +18,16 @@ export type SyncRow = { key: string } & (
   | { kind: "deleted"; name: CollectionName; record: AnyRecord }
 );
 
-function section(heading: string, rows: SyncRow[]): SyncRow[] {
+function section(heading: string, rows: SyncRow[], hint?: string): SyncRow[] {
   return rows.length === 0
     ? []
     : [
-        { kind: "heading", key: heading, text: `${heading} (${rows.length})` },
+        {
+          kind: "heading",
+          key: heading,
+          text: `${heading} (${rows.length})`,
+          hint,
+        },
         ...rows,
       ];
 }
@@ -70,8 +75,16 @@ export function syncRows(
       record,
     }));
   return [
-    ...section("Needs attention", items(true)),
-    ...section("Other versions", versions),
+    ...section(
+      "Needs attention",
+      items(true),
+      "The server refused these. They stay here until you decide.",
+    ),
+    ...section(
+      "Other versions",
+      versions,
+      "Two people changed the same thing, and the later one is in use.",
+    ),
     ...section("Waiting to send", items(false)),
     ...section("Recently deleted", deleted),
   ];

@@ -1,19 +1,21 @@
 import type { Changes, SignedIn, Workspace } from "@toolbox/rules/api";
 import { defaultSeasonId } from "@toolbox/rules/season";
-import { v4 } from "uuid";
 import { create } from "zustand";
 import { postLogout } from "../api/auth";
 import { setBearer } from "../api/client";
-import { recordsApi } from "../api/records";
 import { listSeasons } from "../api/seasons";
-import { listWorkspaces } from "../api/workspaces";
 import { readToken, writeToken } from "../device/keystore";
 import { useAccount } from "../storage/account";
 import { disk } from "../storage/disk";
 import { usePreferences } from "../storage/preferences";
-import { findSeason, useServerSeasons } from "../storage/seasons";
-import { openEngine } from "../sync/engine";
+import { useServerSeasons } from "../storage/seasons";
 import type { Engine } from "../sync/types";
+import { closeEngines, startEngine } from "./engines";
+import {
+  dropFormerUser,
+  noteFormerUser,
+  takeOverFormerUser,
+} from "./formerUsers";
 
 export type Session = {
   engine: Engine;
@@ -49,16 +51,36 @@ export async function startSession(): Promise<void> {
   }
 }
 
+// Tabs share one token, so each follows the others' sign-in and sign-out.
+disk.watch?.("v1/account", async () => {
+  const stored = JSON.parse((await disk.get("v1/account")) ?? "{}");
+  if (stored.user?.id === useAccount.getState().user?.id) return;
+  setBearer(undefined);
+  closeEngines();
+  useSession.setState({ open: undefined, started: false });
+  useAccount.setState({ user: undefined, workspaceId: undefined, ...stored });
+  await startSession();
+});
+
 export async function acceptSignIn({ token, user }: SignedIn): Promise<void> {
+  const former = await takeOverFormerUser(user);
   await writeToken(token);
   setBearer({ token, onRefused: () => void forgetUser() });
-  await useAccount.keep({ user, workspaces: [], workspaceId: undefined });
+  const workspaces = former?.workspaces ?? [];
+  const kept = await useAccount.keep({
+    user,
+    workspaces,
+    workspaceId: undefined,
+  });
+  if (former && kept) await dropFormerUser(former.user.id);
 }
 
 /** Signs out on this phone. The user's records and queue stay, for when they sign in again. */
 export async function forgetUser(): Promise<void> {
+  const { user, workspaces } = useAccount.getState();
   setBearer(undefined);
   await Promise.all([
+    user && noteFormerUser(user, workspaces),
     closeWorkspace(),
     useAccount.keep({ user: undefined, workspaces: [] }),
     writeToken(null),
@@ -91,43 +113,12 @@ export async function rememberWorkspace(workspace: Workspace): Promise<void> {
   });
 }
 
-/** A workspace that the server no longer lists stays while this phone holds unsent work for it. */
-export async function refreshWorkspaces(): Promise<void> {
-  const { user } = useAccount.getState();
-  const listed = await listWorkspaces();
-  const { workspaces, user: still } = useAccount.getState();
-  if (!user || still?.id !== user.id) return;
-  const gone = workspaces.filter(
-    ({ id }) => !listed.some((workspace) => workspace.id === id),
-  );
-  const queues = await Promise.all(
-    gone.map(({ id }) => disk.keys(`v1/${user.id}/${id}/queue/`)),
-  );
-  await useAccount.keep({
-    workspaces: [
-      ...listed,
-      ...gone.filter((_, index) => queues[index]?.length),
-    ],
-  });
-}
-
 export async function openWorkspace(workspace: Workspace): Promise<void> {
   const { user, workspaceId } = useAccount.getState();
   if (!user) return;
-  useSession.getState().open?.engine.close();
-  const engine = await openEngine({
-    userId: user.id,
-    workspaceId: workspace.id,
-    api: recordsApi,
-    storage: disk,
-    now: () => Date.now(),
-    newId: () => v4(),
-    seasonId: () =>
-      useSession.getState().open?.workspace.seasonId ?? defaultSeasonId,
-    findSeason,
-    onSignedOut: () => void forgetUser(),
-    onChanges: (changes) => void followServer(changes),
-  });
+  closeEngines();
+  const engine = await engineFor(user.id, workspace.id);
+  if (!engine) return;
   useSession.setState({ open: { engine, user, workspace } });
   await rememberWorkspace(workspace);
   if (workspaceId !== workspace.id)
@@ -136,9 +127,23 @@ export async function openWorkspace(workspace: Workspace): Promise<void> {
 
 /** Back to Workspace choice. */
 export async function closeWorkspace(): Promise<void> {
-  useSession.getState().open?.engine.close();
+  closeEngines();
   useSession.setState({ open: undefined });
   await useAccount.keep({ workspaceId: undefined });
+}
+
+export function engineFor(
+  userId: string,
+  workspaceId: string,
+): Promise<Engine | undefined> {
+  return startEngine({
+    userId,
+    workspaceId,
+    seasonId: () =>
+      useSession.getState().open?.workspace.seasonId ?? defaultSeasonId,
+    onSignedOut: () => void forgetUser(),
+    onChanges: (changes) => void followServer(changes),
+  });
 }
 
 async function followServer({

@@ -4,7 +4,6 @@ import { useState, type ReactNode } from "react";
 import { postCredentials } from "../../api/auth";
 import { serverUrl } from "../../api/client";
 import { Button } from "../../components/Button";
-import { Row } from "../../components/Card";
 import { Field } from "../../components/Field";
 import { fieldErrors } from "../../components/fieldErrors";
 import { Screen } from "../../components/Screen";
@@ -21,6 +20,7 @@ const modes = {
     other: "Create an account",
     otherRoute: "/sign-up",
     password: "current-password",
+    hint: "Forgot it? Whoever runs your server can reset it.",
   },
   signup: {
     title: "Sign up",
@@ -28,6 +28,7 @@ const modes = {
     other: "I have an account",
     otherRoute: "/sign-in",
     password: "new-password",
+    hint: "At least 8 characters.",
   },
 } as const;
 
@@ -36,7 +37,7 @@ export function CredentialsForm({
 }: {
   mode: keyof typeof modes;
 }): ReactNode {
-  const { title, schema, other, otherRoute, password } = modes[mode];
+  const { title, schema, other, otherRoute, password, hint } = modes[mode];
   const [form, setForm] = useState({
     email: "",
     password: "",
@@ -100,6 +101,7 @@ export function CredentialsForm({
       />
       <Field
         label="Password"
+        hint={hint}
         secureTextEntry
         autoComplete={password}
         autoCapitalize="none"
@@ -117,19 +119,12 @@ export function CredentialsForm({
         />
       )}
       <ErrorText>{error}</ErrorText>
-      <Row style={{ justifyContent: "space-between", flexWrap: "wrap" }}>
-        <Button
-          variant="plain"
-          label={other}
-          onPress={() => router.replace(otherRoute)}
-        />
-        <Button
-          variant="accent"
-          label={title}
-          disabled={busy}
-          onPress={submit}
-        />
-      </Row>
+      <Button variant="accent" label={title} disabled={busy} onPress={submit} />
+      <Button
+        variant="plain"
+        label={other}
+        onPress={() => router.replace(otherRoute)}
+      />
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import {
   type Workspace,
 } from "@toolbox/rules/api";
 import { router } from "expo-router";
-import { useEffect, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { createWorkspace, joinWorkspace } from "../../api/workspaces";
 import { Button } from "../../components/Button";
 import { Card, ListRow } from "../../components/Card";
@@ -12,13 +12,11 @@ import { Field } from "../../components/Field";
 import { fieldErrors } from "../../components/fieldErrors";
 import { Screen } from "../../components/Screen";
 import { ErrorText, Txt } from "../../components/Txt";
-import { messageOf, useAction } from "../../components/useAction";
+import { useAction } from "../../components/useAction";
 import { useAccount } from "../../storage/account";
-import {
-  openWorkspace,
-  refreshWorkspaces,
-  signOut,
-} from "../../workspace/session";
+import { refreshWorkspaces } from "../../workspace/endedAccess";
+import { openWorkspace, signOut } from "../../workspace/session";
+import { useRefresh } from "../../workspace/useRefresh";
 
 async function enter(workspace: Workspace): Promise<void> {
   await openWorkspace(workspace);
@@ -34,7 +32,8 @@ export function WorkspaceChoice(): ReactNode {
     teamName: "",
   });
   const [errors, setErrors] = useState(fieldErrors(undefined));
-  const [listError, setListError] = useState<string>();
+  const [ended, setEnded] = useState<string[]>([]);
+  const list = useRefresh(async () => setEnded(await refreshWorkspaces()));
   const opening = useAction();
   const bind = (name: keyof typeof form) => ({
     value: form[name],
@@ -42,13 +41,11 @@ export function WorkspaceChoice(): ReactNode {
     onChangeText: (text: string) =>
       setForm((held) => ({ ...held, [name]: text })),
   });
-  useEffect(
-    () =>
-      void refreshWorkspaces().catch((error: unknown) =>
-        setListError(messageOf(error)),
-      ),
-    [],
-  );
+
+  function roleIn({ id, ownerId }: Workspace): string {
+    if (ended.includes(id)) return "Access ended · work is kept on this phone";
+    return ownerId === user?.id ? "Captain" : "Member";
+  }
 
   async function join(): Promise<void> {
     const parsed = joinSchema.safeParse(form);
@@ -70,12 +67,16 @@ export function WorkspaceChoice(): ReactNode {
       <Txt kind="title" role="heading">
         Choose your team
       </Txt>
-      <ErrorText>{opening.error ?? listError}</ErrorText>
+      <ErrorText>{opening.error ?? list.error}</ErrorText>
+      {list.error ? <Button label="Try again" onPress={list.refresh} /> : null}
+      {list.busy && workspaces.length === 0 && (
+        <Txt>Looking for your teams…</Txt>
+      )}
       {workspaces.map((workspace) => (
         <ListRow
           key={workspace.id}
           title={`${workspace.teamNumber} ${workspace.teamName}`}
-          detail={workspace.ownerId === user?.id ? "Captain" : "Member"}
+          detail={roleIn(workspace)}
           onPress={() => opening.run(() => enter(workspace))}
         />
       ))}
@@ -98,6 +99,7 @@ export function WorkspaceChoice(): ReactNode {
         <Field label="Team name" {...bind("teamName")} />
         <Button label="Create workspace" onPress={create} />
       </Card>
+      <Txt center>{`Signed in as ${user?.email ?? ""}`}</Txt>
       <Button variant="plain" label="Sign out" onPress={signOut} />
     </Screen>
   );

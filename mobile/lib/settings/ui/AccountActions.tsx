@@ -5,33 +5,35 @@ import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { Confirm } from "../../components/Dialog";
 import { Txt } from "../../components/Txt";
-import { disk } from "../../storage/disk";
+import { eraseUser, eraseWorkspace } from "../../workspace/endedAccess";
 import { useSyncState, useWorkspace } from "../../workspace/hooks";
-import { closeWorkspace, forgetUser, signOut } from "../../workspace/session";
+import { closeWorkspace, signOut } from "../../workspace/session";
 
-type Question = "signOut" | "leave" | "deleteWorkspace" | "deleteAccount";
+type Question =
+  "signOut" | "leave" | "erase" | "deleteWorkspace" | "deleteAccount";
 
 export function AccountActions(): ReactNode {
-  const { engine, user, workspace } = useWorkspace();
+  const session = useWorkspace();
+  const { engine, user, workspace } = session;
   const pending = useSyncState((state) => state.queue.length);
   const ended = useSyncState((state) => state.ended);
   const [asked, setAsked] = useState<Question>();
   const unsent = `${pending} ${pending === 1 ? "change has" : "changes have"} not been sent.`;
   const warning = pending > 0 ? ` ${unsent}` : "";
 
-  async function quit(request: Promise<unknown>): Promise<void> {
-    await request;
+  /** Sends what it can first, since nothing can be sent afterwards. */
+  async function quit(request: () => Promise<unknown>): Promise<void> {
+    await engine.sync();
+    await request();
     // The server's refusal makes the engine drop the team's records from this phone.
     await engine.sync();
     await closeWorkspace();
   }
 
   async function eraseAccount(): Promise<void> {
+    await engine.sync();
     await deleteAccount();
-    await forgetUser();
-    for (const area of ["v1", "v1/local"]) {
-      await disk.remove(await disk.keys(`${area}/${user.id}/`));
-    }
+    await eraseUser(user.id);
   }
 
   const questions = {
@@ -43,15 +45,21 @@ export function AccountActions(): ReactNode {
     },
     leave: {
       title: `Leave ${workspace.teamName}?`,
-      message: `You will need a new join code to come back.${warning}`,
+      message: `You will need the join code to come back.${warning}`,
       action: "Leave now",
-      onConfirm: () => quit(removeMember(workspace.id, user.id)),
+      onConfirm: () => quit(() => removeMember(workspace.id, user.id)),
+    },
+    erase: {
+      title: `Remove ${workspace.teamName} from this phone?`,
+      message: `What this phone still holds for it may be the only copy, and can't be brought back.${warning}`,
+      action: "Remove for good",
+      onConfirm: () => eraseWorkspace(session),
     },
     deleteWorkspace: {
       title: `Delete ${workspace.teamName}?`,
       message: `This deletes all its records and photos for every member, and can't be undone.${warning}`,
       action: "Delete for everyone",
-      onConfirm: () => quit(deleteWorkspace(workspace.id)),
+      onConfirm: () => quit(() => deleteWorkspace(workspace.id)),
     },
     deleteAccount: {
       title: "Delete your account?",
@@ -74,9 +82,15 @@ export function AccountActions(): ReactNode {
         label="Sign out"
         onPress={() => setAsked("signOut")}
       />
-      {ended ? null : workspace.ownerId === user.id ? (
+      {ended ? (
         <Button
-          variant="danger"
+          icon="delete"
+          label="Remove from this phone"
+          onPress={() => setAsked("erase")}
+        />
+      ) : workspace.ownerId === user.id ? (
+        <Button
+          icon="delete"
           label="Delete workspace"
           onPress={() => setAsked("deleteWorkspace")}
         />
@@ -84,7 +98,7 @@ export function AccountActions(): ReactNode {
         <Button label="Leave workspace" onPress={() => setAsked("leave")} />
       )}
       <Button
-        variant="plain"
+        icon="delete"
         label="Delete account"
         onPress={() => setAsked("deleteAccount")}
       />

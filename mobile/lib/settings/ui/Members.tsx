@@ -1,12 +1,13 @@
 import type { Member } from "@toolbox/rules/api";
 import { useState, type ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import {
   listMembers,
   patchWorkspace,
   removeMember,
 } from "../../api/workspaces";
-import { Button, IconButton } from "../../components/Button";
+import { space } from "../../colors";
+import { Button } from "../../components/Button";
 import { Badge, Card, Row } from "../../components/Card";
 import { Confirm } from "../../components/Dialog";
 import { ErrorText, Txt } from "../../components/Txt";
@@ -33,37 +34,36 @@ export function Members(): ReactNode {
   }
 
   return (
-    <Card heading="Members">
+    <Card heading="Members" style={styles.list}>
       {!members && !error && <Txt>Loading members…</Txt>}
       {members?.map((member) => (
-        <Row key={member.userId}>
-          <View style={{ flex: 1 }}>
-            <Txt kind="control">
+        <View key={member.userId} style={styles.member}>
+          <Row style={styles.wrap}>
+            <Txt kind="control" style={styles.name}>
               {member.userId === user.id
                 ? `${nameOf(member)} (you)`
                 : nameOf(member)}
             </Txt>
-            <Txt>{member.email}</Txt>
-          </View>
-          {member.userId === workspace.ownerId ? (
-            <Badge label="Captain" />
-          ) : (
-            workspace.ownerId === user.id && (
-              <>
-                <IconButton
-                  icon="star"
-                  label={`Make ${nameOf(member)} captain`}
-                  onPress={() => setPromoting(member)}
-                />
-                <IconButton
-                  icon="delete"
-                  label={`Remove ${nameOf(member)}`}
-                  onPress={() => setRemoving(member)}
-                />
-              </>
-            )
+            {member.userId === workspace.ownerId && <Badge label="Captain" />}
+          </Row>
+          <Txt>{member.email}</Txt>
+          {workspace.ownerId === user.id && member.userId !== user.id && (
+            <Row style={styles.wrap}>
+              <Button
+                label="Make captain"
+                spoken={`Make ${nameOf(member)} captain`}
+                style={styles.action}
+                onPress={() => setPromoting(member)}
+              />
+              <Button
+                label="Remove"
+                spoken={`Remove ${nameOf(member)}`}
+                style={styles.action}
+                onPress={() => setRemoving(member)}
+              />
+            </Row>
           )}
-        </Row>
+        </View>
       ))}
       <ErrorText>{error}</ErrorText>
       {error ? <Button label="Try again" onPress={refresh} /> : null}
@@ -92,3 +92,11 @@ export function Members(): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { gap: space.groups },
+  member: { gap: space.label },
+  wrap: { flexWrap: "wrap" },
+  name: { flexShrink: 1 },
+  action: { flexGrow: 1 },
+});

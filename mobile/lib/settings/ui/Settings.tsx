@@ -27,7 +27,7 @@ function JoinCode(): ReactNode {
   return (
     <Card heading={`${teamNumber} ${teamName}`}>
       <Txt center>Teammates join with this code</Txt>
-      <Txt kind="title" center selectable>
+      <Txt kind="title" center selectable style={{ letterSpacing: 4 }}>
         {joinCode}
       </Txt>
       <Button

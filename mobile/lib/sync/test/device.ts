@@ -3,8 +3,12 @@ import { openEngine } from "../engine";
 import { findSeason } from "./fakeApi";
 
 /** `beforeWrite` may throw, which stands for a full disk or a crash. */
-export function memoryStorage() {
-  const data = new Map();
+export function memoryStorage(data = new Map(), watchers = new Set()) {
+  function announce(keys) {
+    for (const { tab, prefix, onChange } of watchers)
+      if (tab !== storage)
+        onChange(keys.filter((key) => key.startsWith(prefix)));
+  }
   const storage = {
     data,
     beforeWrite: () => {},
@@ -17,21 +21,35 @@ export function memoryStorage() {
     async set(entries) {
       storage.beforeWrite();
       for (const [key, text] of entries) data.set(key, text);
+      announce(entries.map(([key]) => key));
     },
     async remove(keys) {
       storage.beforeWrite();
       for (const key of keys) data.delete(key);
+      announce(keys);
     },
+    watch(prefix, onChange) {
+      const watcher = { tab: storage, prefix, onChange };
+      watchers.add(watcher);
+      return () => watchers.delete(watcher);
+    },
+    /** The same data as another tab has it. */
+    newTab: () => memoryStorage(data, watchers),
   };
   return storage;
 }
 
 /** A member's phone with the real engine on it. */
 export async function phoneOn(server, overrides = {}) {
+  const files = overrides.files ?? new Set();
   const deps = {
     ...(await server.join()),
     workspaceId: server.workspace.id,
     storage: memoryStorage(),
+    photos: {
+      list: async () => [...files],
+      remove: async (ids) => ids.forEach((id) => files.delete(id)),
+    },
     now: () => Date.now(),
     newId: randomUUID,
     seasonId: () => server.workspace.seasonId,
@@ -42,7 +60,13 @@ export async function phoneOn(server, overrides = {}) {
   };
   const phone = {
     ...deps,
+    files,
     engine: undefined,
+    newTab: () =>
+      phoneOn(
+        { workspace: server.workspace, join: () => ({}) },
+        { ...deps, files, storage: deps.storage.newTab() },
+      ),
     state: () => phone.engine.store.getState(),
     get: (name, id) => phone.state().records[name].get(id),
     async restart() {
@@ -57,4 +81,14 @@ export async function phoneOn(server, overrides = {}) {
   };
   await phone.restart();
   return phone;
+}
+
+/** What the pit form does with a new photo. */
+export async function takePhoto({ engine, files }, id, teamNumber, photoId) {
+  files.add(photoId);
+  await engine.save("team-scouts", id, {
+    teamNumber,
+    photoUrl: `/media/${photoId}`,
+  });
+  await engine.addPhoto(photoId, id);
 }

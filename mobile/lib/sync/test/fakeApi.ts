@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { applyWrite, isTooFarAhead } from "@toolbox/rules/merge";
-import { limits } from "@toolbox/rules/records";
+import { limits, photosOf } from "@toolbox/rules/records";
 import { defaultSeasonId, shippedSeasons } from "@toolbox/rules/season";
 import { ApiError } from "../../api/errors";
 
@@ -22,8 +22,7 @@ export function fakeServer({
     seasonId: defaultSeasonId,
     createdAt: new Date(now()).toISOString(),
   };
-  const photos = new Set();
-  const removed = new Set();
+  let [photos, members] = [new Set(), new Set()];
   let rows = new Map();
   let [stamp, epoch, deleted] = [0, 0, false];
 
@@ -64,8 +63,12 @@ export function fakeServer({
     for (const { name, record } of later.slice(0, pageSize))
       (items[name] ??= []).push(record);
     const more = later.length > pageSize;
+    const missing = (items["team-scouts"] ?? [])
+      .flatMap(photosOf)
+      .filter((id) => !photos.has(id));
     return {
       items,
+      missingPhotos: missing.length > 0 ? missing : undefined,
       more,
       cursor: more
         ? later[pageSize - 1].record.syncedAt
@@ -85,8 +88,8 @@ export function fakeServer({
         await new Promise((resolve) => setTimeout(resolve, switches.delayMs));
       if (switches.offline) throw new ApiError(0, "unreachable", "Offline.");
       if (deleted) throw new ApiError(410, "workspace_deleted", "Deleted.");
-      if (removed.has(userId))
-        throw new ApiError(403, "not_member", "Not a member.");
+      if (!members.has(userId))
+        throw new ApiError(403, "not_member", "Not a member.", String(epoch));
       const refusal = switches.refuse?.(name, id);
       if (refusal) throw refusal;
       return overWire(handle());
@@ -101,21 +104,30 @@ export function fakeServer({
     };
   }
 
+  function stranger() {
+    const userId = randomUUID();
+    return { userId, api: client(userId) };
+  }
+
   return {
     workspace,
-    photos,
     client,
-    join(userId = randomUUID()) {
-      return { userId, api: client(userId) };
+    stranger,
+    admit: (userId) => members.add(userId),
+    join() {
+      const member = stranger();
+      members.add(member.userId);
+      return member;
     },
-    removeMember: (userId) => removed.add(userId),
+    photos: () => [...photos],
+    removeMember: (userId) => members.delete(userId),
     deleteWorkspace: () => (deleted = true),
     records: () => [...rows.values()].map(({ record }) => record),
     /** Takes a backup, and returns the function that restores it. */
     backUp() {
-      const backup = new Map(rows);
+      const backup = structuredClone({ rows, photos, members });
       return () => {
-        rows = new Map(backup);
+        ({ rows, photos, members } = structuredClone(backup));
         epoch += 1;
       };
     },

@@ -1,16 +1,18 @@
 import { readUnit } from "@toolbox/rules/merge";
-import { teamScoutId } from "@toolbox/rules/records";
+import { photosOf, teamScoutId } from "@toolbox/rules/records";
 import { v5 } from "uuid";
 import { expect } from "vitest";
 import { ApiError } from "../../api/errors";
+import { prunePhotos } from "../photos";
 import { phoneOn } from "./device";
 
 const year = 365 * 86_400_000;
-const textFields = ["notes", "autoNotes", "location"];
+const typedFields = ["notes", "autoNotes", "location", "photoUrl"];
 
 /**
  * Six phones edit three teams and add entries through every fault at once. Afterwards all must
- * agree, and every typed value that nobody knowingly replaced must still be there.
+ * agree, and every typed value and photo that nobody knowingly replaced must still be there.
+ * The first phone has a second tab open, and the last joins after the first backup.
  */
 export async function simulate(seed, makeServer) {
   let state = Math.imul(seed + 1, 0x9e3779b1);
@@ -23,9 +25,14 @@ export async function simulate(seed, makeServer) {
   const server = await makeServer(() => time);
   const newId = () => v5(`${seed}/${serial++}`, server.workspace.id);
 
+  const users = [];
+  for (let n = 0; n < 6; n++) users.push(await server.stranger());
+  for (const { userId } of users.slice(0, 5)) await server.admit(userId);
+  const admitLast = () => server.admit(users[5].userId);
+
   const phones = [];
-  for (const skew of [0, 0, 90_000, -90_000, year, -year]) {
-    const { userId, api } = await server.join();
+  for (const [index, skew] of [0, 90_000, -90_000, year, -year, 0].entries()) {
+    const { userId, api } = users[index];
     const life = { offline: random() < 0.3, crashed: false };
     const unreliable =
       (method) =>
@@ -46,26 +53,36 @@ export async function simulate(seed, makeServer) {
         workspace: server.workspace,
         join: () => ({
           userId,
-          api: { put: unreliable("put"), changes: unreliable("changes") },
+          api: {
+            put: unreliable("put"),
+            changes: unreliable("changes"),
+            uploadPhoto: unreliable("uploadPhoto"),
+          },
         }),
       },
       { now: () => time + skew, newId },
     );
-    phone.storage.beforeWrite = () => {
+    phones.push(Object.assign(phone, { life }));
+  }
+  phones.push(
+    Object.assign(await phones[0].newTab(), { life: phones[0].life }),
+  );
+  for (const { storage, life } of phones)
+    storage.beforeWrite = () => {
       life.crashed ||= faulty && random() < 0.03;
       if (life.crashed) throw new Error("Crashed");
     };
-    phones.push(Object.assign(phone, { life }));
-  }
 
   const typed = [];
   const replaced = new Set();
   async function type(phone, name, id, field, fixed) {
-    const value = `typed ${serial++}`;
+    const photoId = field === "photoUrl" && newId();
+    const value = photoId ? `/media/${photoId}` : `typed ${serial++}`;
     const seen = phone.get(name, id);
     // A teammate's edit may arrive while the form is open.
     if (random() < 0.2) await phone.engine.sync();
     if (seen) replaced.add(seen[field]);
+    if (photoId) phone.files.add(photoId);
     await phone.engine.save(
       name,
       id,
@@ -73,6 +90,7 @@ export async function simulate(seed, makeServer) {
       seen ?? null,
     );
     typed.push({ name, id, field, value });
+    if (photoId) await phone.engine.addPhoto(photoId, id);
   }
 
   async function act(phone) {
@@ -81,7 +99,7 @@ export async function simulate(seed, makeServer) {
     const known = phone.get("team-scouts", id);
     const roll = random();
     if (roll < 0.3)
-      await type(phone, "team-scouts", id, pick(textFields), { teamNumber });
+      await type(phone, "team-scouts", id, pick(typedFields), { teamNumber });
     else if (roll < 0.38)
       await type(phone, "match-scouts", newId(), "comments", {
         teamNumber,
@@ -104,10 +122,9 @@ export async function simulate(seed, makeServer) {
   let restore;
   for (let step = 0; step < 150; step++) {
     time += Math.floor(random() * 4000);
-    if (seed % 2 && server.backUp) {
-      if (step % 60 === 20) restore = server.backUp();
-      if (step % 60 === 50) restore();
-    }
+    if (seed % 2 && step % 60 === 20) restore = await server.backUp();
+    if (step % 60 === 21) await admitLast();
+    if (seed % 2 && step % 60 === 50) await restore();
     const phone = pick(phones);
     await act(phone).catch((error) => {
       if (!phone.life.crashed) throw error;
@@ -127,7 +144,17 @@ export async function simulate(seed, makeServer) {
     }
   const newcomer = await phoneOn(server);
   await newcomer.engine.sync();
+  const teams = [...newcomer.state().records["team-scouts"].values()];
+  const numbers = new Set(teams.map(({ teamNumber }) => teamNumber));
+  expect(teams, `seed ${seed}`).toHaveLength(numbers.size);
+  const needed = teams.flatMap(photosOf);
+  expect(await server.photos(), `seed ${seed}`).toEqual(
+    expect.arrayContaining(needed),
+  );
   for (const phone of phones) {
+    const kept = [...phone.files].filter((id) => needed.includes(id));
+    await prunePhotos(phone.storage, phone.photos, 0);
+    expect([...phone.files], `seed ${seed}`).toEqual(kept);
     await phone.restart();
     expect(phone.state().queue, `seed ${seed}`).toEqual([]);
     expect(phone.state().records, `seed ${seed}`).toEqual(

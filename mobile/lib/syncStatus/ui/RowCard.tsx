@@ -1,16 +1,16 @@
-import { readUnit } from "@toolbox/rules/merge";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { colors, space } from "../../colors";
 import { Button } from "../../components/Button";
 import { Card, Row } from "../../components/Card";
 import { Confirm } from "../../components/Dialog";
 import { Icon } from "../../components/Icon";
 import { ErrorText, Txt } from "../../components/Txt";
-import { useSeasons, useWorkspace } from "../../workspace/hooks";
-import { editorOf, fieldLabel, titleOf, valueText } from "../describe";
+import { useWorkspace } from "../../workspace/hooks";
+import { editorOf, titleOf } from "../describe";
 import type { SyncRow } from "../rows";
+import { VersionCard, type PhotoView } from "./VersionCard";
 
 type RowOf<Kind extends SyncRow["kind"]> = {
   row: Extract<SyncRow, { kind: Kind }>;
@@ -71,50 +71,13 @@ function Queued({ row: { item, record } }: RowOf<"item">): ReactNode {
   );
 }
 
-function Version({
-  row: { name, record, conflict },
-}: RowOf<"version">): ReactNode {
-  const { engine } = useWorkspace();
-  const season = useSeasons().find(({ id }) => id === record.seasonId);
-  const title = `${titleOf(name, record)} · ${fieldLabel(conflict.field, season)}`;
-  return (
-    <Card>
-      <Txt kind="control">{title}</Txt>
-      <Txt kind="label">Current</Txt>
-      <Txt selectable>
-        {valueText(readUnit(record, conflict.field), season)}
-      </Txt>
-      <Txt kind="label">Other version</Txt>
-      <Txt selectable>{valueText(conflict.value, season)}</Txt>
-      <Row style={styles.actions}>
-        <Button
-          label="Restore"
-          spoken={`Restore the other version of ${title}`}
-          style={styles.action}
-          onPress={() =>
-            engine.resolveConflict(name, record.id, conflict.id, "restore")
-          }
-        />
-        <Button
-          label="Dismiss"
-          spoken={`Dismiss the other version of ${title}`}
-          style={styles.action}
-          onPress={() =>
-            engine.resolveConflict(name, record.id, conflict.id, "dismiss")
-          }
-        />
-      </Row>
-    </Card>
-  );
-}
-
 function Deleted({ row: { name, record } }: RowOf<"deleted">): ReactNode {
   const { engine } = useWorkspace();
   const title = titleOf(name, record);
   return (
     <Card>
-      <Row>
-        <Txt kind="control" style={styles.words}>
+      <Row style={styles.wrap}>
+        <Txt kind="control" style={styles.beside}>
           {title}
         </Txt>
         <Button
@@ -127,18 +90,27 @@ function Deleted({ row: { name, record } }: RowOf<"deleted">): ReactNode {
   );
 }
 
-export function RowCard({ row }: { row: SyncRow }): ReactNode {
+export function RowCard({
+  row,
+  Photo,
+}: {
+  row: SyncRow;
+  Photo: PhotoView;
+}): ReactNode {
   switch (row.kind) {
     case "heading":
       return (
-        <Txt kind="heading" role="heading" style={styles.heading}>
-          {row.text}
-        </Txt>
+        <View style={styles.heading}>
+          <Txt kind="heading" role="heading">
+            {row.text}
+          </Txt>
+          {row.hint ? <Txt>{row.hint}</Txt> : null}
+        </View>
       );
     case "item":
       return <Queued row={row} />;
     case "version":
-      return <Version row={row} />;
+      return <VersionCard row={row} Photo={Photo} />;
     case "deleted":
       return <Deleted row={row} />;
   }
@@ -147,6 +119,8 @@ export function RowCard({ row }: { row: SyncRow }): ReactNode {
 const styles = StyleSheet.create({
   heading: { marginTop: space.buttons },
   words: { flex: 1 },
+  wrap: { flexWrap: "wrap" },
+  beside: { flexGrow: 1, flexShrink: 1 },
   actions: { flexWrap: "wrap", alignItems: "flex-end" },
   action: { flexGrow: 1 },
 });

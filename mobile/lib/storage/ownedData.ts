@@ -1,0 +1,27 @@
+import { disk } from "./disk";
+
+/** The prefixes of all that is stored for `owner`: a user's id, or `user/workspace`. */
+const areasOf = (owner: string): string[] => [
+  `v1/${owner}/`,
+  `v1/local/${owner}/`,
+];
+
+async function keysOf(owner: string): Promise<string[]> {
+  return (await Promise.all(areasOf(owner).map(disk.keys))).flat();
+}
+
+export async function eraseData(owner: string): Promise<void> {
+  await disk.remove(await keysOf(owner));
+}
+
+/** Nothing is removed until all is copied, so a move that was cut short can be repeated. */
+export async function moveData(from: string, to: string): Promise<void> {
+  const keys = await keysOf(from);
+  const entries: [string, string][] = [];
+  for (const key of keys) {
+    const text = await disk.get(key);
+    if (text !== null) entries.push([key.replace(from, to), text]);
+  }
+  await disk.set(entries);
+  await disk.remove(keys);
+}

@@ -1,0 +1,56 @@
+import type { CollectionName } from "@toolbox/rules/records";
+import type { QueueItem, WriteItem } from "./types";
+
+const byKey = (a: QueueItem, b: QueueItem): number => (a.key < b.key ? -1 : 1);
+const orderDigits = 15;
+
+/** The queue in memory, in order and by record. */
+export class Queue {
+  private readonly items = new Map<string, QueueItem>();
+  private readonly writes = new Map<string, WriteItem[]>();
+  private lastOrder = 0;
+
+  get(key: string): QueueItem | undefined {
+    return this.items.get(key);
+  }
+
+  inOrder(): QueueItem[] {
+    return [...this.items.values()].sort(byKey);
+  }
+
+  /** A record's queued writes, in order. */
+  writesOf(name: CollectionName, id: string): WriteItem[] {
+    return this.writes.get(`${name}/${id}`) ?? [];
+  }
+
+  /** The start of a key that sorts after every item's or, with no time, before them. */
+  nextOrder(now?: number): string {
+    const order =
+      now === undefined
+        ? 0
+        : (this.lastOrder = Math.max(this.lastOrder + 1, Math.floor(now)));
+    return String(order).padStart(orderDigits, "0");
+  }
+
+  add(item: QueueItem): void {
+    const { key, name, id } = item;
+    this.delete(item);
+    this.items.set(key, item);
+    this.lastOrder = Math.max(
+      this.lastOrder,
+      Number(key.slice(0, orderDigits)),
+    );
+    if (item.kind === "write")
+      this.writes.set(
+        `${name}/${id}`,
+        [...this.writesOf(name, id), item].sort(byKey),
+      );
+  }
+
+  delete({ key, name, id }: QueueItem): void {
+    if (!this.items.delete(key)) return;
+    const others = this.writesOf(name, id).filter((item) => item.key !== key);
+    if (others.length > 0) this.writes.set(`${name}/${id}`, others);
+    else this.writes.delete(`${name}/${id}`);
+  }
+}

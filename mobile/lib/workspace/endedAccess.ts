@@ -1,0 +1,65 @@
+import { listWorkspaces } from "../api/workspaces";
+import { useAccount } from "../storage/account";
+import { eraseData } from "../storage/ownedData";
+import { dropUnusedPhotos } from "./engines";
+import { dropFormerUser } from "./formerUsers";
+import {
+  closeWorkspace,
+  engineFor,
+  forgetUser,
+  useSession,
+  type Session,
+} from "./session";
+
+/** Removes all that this phone holds for a user whose account is deleted. */
+export async function eraseUser(userId: string): Promise<void> {
+  await forgetUser();
+  await eraseData(userId);
+  await dropFormerUser(userId);
+  await dropUnusedPhotos();
+}
+
+/** Removes all that this phone holds of a workspace to which the user's access has ended. */
+export async function eraseWorkspace({
+  user,
+  workspace,
+}: Session): Promise<void> {
+  await Promise.all([closeWorkspace(), unlist(workspace.id)]);
+  await eraseData(`${user.id}/${workspace.id}`);
+  await dropUnusedPhotos();
+}
+
+function unlist(workspaceId: string): Promise<unknown> {
+  const { workspaces } = useAccount.getState();
+  return useAccount.keep({
+    workspaces: workspaces.filter(({ id }) => id !== workspaceId),
+  });
+}
+
+/**
+ * A workspace that the server no longer lists is synced once, which ends access to it. It stays in
+ * the list while this phone holds work for it. Resolves to the ids of those.
+ */
+export async function refreshWorkspaces(): Promise<string[]> {
+  const { user } = useAccount.getState();
+  const listed = await listWorkspaces();
+  const { workspaces, user: still } = useAccount.getState();
+  if (!user || still?.id !== user.id) return [];
+  const gone = workspaces.filter(
+    ({ id }) => !listed.some((workspace) => workspace.id === id),
+  );
+  await useAccount.keep({ workspaces: [...listed, ...gone] });
+  const mayVisit = (id: string): boolean =>
+    useAccount.getState().user?.id === user.id &&
+    useSession.getState().open?.workspace.id !== id;
+  for (const { id } of gone) {
+    const engine = mayVisit(id) && (await engineFor(user.id, id));
+    if (!engine) continue;
+    if (mayVisit(id)) await engine.sync();
+    engine.close();
+    const { ended, queue } = engine.store.getState();
+    if (ended && ended !== "forgotten" && queue.length === 0 && mayVisit(id))
+      await unlist(id);
+  }
+  return gone.map(({ id }) => id);
+}

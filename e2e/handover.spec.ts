@@ -1,12 +1,18 @@
 import { randomUUID } from "node:crypto";
 import { existsSync, readFileSync, rmSync } from "node:fs";
 import { require as load } from "tsx/cjs/api";
-import { filmCodes, filmPath, withFakeCamera } from "./support/camera";
+import {
+  filmCodes,
+  filmPath,
+  watchCodes,
+  withFakeCamera,
+} from "./support/camera";
 import { chooseFile, download } from "./support/files";
 import { expect, test } from "./support/fixtures";
+import { doubleText, expectUsable, smallPhone } from "./support/looks";
 
 // Playwright's own loader can't read the rules, which import JSON as bundlers do.
-const { competitionId, parseLineup, toHandoverFile } = load(
+const { parseLineup, toHandoverFile } = load(
   "../rules/src/index.ts",
   import.meta.url,
 );
@@ -15,7 +21,7 @@ const { scoutedEntries } = load(
   import.meta.url,
 );
 
-test.use({ launchOptions: withFakeCamera });
+test.use({ launchOptions: withFakeCamera, viewport: smallPhone });
 test.afterAll(() => rmSync(filmPath, { force: true }));
 
 const belding = new URL(
@@ -47,12 +53,16 @@ async function give(member, robots) {
   ).toBeVisible();
 }
 
-async function scan(receiver, outcome) {
-  await receiver.page.context().grantPermissions(["camera"]);
-  await receiver.open("/handover/receive");
-  await expect(receiver.page.getByText(outcome)).toBeVisible({
-    timeout: 60_000,
-  });
+async function showCodes({ page }) {
+  await press(page, /Everything not yet sent/);
+  return watchCodes(page);
+}
+
+async function scan({ page }, codes, button, outcome) {
+  await filmCodes(codes);
+  await page.context().grantPermissions(["camera"]);
+  await press(page, button);
+  await expect(page.getByText(outcome)).toBeVisible({ timeout: 60_000 });
 }
 
 test("four scouts hand a day's 136 entries to the captain's camera, offline", async ({
@@ -60,7 +70,7 @@ test("four scouts hand a day's 136 entries to the captain's camera, offline", as
   captain,
   joinAsMember,
 }) => {
-  test.setTimeout(360_000);
+  test.setTimeout(240_000);
   const standIn = Array.from(
     { length: 34 },
     (_, at) => `Q${at + 1} ${at + 100} ${at + 200} ${at + 300} ${at + 400}`,
@@ -73,35 +83,41 @@ test("four scouts hand a day's 136 entries to the captain's camera, offline", as
     if (/^http/.test(request.url()) && !request.url().startsWith(server.url))
       elsewhere.push(request.url());
   });
+  const scouts = await Promise.all(
+    [
+      ["red", 0],
+      ["red", 1],
+      ["blue", 0],
+      ["blue", 1],
+    ].map(async ([alliance, position]) => {
+      const scout = await joinAsMember();
+      await scout.goOffline();
+      await give(
+        scout,
+        matches.map((match) => ({
+          matchNumber: match.number,
+          alliance,
+          teamNumber: match[alliance][position],
+        })),
+      );
+      const codes = await showCodes(scout);
+      await press(scout.page, "Done");
+      await expect(
+        scout.page.getByRole("button", { name: /not yet sent.*34 entries/ }),
+      ).toBeVisible();
+      return { ...scout, codes };
+    }),
+  );
   await captain.goOffline();
-  const scouts = [];
-  for (const [alliance, position] of [
-    ["red", 0],
-    ["red", 1],
-    ["blue", 0],
-    ["blue", 1],
-  ]) {
-    const scout = await joinAsMember();
-    scouts.push(scout);
-    await scout.goOffline();
-    await give(
-      scout,
-      matches.map((match) => ({
-        matchNumber: match.number,
-        alliance,
-        teamNumber: match[alliance][position],
-      })),
-    );
-    await press(scout.page, /Everything not yet sent/);
-    await filmCodes(scout.page);
-    await press(scout.page, "Done");
-    await expect(
-      scout.page.getByRole("button", { name: /not yet sent.*34 entries/ }),
-    ).toBeVisible();
-    await scan(captain, "34 new, 0 updated, 0 already here");
-  }
-  await scan(captain, "0 new, 0 updated, 34 already here");
   await captain.open("/handover");
+  for (const [at, { codes }] of scouts.entries())
+    await scan(
+      captain,
+      codes,
+      at === 0 ? "Receive" : "Scan another phone",
+      "34 new, 0 updated, 0 already here",
+    );
+  await press(captain.page, "Done");
   await expect(captain.page.getByText("136 entries")).toBeVisible();
   expect(elsewhere).toEqual([]);
 
@@ -146,77 +162,54 @@ test("field case 9: a removed member can still hand over unsent entries", async 
   await expect(
     scout.page.getByRole("button", { name: "Receive" }),
   ).toBeHidden();
-  await press(scout.page, /Everything not yet sent/);
-  await filmCodes(scout.page);
-  await scan(captain, "3 new, 0 updated");
+  const codes = await showCodes(scout);
+  await captain.open("/handover");
+  await scan(captain, codes, "Receive", "3 new, 0 updated");
+  await scan(
+    captain,
+    codes,
+    "Scan another phone",
+    "0 new, 0 updated, 3 already here",
+  );
 });
 
-test("a refused camera and a foreign file are explained", async ({
+test("hand-over explains a refused camera and a foreign file, and fits large text", async ({
   captain,
 }) => {
-  await captain.open("/handover/receive");
-  await expect(captain.page.getByText(/Allow the camera/)).toBeVisible();
+  const { page } = captain;
+  const shows = async (text) => {
+    await expect(page.getByText(text).last()).toBeVisible();
+    await expectUsable(page, String(text));
+  };
+  await captain.goOffline();
+  await doubleText(page);
   await captain.open("/handover");
   await chooseFile(
-    captain.page,
+    page,
     "Open a file",
     toHandoverFile({ "match-scouts": scoutedEntries(1) }),
   );
-  await expect(captain.page.getByText(/another workspace/)).toBeVisible();
-  await expect(captain.page.getByText("Nothing is waiting")).toBeVisible();
-});
+  await shows(/another workspace/);
+  await press(page, /Everything not yet sent/);
+  await shows("Everything on this phone has reached the server.");
 
-test("a line-up is pasted, typed on, and added to the schedule once", async ({
-  captain,
-}) => {
-  const { page, workspace } = captain;
-  const id = competitionId(workspace.id, workspace.seasonId, "Meet 1");
-  await captain.put(
-    "competitions",
-    { name: "Meet 1", chosenAt: new Date().toISOString() },
-    id,
+  await give(captain, Array(8).fill({}));
+  const backup = await download(page, "Save a file");
+  await chooseFile(page, "Open a file", backup);
+  await shows("0 new, 0 updated, 8 already here");
+  const codes = await showCodes(captain);
+  await shows(/codes in turn/);
+  await press(page, "Done");
+  await press(page, "Receive");
+  await shows(/Allow the camera/);
+  await scan(
+    captain,
+    codes.slice(1),
+    "Try again",
+    `${codes.length - 1} of ${codes.length} codes`,
   );
-  await captain.put("match-scouts", {
-    competitionId: id,
-    matchNumber: 1,
-    teamNumber: 12222,
-    alliance: "red",
-  });
-  await captain.open("/lineup");
-  await press(page, "Paste or open");
-  await chooseFile(
-    page,
-    "Open a CSV file",
-    "Q1,11:00,4321,12222,13333,14444\nQ2,11:07,15555,16666,17777,4321*\nQ3,11:14,1111,2222",
-  );
-  await expect(
-    page.getByText(/Line 3: A match needs four teams/),
-  ).toBeVisible();
-  await press(page, "Save 2 matches");
-  await expect(
-    page.getByRole("img", { name: "Q1 Red 1: 4321 Missing" }),
-  ).toBeVisible();
-  await expect(
-    page.getByRole("img", { name: "Q1 Red 2: 12222 Scouted" }),
-  ).toBeVisible();
-
-  await press(page, "Type");
-  for (const key of [..."12222", ..."724", "Next", ..."13333", ..."15555"])
-    await page.getByRole("button", { name: key, exact: true }).click();
-  await expect
-    .poll(async () => (await captain.list("competitions"))[0].lineup[2])
-    .toMatchObject({ number: 3, red: [12222, 724], blue: [13333, 15555] });
-
-  for (let time = 0; time < 2; time++) {
-    await captain.open("/lineup");
-    await press(page, "Add our matches to the schedule");
-    await expect(page.getByText("2 in the Match schedule.")).toBeVisible();
-  }
-  await expect
-    .poll(async () =>
-      (await captain.list("scheduled-matches"))
-        .map(({ alliance }) => alliance)
-        .sort(),
-    )
-    .toEqual(["blue", "red"]);
+  await expectUsable(page, "Scanning");
+  await press(page, "Back");
+  await scan(captain, codes, "Receive", "Received 8 entries.");
+  await expectUsable(page, "Received");
 });

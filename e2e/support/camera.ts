@@ -16,12 +16,12 @@ export const withFakeCamera = {
   ],
 };
 
-/** Collects each code that `page` draws, puts them before the camera at 4 a second, and counts them. */
-export async function filmCodes(page): Promise<number> {
+/** Each code that `page` draws in one loop, as SVG. */
+export async function watchCodes(page): Promise<string[]> {
   const code = page.getByRole("img", { name: "Hand-over code" });
   await code.waitFor();
   const [label = "1"] = await page.getByText(/codes in turn/).allTextContents();
-  const drawn = await code.evaluate(async (element, total) => {
+  return code.evaluate(async (element, total) => {
     const seen = new Set();
     while (seen.size < total) {
       seen.add(
@@ -31,7 +31,10 @@ export async function filmCodes(page): Promise<number> {
     }
     return [...seen];
   }, parseInt(label));
+}
 
+/** Puts codes before the camera, at 4 a second. */
+export async function filmCodes(drawn: string[]): Promise<void> {
   const [width, height, side] = [1280, 720, 520];
   const film = [
     Buffer.from(`YUV4MPEG2 W${width} H${height} F4:1 Ip A1:1 C420jpeg\n`),
@@ -57,5 +60,4 @@ export async function filmCodes(page): Promise<number> {
     );
   }
   writeFileSync(filmPath, Buffer.concat(film));
-  return drawn.length;
 }

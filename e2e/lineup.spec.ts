@@ -1,0 +1,95 @@
+import { chooseFile } from "./support/files";
+import { expect, test } from "./support/fixtures";
+import { doubleText, expectUsable, smallPhone } from "./support/looks";
+
+test.use({ viewport: smallPhone });
+
+test("a line-up is pasted, typed on, and added to the schedule once, with large text", async ({
+  captain,
+}) => {
+  const { page } = captain;
+  const press = (name) =>
+    page.getByRole("button", { name, exact: typeof name === "string" }).click();
+  const shows = async (text) => {
+    await expect(page.getByText(text).last()).toBeVisible();
+    await expectUsable(page, String(text));
+  };
+  const stored = (collection) =>
+    expect.poll(() => captain.list(collection), { timeout: 20_000 });
+  await captain.put("match-scouts", {
+    matchNumber: 1,
+    teamNumber: 12222,
+    alliance: "red",
+  });
+  await doubleText(page);
+  await captain.open("/lineup");
+  await shows("Which competition?");
+  await press("Choose a competition");
+  await press("Add and choose");
+  await shows("Give the competition a name.");
+
+  const name = "Western Lakeshore League Tournament";
+  await page.getByLabel("Competition name").fill(name);
+  await page.getByRole("radio", { name: "Regional" }).click();
+  await press("Add and choose");
+  await shows(/1 entry scouted with no competition/);
+  await press(/^Move into/);
+  await shows("Move 1 entry?");
+  await press("Move");
+  // Typing the name again must not reset its tier.
+  await page.getByLabel("Competition name").fill(name);
+  await press("Add and choose");
+  await shows("No line-up yet");
+
+  await press("Paste or open");
+  await shows("Open a CSV file");
+  await chooseFile(
+    page,
+    "Open a CSV file",
+    "Q1,11:00,4321,12222,13333,14444\nQ2,11:07,15555,16666,17777,4321*\nQ3,11:14,1111,2222",
+  );
+  await shows(/Line 3: A match needs four teams/);
+  await press("Save 2 matches");
+  for (const name of ["Q1 Red 1: 4321 Missing", "Q1 Red 2: 12222 Scouted"])
+    await expect(page.getByRole("img", { name })).toBeVisible();
+  for (let time = 0; time < 2; time++)
+    await press("Add our matches to the schedule");
+  await shows("2 in the Match schedule.");
+  await stored("scheduled-matches").toHaveLength(2);
+
+  await press("Type");
+  await shows("Saved:");
+  // Every key lands before any save can finish. ">" is Next.
+  await page.evaluate(
+    (keys) => {
+      for (const key of keys)
+        document
+          .querySelector(`[aria-label="${key === ">" ? "Next" : key}"]`)
+          .click();
+    },
+    "12222 724> 13333 15555 14444 16666 17777 18888 19999 1".replace(/ /g, ""),
+  );
+  await stored("competitions").toMatchObject([
+    {
+      tier: "regional",
+      lineup: [
+        { number: 1 },
+        { number: 2 },
+        { number: 3, red: [12222, 724], blue: [13333, 15555] },
+        { number: 4, red: [14444, 16666], blue: [17777, 18888] },
+      ],
+    },
+  ]);
+  for (let step = 0; step < 3; step++) await press("Previous match");
+  await page.reload();
+  await shows("Typing four teams replaces this:");
+  for (const key of "2222 13333 14444".replace(/ /g, "")) await press(key);
+
+  await captain.open("/lineup");
+  await press("Add our matches to the schedule");
+  await shows(/no longer play there: Q2/);
+  await press("Clear the line-up");
+  await shows("Clear the line-up?");
+  await press("Clear");
+  await expect(page.getByText("No line-up yet")).toBeVisible();
+});

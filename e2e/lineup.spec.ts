@@ -41,7 +41,7 @@ test("a line-up is pasted, typed on, and added to the schedule once, with large 
   await press("Add and choose");
   await shows("No line-up yet");
 
-  await press("Paste or open");
+  await press("Paste");
   await shows("Open a CSV file");
   await chooseFile(
     page,
@@ -49,7 +49,7 @@ test("a line-up is pasted, typed on, and added to the schedule once, with large 
     "Q1,11:00,4321,12222,13333,14444\nQ2,11:07,15555,16666,17777,4321*\nQ3,11:14,1111,2222",
   );
   await shows(/Line 3: A match needs four teams/);
-  await press("Save 2 matches");
+  await press("Save 2 matches, skip 1");
   for (const name of ["Q1 Red 1: 4321 Missing", "Q1 Red 2: 12222 Scouted"])
     await expect(page.getByRole("img", { name })).toBeVisible();
   for (let time = 0; time < 2; time++)

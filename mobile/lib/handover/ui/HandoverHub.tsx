@@ -70,10 +70,10 @@ export function HandoverHub({ children }: { children: ReactNode }): ReactNode {
         )
       }
     >
-      <Txt>
-        No signal needed: one phone shows codes, and a teammate taps Receive to
-        scan them.
+      <Txt kind="heading" role="heading">
+        Show codes
       </Txt>
+      <Txt>No signal needed: a teammate taps Receive and scans them.</Txt>
       <ListRow
         left={<Icon name="qr_code" color={colors.accent.rest} />}
         title="Everything not yet sent"

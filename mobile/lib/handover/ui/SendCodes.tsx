@@ -22,7 +22,13 @@ const speeds = [
   { value: 700, label: "Slow" },
 ];
 
-function CodeLoop({ frames }: { frames: string[] }): ReactNode {
+function CodeLoop({
+  frames,
+  what,
+}: {
+  frames: string[];
+  what?: string;
+}): ReactNode {
   const [pause, setPause] = useState(250);
   const [step, setStep] = useState(0);
   const total = frames.length;
@@ -39,6 +45,9 @@ function CodeLoop({ frames }: { frames: string[] }): ReactNode {
     <>
       <KeepAwake />
       <QrCode text={frames[step] ?? ""} label="Hand-over code" />
+      <Txt kind="control" center>
+        {what}
+      </Txt>
       {total > 1 && (
         <Segments
           label={`${total} codes in turn`}
@@ -79,10 +88,7 @@ export function SendCodes(): ReactNode {
     >
       {frames ? (
         <>
-          <CodeLoop frames={frames} />
-          <Txt kind="control" center>
-            {what}
-          </Txt>
+          <CodeLoop frames={frames} what={what} />
           <Txt center>
             On the other phone, open Hand over and tap Receive. Your own copy
             stays here.

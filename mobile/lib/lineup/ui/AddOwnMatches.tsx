@@ -92,11 +92,7 @@ export function AddOwnMatches({ competition }: CompetitionProps): ReactNode {
         </Row>
       )}
       {timed.length > 0 && (
-        <Button
-          icon="calendar_month"
-          label="Add our matches to the schedule"
-          onPress={add}
-        />
+        <Button label="Add our matches to the schedule" onPress={add} />
       )}
       {untimed.length > 0 && (
         <Txt>

@@ -57,7 +57,8 @@ export function LineupGrid({ competition }: CompetitionProps): ReactNode {
             />
             <Button
               variant="accent"
-              label="Paste or open"
+              label="Paste"
+              icon="upload"
               style={styles.half}
               onPress={() => router.push("/lineup/paste")}
             />

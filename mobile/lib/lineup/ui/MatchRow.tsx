@@ -54,7 +54,7 @@ export function MatchRow({
               words !== "" && entries !== 1 && styles.gap,
             ]}
           >
-            <Txt kind="label" maxFontSizeMultiplier={1.2}>
+            <Txt kind="label" maxFontSizeMultiplier={1.1}>
               {teamNumber ?? "–"}
               {teamNumber && match.surrogates?.includes(teamNumber) ? "*" : ""}
             </Txt>

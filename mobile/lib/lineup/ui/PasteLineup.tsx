@@ -28,6 +28,7 @@ export function PasteLineup({ competition }: CompetitionProps): ReactNode {
   const replaced = matches.filter((match) =>
     findLineupMatch(competition.lineup, matchRefOf(match)),
   ).length;
+  const skipped = problems.length > 0 ? `, skip ${problems.length}` : "";
 
   async function openFile(): Promise<void> {
     const text = await pickText(lineupTextLimit);
@@ -49,7 +50,7 @@ export function PasteLineup({ competition }: CompetitionProps): ReactNode {
         matches.length > 0 && (
           <Button
             variant="accent"
-            label={`Save ${counted(matches.length, "match", "matches")}`}
+            label={`Save ${counted(matches.length, "match", "matches")}${skipped}`}
             onPress={save}
           />
         )

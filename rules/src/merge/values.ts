@@ -19,6 +19,11 @@ function canonical(value: unknown): string {
 
 export function sameValue(a: unknown, b: unknown): boolean {
   if (typeof a !== "object" && typeof b !== "object") return a === b;
+  // Most comparisons are with a blank, and need not write a long value out.
+  if ((a == null || b == null) && typeof (a ?? b) === "object")
+    return (a ?? b) === null;
+  if (Array.isArray(a) && Array.isArray(b) && a.length !== b.length)
+    return false;
   return a === b || canonical(a) === canonical(b);
 }
 

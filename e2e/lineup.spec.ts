@@ -14,6 +14,14 @@ test("a line-up is pasted, typed on, and added to the schedule once, with large 
     await expect(page.getByText(text).last()).toBeVisible();
     await expectUsable(page, String(text));
   };
+  // Every key lands before any save can finish. ">" is Next.
+  const type = (keys) =>
+    page.evaluate((keys) => {
+      for (const key of keys.replace(/ /g, ""))
+        document
+          .querySelector(`[aria-label="${key === ">" ? "Next" : key}"]`)
+          .click();
+    }, keys);
   const stored = (collection) =>
     expect.poll(() => captain.list(collection), { timeout: 20_000 });
   await captain.put("match-scouts", {
@@ -59,16 +67,7 @@ test("a line-up is pasted, typed on, and added to the schedule once, with large 
 
   await press("Type");
   await shows("Saved:");
-  // Every key lands before any save can finish. ">" is Next.
-  await page.evaluate(
-    (keys) => {
-      for (const key of keys)
-        document
-          .querySelector(`[aria-label="${key === ">" ? "Next" : key}"]`)
-          .click();
-    },
-    "12222 724> 13333 15555 14444 16666 17777 18888 19999 1".replace(/ /g, ""),
-  );
+  await type("12222 724> 13333 15555 14444 16666 17777 18888 19999 1");
   await stored("competitions").toMatchObject([
     {
       tier: "regional",
@@ -83,8 +82,22 @@ test("a line-up is pasted, typed on, and added to the schedule once, with large 
   for (let step = 0; step < 3; step++) await press("Previous match");
   await page.reload();
   await shows("Typing four teams replaces this:");
-  for (const key of "2222 13333 14444".replace(/ /g, "")) await press(key);
+  await page.evaluate(() => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = () => {
+      throw new Error("The disk is full.");
+    };
+    window.freeSpace = () => (IDBObjectStore.prototype.put = put);
+  });
+  await type("2222 13333 14444");
+  await shows(/Not saved yet/);
+  await page.evaluate(() => window.freeSpace());
+  await press("Save again");
+  await expect(page.getByText(/Not saved yet/)).toBeHidden();
 
+  await stored("competitions").toMatchObject([
+    { lineup: [{}, { red: [19999, 12222] }, {}, {}] },
+  ]);
   await captain.open("/lineup");
   await press("Add our matches to the schedule");
   await shows(/no longer play there: Q2/);

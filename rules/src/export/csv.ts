@@ -7,18 +7,22 @@ export type CsvColumn<Item> = [heading: string, read: (item: Item) => Cell];
 const options = { escapeFormulae: /^(\s*[=+\-@]|[\t\r])/ };
 const batchRows = 1000;
 
+/** Joining makes one string of what papaparse adds up cell by cell, which frees the pieces. */
+const linesOf = (rows: Cell[][]): string =>
+  [Papa.unparse(rows, options), ""].join("\r\n");
+
 /** CSV for Excel: a byte-order mark so that accents survive, and text that never runs as a formula. */
 export function toCsv<Item>(
   items: readonly Item[],
   columns: readonly CsvColumn<Item>[],
 ): string {
-  const parts = [Papa.unparse([columns.map(([heading]) => heading)], options)];
+  const parts = ["\uFEFF", linesOf([columns.map(([heading]) => heading)])];
   // A batch at a time, since cells take several times the memory of their text.
   for (let at = 0; at < items.length; at += batchRows) {
     const rows = items
       .slice(at, at + batchRows)
       .map((item) => columns.map(([, read]) => read(item)));
-    parts.push(Papa.unparse(rows, options));
+    parts.push(linesOf(rows));
   }
-  return `\uFEFF${parts.join("\r\n")}\r\n`;
+  return parts.join("");
 }

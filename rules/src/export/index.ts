@@ -1,2 +1,1 @@
-export * from "./csv";
 export * from "./tables";

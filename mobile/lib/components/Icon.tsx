@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import Svg, { Path } from "react-native-svg";
 import { colors } from "../colors";
 
@@ -82,7 +82,7 @@ export function isIconName(name: string | undefined): name is IconName {
   return name !== undefined && Object.hasOwn(paths, name);
 }
 
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = 24,
   color = colors.text.strong,
@@ -96,4 +96,4 @@ export function Icon({
       <Path d={paths[name]} fill={color} />
     </Svg>
   );
-}
+});

@@ -7,7 +7,6 @@ import {
   type ViewStyle,
 } from "react-native";
 import { colors, radius, touchSize, type Shades } from "../colors";
-import { pressFade } from "../device/pressFade";
 
 type Props = Omit<PressableProps, "style"> & {
   shades?: Shades;
@@ -47,6 +46,6 @@ const styles = StyleSheet.create({
     minWidth: touchSize,
     borderRadius: radius.control,
     justifyContent: "center",
-    ...pressFade,
+    userSelect: "none",
   },
 });

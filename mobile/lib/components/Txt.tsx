@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 import { colors, fonts } from "../colors";
 import { enlarged } from "../device/textScale";
@@ -24,7 +24,7 @@ type Props = TextProps & {
   center?: boolean;
 };
 
-export function Txt({
+export const Txt = memo(function Txt({
   kind = "body",
   color,
   center,
@@ -46,7 +46,7 @@ export function Txt({
       )}
     />
   );
-}
+});
 
 export function ErrorText({
   children,

@@ -1,14 +1,11 @@
-import { alliances, type Alliance } from "@toolbox/rules/records";
+import { alliances } from "@toolbox/rules/records";
 import {
   allianceNames,
   breakdownOf,
   outcomeOf,
   outcomeText,
-  scoreMatch,
-  type Columns,
-  type RankingPoints,
+  sheetText,
 } from "@toolbox/rules/scoring";
-import type { Season } from "@toolbox/rules/season";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors } from "../../colors";
@@ -17,32 +14,27 @@ import { Card, Row } from "../../components/Card";
 import { Dialog } from "../../components/Dialog";
 import { Txt } from "../../components/Txt";
 import { sendText } from "../../device/sendText";
+import { readForm } from "../sheetForm";
+import type { SheetDraft } from "../sheetDraft";
+import { useSheet } from "../useSheetDraft";
 
-type Props = {
-  season: Season;
-  columns: Columns;
-  ranking: Record<Alliance, RankingPoints> | undefined;
-  text: string;
-  onClose(): void;
-};
+type Props = { draft: SheetDraft; onClose(): void };
 
-export function Breakdown({
-  season,
-  columns,
-  ranking,
-  text,
-  onClose,
-}: Props): ReactNode {
+export function Breakdown({ draft, onClose }: Props): ReactNode {
+  const { season, saved } = draft;
+  const { columns, score, ranking, form } = useSheet(draft, (sheet) => sheet);
+  const unnamed = { ...form, redTeams: [], blueTeams: [] };
+  const text = sheetText(season, {
+    ...((saved && readForm(form, []).details) ?? unnamed),
+    ...columns,
+  });
   const [sent, setSent] = useState<string>();
   const lines = [
     { label: "", ...allianceNames },
     ...breakdownOf(season, columns),
   ];
   return (
-    <Dialog
-      title={outcomeText(outcomeOf(scoreMatch(season, columns)))}
-      onClose={onClose}
-    >
+    <Dialog title={outcomeText(outcomeOf(score))} onClose={onClose}>
       <Card style={styles.card}>
         {lines.map(({ label, red, blue }) => (
           <View

@@ -6,7 +6,7 @@ import { IconButton } from "../../components/Button";
 import { Txt } from "../../components/Txt";
 import { useRecord, useSeason } from "../../workspace/hooks";
 import { totalsText } from "../totalsText";
-import { useSheetDraft } from "../useSheetDraft";
+import { useSheet, useSheetDraft } from "../useSheetDraft";
 import { SheetEditor } from "./SheetEditor";
 
 export function Calculator(): ReactNode {
@@ -14,12 +14,15 @@ export function Calculator(): ReactNode {
   const draft = useSheetDraft(season);
   const [lastId, setLastId] = useState<string>();
   const last = useRecord("score-sheets", lastId);
-  const justSaved =
-    last && !last.deleted && last.seasonId === season.id && !draft.canUndo;
+  // The notice goes at the first tap on the next sheet.
+  const justSaved = useSheet(draft, ({ canUndo }) =>
+    last && !last.deleted && last.seasonId === season.id && !canUndo
+      ? last
+      : undefined,
+  );
   return (
     <SheetEditor
       title="Calculator"
-      season={season}
       draft={draft}
       right={
         <IconButton
@@ -31,7 +34,7 @@ export function Calculator(): ReactNode {
       notice={
         justSaved && (
           <Txt role="alert" center color={colors.good}>
-            {sheetTitle(last)} saved, {totalsText(season, last)}
+            {sheetTitle(justSaved)} saved, {totalsText(season, justSaved)}
           </Txt>
         )
       }

@@ -1,14 +1,5 @@
 import { alliances, type Alliance } from "@toolbox/rules/records";
-import {
-  allianceNames,
-  maxOf,
-  optionsOf,
-  sectionNames,
-  worthOf,
-  type Columns,
-  type Counts,
-  type SheetRow,
-} from "@toolbox/rules/scoring";
+import { allianceNames, worthOf, type SheetRow } from "@toolbox/rules/scoring";
 import type { ScoringElement } from "@toolbox/rules/season";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -16,24 +7,16 @@ import { colors } from "../../colors";
 import { Touchable } from "../../components/Touchable";
 import { Txt } from "../../components/Txt";
 import { useTextScale } from "../../device/textScale";
-import { Cell, Counter, Key } from "./controls";
-
-export type Target = { alliance: Alliance; element: ScoringElement };
-export type RowActions = {
-  columns: Columns;
-  onSet(alliance: Alliance, values: Counts): void;
-  onEnter(target: Target): void;
-  onHelp(element: ScoringElement): void;
-};
-type ElementProps = RowActions & { element: ScoringElement };
-
-function spokenName(
-  alliance: Alliance,
-  { period, label }: ScoringElement,
-  name = label,
-): string {
-  return `${allianceNames[alliance]} ${sectionNames[period]} ${name}`;
-}
+import { useSheet } from "../useSheetDraft";
+import { Cell, Key } from "./controls";
+import {
+  Choice,
+  ElementCounter,
+  spokenName,
+  Toggle,
+  type ElementProps,
+  type RowActions,
+} from "./elementControls";
 
 /** Red, the name and its points, blue. With large text the name moves above the controls. */
 function Line({
@@ -77,41 +60,21 @@ function Line({
 }
 
 function Single(props: ElementProps): ReactNode {
-  const { element, columns, onSet, onEnter } = props;
+  const { draft, element } = props;
   function side(alliance: Alliance): ReactNode {
-    const value = columns[alliance][element.key] ?? 0;
     const shared = { alliance, spoken: spokenName(alliance, element) };
-    const set = (next: number): void =>
-      onSet(alliance, { [element.key]: next });
-    const enter = (): void => onEnter({ alliance, element });
     if (element.kind === "count")
-      return (
-        <Counter
-          {...shared}
-          value={value}
-          max={maxOf(element)}
-          onChange={set}
-          onEnter={enter}
-        />
-      );
-    const option = optionsOf(element)[value];
+      return <ElementCounter {...props} {...shared} />;
     return (
       <Cell narrow={element.exclusive}>
-        {option === undefined ? (
-          <Key
-            {...shared}
-            label={allianceNames[alliance]}
-            on={value > 0}
-            onPress={() => set(1 - value)}
-          />
+        {element.kind === "choice" ? (
+          <Choice {...props} alliance={alliance} />
         ) : (
-          <Key
-            alliance={alliance}
-            role="button"
-            spoken={`${shared.spoken}: ${option}, choose`}
-            label={option}
-            on={value > 0}
-            onPress={enter}
+          <Toggle
+            {...shared}
+            draft={draft}
+            elements={[element]}
+            label={allianceNames[alliance]}
           />
         )}
       </Cell>
@@ -122,9 +85,10 @@ function Single(props: ElementProps): ReactNode {
 
 /** A count that one alliance holds: an owner key on each side of one counter. */
 function Owned(props: ElementProps): ReactNode {
-  const { element, columns, onSet, onEnter } = props;
-  const owner = alliances.find((alliance) => columns[alliance][element.key]);
-  const value = owner ? (columns[owner][element.key] ?? 0) : 0;
+  const { draft, element, onEnter } = props;
+  const owner = useSheet(draft, ({ columns }) =>
+    alliances.find((alliance) => columns[alliance][element.key]),
+  );
   const side = (alliance: Alliance): ReactNode => (
     <Cell narrow>
       <Key
@@ -134,8 +98,11 @@ function Owned(props: ElementProps): ReactNode {
         on={owner === alliance}
         onPress={() =>
           owner
-            ? onSet(alliance, {
-                [element.key]: owner === alliance ? 0 : value,
+            ? draft.set(alliance, {
+                [element.key]:
+                  owner === alliance
+                    ? 0
+                    : (draft.read().columns[owner][element.key] ?? 0),
               })
             : onEnter({ alliance, element })
         }
@@ -143,14 +110,7 @@ function Owned(props: ElementProps): ReactNode {
     </Cell>
   );
   const counter = (
-    <Counter
-      alliance={owner}
-      spoken={element.label}
-      value={value}
-      max={maxOf(element)}
-      onChange={(next) => owner && onSet(owner, { [element.key]: next })}
-      onEnter={() => owner && onEnter({ alliance: owner, element })}
-    />
+    <ElementCounter {...props} alliance={owner} spoken={element.label} />
   );
   return <Line {...props} side={side} middle={counter} />;
 }
@@ -162,24 +122,16 @@ function Pair({ row, ...props }: ElementProps & { row: SheetRow }): ReactNode {
       label: string,
       name: string,
       elements: ScoringElement[],
-    ): ReactNode => {
-      const on = elements.every(
-        (element) => props.columns[alliance][element.key],
-      );
-      const values = Object.fromEntries(
-        elements.map((element) => [element.key, on ? 0 : 1]),
-      );
-      return (
-        <Key
-          key={label}
-          alliance={alliance}
-          label={label}
-          spoken={spokenName(alliance, props.element, name)}
-          on={on}
-          onPress={() => props.onSet(alliance, values)}
-        />
-      );
-    };
+    ): ReactNode => (
+      <Toggle
+        key={label}
+        draft={props.draft}
+        elements={elements}
+        alliance={alliance}
+        label={label}
+        spoken={spokenName(alliance, props.element, name)}
+      />
+    );
     return (
       <Cell>
         {row.elements.map((element, index) =>

@@ -1,7 +1,6 @@
 import { stationLabel } from "@toolbox/rules/lineup";
 import { alliances, levelOptions } from "@toolbox/rules/records";
 import { sheetNotes, sheetTitle } from "@toolbox/rules/scoring";
-import type { Season } from "@toolbox/rules/season";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
@@ -14,13 +13,12 @@ import { Field } from "../../components/Field";
 import { ErrorText, Txt } from "../../components/Txt";
 import { useRecords } from "../../workspace/hooks";
 import { numberOf, readForm, teamsOf } from "../sheetForm";
-import type { SheetDraft } from "../useSheetDraft";
+import type { SheetDraft } from "../sheetDraft";
+import { useSheet } from "../useSheetDraft";
 import { totalsText } from "../totalsText";
 
 type Props = {
-  season: Season;
   draft: SheetDraft;
-  sheetId?: string;
   onSaved(id: string): void;
   onClose(): void;
 };
@@ -30,14 +28,9 @@ const modes = [
   { value: "match", label: "Match" },
 ] as const;
 
-export function SaveDialog({
-  season,
-  draft,
-  sheetId,
-  onSaved,
-  onClose,
-}: Props): ReactNode {
-  const { form, setForm, competition, columns } = draft;
+export function SaveDialog({ draft, onSaved, onClose }: Props): ReactNode {
+  const { season, saved, competition, setForm } = draft;
+  const { form, columns } = useSheet(draft, (sheet) => sheet);
   const [tried, setTried] = useState(false);
   const [saving, setSaving] = useState(false);
   const [unfolded, setUnfolded] = useState(Boolean(form.teams ?? form.note));
@@ -55,7 +48,7 @@ export function SaveDialog({
       !saving &&
       form.mode === "match" &&
       sheet.mode === "match" &&
-      sheet.id !== sheetId &&
+      sheet.id !== saved?.id &&
       sheet.seasonId === season.id &&
       sheet.competitionId === competition?.id &&
       sheet.level === form.level &&
@@ -161,7 +154,7 @@ export function SaveDialog({
       </ErrorText>
       <Button
         variant="accent"
-        label={twin && !sheetId ? "Save a second sheet" : "Save sheet"}
+        label={twin && !saved ? "Save a second sheet" : "Save sheet"}
         onPress={save}
       />
       <Button variant="plain" label="Keep scoring" onPress={onClose} />

@@ -8,13 +8,14 @@ import { goBack, NotFound, Screen } from "../../components/Screen";
 import { ErrorText } from "../../components/Txt";
 import { useAction } from "../../components/useAction";
 import { useRecord, useSeason, useWorkspace } from "../../workspace/hooks";
-import { useSheetDraft } from "../useSheetDraft";
+import { useSheet, useSheetDraft } from "../useSheetDraft";
 import { SheetEditor } from "./SheetEditor";
 
 function OpenSheet({ sheet }: { sheet: ScoreSheet }): ReactNode {
   const { engine } = useWorkspace();
   const season = useSeason(sheet.seasonId);
   const draft = useSheetDraft(season, sheet);
+  const edited = useSheet(draft, (now) => now.edited);
   const removal = useAction();
   if (sheet.deleted)
     return (
@@ -32,9 +33,7 @@ function OpenSheet({ sheet }: { sheet: ScoreSheet }): ReactNode {
   return (
     <SheetEditor
       title={sheetTitle(sheet)}
-      season={season}
       draft={draft}
-      saved={sheet}
       right={
         <IconButton
           icon="delete"
@@ -47,7 +46,7 @@ function OpenSheet({ sheet }: { sheet: ScoreSheet }): ReactNode {
       notice={
         <>
           <ErrorText>{removal.error}</ErrorText>
-          {draft.edited && (
+          {edited && (
             <Button
               variant="plain"
               label="Discard unsaved changes"

@@ -4,69 +4,73 @@ import {
   nearestBonus,
   outcomeOf,
   outcomeText,
-  scoreMatch,
-  type Columns,
-  type RankingPoints,
 } from "@toolbox/rules/scoring";
-import type { Season } from "@toolbox/rules/season";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, radius } from "../../colors";
 import { Touchable } from "../../components/Touchable";
 import { Txt } from "../../components/Txt";
 import { useTextScale } from "../../device/textScale";
+import type { SheetDraft } from "../sheetDraft";
+import { useSheet } from "../useSheetDraft";
 
-type Props = {
-  season: Season;
-  columns: Columns;
-  ranking: Record<Alliance, RankingPoints> | undefined;
-  onOpen(): void;
-};
+const capped = { maxFontSizeMultiplier: 1.2 };
+
+const Side = memo(function Side({
+  draft,
+  alliance,
+}: {
+  draft: SheetDraft;
+  alliance: Alliance;
+}): ReactNode {
+  const roomy = useTextScale() <= 1.2;
+  const total = useSheet(draft, ({ score }) => score[alliance].total);
+  const points = useSheet(draft, ({ ranking }) => ranking?.[alliance].total);
+  const hint = useSheet(draft, ({ ranking }) =>
+    ranking?.[alliance].bonuses.length
+      ? (nearestBonus(ranking[alliance])?.text ?? "Every bonus earned")
+      : undefined,
+  );
+  return (
+    <View style={[styles.side, { backgroundColor: colors[alliance].deep }]}>
+      <View style={styles.top}>
+        <View>
+          <Txt {...capped} kind="label">
+            {allianceNames[alliance]}
+          </Txt>
+          {points !== undefined && (
+            <Txt {...capped} kind="badge">{`${points} RP`}</Txt>
+          )}
+        </View>
+        <Txt
+          {...capped}
+          kind="count"
+          testID={`${alliance}-total`}
+          color={colors.text.white}
+          style={styles.total}
+        >
+          {total}
+        </Txt>
+      </View>
+      {roomy && hint !== undefined && (
+        <Txt kind="badge" style={styles.hint}>
+          {hint}
+        </Txt>
+      )}
+    </View>
+  );
+});
 
 /** Both totals, pinned. It grows little with large text, which the breakdown shows in full. */
 export function Scoreboard({
-  season,
-  columns,
-  ranking,
+  draft,
   onOpen,
-}: Props): ReactNode {
-  const roomy = useTextScale() <= 1.2;
-  const score = scoreMatch(season, columns);
+}: {
+  draft: SheetDraft;
+  onOpen(): void;
+}): ReactNode {
+  const score = useSheet(draft, (sheet) => sheet.score);
   const result = outcomeText(outcomeOf(score));
-  const capped = { maxFontSizeMultiplier: 1.2 };
-  function side(alliance: Alliance): ReactNode {
-    const points = ranking?.[alliance];
-    return (
-      <View style={[styles.side, { backgroundColor: colors[alliance].deep }]}>
-        <View style={styles.top}>
-          <View>
-            <Txt {...capped} kind="label">
-              {allianceNames[alliance]}
-            </Txt>
-            {points && (
-              <Txt {...capped} kind="badge">
-                {points.total} RP
-              </Txt>
-            )}
-          </View>
-          <Txt
-            {...capped}
-            kind="count"
-            testID={`${alliance}-total`}
-            color={colors.text.white}
-            style={styles.total}
-          >
-            {score[alliance].total}
-          </Txt>
-        </View>
-        {roomy && points && points.bonuses.length > 0 && (
-          <Txt kind="badge" style={styles.hint}>
-            {nearestBonus(points)?.text ?? "Every bonus earned"}
-          </Txt>
-        )}
-      </View>
-    );
-  }
   return (
     <Touchable
       aria-label={`Red ${score.red.total}, Blue ${score.blue.total}. ${result}. Show the breakdown`}
@@ -74,7 +78,7 @@ export function Scoreboard({
       onPress={onOpen}
       style={styles.board}
     >
-      {side("red")}
+      <Side draft={draft} alliance="red" />
       <View style={styles.middle}>
         <Txt {...capped} kind="badge" center>
           {result}
@@ -83,7 +87,7 @@ export function Scoreboard({
           Details
         </Txt>
       </View>
-      {side("blue")}
+      <Side draft={draft} alliance="blue" />
     </Touchable>
   );
 }

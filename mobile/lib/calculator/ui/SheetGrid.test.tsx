@@ -1,26 +1,15 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
-import { emptyColumns, setCounts } from "@toolbox/rules/scoring";
 import { shippedSeasons } from "@toolbox/rules/season";
-import { useState } from "react";
+import { keptStore } from "../../storage/keptStore";
+import { openSheetDraft } from "../sheetDraft";
 import { SheetGrid } from "./SheetGrid";
 
 const season = shippedSeasons().find(({ id }) => id === "decode-2025")!;
 
-function Sheet() {
-  const [columns, setColumns] = useState(emptyColumns);
-  return (
-    <SheetGrid
-      season={season}
-      columns={columns}
-      onSet={(alliance, values) =>
-        setColumns(setCounts(season, columns, alliance, values))
-      }
-    />
-  );
-}
-
-test("a counter takes a digit in two taps and stops at its max", () => {
-  render(<Sheet />);
+test("a counter takes a digit in two taps and stops at its max", async () => {
+  const store = keptStore("sheet", {});
+  await store.ready;
+  render(<SheetGrid draft={openSheetDraft(store, {}, { season })} />);
   expect(
     screen.getByLabelText("Red Autonomous Pattern: remove one"),
   ).toBeDisabled();

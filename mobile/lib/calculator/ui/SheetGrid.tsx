@@ -1,14 +1,13 @@
-import { alliances } from "@toolbox/rules/records";
+import type { Alliance } from "@toolbox/rules/records";
 import {
   allianceNames,
   pointsFor,
-  scoreMatch,
   sectionNames,
   sheetLayout,
   worthOf,
   type SheetDrawer,
 } from "@toolbox/rules/scoring";
-import type { ScoringElement, Season } from "@toolbox/rules/season";
+import type { ScoringElement, Section } from "@toolbox/rules/season";
 import { Fragment, useMemo, useState, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { colors, widths } from "../../colors";
@@ -17,7 +16,10 @@ import { Dialog } from "../../components/Dialog";
 import { Icon } from "../../components/Icon";
 import { Touchable } from "../../components/Touchable";
 import { Txt } from "../../components/Txt";
-import { ElementRow, type RowActions, type Target } from "./ElementRow";
+import type { Sheet, SheetDraft } from "../sheetDraft";
+import { useSheet } from "../useSheetDraft";
+import type { RowActions, Target } from "./elementControls";
+import { ElementRow } from "./ElementRow";
 import { ValuePad } from "./ValuePad";
 
 function Drawer({
@@ -25,15 +27,18 @@ function Drawer({
   ...actions
 }: RowActions & { drawer: SheetDrawer }): ReactNode {
   const [open, setOpen] = useState(false);
-  const [red, blue] = alliances.map((alliance) =>
-    drawer.rows
-      .flatMap(({ elements }) => elements)
-      .reduce(
-        (sum, element) =>
-          sum + pointsFor(element, actions.columns[alliance][element.key] ?? 0),
-        0,
-      ),
-  );
+  const pointsOf =
+    (alliance: Alliance) =>
+    ({ columns }: Sheet): number =>
+      drawer.rows
+        .flatMap(({ elements }) => elements)
+        .reduce(
+          (sum, element) =>
+            sum + pointsFor(element, columns[alliance][element.key] ?? 0),
+          0,
+        );
+  const red = useSheet(actions.draft, pointsOf("red"));
+  const blue = useSheet(actions.draft, pointsOf("blue"));
   return (
     <>
       <Touchable
@@ -63,17 +68,34 @@ function Drawer({
   );
 }
 
+function Subtotal({
+  draft,
+  alliance,
+  section,
+}: {
+  draft: SheetDraft;
+  alliance: Alliance;
+  section: Section;
+}): ReactNode {
+  const points = useSheet(draft, ({ score }) =>
+    section === "penalty"
+      ? `gives ${score[alliance].given}`
+      : score[alliance][section],
+  );
+  return (
+    <Txt kind="badge" center color={colors[alliance].light} style={styles.side}>
+      {`${allianceNames[alliance]} ${points}`}
+    </Txt>
+  );
+}
+
 /** Every element of the season, red at the left and blue at the right. */
-export function SheetGrid({
-  season,
-  columns,
-  onSet,
-}: Pick<RowActions, "columns" | "onSet"> & { season: Season }): ReactNode {
+export function SheetGrid({ draft }: { draft: SheetDraft }): ReactNode {
+  const { season } = draft;
   const layout = useMemo(() => sheetLayout(season), [season]);
   const [target, onEnter] = useState<Target>();
   const [explained, onHelp] = useState<ScoringElement>();
-  const actions = { columns, onSet, onEnter, onHelp };
-  const score = scoreMatch(season, columns);
+  const actions = { draft, onEnter, onHelp };
   return (
     <>
       <ScrollView
@@ -81,53 +103,37 @@ export function SheetGrid({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.grid}
       >
-        {layout.map(({ section, rows, drawers }) => {
-          const [red, blue] = alliances.map((alliance) => (
-            <Txt
-              key={alliance}
-              kind="badge"
-              center
-              color={colors[alliance].light}
-              style={styles.side}
-            >
-              {allianceNames[alliance]}{" "}
-              {section === "penalty"
-                ? `gives ${score[alliance].given}`
-                : score[alliance][section]}
-            </Txt>
-          ));
-          return (
-            <Fragment key={section}>
-              <View style={[styles.spread, styles.heading]}>
-                {red}
-                <Txt kind="badge" role="heading" color={colors.accent.rest}>
-                  {sectionNames[section]}
+        {layout.map(({ section, rows, drawers }) => (
+          <Fragment key={section}>
+            <View style={[styles.spread, styles.heading]}>
+              <Subtotal draft={draft} alliance="red" section={section} />
+              <Txt kind="badge" role="heading" color={colors.accent.rest}>
+                {sectionNames[section]}
+              </Txt>
+              <Subtotal draft={draft} alliance="blue" section={section} />
+            </View>
+            {rows.map((row) => (
+              <ElementRow key={row.elements[0]?.key} row={row} {...actions} />
+            ))}
+            {season.combos
+              .filter(({ period }) => period === section)
+              .map(({ key, label, points }) => (
+                <Txt key={key} center>
+                  {label}: {points} more
                 </Txt>
-                {blue}
-              </View>
-              {rows.map((row) => (
-                <ElementRow key={row.elements[0]?.key} row={row} {...actions} />
               ))}
-              {season.combos
-                .filter(({ period }) => period === section)
-                .map(({ key, label, points }) => (
-                  <Txt key={key} center>
-                    {label}: {points} more
-                  </Txt>
-                ))}
-              {drawers.map((drawer) => (
-                <Drawer key={drawer.label} drawer={drawer} {...actions} />
-              ))}
-            </Fragment>
-          );
-        })}
+            {drawers.map((drawer) => (
+              <Drawer key={drawer.label} drawer={drawer} {...actions} />
+            ))}
+          </Fragment>
+        ))}
       </ScrollView>
       {target && (
         <ValuePad
           {...target}
-          value={columns[target.alliance][target.element.key] ?? 0}
+          value={draft.read().columns[target.alliance][target.element.key] ?? 0}
           onPick={(value) => {
-            onSet(target.alliance, { [target.element.key]: value });
+            draft.set(target.alliance, { [target.element.key]: value });
             onEnter(undefined);
           }}
           onClose={() => onEnter(undefined)}

@@ -1,5 +1,5 @@
 import type { Alliance } from "@toolbox/rules/records";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, radius, touchSize, type Shades } from "../../colors";
 import { Icon } from "../../components/Icon";
@@ -70,24 +70,26 @@ type CounterProps = {
   spoken: string;
   value: number;
   max: number;
-  onChange(value: number): void;
+  onStep(by: 1 | -1): void;
   onEnter(): void;
 };
 
-export function Counter({
+const Step = memo(function Step({
   alliance,
   spoken,
-  value,
-  max,
-  onChange,
-  onEnter,
-}: CounterProps): ReactNode {
-  const step = (by: 1 | -1, allowed: boolean): ReactNode => (
+  onStep,
+  by,
+  allowed,
+}: Pick<CounterProps, "alliance" | "spoken" | "onStep"> & {
+  by: 1 | -1;
+  allowed: boolean;
+}): ReactNode {
+  return (
     <Touchable
       aria-label={`${spoken}: ${by > 0 ? "add" : "remove"} one`}
       disabled={!alliance || !allowed}
       shades={colors.surface}
-      onPress={() => onChange(value + by)}
+      onPress={() => onStep(by)}
       style={styles.key}
     >
       <Icon
@@ -98,9 +100,18 @@ export function Counter({
       />
     </Touchable>
   );
+});
+
+export function Counter({
+  value,
+  max,
+  onEnter,
+  ...step
+}: CounterProps): ReactNode {
+  const { alliance, spoken } = step;
   return (
     <Cell>
-      {step(-1, value > 0)}
+      <Step {...step} by={-1} allowed={value > 0} />
       <Touchable
         aria-label={`${spoken}: ${value}, enter a number`}
         disabled={!alliance}
@@ -116,7 +127,7 @@ export function Counter({
           {value}
         </Txt>
       </Touchable>
-      {step(1, value < max)}
+      <Step {...step} by={1} allowed={value < max} />
     </Cell>
   );
 }

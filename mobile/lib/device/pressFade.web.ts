@@ -1,5 +1,0 @@
-export const pressFade = {
-  transitionProperty: "background-color",
-  transitionDuration: "100ms",
-  userSelect: "none",
-};

@@ -1,15 +1,18 @@
 import { periodNames, periods, periodStarts } from "@toolbox/rules/clock";
 import type { MatchEvent } from "@toolbox/rules/records";
 import type { Season } from "@toolbox/rules/season";
-import { entryStats, type Observed } from "@toolbox/rules/stats";
-import type { ReactNode } from "react";
+import { stopsOf, type Observed } from "@toolbox/rules/stats";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import Svg, { Line, Rect } from "react-native-svg";
+import Svg, { Path } from "react-native-svg";
 import { colors, radius } from "../colors";
 import { Txt } from "./Txt";
 
 /** Room at each end, in percent, so that a mark at the buzzer is drawn whole. */
 const margin = 1;
+const markWidth = 0.9;
+
+const Shape = memo(Path);
 
 type Props = {
   season: Season;
@@ -33,12 +36,28 @@ export function Timeline({
   const across = (t: number): number =>
     margin +
     ((100 - 2 * margin) * Math.min(Math.max(t, 0), starts.end)) / starts.end;
-  const band = (from: number, to: number) => ({
-    x: `${across(from)}%`,
-    width: `${across(to) - across(from)}%`,
-  });
-  const upright = (t: number) => ({ x1: `${across(t)}%`, x2: `${across(t)}%` });
+  const band = (from: number, to: number): string =>
+    `M${across(from)} 0H${across(to)}V${height}H${across(from)}Z`;
+  const upright = (
+    t: number,
+    width: number,
+    top: number,
+    bottom: number,
+  ): string => `M${across(t) - width / 2} ${top}h${width}V${bottom}h${-width}Z`;
   const events = entry.noShow ? [] : entry.events;
+  // One path a colour: a view for each event would make every tap cost more than the last.
+  const marks = new Map<string, string>();
+  for (const { t, key, count } of events) {
+    const action = season.actions.find((known) => known.key === key);
+    const fullness = Math.min(1, count / (action?.maxCount ?? 1));
+    const color = colors.zone[action?.color ?? "purple"];
+    const top = (height - 3) * (1 - 0.9 * fullness);
+    marks.set(
+      color,
+      (marks.get(color) ?? "") + upright(t, markWidth, top, height - 3),
+    );
+  }
+  const stops = stopsOf(season, entry).map(({ from, to }) => band(from, to));
   return (
     <View>
       <View
@@ -46,55 +65,36 @@ export function Timeline({
         role="img"
         aria-label={`Timeline of ${events.length} ${events.length === 1 ? "event" : "events"}`}
       >
-        <Svg width="100%" height={height}>
-          <Rect
-            {...band(0, starts.end)}
-            height={height}
+        <Svg
+          width="100%"
+          height={height}
+          viewBox={`0 0 100 ${height}`}
+          preserveAspectRatio="none"
+        >
+          <Shape
+            d={band(0, starts.end)}
             fill={colors.neutral.rest}
             opacity={0.45}
           />
-          <Rect
-            {...band(starts.transition, starts.teleop)}
-            height={height}
+          <Shape
+            d={band(starts.transition, starts.teleop)}
             fill={colors.page}
           />
-          <Rect
-            {...band(starts.endgame, starts.end)}
-            height={height}
+          <Shape
+            d={band(starts.endgame, starts.end)}
             fill={colors.accent.rest}
             opacity={0.12}
           />
-          {entryStats(season, entry).stops.map(({ from, to }) => (
-            <Rect
-              key={from}
-              {...band(from, to)}
-              height={height}
-              fill={colors.danger.rest}
-              opacity={0.4}
-            />
+          {stops.length > 0 && (
+            <Shape d={stops.join("")} fill={colors.danger.rest} opacity={0.4} />
+          )}
+          {[...marks].map(([color, path]) => (
+            <Shape key={color} d={path} fill={color} />
           ))}
-          {events.map((event, index) => {
-            const action = season.actions.find(({ key }) => key === event.key);
-            const fullness = Math.min(1, event.count / (action?.maxCount ?? 1));
-            return (
-              <Line
-                key={index}
-                {...upright(event.t)}
-                y1={height - 4}
-                y2={(height - 4) * (1 - 0.85 * fullness)}
-                stroke={colors.zone[action?.color ?? "purple"]}
-                strokeWidth={3}
-                strokeLinecap="round"
-              />
-            );
-          })}
           {cursor !== undefined && (
-            <Line
-              {...upright(cursor)}
-              y1={0}
-              y2={height}
-              stroke={colors.text.white}
-              strokeWidth={2}
+            <Shape
+              d={upright(cursor, 0.6, 0, height)}
+              fill={colors.text.white}
             />
           )}
         </Svg>

@@ -2,6 +2,7 @@ import { halfOf } from "../clock";
 import type { MatchEvent } from "../records";
 import { maxOf, tally, type Counts } from "../scoring";
 import type { Season } from "../season";
+import { indexOf } from "../season/byKey";
 
 /**
  * One robot's events as a calculator column. An event's key names a scouting action or, for a
@@ -11,24 +12,22 @@ export function countsFromEvents(
   season: Season,
   events: readonly MatchEvent[],
 ): Counts {
+  const { actions, elements } = indexOf(season);
   const counts: Record<string, number> = {};
   const carried = events
     .filter(
       ({ key, period }) =>
-        halfOf(period) === "auto" &&
-        season.actions.some(
-          (action) => action.key === key && action.countsAs?.carriesOver,
-        ),
+        halfOf(period) === "auto" && actions.get(key)?.countsAs?.carriesOver,
     )
     .map((event) => ({ ...event, period: "teleop" as const }));
   for (const event of [...carried, ...events]) {
-    const action = season.actions.find(({ key }) => key === event.key);
+    const action = actions.get(event.key);
     const targets = action
       ? (action.countsAs?.[halfOf(event.period)] ?? [])
       : [event.key];
     let left = event.count;
     for (const target of targets) {
-      const element = season.elements.find(({ key }) => key === target);
+      const element = elements.get(target);
       if (!element) continue;
       const held = counts[target] ?? 0;
       if (element.kind === "choice") {
@@ -61,8 +60,9 @@ export function eventProblems(
   season: Season,
   events: readonly MatchEvent[],
 ): string[] {
+  const { actions, elements } = indexOf(season);
   return events.flatMap((event, index) => {
-    const action = season.actions.find(({ key }) => key === event.key);
+    const action = actions.get(event.key);
     if (action) {
       return event.count > action.maxCount
         ? [
@@ -70,7 +70,7 @@ export function eventProblems(
           ]
         : [];
     }
-    return season.elements.some(({ key }) => key === event.key)
+    return elements.has(event.key)
       ? []
       : [`events.${index}.key: ${season.name} has no action "${event.key}".`];
   });

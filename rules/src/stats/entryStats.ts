@@ -2,7 +2,8 @@ import { halfOf, periodStarts, type Half } from "../clock";
 import type { MatchEvent } from "../records";
 import { tally } from "../scoring";
 import { countsFromEvents } from "../scouting/estimate";
-import type { ScoutingAction, Season } from "../season";
+import type { Season } from "../season";
+import { indexOf } from "../season/byKey";
 
 /** A saved entry, or a match that is still being scouted. */
 export type Observed = {
@@ -28,7 +29,6 @@ export type EntryStats = {
   accuracy?: number;
   /** Mean seconds from one volley to the next. Absent without two volleys in one half. */
   secondsBetweenVolleys?: number;
-  stops: Span[];
   secondsStopped: number;
   pointsGivenAway: number;
 };
@@ -56,11 +56,16 @@ function volleyGaps(attempts: readonly MatchEvent[]): number[] {
 }
 
 /** A robot that never moves again is stopped until the match ends. */
-function stopSpans(
-  events: readonly MatchEvent[],
-  roleOf: (event: MatchEvent) => ScoutingAction["role"],
-  end: number,
-): Span[] {
+export function stopsOf(season: Season, entry: Observed): Span[] {
+  if (entry.noShow) return [];
+  const roleOf = ({ key }: MatchEvent) =>
+    indexOf(season).actions.get(key)?.role;
+  const events = entry.events
+    .filter(
+      (event) => roleOf(event) === "stopped" || roleOf(event) === "resumed",
+    )
+    .sort((a, b) => a.t - b.t);
+  const end = Math.min(entry.endedAt ?? Infinity, periodStarts(season).end);
   const spans: Span[] = [];
   let from: number | undefined;
   for (const event of events) {
@@ -78,8 +83,7 @@ function workOut(season: Season, entry: Observed): EntryStats {
   const events = entry.noShow
     ? []
     : [...entry.events].sort((a, b) => a.t - b.t);
-  const actions = new Map(season.actions.map((action) => [action.key, action]));
-  const roleOf = ({ key }: MatchEvent) => actions.get(key)?.role;
+  const { actions } = indexOf(season);
 
   const countsIn: EntryStats["countsIn"] = { auto: {}, teleop: {} };
   const worth = { auto: 0, teleop: 0 };
@@ -100,8 +104,7 @@ function workOut(season: Season, entry: Observed): EntryStats {
 
   const score = tally(season, countsFromEvents(season, events));
   const rest = tally(season, countsFromEvents(season, atFaceValue));
-  const { end } = periodStarts(season);
-  const stops = stopSpans(events, roleOf, Math.min(entry.endedAt ?? end, end));
+  const stops = stopsOf(season, entry);
   const tried = launched.made + launched.missed;
   return {
     estimatedScore: score.own,
@@ -115,7 +118,6 @@ function workOut(season: Season, entry: Observed): EntryStats {
     ...launched,
     accuracy: tried === 0 ? undefined : launched.made / tried,
     secondsBetweenVolleys: mean(volleyGaps(attempts)),
-    stops,
     secondsStopped: stops.reduce((sum, { from, to }) => sum + to - from, 0),
     pointsGivenAway: score.given,
   };

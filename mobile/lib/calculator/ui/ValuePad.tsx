@@ -11,7 +11,7 @@ import { Button } from "../../components/Button";
 import { Dialog } from "../../components/Dialog";
 import { Field } from "../../components/Field";
 import { numberOf } from "../sheetForm";
-import type { Target } from "./ElementRow";
+import type { Target } from "./elementControls";
 
 type Props = Target & {
   value: number;

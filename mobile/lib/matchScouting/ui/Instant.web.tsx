@@ -1,13 +1,8 @@
 import type { ReactNode } from "react";
-import { Pressable, type ViewStyle } from "react-native";
+import { StyleSheet, View, type ViewStyle } from "react-native";
 import type { InstantProps } from "./instantProps";
 
 export { View as TouchRoot } from "react-native";
-
-const noBrowserGestures = {
-  touchAction: "none",
-  userSelect: "none",
-} as ViewStyle;
 
 /** A button that fires on touch. Each finger has its own pointer events. */
 export function Instant({
@@ -17,8 +12,13 @@ export function Instant({
   style,
   children,
 }: InstantProps): ReactNode {
+  const web = {
+    // A keyboard or screen reader clicks without a pointer, so with no click count.
+    onClick: ({ detail }: MouseEvent) => detail === 0 && onTap(),
+  };
   return (
-    <Pressable
+    <View
+      {...web}
       role="button"
       aria-label={label}
       onPointerDown={({ nativeEvent }) => {
@@ -27,14 +27,20 @@ export function Instant({
         onTap();
       }}
       onPointerUp={() => onHeldChange(false)}
+      // The touch has counted, so the browser needn't play it again as mouse events.
+      onTouchEnd={(event) => event.preventDefault()}
       onPointerLeave={() => onHeldChange(false)}
-      onPress={({ nativeEvent }) => {
-        // A keyboard or screen reader presses without a pointer, so with no click count.
-        if ("detail" in nativeEvent && nativeEvent.detail === 0) onTap();
-      }}
-      style={[style, noBrowserGestures]}
+      style={[style, styles.noBrowserGestures]}
     >
       {children}
-    </Pressable>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  noBrowserGestures: {
+    cursor: "pointer",
+    touchAction: "none",
+    userSelect: "none",
+  } as ViewStyle,
+});

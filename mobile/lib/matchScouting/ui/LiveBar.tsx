@@ -3,35 +3,37 @@ import {
   formatClock,
   periodAt,
   periodNames,
-  periodStarts,
 } from "@toolbox/rules/clock";
-import { isRunOver, runElapsed, type Run } from "@toolbox/rules/scouting";
+import { isRunOver, runElapsed } from "@toolbox/rules/scouting";
 import type { Season } from "@toolbox/rules/season";
-import type { Observed } from "@toolbox/rules/stats";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
 import { colors } from "../../colors";
 import { IconButton } from "../../components/Button";
 import { Badge } from "../../components/Card";
-import { Timeline } from "../../components/Timeline";
 import { Touchable } from "../../components/Touchable";
 import { Txt } from "../../components/Txt";
-import { formTitle, type Draft } from "../store";
-import { useMoment } from "../useMoment";
+import type { EntryForm } from "../form";
+import type { LiveRun, Moment } from "../liveRun";
+import { formTitle } from "../store";
 
-type ClockProps = { season: Season; run: Run };
-
-export function phaseName(season: Season, run: Run, now: number): string {
+export function phaseName(season: Season, { run, now }: Moment): string {
   if (run.startedAt === undefined) return "Ready";
   return isRunOver(season, run, now)
     ? "Match over"
     : periodNames[periodAt(season, runElapsed(run, now))];
 }
 
-export function LiveClock({ season, run }: ClockProps): ReactNode {
-  const text = useMoment(
-    (now) =>
-      `${phaseName(season, run, now)} · ${formatClock(fieldClockAt(season, runElapsed(run, now)))}`,
+export function LiveClock({
+  live: { season, moment },
+}: {
+  live: LiveRun;
+}): ReactNode {
+  const text = useStore(
+    moment,
+    (at) =>
+      `${phaseName(season, at)} · ${formatClock(fieldClockAt(season, runElapsed(at.run, at.now)))}`,
   );
   return (
     <Txt kind="control" maxFontSizeMultiplier={1.3}>
@@ -40,45 +42,26 @@ export function LiveClock({ season, run }: ClockProps): ReactNode {
   );
 }
 
-export function LiveTimeline({
-  season,
-  run,
-  observed,
-}: ClockProps & { observed: Observed }): ReactNode {
-  const cursor = useMoment((now) =>
-    Math.min(Math.floor(runElapsed(run, now)), periodStarts(season).end),
-  );
-  return (
-    <Timeline
-      season={season}
-      entry={{ ...observed, endedAt: cursor }}
-      cursor={cursor}
-      height={26}
-      hideAxis
-    />
-  );
-}
-
 type Props = {
-  season: Season;
-  draft: Draft;
+  live: LiveRun;
+  form: EntryForm;
+  started: boolean;
   onLeave(): void;
-  onUndo(): void;
   onClock(): void;
   onStop(): void;
   children?: ReactNode;
 };
 
 export function LiveBar({
-  season,
-  draft: { run, form },
+  live,
+  form,
+  started,
   onLeave,
-  onUndo,
   onClock,
   onStop,
   children,
 }: Props): ReactNode {
-  const started = run.startedAt !== undefined;
+  const canUndo = useStore(live.moment, ({ run }) => run.taps.length > 0);
   return (
     <View style={styles.bar}>
       {started ? (
@@ -86,8 +69,8 @@ export function LiveBar({
           icon="undo"
           label="Undo"
           size={28}
-          disabled={run.taps.length === 0}
-          onPress={onUndo}
+          disabled={!canUndo}
+          onPress={() => live.step({ type: "undo" })}
         />
       ) : (
         <IconButton
@@ -108,7 +91,7 @@ export function LiveBar({
           label={`${formTitle(form)}${form.training ? " · Training" : ""}`}
           alliance={form.alliance}
         />
-        <LiveClock season={season} run={run} />
+        <LiveClock live={live} />
       </Touchable>
       <IconButton
         icon="stop"

@@ -16,7 +16,7 @@ import { EntryEditor } from "./EntryEditor";
 export function Review({
   draft: { id, seasonId, form },
 }: {
-  draft: Draft;
+  draft: Pick<Draft, "id" | "seasonId" | "form">;
 }): ReactNode {
   const { engine, user } = useWorkspace();
   const season = useSeason(seasonId);

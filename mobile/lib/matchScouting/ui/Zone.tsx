@@ -1,40 +1,67 @@
-import type { Recordable } from "@toolbox/rules/scouting";
+import { tapRefusal, type Recordable } from "@toolbox/rules/scouting";
 import { memo, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
 import { colors, radius } from "../../colors";
 import { Icon, isIconName } from "../../components/Icon";
 import { Txt } from "../../components/Txt";
+import type { LiveRun } from "../liveRun";
 import { Instant } from "./Instant";
 
-export type OnTap = (key: string, count: number) => void;
 type Props = {
+  live: LiveRun;
   action: Recordable;
-  total: number;
-  /** A tap would be refused. It still answers, with the reason. */
-  closed: boolean;
   /** Stacks a volley's buttons two by two. */
   square?: boolean;
-  onTap: OnTap;
+};
+type PadProps = Props & {
+  /** A tap would be refused. It still answers, with the reason. */
+  closed: boolean;
 };
 
 // Zones can't scroll, so their words grow only this far with the system's text size.
 const words = { center: true, maxFontSizeMultiplier: 1.2, numberOfLines: 2 };
 
+const inkOf = (closed: boolean): string =>
+  closed ? colors.text.body : colors.text.white;
+
+function useTotal({ live, action }: Props): number {
+  return useStore(live.moment, ({ counts }) =>
+    action.role === "resumed" ? 0 : (counts.get(action.key) ?? 0),
+  );
+}
+
+function iconOf({ icon, zone, color }: Recordable): ReactNode {
+  return (
+    isIconName(icon) && (
+      <Icon
+        name={icon}
+        size={zone === "far" ? 22 : 28}
+        color={colors.zone[color]}
+      />
+    )
+  );
+}
+
 function Pad({
+  live,
   action,
   closed,
-  onTap,
   count,
   label,
   children,
-}: Props & { count: number; label: string; children: ReactNode }): ReactNode {
+}: PadProps & {
+  count: number;
+  label: string;
+  children: ReactNode;
+}): ReactNode {
   const [held, setHeld] = useState(false);
   const alpha = closed ? "14" : held ? "99" : "4d";
   return (
     <Instant
       label={label}
       hint={action.help}
-      onTap={() => onTap(action.key, count)}
+      onTap={() => live.step({ type: "tap", key: action.key, count })}
       onHeldChange={setHeld}
       style={[
         styles.pad,
@@ -46,36 +73,63 @@ function Pad({
   );
 }
 
+function OnePad(props: PadProps): ReactNode {
+  const { action } = props;
+  const total = useTotal(props);
+  const ink = inkOf(props.closed);
+  const icon = iconOf(action);
+  return (
+    <Pad {...props} count={1} label={`${action.label}, ${total} so far`}>
+      <View style={styles.caption}>
+        {icon}
+        {(total > 0 || !icon) && (
+          <Txt {...words} kind="heading" color={ink}>
+            {total}
+          </Txt>
+        )}
+      </View>
+      <Txt
+        {...words}
+        kind={action.zone === "far" ? "badge" : "control"}
+        color={ink}
+      >
+        {action.label}
+      </Txt>
+    </Pad>
+  );
+}
+
+function Caption(props: Props): ReactNode {
+  const { label, options } = props.action;
+  const total = useTotal(props);
+  return (
+    <Txt
+      {...words}
+      numberOfLines={1}
+      kind={options ? "badge" : "control"}
+      style={styles.shrink}
+    >
+      {`${label} · ${options ? (options[total - 1] ?? "–") : total}`}
+    </Txt>
+  );
+}
+
 export const Zone = memo(function Zone(props: Props): ReactNode {
-  const { action, total, closed, square } = props;
-  const ink = closed ? colors.text.body : colors.text.white;
-  const icon = isIconName(action.icon) && (
-    <Icon
-      name={action.icon}
-      size={action.zone === "far" ? 22 : 28}
-      color={colors.zone[action.color]}
-    />
+  const { live, action, square } = props;
+  const closed = useStore(
+    live.moment,
+    ({ run, now, events }) =>
+      run.startedAt !== undefined &&
+      tapRefusal(
+        live.season,
+        run,
+        { key: action.key, count: 1 },
+        now,
+        events,
+      ) !== undefined,
   );
   if (action.maxCount === 1 && !action.options)
-    return (
-      <Pad {...props} count={1} label={`${action.label}, ${total} so far`}>
-        <View style={styles.caption}>
-          {icon}
-          {(total > 0 || !icon) && (
-            <Txt {...words} kind="heading" color={ink}>
-              {total}
-            </Txt>
-          )}
-        </View>
-        <Txt
-          {...words}
-          kind={action.zone === "far" ? "badge" : "control"}
-          color={ink}
-        >
-          {action.label}
-        </Txt>
-      </Pad>
-    );
+    return <OnePad {...props} closed={closed} />;
 
   const pads = Array.from({ length: action.maxCount }, (_, index) => {
     const name = action.options?.[index] ?? String(index + 1);
@@ -83,10 +137,15 @@ export const Zone = memo(function Zone(props: Props): ReactNode {
       <Pad
         key={name}
         {...props}
+        closed={closed}
         count={index + 1}
         label={`${action.label} ${name}`}
       >
-        <Txt {...words} kind={action.options ? "badge" : "count"} color={ink}>
+        <Txt
+          {...words}
+          kind={action.options ? "badge" : "count"}
+          color={inkOf(closed)}
+        >
           {name}
         </Txt>
       </Pad>
@@ -105,16 +164,8 @@ export const Zone = memo(function Zone(props: Props): ReactNode {
       ]}
     >
       <View style={styles.caption}>
-        {icon}
-        <Txt
-          {...words}
-          numberOfLines={1}
-          kind={action.options ? "badge" : "control"}
-          style={styles.shrink}
-        >
-          {action.label} ·{" "}
-          {action.options ? (action.options[total - 1] ?? "–") : total}
-        </Txt>
+        {iconOf(action)}
+        <Caption {...props} />
       </View>
       {rows.map((row, index) => (
         <View key={index} style={styles.row}>

@@ -1,40 +1,23 @@
-import type { MatchEvent } from "@toolbox/rules/records";
-import {
-  isStopped,
-  runningCounts,
-  type Recordable,
-} from "@toolbox/rules/scouting";
-import type { Season } from "@toolbox/rules/season";
+import { isStopped, type Recordable } from "@toolbox/rules/scouting";
 import { useMemo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
 import { FieldDrawing } from "../../components/FieldDrawing";
+import type { LiveRun } from "../liveRun";
 import { zoneLayout } from "../zoneLayout";
 import { TouchRoot } from "./Instant";
-import { Zone, type OnTap } from "./Zone";
+import { Zone } from "./Zone";
 
-type Props = {
-  season: Season;
-  events: readonly MatchEvent[];
-  landscape: boolean;
-  turn: number;
-  isClosed(key: string): boolean;
-  onTap: OnTap;
-};
+type Props = { live: LiveRun; landscape: boolean; turn: number };
 
-export function Zones({
-  season,
-  events,
-  landscape,
-  turn,
-  isClosed,
-  onTap,
-}: Props): ReactNode {
+export function Zones({ live, landscape, turn }: Props): ReactNode {
+  const { season, moment } = live;
   const { thumb, rows } = useMemo(
     () => zoneLayout(season, landscape),
     [season, landscape],
   );
-  const counts = runningCounts(season, events);
-  const resume = isStopped(season, events)
+  const stopped = useStore(moment, ({ events }) => isStopped(season, events));
+  const resume = stopped
     ? season.actions.find(({ role }) => role === "resumed")
     : undefined;
   function zone(slot: Recordable): ReactNode {
@@ -43,10 +26,8 @@ export function Zones({
       <Zone
         key={slot.key}
         action={action}
-        total={action === resume ? 0 : (counts.get(action.key) ?? 0)}
-        closed={isClosed(action.key)}
+        live={live}
         square={landscape && slot.zone === "thumb"}
-        onTap={onTap}
       />
     );
   }

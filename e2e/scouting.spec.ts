@@ -10,6 +10,8 @@ async function holdClock(page) {
   const zero = Date.now();
   const at = (seconds) => page.clock.setFixedTime(zero + seconds * 1000);
   await at(0);
+  // Taking over a running page sets it to 1970 for a moment, which a poll can read as its offset.
+  await page.reload();
   return at;
 }
 

@@ -4,7 +4,7 @@ import * as ImagePicker from "expo-image-picker";
 
 export type PhotoSource = "camera" | "library";
 
-export class PhotoRefused extends Error {
+class PhotoRefused extends Error {
   constructor(source: PhotoSource) {
     const what = source === "camera" ? "Camera" : "Photos";
     super(

@@ -9,7 +9,7 @@ export type ZoneLayout = {
 };
 
 /** How many buttons wide a zone is. */
-export function widthOf(action: Recordable): number {
+function widthOf(action: Recordable): number {
   return action.maxCount;
 }
 

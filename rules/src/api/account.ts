@@ -12,7 +12,6 @@ export const errorSchema = z.object({
       "With `not_member`. If it has changed, a restore may have undone the membership.",
     ),
 });
-export type ErrorBody = z.infer<typeof errorSchema>;
 
 const emailSchema = z
   .string()
@@ -25,7 +24,7 @@ const nameText = z
   .trim()
   .regex(/^[^\u0000-\u001f]*$/, "Use one line of plain text.");
 const passwordText = z.string().max(200, "Use at most 200 characters.");
-export const passwordSchema = passwordText.min(8, "Use at least 8 characters.");
+const passwordSchema = passwordText.min(8, "Use at least 8 characters.");
 
 export const signUpSchema = z.object({
   email: emailSchema,

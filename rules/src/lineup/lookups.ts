@@ -33,7 +33,7 @@ export function findLineupMatch(
   );
 }
 
-export function assignmentAt(
+function assignmentAt(
   match: LineupMatch,
   station: Station,
 ): Assignment | undefined {

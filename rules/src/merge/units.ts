@@ -76,7 +76,7 @@ export function unitAsFields(
 const defaults = new Map<CollectionName, Fields>();
 
 /** What each field holds until someone fills it in. */
-export function defaultsOf(name: CollectionName): Fields {
+function defaultsOf(name: CollectionName): Fields {
   let fields = defaults.get(name);
   if (!fields) {
     const entries = Object.entries(collections[name].fields);

@@ -1,7 +1,7 @@
 import type { Competition } from "./collections";
 import { levels, type Level } from "./fields";
 
-export const levelNames: Record<Level, string> = {
+const levelNames: Record<Level, string> = {
   practice: "Practice",
   qualification: "Qualification",
   playoff: "Playoff",

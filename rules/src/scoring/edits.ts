@@ -8,7 +8,7 @@ export const allianceNames: Record<Alliance, string> = {
   blue: "Blue",
 };
 
-export function opponentOf(alliance: Alliance): Alliance {
+function opponentOf(alliance: Alliance): Alliance {
   return alliance === "red" ? "blue" : "red";
 }
 

@@ -14,7 +14,7 @@ export type Caller = Tables["server"] & {
   workspace: WorkspaceRow;
 };
 
-export function signedOut(): HttpError {
+function signedOut(): HttpError {
   return new HttpError(401, "signed_out", "Sign in to continue.", {
     headers: { "www-authenticate": "Bearer" },
   });

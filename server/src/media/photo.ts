@@ -2,7 +2,7 @@ import { limits } from "@toolbox/rules/records";
 import type Sharp from "sharp";
 import { HttpError } from "../http/errors";
 
-export const photoPixels = 64_000_000;
+const photoPixels = 64_000_000;
 
 let loading: Promise<typeof Sharp> | undefined;
 

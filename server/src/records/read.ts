@@ -4,7 +4,7 @@ import type { Db, WorkspaceRow } from "../db/tables";
 import type { RecordRow } from "./rows";
 
 /** A page ends with the record that takes it past this, so that it loads on a poor connection. */
-export const pageBytes = 1_000_000;
+const pageBytes = 1_000_000;
 
 export type Page = {
   rows: Pick<RecordRow, "collection" | "body">[];

@@ -17,7 +17,7 @@ import {
 } from "./access";
 import { unusedJoinCode } from "./joinCodes";
 
-export const workspacesPerCaptain = 50;
+const workspacesPerCaptain = 50;
 
 export function toWorkspace({
   stamp,

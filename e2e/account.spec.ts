@@ -1,4 +1,4 @@
-import sharp from "sharp";
+import { choosePhoto } from "./support/files";
 import { expect, test } from "./support/fixtures";
 import { doubleText, expectUsable, smallPhone } from "./support/looks";
 
@@ -98,17 +98,7 @@ test("a restore that takes the account and workspace loses nothing; deleting the
   await press(page, "Teams");
   await press(page, "Add team");
   await page.getByLabel("Team number").fill("1234");
-  const buffer = await sharp({
-    create: { width: 40, height: 30, channels: 3, background: "teal" },
-  })
-    .jpeg()
-    .toBuffer();
-  const choosing = page.waitForEvent("filechooser");
-  await page.getByRole("button", { name: /from the library/ }).click();
-  await (
-    await choosing
-  ).setFiles({ name: "robot.jpg", mimeType: "image/jpeg", buffer });
-  await expect(page.getByAltText("Robot photo")).toBeAttached();
+  await choosePhoto(page, 40, 30);
   const uploaded = () =>
     page.waitForResponse(
       (reply) => reply.url().endsWith("/media") && reply.ok(),

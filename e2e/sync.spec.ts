@@ -134,7 +134,7 @@ test("field case 9: removal changes the join code, and the member keeps their un
   await expect(button(scout.page, /4321/)).toHaveCount(0);
 });
 
-test("a second tab follows the first tab's unsent work and its sign-out", async ({
+test("a second tab follows the first tab's unsent work, choices and sign-in", async ({
   captain,
   page,
 }) => {
@@ -147,8 +147,22 @@ test("a second tab follows the first tab's unsent work and its sign-out", async 
   await button(page, "Add and choose").click();
   await expect(second.getByText("Offline · 1 pending")).toBeVisible();
   await expect(second.getByText("League meet")).toBeVisible();
+
+  // A draft is one value, which a tab that had missed a change would overwrite.
   await button(page, "Settings").click();
+  await button(second, "Settings").click();
+  await page.getByRole("radio", { name: "30", exact: true }).click();
+  await expect(
+    second.getByRole("radio", { name: "30", exact: true }),
+  ).toBeChecked();
   await button(page, "Sign out").click();
   await button(page, "Sign out now").click();
   await expect(button(second, "Sign in")).toBeVisible();
+  await captain.goOnline();
+  await page.getByLabel("Email").fill(captain.email);
+  await page.getByLabel("Password").fill(captain.password);
+  await button(page, "Sign in").click();
+  await button(second, /4321/).click();
+  await expect(second.getByText("Online · 0 pending")).toBeVisible();
+  expect(await captain.list("competitions")).toHaveLength(1);
 });

@@ -1,5 +1,5 @@
-import sharp from "sharp";
 import { v5 } from "uuid";
+import { choosePhoto } from "./support/files";
 import { expect, test } from "./support/fixtures";
 
 const button = (page, name) =>
@@ -36,17 +36,7 @@ test("check 6: a team added twice is one record, with its photo", async ({
   await expect(page.getByText("No teams scouted yet")).toBeVisible();
   await startTeam(page, "1234");
   await page.getByLabel("Team name").fill("Gears");
-  const buffer = await sharp({
-    create: { width: 1500, height: 2000, channels: 3, background: "teal" },
-  })
-    .jpeg()
-    .toBuffer();
-  const choosing = page.waitForEvent("filechooser");
-  await button(page, /from the library/).click();
-  await (
-    await choosing
-  ).setFiles({ name: "robot.jpg", mimeType: "image/jpeg", buffer });
-  await expect(page.getByAltText("Robot photo")).toBeAttached();
+  await choosePhoto(page, 1500, 2000);
   await button(page, "Save").click();
 
   await startTeam(page, "1234");

@@ -10,6 +10,8 @@ export type KeptStore<Value> = UseBoundStore<StoreApi<Value & Status>> & {
   ready: Promise<void>;
   /** Shows the change at once and stores it. Resolves to whether it was stored. */
   keep(change: Partial<Value>): Promise<boolean>;
+  /** Called after another browser tab's change has been taken in. */
+  onOtherTab?(before: Value): void;
 };
 
 /** A zustand store kept under one storage key. */
@@ -31,8 +33,10 @@ export function keptStore<Value extends object>(
       show({ ...(JSON.parse(text ?? "{}") as Partial<Value>), loaded: true }),
     );
 
+  let changes = 0;
   async function keep(change: Partial<Value>): Promise<boolean> {
     if (!store.getState().loaded) await ready;
+    changes += 1;
     show(change);
     const { loaded, writeFailed, ...value } = store.getState();
     const failed = await disk.set([[storageKey, JSON.stringify(value)]]).then(
@@ -42,5 +46,25 @@ export function keptStore<Value extends object>(
     if (failed !== store.getState().writeFailed) show({ writeFailed: failed });
     return !failed;
   }
-  return Object.assign(store, { ready, keep });
+  const kept: KeptStore<Value> = Object.assign(store, { ready, keep });
+
+  // A tab that went on from its own older value would overwrite, say, a match in progress.
+  disk.watch?.(storageKey, async (keys) => {
+    if (!keys.includes(storageKey)) return;
+    const seen = changes;
+    const text = await disk.get(storageKey);
+    if (changes !== seen) return;
+    const before = store.getState();
+    store.setState(
+      {
+        ...initial,
+        ...JSON.parse(text ?? "{}"),
+        loaded: true,
+        writeFailed: false,
+      },
+      true,
+    );
+    kept.onOtherTab?.(before);
+  });
+  return kept;
 }

@@ -1,4 +1,5 @@
 import type { Changes, SignedIn, Workspace } from "@toolbox/rules/api";
+import { sameValue } from "@toolbox/rules/merge";
 import { defaultSeasonId } from "@toolbox/rules/season";
 import { create } from "zustand";
 import { postLogout } from "../api/auth";
@@ -6,7 +7,6 @@ import { setBearer } from "../api/client";
 import { listSeasons } from "../api/seasons";
 import { readToken, writeToken } from "../device/keystore";
 import { useAccount } from "../storage/account";
-import { disk } from "../storage/disk";
 import { usePreferences } from "../storage/preferences";
 import { useServerSeasons } from "../storage/seasons";
 import type { Engine } from "../sync/types";
@@ -52,15 +52,13 @@ export async function startSession(): Promise<void> {
 }
 
 // Tabs share one token, so each follows the others' sign-in and sign-out.
-disk.watch?.("v1/account", async () => {
-  const stored = JSON.parse((await disk.get("v1/account")) ?? "{}");
-  if (stored.user?.id === useAccount.getState().user?.id) return;
+useAccount.onOtherTab = (before) => {
+  if (before.user?.id === useAccount.getState().user?.id) return;
   setBearer(undefined);
   closeEngines();
   useSession.setState({ open: undefined, started: false });
-  useAccount.setState({ user: undefined, workspaceId: undefined, ...stored });
-  await startSession();
-});
+  void startSession();
+};
 
 export async function acceptSignIn({ token, user }: SignedIn): Promise<void> {
   const former = await takeOverFormerUser(user);
@@ -97,14 +95,10 @@ export async function signOut(): Promise<void> {
 export async function rememberWorkspace(workspace: Workspace): Promise<void> {
   const { workspaces } = useAccount.getState();
   const { open } = useSession.getState();
-  if (
-    workspaces.some(
-      (known) => JSON.stringify(known) === JSON.stringify(workspace),
-    )
-  )
-    return;
-  if (open?.workspace.id === workspace.id)
+  const isSame = (known: Workspace): boolean => sameValue(known, workspace);
+  if (open?.workspace.id === workspace.id && !isSame(open.workspace))
     useSession.setState({ open: { ...open, workspace } });
+  if (workspaces.some(isSame)) return;
   await useAccount.keep({
     workspaces: [
       workspace,

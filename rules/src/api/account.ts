@@ -36,7 +36,7 @@ export const signInSchema = z.object({
   password: passwordText.min(1, "Enter your password."),
 });
 
-export const userSchema = z.object({
+const userSchema = z.object({
   id: idSchema,
   email: z.string(),
   displayName: z.string(),

@@ -10,7 +10,7 @@ export const versionIds = z
   .max(limits.conflictsPerRecord);
 
 /** A value that lost to another person's edit of the same field, kept until restored or dismissed. */
-export const conflictSchema = z.object({
+const conflictSchema = z.object({
   id: z.string().max(24),
   field: fieldName,
   value: z.unknown(),

@@ -6,7 +6,7 @@ import { HttpError } from "./errors";
 const windowMs = 15 * 60_000;
 
 /** Tries per window. A whole venue shares one address, so its allowance is that of 100 phones. */
-export const allowances = {
+const allowances = {
   signInByEmailAndAddress: 10,
   signInByEmail: 100,
   signInByAddress: 1000,

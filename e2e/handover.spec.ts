@@ -122,7 +122,7 @@ test("four scouts hand a day's 136 entries to the captain's camera, offline", as
   expect(elsewhere).toEqual([]);
 
   for (const member of [captain, ...scouts]) await member.goOnline();
-  for (const { page } of [captain, ...scouts]) {
+  const holdsAll = async ({ page }) => {
     await expect(page.getByText("Nothing is waiting")).toBeVisible({
       timeout: 90_000,
     });
@@ -134,7 +134,8 @@ test("four scouts hand a day's 136 entries to the captain's camera, offline", as
         { timeout: 30_000 },
       )
       .toBe(136);
-  }
+  };
+  await Promise.all([captain, ...scouts].map(holdsAll));
   const stored = await captain.list("match-scouts");
   expect(
     scouts.map(

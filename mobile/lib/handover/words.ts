@@ -27,5 +27,6 @@ export function describeReceived({
   updated,
   unchanged,
 }: Received): string {
-  return `${added} new, ${updated} updated, ${unchanged} already here`;
+  // A line breaks only after a comma, so that no count is parted from its word.
+  return `${added}\u00a0new, ${updated}\u00a0updated, ${unchanged}\u00a0already\u00a0here`;
 }

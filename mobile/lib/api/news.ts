@@ -1,15 +1,24 @@
 import { z } from "zod";
 import { call } from "./client";
 
-/** The feed's XML, and how long ago the server last had it from the source. */
-export async function getFeed(): Promise<{ xml: string; ageMs: number }> {
+type Feed = {
+  xml: string;
+  /** How long ago the server last had it from the source. */
+  ageMs: number;
+  /** The source didn't answer this time. */
+  stale: boolean;
+};
+
+export async function getFeed(): Promise<Feed> {
   let ageMs = 0;
+  let stale = false;
   const xml = await call(z.string(), {
     url: "/news",
     transformResponse: (body: string, headers, status) => {
       ageMs = Number(headers["age"] ?? 0) * 1000;
+      stale = headers["stale"] === "true";
       return status === 200 ? body : JSON.parse(body);
     },
   });
-  return { xml, ageMs };
+  return { xml, ageMs, stale };
 }

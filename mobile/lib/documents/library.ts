@@ -1,10 +1,11 @@
-import type { ListedDocument } from "@toolbox/rules/api";
+import type { DocumentText, ListedDocument } from "@toolbox/rules/api";
 import { create } from "zustand";
 import {
   documentFilePath,
   getDocumentText,
   listDocuments,
 } from "../api/documents";
+import { ApiError } from "../api/errors";
 import { documentFiles } from "../device/documentFiles";
 import { keptStore } from "../storage/keptStore";
 import { useConnected } from "../workspace/useSyncDriver";
@@ -54,6 +55,20 @@ export function shelfOf({ index, copies }: Library): ListedDocument[] {
   return [...index, ...copies.filter(({ id }) => !withId(index, id))];
 }
 
+/** What the last check found. A source that didn't answer may hold an update. */
+export function outcomeOf({ index, copies }: Library): string {
+  const updates = index.filter((listed) =>
+    hasUpdate(listed, withId(copies, listed.id)),
+  ).length;
+  const unchecked = index.filter(({ stale }) => stale).length;
+  const findings = [
+    updates > 0 && `${updates} to update.`,
+    unchecked > 0 &&
+      `${unchecked} not checked: the official site isn’t answering.`,
+  ];
+  return findings.filter(Boolean).join(" ") || "No updates found";
+}
+
 export async function checkUpdates(): Promise<void> {
   if (!useConnected.getState())
     throw new Error("You're offline. Downloaded documents still open.");
@@ -62,8 +77,11 @@ export async function checkUpdates(): Promise<void> {
     if (problem === NEEDS_CONNECTION) report(id, {});
 }
 
-async function fetchCopy(id: string): Promise<ListedDocument> {
-  const { pages, ...copy } = await getDocumentText(id);
+async function fetchCopy({
+  pages,
+  ...copy
+}: DocumentText): Promise<ListedDocument> {
+  const { id } = copy;
   const stalled = new AbortController();
   const watch = (): ReturnType<typeof setTimeout> =>
     setTimeout(() => stalled.abort(), STALLED_MS);
@@ -116,12 +134,18 @@ export async function download(id: string): Promise<boolean> {
     return false;
   }
   report(id, { percent: 0 });
+  let text: DocumentText | undefined;
   try {
-    await replaceCopy(id, await fetchCopy(id));
+    text = await getDocumentText(id);
+    await replaceCopy(id, await fetchCopy(text));
     report(id, {});
     return true;
-  } catch {
-    report(id, { problem: "Download failed, try again" });
+  } catch (error) {
+    // A phone on a network that leads nowhere still calls itself connected.
+    const offline = !text && error instanceof ApiError && error.status === 0;
+    report(id, {
+      problem: offline ? NEEDS_CONNECTION : "Download failed, try again",
+    });
     return false;
   }
 }

@@ -12,7 +12,7 @@ export interface NewsItem {
 }
 
 const MAX_ITEMS = 100;
-const MAX_LENGTH = 280;
+const MAX_LENGTH = 200;
 
 const parser = new XMLParser({
   parseTagValue: false,

@@ -18,6 +18,10 @@ export const listedDocumentSchema = z.object({
   publishedAt: z.iso.date().nullable(),
   url: z.string().describe("The PDF's path on this server."),
   sizeBytes: z.number().int(),
+  stale: z
+    .boolean()
+    .default(false)
+    .describe("The source didn't answer, so it may hold a newer version."),
 });
 export type ListedDocument = z.infer<typeof listedDocumentSchema>;
 

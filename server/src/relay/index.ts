@@ -112,9 +112,10 @@ export const relay: FastifyPluginAsyncZod<RelayOptions> = async (
     },
     async (request) => {
       const document = find(request.params.id);
-      const copy = await document.mirror.latest(waitMs);
-      if (!copy) throw sourceDown();
-      return { ...document.listing(copy), pages: await document.pages(copy) };
+      const checked = await document.mirror.latest(waitMs);
+      if (!checked.copy) throw sourceDown();
+      const pages = await document.pages(checked.copy);
+      return { ...document.listing(checked), pages };
     },
   );
 
@@ -134,7 +135,7 @@ export const relay: FastifyPluginAsyncZod<RelayOptions> = async (
       const copy =
         stored && stored.version === version
           ? stored
-          : await document.mirror.latest(waitMs);
+          : (await document.mirror.latest(waitMs)).copy;
       if (!copy) throw sourceDown();
       if (version && version !== copy.version) throw superseded();
       return reply
@@ -148,14 +149,16 @@ export const relay: FastifyPluginAsyncZod<RelayOptions> = async (
     "/news",
     { schema: { summary: "The news feed's XML" } },
     async (_request, reply) => {
-      const copy = await feed.latest(waitMs);
+      const { copy, stale } = await feed.latest(waitMs);
       if (!copy) throw sourceDown();
       return reply
         .type("application/rss+xml; charset=utf-8")
-        .header(
-          "age",
-          Math.max(0, Math.floor((Date.now() - copy.checkedAt) / 1000)),
-        )
+        .headers({
+          age: Math.max(0, Math.floor((Date.now() - copy.checkedAt) / 1000)),
+          stale: String(stale),
+          // A web app on another origin can't read them otherwise.
+          "access-control-expose-headers": "age, stale",
+        })
         .send(await readFile(feed.pathOf(copy)));
     },
   );

@@ -20,6 +20,9 @@ const copySchema = z.object({
 });
 export type Copy = z.infer<typeof copySchema>;
 
+/** `stale`: the source gave no good answer in time, so it may hold something newer than `copy`. */
+export type Checked = { copy: Copy | undefined; stale: boolean };
+
 export interface MirrorOptions {
   url: string;
   folder: string;
@@ -38,7 +41,7 @@ const digest = (content: Buffer | string): string =>
 
 /** The last good copy, on disk, of a file whose address stays the same when its content changes. */
 export class Mirror {
-  private checking?: Promise<void>;
+  private checking?: Promise<boolean>;
   private readonly folder: string;
 
   constructor(private readonly options: MirrorOptions) {
@@ -62,17 +65,23 @@ export class Mirror {
   }
 
   /** Asks the source, then gives the best copy there is. A slow fetch goes on after `waitMs`. */
-  async latest(waitMs: number): Promise<Copy | undefined> {
+  async latest(waitMs: number): Promise<Checked> {
     this.checking ??= this.check()
-      .catch(this.options.onFailure)
+      .then(
+        () => true,
+        (error) => {
+          this.options.onFailure(error);
+          return false;
+        },
+      )
       .finally(() => (this.checking = undefined));
     let timer: NodeJS.Timeout | undefined;
-    await Promise.race([
+    const answered = await Promise.race([
       this.checking,
-      new Promise((resolve) => (timer = setTimeout(resolve, waitMs))),
+      new Promise((resolve) => (timer = setTimeout(resolve, waitMs, false))),
     ]);
     clearTimeout(timer);
-    return this.stored();
+    return { copy: await this.stored(), stale: !answered };
   }
 
   private async check(): Promise<void> {

@@ -78,7 +78,7 @@ test.each([
   ["sends a web page", () => "<html>Maintenance</html>"],
   ["is cut short", (good) => good.subarray(0, -20)],
 ])(
-  "the last good copies are served, also after a restart, when the source %s",
+  "the last good copies are served as stale, also after a restart, when the source %s",
   async (_, spoil) => {
     const { files, get, start } = await setUp();
     const good = {
@@ -87,13 +87,20 @@ test.each([
     };
     for (const [path, body] of Object.entries(good)) files.set(path, body);
     const index = (await get("/documents")).json();
-    await get("/news");
+    expect(index[0].stale).toBe(false);
+    expect((await get("/news")).headers.stale).toBe("false");
     for (const [path, body] of Object.entries(good))
       files.set(path, spoil(body));
     const again = start(300);
-    expect((await again("/documents")).json()).toEqual(index);
+    expect((await again("/documents")).json()).toEqual([
+      { ...index[0], stale: true },
+    ]);
     expect((await again(index[0].url)).rawPayload).toEqual(good["/manual"]);
-    expect((await again("/news")).rawPayload).toEqual(good["/rss"]);
+    const news = await again("/news");
+    expect([news.rawPayload, news.headers.stale]).toEqual([
+      good["/rss"],
+      "true",
+    ]);
   },
 );
 

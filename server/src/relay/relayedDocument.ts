@@ -1,5 +1,5 @@
 import type { ListedDocument } from "@toolbox/rules/api";
-import type { Copy, Mirror } from "./mirror";
+import type { Checked, Copy, Mirror } from "./mirror";
 import { readPageTexts } from "./pdf";
 import type { DocumentSource } from "./sources";
 
@@ -12,7 +12,7 @@ export class RelayedDocument {
     readonly mirror: Mirror,
   ) {}
 
-  listing(copy: Copy | undefined): ListedDocument {
+  listing({ copy, stale }: Checked): ListedDocument {
     const { id, title } = this.source;
     return {
       id,
@@ -21,6 +21,7 @@ export class RelayedDocument {
       publishedAt: copy?.publishedAt ?? null,
       url: `/documents/${id}/file`,
       sizeBytes: copy?.sizeBytes ?? 0,
+      stale,
     };
   }
 

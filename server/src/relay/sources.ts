@@ -8,7 +8,7 @@ const sourcesSchema = z
   .array(
     z.object({
       id: documentIdSchema,
-      title: z.string().min(1),
+      title: z.string().trim().min(1),
       url: z.url({ protocol: /^https?$/ }),
     }),
   )

@@ -5,30 +5,13 @@ import { Empty } from "../../components/Card";
 import { ListScreen } from "../../components/Screen";
 import { ErrorText, Txt } from "../../components/Txt";
 import { useRefresh } from "../../workspace/useRefresh";
-import {
-  checkUpdates,
-  hasUpdate,
-  shelfOf,
-  useLibrary,
-  withId,
-} from "../library";
+import { checkUpdates, outcomeOf, shelfOf, useLibrary } from "../library";
 import { DocumentRow } from "./DocumentRow";
 
 export function DocumentLibrary(): ReactNode {
   const library = useLibrary();
   const navigation = useNavigation();
   const { refresh, busy, error } = useRefresh(checkUpdates);
-  const shelf = shelfOf(library);
-  const updates = shelf.filter((listed) =>
-    hasUpdate(listed, withId(library.copies, listed.id)),
-  ).length;
-  const unreached = library.index.some(({ version }) => !version);
-  const outcome =
-    updates > 0
-      ? `${updates} to update`
-      : unreached
-        ? "Some sources weren't reached. Check again soon."
-        : "No updates found";
   const open = (id: string): void => {
     // A download may end after the reader has moved on.
     if (navigation.isFocused()) router.push(`/documents/${id}`);
@@ -37,28 +20,24 @@ export function DocumentLibrary(): ReactNode {
     <ListScreen
       title="Documents"
       footer={
-        <>
-          {error ? (
-            <ErrorText>{error}</ErrorText>
-          ) : (
-            <Txt center role="status">
-              {busy ? "Checking…" : outcome}
-            </Txt>
-          )}
-          <Button
-            variant="accent"
-            icon="refresh"
-            label="Check updates"
-            disabled={busy}
-            onPress={refresh}
-          />
-        </>
+        <Button
+          variant="accent"
+          icon="refresh"
+          label="Check updates"
+          disabled={busy}
+          onPress={refresh}
+        />
       }
       list={{
-        data: shelf,
+        data: shelfOf(library),
         keyExtractor: ({ id }) => id,
         renderItem: ({ item }) => (
           <DocumentRow listed={item} onOpen={() => open(item.id)} />
+        ),
+        ListHeaderComponent: error ? (
+          <ErrorText>{error}</ErrorText>
+        ) : (
+          <Txt role="status">{busy ? "Checking…" : outcomeOf(library)}</Txt>
         ),
         ListEmptyComponent: busy ? null : (
           <Empty

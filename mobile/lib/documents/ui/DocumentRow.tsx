@@ -1,16 +1,18 @@
 import type { ListedDocument } from "@toolbox/rules/api";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
-import type {
-  ComponentProps,
-  ComponentType,
-  PropsWithChildren,
-  ReactNode,
+import {
+  useState,
+  type ComponentProps,
+  type ComponentType,
+  type PropsWithChildren,
+  type ReactNode,
 } from "react";
 import { StyleSheet, View } from "react-native";
 import { SwipeRow } from "react-native-swipe-list-view";
 import { colors, radius } from "../../colors";
 import { IconButton } from "../../components/Button";
+import { Confirm } from "../../components/Dialog";
 import { Icon } from "../../components/Icon";
 import { Touchable } from "../../components/Touchable";
 import { ErrorText, Txt } from "../../components/Txt";
@@ -62,52 +64,63 @@ export function DocumentRow({
   const copy = useLibrary(({ copies }) => withId(copies, id));
   const { percent, problem } = useActivity((all) => all.get(id)) ?? {};
   const [status, color] = statusOf(listed, copy, percent);
+  const [removing, setRemoving] = useState(false);
   const removable = copy !== undefined && percent === undefined;
   const open = async (): Promise<void> => {
     if (copy || (await download(id))) onOpen();
   };
   return (
-    <Swipeable
-      // A new row closes the swipe once the copy is gone.
-      key={String(removable)}
-      disableRightSwipe
-      closeOnRowPress={false}
-      disableLeftSwipe={!removable}
-      swipeGestureEnded={(_key, { translateX }) => {
-        if (translateX < -SWIPE_TO_REMOVE) void removeCopy(id);
-      }}
-    >
-      <View style={styles.behind}>
-        <Icon name="delete" color={colors.text.white} />
-      </View>
-      <View style={styles.card}>
-        <Touchable onPress={open} style={styles.words}>
-          <Txt kind="control">{title}</Txt>
-          <Txt>{detailOf(listed.version ? listed : (copy ?? listed))}</Txt>
-          <Txt kind="label" color={color}>
-            {status}
-          </Txt>
-          <ErrorText>{problem}</ErrorText>
-        </Touchable>
-        <View>
-          {percent === undefined && (!copy || hasUpdate(listed, copy)) && (
-            <IconButton
-              icon="download"
-              label={`${copy ? "Update" : "Download"} ${title}`}
-              color={colors.accent.rest}
-              onPress={() => void download(id)}
-            />
-          )}
-          {removable && (
-            <IconButton
-              icon="delete"
-              label={`Remove ${title}`}
-              onPress={() => void removeCopy(id)}
-            />
-          )}
+    <>
+      <Swipeable
+        disableRightSwipe
+        recalculateHiddenLayout
+        closeOnRowPress={false}
+        disableLeftSwipe={!removable}
+        swipeGestureEnded={(_key, { translateX }) => {
+          if (translateX < -SWIPE_TO_REMOVE) setRemoving(true);
+        }}
+      >
+        <View style={styles.behind}>
+          <Icon name="delete" color={colors.text.white} />
         </View>
-      </View>
-    </Swipeable>
+        <View style={styles.card}>
+          <Touchable onPress={open} style={styles.words}>
+            <Txt kind="control">{title}</Txt>
+            <Txt>{detailOf(listed.version ? listed : (copy ?? listed))}</Txt>
+            <Txt kind="label" color={color}>
+              {status}
+            </Txt>
+            <ErrorText>{problem}</ErrorText>
+          </Touchable>
+          <View>
+            {percent === undefined && (!copy || hasUpdate(listed, copy)) && (
+              <IconButton
+                icon="download"
+                label={`${copy ? "Update" : "Download"} ${title}`}
+                color={colors.accent.rest}
+                onPress={() => void download(id)}
+              />
+            )}
+            {removable && (
+              <IconButton
+                icon="delete"
+                label={`Remove ${title}`}
+                onPress={() => setRemoving(true)}
+              />
+            )}
+          </View>
+        </View>
+      </Swipeable>
+      {removing && (
+        <Confirm
+          title={`Remove ${title}?`}
+          message="Reading it again will need a connection."
+          action="Remove"
+          onConfirm={() => removeCopy(id)}
+          onClose={() => setRemoving(false)}
+        />
+      )}
+    </>
   );
 }
 

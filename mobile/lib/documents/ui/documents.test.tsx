@@ -105,20 +105,26 @@ test("a tap downloads with progress and opens; removing deletes the files", asyn
   await act(async () => finish());
   expect(screen.getByText("Downloaded")).toBeTruthy();
   expect(onOpen).toHaveBeenCalledTimes(1);
-  await act(async () =>
-    fireEvent.press(screen.getByLabelText("Remove Manual")),
-  );
+  fireEvent.press(screen.getByLabelText("Remove Manual"));
+  await act(async () => fireEvent.press(screen.getByLabelText("Remove")));
   expect(screen.getByText("Not downloaded")).toBeTruthy();
   expect(kept()).toEqual([]);
 });
 
-test("check 4: offline, a document that was not downloaded needs a connection", async () => {
-  useConnected.setState(false, true);
-  render(<Row />);
-  await act(async () => fireEvent.press(screen.getByText("Manual")));
-  expect(screen.getByText("Needs a connection")).toBeTruthy();
-  expect(onOpen).not.toHaveBeenCalled();
-});
+test.each([
+  ["offline", false],
+  ["on a network that leads nowhere", true],
+])(
+  "check 4: %s, a document that was not downloaded needs a connection",
+  async (_, connected) => {
+    useConnected.setState(connected, true);
+    axios.request.mockRejectedValue(new Error("No signal"));
+    render(<Row />);
+    await act(async () => fireEvent.press(screen.getByText("Manual")));
+    expect(screen.getByText("Needs a connection")).toBeTruthy();
+    expect(onOpen).not.toHaveBeenCalled();
+  },
+);
 
 test.each([
   ["fails", () => Promise.reject(new Error("UnableToDownload"))],

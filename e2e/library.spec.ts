@@ -1,7 +1,7 @@
-import AxeBuilder from "@axe-core/playwright";
 import { writeFileSync } from "node:fs";
 import { makeManual, startSource } from "../server/src/relay/test/source";
 import { test as base, expect as promptly } from "./support/fixtures";
+import { doubleText, expectUsable, smallPhone } from "./support/looks";
 
 // A first opening waits for the server to read 175 pages, and for pdf.js to load.
 const expect = promptly.configure({ timeout: 60_000 });
@@ -39,20 +39,15 @@ const test = base.extend<{ source }>({
 const button = (page, name) => page.getByRole("button", { name, exact: true });
 const manual = (page) =>
   page.getByRole("button", { name: /^Competition Manual/ });
-const sheet = (page) => page.locator("canvas");
-async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(
-    violations.filter(
-      ({ impact }) => impact === "serious" || impact === "critical",
-    ),
-  ).toEqual([]);
-}
+const sheet = (page, number = 1) =>
+  page.locator(`.page[data-page-number="${number}"]`);
 
 test("check 4: a downloaded manual opens and is searched offline; another needs a connection", async ({
   captain,
   page,
 }) => {
+  await page.setViewportSize(smallPhone);
+  await doubleText(page);
   await captain.open("/documents");
   await expect(manual(page)).toContainText("Not downloaded");
   await button(page, "Download Competition Manual").click();
@@ -62,23 +57,30 @@ test("check 4: a downloaded manual opens and is searched offline; another needs 
   await page.reload();
   await page.getByRole("button", { name: /^Inspection Checklist/ }).click();
   await expect(page.getByText("Needs a connection")).toBeVisible();
-  await expectAccessible(page);
+  await expectUsable(page, "documents");
   await manual(page).click();
   await expect(sheet(page)).toContainText("R101");
   await expect(page.getByText("of 175")).toBeVisible();
-  await expectAccessible(page);
+  await expectUsable(page, "viewer");
 
   await button(page, "Search").click();
-  await page.getByLabel("Search this document").fill("r260");
-  await expectAccessible(page);
+  await page
+    .getByLabel("Search this document")
+    .fill("r260: a robot must fit inside");
+  await expectUsable(page, "search");
   await page.getByRole("button", { name: /^Page 160/ }).click();
-  await expect(sheet(page)).toContainText("R260");
+  await expect(sheet(page, 160).getByText("R260")).toBeInViewport();
+  expect(
+    await page.evaluate(() => [...CSS.highlights.get("found")].map(String)),
+  ).toEqual(["R260: a robot must fitinside"]);
   await button(page, "Next page").click();
   await expect(page.getByLabel("Page number")).toHaveValue("161");
   await page.getByLabel("Page number").fill("999");
-  await expect(sheet(page)).toContainText("R275");
+  await expect(sheet(page, 175).getByText("R275")).toBeInViewport();
   await button(page, "Zoom in").click();
-  await expect(sheet(page)).toHaveCSS("width", "585px");
+  await expect(sheet(page, 175)).toHaveCSS("width", "540px");
+  await sheet(page, 100).evaluate((node) => node.scrollIntoView());
+  await expect(page.getByLabel("Page number")).toHaveValue("100");
 });
 
 test("check 5: a newer version shows as an update, and the old copy stays until it arrives", async ({
@@ -91,7 +93,12 @@ test("check 5: a newer version shows as an update, and the old copy stays until 
   await expect(sheet(page)).toContainText("First edition");
   await button(page, "Back").click();
 
-  source.files.set("/manual", await makeManual("Second"));
+  await expect(page.getByText("No updates found")).toBeVisible();
+  source.files.delete("/manual");
+  await button(page, "Check updates").click();
+  await expect(page.getByText("1 not checked")).toBeVisible();
+
+  source.files.set("/manual", await makeManual("Second", 2));
   await button(page, "Check updates").click();
   await expect(manual(page)).toContainText("Update available");
 
@@ -110,7 +117,7 @@ test("check 5: a newer version shows as an update, and the old copy stays until 
   await expect(sheet(page)).toContainText("Second edition");
   await button(page, "Back").click();
 
-  const { y } = await manual(page).boundingBox();
+  const { x: left, y } = await manual(page).boundingBox();
   const finger = await page.context().newCDPSession(page);
   for (let x = 280; x >= 60; x -= 20)
     await finger.send("Input.dispatchTouchEvent", {
@@ -121,6 +128,18 @@ test("check 5: a newer version shows as an update, and the old copy stays until 
     type: "touchEnd",
     touchPoints: [],
   });
+  await expect
+    .poll(
+      async () =>
+        (
+          await page
+            .getByText("Competition Manual", { exact: true })
+            .boundingBox()
+        ).x,
+    )
+    .toBeGreaterThan(left);
+  await expectUsable(page, "remove a document");
+  await button(page, "Remove").click();
   await expect(manual(page)).toContainText("Not downloaded");
 });
 
@@ -131,6 +150,7 @@ test("news is empty at first, then opens its articles and stays readable offline
 }) => {
   await captain.open("/news");
   await expect(page.getByText("No news yet")).toBeVisible();
+  await expectUsable(page, "no news");
 
   source.files.set("/kickoff", "The full article");
   source.files.set(
@@ -142,10 +162,14 @@ test("news is empty at first, then opens its articles and stays readable offline
   await page.getByRole("button", { name: /Kickoff & beyond/ }).click();
   await expect((await opened).getByText("The full article")).toBeVisible();
 
+  source.files.delete("/rss");
+  await button(page, "Refresh").click();
+  await expect(page.getByText("there may be newer items")).toBeVisible();
+
   await captain.goOffline();
   await page.clock.setFixedTime(Date.now() + 2 * 3_600_000);
   await page.reload();
   await expect(page.getByText("The season starts.")).toBeVisible();
   await expect(page.getByText("Updated 2 hours ago")).toBeVisible();
-  await expectAccessible(page);
+  await expectUsable(page, "news");
 });

@@ -56,6 +56,7 @@ await whenStale(
     renameSync(join(root, "mobile/dist"), web);
 
     // The document viewer loads these on demand.
+    const { build } = await import("esbuild");
     for (const part of [
       "legacy/build/pdf.min.mjs",
       "legacy/build/pdf.worker.min.mjs",
@@ -67,6 +68,17 @@ await whenStale(
         join(web, "pdfjs", basename(part)),
         { recursive: true },
       );
+
+    await build({
+      absWorkingDir: join(root, "node_modules/pdfjs-dist/legacy/web"),
+      entryPoints: ["pdf_viewer.mjs", "pdf_viewer.css"],
+      outdir: join(web, "pdfjs"),
+      bundle: true,
+      minify: true,
+      format: "esm",
+      loader: { ".svg": "empty", ".gif": "dataurl" },
+      logLevel: "error",
+    });
 
     // The QR reader, for browsers without their own. It is served from here so that it works offline.
     copyFileSync(

@@ -1,4 +1,4 @@
-import type { PDFDocumentProxy } from "pdfjs-dist";
+import type { PDFViewer } from "pdfjs-dist/web/pdf_viewer.mjs";
 import {
   useEffect,
   useEffectEvent,
@@ -8,115 +8,119 @@ import {
 } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { colors, widths } from "../colors";
+import { openViewer, PDFJS, rangesOf } from "./pdfjs.web";
 import type { PdfViewProps } from "./PdfView.types";
 
-// scripts/build.mjs copies pdf.js here, which keeps it out of the app's bundles.
-const PDFJS = "/app/pdfjs/";
-// Safari leaves a canvas blank past 16 million pixels.
-const MAX_PIXELS = 12_000_000;
+const foundStyle = `::highlight(found) { background: ${colors.stale}80 }`;
 
-async function load(url: string): Promise<PDFDocumentProxy> {
-  const address = `${PDFJS}pdf.min.mjs`;
-  const pdfjs = (await import(
-    /* @metro-ignore */ address
-  )) as typeof import("pdfjs-dist");
-  pdfjs.GlobalWorkerOptions.workerSrc = `${PDFJS}pdf.worker.min.mjs`;
-  return pdfjs.getDocument({
-    data: await (await fetch(url)).arrayBuffer(),
-    isEvalSupported: false,
-    wasmUrl: `${PDFJS}wasm/`,
-    standardFontDataUrl: `${PDFJS}standard_fonts/`,
-  }).promise;
+function fit(viewer: PDFViewer, zoom: number): void {
+  const { clientWidth } = viewer.container;
+  if (clientWidth === 0) return;
+  const { width, scale } = viewer.getPageView(0);
+  viewer.currentScale = (zoom * clientWidth * scale) / width;
 }
 
-async function draw(
-  pdf: PDFDocumentProxy,
-  number: number,
-  width: number,
-): Promise<HTMLCanvasElement> {
-  const page = await pdf.getPage(number);
-  const natural = page.getViewport({ scale: 1 });
-  const viewport = page.getViewport({
-    scale: Math.min(
-      (width * devicePixelRatio) / natural.width,
-      Math.sqrt(MAX_PIXELS / (natural.width * natural.height)),
-    ),
-  });
-  const canvas = document.createElement("canvas");
-  canvas.width = viewport.width;
-  canvas.height = viewport.height;
-  canvas.style.cssText = `display:block;margin:0 auto;width:${width}px`;
-  const [{ items }] = await Promise.all([
-    page.getTextContent(),
-    page.render({ canvas, viewport }).promise,
-  ]);
-  // Screen readers read a canvas's content in place of the picture.
-  canvas.textContent = items
-    .map((item) => ("str" in item ? item.str : ""))
-    .join(" ");
-  page.cleanup();
-  return canvas;
+/** Goes to the page. Once its text is drawn, marks what was found there and brings it into view. */
+function follow(
+  viewer: PDFViewer,
+  { page, found }: PdfViewProps["jump"],
+): (() => void) | undefined {
+  if (viewer.currentPageNumber !== page) viewer.currentPageNumber = page;
+  if (!found) return;
+  let shown = false;
+  function mark(): void {
+    const layer = viewer.getPageView(page - 1).textLayer?.div;
+    const ranges = found && layer ? rangesOf(found, layer) : [];
+    if (!ranges[0]) return;
+    // Safari before 17.2 can't mark it.
+    CSS.highlights?.set("found", new Highlight(...ranges));
+    if (shown) return;
+    shown = true;
+    ranges[0].startContainer.parentElement?.scrollIntoView({
+      block: "nearest",
+    });
+  }
+  mark();
+  viewer.eventBus.on("textlayerrendered", mark);
+  return () => viewer.eventBus.off("textlayerrendered", mark);
 }
 
-/** One page at a time, drawn by pdf.js. */
+/** Every page in one scroll, with text that can be selected and links that work. */
 export function PdfView({
   uri,
-  jump: { page },
+  jump,
   zoom,
+  onPage,
   onError,
 }: PdfViewProps): ReactNode {
-  const holder = useRef<HTMLDivElement>(null);
-  const [pdf, setPdf] = useState<PDFDocumentProxy>();
+  const container = useRef<HTMLDivElement>(null);
+  const [styled, setStyled] = useState(false);
+  const [viewer, setViewer] = useState<PDFViewer>();
   const [width, setWidth] = useState(0);
   const fail = useEffectEvent(onError);
+  const turned = useEffectEvent(onPage);
 
   useEffect(() => {
-    const loading = load(uri);
-    loading.then(setPdf, () => fail());
-    return () =>
-      void loading.then(
-        (opened) => opened.destroy(),
-        () => {},
-      );
+    if (!container.current) return;
+    const closing = new AbortController();
+    openViewer(container.current, uri, closing.signal).then(
+      (opened) => {
+        opened.eventBus.on("pagechanging", () =>
+          turned(opened.currentPageNumber),
+        );
+        setViewer(opened);
+      },
+      () => closing.signal.aborted || fail(),
+    );
+    return () => closing.abort();
   }, [uri]);
 
-  useEffect(() => {
-    if (!pdf || width === 0) return;
-    let wanted = true;
-    draw(pdf, page, width * zoom).then(
-      (canvas) => wanted && holder.current?.replaceChildren(canvas),
-      () => wanted && fail(),
-    );
-    return () => {
-      wanted = false;
-    };
-  }, [pdf, page, width, zoom]);
-
-  useEffect(() => void holder.current?.scrollTo({ top: 0 }), [page]);
+  const ready = styled ? viewer : undefined;
+  useEffect(() => ready && fit(ready, zoom), [ready, zoom, width]);
+  useEffect(() => ready && follow(ready, jump), [ready, jump]);
 
   return (
     <View
-      style={styles.fill}
-      onLayout={({ nativeEvent }) =>
-        setWidth(Math.min(nativeEvent.layout.width, widths.list))
-      }
+      style={styles.column}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      {!pdf && (
+      <link
+        rel="stylesheet"
+        href={`${PDFJS}pdf_viewer.css`}
+        onLoad={() => setStyled(true)}
+        onError={onError}
+      />
+      <style>{foundStyle}</style>
+      <div
+        ref={container}
+        role="document"
+        aria-label="Pages"
+        tabIndex={0}
+        style={{
+          position: "absolute",
+          inset: 0,
+          overflow: "auto",
+          scrollPaddingBottom: "30%",
+        }}
+      >
+        <div className="pdfViewer" />
+      </div>
+      {!ready && (
         <ActivityIndicator
           aria-label="Opening"
           color={colors.accent.rest}
-          style={styles.fill}
+          style={styles.column}
         />
       )}
-      <div
-        ref={holder}
-        role="document"
-        aria-label={`Page ${page}`}
-        tabIndex={0}
-        style={{ position: "absolute", inset: 0, overflow: "auto" }}
-      />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  column: {
+    flex: 1,
+    width: "100%",
+    maxWidth: widths.list,
+    alignSelf: "center",
+  },
+});

@@ -7,22 +7,27 @@ export interface PageMatch {
 
 const CONTEXT = 50;
 
-/** The first match on each page, whatever its case and whichever quotes and dashes were typed. */
-export function searchPages(
-  pages: readonly string[],
-  query: string,
-): PageMatch[] {
-  const phrase = query.trim();
-  if (!phrase) return [];
-  const pattern = new RegExp(
-    phrase
+/** Matches the phrase whatever its case, and whichever spaces, quotes and dashes were typed. */
+export function patternOf(query: string): RegExp {
+  return new RegExp(
+    query
+      .trim()
       .replace(/[.*+?^${}()|[\]\\]/g, "\\$&")
-      .replace(/\s+/g, " ")
+      .replace(/\s+/g, "\\s+")
       .replace(/['‘’]/g, "['‘’]")
       .replace(/["“”]/g, '["“”]')
       .replace(/[-‐–—]/g, "[-‐–—] ?"),
     "i",
   );
+}
+
+/** The first match on each page. */
+export function searchPages(
+  pages: readonly string[],
+  query: string,
+): PageMatch[] {
+  if (!query.trim()) return [];
+  const pattern = patternOf(query);
   return pages.flatMap((text, index) => {
     const match = pattern.exec(text);
     if (!match) return [];

@@ -5,7 +5,8 @@ import { Field } from "../../components/Field";
 import { Screen } from "../../components/Screen";
 import { Txt } from "../../components/Txt";
 import { PdfView } from "../../device/PdfView";
-import { MAX_ZOOM } from "../../device/PdfView.types";
+import { MAX_ZOOM, type PdfViewProps } from "../../device/PdfView.types";
+import { patternOf } from "../searchPages";
 import { SearchResults } from "./SearchResults";
 
 const ZOOM_STEP = 0.5;
@@ -13,16 +14,16 @@ const ZOOM_STEP = 0.5;
 type Props = { title: string; uri: string; pages: string[]; onError(): void };
 
 export function Reader({ title, uri, pages, onError }: Props): ReactNode {
-  const [jump, setJump] = useState({ page: 1 });
+  const [jump, setJump] = useState<PdfViewProps["jump"]>({ page: 1 });
   const [page, setPage] = useState(1);
   const [typedPage, setTypedPage] = useState<string>();
   const [zoom, setZoom] = useState(1);
   const [query, setQuery] = useState("");
   const [searching, setSearching] = useState(false);
 
-  function goTo(wanted: number): void {
+  function goTo(wanted: number, found?: RegExp): void {
     const target = Math.min(Math.max(wanted, 1), pages.length);
-    setJump({ page: target });
+    setJump({ page: target, found });
     setPage(target);
     setSearching(false);
   }
@@ -119,9 +120,9 @@ export function Reader({ title, uri, pages, onError }: Props): ReactNode {
         <SearchResults
           pages={pages}
           query={query}
-          onChoose={(found) => {
+          onChoose={(chosen) => {
             Keyboard.dismiss();
-            goTo(found);
+            goTo(chosen, patternOf(query));
           }}
         />
       )}

@@ -9,14 +9,31 @@ import {
   type TimerCue,
   type TimerMode,
   type TimerReading,
+  type TimerRun,
 } from "@toolbox/rules/timer";
 import { useEffect, useMemo, useRef, useState } from "react";
-import { useNow } from "../components/useNow";
 import type { SoundBank } from "../device/soundFiles";
 import { openSounds } from "../device/sounds";
 import { localStore, useWorkspace } from "../workspace/hooks";
 
 const TICK_MS = 50;
+
+/** The wall clock, taken anew only when the run reaches another whole second: nothing shown or heard changes between. */
+function useSecondOf(season: Season, run: TimerRun): number {
+  const [now, setNow] = useState(() => Date.now());
+  useEffect(() => {
+    if (run.startedAt === null) return;
+    let shown: number | undefined;
+    const ticker = setInterval(() => {
+      const time = Date.now();
+      const second = Math.floor(readTimer(season, run, time).reached);
+      if (second !== shown) setNow(time);
+      shown = second;
+    }, TICK_MS);
+    return () => clearInterval(ticker);
+  }, [season, run]);
+  return now;
+}
 
 type Timer = TimerReading & {
   loaded: boolean;
@@ -34,11 +51,7 @@ export function useTimer(season: Season): Timer {
     run: freshRun("full"),
   });
   const { run, loaded, writeFailed } = useStored();
-  const reading = readTimer(
-    season,
-    run,
-    useNow(run.startedAt === null ? 60_000 : TICK_MS),
-  );
+  const reading = readTimer(season, run, useSecondOf(season, run));
   const { status, reached } = reading;
   const cues = useMemo(() => timerCues(season, run.mode), [season, run.mode]);
 

@@ -1,7 +1,7 @@
 import { formatClock, periodNames, type Period } from "@toolbox/rules/clock";
 import { timerSpan } from "@toolbox/rules/timer";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { colors, radius, space } from "../../colors";
 import { Button } from "../../components/Button";
 import { Row } from "../../components/Card";
@@ -30,6 +30,8 @@ export function PracticeTimer(): ReactNode {
   const season = useSeason();
   const timer = useTimer(season);
   const { status, mode, elapsed, period } = timer;
+  const { width, height } = useWindowDimensions();
+  const fontSize = Math.min(width / 3.2, height / 4);
   if (!timer.loaded) return <Screen title="Timer">{null}</Screen>;
 
   const { from, to } = timerSpan(season, mode);
@@ -67,15 +69,24 @@ export function PracticeTimer(): ReactNode {
         </Row>
       }
     >
-      <Segments
-        label="Mode"
-        hideLabel
-        options={modes}
-        value={mode}
-        onChange={(chosen) => chosen !== mode && timer.reset(chosen)}
-      />
+      {/* Choosing a mode resets, so it is out of reach during a run. */}
+      {(status === "ready" || status === "finished") && (
+        <Segments
+          label="Mode"
+          hideLabel
+          options={modes}
+          value={mode}
+          onChange={(chosen) => chosen !== mode && timer.reset(chosen)}
+        />
+      )}
       <View style={styles.face}>
-        <Txt kind="title" center role="status" color={color}>
+        <Txt
+          kind="title"
+          center
+          role="status"
+          maxFontSizeMultiplier={1.4}
+          color={color}
+        >
           {status === "finished" ? "Time is up" : periodNames[period]}
         </Txt>
         <Txt
@@ -83,7 +94,7 @@ export function PracticeTimer(): ReactNode {
           center
           role="timer"
           allowFontScaling={false}
-          style={styles.clock}
+          style={{ fontSize, lineHeight: fontSize * 1.1 }}
         >
           {formatClock(timer.clock)}
         </Txt>
@@ -103,7 +114,6 @@ export function PracticeTimer(): ReactNode {
 const styles = StyleSheet.create({
   main: { flex: 1 },
   face: { flexGrow: 1, justifyContent: "center", gap: space.groups },
-  clock: { fontSize: 104 },
   track: {
     height: 12,
     flexDirection: "row",

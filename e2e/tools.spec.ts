@@ -1,4 +1,9 @@
 import { expect, test } from "./support/fixtures";
+import { doubleText, expectUsable, smallPhone } from "./support/looks";
+
+// The hardest case for a layout.
+test.use({ viewport: smallPhone });
+test.beforeEach(({ page }) => doubleText(page));
 
 const MINUTE = 60_000;
 const button = (page, name) =>
@@ -22,6 +27,7 @@ test("check 9: the timer is right after a 40 s lock and a restart, and plays no 
   await expect(page.getByRole("timer")).toHaveText("1:58");
   await expect(page.getByText("Tele-op", { exact: true })).toBeVisible();
   expect(await page.evaluate("played")).toBe(1);
+  await expectUsable(page, "running timer");
 
   await page.reload();
   await expect(page.getByRole("timer")).toHaveText("1:58");
@@ -57,12 +63,22 @@ test("check 10: a plan reopens with the stroke that wasn't undone, in its colour
     await page.mouse.up();
   }
   await expect(pad).toHaveAccessibleName("Field with 2 strokes");
+  await expectUsable(page, "draw pad");
+
+  page.once("dialog", (question) => question.accept());
+  await captain.open("/plans");
+  await expectUsable(page, "no plans");
+  await button(page, "Continue unsaved plan").click();
+  await expect(pad).toHaveAccessibleName("Field with 2 strokes");
   await button(page, "Undo").click();
   await button(page, "Back").click();
   await button(page, "Keep editing").click();
   await button(page, "Save").click();
   await page.getByLabel("Plan name").fill("Plan A");
+  await expectUsable(page, "save a plan");
   await button(page, "Save plan").click();
+  await expect(button(page, "New plan")).toBeVisible();
+  await expectUsable(page, "plans");
 
   await button(page, /Plan A/).click();
   await expect(pad).toHaveAccessibleName("Field with 1 stroke");
@@ -128,8 +144,10 @@ test("check 11: a reminder comes 15 minutes before, but not for a deleted match"
   await add("5", "11:00");
   await add("6", "11:00");
   await expect(page.getByText("only while this app is open")).toBeVisible();
+  await expectUsable(page, "schedule");
   await button(page, /Q6/).click();
   await button(page, "Delete match").click();
+  await expectUsable(page, "delete a match");
   await button(page, "Delete").click();
   await expect(button(page, "Add match")).toBeVisible();
   expect(await shown()).toEqual([]);
@@ -143,10 +161,8 @@ test("field case 12: running 25 minutes late moves the reminder and the countdow
 }) => {
   const { add, wait, shown } = await scheduleAt(captain, "10:30");
   await add("7", "11:00");
-  for (const late of [5, 10, 15, 20, 25]) {
-    await button(page, "5 minutes later").click();
-    await expect(page.getByText(`Running late by ${late} min`)).toBeVisible();
-  }
+  await button(page, "5 minutes later").click({ clickCount: 5 });
+  await expect(button(page, /Q7.*25 min late/)).toBeVisible();
   await button(page, "Back").click();
   await wait("11:05");
   await expect(page.getByText("Next: Q7 in 20:00")).toBeVisible();
@@ -155,30 +171,34 @@ test("field case 12: running 25 minutes late moves the reminder and the countdow
   await expect.poll(shown).toEqual(["Time to queue for Q7"]);
 });
 
-test("a teammate's edit moves this phone's reminder", async ({
-  captain,
-  page,
-}) => {
-  const { add, at, wait, shown } = await scheduleAt(captain, "10:30");
-  await add("7", "12:00");
-  await expect.poll(() => captain.list("scheduled-matches")).toHaveLength(1);
-  const [{ id, updatedAt }] = await captain.list("scheduled-matches");
-  await captain.put(
-    "scheduled-matches",
-    {
-      matchNumber: 7,
-      alliance: "red",
-      startTime: at("11:00").toISOString(),
-      updatedAt: new Date(Date.parse(updatedAt) + MINUTE).toISOString(),
-    },
-    id,
-  );
-  await expect(page.getByText("At 10:45 AM")).toBeVisible();
-  await wait("10:45");
-  await expect.poll(shown).toEqual(["Time to queue for Q7"]);
+test.describe("in Britain", () => {
+  test.use({ locale: "en-GB" });
+  test("a teammate's edit moves this phone's reminder, and one that was slept through stays silent", async ({
+    captain,
+    page,
+  }) => {
+    const { add, at, wait, shown } = await scheduleAt(captain, "10:30");
+    await add("7", "15:00");
+    await expect.poll(() => captain.list("scheduled-matches")).toHaveLength(1);
+    const [{ id, updatedAt }] = await captain.list("scheduled-matches");
+    await captain.put(
+      "scheduled-matches",
+      {
+        matchNumber: 7,
+        alliance: "red",
+        startTime: at("14:00").toISOString(),
+        updatedAt: new Date(Date.parse(updatedAt) + MINUTE).toISOString(),
+      },
+      id,
+    );
+    await expect(page.getByText("At 13:45", { exact: true })).toBeVisible();
+    await add("8", "11:00");
+    await wait("13:45");
+    await expect.poll(shown).toEqual(["Time to queue for Q7"]);
+  });
 });
 
-test("refused notifications disable the switch, and a bad form says what is wrong", async ({
+test("refused notifications disable the switch, and a bad form says what is wrong and outlives a reload", async ({
   captain,
   page,
 }) => {
@@ -189,7 +209,15 @@ test("refused notifications disable the switch, and a bad form says what is wron
   await page.getByLabel("Match number").fill("1000");
   await button(page, "Save").click();
   await expect(page.getByText("from 1 to 999.")).toBeVisible();
+  await expectUsable(page, "match form");
+  page.once("dialog", (question) => question.accept());
+  await captain.open("/schedule");
+  await button(page, "Add match").click();
+  await expect(page.getByLabel("Match number")).toHaveValue("1000");
   await button(page, "Back").click();
   await button(page, "Discard").click();
   await expect(page.getByText("No matches yet")).toBeVisible();
+  await expectUsable(page, "no matches");
+  await button(page, "Add match").click();
+  await expect(page.getByLabel("Match number")).toHaveValue("");
 });

@@ -14,7 +14,7 @@ type Guard = {
 };
 
 /** Asks before a screen with unsaved changes is left. */
-export function useLeaveGuard(dirty: boolean): Guard {
+export function useLeaveGuard(dirty: boolean, onDiscard?: () => void): Guard {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState(false);
   const [proceed, setProceed] = useState<() => void>();
@@ -34,7 +34,10 @@ export function useLeaveGuard(dirty: boolean): Guard {
         message="They haven’t been saved."
         action="Discard"
         cancel="Keep editing"
-        onConfirm={proceed}
+        onConfirm={() => {
+          onDiscard?.();
+          proceed();
+        }}
         onClose={() => setProceed(undefined)}
       />
     ),

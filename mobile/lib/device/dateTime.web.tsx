@@ -1,7 +1,8 @@
-import { format } from "date-fns/format";
+import { lightFormat } from "date-fns/lightFormat";
 import { useState, type CSSProperties, type ReactNode } from "react";
 import { colors, fonts, radius, touchSize } from "../colors";
 import type { DateTimeProps } from "./dateTimeTypes";
+import { useTextScale } from "./textScale";
 
 export function DateTimeInput({
   label,
@@ -10,8 +11,10 @@ export function DateTimeInput({
 }: DateTimeProps): ReactNode {
   // The box keeps its own text, so that a half-typed date isn't wiped.
   const [first] = useState(() =>
-    Number.isNaN(value) ? "" : format(value, "yyyy-MM-dd'T'HH:mm"),
+    Number.isFinite(value) ? lightFormat(value, "yyyy-MM-dd'T'HH:mm") : "",
   );
+  // The box can't wrap, so its text grows only as far as the screen's width allows.
+  const fontSize = `clamp(16px, 5.6vw, ${16 * useTextScale()}px)`;
   return (
     <input
       type="datetime-local"
@@ -19,7 +22,7 @@ export function DateTimeInput({
       max="9999-01-01T00:00"
       defaultValue={first}
       onChange={({ target }) => onChange(new Date(target.value).getTime())}
-      style={box}
+      style={{ ...box, fontSize }}
     />
   );
 }
@@ -35,5 +38,4 @@ const box: CSSProperties = {
   color: colors.text.strong,
   colorScheme: "dark",
   fontFamily: fonts.regular,
-  fontSize: 16,
 };

@@ -33,12 +33,17 @@ async function show({ id, at, title, body }: Reminder): Promise<void> {
   else new Notification(title, options);
 }
 
+/** One that fell due longer ago, while the device slept, would only mislead. */
+const GRACE_MS = 10 * 60_000;
+
 let pending: Reminder[] = [];
 let ticker: ReturnType<typeof setInterval> | undefined;
 
 function showDue(): void {
   const now = Date.now();
-  for (const reminder of pending) if (reminder.at <= now) void show(reminder);
+  for (const reminder of pending)
+    if (reminder.at <= now && now - reminder.at <= GRACE_MS)
+      void show(reminder);
   pending = pending.filter(({ at }) => at > now);
   if (pending.length === 0) clearInterval(ticker);
 }

@@ -6,9 +6,9 @@ import {
   type MatchForm,
 } from "@toolbox/rules/schedule";
 import { useState } from "react";
-import { v4 } from "uuid";
 import { useStore } from "zustand";
 import { fieldErrors } from "../components/fieldErrors";
+import { useOpened, useUnsaved } from "../workspace/editing";
 import { useCompetition, useRecords, useWorkspace } from "../workspace/hooks";
 import { reminderSwitches, switchReminder } from "./reminderState";
 
@@ -22,6 +22,7 @@ function blankForm(eventName: string): MatchForm {
     partners: "",
     opponents: "",
     startTime: Math.ceil(Date.now() / step) * step + 30 * MINUTE,
+    queueTime: undefined,
   };
 }
 
@@ -39,16 +40,18 @@ function formOf(match: ScheduledMatch): MatchForm {
   };
 }
 
-type State = {
+/** `remind` is unset until its switch is touched. */
+type Typed = MatchForm & { remind?: boolean };
+
+type State = ReturnType<typeof useUnsaved> & {
   form: MatchForm;
-  change(fields: Partial<MatchForm>): void;
+  change(fields: Partial<Typed>): void;
   errors: Record<string, string | undefined>;
-  dirty: boolean;
+  restored: boolean;
   /** The form's times with the delay that they will have, once they are valid. */
   times:
     Pick<ScheduledMatch, "startTime" | "queueTime" | "lateMinutes"> | undefined;
   remind: boolean;
-  setRemind(on: boolean): void;
   save(): Promise<void>;
 };
 
@@ -60,32 +63,31 @@ export function useMatchForm(
   const matches = useRecords("scheduled-matches");
   const eventName =
     useCompetition()?.name ?? matches[matches.length - 1]?.eventName ?? "";
-  const [opened] = useState(() => ({
-    id: match?.id ?? v4(),
-    seen: match ?? null,
-    form: match ? formOf(match) : blankForm(eventName),
-  }));
-  const [form, setForm] = useState(opened.form);
+  const opened = useOpened<"scheduled-matches", Typed>(
+    "scheduled-matches",
+    match,
+    () => (match ? formOf(match) : blankForm(eventName)),
+  );
+  const [form, setForm] = useState(opened.value);
+  const unsaved = useUnsaved(opened, form);
   const [tried, setTried] = useState(false);
   const stored = useStore(reminderSwitches(session), ({ on }) =>
     on.includes(opened.id),
   );
-  const [chosen, setRemind] = useState<boolean>();
-  const remind = chosen ?? stored;
+  const remind = form.remind ?? stored;
 
   const { data, error } = matchFormSchema.safeParse(form);
   const lateMinutes =
     match?.lateMinutes ??
     (data ? inheritedDelay(matches, data.startTime, now) : 0);
   return {
+    ...unsaved,
     form,
     change: (fields) => setForm((before) => ({ ...before, ...fields })),
     errors: fieldErrors(tried ? error : undefined),
-    dirty:
-      remind !== stored || JSON.stringify(form) !== JSON.stringify(opened.form),
+    restored: opened.restored,
     times: data && { ...data, lateMinutes },
     remind,
-    setRemind,
     async save() {
       setTried(true);
       if (!data) throw new Error("Check the marked fields above.");

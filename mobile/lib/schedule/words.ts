@@ -17,14 +17,14 @@ export function joined(parts: (string | false | undefined)[]): string {
   return parts.filter(Boolean).join(" · ");
 }
 
-export function timesOf(match: ScheduledMatch, now: number): string {
+export function timesOf(match: ScheduledMatch, now: number): string[] {
   const start = expectedStart(match);
   const queue = expectedQueue(match);
-  return joined([
+  return [
     `Starts ${dayAndTime(start, now)}`,
     queue !== undefined && `Queue ${dayAndTime(queue, start)}`,
     match.lateMinutes > 0 && `${match.lateMinutes} min late`,
-  ]);
+  ].filter((line) => line !== false);
 }
 
 export function teamsOf({ partners, opponents }: ScheduledMatch): string[] {
@@ -42,7 +42,7 @@ export function reminderWords(
     title: `Time to queue for ${matchLabel(match)}`,
     body: joined([
       `${allianceNames[match.alliance]} alliance`,
-      timesOf(match, at),
+      ...timesOf(match, at),
       ...teamsOf(match),
     ]),
   };

@@ -23,6 +23,21 @@ test("typed numbers and lists become a match's fields", () => {
 });
 
 test.each([
+  "1234,567",
+  "#1234 & #567",
+  "1234 and 567",
+  "1234/567.",
+  "１２３４，５６７",
+])("%s is two teams", (opponents) =>
+  expect(
+    matchFormSchema.parse({ ...form, partners: "", opponents }).opponents,
+  ).toEqual([1234, 567]),
+);
+
+test.each([
+  ["partners", "12,345", "one team or two"],
+  ["opponents", "55 55", "twice"],
+  ["queueTime", startTime - 24 * 3_600_000, "Check its day"],
   ["matchNumber", "", "1 to 999"],
   ["matchNumber", "1e2", "1 to 999"],
   ["matchNumber", "1000", "1 to 999"],

@@ -6,6 +6,7 @@ import {
   shortText,
   teamNumberSchema,
 } from "../records/fields";
+import { OVERNIGHT } from "./times";
 
 const MOST_TEAMS = 4;
 
@@ -16,16 +17,25 @@ function toNumber(text: string): number {
 
 const typedTeams = z
   .string()
+  .normalize("NFKC")
+  .refine(
+    (text) => !/(^|\D)\d\d?[,.]\d{3}(\D|$)/.test(text),
+    "Is that one team or two? Type a team’s number without a comma or point, and a space between teams.",
+  )
   .transform((text) =>
     text
-      .split(/[\s,;.]+/)
+      .split(/(?:[\s,;./&+#]|\band\b)+/i)
       .filter(Boolean)
       .map(toNumber),
   )
   .pipe(
     z
       .array(teamNumberSchema)
-      .max(MOST_TEAMS, `List at most ${MOST_TEAMS} teams.`),
+      .max(MOST_TEAMS, `List at most ${MOST_TEAMS} teams.`)
+      .refine(
+        (teams) => new Set(teams).size === teams.length,
+        "A team is listed twice.",
+      ),
   );
 
 const moment = (message: string) =>
@@ -36,7 +46,12 @@ export const matchFormSchema = z
   .object({
     eventName: shortText.trim(),
     level: levelSchema,
-    matchNumber: z.string().trim().transform(toNumber).pipe(matchNumberSchema),
+    matchNumber: z
+      .string()
+      .normalize("NFKC")
+      .trim()
+      .transform(toNumber)
+      .pipe(matchNumberSchema),
     alliance: allianceSchema,
     partners: typedTeams,
     opponents: typedTeams,
@@ -47,6 +62,15 @@ export const matchFormSchema = z
     path: ["queueTime"],
     error: "The queue time can’t be after the start.",
   })
+  .refine(
+    ({ startTime, queueTime }) =>
+      !queueTime ||
+      !(Date.parse(startTime) - Date.parse(queueTime) > OVERNIGHT),
+    {
+      path: ["queueTime"],
+      error: "The queue time is many hours before the start. Check its day.",
+    },
+  )
   .refine(
     ({ partners, opponents }) =>
       !opponents.some((team) => partners.includes(team)),

@@ -4,7 +4,7 @@ export const MINUTE = 60_000;
 /** A match whose time has only just passed may still be waiting for the field. */
 const OVERDUE = 10 * MINUTE;
 /** A longer gap between two matches is a night, after which an event starts on time again. */
-const OVERNIGHT = 8 * 60 * MINUTE;
+export const OVERNIGHT = 8 * 60 * MINUTE;
 
 type Timed = Pick<ScheduledMatch, "startTime" | "queueTime" | "lateMinutes">;
 
@@ -28,9 +28,10 @@ export function inScheduleOrder<M extends Timed>(
   matches: readonly M[],
   now: number,
 ): M[] {
-  const sorted = [...matches].sort(
-    (a, b) => expectedStart(a) - expectedStart(b),
-  );
+  const sorted = matches
+    .map((match) => ({ match, start: expectedStart(match) }))
+    .sort((a, b) => a.start - b.start)
+    .map(({ match }) => match);
   return [
     ...sorted.filter((match) => !isPast(match, now)),
     ...sorted.filter((match) => isPast(match, now)).reverse(),

@@ -9,6 +9,7 @@ import {
   type PanGesture,
 } from "react-native-gesture-handler";
 import Svg, { Path } from "react-native-svg";
+import { createStore, useStore, type StoreApi } from "zustand";
 import { FieldDrawing } from "../../components/FieldDrawing";
 import { extended, PAD_UNITS, pathOf, toPoint, type Point } from "../drawing";
 
@@ -42,6 +43,18 @@ const Layer = memo(function Layer({
     </View>
   );
 });
+
+/** The stroke under the finger. It alone is drawn again on a move. */
+function LiveLayer({
+  live,
+  pen,
+}: {
+  live: StoreApi<Point[]>;
+  pen: Pen;
+}): ReactNode {
+  const points = useStore(live);
+  return <Layer strokes={points.length > 0 ? [{ ...pen, points }] : []} />;
+}
 
 /** Follows one finger from touch to lift. A tap is a stroke of one point. */
 function tracing(
@@ -78,13 +91,17 @@ type Props = {
   onStroke(stroke: Stroke): void;
 };
 
-/** The stroke under the finger has a layer of its own, so a move never redraws the finished ones. */
 export function Pad({ field, strokes, pen, onStroke }: Props): ReactNode {
   const [side, setSide] = useState(0);
-  const [live, setLive] = useState<Point[]>([]);
+  const [live] = useState(() => createStore<Point[]>(() => []));
   const gesture = useMemo(
-    () => tracing(side, setLive, (points) => onStroke({ ...pen, points })),
-    [side, pen, onStroke],
+    () =>
+      tracing(
+        side,
+        (points) => live.setState(points, true),
+        (points) => onStroke({ ...pen, points }),
+      ),
+    [side, live, pen, onStroke],
   );
   return (
     <GestureHandlerRootView style={styles.fill}>
@@ -108,9 +125,7 @@ export function Pad({ field, strokes, pen, onStroke }: Props): ReactNode {
                 <FieldDrawing field={field} />
               </View>
               <Layer strokes={strokes} />
-              <Layer
-                strokes={live.length > 0 ? [{ ...pen, points: live }] : []}
-              />
+              <LiveLayer live={live} pen={pen} />
             </View>
           </GestureDetector>
         )}

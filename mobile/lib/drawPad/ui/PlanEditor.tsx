@@ -1,14 +1,21 @@
 import type { StrategyPlan, Stroke } from "@toolbox/rules/records";
 import { Stack } from "expo-router";
-import { useCallback, useReducer, useState, type ReactNode } from "react";
-import { v4 } from "uuid";
+import {
+  useCallback,
+  useMemo,
+  useReducer,
+  useState,
+  type ReactNode,
+} from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { space, widths } from "../../colors";
 import { Button, IconButton } from "../../components/Button";
 import { Row } from "../../components/Card";
 import { Confirm, Dialog } from "../../components/Dialog";
 import { Field } from "../../components/Field";
-import { useLeaveGuard } from "../../components/useLeaveGuard";
 import { Screen } from "../../components/Screen";
 import { ErrorText } from "../../components/Txt";
+import { useOpened, useUnsaved } from "../../workspace/editing";
 import { useSeason, useWorkspace } from "../../workspace/hooks";
 import {
   canUndo,
@@ -24,24 +31,29 @@ import { PenChoice } from "./PenChoice";
 export function PlanEditor({ plan }: { plan?: StrategyPlan }): ReactNode {
   const { engine } = useWorkspace();
   const season = useSeason(plan?.seasonId);
-  const [opened] = useState(() => ({
-    id: plan?.id ?? v4(),
-    seen: plan ?? null,
+  const opened = useOpened("plans", plan, () => ({
     name: plan?.name ?? "",
     strokes: plan?.strokes ?? [],
   }));
-  const [drawing, step] = useReducer(stepDrawing, opened.strokes, drawingOf);
+  const [drawing, step] = useReducer(
+    stepDrawing,
+    opened.value.strokes,
+    drawingOf,
+  );
   const [pen, setPen] = useState<Pen>({
     color: inks[0].color,
     width: nibs[1].width,
   });
-  const [name, setName] = useState(opened.name);
+  const [name, setName] = useState(opened.value.name);
   const [asking, setAsking] = useState<"save" | "delete">();
   const [full, setFull] = useState(false);
   const { strokes } = drawing;
-  const { question, leave } = useLeaveGuard(
-    strokes !== opened.strokes || name !== opened.name,
+  const { question, leave, problem } = useUnsaved(
+    opened,
+    useMemo(() => ({ name, strokes }), [name, strokes]),
   );
+  const { width, height } = useWindowDimensions();
+  const wide = width > height && width > 560;
   const close = (): void => setAsking(undefined);
 
   const add = useCallback(
@@ -78,10 +90,19 @@ export function PlanEditor({ plan }: { plan?: StrategyPlan }): ReactNode {
           />
         )
       }
-      footer={
-        <>
+    >
+      {/* On iOS a stroke to the right would otherwise swipe the screen away. */}
+      <Stack.Screen options={{ gestureEnabled: false }} />
+      <View style={[styles.body, wide && styles.wide]}>
+        <Pad
+          field={season.fieldImage}
+          strokes={strokes}
+          pen={pen}
+          onStroke={add}
+        />
+        <View style={[styles.tools, wide && styles.beside]}>
           <ErrorText>
-            {full ? "This plan is full. Save it and start another." : undefined}
+            {full ? "This plan is full. Save it and start another." : problem}
           </ErrorText>
           <PenChoice pen={pen} onChange={setPen} />
           <Row style={{ flexWrap: "wrap" }}>
@@ -109,17 +130,8 @@ export function PlanEditor({ plan }: { plan?: StrategyPlan }): ReactNode {
               onPress={() => setAsking("save")}
             />
           </Row>
-        </>
-      }
-    >
-      {/* On iOS a stroke to the right would otherwise swipe the screen away. */}
-      <Stack.Screen options={{ gestureEnabled: false }} />
-      <Pad
-        field={season.fieldImage}
-        strokes={strokes}
-        pen={pen}
-        onStroke={add}
-      />
+        </View>
+      </View>
       {question}
       {asking === "save" && (
         <Dialog title="Save plan" onClose={close}>
@@ -133,9 +145,9 @@ export function PlanEditor({ plan }: { plan?: StrategyPlan }): ReactNode {
           <Button label="Keep drawing" onPress={close} />
         </Dialog>
       )}
-      {asking === "delete" && (
+      {plan && asking === "delete" && (
         <Confirm
-          title={`Delete ${opened.name}?`}
+          title={`Delete ${plan.name}?`}
           message="It is deleted for the whole team."
           action="Delete"
           onConfirm={() => engine.remove("plans", opened.id).then(leave)}
@@ -145,3 +157,17 @@ export function PlanEditor({ plan }: { plan?: StrategyPlan }): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  wide: { flexDirection: "row" },
+  tools: {
+    width: "100%",
+    maxWidth: widths.form,
+    alignSelf: "center",
+    paddingHorizontal: space.pageX,
+    paddingBottom: space.pageY,
+    gap: space.buttons,
+  },
+  beside: { width: 340, paddingBottom: 0 },
+});

@@ -1,15 +1,22 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { useStore } from "zustand";
+import { useShallow } from "zustand/shallow";
 import { Button } from "../../components/Button";
 import { Empty, ListRow } from "../../components/Card";
 import { ListScreen } from "../../components/Screen";
 import { useNow } from "../../components/useNow";
 import { dayAndTime } from "../../device/timeText";
+import { NEW, useDrafts } from "../../workspace/editing";
 import { useRecords, useSyncState } from "../../workspace/hooks";
 
 export function PlanList(): ReactNode {
   const plans = [...useRecords("plans")].sort(
     (a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt),
+  );
+  const drafted = useStore(
+    useDrafts("plans"),
+    useShallow(({ drafts }) => Object.keys(drafts)),
   );
   const now = useNow(60_000);
   const unsent = useSyncState((state) => state.unsent);
@@ -19,8 +26,8 @@ export function PlanList(): ReactNode {
       footer={
         <Button
           variant="accent"
-          icon="add"
-          label="New plan"
+          icon={drafted.includes(NEW) ? "draw" : "add"}
+          label={drafted.includes(NEW) ? "Continue unsaved plan" : "New plan"}
           onPress={() => router.push("/plans/new")}
         />
       }
@@ -30,7 +37,11 @@ export function PlanList(): ReactNode {
         renderItem: ({ item }) => (
           <ListRow
             title={item.name}
-            detail={`Saved ${dayAndTime(Date.parse(item.updatedAt), now)}`}
+            detail={
+              drafted.includes(item.id)
+                ? "Has unsaved changes on this phone"
+                : `Saved ${dayAndTime(Date.parse(item.updatedAt), now)}`
+            }
             unsent={unsent.has(item.id)}
             onPress={() => router.push(`/plans/${item.id}`)}
           />

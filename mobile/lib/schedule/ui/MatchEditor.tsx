@@ -12,7 +12,6 @@ import { Button, IconButton } from "../../components/Button";
 import { CheckRow, Segments } from "../../components/Choices";
 import { Confirm } from "../../components/Dialog";
 import { Field } from "../../components/Field";
-import { useLeaveGuard } from "../../components/useLeaveGuard";
 import { Screen } from "../../components/Screen";
 import { ErrorText, Txt } from "../../components/Txt";
 import { useAction } from "../../components/useAction";
@@ -46,9 +45,18 @@ function TimeField({
 export function MatchEditor({ match }: { match?: ScheduledMatch }): ReactNode {
   const { engine } = useWorkspace();
   const now = useNow(5000);
-  const { form, change, errors, dirty, times, remind, setRemind, save } =
-    useMatchForm(match, now);
-  const { question, leave } = useLeaveGuard(dirty);
+  const {
+    form,
+    change,
+    errors,
+    times,
+    remind,
+    save,
+    restored,
+    problem,
+    question,
+    leave,
+  } = useMatchForm(match, now);
   const asking = useAction();
   const [deleting, setDeleting] = useState(false);
   const typed = (
@@ -78,6 +86,8 @@ export function MatchEditor({ match }: { match?: ScheduledMatch }): ReactNode {
         />
       }
     >
+      {restored && <Txt>Your unsaved changes were kept.</Txt>}
+      <ErrorText>{problem}</ErrorText>
       <Field label="Event" {...typed("eventName")} />
       <Segments
         label="Round"
@@ -105,7 +115,7 @@ export function MatchEditor({ match }: { match?: ScheduledMatch }): ReactNode {
       <Field
         label="Opponents"
         keyboardType="numbers-and-punctuation"
-        placeholder="Team numbers, with a comma between"
+        placeholder="Team numbers"
         {...typed("opponents")}
       />
       <TimeField
@@ -138,7 +148,9 @@ export function MatchEditor({ match }: { match?: ScheduledMatch }): ReactNode {
         now={now}
         on={remind}
         onChange={(on) =>
-          asking.run(async () => setRemind(on && (await allowReminders())))
+          asking.run(async () =>
+            change({ remind: on && (await allowReminders()) }),
+          )
         }
       />
       <ErrorText>{asking.error}</ErrorText>

@@ -1,7 +1,7 @@
 import { matchLabel, type ScheduledMatch } from "@toolbox/rules/records";
-import { inScheduleOrder, isPast } from "@toolbox/rules/schedule";
+import { inScheduleOrder, isPast, MINUTE } from "@toolbox/rules/schedule";
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { colors, radius, space } from "../../colors";
@@ -17,7 +17,7 @@ import { allianceNames, joined, teamsOf, timesOf } from "../words";
 import { ReminderNote, ReminderSwitch } from "./ReminderSwitch";
 import { RunningLate } from "./RunningLate";
 
-function MatchRow({
+const MatchRow = memo(function MatchRow({
   match,
   now,
 }: {
@@ -35,7 +35,7 @@ function MatchRow({
     <View style={styles.row}>
       <ListRow
         title={joined([matchLabel(match), match.eventName, past && "Played"])}
-        detail={[timesOf(match, now), ...teamsOf(match)].join("\n")}
+        detail={[...timesOf(match, now), ...teamsOf(match)].join("\n")}
         right={
           <Badge
             label={allianceNames[match.alliance]}
@@ -60,10 +60,11 @@ function MatchRow({
       <ErrorText>{error}</ErrorText>
     </View>
   );
-}
+});
 
 export function MatchSchedule(): ReactNode {
-  const now = useNow(5000);
+  // To the minute, as the times are, so that the rows aren't drawn again at each tick.
+  const now = Math.floor(useNow(5000) / MINUTE) * MINUTE;
   const matches = useRecords("scheduled-matches");
   return (
     <ListScreen

@@ -6,7 +6,7 @@ import { Badge, ListRow } from "../../components/Card";
 import { Icon } from "../../components/Icon";
 import { useNow } from "../../components/useNow";
 import { useRecords } from "../../workspace/hooks";
-import { allianceNames, countdown, timesOf } from "../words";
+import { allianceNames, countdown, joined, timesOf } from "../words";
 
 export function NextMatchCard(): ReactNode {
   const now = useNow(1000);
@@ -21,7 +21,7 @@ export function NextMatchCard(): ReactNode {
         />
       }
       title={`Next: ${matchLabel(match)} in ${countdown(expectedStart(match) - now)}`}
-      detail={timesOf(match, now)}
+      detail={joined(timesOf(match, now))}
       onPress={open}
     />
   ) : (

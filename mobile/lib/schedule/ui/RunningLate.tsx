@@ -1,11 +1,11 @@
 import type { ScheduledMatch } from "@toolbox/rules/records";
 import { matchesToDelay } from "@toolbox/rules/schedule";
-import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { useState, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import { IconButton } from "../../components/Button";
 import { Card, Row } from "../../components/Card";
 import { ErrorText, Txt } from "../../components/Txt";
-import { useAction } from "../../components/useAction";
+import { messageOf } from "../../components/useAction";
 import { useWorkspace } from "../../workspace/hooks";
 
 const STEP_MINUTES = 5;
@@ -18,41 +18,51 @@ export function RunningLate({
   now: number;
 }): ReactNode {
   const { engine } = useWorkspace();
-  const { run, busy, error } = useAction();
+  const [error, setError] = useState<string>();
+  /** The delay last asked for, while it is being stored, so that quick taps add up. */
+  const [asked, setAsked] = useState<number>();
   const day = matchesToDelay(matches, now);
-  const late = day[0]?.lateMinutes;
+  const late = asked ?? day[0]?.lateMinutes;
   if (late === undefined) return null;
-  const set = (lateMinutes: number): void =>
-    run(() =>
-      Promise.all(
-        day.map(({ id }) =>
-          engine.patch("scheduled-matches", id, { lateMinutes }),
-        ),
+  function set(lateMinutes: number): void {
+    setAsked(lateMinutes);
+    setError(undefined);
+    void Promise.all(
+      day.map(({ id }) =>
+        engine.patch("scheduled-matches", id, { lateMinutes }),
       ),
-    );
+    )
+      .catch((failure) => setError(messageOf(failure)))
+      .then(() =>
+        setAsked((last) => (last === lateMinutes ? undefined : last)),
+      );
+  }
   return (
-    <Card>
+    <Card style={styles.card}>
       <Row>
-        <View style={styles.words}>
-          <Txt kind="control">{`Running late by ${late} min`}</Txt>
-          <Txt>Moves the rest of the day for the whole team.</Txt>
-        </View>
+        <Txt
+          kind="control"
+          style={styles.words}
+        >{`Running late by ${late} min`}</Txt>
         <IconButton
           icon="remove"
           label={`${STEP_MINUTES} minutes less late`}
-          disabled={busy || late <= 0}
+          disabled={late <= 0}
           onPress={() => set(Math.max(0, late - STEP_MINUTES))}
         />
         <IconButton
           icon="add"
           label={`${STEP_MINUTES} minutes later`}
-          disabled={busy}
           onPress={() => set(late + STEP_MINUTES)}
         />
       </Row>
+      <Txt>Moves the team’s remaining matches that day.</Txt>
       <ErrorText>{error}</ErrorText>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ words: { flex: 1 } });
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingTop: 4 },
+  words: { flex: 1 },
+});

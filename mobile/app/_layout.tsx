@@ -39,7 +39,7 @@ function Access({
   if (!signedIn) return <Redirect href="/sign-in" />;
   if (route === "workspaces") return children;
   return open ? (
-    <RouteGate home={route === "index"}>{children}</RouteGate>
+    <RouteGate route={route}>{children}</RouteGate>
   ) : (
     <Redirect href="/workspaces" />
   );

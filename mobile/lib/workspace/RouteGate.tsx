@@ -16,21 +16,29 @@ function AfterLoading({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-/** Hands a route its workspace. Only Home is shown before every record has been read. */
+/** These need no stored entry or sheet to begin, so a match resumes as fast whatever the phone holds. */
+const shownAtOnce = ["index", "calculator", "scout", "timer"];
+
+/** Hands a route its workspace, and holds most routes back until every record has been read. */
 export function RouteGate({
-  home,
+  route,
   children,
 }: {
-  home: boolean;
+  route: string;
   children: ReactNode;
 }): ReactNode {
   const open = useSession((state) => state.open);
   const [engine] = useState(open?.engine);
   // A route that is on its way out must not carry its state into another workspace.
-  if (!open || (engine && engine !== open.engine && !home)) return null;
+  if (!open || (engine && engine !== open.engine && route !== "index"))
+    return null;
   return (
     <SessionContext key={open.workspace.id} value={open}>
-      {home ? children : <AfterLoading>{children}</AfterLoading>}
+      {shownAtOnce.includes(route) ? (
+        children
+      ) : (
+        <AfterLoading>{children}</AfterLoading>
+      )}
     </SessionContext>
   );
 }

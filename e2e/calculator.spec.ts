@@ -1,5 +1,6 @@
 import { execFileSync } from "node:child_process";
 import { existsSync, readFileSync, writeFileSync } from "node:fs";
+import { touchTogether } from "./support/fingers";
 import { expect, test } from "./support/fixtures";
 
 const season = JSON.parse(
@@ -69,6 +70,14 @@ test("check 2: both totals follow their taps, and Reset gives 0-0 and can be und
   await captain.open("/calculator");
   await tap(page, "Undo");
   await expectTotals(page, 20, 5);
+
+  const tips = ["Red", "Blue"].map((side) =>
+    control(page, `${side} Tele-op Tips: add one`),
+  );
+  await touchTogether(page, tips);
+  await expectTotals(page, 40, 25);
+  await touchTogether(page, [tips[0]]);
+  await expectTotals(page, 60, 25);
 });
 
 test("check 3: a blue foul pays red, and a flower has one owner", async ({

@@ -1,4 +1,5 @@
 import { competitionId } from "../rules/src/records/ids";
+import { touchTogether } from "./support/fingers";
 import { expect, test } from "./support/fixtures";
 
 const button = (page, name) =>
@@ -174,22 +175,8 @@ test("two fingers record two events, a key press one, and undo takes one back", 
 }) => {
   const { page } = captain;
   await start(page, "1", "1234");
-  const touchPoints = [];
-  for (const name of ["Made 3", "Missed 1"]) {
-    const { x, y } = await button(page, name).boundingBox();
-    touchPoints.push({ x: x + 20, y: y + 20, id: touchPoints.length });
-  }
-  const browser = await page.context().newCDPSession(page);
-  for (const points of [touchPoints, touchPoints.slice(1)]) {
-    await browser.send("Input.dispatchTouchEvent", {
-      type: "touchStart",
-      touchPoints: points,
-    });
-    await browser.send("Input.dispatchTouchEvent", {
-      type: "touchEnd",
-      touchPoints: [],
-    });
-  }
+  await touchTogether(page, [button(page, "Made 3"), button(page, "Missed 1")]);
+  await touchTogether(page, [button(page, "Missed 1")]);
   await expect(page.getByText("Made · 3")).toBeVisible();
   await expect(page.getByText("Missed · 2")).toBeVisible();
   await button(page, "Made 2").press("Enter");

@@ -13,6 +13,24 @@ type Props = Omit<PressableProps, "style"> & {
   style?: StyleProp<ViewStyle>;
 };
 
+export type KeyProps = Pick<
+  Props,
+  "role" | "aria-label" | "aria-checked" | "style"
+> & {
+  shades: Shades;
+  disabled?: boolean;
+  onPress(): void;
+  children: ReactNode;
+};
+
+export function touchableStyle(
+  shades: Shades,
+  { disabled, pressed }: { disabled?: boolean | null; pressed: boolean },
+): StyleProp<ViewStyle> {
+  const shade = disabled ? "disabled" : pressed ? "pressed" : "rest";
+  return [styles.base, { backgroundColor: shades[shade] }];
+}
+
 /** Anything that can be tapped: thumb-sized, and it shows the press. */
 export function Touchable({
   shades = colors.clear,
@@ -26,14 +44,7 @@ export function Touchable({
       disabled={disabled}
       {...rest}
       style={({ pressed }) => [
-        styles.base,
-        {
-          backgroundColor: disabled
-            ? shades.disabled
-            : pressed
-              ? shades.pressed
-              : shades.rest,
-        },
+        touchableStyle(shades, { disabled, pressed }),
         style,
       ]}
     />

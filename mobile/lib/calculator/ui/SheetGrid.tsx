@@ -16,6 +16,7 @@ import { Dialog } from "../../components/Dialog";
 import { Icon } from "../../components/Icon";
 import { Touchable } from "../../components/Touchable";
 import { Txt } from "../../components/Txt";
+import { TouchRoot } from "../../device/TouchRoot";
 import type { Sheet, SheetDraft } from "../sheetDraft";
 import { useSheet } from "../useSheetDraft";
 import type { RowActions, Target } from "./elementControls";
@@ -97,7 +98,7 @@ export function SheetGrid({ draft }: { draft: SheetDraft }): ReactNode {
   const [explained, onHelp] = useState<ScoringElement>();
   const actions = { draft, onEnter, onHelp };
   return (
-    <>
+    <TouchRoot style={styles.fill}>
       <ScrollView
         testID="sheet-grid"
         keyboardShouldPersistTaps="handled"
@@ -151,11 +152,12 @@ export function SheetGrid({ draft }: { draft: SheetDraft }): ReactNode {
           <Button label="Close" onPress={() => onHelp(undefined)} />
         </Dialog>
       )}
-    </>
+    </TouchRoot>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   grid: {
     width: "100%",
     maxWidth: widths.main,

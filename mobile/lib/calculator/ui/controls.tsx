@@ -3,7 +3,7 @@ import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, radius, touchSize, type Shades } from "../../colors";
 import { Icon } from "../../components/Icon";
-import { Touchable } from "../../components/Touchable";
+import { TwoThumbKey } from "../../components/TwoThumbKey";
 import { Txt } from "../../components/Txt";
 
 const cellWidth = 3 * touchSize + 4;
@@ -43,7 +43,7 @@ export function Key({
   onPress,
 }: KeyProps): ReactNode {
   return (
-    <Touchable
+    <TwoThumbKey
       role={role}
       aria-label={spoken}
       aria-checked={role === "checkbox" ? on : undefined}
@@ -60,7 +60,7 @@ export function Key({
       >
         {label}
       </Txt>
-    </Touchable>
+    </TwoThumbKey>
   );
 }
 
@@ -85,7 +85,7 @@ const Step = memo(function Step({
   allowed: boolean;
 }): ReactNode {
   return (
-    <Touchable
+    <TwoThumbKey
       aria-label={`${spoken}: ${by > 0 ? "add" : "remove"} one`}
       disabled={!alliance || !allowed}
       shades={colors.surface}
@@ -98,7 +98,7 @@ const Step = memo(function Step({
           alliance && allowed ? colors[alliance].light : colors.neutral.pressed
         }
       />
-    </Touchable>
+    </TwoThumbKey>
   );
 });
 
@@ -112,7 +112,7 @@ export function Counter({
   return (
     <Cell>
       <Step {...step} by={-1} allowed={value > 0} />
-      <Touchable
+      <TwoThumbKey
         aria-label={`${spoken}: ${value}, enter a number`}
         disabled={!alliance}
         shades={shadesOf(alliance, value > 0)}
@@ -126,7 +126,7 @@ export function Counter({
         >
           {value}
         </Txt>
-      </Touchable>
+      </TwoThumbKey>
       <Step {...step} by={1} allowed={value < max} />
     </Cell>
   );

@@ -3,8 +3,6 @@ import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import type { InstantProps } from "./instantProps";
 
-export { GestureHandlerRootView as TouchRoot } from "react-native-gesture-handler";
-
 /**
  * A button that fires on touch. Pressable follows one finger at a time, so this uses a gesture
  * that never activates, and therefore never cancels the gesture under another finger.

@@ -2,8 +2,6 @@ import type { ReactNode } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
 import type { InstantProps } from "./instantProps";
 
-export { View as TouchRoot } from "react-native";
-
 /** A button that fires on touch. Each finger has its own pointer events. */
 export function Instant({
   label,

@@ -3,9 +3,9 @@ import { useMemo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { FieldDrawing } from "../../components/FieldDrawing";
+import { TouchRoot } from "../../device/TouchRoot";
 import type { LiveRun } from "../liveRun";
 import { zoneLayout } from "../zoneLayout";
-import { TouchRoot } from "./Instant";
 import { Zone } from "./Zone";
 
 type Props = { live: LiveRun; landscape: boolean; turn: number };

@@ -1,0 +1,40 @@
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { touchableStyle, type KeyProps } from "./Touchable";
+
+/**
+ * A button that counts a tap while another finger is down elsewhere, which Pressable drops.
+ * It must be inside a `TouchRoot`.
+ */
+export function TwoThumbKey({
+  onPress,
+  shades,
+  style,
+  disabled = false,
+  ...rest
+}: KeyProps): ReactNode {
+  const [pressed, setPressed] = useState(false);
+  const tap = Gesture.Tap()
+    .enabled(!disabled)
+    .runOnJS(true)
+    .maxDuration(10_000)
+    .maxDistance(30)
+    .onBegin(() => setPressed(true))
+    .onEnd((_, tapped) => tapped && onPress())
+    .onFinalize(() => setPressed(false));
+  return (
+    <GestureDetector gesture={tap}>
+      <View
+        accessible
+        role="button"
+        aria-disabled={disabled}
+        accessibilityActions={[{ name: "activate" }]}
+        onAccessibilityAction={() => !disabled && onPress()}
+        collapsable={false}
+        {...rest}
+        style={[touchableStyle(shades, { disabled, pressed }), style]}
+      />
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,1 @@
+export { View as TouchRoot } from "react-native";

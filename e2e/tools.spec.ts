@@ -40,6 +40,14 @@ test("check 9: the timer is right after a 40 s lock and a restart, and plays no 
 
   await page.getByRole("radio", { name: "Autonomous only" }).click();
   await expect(page.getByRole("timer")).toHaveText("0:30");
+  await expectUsable(page, "timer");
+  await page.setViewportSize({ width: 820, height: 1180 });
+  await expect
+    .poll(
+      async () => (await page.getByRole("timer").boundingBox()).height,
+      "one line",
+    )
+    .toBeCloseTo(189, -1);
 });
 
 test("check 10: a plan reopens with the stroke that wasn't undone, in its colour", async ({
@@ -82,6 +90,12 @@ test("check 10: a plan reopens with the stroke that wasn't undone, in its colour
 
   await button(page, /Plan A/).click();
   await expect(pad).toHaveAccessibleName("Field with 1 stroke");
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect
+    .poll(async () => (await pad.boundingBox()).height)
+    .toBeGreaterThan(300);
+  await expect(button(page, "Save")).toBeInViewport({ ratio: 1 });
+  await expectUsable(page, "draw pad on its side");
   await expect(pad.locator("path[stroke-linecap]")).toHaveAttribute(
     "stroke",
     "#3ee679",

@@ -1,9 +1,8 @@
 import { formatClock } from "@toolbox/rules/clock";
 import { matchLabel, type ScheduledMatch } from "@toolbox/rules/records";
 import { expectedQueue, expectedStart } from "@toolbox/rules/schedule";
+import { allianceNames } from "@toolbox/rules/scoring";
 import { dayAndTime } from "../device/timeText";
-
-export const allianceNames = { red: "Red", blue: "Blue" } as const;
 
 export function countdown(milliseconds: number): string {
   const hours = Math.floor(milliseconds / 3_600_000);

@@ -5,6 +5,7 @@ import {
   type ScheduledMatch,
 } from "@toolbox/rules/records";
 import { MINUTE } from "@toolbox/rules/schedule";
+import { allianceNames } from "@toolbox/rules/scoring";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { space } from "../../colors";
@@ -21,7 +22,6 @@ import type { DateTimeProps } from "../../device/dateTimeTypes";
 import { useWorkspace } from "../../workspace/hooks";
 import { allowReminders } from "../reminderState";
 import { useMatchForm } from "../useMatchForm";
-import { allianceNames } from "../words";
 import { ReminderNote, ReminderSwitch } from "./ReminderSwitch";
 
 const allianceOptions = alliances.map((value) => ({

@@ -1,5 +1,6 @@
 import { matchLabel, type ScheduledMatch } from "@toolbox/rules/records";
 import { inScheduleOrder, isPast, MINUTE } from "@toolbox/rules/schedule";
+import { allianceNames } from "@toolbox/rules/scoring";
 import { router } from "expo-router";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -13,7 +14,7 @@ import { useAction } from "../../components/useAction";
 import { useNow } from "../../components/useNow";
 import { useRecords, useSyncState, useWorkspace } from "../../workspace/hooks";
 import { reminderSwitches, switchReminder } from "../reminderState";
-import { allianceNames, joined, teamsOf, timesOf } from "../words";
+import { joined, teamsOf, timesOf } from "../words";
 import { ReminderNote, ReminderSwitch } from "./ReminderSwitch";
 import { RunningLate } from "./RunningLate";
 

@@ -1,12 +1,13 @@
 import { matchLabel } from "@toolbox/rules/records";
 import { expectedStart, nextMatch } from "@toolbox/rules/schedule";
+import { allianceNames } from "@toolbox/rules/scoring";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Badge, ListRow } from "../../components/Card";
 import { Icon } from "../../components/Icon";
 import { useNow } from "../../components/useNow";
 import { useRecords } from "../../workspace/hooks";
-import { allianceNames, countdown, joined, timesOf } from "../words";
+import { countdown, joined, timesOf } from "../words";
 
 export function NextMatchCard(): ReactNode {
   const now = useNow(1000);

@@ -2,7 +2,7 @@ import { formatClock, periodNames, type Period } from "@toolbox/rules/clock";
 import { timerSpan } from "@toolbox/rules/timer";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { colors, radius, space } from "../../colors";
+import { colors, radius, space, widths } from "../../colors";
 import { Button } from "../../components/Button";
 import { Row } from "../../components/Card";
 import { Segments } from "../../components/Choices";
@@ -31,7 +31,7 @@ export function PracticeTimer(): ReactNode {
   const timer = useTimer(season);
   const { status, mode, elapsed, period } = timer;
   const { width, height } = useWindowDimensions();
-  const fontSize = Math.min(width / 3.2, height / 4);
+  const fontSize = Math.min(Math.min(width, widths.form) / 3.2, height / 4);
   if (!timer.loaded) return <Screen title="Timer">{null}</Screen>;
 
   const { from, to } = timerSpan(season, mode);

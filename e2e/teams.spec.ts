@@ -37,8 +37,14 @@ test("check 6: a team added twice is one record, with its photo", async ({
   await startTeam(page, "1234");
   await page.getByLabel("Team name").fill("Gears");
   await choosePhoto(page, 1500, 2000);
+  // The unsaved form and its photo outlast a restart.
+  await page.getByAltText("Robot photo").waitFor({ state: "attached" });
+  page.once("dialog", (question) => question.accept());
+  await page.reload();
+  await expect(page.getByLabel("Team number")).toHaveValue("1234");
   await button(page, "Save").click();
 
+  await button(page, "Teams").click();
   await startTeam(page, "1234");
   await button(page, "Save").click();
   await expect(page).toHaveURL(/teams\/1234$/);

@@ -22,8 +22,8 @@ type Texts = Record<(typeof textFields)[number]["name"], string>;
 /** The form as typed. A number's answer is text until it is saved. */
 export type PitDraft = Texts & {
   gameData: TeamScout["gameData"];
-  /** With a `uri` while it is newly picked. */
-  photo?: { id: string; uri?: string };
+  /** One that was `picked` in this form is on this phone only. */
+  photo?: { id: string; picked?: true };
 };
 
 export function readTeamNumber(typed: string): z.ZodSafeParseResult<number> {

@@ -30,6 +30,7 @@ export function useDrafts<Name extends CollectionName, Value>(
 
 type Opened<Name extends CollectionName, Value> = Draft<Name, Value> & {
   name: Name;
+  key: string;
   /** `value` holds changes that were never saved. */
   restored: boolean;
 };
@@ -39,17 +40,19 @@ export function useOpened<Name extends CollectionName, Value>(
   name: Name,
   record: Records[Name] | undefined,
   first: () => Value,
+  key = record?.id ?? NEW,
 ): Opened<Name, Value> {
   const store = useDrafts<Name, Value>(name);
   const [opened] = useState(() => {
-    const kept = store.getState().drafts[record?.id ?? NEW];
+    const kept = store.getState().drafts[key];
     return kept
-      ? { ...kept, name, restored: true }
+      ? { ...kept, name, key, restored: true }
       : {
           id: record?.id ?? v4(),
           seen: record ?? null,
           value: first(),
           name,
+          key,
           restored: false,
         };
   });
@@ -58,10 +61,9 @@ export function useOpened<Name extends CollectionName, Value>(
 
 function put<Name extends CollectionName, Value>(
   store: Drafts<Name, Value>,
-  { id, seen }: Draft<Name, Value>,
+  { id, seen, key }: Opened<Name, Value>,
   value?: Value,
 ): void {
-  const key = seen?.id ?? NEW;
   const { [key]: before, ...others } = store.getState().drafts;
   if (value || before)
     void store.keep({

@@ -1,7 +1,16 @@
+import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
+import { NotFound } from "../../../lib/components/Screen";
 import { EditEntry } from "../../../lib/matchScouting/ui/EditEntry";
-import { WithEntry } from "../../../lib/matchScouting/ui/WithEntry";
+import { Editable } from "../../../lib/workspace/editing";
 
 export default function EditEntryRoute(): ReactNode {
-  return <WithEntry screen={EditEntry} />;
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <Editable key={id} name="match-scouts" id={id} what="entry">
+      {(entry) =>
+        entry ? <EditEntry entry={entry} /> : <NotFound what="entry" />
+      }
+    </Editable>
+  );
 }

@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from "react";
 import { Button } from "../../components/Button";
 import { Screen } from "../../components/Screen";
-import { useLeaveGuard } from "../../components/useLeaveGuard";
+import { ErrorText } from "../../components/Txt";
+import { useOpened, useUnsaved } from "../../workspace/editing";
 import { useSeason, useWorkspace } from "../../workspace/hooks";
 import { changeOf, formOf } from "../form";
 import { EntryEditor } from "./EntryEditor";
@@ -10,26 +11,27 @@ import type { EntryProps } from "./WithEntry";
 export function EditEntry({ entry }: EntryProps): ReactNode {
   const { engine } = useWorkspace();
   const season = useSeason(entry.seasonId);
-  const [seen] = useState(entry);
-  const [form, setForm] = useState(() => formOf(entry));
-  const [dirty, setDirty] = useState(false);
-  const guard = useLeaveGuard(dirty);
+  const opened = useOpened("match-scouts", entry, () => formOf(entry));
+  const [form, setForm] = useState(opened.value);
+  const guard = useUnsaved(opened, form);
   async function save(): Promise<void> {
-    await engine.save("match-scouts", entry.id, changeOf(form), seen);
+    await engine.save("match-scouts", entry.id, changeOf(form), opened.seen);
     guard.leave();
   }
   return (
     <Screen
       title="Edit entry"
-      footer={<Button variant="accent" label="Save" onPress={save} />}
+      footer={
+        <>
+          <ErrorText>{guard.problem}</ErrorText>
+          <Button variant="accent" label="Save" onPress={save} />
+        </>
+      }
     >
       <EntryEditor
         season={season}
         form={form}
-        onChange={(change) => {
-          setForm((held) => ({ ...held, ...change }));
-          setDirty(true);
-        }}
+        onChange={(change) => setForm((held) => ({ ...held, ...change }))}
       />
       {guard.question}
     </Screen>

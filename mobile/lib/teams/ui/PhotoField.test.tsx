@@ -5,8 +5,10 @@ import {
   waitFor,
 } from "@testing-library/react-native";
 import * as ImagePicker from "expo-image-picker";
+import { keepPhoto } from "../../device/photoStore";
 import { PhotoField } from "./PhotoField";
 
+jest.mock("../../device/photoStore", () => ({ keepPhoto: jest.fn() }));
 jest.mock("expo-image-picker", () => ({
   requestCameraPermissionsAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
@@ -53,9 +55,6 @@ test.each([
   ["800x600", "whole"],
 ])("a %s photo is at most 1600 px on its long edge", async (size, uri) => {
   const onChange = takePhoto(true, size);
-  await waitFor(
-    () =>
-      expect(onChange).toHaveBeenCalledWith({ id: expect.any(String), uri }),
-    slowly,
-  );
+  await waitFor(() => expect(onChange).toHaveBeenCalled(), slowly);
+  expect(keepPhoto).toHaveBeenLastCalledWith(onChange.mock.calls[0][0].id, uri);
 });

@@ -6,6 +6,7 @@ import { Row } from "../../components/Card";
 import { ErrorText, Txt } from "../../components/Txt";
 import { useAction } from "../../components/useAction";
 import { pickPhoto, type PhotoSource } from "../../device/photos";
+import { keepPhoto } from "../../device/photoStore";
 import type { PitDraft } from "../pitDraft";
 import { RobotPhoto } from "./RobotPhoto";
 
@@ -19,12 +20,16 @@ export function PhotoField({ photo, onChange }: Props): ReactNode {
   const pick = (source: PhotoSource) => () =>
     run(async () => {
       const uri = await pickPhoto(source);
-      if (uri) onChange({ id: v4(), uri });
+      if (!uri) return;
+      // The picker's own file doesn't outlast a reload, and the form does.
+      const id = v4();
+      await keepPhoto(id, uri);
+      onChange({ id, picked: true });
     });
   return (
     <>
       <Txt kind="label">Photo</Txt>
-      {photo && <RobotPhoto key={photo.id} {...photo} />}
+      {photo && <RobotPhoto key={photo.id} id={photo.id} />}
       <ErrorText>{error}</ErrorText>
       <Row style={styles.wrap}>
         <Button

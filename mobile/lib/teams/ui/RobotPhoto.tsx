@@ -8,18 +8,11 @@ import { localPhotoUri } from "../../device/photoStore";
 /** A record can arrive before its photo does, so a failed download is tried again. */
 const retryMs = 5000;
 
-/** Key it by `id`. `uri` is a newly picked photo that isn't kept yet. */
-export function RobotPhoto({
-  id,
-  uri,
-}: {
-  id: string;
-  uri?: string;
-}): ReactNode {
+/** Key it by `id`. */
+export function RobotPhoto({ id }: { id: string }): ReactNode {
   const [kept, setKept] = useState<string>();
   const [failures, setFailures] = useState(0);
   useEffect(() => {
-    if (uri) return;
     async function find(): Promise<void> {
       if (!(await localPhotoUri(id))) await downloadPhoto(id);
       setKept(await localPhotoUri(id));
@@ -29,10 +22,9 @@ export function RobotPhoto({
       failures === 0 ? 0 : retryMs,
     );
     return () => clearTimeout(timer);
-  }, [id, uri, failures]);
+  }, [id, failures]);
 
-  const shown = uri ?? kept;
-  if (!shown)
+  if (!kept)
     return (
       <Txt>
         {failures > 0
@@ -44,7 +36,7 @@ export function RobotPhoto({
     <Image
       accessible
       accessibilityLabel="Robot photo"
-      source={{ uri: shown }}
+      source={{ uri: kept }}
       resizeMode="contain"
       style={styles.photo}
     />

@@ -1,14 +1,14 @@
-import { teamScoutId } from "@toolbox/rules/records";
+import { teamScoutId, type TeamScout } from "@toolbox/rules/records";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
+import { useStore } from "zustand";
 import { colors } from "../../colors";
 import { Button } from "../../components/Button";
 import { Confirm } from "../../components/Dialog";
 import { Field } from "../../components/Field";
 import { Screen } from "../../components/Screen";
-import { Txt } from "../../components/Txt";
-import { useLeaveGuard } from "../../components/useLeaveGuard";
-import { keepPhoto, localPhotoUri } from "../../device/photoStore";
+import { ErrorText, Txt } from "../../components/Txt";
+import { NEW, useDrafts, useOpened, useUnsaved } from "../../workspace/editing";
 import { useSeason, useWorkspace } from "../../workspace/hooks";
 import {
   addTyped,
@@ -23,29 +23,45 @@ import { usePitRecords } from "../useTeams";
 import { PhotoField } from "./PhotoField";
 import { QuestionField } from "./QuestionField";
 
+/** `found` is the record that the typed number turned out to have, now merged into `draft`. */
+type Typed = { number: string; draft: PitDraft; found?: TeamScout };
+type Props = { teamNumber?: number };
+
 /** A team's pit record. Without `teamNumber` it adds a team. */
-export function TeamForm({ teamNumber }: { teamNumber?: number }): ReactNode {
+export function TeamForm(props: Props): ReactNode {
+  const loaded = useStore(useDrafts("team-scouts"), (state) => state.loaded);
+  return loaded && <OpenForm {...props} />;
+}
+
+function OpenForm({ teamNumber }: Props): ReactNode {
   const { engine, workspace } = useWorkspace();
   const season = useSeason();
   const pits = usePitRecords();
-  // The record as the form opened, so that a save names only what this user changed.
-  const [seen, setSeen] = useState(() => {
-    const pit = teamNumber ? pits.get(teamNumber) : undefined;
-    return pit?.deleted ? undefined : pit;
-  });
-  const [number, setNumber] = useState(String(teamNumber ?? ""));
-  const [draft, setDraft] = useState(() => draftOf(seen));
+  const pit = teamNumber ? pits.get(teamNumber) : undefined;
+  const record = pit?.deleted ? undefined : pit;
+  const opened = useOpened(
+    "team-scouts",
+    record,
+    (): Typed => ({ number: String(teamNumber ?? ""), draft: draftOf(record) }),
+    teamNumber ? teamScoutId(workspace.id, teamNumber) : NEW,
+  );
+  const [typed, setTyped] = useState(opened.value);
+  const { number, draft, found } = typed;
+  const seen = found ?? opened.seen ?? undefined;
   const [tried, setTried] = useState(false);
-  const [merged, setMerged] = useState(false);
   const [deleting, setDeleting] = useState(false);
+  // A team number alone is not worth a question on leaving.
   const dirty = JSON.stringify(draft) !== JSON.stringify(draftOf(seen));
-  const { question, leave } = useLeaveGuard(dirty);
+  const { question, leave, problem } = useUnsaved(
+    opened,
+    dirty || opened.restored ? typed : opened.value,
+  );
 
   const adding = !teamNumber && !seen;
   const team = readTeamNumber(number);
   const { fields, errors } = readDraft(draft, season.pitQuestions);
   const change = (part: Partial<PitDraft>): void =>
-    setDraft((held) => ({ ...held, ...part }));
+    setTyped((held) => ({ ...held, draft: { ...held.draft, ...part } }));
   function answer(key: string, value: Answer | undefined): void {
     const gameData = { ...draft.gameData };
     if (value === undefined) delete gameData[key];
@@ -60,24 +76,22 @@ export function TeamForm({ teamNumber }: { teamNumber?: number }): ReactNode {
     if (!seen && stored && !stored.deleted) {
       if (!dirty)
         return teamNumber ? leave() : router.replace(`/teams/${team.data}`);
-      setSeen(stored);
-      setDraft(addTyped(stored, draft));
-      setMerged(true);
-      return;
+      return setTyped({
+        number,
+        draft: addTyped(stored, draft),
+        found: stored,
+      });
     }
     if (Object.keys(errors).length > 0)
       throw new Error("Check the fields marked in red.");
     const id = teamScoutId(workspace.id, team.data);
-    const { photo } = draft;
-    if (photo?.uri && !(await localPhotoUri(photo.id)))
-      await keepPhoto(photo.id, photo.uri);
     await engine.save(
       "team-scouts",
       id,
       { teamNumber: team.data, ...fields },
       seen ?? stored ?? null,
     );
-    if (photo?.uri) await engine.addPhoto(photo.id, id);
+    if (draft.photo?.picked) await engine.addPhoto(draft.photo.id, id);
     leave();
   }
 
@@ -96,7 +110,8 @@ export function TeamForm({ teamNumber }: { teamNumber?: number }): ReactNode {
       title={adding ? "Add team" : `Team ${team.data}`}
       footer={
         <>
-          {merged && (
+          <ErrorText>{problem}</ErrorText>
+          {found && (
             <Txt role="alert" color={colors.stale}>
               This team already has a record. Here it is, with what you typed
               added. Check it, then save.
@@ -112,7 +127,7 @@ export function TeamForm({ teamNumber }: { teamNumber?: number }): ReactNode {
           inputMode="numeric"
           value={number}
           error={tried ? team.error?.issues[0]?.message : undefined}
-          onChangeText={setNumber}
+          onChangeText={(text) => setTyped({ ...typed, number: text })}
         />
       )}
       {texts.slice(0, -1)}

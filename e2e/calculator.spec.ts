@@ -2,6 +2,7 @@ import { execFileSync } from "node:child_process";
 import { existsSync, readFileSync, writeFileSync } from "node:fs";
 import { touchTogether } from "./support/fingers";
 import { expect, test } from "./support/fixtures";
+import { doubleText, expectUsable, smallPhone } from "./support/looks";
 
 const season = JSON.parse(
   readFileSync("rules/seasons/biobuzz-2026.json", "utf8"),
@@ -225,4 +226,29 @@ test("field case 10: the manual's example season, added to a running server, is 
   await expect
     .poll(() => captain.list("match-scouts"))
     .toMatchObject([{ seasonId: "ring-toss-2030", estimatedScore: 4 }]);
+});
+
+test("the calculator's dialogs and a shared result are usable on a small phone with 200% text", async ({
+  captain,
+  page,
+}) => {
+  await page.context().grantPermissions(["clipboard-read", "clipboard-write"]);
+  await page.setViewportSize(smallPhone);
+  await doubleText(page);
+  await captain.open("/calculator");
+  for (const [open, close] of [
+    ["Red Tele-op Tips: 0, enter a number", "3"],
+    [/^Flowers:/, /^Flowers:/],
+    [/Show the breakdown/, "Close"],
+    ["Save", "Keep scoring"],
+  ]) {
+    await tap(page, open);
+    await expectUsable(page, `${open}`);
+    await tap(page, close);
+  }
+  await tap(page, /Show the breakdown/);
+  await tap(page, "Share as text");
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toMatch(/Red.*60/s);
 });

@@ -1,6 +1,7 @@
 import { competitionId } from "../rules/src/records/ids";
 import { touchTogether } from "./support/fingers";
 import { expect, test } from "./support/fixtures";
+import { doubleText, expectUsable, smallPhone } from "./support/looks";
 
 const button = (page, name) =>
   page.getByRole("button", { name, exact: typeof name === "string" });
@@ -249,4 +250,51 @@ test("field case 5: a replay voids the first report, and the next match is two t
   await tap(page, "Scout this match");
   await tap(page, "Start match");
   await expect(page.getByText(/^Autonomous · /)).toBeVisible();
+});
+
+test("a full disk is reported, and the taps are stored once there is room", async ({
+  captain,
+}) => {
+  const { page } = captain;
+  await start(page, "1", "1234");
+  await page.evaluate(() => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = function (...args) {
+      if (window.diskFull) throw new DOMException("Full", "QuotaExceededError");
+      return put.apply(this, args);
+    };
+    window.diskFull = true;
+  });
+  await tap(page, "Made 3");
+  await expect(page.getByRole("alert")).toHaveText(/can't store taps/);
+  await page.evaluate(() => (window.diskFull = false));
+  await tap(page, "Made 2");
+  await expect(page.getByText(/2 in all/)).toBeVisible();
+  await page.reload();
+  await expect(page.getByText("Made · 5")).toBeVisible();
+});
+
+test("each step of scouting is usable on a small phone with 200% text", async ({
+  captain,
+  page,
+}) => {
+  await page.setViewportSize(smallPhone);
+  await doubleText(page);
+  await captain.open("/");
+  await start(page, "1", "1234");
+  for (const name of [
+    "Made 3",
+    "Correct the clock",
+    "Done",
+    "End or restart",
+    "End and review",
+    /^Change Made 3/,
+    "Done",
+    "Save",
+    "Step through",
+  ]) {
+    await tap(page, name);
+    if (name === "Save") await page.getByText("Estimated score").waitFor();
+    if (name !== "Done") await expectUsable(page, `after ${name}`);
+  }
 });

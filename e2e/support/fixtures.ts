@@ -56,11 +56,13 @@ async function onPage(server, page, member) {
       ).items,
     /** Cuts the network, once the app is cached and can be reloaded without it. */
     async goOffline() {
-      await page.waitForFunction(
-        () => navigator.serviceWorker.controller,
-        null,
-        { timeout: 60_000 },
-      );
+      await page.evaluate(() => navigator.serviceWorker.ready.then(() => {}));
+      // A page that began loading as the worker took over is never claimed by it.
+      await page
+        .waitForFunction(() => navigator.serviceWorker.controller, null, {
+          timeout: 5000,
+        })
+        .catch(() => page.reload());
       await page.context().setOffline(true);
     },
     goOnline: () => page.context().setOffline(false),

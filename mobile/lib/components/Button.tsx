@@ -27,6 +27,7 @@ type Props = {
   icon?: IconName;
   disabled?: boolean;
   spoken?: string;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -37,6 +38,7 @@ export function Button({
   icon,
   disabled,
   spoken,
+  maxFontSizeMultiplier,
   style,
 }: Props): ReactNode {
   const { run, busy, error } = useAction();
@@ -57,7 +59,13 @@ export function Button({
         ) : (
           icon && <Icon name={icon} size={20} color={color} />
         )}
-        <Txt kind="control" center color={color} style={styles.label}>
+        <Txt
+          kind="control"
+          center
+          color={color}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+          style={styles.label}
+        >
           {label}
         </Txt>
       </Touchable>

@@ -61,6 +61,7 @@ const paths = inlineIcons([
   "share",
   "shield",
   "star",
+  "star-fill",
   "stop",
   "swap_horiz",
   "table",

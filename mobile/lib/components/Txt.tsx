@@ -13,6 +13,11 @@ const kinds = StyleSheet.create({
   badge: { ...strong, fontSize: 12 },
   count: { ...strong, fontSize: 36 },
 });
+/** These start large, so that doubling them leaves one word to a line. */
+const mostGrowth: Partial<Record<keyof typeof kinds, number>> = {
+  title: 1.4,
+  count: 1.4,
+};
 const styles = StyleSheet.create({
   digits: { fontVariant: ["tabular-nums"] },
   center: { textAlign: "center" },
@@ -29,11 +34,13 @@ export const Txt = memo(function Txt({
   color,
   center,
   style,
+  maxFontSizeMultiplier = mostGrowth[kind],
   ...rest
 }: Props): ReactNode {
   return (
     <Text
       {...rest}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={enlarged(
         [
           kinds[kind],
@@ -42,7 +49,7 @@ export const Txt = memo(function Txt({
           center && styles.center,
           style,
         ],
-        rest.allowFontScaling === false ? 1 : rest.maxFontSizeMultiplier,
+        rest.allowFontScaling === false ? 1 : maxFontSizeMultiplier,
       )}
     />
   );

@@ -30,7 +30,7 @@ function Line({
   side(alliance: Alliance): ReactNode;
   middle?: ReactNode;
 }): ReactNode {
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const fontScale = useTextScale();
   const above = middle !== undefined || fontScale > 1.2 || width < 350;
   const name = (
@@ -50,7 +50,13 @@ function Line({
   return (
     <View>
       {above && name}
-      <View style={[styles.line, above && styles.apart]}>
+      <View
+        style={[
+          styles.line,
+          height >= 1000 && styles.tablet,
+          above && styles.apart,
+        ]}
+      >
         {side("red")}
         {above ? middle : name}
         {side("blue")}
@@ -175,6 +181,7 @@ export function ElementRow({
 
 const styles = StyleSheet.create({
   line: { flexDirection: "row", gap: 2 },
+  tablet: { minHeight: 72 },
   apart: { gap: 6 },
   name: { flexGrow: 100, flexBasis: 0, maxWidth: 200 },
   tight: { lineHeight: 17 },

@@ -84,7 +84,13 @@ function Subtotal({
       : score[alliance][section],
   );
   return (
-    <Txt kind="badge" center color={colors[alliance].light} style={styles.side}>
+    <Txt
+      kind="badge"
+      center
+      maxFontSizeMultiplier={1.5}
+      color={colors[alliance].light}
+      style={styles.side}
+    >
       {`${allianceNames[alliance]} ${points}`}
     </Txt>
   );
@@ -108,7 +114,12 @@ export function SheetGrid({ draft }: { draft: SheetDraft }): ReactNode {
           <Fragment key={section}>
             <View style={[styles.spread, styles.heading]}>
               <Subtotal draft={draft} alliance="red" section={section} />
-              <Txt kind="badge" role="heading" color={colors.accent.rest}>
+              <Txt
+                kind="badge"
+                role="heading"
+                maxFontSizeMultiplier={1.5}
+                color={colors.accent.rest}
+              >
                 {sectionNames[section]}
               </Txt>
               <Subtotal draft={draft} alliance="blue" section={section} />

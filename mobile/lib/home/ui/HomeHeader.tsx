@@ -1,7 +1,7 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { colors } from "../../colors";
 import { IconButton } from "../../components/Button";
 import { Row } from "../../components/Card";
@@ -14,11 +14,12 @@ import { StatusPill } from "./StatusPill";
 export function HomeHeader(): ReactNode {
   const { workspace } = useWorkspace();
   const competition = useCompetition();
+  const { width } = useWindowDimensions();
   return (
     <>
       <LinearGradient
         colors={[`${colors.accent.rest}30`, `${colors.accent.rest}00`]}
-        style={styles.wash}
+        style={[styles.wash, { width }]}
       />
       <Row style={styles.bar}>
         <IconButton
@@ -53,8 +54,7 @@ const styles = StyleSheet.create({
   wash: {
     position: "absolute",
     top: 0,
-    left: 0,
-    right: 0,
+    alignSelf: "center",
     height: 260,
     pointerEvents: "none",
   },

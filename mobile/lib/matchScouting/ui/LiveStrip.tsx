@@ -74,11 +74,17 @@ export function LiveStrip({ live }: { live: LiveRun }): ReactNode {
         )}
       </View>
       {over ? (
-        <Button variant="accent" label="Review" onPress={live.end} />
+        <Button
+          variant="accent"
+          label="Review"
+          maxFontSizeMultiplier={1.3}
+          onPress={live.end}
+        />
       ) : (
         nearTeleop && (
           <Button
             label="Tele-op starts now"
+            maxFontSizeMultiplier={1.1}
             onPress={() => live.step({ type: "teleopNow" })}
           />
         )

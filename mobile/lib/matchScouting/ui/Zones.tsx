@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
   field: {
     ...StyleSheet.absoluteFill,
     margin: 6,
-    opacity: 0.4,
+    opacity: 0.25,
     pointerEvents: "none",
   },
   column: { flex: 1, gap: 4 },

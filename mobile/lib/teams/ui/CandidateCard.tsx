@@ -60,7 +60,7 @@ export function CandidateCard({
           {formatMeasure(measure.unit, team.summary?.mean)}
         </Txt>
         <IconButton
-          icon="star"
+          icon={listed ? "star-fill" : "star"}
           label={
             listed
               ? `Remove ${team.teamNumber} from the shortlist`

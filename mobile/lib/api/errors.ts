@@ -2,7 +2,7 @@
 export class ApiError extends Error {
   readonly status: number;
   readonly code: string;
-  /** The server's, with `not_member`. */
+  /** The server's, with `not_member` and `workspace_deleted`. */
   readonly epoch?: string;
 
   constructor(status: number, code: string, message: string, epoch?: string) {

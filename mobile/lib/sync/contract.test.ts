@@ -119,6 +119,7 @@ describe.each(["fake", ...engines])("the sync contract on %s", (kind) => {
       put({ teamNumber: 1234, updatedAt: "2999-01-01T00:00:00.000Z" }),
     ).rejects.toMatchObject({ status: 422, code: "clock_ahead" });
     const other = await phoneOn(server);
+    await other.engine.sync();
     await server.removeMember(userId);
     await expect(changes()).rejects.toMatchObject({
       status: 403,
@@ -127,6 +128,26 @@ describe.each(["fake", ...engines])("the sync contract on %s", (kind) => {
     await server.deleteWorkspace();
     await other.engine.sync();
     expect(other.state().ended).toBe("workspace_deleted");
+  });
+
+  test("a deletion that is first heard of after a restore does not take the only copies", async () => {
+    const server = await start();
+    const phone = await phoneOn(server);
+    const restore = await server.backUp();
+    await phone.engine.save("plans", randomUUID(), { name: "Only copy" });
+    await phone.engine.sync();
+    await restore();
+    await server.deleteWorkspace();
+    await phone.engine.sync();
+    expect(phone.state().ended).toBe("forgotten");
+    expect(phone.state().records.plans.size).toBe(0);
+
+    await restore();
+    await phone.engine.sync();
+    expect(phone.state().queue).toEqual([]);
+    expect([...phone.state().records.plans.values()]).toMatchObject([
+      { name: "Only copy" },
+    ]);
   });
 
   test("after a restore, someone who joined since keeps the only copies and photos until let in again", async () => {

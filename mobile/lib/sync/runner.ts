@@ -15,12 +15,13 @@ export type Runner = Pick<Engine, "sync" | "setActive" | "close"> & {
 
 function endedBy(error: unknown, { epoch }: Position): Ended | undefined {
   if (!(error instanceof ApiError)) return undefined;
-  if (error.status === 403 && error.code === "not_member")
-    return epoch && error.epoch && epoch !== error.epoch
-      ? "forgotten"
-      : error.code;
-  if (error.status === 410 && error.code === "workspace_deleted")
-    return error.code;
+  const { status, code } = error;
+  if (
+    (status === 403 && code === "not_member") ||
+    (status === 410 && code === "workspace_deleted")
+  )
+    // Anyone who knows a lost workspace's id can bring it back and delete it, so that proves nothing either.
+    return epoch && error.epoch && epoch !== error.epoch ? "forgotten" : code;
   return undefined;
 }
 

@@ -16,25 +16,26 @@ export async function wasDeleted(
   return deleted !== undefined;
 }
 
-export const workspaceDeleted = (): HttpError =>
-  new HttpError(
-    410,
-    "workspace_deleted",
-    "The captain deleted this workspace.",
-  );
-
 /** Why someone who is not a member is turned away. An unknown id looks like someone else's. */
 export async function noAccess(
   db: Db,
   workspaceId: string,
 ): Promise<HttpError> {
-  if (await wasDeleted(db, workspaceId)) return workspaceDeleted();
-  return new HttpError(
-    403,
-    "not_member",
-    "You are not a member of this workspace. Ask its captain for the join code.",
-    { epoch: await readEpoch(db) },
-  );
+  const deleted = await wasDeleted(db, workspaceId);
+  const extra = { epoch: await readEpoch(db) };
+  return deleted
+    ? new HttpError(
+        410,
+        "workspace_deleted",
+        "The captain deleted this workspace.",
+        extra,
+      )
+    : new HttpError(
+        403,
+        "not_member",
+        "You are not a member of this workspace. Ask its captain for the join code.",
+        extra,
+      );
 }
 
 export function requireCaptain(workspace: WorkspaceRow, userId: string): void {

@@ -10,9 +10,9 @@ import { HttpError } from "../http/errors";
 import {
   changeWorkspace,
   isMember,
+  noAccess,
   requireCaptain,
   wasDeleted,
-  workspaceDeleted,
   type Actor,
 } from "./access";
 import { unusedJoinCode } from "./joinCodes";
@@ -104,7 +104,7 @@ export function createWorkspace(
         "The server has this workspace. Ask its captain for the join code.",
       );
     // After the insert, which waits for a deletion that is under way.
-    if (await wasDeleted(trx, id)) throw workspaceDeleted();
+    if (await wasDeleted(trx, id)) throw await noAccess(trx, id);
     await trx
       .insertInto("memberships")
       .values({ workspaceId: workspace.id, userId: ownerId, joinedAt: now })

@@ -87,7 +87,8 @@ export function fakeServer({
       if (switches.delayMs)
         await new Promise((resolve) => setTimeout(resolve, switches.delayMs));
       if (switches.offline) throw new ApiError(0, "unreachable", "Offline.");
-      if (deleted) throw new ApiError(410, "workspace_deleted", "Deleted.");
+      if (deleted)
+        throw new ApiError(410, "workspace_deleted", "Deleted.", String(epoch));
       if (!members.has(userId))
         throw new ApiError(403, "not_member", "Not a member.", String(epoch));
       const refusal = switches.refuse?.(name, id);
@@ -125,9 +126,9 @@ export function fakeServer({
     records: () => [...rows.values()].map(({ record }) => record),
     /** Takes a backup, and returns the function that restores it. */
     backUp() {
-      const backup = structuredClone({ rows, photos, members });
+      const backup = structuredClone({ rows, photos, members, deleted });
       return () => {
-        ({ rows, photos, members } = structuredClone(backup));
+        ({ rows, photos, members, deleted } = structuredClone(backup));
         epoch += 1;
       };
     },

@@ -42,6 +42,26 @@ test("after a restore each lost photo is uploaded once, by any phone that holds 
   expect(uploads.map(({ mock }) => mock.calls.length)).toEqual([0, 2, 0]);
 });
 
+test("a record can't draw another workspace's photo off a phone", async () => {
+  const { phone, photograph } = await setUp();
+  const secret = await photograph(phone, 1);
+  await phone.engine.sync();
+  const other = fakeServer();
+  other.workspace.id = randomUUID();
+  const asker = await phoneOn(other);
+  await asker.engine.save("team-scouts", teamScoutId(other.workspace.id, 1), {
+    teamNumber: 1,
+    photoUrl: `/media/${secret}`,
+  });
+  await asker.engine.sync();
+
+  const { storage, files } = phone;
+  const same = await phoneOn(other, { storage, files });
+  await same.engine.sync();
+  expect(same.state().records["team-scouts"].size).toBe(1);
+  expect(other.photos()).toEqual([]);
+});
+
 test("a discarded photo is not queued again", async () => {
   const { phone, team, photograph } = await setUp();
   await photograph(phone, 1);

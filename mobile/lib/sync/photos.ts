@@ -2,9 +2,15 @@ import type { Changes } from "@toolbox/rules/api";
 import { photosOf } from "@toolbox/rules/records";
 import type { KeyValue } from "../storage/types";
 import type { Replica } from "./replica";
-import type { PhotoFiles, PhotoItem } from "./types";
+import type { EngineDeps, PhotoFiles, PhotoItem } from "./types";
 
 type Upload = Pick<PhotoItem, "id" | "photoId">;
+
+function queuedPhotos({ queue }: Replica): string[] {
+  return queue
+    .inOrder()
+    .flatMap((item) => (item.kind === "photo" ? item.photoId : []));
+}
 
 /** Queues each photo that isn't waiting already. */
 export function queuePhotos(
@@ -13,8 +19,7 @@ export function queuePhotos(
 ): Promise<void> {
   if (uploads.length === 0) return Promise.resolve();
   const fresh = new Map(uploads.map((upload) => [upload.photoId, upload]));
-  for (const item of replica.queue.inOrder())
-    if (item.kind === "photo") fresh.delete(item.photoId);
+  for (const id of queuedPhotos(replica)) fresh.delete(id);
   return replica.enqueue(
     [...fresh.values()].map((upload) => ({
       kind: "photo",
@@ -25,27 +30,14 @@ export function queuePhotos(
   );
 }
 
-/** The photos that the server asks for in a page and this device holds. */
-export async function wantedPhotos(
-  files: PhotoFiles,
-  { missingPhotos, items }: Changes,
-): Promise<Upload[]> {
-  if (!missingPhotos) return [];
-  const held = new Set(await files.list());
-  const wanted = new Set(missingPhotos.filter((id) => held.has(id)));
-  return (items["team-scouts"] ?? []).flatMap((team) =>
-    photosOf(team)
-      .filter((photoId) => wanted.has(photoId))
-      .map((photoId) => ({ id: team.id, photoId })),
-  );
-}
-
-/** Where a photo's id can be stored: anyone's drafts, queue or pit records. */
-const mentionsPhotos = /^v1\/local\/|^.*\/(queue|records\/team-scouts)\//;
+/** Where a photo's id can be stored: the drafts, queue or pit records of any user and workspace. */
+const mentionsPhotos =
+  /^v1\/(local\/[^/]+\/[^/]+|[^/]+\/[^/]+\/(queue|records\/team-scouts))\//;
 
 async function unmentioned(
   storage: KeyValue,
   ids: string[],
+  ignoredWorkspace?: string,
 ): Promise<string[]> {
   if (ids.length === 0) return [];
   const left = new Set(ids);
@@ -54,11 +46,36 @@ async function unmentioned(
       (key) => mentionsPhotos.exec(key)?.[0] ?? [],
     ),
   );
-  for (const prefix of prefixes)
+  for (const prefix of prefixes) {
+    if (left.size === 0) break;
+    if (ignoredWorkspace && prefix.includes(`/${ignoredWorkspace}/`)) continue;
     await storage.scan(prefix, (text) => {
       for (const id of text.match(/[0-9a-f-]{36}/g) ?? []) left.delete(id);
     });
+  }
   return [...left];
+}
+
+/**
+ * The photos that the server asks for in a page and this device holds. A record can name any id, so
+ * one that another workspace on this device refers to is never given away.
+ */
+export async function wantedPhotos(
+  replica: Replica,
+  { photos, storage, workspaceId }: EngineDeps,
+  { missingPhotos, items }: Changes,
+): Promise<Upload[]> {
+  if (!missingPhotos) return [];
+  const held = new Set(await photos.list());
+  // The usual case, a photo that follows its record, needs no look through storage.
+  for (const id of queuedPhotos(replica)) held.delete(id);
+  const asked = missingPhotos.filter((id) => held.has(id));
+  const wanted = new Set(await unmentioned(storage, asked, workspaceId));
+  return (items["team-scouts"] ?? []).flatMap((team) =>
+    photosOf(team)
+      .filter((photoId) => wanted.has(photoId))
+      .map((photoId) => ({ id: team.id, photoId })),
+  );
 }
 
 /**

@@ -59,12 +59,12 @@ async function recover(replica: Replica, deps: EngineDeps): Promise<void> {
   let page = await deps.api.changes(deps.workspaceId);
   const { epoch } = page;
   const copies = copiesIn(page);
-  const uploads = await wantedPhotos(deps.photos, page);
+  const uploads = await wantedPhotos(replica, deps, page);
   while (page.more) {
     page = await deps.api.changes(deps.workspaceId, page.cursor);
     if (page.epoch !== epoch) return recover(replica, deps);
     copies.push(...copiesIn(page));
-    uploads.push(...(await wantedPhotos(deps.photos, page)));
+    uploads.push(...(await wantedPhotos(replica, deps, page)));
   }
   const offset = Date.parse(page.serverTime) - deps.now();
   const theirs = new Map(
@@ -101,7 +101,7 @@ export async function pull(
       return "recovered";
     }
     const offset = Date.parse(page.serverTime) - deps.now();
-    const uploads = await wantedPhotos(deps.photos, page);
+    const uploads = await wantedPhotos(replica, deps, page);
     const stored = await replica.inTurn(async () => {
       // Another tab has pulled meanwhile, and its copies may be newer than these.
       const { position } = replica;

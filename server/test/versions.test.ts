@@ -2,6 +2,8 @@ import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import Database from "better-sqlite3";
 import { describe, expect, test } from "vitest";
+import { restore } from "../src/commands/restore";
+import { readSettings } from "../src/settings";
 import { emptyStorage, engines, now, onPostgres, testServer } from "./support";
 
 const version1 = readFileSync("server/test/version1.sql", "utf8");
@@ -22,36 +24,47 @@ function forPostgres(dump) {
 }
 
 describe.each(engines)("stored data on %s", (engine) => {
-  test("version 1 data opens whole", async () => {
-    const env = await emptyStorage(engine);
-    if (env.DATABASE_URL)
-      await onPostgres(forPostgres(version1), env.DATABASE_URL);
-    else
-      new Database(join(env.DATA_DIR, "toolbox.sqlite")).exec(version1).close();
-    const { call } = await testServer(engine, { env });
-    const { token } = (
-      await call("POST", "/auth/login", {
-        body: { email: "captain@example.org", password: "correct horse" },
-      })
-    ).body;
-    const [workspace] = (await call("GET", "/workspaces", { token })).body;
-    const path = `/workspaces/${workspace.id}`;
-    const { items } = (await call("GET", `${path}/changes`, { token })).body;
-    expect(items).toMatchObject({
-      "score-sheets": [{ red: { rings: 2 }, redTotal: 14 }],
-      "team-scouts": [{ teamNumber: 1234, notes: "Fast" }],
-      "match-scouts": [{ events: [{ t: 3, key: "rings" }], estimatedScore: 7 }],
-      plans: [{ name: "Plan A" }],
-      "scheduled-matches": [{ matchNumber: 5 }],
-      competitions: [{ name: "Qualifier" }],
-    });
-    const edited = await call(
-      "PUT",
-      `${path}/score-sheets/${items["score-sheets"][0].id}`,
-      { token, body: { red: { rings: 3 }, updatedAt: now() } },
-    );
-    expect(edited.body.redTotal).toBe(21);
-  });
+  test.each(["database", "backup"])(
+    "a version 1 %s opens whole",
+    async (kind) => {
+      const env = await emptyStorage(engine);
+      if (kind === "backup") {
+        const file = join(env.DATA_DIR, "saturday.sqlite");
+        new Database(file).exec(version1).close();
+        await restore(readSettings(env), file);
+      } else if (env.DATABASE_URL)
+        await onPostgres(forPostgres(version1), env.DATABASE_URL);
+      else
+        new Database(join(env.DATA_DIR, "toolbox.sqlite"))
+          .exec(version1)
+          .close();
+      const { call } = await testServer(engine, { env });
+      const { token } = (
+        await call("POST", "/auth/login", {
+          body: { email: "captain@example.org", password: "correct horse" },
+        })
+      ).body;
+      const [workspace] = (await call("GET", "/workspaces", { token })).body;
+      const path = `/workspaces/${workspace.id}`;
+      const { items } = (await call("GET", `${path}/changes`, { token })).body;
+      expect(items).toMatchObject({
+        "score-sheets": [{ red: { rings: 2 }, redTotal: 14 }],
+        "team-scouts": [{ teamNumber: 1234, notes: "Fast" }],
+        "match-scouts": [
+          { events: [{ t: 3, key: "rings" }], estimatedScore: 7 },
+        ],
+        plans: [{ name: "Plan A" }],
+        "scheduled-matches": [{ matchNumber: 5 }],
+        competitions: [{ name: "Qualifier" }],
+      });
+      const edited = await call(
+        "PUT",
+        `${path}/score-sheets/${items["score-sheets"][0].id}`,
+        { token, body: { red: { rings: 3 }, updatedAt: now() } },
+      );
+      expect(edited.body.redTotal).toBe(21);
+    },
+  );
 
   test("data from a newer release is refused", async () => {
     const { env, app } = await testServer(engine);

@@ -17,6 +17,9 @@ export type Position = {
   ended?: Ended;
 };
 
+export const positionKey = (userId: string, workspaceId: string): string =>
+  `v1/${userId}/${workspaceId}/position`;
+
 function perCollection<T>(make: () => T): Record<CollectionName, T> {
   return Object.fromEntries(
     collectionNames.map((name) => [name, make()]),
@@ -39,6 +42,7 @@ export class Replica {
 
   private readonly deps: EngineDeps;
   private readonly prefix: string;
+  private readonly positionKey: string;
   private readonly stale = perCollection(() => new Set<string>());
   private readonly read = new Set<CollectionName>();
   private queueChanged = false;
@@ -47,11 +51,12 @@ export class Replica {
   constructor(deps: EngineDeps) {
     this.deps = deps;
     this.prefix = `v1/${deps.userId}/${deps.workspaceId}/`;
+    this.positionKey = positionKey(deps.userId, deps.workspaceId);
   }
 
   async loadQueue(): Promise<void> {
     const [position] = await Promise.all([
-      this.deps.storage.get(`${this.prefix}position`),
+      this.deps.storage.get(this.positionKey),
       this.deps.storage.scan(`${this.prefix}queue/`, (text) =>
         this.index(JSON.parse(text)),
       ),
@@ -130,7 +135,7 @@ export class Replica {
     if (copies.length === 0) return;
     // Another tab may have stored newer copies and a later cursor. Ours goes back with our copies.
     await this.deps.storage.set([
-      [`${this.prefix}position`, JSON.stringify(this.position)],
+      [this.positionKey, JSON.stringify(this.position)],
       ...copies.map(({ name, record }): [string, string] => [
         this.recordKey(name, record.id),
         JSON.stringify(record),
@@ -140,9 +145,7 @@ export class Replica {
   }
 
   async storePosition(position: Position): Promise<void> {
-    await this.deps.storage.set([
-      [`${this.prefix}position`, JSON.stringify(position)],
-    ]);
+    await this.deps.storage.set([[this.positionKey, JSON.stringify(position)]]);
     this.moveTo(position);
   }
 

@@ -1,7 +1,8 @@
-import type { User, Workspace } from "@toolbox/rules/api";
+import type { SignedIn, User, Workspace } from "@toolbox/rules/api";
 import { serverUrl } from "../api/client";
 import { disk } from "../storage/disk";
 import { moveData } from "../storage/ownedData";
+import { positionKey, type Position } from "../sync/replica";
 
 // A signed-out user's workspaces are noted, since the server may not list them at the next sign-in.
 
@@ -20,29 +21,53 @@ export function dropFormerUser(userId: string): Promise<void> {
   return disk.remove([prefix + userId]);
 }
 
+async function positionsOf({
+  user,
+  workspaces,
+}: Former): Promise<[string, Position][]> {
+  return Promise.all(
+    workspaces.map(async ({ id }) => {
+      const key = positionKey(user.id, id);
+      const text = await disk.get(key);
+      return [key, text ? JSON.parse(text) : { offset: 0 }];
+    }),
+  );
+}
+
 /**
  * What this phone held for someone who signs in. If a restore took their account and they have made
  * it again, with the same email on the same server, their data passes to the new account's id.
+ * Nobody checks an email, so the team's records stay hidden, and its join code is left behind, until
+ * the server lets the new account in.
  */
-export async function takeOverFormerUser(
-  user: User,
-): Promise<Former | undefined> {
+export async function takeOverFormerUser({
+  user,
+  epoch,
+}: SignedIn): Promise<Former | undefined> {
   const all: Former[] = [];
   await disk.scan(prefix, (text) => void all.push(JSON.parse(text)));
   const same = all.find((former) => former.user.id === user.id);
   if (same) return same;
-  const lost = all.find(
-    (former) =>
-      former.server === serverUrl() && former.user.email === user.email,
-  );
-  if (!lost) return undefined;
-  await moveData(lost.user.id, user.id);
-  return {
-    ...lost,
-    workspaces: lost.workspaces.map((workspace) =>
-      workspace.ownerId === lost.user.id
-        ? { ...workspace, ownerId: user.id }
-        : workspace,
-    ),
-  };
+  for (const lost of all) {
+    if (lost.server !== serverUrl() || lost.user.email !== user.email) continue;
+    const positions = await positionsOf(lost);
+    const seen = positions.flatMap(([, position]) => position.epoch ?? []);
+    // With no restore since its last sync, the account was deleted, and anyone may have its email now.
+    if (!epoch || seen.length === 0 || seen.includes(epoch)) continue;
+    await disk.set(
+      positions.map(([key, position]) => [
+        key,
+        JSON.stringify({ ended: "forgotten", ...position } satisfies Position),
+      ]),
+    );
+    await moveData(lost.user.id, user.id);
+    return {
+      ...lost,
+      workspaces: lost.workspaces.map((workspace) => ({
+        ...workspace,
+        joinCode: "",
+      })),
+    };
+  }
+  return undefined;
 }

@@ -60,8 +60,9 @@ useAccount.onOtherTab = (before) => {
   void startSession();
 };
 
-export async function acceptSignIn({ token, user }: SignedIn): Promise<void> {
-  const former = await takeOverFormerUser(user);
+export async function acceptSignIn(signedIn: SignedIn): Promise<void> {
+  const { token, user } = signedIn;
+  const former = await takeOverFormerUser(signedIn);
   await writeToken(token);
   setBearer({ token, onRefused: () => void forgetUser() });
   const workspaces = former?.workspaces ?? [];

@@ -9,7 +9,7 @@ export const errorSchema = z.object({
     .string()
     .optional()
     .describe(
-      "With `not_member`. If it has changed, a restore may have undone the membership.",
+      "With `not_member` and `workspace_deleted`. If it has changed, a restore may be the cause.",
     ),
 });
 
@@ -41,7 +41,14 @@ const userSchema = z.object({
   email: z.string(),
   displayName: z.string(),
 });
-export const signedInSchema = z.object({ token: z.string(), user: userSchema });
+export const signedInSchema = z.object({
+  token: z.string(),
+  user: userSchema,
+  epoch: z
+    .string()
+    .optional()
+    .describe("Changes with each restore from a backup."),
+});
 export type User = z.infer<typeof userSchema>;
 export type SignedIn = z.infer<typeof signedInSchema>;
 

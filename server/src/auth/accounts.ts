@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
-import type { SignedIn } from "@toolbox/rules/api";
+import type { SignedIn, User } from "@toolbox/rules/api";
 import { lockTables } from "../db/engine";
+import { readEpoch } from "../db/epoch";
 import type { Db } from "../db/tables";
 import { HttpError } from "../http/errors";
 import { forgetSignInTries } from "../http/rateLimit";
@@ -10,6 +11,14 @@ import { hashPassword, passwordMatches } from "./passwords";
 import { startSession } from "./sessions";
 
 type Credentials = { email: string; password: string };
+
+async function signedInAs(db: Db, user: User): Promise<SignedIn> {
+  return {
+    token: await startSession(db, user.id),
+    user,
+    epoch: await readEpoch(db),
+  };
+}
 
 export async function signUp(
   db: Db,
@@ -35,7 +44,7 @@ export async function signUp(
         "email_taken",
         "That email already has an account. Sign in instead.",
       );
-    return { token: await startSession(trx, user.id), user };
+    return signedInAs(trx, user);
   });
 }
 
@@ -54,10 +63,11 @@ export async function signIn(
       "wrong_credentials",
       "That email and password don't match. Check both and try again.",
     );
-  return {
-    token: await startSession(db, found.id),
-    user: { id: found.id, email, displayName: found.displayName },
-  };
+  return signedInAs(db, {
+    id: found.id,
+    email,
+    displayName: found.displayName,
+  });
 }
 
 /** Sets the password and signs the account out everywhere. False if there is no such account. */

@@ -26,6 +26,13 @@
       #root {
         display: flex;
       }
+      [data-key]:not(:disabled) {
+        cursor: pointer;
+        touch-action: manipulation;
+      }
+      [data-key]:not(:disabled):active {
+        box-shadow: inset 0 0 0 100px #ffffff38;
+      }
     </style>
   </head>
   <body>

@@ -101,6 +101,7 @@ export function ListScreen<Item>({
   return (
     <Screen width="list" {...screen} scroll={false}>
       <FlatList
+        windowSize={7}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.column, styles.content, styles.list]}
         {...list}

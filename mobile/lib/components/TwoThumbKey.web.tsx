@@ -1,5 +1,6 @@
-import type { ReactNode } from "react";
-import { Touchable, type KeyProps } from "./Touchable";
+import type { KeyboardEvent, ReactNode } from "react";
+import { View } from "react-native";
+import { touchableStyle, type KeyProps } from "./Touchable";
 
 let overlapping = false;
 window.addEventListener(
@@ -9,20 +10,37 @@ window.addEventListener(
 );
 
 /** A browser sends no click for touches that overlap, so each counts as it lifts. A scroll or pinch cancels it. */
-export function TwoThumbKey({ onPress, ...props }: KeyProps): ReactNode {
+export function TwoThumbKey({
+  onPress,
+  shades,
+  style,
+  disabled,
+  role = "button",
+  ...rest
+}: KeyProps): ReactNode {
+  const press = (): void => void (disabled || onPress());
+  const web = {
+    // index.html shows the press, which spares two renders on every tap.
+    dataSet: { key: "" },
+    onClick: press,
+    // A button turns its keys into clicks by itself.
+    onKeyDown(event: KeyboardEvent) {
+      if (role === "button" || ![" ", "Enter"].includes(event.key)) return;
+      event.preventDefault();
+      press();
+    },
+  };
   return (
-    <Touchable
-      {...props}
-      onPress={onPress}
-      onPointerUp={({ nativeEvent }) => {
-        if (
-          overlapping &&
-          nativeEvent.pointerType === "touch" &&
-          !props.disabled
-        )
-          onPress();
-      }}
+    <View
+      {...rest}
+      {...web}
+      role={role}
+      aria-disabled={disabled}
+      onPointerUp={({ nativeEvent }) =>
+        overlapping && nativeEvent.pointerType === "touch" && press()
+      }
       onTouchEnd={(event) => overlapping && event.preventDefault()}
+      style={[touchableStyle(shades, { disabled, pressed: false }), style]}
     />
   );
 }

@@ -4,7 +4,7 @@ import {
   type MatchScout,
 } from "@toolbox/rules/records";
 import { whyLeftOut } from "@toolbox/rules/stats";
-import type { EntryFields } from "./form";
+import type { EntryFields } from "./formSchema";
 
 /** "Void", "No-show" and the like. */
 export function entryMark(entry: MatchScout): string | undefined {

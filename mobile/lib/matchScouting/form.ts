@@ -1,23 +1,5 @@
 import { fieldErrors } from "../components/fieldErrors";
-import { recordSchemas, type MatchScout } from "@toolbox/rules/records";
-
-const formSchema = recordSchemas["match-scouts"].pick({
-  level: true,
-  matchNumber: true,
-  teamNumber: true,
-  alliance: true,
-  competitionId: true,
-  events: true,
-  comments: true,
-  startPosition: true,
-  driverRating: true,
-  defenseRating: true,
-  endedAt: true,
-  unfinished: true,
-  noShow: true,
-  training: true,
-});
-export type EntryFields = Pick<MatchScout, keyof typeof formSchema.shape>;
+import { formSchema, type EntryFields } from "./formSchema";
 
 /** An entry while it is written: its numbers are still the text that was typed. */
 export type EntryForm = Omit<EntryFields, "matchNumber" | "teamNumber"> & {

@@ -69,7 +69,8 @@ export function entriesCsv(data: ExportData): string {
     ["No-show", ({ noShow }) => noShow],
     ...measuresOf(data.season).map((measure): CsvColumn<MatchScout> => [
       measureHeading(measure),
-      (entry) => rounded(measure.read(entryStats(data.season, entry), entry)),
+      (entry) =>
+        rounded(measure.read(() => entryStats(data.season, entry), entry)),
     ]),
     ["Comments", ({ comments }) => comments],
     ["Saved (UTC)", ({ createdAt }) => createdAt],

@@ -6,6 +6,7 @@ import { competitionFields } from "./competition";
 import { envelopeShape } from "./envelope";
 import { competitionId, teamScoutId } from "./ids";
 import { matchScoutFields } from "./matchScout";
+import type { CollectionName } from "./names";
 import { planFields } from "./plan";
 import { scheduledMatchFields } from "./scheduledMatch";
 import { scoreSheetFields } from "./scoreSheet";
@@ -31,7 +32,6 @@ export const recordSchemas = {
   competitions: z.object({ ...envelopeShape, ...competitionFields }),
 };
 
-export type CollectionName = keyof typeof recordSchemas;
 export type Records = {
   [Name in CollectionName]: z.infer<(typeof recordSchemas)[Name]>;
 };
@@ -59,7 +59,7 @@ export type Collection<R> = {
   derive?(record: R, season: Season): Partial<R>;
 };
 
-/** Each collection is declared here once. The store, queue, routes and fake API follow from it. */
+/** A collection is its name, its schema and an entry here. The store, queue, routes and fake API follow from it. */
 export const collections: {
   [Name in CollectionName]: Collection<Records[Name]>;
 } = {
@@ -100,5 +100,3 @@ export const collections: {
       competitionId(workspaceId, seasonId, name),
   },
 };
-
-export const collectionNames = Object.keys(collections) as CollectionName[];

@@ -1,10 +1,6 @@
 import { z } from "zod";
 import { limits } from "./limits";
-
-export const alliances = ["red", "blue"] as const;
-export const levels = ["practice", "qualification", "playoff"] as const;
-export type Alliance = (typeof alliances)[number];
-export type Level = (typeof levels)[number];
+import { alliances, levels } from "./names";
 
 function wholeNumber(name: string, max: number): z.ZodInt {
   const message = `A ${name} is a whole number from 1 to ${max}.`;

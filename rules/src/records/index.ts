@@ -1,10 +1,34 @@
-export * from "./collections";
+// The app runs a module that is listed by name only when one of those names is used.
+export {
+  recordSchemas,
+  collections,
+  type Records,
+  type AnyRecord,
+  type ScoreSheet,
+  type TeamScout,
+  type MatchScout,
+  type StrategyPlan,
+  type ScheduledMatch,
+  type Competition,
+  type Collection,
+} from "./collections";
 export type { LineupMatch } from "./competition";
-export * from "./envelope";
-export * from "./fields";
-export * from "./ids";
+export { versionIds, envelopeShape, type Conflict } from "./envelope";
+export {
+  teamNumberSchema,
+  matchNumberSchema,
+  allianceSchema,
+  levelSchema,
+  idSchema,
+  shortText,
+  longText,
+  teamList,
+  timeSchema,
+} from "./fields";
+export { teamScoutId, competitionId } from "./ids";
 export * from "./limits";
 export * from "./matches";
+export * from "./names";
 export type { MatchEvent } from "./matchScout";
 export type { Stroke } from "./plan";
 export {

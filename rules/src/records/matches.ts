@@ -1,5 +1,5 @@
 import type { Competition } from "./collections";
-import { levels, type Level } from "./fields";
+import { levels, type Level } from "./names";
 
 const levelNames: Record<Level, string> = {
   practice: "Practice",

@@ -1,3 +1,3 @@
-export * from "./form";
+export { matchFormSchema, type MatchForm } from "./form";
 export * from "./reminders";
 export * from "./times";

@@ -12,7 +12,7 @@ export type Measure = {
   unit: Unit;
   lowerIsBetter?: boolean;
   /** Absent where the entry says nothing about it, which is not the same as 0. */
-  read(stats: EntryStats, entry: MatchScout): number | undefined;
+  read(stats: () => EntryStats, entry: MatchScout): number | undefined;
   /** How much a match counts toward the average. 1 unless given. */
   weight?(stats: EntryStats): number;
 };
@@ -21,14 +21,15 @@ export const scoreMeasure: Measure = {
   key: "score",
   label: "Match score",
   unit: "number",
-  read: (stats) => stats.estimatedScore,
+  // Every write and every change of season works this out, so the default ranking reads no events.
+  read: (_, entry) => entry.estimatedScore,
 };
 
 export const contributionMeasure: Measure = {
   key: "contribution",
   label: "Contribution",
   unit: "number",
-  read: (stats) => stats.contribution,
+  read: (stats) => stats().contribution,
 };
 
 const halves: Half[] = ["auto", "teleop"];
@@ -39,7 +40,7 @@ function byHalf(whole: Measure, part: "scoreIn" | "contributionIn"): Measure[] {
     key: `${whole.key}.${half}`,
     label: `${whole.label} in ${halfNames[half]}`,
     unit: "number",
-    read: (stats) => stats[part][half],
+    read: (stats) => stats()[part][half],
   }));
 }
 
@@ -59,7 +60,8 @@ function actionMeasures(season: Season, action: ScoutingAction): Measure[] {
           element.awardedTo === "opponent" &&
           halves.some((half) => countsAs?.[half]?.includes(element.key)),
       ),
-    read: ({ countsIn }) => {
+    read: (stats) => {
+      const { countsIn } = stats();
       const count = parts.reduce(
         (n, half) => n + (countsIn[half][key] ?? 0),
         0,
@@ -77,7 +79,7 @@ const attemptMeasures: Measure[] = [
     key: "accuracy",
     label: "Accuracy",
     unit: "share",
-    read: (stats) => stats.accuracy,
+    read: (stats) => stats().accuracy,
     weight: (stats) => stats.made + stats.missed,
   },
   {
@@ -85,7 +87,7 @@ const attemptMeasures: Measure[] = [
     label: "Time between volleys",
     unit: "seconds",
     lowerIsBetter: true,
-    read: (stats) => stats.secondsBetweenVolleys,
+    read: (stats) => stats().secondsBetweenVolleys,
   },
 ];
 
@@ -95,14 +97,14 @@ const conductMeasures: Measure[] = [
     label: "Time stopped",
     unit: "seconds",
     lowerIsBetter: true,
-    read: (stats, entry) => (entry.noShow ? undefined : stats.secondsStopped),
+    read: (stats, entry) => (entry.noShow ? undefined : stats().secondsStopped),
   },
   {
     key: "given",
     label: "Points given away",
     unit: "number",
     lowerIsBetter: true,
-    read: (stats) => stats.pointsGivenAway,
+    read: (stats) => stats().pointsGivenAway,
   },
   {
     key: "driver",

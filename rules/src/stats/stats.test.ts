@@ -2,7 +2,7 @@ import { v4 } from "uuid";
 import { describe, expect, test } from "vitest";
 import biobuzz from "../../seasons/biobuzz-2026.json";
 import { periodAt } from "../clock";
-import { recordSchemas } from "../records";
+import { collections, recordSchemas } from "../records";
 import { estimatedScore } from "../scouting/estimate";
 import { seasonSchema } from "../season";
 import {
@@ -39,8 +39,8 @@ const envelope = () => ({
   createdAt: "2027-01-09T10:00:00.000Z",
   updatedAt: "2027-01-09T10:00:00.000Z",
 });
-const entry = (matchNumber: number, events: unknown[], more = {}) =>
-  recordSchemas["match-scouts"].parse({
+const entry = (matchNumber: number, events: unknown[], more = {}) => {
+  const record = recordSchemas["match-scouts"].parse({
     ...envelope(),
     teamNumber: 1234,
     alliance: "red",
@@ -48,6 +48,8 @@ const entry = (matchNumber: number, events: unknown[], more = {}) =>
     events,
     ...more,
   });
+  return { ...record, ...collections["match-scouts"].derive(record, season) };
+};
 
 describe("one entry", () => {
   const watched = entry(1, [

@@ -84,7 +84,7 @@ function readings(
   measure: Measure,
 ): number[] {
   return match.reports
-    .map((entry) => measure.read(entryStats(season, entry), entry))
+    .map((entry) => measure.read(() => entryStats(season, entry), entry))
     .filter((value) => value !== undefined);
 }
 

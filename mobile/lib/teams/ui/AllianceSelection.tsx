@@ -82,6 +82,7 @@ export function AllianceSelection({
       {...frame}
       list={{
         data: picks.ranked,
+        initialNumToRender: 6,
         keyExtractor: ({ teamNumber }) => String(teamNumber),
         renderItem: ({ item, index }) => card(item, index),
         ListHeaderComponent: (

@@ -1,0 +1,15 @@
+// Apart from the schemas, so that Home can be drawn before zod is loaded.
+export const collectionNames = [
+  "score-sheets",
+  "team-scouts",
+  "match-scouts",
+  "plans",
+  "scheduled-matches",
+  "competitions",
+] as const;
+export const alliances = ["red", "blue"] as const;
+export const levels = ["practice", "qualification", "playoff"] as const;
+
+export type CollectionName = (typeof collectionNames)[number];
+export type Alliance = (typeof alliances)[number];
+export type Level = (typeof levels)[number];

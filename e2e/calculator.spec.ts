@@ -79,6 +79,31 @@ test("check 2: both totals follow their taps, and Reset gives 0-0 and can be und
   await expectTotals(page, 40, 25);
   await touchTogether(page, [tips[0]]);
   await expectTotals(page, 60, 25);
+  await control(page, "Blue End game Park, robot 2").press("Space");
+  await expectTotals(page, 60, 30);
+
+  // A scroll that starts on a key is not a tap.
+  await page.setViewportSize({ width: 390, height: 500 });
+  const { x, y } = await control(
+    page,
+    "Red Autonomous Tips: add one",
+  ).boundingBox();
+  const browser = await page.context().newCDPSession(page);
+  for (const up of [0, 30, 60, 90])
+    await browser.send("Input.dispatchTouchEvent", {
+      type: up ? "touchMove" : "touchStart",
+      touchPoints: [{ x: x + 20, y: y + 20 - up }],
+    });
+  await browser.send("Input.dispatchTouchEvent", {
+    type: "touchEnd",
+    touchPoints: [],
+  });
+  await expect
+    .poll(() =>
+      page.getByTestId("sheet-grid").evaluate((grid) => grid.scrollTop),
+    )
+    .toBeGreaterThan(0);
+  await expectTotals(page, 60, 30);
 });
 
 test("check 3: a blue foul pays red, and a flower has one owner", async ({

@@ -28,7 +28,7 @@
       }
       [data-key]:not(:disabled) {
         cursor: pointer;
-        touch-action: manipulation;
+        touch-action: pan-y pinch-zoom;
       }
       [data-key]:not(:disabled):active {
         box-shadow: inset 0 0 0 100px #ffffff38;

@@ -2,14 +2,26 @@ import type { KeyboardEvent, ReactNode } from "react";
 import { View } from "react-native";
 import { touchableStyle, type KeyProps } from "./Touchable";
 
-let overlapping = false;
+/** A finger that lands this soon after a scroll is stopping it. */
+const glideMs = 100;
+let scrolledAt = -Infinity;
+let stoppingScroll = false;
+const early = { capture: true, passive: true };
 window.addEventListener(
-  "touchstart",
-  ({ touches }) => (overlapping = touches.length > 1),
-  { capture: true, passive: true },
+  "scroll",
+  ({ timeStamp }) => (scrolledAt = timeStamp),
+  early,
+);
+window.addEventListener(
+  "pointerdown",
+  ({ timeStamp }) => (stoppingScroll = timeStamp - scrolledAt < glideMs),
+  early,
 );
 
-/** A browser sends no click for touches that overlap, so each counts as it lifts. A scroll or pinch cancels it. */
+/**
+ * A touch counts as it lifts, since a browser sends no click for touches that overlap or linger.
+ * A scroll or pinch cancels it.
+ */
 export function TwoThumbKey({
   onPress,
   shades,
@@ -37,9 +49,10 @@ export function TwoThumbKey({
       role={role}
       aria-disabled={disabled}
       onPointerUp={({ nativeEvent }) =>
-        overlapping && nativeEvent.pointerType === "touch" && press()
+        nativeEvent.pointerType === "touch" && !stoppingScroll && press()
       }
-      onTouchEnd={(event) => overlapping && event.preventDefault()}
+      // Its click would count it again.
+      onTouchEnd={(event) => event.preventDefault()}
       style={[touchableStyle(shades, { disabled, pressed: false }), style]}
     />
   );

@@ -1,5 +1,6 @@
 import type { Season } from "@toolbox/rules/season";
 import { useState, type ReactNode } from "react";
+import { BelowTheFold } from "../../components/BelowTheFold";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { CheckRow, Segments } from "../../components/Choices";
@@ -52,45 +53,54 @@ export function EntryEditor({
         error={errors.comments}
         onChangeText={(comments) => onChange({ comments })}
       />
-      <Card heading="Events">
-        <EventList season={season} events={form.events} onPick={setPicked} />
-        <Button icon="add" label="Add an event" onPress={() => setPicked(-1)} />
-      </Card>
-      <Txt kind="heading" role="heading">
-        Match and team
-      </Txt>
-      <MatchFields form={form} onChange={onChange} errors={errors} />
-      {competitions.length > 0 && (
-        <Segments
-          label="Competition"
-          value={form.competitionId}
-          onChange={(competitionId) => onChange({ competitionId })}
-          options={[
-            { value: undefined, label: "No competition" },
-            ...competitions.map(({ id, name }) => ({ value: id, label: name })),
-          ]}
+      <BelowTheFold>
+        <Card heading="Events">
+          <EventList season={season} events={form.events} onPick={setPicked} />
+          <Button
+            icon="add"
+            label="Add an event"
+            onPress={() => setPicked(-1)}
+          />
+        </Card>
+        <Txt kind="heading" role="heading">
+          Match and team
+        </Txt>
+        <MatchFields form={form} onChange={onChange} errors={errors} />
+        {competitions.length > 0 && (
+          <Segments
+            label="Competition"
+            value={form.competitionId}
+            onChange={(competitionId) => onChange({ competitionId })}
+            options={[
+              { value: undefined, label: "No competition" },
+              ...competitions.map(({ id, name }) => ({
+                value: id,
+                label: name,
+              })),
+            ]}
+          />
+        )}
+        <Marks form={form} onChange={onChange} />
+        <CheckRow
+          label="Unfinished"
+          detail="I missed part of the match. It is left out of averages."
+          checked={form.unfinished}
+          onChange={(unfinished) => onChange({ unfinished })}
         />
-      )}
-      <Marks form={form} onChange={onChange} />
-      <CheckRow
-        label="Unfinished"
-        detail="I missed part of the match. It is left out of averages."
-        checked={form.unfinished}
-        onChange={(unfinished) => onChange({ unfinished })}
-      />
-      <Txt kind="label">Start position, seen from the audience</Txt>
-      <StartPosition
-        season={season}
-        value={form.startPosition}
-        onChange={(startPosition) => onChange({ startPosition })}
-      />
-      {form.startPosition && (
-        <Button
-          variant="plain"
-          label="Clear start position"
-          onPress={() => onChange({ startPosition: undefined })}
+        <Txt kind="label">Start position, seen from the audience</Txt>
+        <StartPosition
+          season={season}
+          value={form.startPosition}
+          onChange={(startPosition) => onChange({ startPosition })}
         />
-      )}
+        {form.startPosition && (
+          <Button
+            variant="plain"
+            label="Clear start position"
+            onPress={() => onChange({ startPosition: undefined })}
+          />
+        )}
+      </BelowTheFold>
       {picked !== undefined && (
         <EventDialog
           season={season}

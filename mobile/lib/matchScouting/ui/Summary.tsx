@@ -3,6 +3,7 @@ import { whyLeftOut } from "@toolbox/rules/stats";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { colors } from "../../colors";
+import { BelowTheFold } from "../../components/BelowTheFold";
 import { Button, IconButton } from "../../components/Button";
 import { Badge, Card, Empty, ListRow, Row } from "../../components/Card";
 import { Screen } from "../../components/Screen";
@@ -89,35 +90,39 @@ export function Summary({
         detail="Averages and every match"
         onPress={() => router.push(`/teams/${teamNumber}`)}
       />
-      {code}
-      <Card heading="Events">
-        <EventList season={season} events={entry.events} />
-        {entry.events.length > 0 && (
-          <Button
-            icon="play_arrow"
-            label="Step through"
-            onPress={() => router.push(`/entries/${id}/replay`)}
-          />
-        )}
-      </Card>
-      {entry.startPosition && (
-        <Card heading="Start position">
-          <StartPosition season={season} value={entry.startPosition} />
+      <BelowTheFold>
+        {code}
+        <Card heading="Events">
+          <EventList season={season} events={entry.events} />
+          {entry.events.length > 0 && (
+            <Button
+              icon="play_arrow"
+              label="Step through"
+              onPress={() => router.push(`/entries/${id}/replay`)}
+            />
+          )}
         </Card>
-      )}
-      <Button
-        icon="block"
-        label={entry.voided ? "Count this entry again" : "Void after a replay"}
-        onPress={() =>
-          engine.patch("match-scouts", id, { voided: !entry.voided })
-        }
-      />
-      <Button
-        variant="danger"
-        icon="delete"
-        label="Delete entry"
-        onPress={() => engine.remove("match-scouts", id)}
-      />
+        {entry.startPosition && (
+          <Card heading="Start position">
+            <StartPosition season={season} value={entry.startPosition} />
+          </Card>
+        )}
+        <Button
+          icon="block"
+          label={
+            entry.voided ? "Count this entry again" : "Void after a replay"
+          }
+          onPress={() =>
+            engine.patch("match-scouts", id, { voided: !entry.voided })
+          }
+        />
+        <Button
+          variant="danger"
+          icon="delete"
+          label="Delete entry"
+          onPress={() => engine.remove("match-scouts", id)}
+        />
+      </BelowTheFold>
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { playedMatches } from "@toolbox/rules/stats";
 import { router } from "expo-router";
 import { useMemo, type ReactNode } from "react";
 import { View } from "react-native";
+import { BelowTheFold } from "../../components/BelowTheFold";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { Screen } from "../../components/Screen";
@@ -74,8 +75,10 @@ export function TeamDetail({ teamNumber }: { teamNumber: number }): ReactNode {
       ) : (
         <>
           <Trend matches={matches} />
-          <MatchByMatch matches={matches} />
-          <Averages matches={matches} />
+          <BelowTheFold>
+            <MatchByMatch matches={matches} />
+            <Averages matches={matches} />
+          </BelowTheFold>
         </>
       )}
     </Screen>

@@ -22,7 +22,7 @@ const zones = folders.map((folder) => ({
   message:
     "Imports run tool → workspace → sync → storage, api. Tools don't import each other.",
 }));
-const tests = ["**/*.test.*", "**/test/**"];
+const tests = ["**/*.test.{ts,tsx}", "**/test/**/*.{js,ts,tsx}"];
 const notInHermes = [
   "toSorted",
   "groupBy",

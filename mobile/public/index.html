@@ -30,8 +30,9 @@
         cursor: pointer;
         touch-action: pan-y pinch-zoom;
       }
-      [data-key]:not(:disabled):active {
-        box-shadow: inset 0 0 0 100px #ffffff38;
+      [data-key]:not(:disabled):active,
+      [data-held] {
+        box-shadow: inset 0 0 0 50vmin #ffffff38;
       }
     </style>
   </head>

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import type { InstantProps } from "./instantProps";
@@ -11,19 +11,20 @@ export function Instant({
   label,
   hint,
   onTap,
-  onHeldChange,
+  shades,
   style,
   children,
 }: InstantProps): ReactNode {
+  const [held, setHeld] = useState(false);
   const touch = Gesture.Pan()
     .manualActivation(true)
     .runOnJS(true)
     .onTouchesDown(({ changedTouches }) => {
-      onHeldChange(true);
+      setHeld(true);
       changedTouches.forEach(() => onTap());
     })
-    .onTouchesUp(() => onHeldChange(false))
-    .onFinalize(() => onHeldChange(false));
+    .onTouchesUp(() => setHeld(false))
+    .onFinalize(() => setHeld(false));
   return (
     <GestureDetector gesture={touch}>
       <View
@@ -34,7 +35,10 @@ export function Instant({
         accessibilityActions={[{ name: "activate" }]}
         onAccessibilityAction={onTap}
         collapsable={false}
-        style={style}
+        style={[
+          style,
+          { backgroundColor: held ? shades.pressed : shades.rest },
+        ]}
       >
         {children}
       </View>

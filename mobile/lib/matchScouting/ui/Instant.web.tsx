@@ -1,12 +1,25 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View, type ViewStyle } from "react-native";
+import {
+  StyleSheet,
+  View,
+  type PointerEvent,
+  type ViewStyle,
+} from "react-native";
 import type { InstantProps } from "./instantProps";
+
+/** index.html shows the press, which spares two renders on every tap. */
+function showHeld({ currentTarget, type }: PointerEvent): void {
+  (currentTarget as unknown as Element).toggleAttribute(
+    "data-held",
+    type === "pointerdown",
+  );
+}
 
 /** A button that fires on touch. Each finger has its own pointer events. */
 export function Instant({
   label,
   onTap,
-  onHeldChange,
+  shades,
   style,
   children,
 }: InstantProps): ReactNode {
@@ -19,16 +32,20 @@ export function Instant({
       {...web}
       role="button"
       aria-label={label}
-      onPointerDown={({ nativeEvent }) => {
-        if (nativeEvent.button !== 0) return;
-        onHeldChange(true);
+      onPointerDown={(event) => {
+        if (event.nativeEvent.button !== 0) return;
+        showHeld(event);
         onTap();
       }}
-      onPointerUp={() => onHeldChange(false)}
+      onPointerUp={showHeld}
       // The touch has counted, so the browser needn't play it again as mouse events.
       onTouchEnd={(event) => event.preventDefault()}
-      onPointerLeave={() => onHeldChange(false)}
-      style={[style, styles.noBrowserGestures]}
+      onPointerLeave={showHeld}
+      style={[
+        style,
+        styles.noBrowserGestures,
+        { backgroundColor: shades.rest },
+      ]}
     >
       {children}
     </View>

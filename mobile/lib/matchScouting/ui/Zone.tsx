@@ -1,5 +1,5 @@
 import { tapRefusal, type Recordable } from "@toolbox/rules/scouting";
-import { memo, useState, type ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { colors, radius } from "../../colors";
@@ -55,18 +55,15 @@ function Pad({
   label: string;
   children: ReactNode;
 }): ReactNode {
-  const [held, setHeld] = useState(false);
-  const alpha = closed ? "14" : held ? "99" : "4d";
+  const fill = (alpha: string): string =>
+    colors.zone[action.color] + (closed ? "14" : alpha);
   return (
     <Instant
       label={label}
       hint={action.help}
       onTap={() => live.step({ type: "tap", key: action.key, count })}
-      onHeldChange={setHeld}
-      style={[
-        styles.pad,
-        { backgroundColor: colors.zone[action.color] + alpha },
-      ]}
+      shades={{ rest: fill("4d"), pressed: fill("99") }}
+      style={styles.pad}
     >
       {children}
     </Instant>

@@ -15,13 +15,14 @@ import {
   spokenName,
   Toggle,
   type ElementProps,
-  type RowActions,
+  type RowProps,
 } from "./elementControls";
 
 /** Red, the name and its points, blue. With large text the name moves above the controls. */
 function Line({
   element,
   label = element.label,
+  rowHeight,
   onHelp,
   side,
   middle,
@@ -30,7 +31,7 @@ function Line({
   side(alliance: Alliance): ReactNode;
   middle?: ReactNode;
 }): ReactNode {
-  const { width, height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const fontScale = useTextScale();
   const above = middle !== undefined || fontScale > 1.2 || width < 350;
   const name = (
@@ -51,11 +52,7 @@ function Line({
     <View>
       {above && name}
       <View
-        style={[
-          styles.line,
-          height >= 1000 && styles.tablet,
-          above && styles.apart,
-        ]}
+        style={[styles.line, { minHeight: rowHeight }, above && styles.apart]}
       >
         {side("red")}
         {above ? middle : name}
@@ -152,20 +149,20 @@ function Pair({ row, ...props }: ElementProps & { row: SheetRow }): ReactNode {
 
 export function ElementRow({
   row,
-  ...actions
-}: RowActions & { row: SheetRow }): ReactNode {
+  ...shared
+}: RowProps & { row: SheetRow }): ReactNode {
   const [first] = row.elements;
   const alike = row.elements.every(
     ({ kind, points, exclusive }) =>
       kind === "toggle" && points === first?.points && !exclusive,
   );
   if (first && alike && row.elements.length === 2)
-    return <Pair {...actions} row={row} element={first} />;
+    return <Pair {...shared} row={row} element={first} />;
   const lines = row.elements.map((element) =>
     element.exclusive && element.kind === "count" ? (
-      <Owned key={element.key} {...actions} element={element} />
+      <Owned key={element.key} {...shared} element={element} />
     ) : (
-      <Single key={element.key} {...actions} element={element} />
+      <Single key={element.key} {...shared} element={element} />
     ),
   );
   if (lines.length === 1 || !first?.exclusive) return lines;
@@ -181,7 +178,6 @@ export function ElementRow({
 
 const styles = StyleSheet.create({
   line: { flexDirection: "row", gap: 2 },
-  tablet: { minHeight: 72 },
   apart: { gap: 6 },
   name: { flexGrow: 100, flexBasis: 0, maxWidth: 200 },
   tight: { lineHeight: 17 },

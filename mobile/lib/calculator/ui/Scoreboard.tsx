@@ -54,7 +54,8 @@ const Side = memo(function Side({
       </View>
       {roomy && hint !== undefined && (
         <Txt kind="badge" style={styles.hint}>
-          {hint}
+          {/* A bonus's number stays on a line with its name. */}
+          {hint.replace(/ (?=\d+$)/, "\u00a0")}
         </Txt>
       )}
     </View>

@@ -37,7 +37,7 @@ export function SheetEditor({
   return (
     <Screen
       title={title}
-      width="main"
+      width="list"
       scroll={false}
       right={right}
       below={<Scoreboard draft={draft} onOpen={() => setDialog("breakdown")} />}

@@ -9,8 +9,14 @@ import {
 } from "@toolbox/rules/scoring";
 import type { ScoringElement, Section } from "@toolbox/rules/season";
 import { Fragment, useMemo, useState, type ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
-import { colors, widths } from "../../colors";
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { colors, touchSize, widths } from "../../colors";
 import { Button } from "../../components/Button";
 import { Dialog } from "../../components/Dialog";
 import { Icon } from "../../components/Icon";
@@ -19,14 +25,14 @@ import { Txt } from "../../components/Txt";
 import { TouchRoot } from "../../device/TouchRoot";
 import type { Sheet, SheetDraft } from "../sheetDraft";
 import { useSheet } from "../useSheetDraft";
-import type { RowActions, Target } from "./elementControls";
+import type { RowProps, Target } from "./elementControls";
 import { ElementRow } from "./ElementRow";
 import { ValuePad } from "./ValuePad";
 
 function Drawer({
   drawer,
-  ...actions
-}: RowActions & { drawer: SheetDrawer }): ReactNode {
+  ...shared
+}: RowProps & { drawer: SheetDrawer }): ReactNode {
   const [open, setOpen] = useState(false);
   const pointsOf =
     (alliance: Alliance) =>
@@ -38,8 +44,8 @@ function Drawer({
             sum + pointsFor(element, columns[alliance][element.key] ?? 0),
           0,
         );
-  const red = useSheet(actions.draft, pointsOf("red"));
-  const blue = useSheet(actions.draft, pointsOf("blue"));
+  const red = useSheet(shared.draft, pointsOf("red"));
+  const blue = useSheet(shared.draft, pointsOf("blue"));
   return (
     <>
       <Touchable
@@ -63,7 +69,7 @@ function Drawer({
       </Touchable>
       {open &&
         drawer.rows.map((row) => (
-          <ElementRow key={row.elements[0]?.key} row={row} {...actions} />
+          <ElementRow key={row.elements[0]?.key} row={row} {...shared} />
         ))}
     </>
   );
@@ -96,13 +102,25 @@ function Subtotal({
   );
 }
 
+/** About what the header, totals, section names and buttons take of the window's height. */
+const frameHeight = 370;
+
+/** It follows the window and not the space left, so that a note in the footer moves no key. */
+function useRowHeight(rows: number): number {
+  const { height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const share = Math.floor((height - top - bottom - frameHeight) / rows);
+  return Math.min(Math.max(share, touchSize), 2 * touchSize);
+}
+
 /** Every element of the season, red at the left and blue at the right. */
 export function SheetGrid({ draft }: { draft: SheetDraft }): ReactNode {
   const { season } = draft;
   const layout = useMemo(() => sheetLayout(season), [season]);
   const [target, onEnter] = useState<Target>();
   const [explained, onHelp] = useState<ScoringElement>();
-  const actions = { draft, onEnter, onHelp };
+  const rowHeight = useRowHeight(layout.flatMap(({ rows }) => rows).length);
+  const shared = { draft, rowHeight, onEnter, onHelp };
   return (
     <TouchRoot style={styles.fill}>
       <ScrollView
@@ -125,7 +143,7 @@ export function SheetGrid({ draft }: { draft: SheetDraft }): ReactNode {
               <Subtotal draft={draft} alliance="blue" section={section} />
             </View>
             {rows.map((row) => (
-              <ElementRow key={row.elements[0]?.key} row={row} {...actions} />
+              <ElementRow key={row.elements[0]?.key} row={row} {...shared} />
             ))}
             {season.combos
               .filter(({ period }) => period === section)
@@ -135,7 +153,7 @@ export function SheetGrid({ draft }: { draft: SheetDraft }): ReactNode {
                 </Txt>
               ))}
             {drawers.map((drawer) => (
-              <Drawer key={drawer.label} drawer={drawer} {...actions} />
+              <Drawer key={drawer.label} drawer={drawer} {...shared} />
             ))}
           </Fragment>
         ))}
@@ -171,7 +189,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   grid: {
     width: "100%",
-    maxWidth: widths.main,
+    maxWidth: widths.list,
     alignSelf: "center",
     paddingHorizontal: 6,
     gap: 2,

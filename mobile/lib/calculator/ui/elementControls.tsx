@@ -12,12 +12,13 @@ import { useSheet } from "../useSheetDraft";
 import { Counter, Key } from "./controls";
 
 export type Target = { alliance: Alliance; element: ScoringElement };
-export type RowActions = {
+export type RowProps = {
   draft: SheetDraft;
+  rowHeight: number;
   onEnter(target: Target): void;
   onHelp(element: ScoringElement): void;
 };
-export type ElementProps = RowActions & { element: ScoringElement };
+export type ElementProps = RowProps & { element: ScoringElement };
 
 export function spokenName(
   alliance: Alliance,

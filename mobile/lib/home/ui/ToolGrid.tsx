@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { colors, radius, space } from "../../colors";
 import { Icon, type IconName } from "../../components/Icon";
 import { Touchable } from "../../components/Touchable";
@@ -21,6 +21,8 @@ const tools: [label: string, icon: IconName, route: string][] = [
 
 export function ToolGrid(): ReactNode {
   const flexBasis = useTextScale() > 1.2 ? "45%" : "30%";
+  // On a tall screen the tiles grow, which also brings them nearer the thumb.
+  const minHeight = Math.min(useWindowDimensions().height / 7.2, 140);
   return (
     <View style={styles.grid}>
       {tools.map(([label, icon, route]) => (
@@ -28,7 +30,7 @@ export function ToolGrid(): ReactNode {
           key={route}
           shades={colors.surface}
           onPress={() => router.push(route)}
-          style={[styles.tool, { flexBasis }]}
+          style={[styles.tool, { flexBasis, minHeight }]}
         >
           <Icon name={icon} size={30} color={colors.accent.rest} />
           <Txt kind="label" center>

@@ -32,6 +32,7 @@ export function StatusPill(): ReactNode {
       <View style={[styles.dot, { backgroundColor: dot }]} />
       <Txt
         kind="label"
+        maxFontSizeMultiplier={1.5}
         style={styles.words}
       >{`${trouble ?? (online ? "Online" : "Offline")} · ${pending} pending`}</Txt>
     </Touchable>

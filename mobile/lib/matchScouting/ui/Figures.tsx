@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { colors } from "../../colors";
 import { Card, Row } from "../../components/Card";
 import { Txt } from "../../components/Txt";
+import { useTextScale } from "../../device/textScale";
 import type { EntryProps } from "./WithEntry";
 
 const round = (value: number): number => Math.round(value * 10) / 10;
@@ -16,6 +17,7 @@ export function Figures({
   entry,
 }: EntryProps & { season: Season }): ReactNode {
   const stats = entryStats(season, entry);
+  const flexBasis = 120 * useTextScale();
   const { accuracy, made, missed } = stats;
   const headlines = [
     [
@@ -50,7 +52,7 @@ export function Figures({
     <Card>
       <Row style={styles.top}>
         {headlines.map(([name, value, meaning]) => (
-          <View key={name} style={styles.fill}>
+          <View key={name} style={[styles.headline, { flexBasis }]}>
             <View accessible role="group" aria-label={`${name} ${value}`}>
               <Txt kind="count" color={colors.accent.rest}>
                 {value}
@@ -75,6 +77,7 @@ export function Figures({
 }
 
 const styles = StyleSheet.create({
-  top: { alignItems: "flex-start" },
+  top: { alignItems: "flex-start", flexWrap: "wrap" },
+  headline: { flexGrow: 1, flexShrink: 1 },
   fill: { flex: 1 },
 });

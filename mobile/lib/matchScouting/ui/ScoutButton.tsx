@@ -42,7 +42,7 @@ export function ScoutButton({ replace }: { replace?: boolean }): ReactNode {
   return (
     <>
       <Row>
-        <Txt kind="control" style={fill}>
+        <Txt kind="control" maxFontSizeMultiplier={1.4} style={fill}>
           Next: {formTitle(next)}
         </Txt>
         <IconButton icon="edit" label="Change match or team" onPress={setUp} />

@@ -9,6 +9,7 @@ import { Card, Row } from "../../components/Card";
 import { Segments } from "../../components/Choices";
 import { Touchable } from "../../components/Touchable";
 import { Txt } from "../../components/Txt";
+import { useTextScale } from "../../device/textScale";
 import type { Candidate } from "../usePicks";
 import { restsOn, teamTitle, useMeasures } from "../useTeams";
 
@@ -35,17 +36,18 @@ export function CandidateCard({
   children,
 }: Props): ReactNode {
   const { measure } = useMeasures();
+  const largeText = useTextScale() > 1.2;
   const listed = team.shortlistRank !== undefined;
   const taken = team.status !== "none";
   return (
     <Card style={styles.card}>
-      <Row>
+      <Row style={largeText && styles.wrap}>
         <Txt kind="control" color={colors.text.placeholder}>
           {place}
         </Txt>
         <Touchable
           onPress={() => router.push(`/teams/${team.teamNumber}`)}
-          style={styles.words}
+          style={[styles.words, largeText && styles.wholeLine]}
         >
           <Txt
             kind="control"
@@ -85,5 +87,7 @@ export function CandidateCard({
 const styles = StyleSheet.create({
   card: { padding: 10, gap: 4 },
   words: { flex: 1 },
+  wholeLine: { minWidth: "75%" },
+  wrap: { flexWrap: "wrap", justifyContent: "space-between", rowGap: 0 },
   taken: { textDecorationLine: "line-through" },
 });

@@ -1,64 +1,14 @@
-import { competitionId } from "../rules/src/records/ids";
 import { touchTogether } from "./support/fingers";
 import { expect, test } from "./support/fixtures";
 import { doubleText, expectUsable, smallPhone } from "./support/looks";
-
-const button = (page, name) =>
-  page.getByRole("button", { name, exact: typeof name === "string" });
-const tap = (page, name) => button(page, name).click();
-
-/** Holds the wall clock, and returns a way to set it to a second of the match. */
-async function holdClock(page) {
-  const zero = Date.now();
-  const at = (seconds) => page.clock.setFixedTime(zero + seconds * 1000);
-  await at(0);
-  // Taking over a running page sets it to 1970 for a moment, which a poll can read as its offset.
-  await page.reload();
-  return at;
-}
-
-async function start(page, match, team) {
-  await tap(page, /^Scout (a|the next) match/);
-  await page.getByLabel("Match number").fill(match);
-  await page.getByLabel("Team number").fill(team);
-  await tap(page, "Scout this match");
-  await tap(page, "Start match");
-}
-
-async function endEarly(page) {
-  await tap(page, "End or restart");
-  await tap(page, "End and review");
-}
-
-async function save(page) {
-  await tap(page, "Save");
-  await expect(page.getByText("Sent", { exact: true })).toBeVisible();
-}
-
-const chooseCompetition = async (captain) => {
-  const lineup = [
-    {
-      level: "qualification",
-      number: 1,
-      red: [1111, 16053],
-      blue: [3333, 4444],
-    },
-    {
-      level: "qualification",
-      number: 2,
-      red: [4444, 3333],
-      blue: [1111, 16053],
-    },
-  ];
-  const { id, seasonId } = captain.workspace;
-  await captain.put(
-    "competitions",
-    { name: "Meet", chosenAt: new Date().toISOString(), lineup },
-    competitionId(id, seasonId, "Meet"),
-  );
-  await captain.open("/");
-  await captain.page.getByText("Meet").waitFor();
-};
+import {
+  button,
+  endEarly,
+  holdClock,
+  save,
+  start,
+  tap,
+} from "./support/scouting";
 
 test("check 8: three events in autonomous reach the summary and the team's average", async ({
   captain,
@@ -186,70 +136,15 @@ test("two fingers record two events, a key press one, and undo takes one back", 
   await expect(page.getByText(/ 3 in all/)).toBeVisible();
 });
 
-test("field case 7: a mistyped team is questioned, and can be corrected after saving", async ({
-  captain,
-  page,
-}) => {
-  await chooseCompetition(captain);
-  await start(page, "1", "16035");
-  await tap(page, /^Tip/);
-  await endEarly(page);
-  await expect(page.getByText("Did you mean 16053?")).toBeVisible();
-  await save(page);
-  await tap(page, "Edit entry");
-  await tap(page, "Use 16053");
-  await tap(page, /^Change Tip/);
-  await page.getByLabel("Seconds from the start").fill("140,5");
-  await tap(page, "Done");
-  await save(page);
-  await expect
-    .poll(() => captain.list("match-scouts"))
-    .toMatchObject([
-      { teamNumber: 16053, events: [{ t: 140.5, period: "endgame" }] },
-    ]);
-  await tap(page, "Delete entry");
-  await tap(page, "Undo");
-  await tap(page, "Step through");
-  await tap(page, "Next event");
-  await expect(page.getByText("Event 1 of 1 · 20 points so far")).toBeVisible();
-  await captain.open("/entries");
-  await expect(button(page, /Team 16053/)).toBeVisible();
-  await page.getByLabel("Search entries").fill("16035");
-  await expect(page.getByText("No entry matches")).toBeVisible();
-});
-
-test("field case 5: a replay voids the first report, and the next match is two taps away", async ({
-  captain,
-  page,
-}) => {
-  await chooseCompetition(captain);
-  const [meet] = await captain.list("competitions");
-  await captain.put("match-scouts", {
-    competitionId: meet.id,
-    matchNumber: 1,
-    teamNumber: 16053,
-    alliance: "red",
-  });
-  await captain.open("/scout");
-  await page.getByRole("radio", { name: /Red 2/ }).click();
-  await page
-    .getByLabel("Field, with no start position")
-    .click({ position: { x: 26, y: 130 } });
-  await tap(page, "Scout this match");
-  await tap(page, "Start match");
-  await endEarly(page);
-  await page.getByRole("checkbox", { name: "This match was replayed" }).click();
-  await save(page);
-  await expect
-    .poll(async () =>
-      (await captain.list("match-scouts")).filter(({ voided }) => !voided),
-    )
-    .toMatchObject([{ startPosition: [0.1, 0.5] }]);
-  await captain.open("/");
-  await expect(page.getByText("Next: Q2 · Team 3333")).toBeVisible();
-  await tap(page, "Scout this match");
-  await tap(page, "Start match");
-  await expect(page.getByText(/^Autonomous · /)).toBeVisible();
+test("a zone lights up while it is held", async ({ captain }) => {
+  const { page } = captain;
+  await start(page, "1", "1234");
+  const zone = button(page, "Made 3");
+  await zone.hover();
+  await page.mouse.down();
+  await expect(zone).toHaveCSS("box-shadow", /inset/);
+  await page.mouse.up();
+  await expect(zone).toHaveCSS("box-shadow", "none");
 });
 
 test("a full disk is reported, and the taps are stored once there is room", async ({

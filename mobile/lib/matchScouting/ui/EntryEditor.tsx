@@ -93,13 +93,6 @@ export function EntryEditor({
           value={form.startPosition}
           onChange={(startPosition) => onChange({ startPosition })}
         />
-        {form.startPosition && (
-          <Button
-            variant="plain"
-            label="Clear start position"
-            onPress={() => onChange({ startPosition: undefined })}
-          />
-        )}
       </BelowTheFold>
       {picked !== undefined && (
         <EventDialog

@@ -14,6 +14,7 @@ import { Timeline } from "../../components/Timeline";
 import { Txt } from "../../components/Txt";
 import { useSeason } from "../../workspace/hooks";
 import { useMoment } from "../useMoment";
+import { EventList } from "./EventList";
 import type { EntryProps } from "./WithEntry";
 
 /** The match time and how many events have passed. While playing, `since` is when they were so. */
@@ -40,11 +41,14 @@ export function Replay({ entry }: EntryProps): ReactNode {
     since === undefined
       ? place.passed
       : events.filter((event) => event.t <= t).length;
-  const soFar = useMemo(
-    () => ({ events: events.slice(0, passed) }),
-    [events, passed],
-  );
-  const last = soFar.events.at(-1);
+  const { latestFirst, points } = useMemo(() => {
+    const soFar = events.slice(0, passed);
+    return {
+      points: estimatedScore(season, { events: soFar }),
+      latestFirst: [...soFar].reverse(),
+    };
+  }, [season, events, passed]);
+  const [last] = latestFirst;
   const stepTo = (count: number): void =>
     setPlace({ t: events[count - 1]?.t ?? 0, passed: count });
   const toggle = (): void =>
@@ -94,10 +98,14 @@ export function Replay({ entry }: EntryProps): ReactNode {
           {last ? eventLabel(season, last) : "Nothing yet"}
         </Txt>
         <Txt center>
-          Event {passed} of {events.length} · {estimatedScore(season, soFar)}{" "}
-          points so far
+          Event {passed} of {events.length} · {points} points so far
         </Txt>
       </Card>
+      {passed > 0 && (
+        <Card heading="So far, latest first">
+          <EventList season={season} events={latestFirst} />
+        </Card>
+      )}
     </Screen>
   );
 }

@@ -93,13 +93,6 @@ export function SetUp({ initial }: { initial?: EntryForm }): ReactNode {
         value={form.startPosition}
         onChange={(startPosition) => change({ startPosition })}
       />
-      {form.startPosition && (
-        <Button
-          variant="plain"
-          label="Clear start position"
-          onPress={() => change({ startPosition: undefined })}
-        />
-      )}
     </Screen>
   );
 }

@@ -1,0 +1,97 @@
+import { competitionId } from "../rules/src/records/ids";
+import { expect, test } from "./support/fixtures";
+import { button, endEarly, save, start, tap } from "./support/scouting";
+
+const chooseCompetition = async (captain) => {
+  const lineup = [
+    {
+      level: "qualification",
+      number: 1,
+      red: [1111, 16053],
+      blue: [3333, 4444],
+    },
+    {
+      level: "qualification",
+      number: 2,
+      red: [4444, 3333],
+      blue: [1111, 16053],
+    },
+  ];
+  const { id, seasonId } = captain.workspace;
+  await captain.put(
+    "competitions",
+    { name: "Meet", chosenAt: new Date().toISOString(), lineup },
+    competitionId(id, seasonId, "Meet"),
+  );
+  await captain.open("/");
+  await captain.page.getByText("Meet").waitFor();
+};
+
+test("field case 7: a mistyped team is questioned, and can be corrected after saving", async ({
+  captain,
+  page,
+}) => {
+  await chooseCompetition(captain);
+  await start(page, "1", "16035");
+  await tap(page, /^Tip/);
+  await endEarly(page);
+  await expect(page.getByText("Did you mean 16053?")).toBeVisible();
+  await save(page);
+  await tap(page, "Edit entry");
+  await tap(page, "Use 16053");
+  await tap(page, /^Change Tip/);
+  await page.getByLabel("Seconds from the start").fill("140,5");
+  await tap(page, "Done");
+  await save(page);
+  await expect
+    .poll(() => captain.list("match-scouts"))
+    .toMatchObject([
+      { teamNumber: 16053, events: [{ t: 140.5, period: "endgame" }] },
+    ]);
+  await tap(page, "Delete entry");
+  await tap(page, "Undo");
+  await tap(page, "Step through");
+  await expect(page.getByRole("listitem")).toHaveCount(0);
+  await tap(page, "Next event");
+  await expect(page.getByRole("listitem")).toHaveText("140.5 sTipEnd game");
+  await expect(page.getByText("Event 1 of 1 · 20 points so far")).toBeVisible();
+  await captain.open("/entries");
+  await expect(button(page, /Team 16053/)).toBeVisible();
+  await page.getByLabel("Search entries").fill("16035");
+  await expect(page.getByText("No entry matches")).toBeVisible();
+});
+
+test("field case 5: a replay voids the first report, and the next match is two taps away", async ({
+  captain,
+  page,
+}) => {
+  await chooseCompetition(captain);
+  const [meet] = await captain.list("competitions");
+  await captain.put("match-scouts", {
+    competitionId: meet.id,
+    matchNumber: 1,
+    teamNumber: 16053,
+    alliance: "red",
+  });
+  await captain.open("/scout");
+  await page.getByRole("radio", { name: /Red 2/ }).click();
+  const field = page.getByLabel("Field, with no start position");
+  await field.click();
+  await tap(page, "Clear start position");
+  await field.click({ position: { x: 26, y: 130 } });
+  await tap(page, "Scout this match");
+  await tap(page, "Start match");
+  await endEarly(page);
+  await page.getByRole("checkbox", { name: "This match was replayed" }).click();
+  await save(page);
+  await expect
+    .poll(async () =>
+      (await captain.list("match-scouts")).filter(({ voided }) => !voided),
+    )
+    .toMatchObject([{ startPosition: [0.1, 0.5] }]);
+  await captain.open("/");
+  await expect(page.getByText("Next: Q2 · Team 3333")).toBeVisible();
+  await tap(page, "Scout this match");
+  await tap(page, "Start match");
+  await expect(page.getByText(/^Autonomous · /)).toBeVisible();
+});

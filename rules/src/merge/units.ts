@@ -1,33 +1,40 @@
 import { z } from "zod";
 import { collections, type CollectionName } from "../records";
+import { keySchema } from "../season";
 import { isFields, sameValue, type Fields } from "./values";
 
 // A unit is what wins or loses as one: a field ("notes"), a key of a map ("gameData.range"),
 // or fields that go together ("red+blue").
+
+/** A write can name anything in `base` or `fieldTimes`, but only what people write competes. */
+function isUnit(name: CollectionName, unit: string): boolean {
+  const { fields, together, byKey } = collections[name];
+  if (byKey && unit.startsWith(`${byKey}.`))
+    return keySchema.safeParse(unit.slice(byKey.length + 1)).success;
+  if (Object.hasOwn(fields, unit))
+    return unit !== byKey && !together?.includes(unit);
+  return unit === "deleted" || unit === together?.join("+");
+}
 
 /** The units that `fields` mentions, with their values. */
 export function unitsOf(
   name: CollectionName,
   fields: Fields,
 ): Map<string, unknown> {
-  const { fields: shape, together = [], byKey } = collections[name];
+  const { together = [], byKey } = collections[name];
   const units = new Map<string, unknown>();
+  const add = (unit: string, value: unknown): void => {
+    if (isUnit(name, unit)) units.set(unit, value);
+  };
   for (const [field, value] of Object.entries(fields)) {
     if (value === undefined) continue;
     if (together.includes(field)) {
       const unit = together.join("+");
-      units.set(unit, readUnit(fields, unit));
-    } else if (field === byKey) {
-      if (isFields(value))
-        for (const [key, answer] of Object.entries(value))
-          units.set(`${field}.${key}`, answer);
-    } else if (
-      field === "deleted" ||
-      Object.hasOwn(shape, field) ||
-      (byKey && field.startsWith(`${byKey}.`))
-    ) {
-      units.set(field, value);
-    }
+      add(unit, readUnit(fields, unit));
+    } else if (field === byKey && isFields(value)) {
+      for (const [key, answer] of Object.entries(value))
+        add(`${field}.${key}`, answer);
+    } else if (!field.includes("+")) add(field, value);
   }
   return units;
 }
@@ -104,7 +111,10 @@ export function timesOf(
   name: CollectionName,
   record: Fields & { updatedAt: string; fieldTimes?: Record<string, string> },
 ): Map<string, string> {
-  if (record.fieldTimes) return new Map(Object.entries(record.fieldTimes));
+  if (record.fieldTimes)
+    return new Map(
+      Object.entries(record.fieldTimes).filter(([unit]) => isUnit(name, unit)),
+    );
   const filled = [...unitsOf(name, record)].filter(
     ([unit, value]) => !isBlank(name, unit, value),
   );

@@ -2,6 +2,7 @@ import { z } from "zod";
 import {
   byteLength,
   collections,
+  hasMoreKeysThan,
   limits,
   nestsDeeperThan,
   recordSchemas,
@@ -41,13 +42,19 @@ export type WriteResult<R> =
 /** Older than any real edit: the time of a value whose own time is unknown. */
 const longAgo = new Date(0).toISOString();
 
+const tooManyKeys = `An object holds at most ${limits.keysPerObject} keys.`;
+
+function describeIssue(issue: z.core.$ZodIssue): string {
+  const { message } =
+    (issue.code === "invalid_key" && issue.issues[0]) || issue;
+  const sentence = message.endsWith(".") ? message : `${message}.`;
+  return issue.path.length > 0
+    ? `${issue.path.join(".")}: ${sentence}`
+    : sentence;
+}
+
 export function describeIssues(error: z.ZodError): string {
-  const lines = error.issues
-    .slice(0, 5)
-    .map(({ path, message }) =>
-      path.length > 0 ? `${path.join(".")}: ${message}` : message,
-    );
-  return lines.join(" ").slice(0, 1000);
+  return error.issues.slice(0, 5).map(describeIssue).join(" ").slice(0, 1000);
 }
 
 function refuse(
@@ -83,6 +90,8 @@ export function applyWrite<Name extends CollectionName>(
 ): WriteResult<Records[Name]> {
   if (nestsDeeperThan(body, limits.nesting))
     return refuse("too_deep", `Data may nest ${limits.nesting} levels deep.`);
+  if (hasMoreKeysThan(body, limits.keysPerObject))
+    return refuse("too_large", tooManyKeys, 413);
   const parsedWrite = writeSchema.safeParse(body);
   if (!parsedWrite.success)
     return refuse("invalid", describeIssues(parsedWrite.error));
@@ -165,6 +174,9 @@ export function applyWrite<Name extends CollectionName>(
     merged = offered.data;
   }
 
+  // The record could not be sent on as a copy.
+  if (times.size > limits.keysPerObject)
+    return refuse("too_large", `fieldTimes: ${tooManyKeys}`, 413);
   const parsed = stored
     ? schema.safeParse(withoutNulls(name, merged))
     : offered;

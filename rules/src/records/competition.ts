@@ -29,5 +29,11 @@ export const competitionFields = {
   chosenAt: timeSchema
     .optional()
     .describe("The workspace is at the competition that was chosen last."),
-  lineup: z.array(lineupMatchSchema).max(limits.lineupMatches).default([]),
+  lineup: z
+    .array(lineupMatchSchema)
+    .max(
+      limits.lineupMatches,
+      `A line-up holds at most ${limits.lineupMatches} matches.`,
+    )
+    .default([]),
 };

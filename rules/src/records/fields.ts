@@ -24,6 +24,7 @@ export const teamList = z.array(teamNumberSchema).max(4);
 export const timeSchema = z.iso
   .datetime({
     offset: true,
+    abort: true,
     error: "Use an ISO time such as 2027-01-09T16:30:00.000Z.",
   })
   .overwrite((time) =>

@@ -4,6 +4,7 @@ export const limits = {
   /** Below the 2 MB that Android can read back from one storage key. */
   recordBytes: 1_800_000,
   nesting: 12,
+  keysPerObject: 1000,
   eventsPerEntry: 2000,
   strokesPerPlan: 2000,
   pointsPerPlan: 40_000,
@@ -25,6 +26,13 @@ export function nestsDeeperThan(value: unknown, depth: number): boolean {
     depth === 0 ||
     Object.values(value).some((child) => nestsDeeperThan(child, depth - 1))
   );
+}
+
+/** Whether any object in JSON-like data has more than `most` keys. */
+export function hasMoreKeysThan(value: unknown, most: number): boolean {
+  if (typeof value !== "object" || value === null) return false;
+  if (!Array.isArray(value) && Object.keys(value).length > most) return true;
+  return Object.values(value).some((child) => hasMoreKeysThan(child, most));
 }
 
 export function byteLength(text: string): number {

@@ -11,19 +11,26 @@ const strokeSchema = z.object({
 });
 export type Stroke = z.infer<typeof strokeSchema>;
 
+/** Counts the points before any is checked, since checking a body full of them takes seconds. */
+function withinPointLimit(strokes: unknown, context: z.RefinementCtx): unknown {
+  const count = (sum: number, stroke?: { points?: unknown }): number =>
+    sum + (Array.isArray(stroke?.points) ? stroke.points.length : 0);
+  if (Array.isArray(strokes) && strokes.reduce(count, 0) > limits.pointsPerPlan)
+    context.addIssue(`A plan holds at most ${limits.pointsPerPlan} points.`);
+  return strokes;
+}
+
 export const planFields = {
   name: shortText.min(1, "Give the plan a name."),
   strokes: z
-    .array(strokeSchema)
-    .max(
-      limits.strokesPerPlan,
-      `A plan holds at most ${limits.strokesPerPlan} strokes.`,
-    )
-    .refine(
-      (strokes) =>
-        strokes.reduce((sum, { points }) => sum + points.length, 0) <=
-        limits.pointsPerPlan,
-      `A plan holds at most ${limits.pointsPerPlan} points.`,
+    .preprocess(
+      withinPointLimit,
+      z
+        .array(strokeSchema)
+        .max(
+          limits.strokesPerPlan,
+          `A plan holds at most ${limits.strokesPerPlan} strokes.`,
+        ),
     )
     .default([]),
 };

@@ -20,10 +20,22 @@ const fieldsSchema = z.object({
 });
 const binary = z.string().meta({ format: "binary" });
 
+/** Room for an upload's other fields and its part headings. */
+const framingBytes = 100_000;
+
+const tooLarge = (): HttpError =>
+  new HttpError(
+    413,
+    "too_large",
+    `A photo may be at most ${limits.photoBytes / 1e6} MB.`,
+  );
+
 /** The parts may come in any order. */
 async function readUpload(
   request: FastifyRequest,
 ): Promise<z.infer<typeof fieldsSchema> & { file: Buffer }> {
+  const statedBytes = Number(request.headers["content-length"]);
+  if (statedBytes > limits.photoBytes + framingBytes) throw tooLarge();
   const fields = new Map<string, unknown>();
   let file: Buffer | undefined;
   try {
@@ -34,11 +46,7 @@ async function readUpload(
   } catch (error) {
     throw error instanceof
       request.server.multipartErrors.RequestFileTooLargeError
-      ? new HttpError(
-          413,
-          "too_large",
-          `A photo may be at most ${limits.photoBytes / 1e6} MB.`,
-        )
+      ? tooLarge()
       : new HttpError(
           400,
           "bad_upload",

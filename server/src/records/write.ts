@@ -24,6 +24,9 @@ export type Put = Actor & {
 /** The server's copy after a write, as JSON, and whether the write had its way in any field. */
 export type PutResult = { won: boolean; json: string };
 
+/** The most that deleting adds to a record: a time for each of its fields. */
+const deletionBytes = 20_000;
+
 /** A body that is sent under an alias, readdressed to the record's real id. */
 function readdressed(body: unknown, alias: string, id: string): unknown {
   const sentId = (body as { id?: unknown } | undefined)?.id;
@@ -107,12 +110,9 @@ export function putRecord(
     // A full workspace can still delete. For anything else that grows it, this undoes the transaction.
     const deletes =
       record.deleted && row !== undefined && !recordOf(row).deleted;
-    if (!deletes)
-      requireRoom(
-        workspace,
-        stored.workspace.bytes - workspace.bytes,
-        workspaceBytes,
-      );
+    const added = stored.workspace.bytes - workspace.bytes;
+    if (!deletes || added > deletionBytes)
+      requireRoom(workspace, added, workspaceBytes);
     return { won, json: stored.body };
   });
 }

@@ -16,6 +16,9 @@ export const writeSchema = z
   .omit({ deleted: true, syncedAt: true })
   .extend({
     updatedAt: timeSchema,
+    // The server knows who is writing, so a name or email here is no reason to refuse a record.
+    createdBy: envelopeShape.createdBy.optional().catch(undefined),
+    updatedBy: envelopeShape.updatedBy.optional().catch(undefined),
     base: z
       .record(z.string().max(80), z.unknown())
       .optional()

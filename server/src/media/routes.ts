@@ -4,11 +4,13 @@ import { photoSchema } from "@toolbox/rules/api";
 import { idSchema, limits } from "@toolbox/rules/records";
 import type { FastifyRequest } from "fastify";
 import { z } from "zod";
+import type { Db } from "../db/tables";
 import { HttpError } from "../http/errors";
 import { checked } from "../http/json";
 import { spend } from "../http/rateLimit";
 import type { App } from "../http/types";
 import { isMember, noAccess } from "../workspaces/access";
+import { listWorkspaces } from "../workspaces/store";
 import { cleanPhoto } from "./photo";
 import { findPhoto, storePhoto } from "./store";
 
@@ -16,7 +18,9 @@ const fieldsSchema = z.object({
   id: idSchema
     .optional()
     .describe("Made by the client, so that the upload can be repeated."),
-  workspaceId: idSchema,
+  workspaceId: idSchema
+    .optional()
+    .describe("Needed only by a member of several workspaces."),
 });
 const binary = z.string().meta({ format: "binary" });
 
@@ -57,6 +61,16 @@ async function readUpload(
   return { ...checked(fieldsSchema, Object.fromEntries(fields)), file };
 }
 
+async function onlyWorkspaceOf(db: Db, userId: string): Promise<string> {
+  const [only, another] = await listWorkspaces(db, userId);
+  if (only && !another) return only.id;
+  throw new HttpError(
+    422,
+    "invalid",
+    "workspaceId: say which workspace the photo is for.",
+  );
+}
+
 export async function mediaRoutes(app: App): Promise<void> {
   const { db, settings } = app;
   await app.register(multipart, {
@@ -84,7 +98,7 @@ export async function mediaRoutes(app: App): Promise<void> {
       await spend(db, [["photoByUser", userId]]);
       const {
         id = randomUUID(),
-        workspaceId,
+        workspaceId = await onlyWorkspaceOf(db, userId),
         file,
       } = await readUpload(request);
       const actor = { workspaceId, userId };

@@ -17,8 +17,12 @@ import { listJson, listsByCollectionJson, pageJson, readPage } from "./read";
 import { putRecord } from "./write";
 
 const params = z.object({ workspaceId: idSchema });
+/** A query reads the `+` of a zone as a space, and a client with no cursor yet may send `since=`. */
+const asWritten = (since: unknown): unknown =>
+  typeof since === "string" ? since.replace(" ", "+") || undefined : since;
 const querystring = z.object({
-  since: timeSchema
+  since: z
+    .preprocess(asWritten, timeSchema.optional())
     .optional()
     .describe("The last reply's cursor. Leave it out to get everything."),
 });

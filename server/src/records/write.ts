@@ -15,6 +15,7 @@ import { currentSeasons } from "../seasons/store";
 import { changeWorkspace, type Actor } from "../workspaces/access";
 import { requireRoom } from "../workspaces/store";
 import { findRow, recordOf, storeRecord, type RecordRow } from "./rows";
+import { readdressed, withoutLocalPhoto } from "./sentBody";
 
 export type Put = Actor & {
   collection: CollectionName;
@@ -26,14 +27,6 @@ export type PutResult = { won: boolean; json: string };
 
 /** The most that deleting adds to a record: a time for each of its fields. */
 const deletionBytes = 20_000;
-
-/** A body that is sent under an alias, readdressed to the record's real id. */
-function readdressed(body: unknown, alias: string, id: string): unknown {
-  const sentId = (body as { id?: unknown } | undefined)?.id;
-  return typeof sentId === "string" && sentId.toLowerCase() === alias
-    ? { ...(body as object), id }
-    : body;
-}
 
 function keyChanged(collection: CollectionName): HttpError {
   const message =
@@ -63,19 +56,17 @@ export function putRecord(
     const apply = (
       row: RecordRow | undefined,
       id: string,
-    ): WriteResult<AnyRecord> =>
-      applyWrite(
-        collection,
-        row && recordOf(row),
-        readdressed(put.body, put.id, id),
-        {
-          id,
-          workspaceId,
-          userId,
-          seasonId: workspace.seasonId,
-          findSeason: (seasonId) => seasons.get(seasonId),
-        },
-      );
+    ): WriteResult<AnyRecord> => {
+      const held = row && recordOf(row);
+      const body = withoutLocalPhoto(readdressed(put.body, put.id, id), held);
+      return applyWrite(collection, held, body, {
+        id,
+        workspaceId,
+        userId,
+        seasonId: workspace.seasonId,
+        findSeason: (seasonId) => seasons.get(seasonId),
+      });
+    };
 
     let row = await find("id", put.id);
     if (!row && collections[collection].naturalId)

@@ -12,6 +12,13 @@ import { startSession } from "./sessions";
 
 type Credentials = { email: string; password: string };
 
+const wrongCredentials = (): HttpError =>
+  new HttpError(
+    401,
+    "wrong_credentials",
+    "That email and password don't match. Check both and try again.",
+  );
+
 async function signedInAs(db: Db, user: User): Promise<SignedIn> {
   return {
     token: await startSession(db, user.id),
@@ -58,15 +65,17 @@ export async function signIn(
     .where("email", "=", email)
     .executeTakeFirst();
   if (!(await passwordMatches(found?.passwordHash, password)) || !found)
-    throw new HttpError(
-      401,
-      "wrong_credentials",
-      "That email and password don't match. Check both and try again.",
-    );
-  return signedInAs(db, {
-    id: found.id,
-    email,
-    displayName: found.displayName,
+    throw wrongCredentials();
+  return db.transaction().execute(async (trx) => {
+    // The check took a while. This holds off a reset or deletion, or finds that one came first.
+    const user = await trx
+      .updateTable("users")
+      .set({ passwordHash: found.passwordHash })
+      .where("id", "=", found.id)
+      .where("passwordHash", "=", found.passwordHash)
+      .returning(["id", "email", "displayName"])
+      .executeTakeFirstOrThrow(wrongCredentials);
+    return signedInAs(trx, user);
   });
 }
 

@@ -1,9 +1,8 @@
 import { idSchema } from "@toolbox/rules/records";
 import type { FastifyInstance } from "fastify";
 import type { Db, Tables, WorkspaceRow } from "../db/tables";
-import { HttpError } from "../http/errors";
 import { noAccess, requireCaptain } from "../workspaces/access";
-import { dayMs, hashToken, sessionLifeMs } from "./sessions";
+import { dayMs, hashToken, sessionLifeMs, signedOut } from "./sessions";
 
 export type Access = "public" | "captain";
 
@@ -13,12 +12,6 @@ export type Caller = Tables["server"] & {
   /** On a route with `:workspaceId`: that workspace, as it was when the request arrived. */
   workspace: WorkspaceRow;
 };
-
-function signedOut(): HttpError {
-  return new HttpError(401, "signed_out", "Sign in to continue.", {
-    headers: { "www-authenticate": "Bearer" },
-  });
-}
 
 /**
  * One query answers all that an empty poll asks: who, whether a member, and what has changed.

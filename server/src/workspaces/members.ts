@@ -1,4 +1,5 @@
 import type { Member, Workspace } from "@toolbox/rules/api";
+import { requireAccount } from "../auth/sessions";
 import type { Db, WorkspaceRow } from "../db/tables";
 import { HttpError } from "../http/errors";
 import {
@@ -45,6 +46,7 @@ export function joinWorkspace(
         "wrong_code",
         "No workspace has that code. Check it with your captain: it changes when a member is removed.",
       );
+    await requireAccount(trx, userId);
     await trx
       .insertInto("memberships")
       .values({ workspaceId: workspace.id, userId, joinedAt: Date.now() })

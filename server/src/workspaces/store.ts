@@ -5,11 +5,13 @@ import type {
   WorkspacePatch,
 } from "@toolbox/rules/api";
 import { defaultSeasonId } from "@toolbox/rules/season";
+import { requireAccount } from "../auth/sessions";
 import type { Db, WorkspaceRow } from "../db/tables";
 import { HttpError } from "../http/errors";
 import {
   changeWorkspace,
   isMember,
+  lockWorkspace,
   noAccess,
   requireCaptain,
   wasDeleted,
@@ -68,6 +70,8 @@ export function createWorkspace(
   }: NewWorkspace,
 ): Promise<Workspace> {
   return db.transaction().execute(async (trx) => {
+    await lockWorkspace(trx, "id", id);
+    await requireAccount(trx, ownerId);
     await requireSeason(trx, seasonId);
     const captained = await trx
       .selectFrom("workspaces")

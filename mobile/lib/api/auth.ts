@@ -13,7 +13,7 @@ export const postCredentials = (
   data: Credentials,
 ): Promise<SignedIn> =>
   call(signedInSchema, { method: "POST", url: `/auth/${path}`, data });
-export const postLogout = (): Promise<unknown> =>
-  call(z.unknown(), { method: "POST", url: "/auth/logout", data: {} });
-export const deleteAccount = (): Promise<unknown> =>
-  call(z.unknown(), { method: "DELETE", url: "/auth/account" });
+export const postLogout = (): Promise<void> =>
+  call(z.void(), { method: "POST", url: "/auth/logout", data: {} });
+export const deleteAccount = (): Promise<void> =>
+  call(z.void(), { method: "DELETE", url: "/auth/account" });

@@ -42,7 +42,8 @@ export async function call<Reply>(
     .catch(() => {
       throw unreachable();
     });
-  const { status, data } = response;
+  const { status } = response;
+  const data = status === 204 ? undefined : response.data;
   const refusal = status >= 400 ? errorSchema.safeParse(data).data : undefined;
   if (refusal) {
     if (

@@ -1,11 +1,10 @@
-import { changesSchema, type Changes } from "@toolbox/rules/api";
+import { changesSchema, photoSchema, type Changes } from "@toolbox/rules/api";
 import type { Write } from "@toolbox/rules/merge";
 import {
   recordSchemas,
   type AnyRecord,
   type CollectionName,
 } from "@toolbox/rules/records";
-import { z } from "zod";
 import { photoPart } from "../device/photoStore";
 import { call } from "./client";
 import { ApiError } from "./errors";
@@ -41,7 +40,7 @@ export const recordsApi = {
     data.append("id", photoId);
     data.append("workspaceId", workspaceId);
     data.append("file", file);
-    await call(z.looseObject({}), {
+    await call(photoSchema, {
       method: "POST",
       url: "/media",
       data,

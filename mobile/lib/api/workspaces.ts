@@ -24,12 +24,12 @@ export const patchWorkspace = (
   data: WorkspacePatch,
 ): Promise<Workspace> =>
   call(workspaceSchema, { method: "PATCH", url: `/workspaces/${id}`, data });
-export const deleteWorkspace = (id: string): Promise<unknown> =>
-  call(z.unknown(), { method: "DELETE", url: `/workspaces/${id}` });
+export const deleteWorkspace = (id: string): Promise<void> =>
+  call(z.void(), { method: "DELETE", url: `/workspaces/${id}` });
 export const listMembers = (id: string): Promise<Member[]> =>
   call(z.array(memberSchema), { url: `/workspaces/${id}/members` });
-export const removeMember = (id: string, userId: string): Promise<unknown> =>
-  call(z.unknown(), {
+export const removeMember = (id: string, userId: string): Promise<void> =>
+  call(z.void(), {
     method: "DELETE",
     url: `/workspaces/${id}/members/${userId}`,
   });

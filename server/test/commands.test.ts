@@ -110,6 +110,18 @@ describe.each(engines)("commands on %s", (engine) => {
   });
 });
 
+test("restoring from a killed server's data folder brings its last writes", async () => {
+  const old = await emptyStorage();
+  await (await start(old)).stop("SIGTERM");
+  const server = await start(old);
+  await server.team();
+  await server.stop("SIGKILL");
+  const file = join(old.DATA_DIR, "toolbox.sqlite");
+  expect((await run(await emptyStorage(), "restore", file)).out).toContain(
+    "accounts: 1, workspaces: 1",
+  );
+});
+
 test("season add names the path or line of each mistake", async () => {
   const env = await emptyStorage();
   const season = structuredClone(shippedSeasons()[0]);

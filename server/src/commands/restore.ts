@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { existsSync } from "node:fs";
 import { chmod, copyFile, mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
@@ -27,8 +28,11 @@ import { datedName, writeBackup } from "./backup";
 async function openBackup(file: string, scratch: string): Promise<Db> {
   let db: Db | undefined;
   try {
-    await copyFile(file, scratch);
-    await chmod(scratch, 0o600);
+    // In a copied data folder, the newest writes are in the log beside the database.
+    for (const part of existsSync(`${file}-wal`) ? ["", "-wal"] : [""]) {
+      await copyFile(file + part, scratch + part);
+      await chmod(scratch + part, 0o600);
+    }
     db = await connectSqlite(scratch, "delete");
     const { rows } = await sql<{
       integrity_check: string;

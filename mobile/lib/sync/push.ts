@@ -55,13 +55,16 @@ async function send(
 /**
  * Sends every queued item of one kind, and throws if any failed for a reason that may pass.
  * Lanes in `stalled` go last, so that an item which always times out can't starve the others.
+ * It starts none after `forMs`, and then says so.
  */
 export async function push(
   replica: Replica,
   deps: EngineDeps,
   kind: QueueItem["kind"],
   stalled: Set<string>,
-): Promise<void> {
+  forMs = Infinity,
+): Promise<"done" | "outOfTime"> {
+  const until = deps.now() + forMs;
   const ranks = new Map([...stalled].map((lane, index) => [lane, index + 1]));
   const rank = (item: QueueItem): number => ranks.get(laneOf(item)) ?? 0;
   const items = replica.queue
@@ -90,8 +93,10 @@ export async function push(
       )
         break;
     }
+    if (deps.now() >= until) break;
     if (index % step === 0) replica.publish();
   }
   replica.publish();
   if (failure) throw failure;
+  return deps.now() >= until ? "outOfTime" : "done";
 }

@@ -35,6 +35,7 @@ export function createRunner(
   let active = false;
   let closed = false;
   let failures = 0;
+  let pulled = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let running: Promise<void> | undefined;
   let following: Promise<void> | undefined;
@@ -59,8 +60,10 @@ export function createRunner(
   }
 
   async function pullAndShow(): ReturnType<typeof pull> {
+    pulled = false;
     try {
       const outcome = await pull(replica, deps);
+      pulled = true;
       showReachable(true);
       return outcome;
     } catch (error) {
@@ -83,12 +86,13 @@ export function createRunner(
     }
     if ((await pullAndShow()) === "recovered")
       await push(replica, deps, "write", stalled);
-    await push(replica, deps, "photo", stalled);
+    // A backlog of photos takes minutes, so saves and polls go in between.
+    if ((await push(replica, deps, "photo", stalled, pollMs)) === "outOfTime")
+      return exchange();
     if (failure) throw failure;
   }
 
   async function handle(error: unknown): Promise<void> {
-    failures += 1;
     if (closed) return;
     const ended = endedBy(error, replica.position);
     if (ended) {
@@ -115,6 +119,7 @@ export function createRunner(
       await exchange();
       failures = 0;
     } catch (error) {
+      failures += 1;
       // If storage fails here too, the next round meets the same reply and tries again.
       await handle(error).catch(() => undefined);
     }
@@ -124,6 +129,14 @@ export function createRunner(
         ? pollMs
         : Math.min(longestBackoffMs, firstBackoffMs * 2 ** (failures - 1)),
     );
+  }
+
+  async function poll(backoffLeftMs: number): Promise<void> {
+    await pullAndShow()
+      .catch(handle)
+      .catch(() => undefined);
+    running = undefined;
+    schedule(backoffLeftMs);
   }
 
   function sync(): Promise<void> {
@@ -139,7 +152,12 @@ export function createRunner(
 
   function schedule(delayMs: number): void {
     clearTimeout(timer);
-    if (active && !closed) timer = setTimeout(() => void sync(), delayMs);
+    if (!active || closed) return;
+    // While only sending fails, only sending backs off.
+    timer =
+      pulled && delayMs > pollMs
+        ? setTimeout(() => (running = poll(delayMs - pollMs)), pollMs)
+        : setTimeout(() => void sync(), delayMs);
   }
 
   return {

@@ -1,0 +1,82 @@
+import { describe, expect, test } from "vitest";
+import { parseLineup } from ".";
+import { join } from "./test/tables";
+
+test("keeps the level, surrogates, date and time", () => {
+  expect(
+    parseLineup("Practice schedule\n3,2026-11-07 1:05 PM,11,22*,33,44").matches,
+  ).toEqual([
+    {
+      level: "practice",
+      number: 3,
+      red: [11, 22],
+      blue: [33, 44],
+      surrogates: [22],
+      date: "2026-11-07",
+      time: "13:05",
+    },
+  ]);
+});
+
+describe.each([",", " ", "\n"])("playoffs parted by %j", (mark) => {
+  test.each([
+    [
+      [
+        "Semifinal 1 Match 1",
+        "Semifinal 2 Match 1",
+        "Semifinal 1 Match 2",
+        "Finals Match 1",
+        "Final 2",
+      ],
+      [1, 2, 3, 7, 8],
+    ],
+    [
+      ["SF1-1", "SF-2-2", "F-1"],
+      [1, 4, 7],
+    ],
+    [
+      [
+        "Upper Bracket  Round 1 Match 1",
+        "Lower Bracket  Round 2 Match 3",
+        "Final Bracket  Round 6 Match 10",
+        "Finals 2",
+      ],
+      [1, 3, 10, 11],
+    ],
+  ])("%j", (names, numbers) => {
+    const { matches, problems } = parseLineup(
+      join(
+        names.map((name) => [name, "1111", "2222", "3333", "4444"]),
+        mark,
+      ),
+    );
+    expect(problems).toEqual([]);
+    expect(matches).toEqual(
+      numbers.map((number) => ({
+        level: "playoff",
+        number,
+        red: [1111, 2222],
+        blue: [3333, 4444],
+      })),
+    );
+  });
+});
+
+test("an evening without PM stays in the evening", () => {
+  const text = ["6:55", "7:02", "7:09", "9:00"].map(
+    (time, at) => `Q${at + 1} ${time} 1111 2222 3333 4444`,
+  );
+  expect(parseLineup(text.join("\n")).matches.map(({ time }) => time)).toEqual([
+    "18:55",
+    "19:02",
+    "19:09",
+    "09:00",
+  ]);
+});
+
+test("a spreadsheet's serial date and time are read", () => {
+  const { matches } = parseLineup(
+    "Match,Date,Time,Red 1,Red 2,Blue 1,Blue 2\n1,46347,0.4583333,11,22,33,44",
+  );
+  expect(matches).toMatchObject([{ date: "2026-11-21", time: "11:00" }]);
+});

@@ -16,7 +16,11 @@ const colourInName =
   /\b(?:red|blue) (?!red|blue|alliance|team|robot|side|score|result|win|match|time|start|field|vs?\b)[a-z]/;
 
 function columnOf(heading: string): Column {
-  const word = heading.toLowerCase().replace(/\(.*\)|[^a-z\d#]/g, "");
+  const word = heading
+    .toLowerCase()
+    .replace(/\(.*\)|[^a-z\d#]/g, "")
+    .replace(/^(red|blue)a$/, "$1#1")
+    .replace(/^(red|blue)b$/, "$1#2");
   const team =
     /^(?:team)?(red|blue|r|b)(?:alliance|team|robot|station)*#?([123])(?:team|number|#)*$/.exec(
       word,

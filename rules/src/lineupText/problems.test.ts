@@ -9,6 +9,10 @@ test.each([
     "Match,Red 1,Red 2,Red 3,Blue 1,Blue 2,Blue 3\nM1,11,22,33,44,55,66",
     "three teams",
   ],
+  [
+    "Level,Match,Red 1,Red 2,Blue 1,Blue 2\nScrimmage,1,11,22,33,44",
+    'Level is "Scrimmage"',
+  ],
   ["1\n".repeat(100_000), "at most 1000 matches"],
 ])("doubtful text %# gives no match, and says why", (text, reason) => {
   expect(parseLineup(text)).toMatchObject({

@@ -24,7 +24,10 @@ export function readByHeader(cells: string[], header: Column[]): Reading {
   const name = names.find(labelOf) ?? names.find(figureOf) ?? "";
   const named = labelOf(name);
   const number = named?.number ?? figureOf(name)?.value;
-  const level = named?.level ?? levelOf(under("level")[0] ?? "");
+  const [stage = ""] = under("level");
+  const level = named?.level ?? levelOf(stage);
+  // "Finals" or "Practice Match" names a level only with the number after it.
+  const staged = level ? undefined : labelOf(`${stage} ${number}`);
   const figures: Figure[] = [];
   let fault: string | undefined;
   for (const column of teamColumns) {
@@ -38,12 +41,15 @@ export function readByHeader(cells: string[], header: Column[]): Reading {
   }
   if (number === undefined)
     fault ??= wrongCell("Match", names[0] ?? "", "match");
+  if (stage && !level && !staged)
+    fault ??= `Level is "${stage.slice(0, 40)}". Use Practice, Qualification or Playoff.`;
   if (under("third").some((cell) => teamOf(cell)?.value))
     fault ??= "An alliance has three teams here. Keep the two that play.";
   return {
     date,
     time,
-    label: number === undefined ? undefined : { ...named, level, number },
+    label:
+      number === undefined ? undefined : { ...named, level, number, ...staged },
     figures,
     order: teamColumns,
     certain: true,

@@ -80,3 +80,53 @@ test("a spreadsheet's serial date and time are read", () => {
   );
   expect(matches).toMatchObject([{ date: "2026-11-21", time: "11:00" }]);
 });
+
+const matchUnder = (headings, cells) =>
+  parseLineup(`${headings},Red 1,Red 2,Blue 1,Blue 2\n${cells},11,22,33,44`)
+    .matches[0];
+
+test.each([
+  "21-Nov-26 1:05 PM",
+  "21/Nov/2026 13:05",
+  "Nov-21-2026 1:05",
+  "2026-Nov-21 13:05",
+  "21.11.2026 13h05",
+  "2026-11-21T13:05:00-05:00",
+  "2026-11-21 13:05 UTC-5",
+])("%s is five past one on 21 November", (start) => {
+  expect(matchUnder("Match,Start", `1,${start}`)).toMatchObject({
+    date: "2026-11-21",
+    time: "13:05",
+  });
+});
+
+test.each(["2026-11-22T01:05:00Z", "2026-11-22 01:05 UTC"])(
+  "%s gives neither the venue's time nor its day",
+  (start) => {
+    expect(matchUnder("Match,Start", `1,${start}`)).toEqual({
+      level: "qualification",
+      number: 1,
+      red: [11, 22],
+      blue: [33, 44],
+    });
+  },
+);
+
+test.each([
+  ["PLAYOFF", "playoff", 2],
+  ["Practice Match", "practice", 2],
+  ["Semifinal", "playoff", 2],
+  ["Finals", "playoff", 8],
+  ["", "qualification", 2],
+])("match 2 with the level %j is %s %i", (cell, level, number) => {
+  expect(matchUnder("Level,Match", `${cell},2`)).toMatchObject({
+    level,
+    number,
+  });
+});
+
+test("stations may be lettered", () => {
+  expect(
+    parseLineup("Match,Red A,Blue A,Red B,Blue B\n1,11,33,22,44").matches,
+  ).toMatchObject([{ red: [11, 22], blue: [33, 44] }]);
+});

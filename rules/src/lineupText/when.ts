@@ -2,15 +2,20 @@ const months = "jan feb mar apr may jun jul aug sep oct nov dec".split(" ");
 const month = `(${months.join("|")})[a-z]*\\.?`;
 const day = "(\\d{1,2})(?:st|nd|rd|th)?";
 const clock =
-  /(?:\b|T)(\d{1,2})(?::(\d\d)(?::\d\d(?:\.\d+)?)?(?: ?([ap])\.?m\b\.?)?|(?:\.(\d\d))? ?([ap])\.?m\b\.?)(Z|[+-]\d\d:\d\d)?/i;
+  /(?:\b|T)(\d{1,2})(?:[:h](\d\d)(?::\d\d(?:\.\d+)?)?(?: ?([ap])\.?m\b\.?)?|(?:\.(\d\d))? ?([ap])\.?m\b\.?)(?:(Z| ?UTC\b(?![+-]))|[+-]\d\d:\d\d)?/i;
 const dateForms: [RegExp, (parts: string[]) => (string | undefined)[]][] = [
   [/\b(\d{4})[-/.](\d\d?)[-/.](\d\d?)/, (parts) => parts],
+  [new RegExp(`\\b(20\\d\\d)[-/]${month}[-/]${day}\\b`, "i"), (parts) => parts],
   [
-    new RegExp(`\\b${month} ${day}\\b(?:,? (20\\d\\d)\\b)?`, "i"),
+    new RegExp(`\\b${day}[-/]${month}[-/](?:20)?(\\d\\d)\\b`, "i"),
+    ([d, m, y]) => [`20${y}`, m, d],
+  ],
+  [
+    new RegExp(`\\b${month}[ /-]${day}\\b(?:,?[ /-](20\\d\\d)\\b)?`, "i"),
     ([m, d, y]) => [y, m, d],
   ],
   [
-    new RegExp(`\\b${day}[ -]${month}(?:,?[ -](20\\d\\d)\\b|-\\d\\d\\b)?`, "i"),
+    new RegExp(`\\b${day}[ -]${month}(?:,?[ -](20\\d\\d)\\b)?`, "i"),
     ([d, m, y]) => [y, m, d],
   ],
   // 11/7 is November in one country and July in the next, so it gives a date only when one reading is possible.
@@ -41,8 +46,7 @@ function timeOf(found: RegExpExecArray): string | undefined {
   if (half) hour = (hour % 12) + (half.toLowerCase() === "p" ? 12 : 0);
   // Printed schedules drop AM and PM, and no match is played at 1:00 in the night.
   else if (/^[1-6]$/.test(hours)) hour += 12;
-  // A time in UTC says nothing of the venue's clock.
-  if (hour > 23 || Number(minutes) > 59 || found[6] === "Z") return undefined;
+  if (hour > 23 || Number(minutes) > 59) return undefined;
   return `${String(hour).padStart(2, "0")}:${minutes}`;
 }
 
@@ -50,7 +54,9 @@ function timeOf(found: RegExpExecArray): string | undefined {
 export function takeWhen(text: string): When & { rest: string } {
   if (/^(\d*|\D*)$/.test(text)) return { rest: text };
   const found = clock.exec(text);
-  const time = found ? timeOf(found) : undefined;
+  // A time in UTC says nothing of the venue's clock, or of its day.
+  const inUtc = !!found?.[6];
+  const time = found && !inUtc ? timeOf(found) : undefined;
   const rest = text.replace(clock, " ");
   for (const [form, order] of dateForms) {
     const parts = form.exec(rest);
@@ -58,7 +64,11 @@ export function takeWhen(text: string): When & { rest: string } {
     const date = isoDate(order(parts.slice(1)));
     // "12 Marvels" and "Mayhem 3" only look like dates.
     if (!date && !found && /[a-z]/i.test(parts[0])) continue;
-    return { time, date, rest: rest.replace(form, " ").trim() };
+    return {
+      time,
+      date: inUtc ? undefined : date,
+      rest: rest.replace(form, " ").trim(),
+    };
   }
   return { time, rest: rest.trim() };
 }

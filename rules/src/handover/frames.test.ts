@@ -53,6 +53,13 @@ test("frames come back in any order with repeats, and so does a file", () => {
   ).toEqual(day);
 });
 
+test("a file's title, blank lines and footer are skipped, and are no hand-over alone", () => {
+  const around = (text) =>
+    `Saturday's scouting\n \n${text}\t\nSent from my phone`;
+  expect(fromHandoverFile(around(toHandoverFile(day)))).toEqual(day);
+  expect(reasonOf(() => fromHandoverFile(around("")))).toBe("foreign");
+});
+
 test("codes and a file written by version 1 are still read", () => {
   const { code, codes, file, records } = version1;
   expect(fromQrFrames(code)).toEqual({

@@ -9,6 +9,7 @@ import {
 import { HandoverError, handoverLimits } from "./errors";
 
 const version = 1;
+const framePrefix = /^RCT([1-9]\d{0,3}):/;
 /** With its header, a frame of this many bytes fills a version 17 code at level M. */
 const qrPieceBytes = 474;
 const filePieceBytes = 32_000;
@@ -36,7 +37,7 @@ export function framesOf(
 }
 
 function readFrame(text: string): Frame {
-  const prefix = /^RCT([1-9]\d{0,3}):/.exec(text);
+  const prefix = framePrefix.exec(text);
   if (!prefix) throw new HandoverError("foreign");
   if (Number(prefix[1]) > version) throw new HandoverError("newer");
   if (text.length > 2 * filePieceBytes) throw new HandoverError("oversized");
@@ -97,13 +98,13 @@ export function toHandoverFile(bundle: Bundle): string {
 export function fromHandoverFile(text: string, workspaceId?: string): Bundle {
   if (text.length > handoverLimits.fileBytes)
     throw new HandoverError("oversized");
-  return fromQrFrames(
-    text
-      .trim()
-      .split(/[\r\n]+/)
-      .map((line) => line.trim()),
-    workspaceId,
-  );
+  // A file that has been through mail or an editor may have other lines around its frames.
+  const frames = text
+    .split(/[\r\n]+/)
+    .map((line) => line.trim())
+    .filter((line) => framePrefix.test(line));
+  if (frames.length === 0) throw new HandoverError("foreign");
+  return fromQrFrames(frames, workspaceId);
 }
 
 /** `seen` has a flag for each frame of the hand-over in view. `open` comes with the last one, and may refuse. */

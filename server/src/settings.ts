@@ -46,10 +46,15 @@ const webAddress = z.url({
   protocol: /^https?$/,
   error: "must be an address that starts with http:// or https://",
 });
-const proxy = z.union(
-  [z.literal("loopback"), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
-  "must list the proxies' addresses or ranges, such as loopback or 10.0.0.0/8",
-);
+const proxy = z
+  .union(
+    [z.literal("loopback"), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+    "must list the proxies' addresses or ranges, such as loopback or 10.0.0.0/8",
+  )
+  .refine(
+    (range) => !range.endsWith("/0"),
+    "must name your proxy, not every address",
+  );
 
 const environmentSchema = z.object({
   PORT: wholeNumber(0, 65_535).default(4321),

@@ -116,6 +116,9 @@ test("restoring from a killed server's data folder brings its last writes", asyn
   const server = await start(old);
   await server.team();
   await server.stop("SIGKILL");
+  expect((await run(old, "restore", old.DATA_DIR)).err).toContain(
+    "no file by that name",
+  );
   const file = join(old.DATA_DIR, "toolbox.sqlite");
   expect((await run(await emptyStorage(), "restore", file)).out).toContain(
     "accounts: 1, workspaces: 1",
@@ -199,6 +202,7 @@ test("a taken port and bad settings get plain messages with no secret, and a sig
   for (const [settings, message] of [
     [{ PORT }, "already in use"],
     [{ PORT: "http" }, "PORT must be"],
+    [{ TRUST_PROXY: "0.0.0.0/0" }, "TRUST_PROXY must"],
     [{ TLS_KEY: "key.pem" }, "TLS_CERT"],
     [
       { DOCUMENTS_FILE: fileWith(env, '[{"url": "?k=s3cret"},]') },

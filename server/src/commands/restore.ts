@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { existsSync } from "node:fs";
+import { existsSync, statSync } from "node:fs";
 import { chmod, copyFile, mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
@@ -28,6 +28,8 @@ import { datedName, writeBackup } from "./backup";
 async function openBackup(file: string, scratch: string): Promise<Db> {
   let db: Db | undefined;
   try {
+    if (!existsSync(file) || !statSync(file).isFile())
+      throw new Error("there is no file by that name.");
     // In a copied data folder, the newest writes are in the log beside the database.
     for (const part of existsSync(`${file}-wal`) ? ["", "-wal"] : [""]) {
       await copyFile(file + part, scratch + part);

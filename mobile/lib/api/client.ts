@@ -1,5 +1,6 @@
 import { errorSchema } from "@toolbox/rules/api";
-import axios, { type AxiosRequestConfig } from "axios";
+// A named import runs when it is first used. The default one would run at launch.
+import { create, type AxiosRequestConfig } from "axios";
 import type { z } from "zod";
 import { builtInServer } from "../device/serverAddress";
 import { useAccount } from "../storage/account";
@@ -31,14 +32,13 @@ export async function call<Reply>(
       "unreachable",
       "Can't reach the server. Check your connection and try again.",
     );
-  const response = await axios
-    .request<unknown>({
-      baseURL: serverUrl(),
-      timeout: 15_000,
-      validateStatus: null,
-      ...config,
-      headers: { ...authHeaders(), ...config.headers },
-    })
+  const response = await create({
+    baseURL: serverUrl(),
+    timeout: 15_000,
+    validateStatus: null,
+    headers: authHeaders(),
+  })
+    .request<unknown>(config)
     .catch(() => {
       throw unreachable();
     });

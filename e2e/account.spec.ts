@@ -22,7 +22,11 @@ test("check 1: sign up, create workspace 4321, and Home shows with nothing in it
   await press(page, "Sign in");
   await expect(page.getByText("Enter your password.")).toBeVisible();
   await expectUsable(page, "sign in");
+  await page.getByLabel("Email").fill("captain@example.org");
+  await expect(page.getByRole("alert")).toHaveText(["Enter your password."]);
   await press(page, "Create an account");
+  await page.getByLabel("Your name").waitFor();
+  await expect(page.getByLabel("Email")).toHaveValue("captain@example.org");
   await press(page, "Sign up");
   await expect(page.getByText("Use at least 8 characters.")).toBeVisible();
   await expectUsable(page, "sign up");
@@ -34,6 +38,10 @@ test("check 1: sign up, create workspace 4321, and Home shows with nothing in it
   ).toBeVisible();
   await expectUsable(page, "workspace choice");
   await page.getByLabel("Team number").fill("4321");
+  await expect(page.getByRole("alert")).toHaveCount(0);
+  await press(page, "Sign out");
+  await expect(page.getByText("Signing in needs a connection.")).toBeVisible();
+  await press(page, "Cancel");
   await press(page, "Create workspace");
   await expect(page.getByText("Online · 0 pending")).toBeVisible();
   await expect(page.getByText("4321 Test Team")).toBeVisible();
@@ -61,9 +69,13 @@ test("a member joins by a lower-case code, and sees work that was saved offline 
   const second = await browser.newPage();
   await second.goto(`${server.url}/app/sign-up`);
   await signUp(second, "scout@example.org");
+  await second.getByLabel("Join code").fill("AAAAAA");
+  await second.keyboard.press("Enter");
+  await expect(second.getByRole("alert")).toHaveText(/No workspace has/);
   await second
     .getByLabel("Join code")
     .fill(captain.workspace.joinCode.toLowerCase());
+  await expect(second.getByRole("alert")).toHaveCount(0);
   await press(second, "Join");
   await expect(second.getByText("League meet")).toBeVisible();
   await second.close();
@@ -110,6 +122,7 @@ test("a restore that takes the account and workspace loses nothing; deleting the
   // The 401 returns to Sign in.
   restore();
   await page.reload();
+  await page.getByLabel("Email").fill(credentials.email);
   await press(page, "Create an account");
   await signUp(page, credentials.email);
   await page.getByRole("button", { name: /4321.*work is kept/ }).click();
@@ -131,6 +144,7 @@ test("a restore that takes the account and workspace loses nothing; deleting the
   await expectUsable(page, "delete account");
   await press(page, "Delete my account");
   await expect(page.getByRole("heading", { name: "Sign in" })).toBeVisible();
+  await expect(page.getByLabel("Email")).toHaveValue("");
   await expect.poll(() => storedKeys(page, "toolbox-photos-v1")).toEqual([]);
   expect((await storedKeys(page, "toolbox")).sort()).toEqual([
     "v1/account",

@@ -1,6 +1,7 @@
 import { signInSchema, signUpSchema } from "@toolbox/rules/api";
 import { router } from "expo-router";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
+import { createStore } from "zustand";
 import { postCredentials } from "../../api/auth";
 import { serverUrl } from "../../api/client";
 import { Button } from "../../components/Button";
@@ -12,10 +13,12 @@ import { useAction } from "../../components/useAction";
 import { canChangeServer } from "../../device/serverAddress";
 import { useAccount } from "../../storage/account";
 import { acceptSignIn } from "../../workspace/session";
+import { useTypedForm } from "../useTypedForm";
 
 const modes = {
   login: {
     title: "Sign in",
+    working: "Signing in…",
     schema: signInSchema,
     other: "Create an account",
     otherRoute: "/sign-up",
@@ -24,6 +27,7 @@ const modes = {
   },
   signup: {
     title: "Sign up",
+    working: "Signing up…",
     schema: signUpSchema,
     other: "I have an account",
     otherRoute: "/sign-in",
@@ -32,26 +36,34 @@ const modes = {
   },
 } as const;
 
+/** What one form hands to the other, so that only the password is typed again. */
+const carried = createStore<{
+  email?: string;
+  displayName?: string;
+  server?: string;
+}>(() => ({}));
+
 export function CredentialsForm({
   mode,
 }: {
   mode: keyof typeof modes;
 }): ReactNode {
-  const { title, schema, other, otherRoute, password, hint } = modes[mode];
-  const [form, setForm] = useState({
+  const { title, working, schema, other, otherRoute, password, hint } =
+    modes[mode];
+  const { form, bind, setErrors } = useTypedForm({
     email: "",
     password: "",
     displayName: "",
     server: serverUrl(),
+    ...carried.getState(),
   });
-  const [errors, setErrors] = useState(fieldErrors(undefined));
   const { run, busy, error } = useAction();
-  const bind = (name: keyof typeof form) => ({
-    value: form[name],
-    error: errors[name],
-    onChangeText: (text: string) =>
-      setForm((held) => ({ ...held, [name]: text })),
-  });
+
+  function switchForm(): void {
+    const { email, displayName, server } = form;
+    carried.setState({ email, displayName, server });
+    router.replace(otherRoute);
+  }
 
   const submit = (): void =>
     run(async () => {
@@ -72,6 +84,7 @@ export function CredentialsForm({
             : `https://${address}`,
         });
       await acceptSignIn(await postCredentials(mode, parsed.data));
+      carried.setState({}, true);
     });
 
   return (
@@ -119,12 +132,13 @@ export function CredentialsForm({
         />
       )}
       <ErrorText>{error}</ErrorText>
-      <Button variant="accent" label={title} disabled={busy} onPress={submit} />
       <Button
-        variant="plain"
-        label={other}
-        onPress={() => router.replace(otherRoute)}
+        variant="accent"
+        label={busy ? working : title}
+        disabled={busy}
+        onPress={submit}
       />
+      <Button variant="plain" label={other} onPress={switchForm} />
     </Screen>
   );
 }

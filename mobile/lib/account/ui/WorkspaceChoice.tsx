@@ -8,15 +8,17 @@ import { useState, type ReactNode } from "react";
 import { createWorkspace, joinWorkspace } from "../../api/workspaces";
 import { Button } from "../../components/Button";
 import { Card, ListRow } from "../../components/Card";
+import { Confirm } from "../../components/Dialog";
 import { Field } from "../../components/Field";
 import { fieldErrors } from "../../components/fieldErrors";
 import { Screen } from "../../components/Screen";
 import { ErrorText, Txt } from "../../components/Txt";
-import { useAction } from "../../components/useAction";
+import { messageOf, useAction } from "../../components/useAction";
 import { useAccount } from "../../storage/account";
 import { refreshWorkspaces } from "../../workspace/endedAccess";
 import { openWorkspace, signOut } from "../../workspace/session";
 import { useRefresh } from "../../workspace/useRefresh";
+import { useTypedForm } from "../useTypedForm";
 
 async function enter(workspace: Workspace): Promise<void> {
   await openWorkspace(workspace);
@@ -26,21 +28,15 @@ async function enter(workspace: Workspace): Promise<void> {
 
 export function WorkspaceChoice(): ReactNode {
   const { workspaces, user } = useAccount();
-  const [form, setForm] = useState({
+  const { form, bind, setErrors } = useTypedForm({
     joinCode: "",
     teamNumber: "",
     teamName: "",
   });
-  const [errors, setErrors] = useState(fieldErrors(undefined));
+  const [leaving, setLeaving] = useState(false);
   const [ended, setEnded] = useState<string[]>([]);
   const list = useRefresh(async () => setEnded(await refreshWorkspaces()));
   const opening = useAction();
-  const bind = (name: keyof typeof form) => ({
-    value: form[name],
-    error: errors[name],
-    onChangeText: (text: string) =>
-      setForm((held) => ({ ...held, [name]: text })),
-  });
 
   function roleIn({ id, ownerId }: Workspace): string {
     if (ended.includes(id)) return "Access ended · work is kept on this phone";
@@ -50,7 +46,10 @@ export function WorkspaceChoice(): ReactNode {
   async function join(): Promise<void> {
     const parsed = joinSchema.safeParse(form);
     setErrors(fieldErrors(parsed.error));
-    if (parsed.success) await enter(await joinWorkspace(parsed.data.joinCode));
+    if (parsed.success)
+      await joinWorkspace(parsed.data.joinCode).then(enter, (failure) =>
+        setErrors({ joinCode: messageOf(failure) }),
+      );
   }
 
   async function create(): Promise<void> {
@@ -67,8 +66,7 @@ export function WorkspaceChoice(): ReactNode {
       <Txt kind="title" role="heading">
         Choose your team
       </Txt>
-      <ErrorText>{opening.error ?? list.error}</ErrorText>
-      {list.error ? <Button label="Try again" onPress={list.refresh} /> : null}
+      <ErrorText>{opening.error}</ErrorText>
       {list.busy && workspaces.length === 0 && (
         <Txt>Looking for your teams…</Txt>
       )}
@@ -80,12 +78,16 @@ export function WorkspaceChoice(): ReactNode {
           onPress={() => opening.run(() => enter(workspace))}
         />
       ))}
+      <ErrorText>{list.error}</ErrorText>
+      {list.error ? <Button label="Try again" onPress={list.refresh} /> : null}
       <Card heading="Join a workspace">
         <Field
           label="Join code"
           hint="Your captain finds it in Settings."
           autoCapitalize="characters"
           autoCorrect={false}
+          returnKeyType="go"
+          onSubmitEditing={() => opening.run(join)}
           {...bind("joinCode")}
         />
         <Button variant="accent" label="Join" onPress={join} />
@@ -100,7 +102,20 @@ export function WorkspaceChoice(): ReactNode {
         <Button label="Create workspace" onPress={create} />
       </Card>
       <Txt center>{`Signed in as ${user?.email ?? ""}`}</Txt>
-      <Button variant="plain" label="Sign out" onPress={signOut} />
+      <Button
+        variant="plain"
+        label="Sign out"
+        onPress={() => setLeaving(true)}
+      />
+      {leaving && (
+        <Confirm
+          title="Sign out?"
+          message="Signing in needs a connection."
+          action="Sign out now"
+          onConfirm={signOut}
+          onClose={() => setLeaving(false)}
+        />
+      )}
     </Screen>
   );
 }

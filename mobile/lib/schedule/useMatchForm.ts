@@ -52,6 +52,7 @@ type State = ReturnType<typeof useUnsaved> & {
   times:
     Pick<ScheduledMatch, "startTime" | "queueTime" | "lateMinutes"> | undefined;
   remind: boolean;
+  /** Leaves the editor, unless a field needs fixing. */
   save(): Promise<void>;
 };
 
@@ -90,7 +91,7 @@ export function useMatchForm(
     remind,
     async save() {
       setTried(true);
-      if (!data) throw new Error("Check the marked fields above.");
+      if (!data) return;
       await session.engine.save(
         "scheduled-matches",
         opened.id,
@@ -102,6 +103,7 @@ export function useMatchForm(
         opened.seen,
       );
       if (remind !== stored) await switchReminder(session, opened.id, remind);
+      unsaved.leave();
     },
   };
 }

@@ -19,10 +19,11 @@ export function joined(parts: (string | false | undefined)[]): string {
 export function timesOf(match: ScheduledMatch, now: number): string[] {
   const start = expectedStart(match);
   const queue = expectedQueue(match);
+  const late =
+    match.lateMinutes > 0 ? `, ${match.lateMinutes}\u00a0min\u00a0late` : "";
   return [
-    `Starts ${dayAndTime(start, now)}`,
+    `Starts ${dayAndTime(start, now)}${late}`,
     queue !== undefined && `Queue ${dayAndTime(queue, start)}`,
-    match.lateMinutes > 0 && `${match.lateMinutes} min late`,
   ].filter((line) => line !== false);
 }
 

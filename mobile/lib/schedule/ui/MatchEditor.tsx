@@ -29,6 +29,15 @@ const allianceOptions = alliances.map((value) => ({
   label: allianceNames[value],
 }));
 
+const labels = {
+  eventName: "Event",
+  matchNumber: "Match number",
+  partners: "Partners",
+  opponents: "Opponents",
+  startTime: "Start time",
+  queueTime: "Queue time",
+};
+
 function TimeField({
   error,
   ...input
@@ -62,10 +71,14 @@ export function MatchEditor({ match }: { match?: ScheduledMatch }): ReactNode {
   const typed = (
     name: "eventName" | "matchNumber" | "partners" | "opponents",
   ) => ({
+    label: labels[name],
     value: form[name],
     error: errors[name],
     onChangeText: (text: string) => change({ [name]: text }),
   });
+  const toFix = Object.entries(labels)
+    .flatMap(([name, label]) => (errors[name] ? label : []))
+    .join(", ");
   return (
     <Screen
       title={match ? `Edit ${matchLabel(match)}` : "Add match"}
@@ -79,27 +92,22 @@ export function MatchEditor({ match }: { match?: ScheduledMatch }): ReactNode {
         )
       }
       footer={
-        <Button
-          variant="accent"
-          label="Save"
-          onPress={() => save().then(leave)}
-        />
+        <>
+          <ErrorText>{toFix && `To fix: ${toFix}`}</ErrorText>
+          <Button variant="accent" label="Save" onPress={save} />
+        </>
       }
     >
       {restored && <Txt>Your unsaved changes were kept.</Txt>}
       <ErrorText>{problem}</ErrorText>
-      <Field label="Event" {...typed("eventName")} />
+      <Field {...typed("eventName")} />
       <Segments
-        label="Round"
+        label="Level"
         options={levelOptions}
         value={form.level}
         onChange={(level) => change({ level })}
       />
-      <Field
-        label="Match number"
-        inputMode="numeric"
-        {...typed("matchNumber")}
-      />
+      <Field inputMode="numeric" {...typed("matchNumber")} />
       <Segments
         label="Alliance"
         options={allianceOptions}
@@ -107,13 +115,11 @@ export function MatchEditor({ match }: { match?: ScheduledMatch }): ReactNode {
         onChange={(alliance) => change({ alliance })}
       />
       <Field
-        label="Partners"
         keyboardType="numbers-and-punctuation"
         placeholder="Team number"
         {...typed("partners")}
       />
       <Field
-        label="Opponents"
         keyboardType="numbers-and-punctuation"
         placeholder="Team numbers"
         {...typed("opponents")}

@@ -7,9 +7,9 @@ import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { colors, radius, space } from "../../colors";
 import { Button } from "../../components/Button";
-import { Badge, Empty, ListRow } from "../../components/Card";
+import { Empty, ListRow } from "../../components/Card";
 import { ListScreen } from "../../components/Screen";
-import { ErrorText } from "../../components/Txt";
+import { ErrorText, Txt } from "../../components/Txt";
 import { useAction } from "../../components/useAction";
 import { useNow } from "../../components/useNow";
 import { useRecords, useSyncState, useWorkspace } from "../../workspace/hooks";
@@ -32,17 +32,18 @@ const MatchRow = memo(function MatchRow({
   const unsent = useSyncState((state) => state.unsent.has(match.id));
   const { run, error } = useAction();
   const past = isPast(match, now);
+  const borderLeftColor = past
+    ? colors.neutral.rest
+    : colors[match.alliance].deep;
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, { borderLeftColor }]}>
       <ListRow
-        title={joined([matchLabel(match), match.eventName, past && "Played"])}
+        title={joined([
+          matchLabel(match),
+          allianceNames[match.alliance],
+          past && "Played",
+        ])}
         detail={[...timesOf(match, now), ...teamsOf(match)].join("\n")}
-        right={
-          <Badge
-            label={allianceNames[match.alliance]}
-            alliance={past ? undefined : match.alliance}
-          />
-        }
         dim={past}
         unsent={unsent}
         onPress={() => router.push(`/schedule/${match.id}`)}
@@ -66,7 +67,7 @@ const MatchRow = memo(function MatchRow({
 export function MatchSchedule(): ReactNode {
   // To the minute, as the times are, so that the rows aren't drawn again at each tick.
   const now = Math.floor(useNow(5000) / MINUTE) * MINUTE;
-  const matches = useRecords("scheduled-matches");
+  const matches = inScheduleOrder(useRecords("scheduled-matches"), now);
   return (
     <ListScreen
       title="Match schedule"
@@ -79,9 +80,18 @@ export function MatchSchedule(): ReactNode {
         />
       }
       list={{
-        data: inScheduleOrder(matches, now),
+        data: matches,
         keyExtractor: ({ id }) => id,
-        renderItem: ({ item }) => <MatchRow match={item} now={now} />,
+        renderItem: ({ item, index }) => (
+          <>
+            {item.eventName !== (matches[index - 1]?.eventName ?? "") && (
+              <Txt kind="label" role="heading" style={styles.event}>
+                {item.eventName || "Other matches"}
+              </Txt>
+            )}
+            <MatchRow match={item} now={now} />
+          </>
+        ),
         ListHeaderComponent:
           matches.length > 0 ? (
             <View style={styles.header}>
@@ -94,7 +104,13 @@ export function MatchSchedule(): ReactNode {
             icon="calendar_month"
             title="No matches yet"
             hint="Add your team’s matches to get a countdown on Home and a reminder to queue."
-          />
+          >
+            <Button
+              variant="plain"
+              label="Add them from the line-up"
+              onPress={() => router.push("/lineup")}
+            />
+          </Empty>
         ),
       }}
     />
@@ -103,5 +119,10 @@ export function MatchSchedule(): ReactNode {
 
 const styles = StyleSheet.create({
   header: { gap: space.buttons, marginBottom: space.label },
-  row: { borderRadius: radius.control, backgroundColor: colors.surface.rest },
+  event: { marginBottom: space.label },
+  row: {
+    borderLeftWidth: 10,
+    borderRadius: radius.control,
+    backgroundColor: colors.surface.rest,
+  },
 });

@@ -7,7 +7,7 @@ import { Badge, ListRow } from "../../components/Card";
 import { Icon } from "../../components/Icon";
 import { useNow } from "../../components/useNow";
 import { useRecords } from "../../workspace/hooks";
-import { countdown, joined, timesOf } from "../words";
+import { countdown, timesOf } from "../words";
 
 export function NextMatchCard(): ReactNode {
   const now = useNow(1000);
@@ -22,7 +22,7 @@ export function NextMatchCard(): ReactNode {
         />
       }
       title={`Next: ${matchLabel(match)} in ${countdown(expectedStart(match) - now)}`}
-      detail={joined(timesOf(match, now))}
+      detail={timesOf(match, now).join("\n")}
       onPress={open}
     />
   ) : (

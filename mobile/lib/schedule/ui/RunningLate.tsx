@@ -56,7 +56,7 @@ export function RunningLate({
           onPress={() => set(late + STEP_MINUTES)}
         />
       </Row>
-      <Txt>Moves the team’s remaining matches that day.</Txt>
+      <Txt>Moves the day’s remaining matches.</Txt>
       <ErrorText>{error}</ErrorText>
     </Card>
   );

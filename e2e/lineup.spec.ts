@@ -30,7 +30,8 @@ test("a line-up is pasted, typed on, and added to the schedule once, with large 
     alliance: "red",
   });
   await doubleText(page);
-  await captain.open("/lineup");
+  await captain.open("/schedule");
+  await press("Add them from the line-up");
   await shows("Which competition?");
   await press("Choose a competition");
   await press("Add and choose");
@@ -38,6 +39,7 @@ test("a line-up is pasted, typed on, and added to the schedule once, with large 
 
   const name = "Western Lakeshore League Tournament";
   await page.getByLabel("Competition name").fill(name);
+  await expect(page.getByRole("alert")).toHaveCount(0);
   await page.getByRole("radio", { name: "Regional" }).click();
   await press("Add and choose");
   await shows(/1 entry scouted with no competition/);
@@ -45,6 +47,9 @@ test("a line-up is pasted, typed on, and added to the schedule once, with large 
   await shows("Move 1 entry?");
   await press("Move");
   // Typing the name again must not reset its tier.
+  for (const name of ["New competition", "Back", "New competition"])
+    await press(name);
+  await expect(page.getByRole("radiogroup", { name: /^Tier/ })).toHaveCount(1);
   await page.getByLabel("Competition name").fill(name);
   await press("Add and choose");
   await shows("No line-up yet");
@@ -62,7 +67,7 @@ test("a line-up is pasted, typed on, and added to the schedule once, with large 
     await expect(page.getByRole("img", { name })).toBeVisible();
   for (let time = 0; time < 2; time++)
     await press("Add our matches to the schedule");
-  await shows("2 in the Match schedule.");
+  await shows("2 matches in the schedule.");
   await stored("scheduled-matches").toHaveLength(2);
 
   await press("Type");

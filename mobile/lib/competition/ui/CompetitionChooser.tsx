@@ -4,15 +4,17 @@ import {
   type Competition,
   type MatchScout,
 } from "@toolbox/rules/records";
-import { tiers, type Tier } from "@toolbox/rules/season";
+import type { Tier } from "@toolbox/rules/season";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
+import { colors } from "../../colors";
 import { Button } from "../../components/Button";
 import { Card, ListRow } from "../../components/Card";
 import { CheckRow, Segments } from "../../components/Choices";
 import { counted } from "../../components/counted";
 import { Confirm } from "../../components/Dialog";
 import { Field } from "../../components/Field";
+import { Icon } from "../../components/Icon";
 import { Screen } from "../../components/Screen";
 import { ErrorText, Txt } from "../../components/Txt";
 import { messageOf } from "../../components/useAction";
@@ -22,24 +24,7 @@ import {
   useRecords,
   useWorkspace,
 } from "../../workspace/hooks";
-
-const tierNames: Record<Tier, string> = {
-  regular: "Regular",
-  regional: "Regional",
-  championship: "Worlds",
-  premier: "Premier",
-};
-const tierOptions = tiers.map((value) => ({ value, label: tierNames[value] }));
-
-/** A choice beats the one before it, even when this phone's clock is behind. */
-function chosenAfter(current: Competition | undefined): string {
-  return new Date(
-    Math.max(
-      Date.now(),
-      current?.chosenAt ? Date.parse(current.chosenAt) + 1 : 0,
-    ),
-  ).toISOString();
-}
+import { chosenAfter, tierLabel, tierNames, tierOptions } from "../choice";
 
 /** Entries scouted before any competition was chosen can join the current one. */
 function LooseEntries({
@@ -89,10 +74,12 @@ export function CompetitionChooser(): ReactNode {
       !entry.competitionId &&
       !entry.training,
   );
+  const [wantsNew, setWantsNew] = useState(false);
   const [name, setName] = useState("");
   const [nameError, setNameError] = useState<string>();
   const [tier, setTier] = useState<Tier>();
   const [error, setError] = useState<string>();
+  const adding = wantsNew || !current || name !== "";
   const { question, leave } = useLeaveGuard(name.trim() !== "");
 
   /** Every tap counts, also one made while the tap before it is being stored. */
@@ -101,6 +88,13 @@ export function CompetitionChooser(): ReactNode {
     engine
       .patch("competitions", id, fields)
       .catch((failure) => setError(messageOf(failure)));
+  }
+
+  function closeForm(): void {
+    setName("");
+    setNameError(undefined);
+    setTier(undefined);
+    setWantsNew(false);
   }
 
   async function add(): Promise<void> {
@@ -118,31 +112,73 @@ export function CompetitionChooser(): ReactNode {
         chosenAt: chosenAfter(current),
       },
     );
-    setName("");
-    setTier(undefined);
+    closeForm();
     if (loose.length === 0) leave();
   }
 
   return (
-    <Screen title="Competition">
+    <Screen
+      title="Competition"
+      onBack={wantsNew && name === "" ? closeForm : undefined}
+      footer={
+        adding ? (
+          <Button variant="accent" label="Add and choose" onPress={add} />
+        ) : (
+          <Button
+            variant="accent"
+            icon="add"
+            label="New competition"
+            onPress={() => setWantsNew(true)}
+          />
+        )
+      }
+    >
       <Txt>
         Your whole team shares this choice. It keeps today’s matches apart from
         other days’.
       </Txt>
+      {adding && (
+        <Card heading="New competition">
+          <Field
+            label="Competition name"
+            autoFocus={wantsNew}
+            value={name}
+            error={nameError}
+            onChangeText={(text) => {
+              setName(text);
+              setNameError(undefined);
+            }}
+          />
+          <Segments
+            label={tierLabel}
+            options={tierOptions}
+            value={tier ?? "regular"}
+            onChange={setTier}
+          />
+        </Card>
+      )}
       <ErrorText>{error}</ErrorText>
-      {competitions.map(({ id, name, tier }) => (
-        <CheckRow
-          key={id}
-          role="radio"
-          label={name}
-          detail={tierNames[tier]}
-          checked={id === current?.id}
-          onChange={() => change(id, { chosenAt: chosenAfter(current) })}
-        />
-      ))}
-      {current && (
+      {!wantsNew &&
+        competitions.map(({ id, name, tier }) => (
+          <CheckRow
+            key={id}
+            role="radio"
+            label={name}
+            detail={tierNames[tier]}
+            checked={id === current?.id}
+            onChange={() => change(id, { chosenAt: chosenAfter(current) })}
+          />
+        ))}
+      {current && !adding && (
         <>
+          <Segments
+            label={tierLabel}
+            options={tierOptions}
+            value={current.tier}
+            onChange={(tier) => change(current.id, { tier })}
+          />
           <ListRow
+            left={<Icon name="table" color={colors.accent.rest} />}
             title="Line-up"
             detail={
               current.lineup.length > 0
@@ -151,30 +187,9 @@ export function CompetitionChooser(): ReactNode {
             }
             onPress={() => router.push("/lineup")}
           />
-          <Segments
-            label={`Tier of ${current.name}`}
-            options={tierOptions}
-            value={current.tier}
-            onChange={(tier) => change(current.id, { tier })}
-          />
           {loose.length > 0 && <LooseEntries into={current} entries={loose} />}
         </>
       )}
-      <Card heading="New competition">
-        <Field
-          label="Competition name"
-          value={name}
-          error={nameError}
-          onChangeText={setName}
-        />
-        <Segments
-          label="Tier"
-          options={tierOptions}
-          value={tier ?? "regular"}
-          onChange={setTier}
-        />
-        <Button variant="accent" label="Add and choose" onPress={add} />
-      </Card>
       {question}
     </Screen>
   );

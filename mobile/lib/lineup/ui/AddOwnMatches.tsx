@@ -11,6 +11,7 @@ import { useState, type ReactNode } from "react";
 import { colors } from "../../colors";
 import { Button, IconButton } from "../../components/Button";
 import { Card, Row } from "../../components/Card";
+import { counted } from "../../components/counted";
 import { Txt } from "../../components/Txt";
 import { useRecords, useWorkspace } from "../../workspace/hooks";
 import type { CompetitionProps } from "./WithCompetition";
@@ -62,7 +63,9 @@ export function AddOwnMatches({ competition }: CompetitionProps): ReactNode {
       stale.length > 0
         ? ` Removed, since we no longer play there: ${stale.map(matchLabel).join(", ")}.`
         : "";
-    setOutcome(`${timed.length} in the Match schedule.${removed}`);
+    setOutcome(
+      `${counted(timed.length, "match", "matches")} in the schedule.${removed}`,
+    );
   }
 
   if (own.length === 0)
@@ -96,8 +99,8 @@ export function AddOwnMatches({ competition }: CompetitionProps): ReactNode {
       )}
       {untimed.length > 0 && (
         <Txt>
-          The line-up has no time for our {untimed.join(", ")}. Add those in the
-          Match schedule.
+          The line-up has no time for our {untimed.join(", ")}. Add those in
+          Schedule, on Home.
         </Txt>
       )}
       {outcome && (

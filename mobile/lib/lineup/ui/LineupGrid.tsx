@@ -58,7 +58,7 @@ export function LineupGrid({ competition }: CompetitionProps): ReactNode {
             <Button
               variant="accent"
               label="Paste"
-              icon="upload"
+              icon="content_copy"
               style={styles.half}
               onPress={() => router.push("/lineup/paste")}
             />
@@ -73,7 +73,9 @@ export function LineupGrid({ competition }: CompetitionProps): ReactNode {
           ListHeaderComponent:
             grid.length > 0 ? (
               <View style={styles.head}>
-                <Txt kind="heading">{competition.name}</Txt>
+                <Txt kind="control" role="heading" numberOfLines={2}>
+                  {competition.name}
+                </Txt>
                 <Txt>
                   {robots.length > 0
                     ? `${scouted} of ${robots.length} robots scouted so far.`
@@ -86,7 +88,7 @@ export function LineupGrid({ competition }: CompetitionProps): ReactNode {
             <Empty
               icon="table"
               title="No line-up yet"
-              hint="Add the match schedule once, and every scout's team fills in by itself."
+              hint="Add the event’s list of matches once, and every scout’s team fills in by itself."
             />
           ),
         }}

@@ -10,6 +10,7 @@ import {
 } from "react-native-gesture-handler";
 import Svg, { Path } from "react-native-svg";
 import { createStore, useStore, type StoreApi } from "zustand";
+import { counted } from "../../components/counted";
 import { FieldDrawing } from "../../components/FieldDrawing";
 import { extended, PAD_UNITS, pathOf, toPoint, type Point } from "../drawing";
 
@@ -118,7 +119,7 @@ export function Pad({ field, strokes, pen, onStroke }: Props): ReactNode {
               accessible
               collapsable={false}
               role="img"
-              aria-label={`Field with ${strokes.length} ${strokes.length === 1 ? "stroke" : "strokes"}`}
+              aria-label={`Field with ${counted(strokes.length, "stroke")}`}
               style={{ position: "absolute", width: side, height: side }}
             >
               <View style={styles.layer}>

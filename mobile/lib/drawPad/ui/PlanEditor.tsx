@@ -11,8 +11,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { space, widths } from "../../colors";
 import { Button, IconButton } from "../../components/Button";
 import { Row } from "../../components/Card";
-import { Confirm, Dialog } from "../../components/Dialog";
-import { Field } from "../../components/Field";
+import { Confirm } from "../../components/Dialog";
 import { Screen } from "../../components/Screen";
 import { ErrorText } from "../../components/Txt";
 import { useOpened, useUnsaved } from "../../workspace/editing";
@@ -27,6 +26,10 @@ import {
 } from "../drawing";
 import { Pad, type Pen } from "./Pad";
 import { PenChoice } from "./PenChoice";
+import { SavePlan } from "./SavePlan";
+
+/** Larger words would push Save onto a line of its own, which the field pays for. */
+const MOST_GROWTH = 1.4;
 
 export function PlanEditor({ plan }: { plan?: StrategyPlan }): ReactNode {
   const { engine } = useWorkspace();
@@ -65,14 +68,8 @@ export function PlanEditor({ plan }: { plan?: StrategyPlan }): ReactNode {
     [strokes],
   );
 
-  async function save(): Promise<void> {
-    if (!name.trim()) throw new Error("Give the plan a name.");
-    await engine.save(
-      "plans",
-      opened.id,
-      { name: name.trim(), strokes },
-      opened.seen,
-    );
+  async function save(name: string): Promise<void> {
+    await engine.save("plans", opened.id, { name, strokes }, opened.seen);
     close();
     leave();
   }
@@ -120,12 +117,14 @@ export function PlanEditor({ plan }: { plan?: StrategyPlan }): ReactNode {
             />
             <Button
               label="Clear"
+              maxFontSizeMultiplier={MOST_GROWTH}
               disabled={strokes.length === 0}
               onPress={() => step({ type: "clear" })}
             />
             <Button
               variant="accent"
               label="Save"
+              maxFontSizeMultiplier={MOST_GROWTH}
               style={{ flexGrow: 1 }}
               onPress={() => setAsking("save")}
             />
@@ -134,16 +133,7 @@ export function PlanEditor({ plan }: { plan?: StrategyPlan }): ReactNode {
       </View>
       {question}
       {asking === "save" && (
-        <Dialog title="Save plan" onClose={close}>
-          <Field
-            label="Plan name"
-            autoFocus
-            value={name}
-            onChangeText={setName}
-          />
-          <Button variant="accent" label="Save plan" onPress={save} />
-          <Button label="Keep drawing" onPress={close} />
-        </Dialog>
+        <SavePlan name={name} onName={setName} onSave={save} onClose={close} />
       )}
       {plan && asking === "delete" && (
         <Confirm

@@ -55,6 +55,7 @@ export function PracticeTimer(): ReactNode {
           <Button
             label="Reset"
             icon="restart_alt"
+            maxFontSizeMultiplier={1.5}
             disabled={status === "ready"}
             onPress={() => timer.reset(mode)}
           />
@@ -62,6 +63,7 @@ export function PracticeTimer(): ReactNode {
             variant="accent"
             label={running ? "Pause" : status === "paused" ? "Resume" : "Start"}
             icon={running ? "pause" : "play_arrow"}
+            maxFontSizeMultiplier={1.5}
             disabled={status === "finished"}
             onPress={running ? timer.pause : timer.start}
             style={styles.main}

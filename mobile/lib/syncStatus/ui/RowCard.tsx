@@ -7,6 +7,7 @@ import { Card, Row } from "../../components/Card";
 import { Confirm } from "../../components/Dialog";
 import { Icon } from "../../components/Icon";
 import { ErrorText, Txt } from "../../components/Txt";
+import { useTextScale } from "../../device/textScale";
 import { useWorkspace } from "../../workspace/hooks";
 import { editorOf, titleOf } from "../describe";
 import type { SyncRow } from "../rows";
@@ -61,7 +62,7 @@ function Queued({ row: { item, record } }: RowOf<"item">): ReactNode {
       {asking && (
         <Confirm
           title="Discard this change?"
-          message="It never reached the server, so it can't be brought back."
+          message={`${title}\nThe change never reached the server, so it can't be brought back.`}
           action="Discard change"
           onConfirm={() => engine.discard(item.key)}
           onClose={() => setAsking(false)}
@@ -74,10 +75,12 @@ function Queued({ row: { item, record } }: RowOf<"item">): ReactNode {
 function Deleted({ row: { name, record } }: RowOf<"deleted">): ReactNode {
   const { engine } = useWorkspace();
   const title = titleOf(name, record);
+  // With large text the button drops below the title.
+  const flexBasis = 140 * useTextScale();
   return (
     <Card>
       <Row style={styles.wrap}>
-        <Txt kind="control" style={styles.beside}>
+        <Txt kind="control" style={[styles.beside, { flexBasis }]}>
           {title}
         </Txt>
         <Button

@@ -6,8 +6,9 @@ import { Button } from "../../components/Button";
 import { Card, Row } from "../../components/Card";
 import { Confirm } from "../../components/Dialog";
 import { Txt } from "../../components/Txt";
-import { useSeasons, useWorkspace } from "../../workspace/hooks";
-import { fieldLabel, titleOf, valueText } from "../describe";
+import { dayAndTime } from "../../device/timeText";
+import { useRecords, useSeasons, useWorkspace } from "../../workspace/hooks";
+import { fieldLabel, fieldText, titleOf } from "../describe";
 import type { SyncRow } from "../rows";
 
 export type PhotoView = ComponentType<{ id: string }>;
@@ -30,6 +31,8 @@ const choices = [
   },
 ] as const;
 
+const time = (at: number): string => dayAndTime(at, Date.now());
+
 export function VersionCard({
   row: { name, record, conflict },
   Photo,
@@ -40,6 +43,7 @@ export function VersionCard({
   const { engine } = useWorkspace();
   const [asked, setAsked] = useState<(typeof choices)[number]>();
   const season = useSeasons().find(({ id }) => id === record.seasonId);
+  const competitions = useRecords("competitions");
   const title = `${titleOf(name, record)} · ${fieldLabel(conflict.field, season)}`;
   function version(label: string, value: unknown): ReactNode {
     const id = conflict.field === "photoUrl" && photoIdOf(value);
@@ -49,7 +53,9 @@ export function VersionCard({
         {id ? (
           <Photo key={id} id={id} />
         ) : (
-          <Txt selectable>{valueText(value, season)}</Txt>
+          <Txt selectable>
+            {fieldText(conflict.field, value, { season, competitions, time })}
+          </Txt>
         )}
       </View>
     );

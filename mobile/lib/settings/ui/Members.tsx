@@ -6,11 +6,11 @@ import {
   patchWorkspace,
   removeMember,
 } from "../../api/workspaces";
-import { space } from "../../colors";
-import { Button } from "../../components/Button";
+import { Button, IconButton } from "../../components/Button";
 import { Badge, Card, Row } from "../../components/Card";
 import { Confirm } from "../../components/Dialog";
 import { ErrorText, Txt } from "../../components/Txt";
+import { useTextScale } from "../../device/textScale";
 import { useWorkspace } from "../../workspace/hooks";
 import { rememberWorkspace } from "../../workspace/session";
 import { useRefresh } from "../../workspace/useRefresh";
@@ -25,6 +25,9 @@ export function Members(): ReactNode {
   const { refresh, error } = useRefresh(async () =>
     setMembers(await listMembers(workspace.id)),
   );
+  const isCaptain = workspace.ownerId === user.id;
+  // With large text the buttons drop below the name.
+  const flexBasis = 140 * useTextScale();
 
   async function remove({ userId }: Member): Promise<void> {
     await removeMember(workspace.id, userId);
@@ -34,37 +37,38 @@ export function Members(): ReactNode {
   }
 
   return (
-    <Card heading="Members" style={styles.list}>
+    <Card heading="Members">
       {!members && !error && <Txt>Loading members…</Txt>}
       {members?.map((member) => (
-        <View key={member.userId} style={styles.member}>
-          <Row style={styles.wrap}>
-            <Txt kind="control" style={styles.name}>
+        <Row key={member.userId} style={styles.member}>
+          <View style={[styles.words, { flexBasis }]}>
+            <Txt kind="control">
               {member.userId === user.id
                 ? `${nameOf(member)} (you)`
                 : nameOf(member)}
             </Txt>
-            {member.userId === workspace.ownerId && <Badge label="Captain" />}
-          </Row>
-          <Txt>{member.email}</Txt>
-          {workspace.ownerId === user.id && member.userId !== user.id && (
-            <Row style={styles.wrap}>
-              <Button
-                label="Make captain"
-                spoken={`Make ${nameOf(member)} captain`}
-                style={styles.action}
+            <Txt numberOfLines={1}>{member.email}</Txt>
+          </View>
+          {member.userId === workspace.ownerId && <Badge label="Captain" />}
+          {isCaptain && member.userId !== user.id && (
+            <Row style={styles.actions}>
+              <IconButton
+                icon="star"
+                label={`Make ${nameOf(member)} captain`}
                 onPress={() => setPromoting(member)}
               />
-              <Button
-                label="Remove"
-                spoken={`Remove ${nameOf(member)}`}
-                style={styles.action}
+              <IconButton
+                icon="delete"
+                label={`Remove ${nameOf(member)}`}
                 onPress={() => setRemoving(member)}
               />
             </Row>
           )}
-        </View>
+        </Row>
       ))}
+      {isCaptain && members && members.length > 1 && (
+        <Txt>The star hands over the captain’s role.</Txt>
+      )}
       <ErrorText>{error}</ErrorText>
       {error ? <Button label="Try again" onPress={refresh} /> : null}
       {removing && (
@@ -94,9 +98,7 @@ export function Members(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: space.groups },
-  member: { gap: space.label },
-  wrap: { flexWrap: "wrap" },
-  name: { flexShrink: 1 },
-  action: { flexGrow: 1 },
+  member: { flexWrap: "wrap", rowGap: 0 },
+  words: { flexGrow: 1, flexShrink: 1 },
+  actions: { gap: 0 },
 });

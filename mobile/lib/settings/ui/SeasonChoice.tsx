@@ -1,10 +1,10 @@
 import type { Season } from "@toolbox/rules/season";
 import { useState, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import { patchWorkspace } from "../../api/workspaces";
 import { Card } from "../../components/Card";
 import { CheckRow } from "../../components/Choices";
 import { Confirm } from "../../components/Dialog";
-import { Txt } from "../../components/Txt";
 import { useSeasons, useWorkspace } from "../../workspace/hooks";
 import { rememberWorkspace } from "../../workspace/session";
 
@@ -14,7 +14,7 @@ export function SeasonChoice(): ReactNode {
   const [asked, setAsked] = useState<Season>();
   const isCaptain = workspace.ownerId === user.id;
   return (
-    <Card heading="Season">
+    <Card heading="Season" style={styles.rows}>
       {seasons
         .filter(({ id }) => isCaptain || id === workspace.seasonId)
         .map((season) => (
@@ -22,12 +22,14 @@ export function SeasonChoice(): ReactNode {
             key={season.id}
             role="radio"
             label={season.name}
+            detail={
+              isCaptain ? undefined : "Only the captain can change the season."
+            }
             checked={season.id === workspace.seasonId}
             disabled={!isCaptain}
             onChange={(chosen) => chosen && setAsked(season)}
           />
         ))}
-      {!isCaptain && <Txt>Only the captain can change the season.</Txt>}
       {asked && (
         <Confirm
           title={`Switch to ${asked.name}?`}
@@ -44,3 +46,7 @@ export function SeasonChoice(): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  rows: { paddingHorizontal: 0, paddingVertical: 7, gap: 0 },
+});

@@ -1,5 +1,6 @@
 import { setStringAsync } from "expo-clipboard";
 import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { CheckRow, Segments } from "../../components/Choices";
@@ -51,13 +52,15 @@ function ThisPhone(): ReactNode {
           void usePreferences.keep({ reminderLeadMinutes: minutes })
         }
       />
-      <CheckRow
-        role="switch"
-        label="Haptics"
-        detail="Vibrate when a tap is counted"
-        checked={haptics}
-        onChange={(on) => void usePreferences.keep({ haptics: on })}
-      />
+      <View style={styles.flush}>
+        <CheckRow
+          role="switch"
+          label="Haptics"
+          detail="Vibrate when a tap is counted"
+          checked={haptics}
+          onChange={(on) => void usePreferences.keep({ haptics: on })}
+        />
+      </View>
       <ErrorText>
         {writeFailed
           ? "This choice couldn't be stored. Free some space on this phone."
@@ -83,3 +86,5 @@ export function Settings(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ flush: { marginHorizontal: -14 } });

@@ -1,14 +1,18 @@
+import { randomUUID } from "node:crypto";
+import { choosePhoto } from "./support/files";
 import { expect, test } from "./support/fixtures";
 import { doubleText, expectUsable, smallPhone } from "./support/looks";
 
+const id = randomUUID();
 const routes = [
   "/",
   "/calculator",
   "/sheets",
+  `/sheets/${id}`,
   "/scout",
   "/entries",
+  `/entries/${id}/edit`,
   "/teams",
-  "/teams/new",
   "/teams/1234",
   "/alliance",
   "/timer",
@@ -20,6 +24,7 @@ const routes = [
   "/documents",
   "/news",
   "/sync",
+  "/nowhere",
   "/settings",
 ];
 
@@ -28,12 +33,17 @@ test("every tool is usable on a small phone with 200% text", async ({
   page,
 }) => {
   test.slow();
-  await captain.put("match-scouts", {
-    matchNumber: 5,
-    teamNumber: 1234,
-    alliance: "red",
-    events: [{ t: 3, period: "auto", key: "leave", count: 1 }],
-  });
+  await captain.put(
+    "match-scouts",
+    {
+      matchNumber: 5,
+      teamNumber: 1234,
+      alliance: "red",
+      events: [{ t: 3, period: "auto", key: "leave", count: 1 }],
+    },
+    id,
+  );
+  await captain.put("score-sheets", { mode: "practice" }, id);
   await page.setViewportSize(smallPhone);
   await doubleText(page);
   for (const route of routes) {
@@ -49,4 +59,28 @@ test("every tool is usable on a small phone with 200% text", async ({
   await expect(
     page.getByRole("button", { name: "Sign out" }).getByText("Sign out"),
   ).toHaveCSS("font-size", "32px");
+
+  const press = (name) => page.getByRole("button", { name }).click();
+  await captain.open("/teams/new");
+  await choosePhoto(page, 40, 30);
+  await page.getByLabel("Tips in auto").fill("two");
+  await press("Save");
+  await expect(
+    page.getByText("To fix: Team number, Tips in auto"),
+  ).toBeInViewport();
+  await expectUsable(page, "/teams/new");
+  await page.getByLabel("Team number").fill("1234");
+  await page.getByLabel("Tips in auto").fill("2");
+  await expect(page.getByRole("alert")).toHaveCount(0);
+  await press("Save");
+  await press("Teams");
+  await press(/^1234/);
+  await page.getByAltText("Robot photo").waitFor({ state: "attached" });
+  await expectUsable(page, "a team with a pit record");
+  await press("Edit pit record");
+  await page.getByLabel("Team name").waitFor();
+  await expectUsable(page, "/teams/1234/edit");
+  await press("Delete pit record");
+  await press(/^Delete$/);
+  await expect(page.getByAltText("Robot photo")).toHaveCount(0);
 });

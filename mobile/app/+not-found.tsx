@@ -1,6 +1,23 @@
+import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { NotFound } from "../lib/components/Screen";
+import { Button } from "../lib/components/Button";
+import { Empty } from "../lib/components/Card";
+import { Screen } from "../lib/components/Screen";
 
 export default function UnknownRoute(): ReactNode {
-  return <NotFound what="page" />;
+  return (
+    <Screen title="Not found">
+      <Empty
+        icon="search"
+        title="No page has this address"
+        hint="Every tool is on Home."
+      >
+        <Button
+          variant="accent"
+          label="Go to Home"
+          onPress={() => router.replace("/")}
+        />
+      </Empty>
+    </Screen>
+  );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { v4 } from "uuid";
+import { space } from "../../colors";
 import { Button } from "../../components/Button";
 import { Row } from "../../components/Card";
 import { ErrorText, Txt } from "../../components/Txt";
@@ -27,7 +28,7 @@ export function PhotoField({ photo, onChange }: Props): ReactNode {
       onChange({ id, picked: true });
     });
   return (
-    <>
+    <View style={styles.box}>
       <Txt kind="label">Photo</Txt>
       {photo && <RobotPhoto key={photo.id} id={photo.id} />}
       <ErrorText>{error}</ErrorText>
@@ -56,11 +57,12 @@ export function PhotoField({ photo, onChange }: Props): ReactNode {
           onPress={() => onChange(undefined)}
         />
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  box: { gap: space.label },
   wrap: { flexWrap: "wrap" },
   grow: { flexGrow: 1 },
 });

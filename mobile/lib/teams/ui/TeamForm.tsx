@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useStore } from "zustand";
 import { colors } from "../../colors";
-import { Button } from "../../components/Button";
+import { Button, IconButton } from "../../components/Button";
 import { Confirm } from "../../components/Dialog";
 import { Field } from "../../components/Field";
 import { Screen } from "../../components/Screen";
@@ -60,6 +60,15 @@ function OpenForm({ teamNumber }: Props): ReactNode {
   const adding = !teamNumber && !seen;
   const team = readTeamNumber(number);
   const { fields, errors } = readDraft(draft, season.pitQuestions);
+  const toFix = [
+    !team.success && "Team number",
+    ...textFields.map(({ name, label }) => errors[name] && label),
+    ...season.pitQuestions.map(
+      ({ key, label }) => errors[`gameData.${key}`] && label,
+    ),
+  ]
+    .filter(Boolean)
+    .join(", ");
   const change = (part: Partial<PitDraft>): void =>
     setTyped((held) => ({ ...held, draft: { ...held.draft, ...part } }));
   function answer(key: string, value: Answer | undefined): void {
@@ -71,7 +80,7 @@ function OpenForm({ teamNumber }: Props): ReactNode {
 
   async function save(): Promise<void> {
     setTried(true);
-    if (!team.success) throw new Error("Check the team number.");
+    if (!team.success) return;
     const stored = pits.get(team.data);
     if (!seen && stored && !stored.deleted) {
       if (!dirty)
@@ -82,8 +91,7 @@ function OpenForm({ teamNumber }: Props): ReactNode {
         found: stored,
       });
     }
-    if (Object.keys(errors).length > 0)
-      throw new Error("Check the fields marked in red.");
+    if (toFix) return;
     const id = teamScoutId(workspace.id, team.data);
     await engine.save(
       "team-scouts",
@@ -108,6 +116,15 @@ function OpenForm({ teamNumber }: Props): ReactNode {
   return (
     <Screen
       title={adding ? "Add team" : `Team ${team.data}`}
+      right={
+        seen && (
+          <IconButton
+            icon="delete"
+            label="Delete pit record"
+            onPress={() => setDeleting(true)}
+          />
+        )
+      }
       footer={
         <>
           <ErrorText>{problem}</ErrorText>
@@ -117,10 +134,12 @@ function OpenForm({ teamNumber }: Props): ReactNode {
               added. Check it, then save.
             </Txt>
           )}
+          {tried && <ErrorText>{toFix && `To fix: ${toFix}`}</ErrorText>}
           <Button variant="accent" label="Save" onPress={save} />
         </>
       }
     >
+      {opened.restored && <Txt>Your unsaved changes were kept.</Txt>}
       {adding && (
         <Field
           label="Team number"
@@ -142,14 +161,6 @@ function OpenForm({ teamNumber }: Props): ReactNode {
       ))}
       {texts.at(-1)}
       <PhotoField photo={draft.photo} onChange={(photo) => change({ photo })} />
-      {seen && (
-        <Button
-          variant="danger"
-          icon="delete"
-          label="Delete pit record"
-          onPress={() => setDeleting(true)}
-        />
-      )}
       {seen && deleting && (
         <Confirm
           title={`Delete team ${seen.teamNumber}’s pit record?`}

@@ -57,6 +57,7 @@ test("check 4: a downloaded manual opens and is searched offline; another needs 
   await page.reload();
   await page.getByRole("button", { name: /^Inspection Checklist/ }).click();
   await expect(page.getByText("Needs a connection")).toBeVisible();
+  await expect(page.getByRole("status")).toHaveText(/You’re offline/);
   await expectUsable(page, "documents");
   await manual(page).click();
   await expect(sheet(page)).toContainText("R101");
@@ -171,5 +172,11 @@ test("news is empty at first, then opens its articles and stays readable offline
   await page.reload();
   await expect(page.getByText("The season starts.")).toBeVisible();
   await expect(page.getByText("Updated 2 hours ago")).toBeVisible();
+  await expect(page.getByRole("alert")).toHaveCount(0);
   await expectUsable(page, "news");
+  await page.getByRole("button", { name: /Kickoff & beyond/ }).click();
+  await expect(page.getByText("Needs a connection")).toBeVisible();
+  await captain.goOnline();
+  await expect(button(page, "Open the article")).toBeVisible();
+  await expectUsable(page, "article");
 });

@@ -70,8 +70,7 @@ export function outcomeOf({ index, copies }: Library): string {
 }
 
 export async function checkUpdates(): Promise<void> {
-  if (!useConnected.getState())
-    throw new Error("You're offline. Downloaded documents still open.");
+  if (!useConnected.getState()) return;
   await useLibrary.keep({ index: await listDocuments() });
   for (const [id, { problem }] of useActivity.getState())
     if (problem === NEEDS_CONNECTION) report(id, {});

@@ -4,7 +4,9 @@ import { Button } from "../../components/Button";
 import { Empty } from "../../components/Card";
 import { ListScreen } from "../../components/Screen";
 import { ErrorText, Txt } from "../../components/Txt";
+import { useSyncState } from "../../workspace/hooks";
 import { useRefresh } from "../../workspace/useRefresh";
+import { useConnected } from "../../workspace/useSyncDriver";
 import { checkUpdates, outcomeOf, shelfOf, useLibrary } from "../library";
 import { DocumentRow } from "./DocumentRow";
 
@@ -12,6 +14,8 @@ export function DocumentLibrary(): ReactNode {
   const library = useLibrary();
   const navigation = useNavigation();
   const { refresh, busy, error } = useRefresh(checkUpdates);
+  const reachable = useSyncState((state) => state.reachable);
+  const online = useConnected() && reachable;
   const open = (id: string): void => {
     // A download may end after the reader has moved on.
     if (navigation.isFocused()) router.push(`/documents/${id}`);
@@ -34,7 +38,11 @@ export function DocumentLibrary(): ReactNode {
         renderItem: ({ item }) => (
           <DocumentRow listed={item} onOpen={() => open(item.id)} />
         ),
-        ListHeaderComponent: error ? (
+        ListHeaderComponent: !online ? (
+          <Txt role="status">
+            You’re offline. Downloaded documents still open.
+          </Txt>
+        ) : error ? (
           <ErrorText>{error}</ErrorText>
         ) : (
           <Txt role="status">{busy ? "Checking…" : outcomeOf(library)}</Txt>

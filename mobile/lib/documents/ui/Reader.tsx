@@ -97,7 +97,7 @@ export function Reader({ title, uri, pages, onError }: Props): ReactNode {
             hideLabel
             autoFocus
             label="Search this document"
-            placeholder="A word or rule number"
+            placeholder="Word or rule"
             autoCapitalize="none"
             autoCorrect={false}
             value={query}

@@ -11,6 +11,7 @@ import { ErrorText, Txt } from "../../components/Txt";
 import { useNow } from "../../components/useNow";
 import { InAppBrowser } from "../../device/InAppBrowser";
 import { useRefresh } from "../../workspace/useRefresh";
+import { useConnected } from "../../workspace/useSyncDriver";
 import { articleIdOf, refreshNews, useNews } from "../news";
 import type { NewsItem } from "../parseFeed";
 
@@ -45,7 +46,7 @@ function Headline({
       </Card>
     );
   const open = (): void =>
-    InAppBrowser
+    InAppBrowser || !useConnected.getState()
       ? router.push(`/news/${articleIdOf(guid)}`)
       : void Linking.openURL(link);
   return <ListRow title={title} detail={detail} onPress={open} />;
@@ -54,6 +55,7 @@ function Headline({
 export function NewsList(): ReactNode {
   const { items, fetchedAt } = useNews();
   const { refresh, busy, error } = useRefresh(refreshNews);
+  const connected = useConnected();
   return (
     <ListScreen
       title="News"
@@ -79,7 +81,11 @@ export function NewsList(): ReactNode {
         ListHeaderComponent: (
           <>
             {fetchedAt !== undefined && <Age since={fetchedAt} />}
-            <ErrorText>{error}</ErrorText>
+            {connected ? (
+              <ErrorText>{error}</ErrorText>
+            ) : (
+              <Txt>You’re offline, so articles won’t open.</Txt>
+            )}
           </>
         ),
         ListEmptyComponent: busy ? (

@@ -25,12 +25,25 @@ function cutOff() {
     .map((node) => node.textContent || node.outerHTML);
 }
 
-/** What is on screen has not crashed, fits the window's width, and has nothing that axe calls serious. */
+/** Controls under 44 points either way. */
+function tooSmall() {
+  const controls =
+    "button, input, textarea, [role=button], [role=radio], [role=checkbox], [role=switch]";
+  return [...document.querySelectorAll(controls)]
+    .filter((node) => {
+      const { width, height } = node.getBoundingClientRect();
+      return width > 0 && Math.round(Math.min(width, height)) < 44;
+    })
+    .map((node) => node.ariaLabel || node.textContent);
+}
+
+/** What is on screen has not crashed, fits the window's width and a thumb, and has nothing that axe calls serious. */
 export async function expectUsable(page, name) {
   await expect
     .soft(page.getByText(/This screen stopped|isn't here/), name)
     .toHaveCount(0);
   expect.soft(await page.evaluate(cutOff), name).toEqual([]);
+  expect.soft(await page.evaluate(tooSmall), name).toEqual([]);
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .options({ resultTypes: ["violations"] })

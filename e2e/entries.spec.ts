@@ -74,6 +74,8 @@ test("field case 5: a replay voids the first report, and the next match is two t
     alliance: "red",
   });
   await captain.open("/scout");
+  await expect(page.getByLabel("Match number")).toHaveValue("2");
+  await page.getByLabel("Match number").fill("1");
   await page.getByRole("radio", { name: /Red 2/ }).click();
   const field = page.getByLabel("Field, with no start position");
   await field.click();

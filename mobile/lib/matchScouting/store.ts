@@ -1,14 +1,10 @@
-import {
-  nextAssignment,
-  type MatchRef,
-  type Station,
-} from "@toolbox/rules/lineup";
-import { matchLabel, type Competition } from "@toolbox/rules/records";
+import type { MatchRef, Station } from "@toolbox/rules/lineup";
+import { matchLabel } from "@toolbox/rules/records";
 import type { Run } from "@toolbox/rules/scouting";
 import { v4 } from "uuid";
 import type { KeptStore } from "../storage/keptStore";
 import { localStore, useWorkspace } from "../workspace/hooks";
-import { formOf, type EntryForm } from "./form";
+import type { EntryForm } from "./form";
 
 /** The match in progress. Its id becomes the entry's, so saving it twice makes one entry. */
 export type Draft = {
@@ -50,22 +46,6 @@ export function beginDraft(
   const step = form.noShow ? "review" : "live";
   void store.keep({
     draft: { id: v4(), seasonId, step, form, run: { taps: [] } },
-  });
-}
-
-/** The match after the last one saved at this competition, with its team if the line-up gives one. */
-export function nextForm(
-  { previous, station }: Scouting,
-  competition: Competition | undefined,
-): EntryForm {
-  const last =
-    previous?.competitionId === competition?.id ? previous : undefined;
-  return formOf({
-    competitionId: competition?.id,
-    level: last?.level ?? "qualification",
-    matchNumber: (last?.matchNumber ?? 0) + 1,
-    alliance: station?.alliance ?? "red",
-    ...(station && nextAssignment(competition?.lineup ?? [], station, last)),
   });
 }
 

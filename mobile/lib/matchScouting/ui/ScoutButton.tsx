@@ -4,8 +4,9 @@ import { useStore } from "zustand";
 import { Button, IconButton } from "../../components/Button";
 import { Row } from "../../components/Card";
 import { Txt } from "../../components/Txt";
-import { useCompetition, useWorkspace } from "../../workspace/hooks";
-import { beginDraft, formTitle, nextForm, useScoutingStore } from "../store";
+import { useWorkspace } from "../../workspace/hooks";
+import { beginDraft, formTitle, useScoutingStore } from "../store";
+import { useNextForm } from "../useNextForm";
 
 const fill = { flex: 1 };
 
@@ -13,21 +14,25 @@ const fill = { flex: 1 };
 export function ScoutButton({ replace }: { replace?: boolean }): ReactNode {
   const { workspace } = useWorkspace();
   const store = useScoutingStore();
-  const state = useStore(store);
-  const next = nextForm(state, useCompetition());
+  // It stays under the live match, whose taps must not redraw it.
+  const begun = useStore(store, ({ draft }) =>
+    draft?.step === "setup" ? undefined : draft?.form,
+  );
+  const hasScouted = useStore(store, ({ previous }) => previous !== undefined);
+  const next = useNextForm();
   const open = (): void =>
     replace ? router.replace("/scout") : router.push("/scout");
   const setUp = (): void => {
-    if (state.draft) void store.keep({ draft: undefined });
+    if (store.getState().draft) void store.keep({ draft: undefined });
     open();
   };
 
-  if (state.draft && state.draft.step !== "setup")
+  if (begun)
     return (
       <Button
         variant="accent"
         icon="play_arrow"
-        label={`Resume ${formTitle(state.draft.form)}`}
+        label={`Resume ${formTitle(begun)}`}
         onPress={open}
       />
     );
@@ -35,7 +40,7 @@ export function ScoutButton({ replace }: { replace?: boolean }): ReactNode {
     return (
       <Button
         variant="accent"
-        label={state.previous ? "Scout the next match" : "Scout a match"}
+        label={hasScouted ? "Scout the next match" : "Scout a match"}
         onPress={setUp}
       />
     );

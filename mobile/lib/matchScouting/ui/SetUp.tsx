@@ -9,7 +9,8 @@ import { Screen } from "../../components/Screen";
 import { Txt } from "../../components/Txt";
 import { useCompetition, useSeason } from "../../workspace/hooks";
 import { readForm, typedNumber, type EntryForm } from "../form";
-import { beginDraft, nextForm, useScoutingStore } from "../store";
+import { beginDraft, useScoutingStore } from "../store";
+import { useNextForm } from "../useNextForm";
 import { Marks } from "./Marks";
 import { MatchFields } from "./MatchFields";
 import { StartPosition } from "./StartPosition";
@@ -29,7 +30,7 @@ export function SetUp({ initial }: { initial?: EntryForm }): ReactNode {
   const [typed, setTyped] = useState<Partial<EntryForm>>(initial ?? {});
   const [tried, setTried] = useState(false);
   const form = {
-    ...nextForm(state, competition),
+    ...useNextForm(),
     ...typed,
     competitionId: competition?.id,
   };
@@ -51,6 +52,11 @@ export function SetUp({ initial }: { initial?: EntryForm }): ReactNode {
     const team = other && seat && teamAt(other, seat);
     setTyped({
       ...typed,
+      // A team goes with the match on screen, whatever entries arrive next.
+      ...(next.teamNumber && {
+        level: form.level,
+        matchNumber: form.matchNumber,
+      }),
       ...next,
       ...(team ? { teamNumber: String(team), alliance: seat.alliance } : {}),
     });

@@ -27,7 +27,6 @@ export function StartPosition({
   const [x, y] = turnPoint(value ?? [0, 0], turn);
   return (
     <>
-      {" "}
       <View
         accessible
         role="img"

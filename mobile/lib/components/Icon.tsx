@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from "react";
-import Svg, { Path } from "react-native-svg";
 import { colors } from "../colors";
+import { Glyph } from "./Glyph";
 
 /** Replaced at build time with the Material Symbols paths: see inlineIcons.babel.js. */
 declare function inlineIcons<const Name extends string>(
@@ -93,8 +93,11 @@ export const Icon = memo(function Icon({
   color?: string;
 }): ReactNode {
   return (
-    <Svg width={size} height={size} viewBox="0 -960 960 960" aria-hidden>
-      <Path d={paths[name]} fill={color} />
-    </Svg>
+    <Glyph
+      viewBox="0 -960 960 960"
+      path={paths[name]}
+      size={size}
+      color={color}
+    />
   );
 });

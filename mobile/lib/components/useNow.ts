@@ -1,11 +1,19 @@
-import { useEffect, useState } from "react";
+import { useFocusEffect } from "expo-router";
+import { useCallback, useState } from "react";
 
-/** The wall clock, read again every `everyMs`. Keep it in the smallest component that shows time. */
+/**
+ * The wall clock, read again every `everyMs` while the screen is in front.
+ * Keep it in the smallest component that shows time.
+ */
 export function useNow(everyMs: number): number {
   const [now, setNow] = useState(() => Date.now());
-  useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), everyMs);
-    return () => clearInterval(timer);
-  }, [everyMs]);
+  useFocusEffect(
+    useCallback(() => {
+      const read = (): void => setNow(Date.now());
+      read();
+      const timer = setInterval(read, everyMs);
+      return () => clearInterval(timer);
+    }, [everyMs]),
+  );
   return now;
 }

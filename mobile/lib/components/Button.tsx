@@ -26,6 +26,8 @@ type Props = {
   variant?: keyof typeof variants;
   icon?: IconName;
   disabled?: boolean;
+  /** For a form that runs the action itself, because Enter starts it too. */
+  working?: boolean;
   spoken?: string;
   maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
@@ -37,11 +39,13 @@ export function Button({
   variant = "neutral",
   icon,
   disabled,
+  working,
   spoken,
   maxFontSizeMultiplier,
   style,
 }: Props): ReactNode {
-  const { run, busy, error } = useAction();
+  const { run, error, ...own } = useAction();
+  const busy = working || own.busy;
   const { shades, ink } = variants[variant];
   const color = disabled ? colors.text.placeholder : ink;
   return (

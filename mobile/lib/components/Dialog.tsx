@@ -44,7 +44,7 @@ export function Dialog({
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
             >
-              <Txt kind="heading" role="heading">
+              <Txt kind="heading" role="heading" maxFontSizeMultiplier={1.5}>
                 {title}
               </Txt>
               {children}
@@ -61,16 +61,19 @@ type Props = {
   message?: string;
   action: string;
   cancel?: string;
+  /** "accent" for an action that deletes nothing. */
+  variant?: "danger" | "accent";
   onConfirm(): unknown;
   onClose(): void;
 };
 
-/** Asks before something destructive, and closes once `onConfirm` has succeeded. */
+/** Asks before something hard to undo, and closes once `onConfirm` has succeeded. */
 export function Confirm({
   title,
   message,
   action,
   cancel = "Cancel",
+  variant = "danger",
   onConfirm,
   onClose,
 }: Props): ReactNode {
@@ -78,7 +81,7 @@ export function Confirm({
     <Dialog title={title} onClose={onClose}>
       {message ? <Txt>{message}</Txt> : null}
       <Button
-        variant="danger"
+        variant={variant}
         label={action}
         onPress={async () => {
           await onConfirm();

@@ -74,6 +74,8 @@ const styles = StyleSheet.create({
     color: colors.text.strong,
     fontFamily: fonts.regular,
     fontSize: 16,
+    // The border shows the focus. A browser's own style of ring ignores a width.
+    outlineStyle: "solid",
     outlineWidth: 0,
   },
   tall: { minHeight: 96, textAlignVertical: "top" },

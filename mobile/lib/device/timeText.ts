@@ -5,7 +5,7 @@ import { uses24HourClock } from "./clockStyle";
 
 /** "14:05" or "2:05 PM", as the device is set. */
 export function timeOfDay(time: number): string {
-  return lightFormat(time, uses24HourClock() ? "HH:mm" : "h:mm a");
+  return lightFormat(time, uses24HourClock() ? "HH:mm" : "h:mm\u00a0a");
 }
 
 /** The time, with as much of its date as differs from that of `now`. */

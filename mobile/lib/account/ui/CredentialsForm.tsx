@@ -18,7 +18,6 @@ import { useTypedForm } from "../useTypedForm";
 const modes = {
   login: {
     title: "Sign in",
-    working: "Signing in…",
     schema: signInSchema,
     other: "Create an account",
     otherRoute: "/sign-up",
@@ -27,7 +26,6 @@ const modes = {
   },
   signup: {
     title: "Sign up",
-    working: "Signing up…",
     schema: signUpSchema,
     other: "I have an account",
     otherRoute: "/sign-in",
@@ -48,8 +46,7 @@ export function CredentialsForm({
 }: {
   mode: keyof typeof modes;
 }): ReactNode {
-  const { title, working, schema, other, otherRoute, password, hint } =
-    modes[mode];
+  const { title, schema, other, otherRoute, password, hint } = modes[mode];
   const { form, bind, setErrors } = useTypedForm({
     email: "",
     password: "",
@@ -132,12 +129,7 @@ export function CredentialsForm({
         />
       )}
       <ErrorText>{error}</ErrorText>
-      <Button
-        variant="accent"
-        label={busy ? working : title}
-        disabled={busy}
-        onPress={submit}
-      />
+      <Button variant="accent" label={title} working={busy} onPress={submit} />
       <Button variant="plain" label={other} onPress={switchForm} />
     </Screen>
   );

@@ -49,6 +49,7 @@ function LooseEntries({
           title={`Move ${what}?`}
           message={`They will count as matches of ${into.name}, for the whole team.`}
           action="Move"
+          variant="accent"
           onConfirm={async () => {
             for (const { id } of entries)
               await engine.patch("match-scouts", id, {

@@ -15,7 +15,7 @@ type Props = {
 
 export function SavePlan({ name, onName, onSave, onClose }: Props): ReactNode {
   const [tried, setTried] = useState(false);
-  const { run, error } = useAction();
+  const { run, busy, error } = useAction();
   const parsed = recordSchemas.plans.shape.name.safeParse(name.trim());
   function save(): void {
     setTried(true);
@@ -33,7 +33,12 @@ export function SavePlan({ name, onName, onSave, onClose }: Props): ReactNode {
         onSubmitEditing={save}
       />
       <ErrorText>{error}</ErrorText>
-      <Button variant="accent" label="Save plan" onPress={save} />
+      <Button
+        variant="accent"
+        label="Save plan"
+        working={busy}
+        onPress={save}
+      />
       <Button label="Keep drawing" onPress={onClose} />
     </Dialog>
   );

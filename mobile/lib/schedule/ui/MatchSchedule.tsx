@@ -41,7 +41,7 @@ const MatchRow = memo(function MatchRow({
         title={joined([
           matchLabel(match),
           allianceNames[match.alliance],
-          past && "Played",
+          past && "Past",
         ])}
         detail={[...timesOf(match, now), ...teamsOf(match)].join("\n")}
         dim={past}

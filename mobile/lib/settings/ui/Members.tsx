@@ -85,6 +85,7 @@ export function Members(): ReactNode {
           title={`Make ${nameOf(promoting)} captain?`}
           message="You stay a member. Only the captain can remove members, change the season or delete the workspace."
           action="Make captain"
+          variant="accent"
           onConfirm={async () =>
             rememberWorkspace(
               await patchWorkspace(workspace.id, { ownerId: promoting.userId }),

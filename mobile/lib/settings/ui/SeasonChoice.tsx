@@ -35,6 +35,7 @@ export function SeasonChoice(): ReactNode {
           title={`Switch to ${asked.name}?`}
           message="This changes the game for the whole team. Saved records keep their own season."
           action="Switch season"
+          variant="accent"
           onConfirm={async () =>
             rememberWorkspace(
               await patchWorkspace(workspace.id, { seasonId: asked.id }),

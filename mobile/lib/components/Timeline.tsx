@@ -6,6 +6,7 @@ import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { colors, radius } from "../colors";
+import { counted } from "./counted";
 import { Txt } from "./Txt";
 
 /** Room at each end, in percent, so that a mark at the buzzer is drawn whole. */
@@ -63,7 +64,7 @@ export function Timeline({
       <View
         accessible
         role="img"
-        aria-label={`Timeline of ${events.length} ${events.length === 1 ? "event" : "events"}`}
+        aria-label={`Timeline of ${counted(events.length, "event")}`}
       >
         <Svg
           width="100%"

@@ -10,6 +10,7 @@ import {
 } from "@toolbox/rules/stats";
 import { useMemo } from "react";
 import { create } from "zustand";
+import { counted } from "../components/counted";
 import {
   useCompetition,
   useRecords,
@@ -76,6 +77,7 @@ export function teamTitle({ teamNumber, pit }: RankedTeam): string {
 }
 
 export function restsOn(summary: Summary | undefined): string {
-  if (!summary) return "No matches yet";
-  return summary.matches === 1 ? "1 match" : `${summary.matches} matches`;
+  return summary
+    ? counted(summary.matches, "match", "matches")
+    : "No matches yet";
 }

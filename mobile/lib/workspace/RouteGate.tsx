@@ -1,19 +1,10 @@
 import { useState, type ReactNode } from "react";
-import { ActivityIndicator } from "react-native";
-import { colors } from "../colors";
+import { Loading } from "../components/Loading";
 import { SessionContext, useSyncState } from "./hooks";
 import { useSession } from "./session";
 
 function AfterLoading({ children }: { children: ReactNode }): ReactNode {
-  return useSyncState((state) => state.loaded) ? (
-    children
-  ) : (
-    <ActivityIndicator
-      aria-label="Loading"
-      color={colors.accent.rest}
-      style={{ flex: 1 }}
-    />
-  );
+  return useSyncState((state) => state.loaded) ? children : <Loading />;
 }
 
 /** These need no stored entry or sheet to begin, so a match resumes as fast whatever the phone holds. */

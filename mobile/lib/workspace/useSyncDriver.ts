@@ -3,8 +3,15 @@ import { useEffect } from "react";
 import { AppState } from "react-native";
 import { create } from "zustand";
 import type { Engine } from "../sync/types";
+import { useSyncState } from "./hooks";
 
 export const useConnected = create<boolean>(() => true);
+
+/** The phone has a connection, and the server answered the last call. */
+export function useOnline(): boolean {
+  const reachable = useSyncState((state) => state.reachable);
+  return useConnected() && reachable;
+}
 
 /** Runs the engine while the app is in front and the phone has a connection. */
 export function useSyncDriver(engine: Engine | undefined): void {

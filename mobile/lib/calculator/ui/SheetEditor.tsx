@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from "react";
-import { ActivityIndicator } from "react-native";
-import { colors } from "../../colors";
+import { Loading } from "../../components/Loading";
 import { Screen } from "../../components/Screen";
 import type { SheetDraft } from "../sheetDraft";
 import { useSheet } from "../useSheetDraft";
@@ -28,12 +27,7 @@ export function SheetEditor({
 }: Props): ReactNode {
   const [dialog, setDialog] = useState<"breakdown" | "save">();
   const close = (): void => setDialog(undefined);
-  if (!useSheet(draft, ({ loaded }) => loaded))
-    return (
-      <Screen title={title}>
-        <ActivityIndicator aria-label="Loading" color={colors.accent.rest} />
-      </Screen>
-    );
+  if (!useSheet(draft, ({ loaded }) => loaded)) return <Loading />;
   return (
     <Screen
       title={title}

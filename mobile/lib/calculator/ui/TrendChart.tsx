@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, radius } from "../../colors";
 import { Card } from "../../components/Card";
+import { counted } from "../../components/counted";
 import { Txt } from "../../components/Txt";
 
 const shownRuns = 30;
@@ -44,8 +45,8 @@ export function TrendChart({
       </View>
       <Txt>
         {latest.length < scores.length ? `Latest ${latest.length} of ` : ""}
-        {scores.length} {scores.length === 1 ? "run" : "runs"}, oldest first,
-        without foul points. The line is the average.
+        {counted(scores.length, "run")}, oldest first, without foul points. The
+        line is the average.
       </Txt>
     </Card>
   );

@@ -4,9 +4,8 @@ import { Button } from "../../components/Button";
 import { Empty } from "../../components/Card";
 import { ListScreen } from "../../components/Screen";
 import { ErrorText, Txt } from "../../components/Txt";
-import { useSyncState } from "../../workspace/hooks";
 import { useRefresh } from "../../workspace/useRefresh";
-import { useConnected } from "../../workspace/useSyncDriver";
+import { useOnline } from "../../workspace/useSyncDriver";
 import { checkUpdates, outcomeOf, shelfOf, useLibrary } from "../library";
 import { DocumentRow } from "./DocumentRow";
 
@@ -14,8 +13,7 @@ export function DocumentLibrary(): ReactNode {
   const library = useLibrary();
   const navigation = useNavigation();
   const { refresh, busy, error } = useRefresh(checkUpdates);
-  const reachable = useSyncState((state) => state.reachable);
-  const online = useConnected() && reachable;
+  const online = useOnline();
   const open = (id: string): void => {
     // A download may end after the reader has moved on.
     if (navigation.isFocused()) router.push(`/documents/${id}`);

@@ -5,7 +5,7 @@ import { colors, radius } from "../../colors";
 import { Touchable } from "../../components/Touchable";
 import { Txt } from "../../components/Txt";
 import { useSyncState } from "../../workspace/hooks";
-import { useConnected } from "../../workspace/useSyncDriver";
+import { useOnline } from "../../workspace/useSyncDriver";
 
 export function StatusPill(): ReactNode {
   const pending = useSyncState((state) => state.queue.length);
@@ -16,8 +16,7 @@ export function StatusPill(): ReactNode {
         ? "Needs attention"
         : undefined,
   );
-  const reachable = useSyncState((state) => state.reachable);
-  const online = useConnected() && reachable;
+  const online = useOnline();
   const dot = trouble
     ? colors.text.error
     : online && pending === 0
@@ -34,7 +33,7 @@ export function StatusPill(): ReactNode {
         kind="label"
         maxFontSizeMultiplier={1.5}
         style={styles.words}
-      >{`${trouble ?? (online ? "Online" : "Offline")} · ${pending} pending`}</Txt>
+      >{`${trouble ?? (online ? "Online" : "Offline")} · ${pending}\u00a0pending`}</Txt>
     </Touchable>
   );
 }

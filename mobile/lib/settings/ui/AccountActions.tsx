@@ -3,6 +3,7 @@ import { deleteAccount } from "../../api/auth";
 import { deleteWorkspace, removeMember } from "../../api/workspaces";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
+import { counted } from "../../components/counted";
 import { Confirm } from "../../components/Dialog";
 import { Txt } from "../../components/Txt";
 import { eraseUser, eraseWorkspace } from "../../workspace/endedAccess";
@@ -18,7 +19,7 @@ export function AccountActions(): ReactNode {
   const pending = useSyncState((state) => state.queue.length);
   const ended = useSyncState((state) => state.ended);
   const [asked, setAsked] = useState<Question>();
-  const unsent = `${pending} ${pending === 1 ? "change has" : "changes have"} not been sent.`;
+  const unsent = `${counted(pending, "change has", "changes have")} not been sent.`;
   const warning = pending > 0 ? ` ${unsent}` : "";
 
   /** Sends what it can first, since nothing can be sent afterwards. */

@@ -3,10 +3,11 @@ import type { ReactNode } from "react";
 import { createWorkspace } from "../../api/workspaces";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
+import { counted } from "../../components/counted";
 import { Txt } from "../../components/Txt";
 import { useSyncState, useWorkspace } from "../../workspace/hooks";
 import { closeWorkspace } from "../../workspace/session";
-import { useConnected } from "../../workspace/useSyncDriver";
+import { useOnline } from "../../workspace/useSyncDriver";
 
 const removed = "The team's records were removed from this phone.";
 const endings = {
@@ -45,9 +46,8 @@ export function Summary(): ReactNode {
   const { engine } = useWorkspace();
   const pending = useSyncState((state) => state.queue.length);
   const ended = useSyncState((state) => state.ended);
-  const reachable = useSyncState((state) => state.reachable);
-  const online = useConnected() && reachable;
-  const saved = `${pending} ${pending === 1 ? "change is" : "changes are"} saved on this phone`;
+  const online = useOnline();
+  const saved = `${counted(pending, "change is", "changes are")} saved on this phone`;
   const [title, detail] = ended
     ? endings[ended]
     : pending > 0

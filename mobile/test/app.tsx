@@ -30,7 +30,13 @@ export async function type(label, text) {
 export const open = (route) =>
   act(async () => require("expo-router").router.push(route));
 
-/** Starts at Home and opens `route`. `overrides` replaces or adds route files. */
+/** Draws the app from Home. `overrides` replaces or adds route files. */
+export async function mount(overrides = {}) {
+  renderRouter({ appDir: join(__dirname, "../app"), overrides });
+  await screen.findByRole("button", { name: "Settings" }, slowly);
+}
+
+/** Starts at Home and opens `route`. */
 export async function launch(route?, overrides = {}) {
   axios.defaults.adapter = () => Promise.reject(new Error("No signal"));
   const user = { id: v4(), displayName: "Scout" };
@@ -45,8 +51,7 @@ export async function launch(route?, overrides = {}) {
   await acceptSignIn({ token: "token", user });
   await useAccount.keep({ workspaces: [workspace], workspaceId: workspace.id });
   useSession.setState({ started: false, open: undefined });
-  renderRouter({ appDir: join(__dirname, "../app"), overrides });
-  await screen.findByRole("button", { name: "Settings" }, slowly);
+  await mount(overrides);
   if (route) await open(route);
 }
 

@@ -1,6 +1,5 @@
-import { launch, open, press, slowly, stored, type } from "./app";
+import { launch, mount, open, press, slowly, stored, type } from "./app";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { locks } from "../../node_modules/expo-keep-awake/src/ExpoKeepAwake";
 import { act, fireEvent, render, screen } from "expo-router/testing-library";
 import {
   DeviceEventEmitter,
@@ -17,6 +16,7 @@ import { Screen } from "../lib/components/Screen";
 import { FormScroll } from "../lib/device/keyboard";
 import { holdReminders } from "../lib/device/reminders";
 import { disk } from "../lib/storage/disk";
+import { display } from "./keepAwake";
 import { phone } from "./notifications";
 
 const onIos = Platform.OS === "ios" ? test : test.skip;
@@ -38,13 +38,13 @@ const tapZone = (label) =>
 test("a live match holds the screen, awake, until it is reviewed and saved", async () => {
   await startMatch();
   await tapZone("Made 3");
-  expect(locks.size).toBe(1);
+  expect(display.window.keptOn).toBe(true);
   if (Platform.OS === "ios") {
     expect(topScreen().gestureEnabled).toBe(false);
     await press("button", "End or restart");
   } else await pressBack();
   await press("button", "End and review");
-  expect(locks.size).toBe(0);
+  expect(display.window.keptOn).toBe(false);
   if (Platform.OS === "ios") expect(topScreen().gestureEnabled).toBe(true);
 
   await press("button", "Save");
@@ -52,6 +52,18 @@ test("a live match holds the screen, awake, until it is reviewed and saved", asy
   expect(stored("match-scouts")).toMatchObject([
     { teamNumber: 1234, events: [{ key: "hit", count: 3 }] },
   ]);
+});
+
+test("a match goes on, awake, after Android has rebuilt the app's window", async () => {
+  await startMatch();
+  await tapZone("Made 3");
+  display.window = undefined;
+  await act(async () => screen.unmount());
+  display.window = { keptOn: false };
+  await mount();
+  await open("/scout");
+  await screen.findByText(/1 in all/);
+  expect(display.window.keptOn).toBe(true);
 });
 
 test("leaving a form with typed text asks first", async () => {

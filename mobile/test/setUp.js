@@ -38,13 +38,8 @@ jest.mock("expo-camera", () => ({
   Camera: { requestCameraPermissionsAsync: async () => ({ granted: true }) },
   CameraView: "CameraView",
 }));
-jest.mock("../../node_modules/expo-keep-awake/src/ExpoKeepAwake", () => {
-  const locks = new Set();
-  return {
-    locks,
-    activate: async (tag) => void locks.add(tag),
-    deactivate: async (tag) => void locks.delete(tag),
-  };
-});
+jest.mock("../../node_modules/expo-keep-awake/src/ExpoKeepAwake", () =>
+  require("./keepAwake"),
+);
 jest.mock("react-native-pdf", () => "Pdf");
 jest.mock("react-native-webview", () => ({ WebView: "WebView" }));

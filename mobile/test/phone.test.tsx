@@ -1,5 +1,6 @@
 import { launch, mount, open, press, slowly, stored, type } from "./app";
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { File, Paths } from "expo-file-system";
 import { act, fireEvent, render, screen } from "expo-router/testing-library";
 import {
   DeviceEventEmitter,
@@ -14,6 +15,8 @@ import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 import { Dialog } from "../lib/components/Dialog";
 import { Screen } from "../lib/components/Screen";
 import { FormScroll } from "../lib/device/keyboard";
+import { downloadPhoto } from "../lib/device/photoDownload";
+import { localPhotoUri } from "../lib/device/photoStore";
 import { holdReminders } from "../lib/device/reminders";
 import { disk } from "../lib/storage/disk";
 import { display } from "./keepAwake";
@@ -195,4 +198,23 @@ test("many records are read back whole, in short lists", async () => {
   expect(AsyncStorage.multiGet.mock.calls.map(([keys]) => keys.length)).toEqual(
     [200, 200, 50],
   );
+});
+
+test("a photo is kept only once it has arrived whole, and leaves nothing in the cache", async () => {
+  const download = jest
+    .spyOn(File, "downloadFileAsync")
+    .mockImplementationOnce(async (_url, file) => {
+      file.write("JP");
+      throw new Error("The connection was lost.");
+    })
+    .mockImplementationOnce(async (_url, file) => {
+      file.write("JPEG");
+      return file;
+    });
+  await expect(downloadPhoto("robot")).rejects.toThrow("lost");
+  expect(await localPhotoUri("robot")).toBeUndefined();
+  await downloadPhoto("robot");
+  expect(await new File(await localPhotoUri("robot")).text()).toBe("JPEG");
+  expect(new File(Paths.cache, "photo-robot").exists).toBe(false);
+  download.mockRestore();
 });

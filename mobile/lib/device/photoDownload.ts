@@ -10,5 +10,4 @@ export async function downloadPhoto(id: string): Promise<void> {
     { headers: authHeaders(), idempotent: true },
   );
   await keepPhoto(id, file.uri);
-  file.delete();
 }

@@ -4,9 +4,9 @@ import { File, Paths } from "expo-file-system";
 const fileOf = (id: string): File =>
   new File(Paths.document, `photo-${id}.jpg`);
 
-/** Copies a picked photo out of the cache, to keep until and after it is uploaded. */
+/** Moves a photo out of the cache, to keep. A copy could be cut short, and pass for the photo from then on. */
 export async function keepPhoto(id: string, uri: string): Promise<void> {
-  await new File(uri).copy(fileOf(id));
+  await new File(uri).move(fileOf(id));
 }
 
 export async function localPhotoUri(id: string): Promise<string | undefined> {

@@ -106,7 +106,8 @@ export function Reader({ title, uri, pages, onError }: Props): ReactNode {
         )
       }
     >
-      <View style={styles.fill} aria-hidden={searching}>
+      {/* Hiding a collapsable view detaches the PDF, and Android then undoes the jump to a result. */}
+      <View collapsable={false} style={styles.fill} aria-hidden={searching}>
         <PdfView
           uri={uri}
           jump={jump}

@@ -55,8 +55,9 @@ const listing = (version) => ({
   url: "/documents/manual/file",
   sizeBytes: 4,
 });
+const network = (axios.defaults.adapter = jest.fn());
 const serve = (version) =>
-  jest.spyOn(axios, "request").mockImplementation(async ({ url }) => ({
+  network.mockImplementation(async ({ url }) => ({
     status: 200,
     data:
       url === "/documents"
@@ -118,7 +119,7 @@ test.each([
   "check 4: %s, a document that was not downloaded needs a connection",
   async (_, connected) => {
     useConnected.setState(connected, true);
-    axios.request.mockRejectedValue(new Error("No signal"));
+    network.mockRejectedValue(new Error("No signal"));
     render(<Row />);
     await act(async () => fireEvent.press(screen.getByText("Manual")));
     expect(screen.getByText("Needs a connection")).toBeTruthy();

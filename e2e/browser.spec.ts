@@ -51,7 +51,7 @@ test("a live match keeps the screen awake, and outlasts a screen that fails to l
   await press("Reload the app");
   await press(/^Back$/);
   await press(/^Resume/);
-  await expect(page.getByText("1 in all")).toBeVisible();
+  await expect(page.getByText("1 event")).toBeVisible();
   await page.goBack();
   await press("End and review");
 });

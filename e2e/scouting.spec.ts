@@ -106,11 +106,11 @@ test("field case 1: a restart in the match and another in the review lose nothin
       await new Promise((next) => setTimeout(next, 10));
     }
   });
-  await expect(page.getByText(/200 in all/)).toBeVisible();
+  await expect(page.getByText(/200 events/)).toBeVisible();
   await captain.open("/");
   await at(80);
   await tap(page, /^Resume/);
-  await expect(page.getByText(/200 in all/)).toBeVisible();
+  await expect(page.getByText(/200 events/)).toBeVisible();
   await expect(page.getByText("Tele-op · 1:18")).toBeVisible();
   await endEarly(page);
   await page.getByLabel("Comments").fill("Fast");
@@ -133,7 +133,7 @@ test("two fingers record two events, a key press one, and undo takes one back", 
   await button(page, "Made 2").press("Enter");
   await expect(page.getByText("Made · 5")).toBeVisible();
   await tap(page, "Undo");
-  await expect(page.getByText(/ 3 in all/)).toBeVisible();
+  await expect(page.getByText(/ 3 events/)).toBeVisible();
 });
 
 test("a zone lights up while it is held", async ({ captain }) => {
@@ -164,7 +164,7 @@ test("a full disk is reported, and the taps are stored once there is room", asyn
   await expect(page.getByRole("alert")).toHaveText(/can't store taps/);
   await page.evaluate(() => (window.diskFull = false));
   await tap(page, "Made 2");
-  await expect(page.getByText(/2 in all/)).toBeVisible();
+  await expect(page.getByText(/2 events/)).toBeVisible();
   await page.reload();
   await expect(page.getByText("Made · 5")).toBeVisible();
 });

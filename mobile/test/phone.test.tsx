@@ -65,7 +65,7 @@ test("a match goes on, awake, after Android has rebuilt the app's window", async
   display.window = { keptOn: false };
   await mount();
   await open("/scout");
-  await screen.findByText(/1 in all/);
+  await screen.findByText(/1 event/);
   expect(display.window.keptOn).toBe(true);
 });
 
@@ -104,7 +104,7 @@ test("a screen that crashes shows a way back, and the match in progress is still
   await open("/timer");
   await screen.findByText(/What you saved is safe. Out of order./);
   await press("button", "Go back");
-  await screen.findByText(/1 in all/);
+  await screen.findByText(/1 event/);
   logged.mockRestore();
 });
 

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { colors, space } from "../../colors";
 import { Button } from "../../components/Button";
+import { counted } from "../../components/counted";
 import { Timeline } from "../../components/Timeline";
 import { Txt } from "../../components/Txt";
 import type { LiveRun } from "../liveRun";
@@ -30,7 +31,7 @@ function Progress({ live: { season, moment } }: { live: LiveRun }): ReactNode {
       />
       <Txt kind="badge" numberOfLines={1} maxFontSizeMultiplier={1.1}>
         {last
-          ? `${eventLabel(season, last)} at ${last.t.toFixed(1)} s · ${events.length} in all`
+          ? `${eventLabel(season, last)} at ${last.t.toFixed(1)} s · ${counted(events.length, "event")}`
           : "Tap what the robot does"}
       </Txt>
     </>

@@ -17,20 +17,23 @@ type Draft<Name extends CollectionName, Value> = {
   seen: Records[Name] | null;
   value: Value;
 };
-type Drafts<Name extends CollectionName, Value> = KeptStore<{
-  drafts: Partial<Record<string, Draft<Name, Value>>>;
+type DraftStore<Name extends CollectionName, Value> = KeptStore<{
+  draft?: Draft<Name, Value>;
 }>;
 
-/** A collection's unsaved changes on this phone, by record id or `NEW`. */
-export function useDrafts<Name extends CollectionName, Value>(
+/**
+ * The unsaved changes on this phone to one record, or to a `NEW` one.
+ * Each is stored apart, since two large plans together are more than Android can read back.
+ */
+export function useDraft<Name extends CollectionName, Value>(
   name: Name,
-): Drafts<Name, Value> {
-  return localStore(useWorkspace(), `drafts/${name}`, { drafts: {} });
+  key: string,
+): DraftStore<Name, Value> {
+  return localStore(useWorkspace(), `drafts/${name}/${key}`, {});
 }
 
 type Opened<Name extends CollectionName, Value> = Draft<Name, Value> & {
-  name: Name;
-  key: string;
+  store: DraftStore<Name, Value>;
   /** `value` holds changes that were never saved. */
   restored: boolean;
 };
@@ -42,17 +45,16 @@ export function useOpened<Name extends CollectionName, Value>(
   first: () => Value,
   key = record?.id ?? NEW,
 ): Opened<Name, Value> {
-  const store = useDrafts<Name, Value>(name);
+  const store = useDraft<Name, Value>(name, key);
   const [opened] = useState(() => {
-    const kept = store.getState().drafts[key];
+    const kept = store.getState().draft;
     return kept
-      ? { ...kept, name, key, restored: true }
+      ? { ...kept, store, restored: true }
       : {
           id: record?.id ?? v4(),
           seen: record ?? null,
           value: first(),
-          name,
-          key,
+          store,
           restored: false,
         };
   });
@@ -60,15 +62,11 @@ export function useOpened<Name extends CollectionName, Value>(
 }
 
 function put<Name extends CollectionName, Value>(
-  store: Drafts<Name, Value>,
-  { id, seen, key }: Opened<Name, Value>,
+  { id, seen, store }: Opened<Name, Value>,
   value?: Value,
 ): void {
-  const { [key]: before, ...others } = store.getState().drafts;
-  if (value || before)
-    void store.keep({
-      drafts: value ? { ...others, [key]: { id, seen, value } } : others,
-    });
+  if (value || store.getState().draft)
+    void store.keep({ draft: value ? { id, seen, value } : undefined });
 }
 
 /** Keeps `value` on this phone until it is saved or discarded, and asks before the editor is left. */
@@ -76,13 +74,12 @@ export function useUnsaved<Name extends CollectionName, Value>(
   opened: Opened<Name, Value>,
   value: Value,
 ): ReturnType<typeof useLeaveGuard> & { problem: string | undefined } {
-  const store = useDrafts<Name, Value>(opened.name);
   const dirty = opened.restored || !shallow(value, opened.value);
   useEffect(
-    () => put(store, opened, dirty ? value : undefined),
-    [store, opened, dirty, value],
+    () => put(opened, dirty ? value : undefined),
+    [opened, dirty, value],
   );
-  const forget = (): void => put(store, opened);
+  const forget = (): void => put(opened);
   const { question, leave } = useLeaveGuard(dirty, forget);
   return {
     question,
@@ -90,7 +87,7 @@ export function useUnsaved<Name extends CollectionName, Value>(
       forget();
       leave();
     },
-    problem: useStore(store, ({ writeFailed }) => writeFailed)
+    problem: useStore(opened.store, ({ writeFailed }) => writeFailed)
       ? "Changes can’t be stored, so closing the app loses them. Free some space."
       : undefined,
   };
@@ -109,7 +106,7 @@ export function Editable<Name extends CollectionName>({
   children(record: Records[Name] | undefined): ReactNode;
 }): ReactNode {
   const record = useRecord(name, id);
-  const loaded = useStore(useDrafts(name), (state) => state.loaded);
+  const loaded = useStore(useDraft(name, id), (state) => state.loaded);
   // One that is deleted while it is open stays open, so that no edit is lost.
   const [gone] = useState(record?.deleted);
   if (id !== NEW && (!record || gone)) return <NotFound what={what} />;

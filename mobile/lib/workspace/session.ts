@@ -34,7 +34,8 @@ export const useSession = create<{
 export async function startSession(): Promise<void> {
   try {
     const [token] = await Promise.all([
-      readToken(),
+      // A keystore that fails must not lock the app at a venue. Its first call will ask to sign in.
+      readToken().catch(() => "unreadable"),
       useAccount.ready,
       useServerSeasons.ready,
       usePreferences.ready,

@@ -1,51 +1,63 @@
+import type { StrategyPlan } from "@toolbox/rules/records";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
-import { useShallow } from "zustand/shallow";
 import { Button } from "../../components/Button";
 import { Empty, ListRow } from "../../components/Card";
 import { ListScreen } from "../../components/Screen";
 import { useNow } from "../../components/useNow";
 import { dayAndTime } from "../../device/timeText";
-import { NEW, useDrafts } from "../../workspace/editing";
+import { NEW, useDraft } from "../../workspace/editing";
 import { useRecords, useSyncState } from "../../workspace/hooks";
+
+function useDrafted(id: string): boolean {
+  return useStore(useDraft("plans", id), ({ draft }) => draft !== undefined);
+}
+
+function PlanRow({
+  plan,
+  now,
+}: {
+  plan: StrategyPlan;
+  now: number;
+}): ReactNode {
+  const drafted = useDrafted(plan.id);
+  const unsent = useSyncState((state) => state.unsent.has(plan.id));
+  return (
+    <ListRow
+      title={plan.name}
+      detail={
+        drafted
+          ? "Has unsaved changes on this phone"
+          : `Saved ${dayAndTime(Date.parse(plan.updatedAt), now)}`
+      }
+      unsent={unsent}
+      onPress={() => router.push(`/plans/${plan.id}`)}
+    />
+  );
+}
 
 export function PlanList(): ReactNode {
   const plans = [...useRecords("plans")].sort(
     (a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt),
   );
-  const drafted = useStore(
-    useDrafts("plans"),
-    useShallow(({ drafts }) => Object.keys(drafts)),
-  );
+  const drafted = useDrafted(NEW);
   const now = useNow(60_000);
-  const unsent = useSyncState((state) => state.unsent);
   return (
     <ListScreen
       title="Draw pad"
       footer={
         <Button
           variant="accent"
-          icon={drafted.includes(NEW) ? "draw" : "add"}
-          label={drafted.includes(NEW) ? "Continue unsaved plan" : "New plan"}
+          icon={drafted ? "draw" : "add"}
+          label={drafted ? "Continue unsaved plan" : "New plan"}
           onPress={() => router.push("/plans/new")}
         />
       }
       list={{
         data: plans,
         keyExtractor: ({ id }) => id,
-        renderItem: ({ item }) => (
-          <ListRow
-            title={item.name}
-            detail={
-              drafted.includes(item.id)
-                ? "Has unsaved changes on this phone"
-                : `Saved ${dayAndTime(Date.parse(item.updatedAt), now)}`
-            }
-            unsent={unsent.has(item.id)}
-            onPress={() => router.push(`/plans/${item.id}`)}
-          />
-        ),
+        renderItem: ({ item }) => <PlanRow plan={item} now={now} />,
         ListEmptyComponent: (
           <Empty
             icon="draw"

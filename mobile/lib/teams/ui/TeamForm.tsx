@@ -8,7 +8,7 @@ import { Confirm } from "../../components/Dialog";
 import { Field } from "../../components/Field";
 import { Screen } from "../../components/Screen";
 import { ErrorText, Txt } from "../../components/Txt";
-import { NEW, useDrafts, useOpened, useUnsaved } from "../../workspace/editing";
+import { NEW, useDraft, useOpened, useUnsaved } from "../../workspace/editing";
 import { useSeason, useWorkspace } from "../../workspace/hooks";
 import {
   addTyped,
@@ -28,12 +28,17 @@ type Typed = { number: string; draft: PitDraft; found?: TeamScout };
 type Props = { teamNumber?: number };
 
 /** A team's pit record. Without `teamNumber` it adds a team. */
-export function TeamForm(props: Props): ReactNode {
-  const loaded = useStore(useDrafts("team-scouts"), (state) => state.loaded);
-  return loaded && <OpenForm {...props} />;
+export function TeamForm({ teamNumber }: Props): ReactNode {
+  const { workspace } = useWorkspace();
+  const id = teamNumber ? teamScoutId(workspace.id, teamNumber) : NEW;
+  const loaded = useStore(useDraft("team-scouts", id), (state) => state.loaded);
+  return loaded && <OpenForm teamNumber={teamNumber} draftKey={id} />;
 }
 
-function OpenForm({ teamNumber }: Props): ReactNode {
+function OpenForm({
+  teamNumber,
+  draftKey,
+}: Props & { draftKey: string }): ReactNode {
   const { engine, workspace } = useWorkspace();
   const season = useSeason();
   const pits = usePitRecords();
@@ -43,7 +48,7 @@ function OpenForm({ teamNumber }: Props): ReactNode {
     "team-scouts",
     record,
     (): Typed => ({ number: String(teamNumber ?? ""), draft: draftOf(record) }),
-    teamNumber ? teamScoutId(workspace.id, teamNumber) : NEW,
+    draftKey,
   );
   const [typed, setTyped] = useState(opened.value);
   const { number, draft, found } = typed;

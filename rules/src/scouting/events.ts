@@ -23,12 +23,18 @@ export function withinLimits(
   season: Season,
   events: readonly MatchEvent[],
 ): MatchEvent[] {
-  const limitOf = new Map(recordables(season).map((a) => [a.key, a.limit]));
+  const actions = new Map(recordables(season).map((a) => [a.key, a]));
+  const replaced = replacedEvents(season, events);
   const used = new Map<string, number>();
-  return events.filter(({ key, period, count }) => {
-    const limit = limitOf.get(key);
-    if (!limit) return true;
-    const scope = limit.per === "match" ? key : `${key}/${halfOf(period)}`;
+  return events.filter((event) => {
+    const { key, period, count } = event;
+    const action = actions.get(key);
+    if (!action?.limit || replaced.has(event)) return true;
+    const { limit, countsAs } = action;
+    const half = halfOf(period);
+    // A slip in a half where the action scores nothing must not use up the real tap.
+    const apart = limit.per === "period" || (countsAs && !countsAs[half]);
+    const scope = apart ? `${key}/${half}` : key;
     const total = (used.get(scope) ?? 0) + count;
     if (total > limit.times) return false;
     used.set(scope, total);
@@ -57,8 +63,10 @@ export function refusalOf(
   if (events.length >= limits.eventsPerEntry)
     return `An entry holds at most ${limits.eventsPerEntry} events.`;
   if (!action.limit) return undefined;
-  const alike = [...events.filter(({ key }) => key === event.key), event];
-  return withinLimits(season, alike).at(-1) === event
+  const rivals = action.countsAs?.option
+    ? events
+    : events.filter(({ key }) => key === event.key);
+  return withinLimits(season, [...rivals, event]).at(-1) === event
     ? undefined
     : limitSentence(action);
 }
@@ -104,7 +112,10 @@ export function runningCounts(
 ): Map<string, number> {
   const choices = recordables(season).filter(({ options }) => options);
   const counts = new Map<string, number>();
-  for (const { key, count } of events) {
+  const replaced = replacedEvents(season, events);
+  for (const event of events) {
+    if (replaced.has(event)) continue;
+    const { key, count } = event;
     const replaces = choices.some((choice) => choice.key === key);
     counts.set(key, count + (replaces ? 0 : (counts.get(key) ?? 0)));
   }

@@ -2,6 +2,7 @@ import { halfOf, periodStarts, type Half } from "../clock";
 import type { MatchEvent } from "../records";
 import { tally } from "../scoring";
 import { countsFromEvents } from "../scouting/estimate";
+import { replacedEvents } from "../scouting/replaced";
 import type { Season } from "../season";
 import { indexOf } from "../season/byKey";
 
@@ -90,7 +91,9 @@ function workOut(season: Season, entry: Observed): EntryStats {
   const atFaceValue: MatchEvent[] = [];
   const attempts: MatchEvent[] = [];
   const launched = { made: 0, missed: 0 };
+  const replaced = replacedEvents(season, events);
   for (const event of events) {
+    if (replaced.has(event)) continue;
     const half = halfOf(event.period);
     countsIn[half][event.key] = (countsIn[half][event.key] ?? 0) + event.count;
     const action = actions.get(event.key);

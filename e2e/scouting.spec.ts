@@ -193,3 +193,30 @@ test("each step of scouting is usable on a small phone with 200% text", async ({
     if (name !== "Done") await expectUsable(page, `after ${name}`);
   }
 });
+
+test("a phone clock that is set back in a match moves neither the match nor its events", async ({
+  captain,
+  page,
+}) => {
+  const at = await holdClock(page);
+  await start(page, "1", "1234");
+  await at(60);
+  await tap(page, /^Stopped/);
+  await at(60 - 3600);
+  await tap(page, /^Tip/);
+  await at(70 - 3600);
+  await page.reload();
+  await tap(page, /^Moving again/);
+  await endEarly(page);
+  await save(page);
+  expect(await captain.list("match-scouts")).toMatchObject([
+    {
+      endedAt: 70,
+      events: [
+        { key: "stopped", t: 60 },
+        { key: "tip", t: 60, period: "teleop" },
+        { key: "resumed", t: 70 },
+      ],
+    },
+  ]);
+});

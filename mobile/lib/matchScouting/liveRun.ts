@@ -4,6 +4,7 @@ import {
   finishRun,
   runEvents,
   runningCounts,
+  setRunBack,
   tapRefusal,
   unstartedRun,
   type Run,
@@ -45,12 +46,25 @@ export function openLiveRun(store: ScoutingStore, season: Season): LiveRun {
   }
   const moment = createStore(() => read());
 
+  const resumed = moment.getState().run;
+  let latest = resumed.taps.at(-1)?.at ?? resumed.startedAt ?? 0;
+  /** A clock that was set back takes the run with it. One set forward can't be told from sleep. */
+  function readClock(): number {
+    const now = Date.now();
+    const back = latest - now;
+    latest = now;
+    if (back > 0)
+      changeDraft(store, ({ run }) => ({ run: setRunBack(run, back) }));
+    return now;
+  }
+
   return {
     season,
     moment,
     follow() {
       let timer: ReturnType<typeof setTimeout> | undefined;
       function update(): void {
+        readClock();
         clearTimeout(timer);
         moment.setState(read, true);
         const { run, now } = moment.getState();
@@ -68,19 +82,22 @@ export function openLiveRun(store: ScoutingStore, season: Season): LiveRun {
         clearTimeout(timer);
       };
     },
-    step: (step) =>
+    step(step) {
+      const now = readClock();
       changeDraft(store, ({ run: before }) => {
-        const now = Date.now();
         const run = advanceRun(season, before, step, now);
         if (run !== before) haptic(step.type === "undo" ? "light" : "medium");
         else if (step.type === "tap")
           moment.setState({ refusal: tapRefusal(season, run, step, now) });
         return { run };
-      }),
-    end: () =>
+      });
+    },
+    end() {
+      const now = readClock();
       changeDraft(store, ({ run, form }) => ({
         step: "review",
-        form: { ...form, ...finishRun(season, run, Date.now()) },
-      })),
+        form: { ...form, ...finishRun(season, run, now) },
+      }));
+    },
   };
 }

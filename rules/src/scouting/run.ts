@@ -27,6 +27,15 @@ export function runElapsed({ startedAt }: Run, now: number): number {
   return startedAt === undefined ? 0 : Math.max(0, now - startedAt) / 1000;
 }
 
+/** The same run by a wall clock that was set back `milliseconds`. */
+export function setRunBack(run: Run, milliseconds: number): Run {
+  if (run.startedAt === undefined) return run;
+  return {
+    startedAt: run.startedAt - milliseconds,
+    taps: run.taps.map((tap) => ({ ...tap, at: tap.at - milliseconds })),
+  };
+}
+
 export function isRunOver(timing: Timing, run: Run, now: number): boolean {
   return runElapsed(run, now) >= periodStarts(timing).end;
 }

@@ -1,8 +1,8 @@
-import { execFileSync } from "node:child_process";
-import { existsSync, readFileSync, writeFileSync } from "node:fs";
+import { existsSync, readFileSync } from "node:fs";
 import { touchTogether } from "./support/fingers";
 import { expect, test } from "./support/fixtures";
 import { doubleText, expectUsable, smallPhone } from "./support/looks";
+import { chooseSeason } from "./support/scouting";
 
 const season = JSON.parse(
   readFileSync("rules/seasons/biobuzz-2026.json", "utf8"),
@@ -199,21 +199,11 @@ test("field case 10: the manual's example season, added to a running server, is 
   server,
   captain,
   page,
-}, info) => {
+}) => {
   const example = /```json\n([^`]+)```/.exec(
     readFileSync("docs/seasons.md", "utf8"),
   )[1];
-  const file = info.outputPath("season.json");
-  writeFileSync(file, example);
-  execFileSync(
-    process.execPath,
-    ["dist/server/cli.js", "season", "add", file],
-    { env: server.env },
-  );
-  await server.api("PATCH", `/workspaces/${captain.workspace.id}`, {
-    token: captain.token,
-    body: { seasonId: JSON.parse(example).id },
-  });
+  await chooseSeason(server, captain, JSON.parse(example));
   await captain.open("/calculator");
   for (const name of [
     "Red Tele-op Rings: add one",

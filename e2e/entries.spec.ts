@@ -1,6 +1,14 @@
+import { readFileSync } from "node:fs";
 import { competitionId } from "../rules/src/records/ids";
 import { expect, test } from "./support/fixtures";
-import { button, endEarly, save, start, tap } from "./support/scouting";
+import {
+  button,
+  chooseSeason,
+  endEarly,
+  save,
+  start,
+  tap,
+} from "./support/scouting";
 
 const chooseCompetition = async (captain) => {
   const lineup = [
@@ -84,7 +92,12 @@ test("field case 5: a replay voids the first report, and the next match is two t
   await tap(page, "Scout this match");
   await tap(page, "Start match");
   await endEarly(page);
-  await page.getByRole("checkbox", { name: "This match was replayed" }).click();
+  const replayed = page.getByRole("checkbox", { name: /was replayed/ });
+  await replayed.click();
+  await tap(page, "Back");
+  await tap(page, /^Resume/);
+  await page.reload();
+  await expect(replayed).toBeChecked();
   await save(page);
   await expect
     .poll(async () =>
@@ -96,4 +109,36 @@ test("field case 5: a replay voids the first report, and the next match is two t
   await tap(page, "Scout this match");
   await tap(page, "Start match");
   await expect(page.getByText(/^Autonomous · /)).toBeVisible();
+});
+
+test("a corrected match number brings the team's alliance in that match", async ({
+  captain,
+  page,
+}) => {
+  await chooseCompetition(captain);
+  await start(page, "1", "16053");
+  await endEarly(page);
+  await page.getByLabel("Match number").fill("2");
+  await save(page);
+  expect(await captain.list("match-scouts")).toMatchObject([
+    { matchNumber: 2, teamNumber: 16053, alliance: "blue" },
+  ]);
+});
+
+test("a match still saves, whole, after its season was corrected to smaller volleys", async ({
+  server,
+  captain,
+  page,
+}) => {
+  await start(page, "1", "1234");
+  await tap(page, "Made 4");
+  const season = JSON.parse(
+    readFileSync("rules/seasons/biobuzz-2026.json", "utf8"),
+  );
+  season.actions[0].maxCount = 3;
+  await chooseSeason(server, captain, season);
+  await expect(button(page, "Made 4")).toBeHidden();
+  await endEarly(page);
+  await save(page);
+  await expect(page.getByText("100% (4 of 4)")).toBeVisible();
 });

@@ -1,4 +1,7 @@
 import { expect } from "@playwright/test";
+import { execFileSync } from "node:child_process";
+import { writeFileSync } from "node:fs";
+import { join } from "node:path";
 
 export const button = (page, name) =>
   page.getByRole("button", { name, exact: typeof name === "string" });
@@ -30,4 +33,19 @@ export async function endEarly(page) {
 export async function save(page) {
   await tap(page, "Save");
   await expect(page.getByText("Sent", { exact: true })).toBeVisible();
+}
+
+/** Adds or corrects a season on the running server, and makes it the workspace's. */
+export async function chooseSeason(server, captain, season) {
+  const file = join(server.env.DATA_DIR, "season.json");
+  writeFileSync(file, JSON.stringify(season));
+  execFileSync(
+    process.execPath,
+    ["dist/server/cli.js", "season", "add", file],
+    { env: server.env },
+  );
+  await server.api("PATCH", `/workspaces/${captain.workspace.id}`, {
+    token: captain.token,
+    body: { seasonId: season.id },
+  });
 }

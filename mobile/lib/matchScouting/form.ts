@@ -1,3 +1,6 @@
+import type { MatchRef } from "@toolbox/rules/lineup";
+import { splitToFit } from "@toolbox/rules/scouting";
+import type { Season } from "@toolbox/rules/season";
 import { fieldErrors } from "../components/fieldErrors";
 import { formSchema, type EntryFields } from "./formSchema";
 
@@ -35,6 +38,10 @@ export function typedNumber(text: string): number {
   return /^\s*\d+\s*$/.test(text) ? Number(text) : NaN;
 }
 
+export function typedMatch({ level, matchNumber }: EntryForm): MatchRef {
+  return { level, matchNumber: typedNumber(matchNumber) };
+}
+
 export function readForm(form: EntryForm): {
   fields?: EntryFields;
   errors: FormErrors;
@@ -48,13 +55,17 @@ export function readForm(form: EntryForm): {
 }
 
 /** The form as a change to its record, in which null clears a field. Throws what is wrong with it. */
-export function changeOf(form: EntryForm): {
+export function changeOf(
+  season: Season,
+  form: EntryForm,
+): {
   [Field in keyof EntryFields]: Exclude<EntryFields[Field], undefined> | null;
 } {
   const { fields, errors } = readForm(form);
   if (!fields) throw new Error(Object.values(errors).join(" "));
   return {
     ...fields,
+    events: splitToFit(season, fields.events),
     competitionId: fields.competitionId ?? null,
     startPosition: fields.startPosition ?? null,
     driverRating: fields.driverRating ?? null,

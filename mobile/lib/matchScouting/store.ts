@@ -13,6 +13,8 @@ export type Draft = {
   step: "setup" | "live" | "review";
   form: EntryForm;
   run: Run;
+  /** Saving voids the earlier reports of this robot in this match. */
+  replayed?: boolean;
 };
 
 export type Scouting = {

@@ -2,7 +2,9 @@ import { halfOf, periodAt, periodStarts, type Timing } from "../clock";
 import type { MatchEvent } from "../records";
 import { limits } from "../records/limits";
 import type { Season } from "../season";
+import { indexOf } from "../season/byKey";
 import { findRecordable, recordables, type Recordable } from "./actions";
+import { replacedEvents } from "./replaced";
 
 export type EventInput = Omit<MatchEvent, "period">;
 export type EventEdit = { events: MatchEvent[] } | { problem: string };
@@ -69,6 +71,21 @@ export function refusalOf(
   return withinLimits(season, [...rivals, event]).at(-1) === event
     ? undefined
     : limitSentence(action);
+}
+
+/** The same events, with a count that a corrected season no longer takes at once split into several. */
+export function splitToFit(
+  season: Season,
+  events: readonly MatchEvent[],
+): MatchEvent[] {
+  return events.flatMap((event) => {
+    const most =
+      indexOf(season).actions.get(event.key)?.maxCount ?? event.count;
+    return Array.from({ length: Math.ceil(event.count / most) }, (_, part) => ({
+      ...event,
+      count: Math.min(most, event.count - part * most),
+    }));
+  });
 }
 
 export function removeEvent(

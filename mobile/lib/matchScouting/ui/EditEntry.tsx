@@ -15,7 +15,12 @@ export function EditEntry({ entry }: EntryProps): ReactNode {
   const [form, setForm] = useState(opened.value);
   const guard = useUnsaved(opened, form);
   async function save(): Promise<void> {
-    await engine.save("match-scouts", entry.id, changeOf(form), opened.seen);
+    await engine.save(
+      "match-scouts",
+      entry.id,
+      changeOf(season, form),
+      opened.seen,
+    );
     guard.leave();
   }
   return (

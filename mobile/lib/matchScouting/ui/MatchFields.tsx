@@ -16,7 +16,13 @@ import { Segments } from "../../components/Choices";
 import { Field } from "../../components/Field";
 import { Txt } from "../../components/Txt";
 import { useRecord } from "../../workspace/hooks";
-import { typedNumber, type FormErrors, type FormProps } from "../form";
+import {
+  typedMatch,
+  typedNumber,
+  type EntryForm,
+  type FormErrors,
+  type FormProps,
+} from "../form";
 
 const allianceOptions = [
   { value: "red", label: "Red" },
@@ -30,7 +36,7 @@ export function MatchFields({
   errors,
 }: FormProps & { errors: FormErrors }): ReactNode {
   const lineup = useRecord("competitions", form.competitionId)?.lineup ?? [];
-  const ref = { level: form.level, matchNumber: typedNumber(form.matchNumber) };
+  const ref = typedMatch(form);
   const match = findLineupMatch(lineup, ref);
   const team = typedNumber(form.teamNumber);
   const meant = team > 0 ? nearestTeam(lineup, team, ref) : undefined;
@@ -40,17 +46,21 @@ export function MatchFields({
       ? [{ value, label: `${stationLabel(station)}\n${value}` }]
       : [];
   });
-  function setTeam(teamNumber: string): void {
-    const station = match && stationOf(match, typedNumber(teamNumber));
-    onChange({ teamNumber, alliance: station?.alliance ?? form.alliance });
+  /** The alliance follows the line-up, whichever of the match and the team is given last. */
+  function setRobot(change: Partial<EntryForm>): void {
+    const next = { ...form, ...change };
+    const played = findLineupMatch(lineup, typedMatch(next));
+    const station = played && stationOf(played, typedNumber(next.teamNumber));
+    onChange({ ...change, ...(station && { alliance: station.alliance }) });
   }
+  const setTeam = (teamNumber: string): void => setRobot({ teamNumber });
   return (
     <>
       <Segments
         label="Level"
         options={levelOptions}
         value={form.level}
-        onChange={(level) => onChange({ level })}
+        onChange={(level) => setRobot({ level })}
       />
       <Row style={styles.top}>
         <Field
@@ -58,7 +68,7 @@ export function MatchFields({
           inputMode="numeric"
           value={form.matchNumber}
           error={errors.matchNumber}
-          onChangeText={(matchNumber) => onChange({ matchNumber })}
+          onChangeText={(matchNumber) => setRobot({ matchNumber })}
           style={styles.fill}
         />
         <Field

@@ -21,9 +21,9 @@ export function Review({
   const { engine, user } = useWorkspace();
   const season = useSeason(seasonId);
   const store = useScoutingStore();
-  const { writeFailed, previous } = useStore(store);
+  const { writeFailed, previous, draft } = useStore(store);
   const [discarding, setDiscarding] = useState(false);
-  const [replayed, setReplayed] = useState(false);
+  const replayed = draft?.replayed ?? false;
   const entries = useRecords("match-scouts");
   const { fields } = readForm(form);
   const earlier =
@@ -35,7 +35,7 @@ export function Review({
 
   async function save(): Promise<void> {
     await engine.save("match-scouts", id, {
-      ...changeOf(form),
+      ...changeOf(season, form),
       seasonId,
       scoutName: user.displayName.slice(0, limits.shortText),
     });
@@ -76,7 +76,9 @@ export function Review({
         <CheckRow
           label="This match was replayed"
           checked={replayed}
-          onChange={setReplayed}
+          onChange={(ticked) =>
+            changeDraft(store, () => ({ replayed: ticked }))
+          }
           detail="This robot was already scouted in this match. Tick to void the earlier reports; otherwise they are averaged with yours."
         />
       )}

@@ -8,7 +8,7 @@ import { Segments } from "../../components/Choices";
 import { Screen } from "../../components/Screen";
 import { Txt } from "../../components/Txt";
 import { useCompetition, useSeason } from "../../workspace/hooks";
-import { readForm, typedNumber, type EntryForm } from "../form";
+import { readForm, typedMatch, typedNumber, type EntryForm } from "../form";
 import { beginDraft, useScoutingStore } from "../store";
 import { useNextForm } from "../useNextForm";
 import { Marks } from "./Marks";
@@ -35,11 +35,8 @@ export function SetUp({ initial }: { initial?: EntryForm }): ReactNode {
     competitionId: competition?.id,
   };
   const { fields, errors } = readForm(form);
-  const lineupMatch = ({ level, matchNumber }: EntryForm) =>
-    findLineupMatch(competition?.lineup ?? [], {
-      level,
-      matchNumber: typedNumber(matchNumber),
-    });
+  const lineupMatch = (of: EntryForm) =>
+    findLineupMatch(competition?.lineup ?? [], typedMatch(of));
   const match = lineupMatch(form);
   const station = match && stationOf(match, typedNumber(form.teamNumber));
 

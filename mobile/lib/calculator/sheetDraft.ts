@@ -1,3 +1,4 @@
+import { sameValue } from "@toolbox/rules/merge";
 import type { Alliance, Competition, ScoreSheet } from "@toolbox/rules/records";
 import {
   emptyColumns,
@@ -73,6 +74,20 @@ const cleared: StoredSheet = {
   seen: undefined,
 };
 
+/** Changes that were all taken back must not hide what a teammate has saved since. */
+function changesTo(
+  saved: ScoreSheet | undefined,
+  { seen, history, form }: StoredSheet,
+): StoredSheet {
+  const outdated =
+    seen &&
+    seen !== saved &&
+    (!history || sameValue(history.now, { red: seen.red, blue: seen.blue })) &&
+    (!form || sameValue(form, formOf(seen))) &&
+    !sameValue(seen, saved);
+  return outdated ? cleared : { seen, history, form };
+}
+
 function sheetOf(kept: Kept, { season, saved, competition }: Subject): Sheet {
   const seen = kept.seen ?? saved;
   const history = kept.history ?? {
@@ -104,15 +119,17 @@ export function openSheetDraft(
   subject: Subject,
 ): SheetDraft {
   const { season, saved, competition } = subject;
+  const changes = (): StoredSheet => changesTo(saved, store.getState());
   let last: { kept: Kept; sheet: Sheet } | undefined;
   function read(): Sheet {
     const kept = store.getState();
-    if (last?.kept !== kept) last = { kept, sheet: sheetOf(kept, subject) };
+    if (last?.kept !== kept)
+      last = { kept, sheet: sheetOf({ ...kept, ...changes() }, subject) };
     return last.sheet;
   }
-  const seen = (): ScoreSheet | undefined => store.getState().seen ?? saved;
+  const seen = (): ScoreSheet | undefined => changes().seen ?? saved;
   const keep = (change: StoredSheet): void =>
-    void store.keep({ ...change, seen: seen() });
+    void store.keep({ ...changes(), ...change, seen: seen() });
 
   return {
     ...subject,

@@ -10,6 +10,11 @@ export type RankedTeam = {
   summary?: Summary;
 };
 
+/** Equal averages can differ in their last binary digit, which must not break a tie. */
+function figureOf({ mean }: Summary): number {
+  return Math.round(mean * 1e9);
+}
+
 /** Every team with a pit record or an entry, best first. No data ranks last; ties go by team number. */
 export function rankTeams(
   season: Season,
@@ -30,7 +35,7 @@ export function rankTeams(
     .sort(
       (a, b) =>
         (a.summary && b.summary
-          ? direction * (a.summary.mean - b.summary.mean)
+          ? direction * (figureOf(a.summary) - figureOf(b.summary))
           : Number(!a.summary) - Number(!b.summary)) ||
         a.teamNumber - b.teamNumber,
     );

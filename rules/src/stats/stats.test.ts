@@ -200,3 +200,16 @@ test("teams rank best first, with or without a pit record, and no data last", ()
   expect(order("given")).toEqual([2, 3, 1]);
   expect(order("action.minorFoul")).toEqual([2, 3, 1]);
 });
+
+test("equal averages rank by team number, however they were added up", () => {
+  const missed = (count: number) => Array(count).fill(at(50, "miss"));
+  const matches = matchesByTeam([
+    entry(1, [...made(15), ...missed(7)], { teamNumber: 1 }),
+    entry(2, missed(8), { teamNumber: 1 }),
+    entry(1, [...made(1), ...missed(1)], { teamNumber: 2 }),
+  ]);
+  expect(rankTeams(season, [], matches, measure("accuracy"))).toMatchObject([
+    { teamNumber: 1 },
+    { teamNumber: 2 },
+  ]);
+});

@@ -145,3 +145,25 @@ test("teams are followed, ranked, marked and shortlisted", async ({
   await button(page, "Clear").click();
   await expect(page.getByText("No shortlist yet")).toBeVisible();
 });
+
+test("marks and stars tapped while another is being stored all count, in order", async ({
+  captain,
+  page,
+}) => {
+  for (const teamNumber of [11, 22, 33]) await addPit(captain, { teamNumber });
+  await captain.open("/alliance");
+  await button(page, "Add 33 to the shortlist").waitFor();
+  await page.evaluate(() => {
+    for (const control of [
+      '[aria-label="Add 33 to the shortlist"]',
+      '[aria-label="Add 11 to the shortlist"]',
+      '[aria-label="Status of 22"] [aria-label="Declined"]',
+    ])
+      document.querySelector(control).click();
+  });
+  await expect(
+    page.getByLabel("Status of 22").getByRole("radio", { name: "Declined" }),
+  ).toBeChecked();
+  await page.getByRole("radio", { name: "Shortlist (2)" }).click();
+  await expect(button(page, /^\d+.*match/)).toHaveText([/^33/, /^11/]);
+});

@@ -1,5 +1,6 @@
 import { teamScoutId, type PickStatus } from "@toolbox/rules/records";
 import type { RankedTeam } from "@toolbox/rules/stats";
+import { useRef } from "react";
 import type { Change } from "../sync/types";
 import { useWorkspace } from "../workspace/hooks";
 import { usePitRecords, useRankedTeams } from "./useTeams";
@@ -48,6 +49,13 @@ export function usePicks(): Picks {
       teamNumber,
       ...change,
     });
+  // A star that is still being stored is not in `shortlist` yet.
+  const lastStar = useRef(0);
+  function nextRank(): number {
+    const last = shortlist.at(-1)?.shortlistRank ?? 0;
+    lastStar.current = Math.max(lastStar.current, last) + 1;
+    return lastStar.current;
+  }
   return {
     ranked,
     shortlist,
@@ -55,10 +63,7 @@ export function usePicks(): Picks {
       patch(team, { pickStatus: team.status === status ? "none" : status }),
     toggleShortlist: (team) =>
       patch(team, {
-        shortlistRank:
-          team.shortlistRank === undefined
-            ? (shortlist.at(-1)?.shortlistRank ?? 0) + 1
-            : null,
+        shortlistRank: team.shortlistRank === undefined ? nextRank() : null,
       }),
     reorder: (order) =>
       Promise.all(

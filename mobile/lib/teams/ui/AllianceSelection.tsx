@@ -6,7 +6,7 @@ import { Segments } from "../../components/Choices";
 import { Confirm } from "../../components/Dialog";
 import { ListScreen, Screen } from "../../components/Screen";
 import { ErrorText } from "../../components/Txt";
-import { useAction } from "../../components/useAction";
+import { messageOf } from "../../components/useAction";
 import { usePicks, type Candidate } from "../usePicks";
 import { CandidateCard } from "./CandidateCard";
 import type { ShortlistProps } from "./Shortlist";
@@ -19,16 +19,22 @@ export function AllianceSelection({
   Shortlist: ComponentType<ShortlistProps>;
 }): ReactNode {
   const picks = usePicks();
-  const { run, error } = useAction();
+  const [error, setError] = useState<string>();
   const [onShortlist, setOnShortlist] = useState(false);
   const [clearing, setClearing] = useState(false);
+
+  /** Unlike a button's action, a tap here counts while the one before it is being stored. */
+  function report(change: Promise<unknown>): void {
+    setError(undefined);
+    change.catch((failure) => setError(messageOf(failure)));
+  }
 
   const card = (team: Candidate, index: number, controls?: ReactNode) => (
     <CandidateCard
       team={team}
       place={index + 1}
-      onMark={(status) => run(() => picks.mark(team, status))}
-      onStar={() => run(() => picks.toggleShortlist(team))}
+      onMark={(status) => report(picks.mark(team, status))}
+      onStar={() => report(picks.toggleShortlist(team))}
     >
       {controls}
     </CandidateCard>
@@ -73,7 +79,7 @@ export function AllianceSelection({
         <Shortlist
           teams={picks.shortlist}
           card={card}
-          onReorder={(order) => run(() => picks.reorder(order))}
+          onReorder={(order) => report(picks.reorder(order))}
         />
       </Screen>
     );

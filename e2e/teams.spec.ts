@@ -167,3 +167,42 @@ test("marks and stars tapped while another is being stored all count, in order",
   await page.getByRole("radio", { name: "Shortlist (2)" }).click();
   await expect(button(page, /^\d+.*match/)).toHaveText([/^33/, /^11/]);
 });
+
+test("two phones that reorder the shortlist don't put first a team that neither did", async ({
+  captain,
+  page,
+  joinAsMember,
+}) => {
+  for (const [index, teamNumber] of [33, 22, 11].entries())
+    await addPit(captain, { teamNumber, shortlistRank: (index + 1) * 1000 });
+  const other = await joinAsMember();
+  for (const member of [captain, other]) {
+    await member.open("/alliance");
+    await member.page.getByRole("radio", { name: "Shortlist (3)" }).waitFor();
+  }
+  await captain.goOffline();
+  for (const [member, team] of [
+    [other, 22],
+    [captain, 11],
+  ]) {
+    await member.page.getByRole("radio", { name: "Shortlist (3)" }).click();
+    await button(member.page, `Move ${team} up`).click();
+  }
+  await captain.goOnline();
+  await expect
+    .poll(
+      async () =>
+        (await captain.list("team-scouts")).find(
+          ({ teamNumber }) => teamNumber === 11,
+        ).shortlistRank,
+    )
+    .toBeLessThan(3000);
+  await other.page.reload();
+  await other.page.getByRole("radio", { name: "Shortlist (3)" }).click();
+  for (const phone of [page, other.page])
+    await expect(button(phone, /^\d+.*match/)).toHaveText([
+      /^22/,
+      /^33/,
+      /^11/,
+    ]);
+});

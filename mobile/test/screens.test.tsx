@@ -157,10 +157,12 @@ test("teams are shortlisted, and reordered by a drag", async () => {
   await press("radio", "Shortlist (2)");
   await screen.findByLabelText("Drag 22");
   const { data, onDragEnd } = screen.UNSAFE_getByType(DraggableFlatList).props;
-  await act(async () => onDragEnd({ data: [...data].reverse() }));
+  await act(async () =>
+    onDragEnd({ data: [...data].reverse(), from: 1, to: 0 }),
+  );
   expect(stored("team-scouts")).toMatchObject([
-    { teamNumber: 11, shortlistRank: 2 },
-    { teamNumber: 22, shortlistRank: 1 },
+    { teamNumber: 11, shortlistRank: 1000 },
+    { teamNumber: 22, shortlistRank: 500 },
   ]);
 });
 

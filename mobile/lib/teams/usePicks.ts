@@ -1,5 +1,9 @@
 import { teamScoutId, type PickStatus } from "@toolbox/rules/records";
-import type { RankedTeam } from "@toolbox/rules/stats";
+import {
+  ranksAfterMove,
+  shortlistGap,
+  type RankedTeam,
+} from "@toolbox/rules/stats";
 import { useRef } from "react";
 import type { Change } from "../sync/types";
 import { useWorkspace } from "../workspace/hooks";
@@ -16,7 +20,7 @@ type Picks = {
   /** Giving a team the status that it has takes it away again. */
   mark(team: Candidate, status: PickStatus): Promise<void>;
   toggleShortlist(team: Candidate): Promise<void>;
-  reorder(order: Candidate[]): Promise<unknown>;
+  move(team: Candidate, to: number): Promise<unknown>;
   clear(): Promise<unknown>;
 };
 
@@ -53,7 +57,7 @@ export function usePicks(): Picks {
   const lastStar = useRef(0);
   function nextRank(): number {
     const last = shortlist.at(-1)?.shortlistRank ?? 0;
-    lastStar.current = Math.max(lastStar.current, last) + 1;
+    lastStar.current = Math.max(lastStar.current, last) + shortlistGap;
     return lastStar.current;
   }
   return {
@@ -65,9 +69,13 @@ export function usePicks(): Picks {
       patch(team, {
         shortlistRank: team.shortlistRank === undefined ? nextRank() : null,
       }),
-    reorder: (order) =>
+    move: (team, to) =>
       Promise.all(
-        order.map((team, index) => patch(team, { shortlistRank: index + 1 })),
+        ranksAfterMove(
+          shortlist.filter(({ teamNumber }) => teamNumber !== team.teamNumber),
+          team,
+          to,
+        ).map(([moved, shortlistRank]) => patch(moved, { shortlistRank })),
       ),
     clear: () =>
       Promise.all(

@@ -12,6 +12,7 @@ import {
   matchesByTeam,
   measuresOf,
   playedMatches,
+  ranksAfterMove,
   rankTeams,
   summarise,
   whyLeftOut,
@@ -211,5 +212,25 @@ test("equal averages rank by team number, however they were added up", () => {
   expect(rankTeams(season, [], matches, measure("accuracy"))).toMatchObject([
     { teamNumber: 1 },
     { teamNumber: 2 },
+  ]);
+});
+
+test("a shortlist move changes one rank, or all of them when there is no room", () => {
+  const team = {};
+  const moved = (ranks: number[], to: number) =>
+    ranksAfterMove(
+      ranks.map((shortlistRank) => ({ shortlistRank })),
+      team,
+      to,
+    );
+  expect([0, 1, 2].flatMap((to) => moved([1000, 2000], to))).toEqual([
+    [team, 500],
+    [team, 1500],
+    [team, 3000],
+  ]);
+  expect(moved([1, 2], 1)).toEqual([
+    [{ shortlistRank: 1 }, 1000],
+    [team, 2000],
+    [{ shortlistRank: 2 }, 3000],
   ]);
 });

@@ -79,7 +79,7 @@ export function AllianceSelection({
         <Shortlist
           teams={picks.shortlist}
           card={card}
-          onReorder={(order) => report(picks.reorder(order))}
+          onMove={(team, to) => report(picks.move(team, to))}
         />
       </Screen>
     );

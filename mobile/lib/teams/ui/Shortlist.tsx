@@ -12,22 +12,11 @@ import type { Candidate } from "../usePicks";
 export type ShortlistProps = {
   teams: Candidate[];
   card(team: Candidate, index: number, controls: ReactNode): ReactNode;
-  onReorder(order: Candidate[]): void;
+  onMove(team: Candidate, to: number): void;
 };
 
 /** Ordered by dragging, or by arrows, which screen readers and touch browsers need. */
-export function Shortlist({
-  teams,
-  card,
-  onReorder,
-}: ShortlistProps): ReactNode {
-  function move(team: Candidate, to: number): void {
-    const order = teams.filter(
-      ({ teamNumber }) => teamNumber !== team.teamNumber,
-    );
-    order.splice(to, 0, team);
-    onReorder(order);
-  }
+export function Shortlist({ teams, card, onMove }: ShortlistProps): ReactNode {
   if (teams.length === 0)
     return (
       <Empty
@@ -41,7 +30,10 @@ export function Shortlist({
       <DraggableFlatList
         data={teams}
         keyExtractor={({ teamNumber }) => String(teamNumber)}
-        onDragEnd={({ data }) => onReorder(data)}
+        onDragEnd={({ data, from, to }) => {
+          const team = data[to];
+          if (team && from !== to) onMove(team, to);
+        }}
         activationDistance={10}
         containerStyle={styles.fill}
         contentContainerStyle={styles.list}
@@ -59,7 +51,7 @@ export function Shortlist({
                     icon="arrow_upward"
                     label={`Move ${item.teamNumber} up`}
                     disabled={index === 0}
-                    onPress={() => move(item, index - 1)}
+                    onPress={() => onMove(item, index - 1)}
                   />
                   <Touchable
                     aria-label={`Drag ${item.teamNumber}`}
@@ -72,7 +64,7 @@ export function Shortlist({
                     icon="arrow_downward"
                     label={`Move ${item.teamNumber} down`}
                     disabled={index === teams.length - 1}
-                    onPress={() => move(item, index + 1)}
+                    onPress={() => onMove(item, index + 1)}
                   />
                 </Row>,
               )}

@@ -3,7 +3,7 @@ import { teamScoutId } from "@toolbox/rules/records";
 import { afterEach, expect, test, vi } from "vitest";
 import { ApiError } from "../api/errors";
 import { phoneOn } from "./test/device";
-import { fakeServer } from "./test/fakeApi";
+import { fakeServer, findSeason } from "./test/fakeApi";
 
 const entry = (matchNumber) => ({
   matchNumber,
@@ -247,4 +247,14 @@ test("editing a refused copy keeps the other versions that it carries", async ()
     location: "Pit 4",
     conflicts: [{ value: "one" }],
   });
+});
+
+test("an unsent sheet stays on the phone after its season lowers a max", async () => {
+  const season = structuredClone(findSeason("decode-2025"));
+  const { phone } = await setUp({ findSeason: () => season });
+  const id = randomUUID();
+  await phone.engine.save("score-sheets", id, { red: { depot: 9 } });
+  season.elements.find(({ key }) => key === "depot").max = 5;
+  await phone.restart();
+  expect(phone.get("score-sheets", id)).toMatchObject({ redTotal: 5 });
 });

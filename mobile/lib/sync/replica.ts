@@ -93,6 +93,7 @@ export class Replica {
     id: string,
     onto: AnyRecord | undefined,
     write: unknown,
+    queued = false,
   ): WriteResult<AnyRecord> {
     const { workspaceId, userId, findSeason, seasonId } = this.deps;
     return applyWrite(name, onto, write, {
@@ -101,6 +102,7 @@ export class Replica {
       userId,
       seasonId: seasonId(),
       findSeason,
+      queued,
     });
   }
 
@@ -108,7 +110,7 @@ export class Replica {
   view(name: CollectionName, id: string): AnyRecord | undefined {
     let record = this.position.ended ? undefined : this.copies[name].get(id);
     for (const { write } of this.queue.writesOf(name, id)) {
-      const result = this.apply(name, id, record, write);
+      const result = this.apply(name, id, record, write, true);
       if ("changed" in result && result.changed) record = result.record;
     }
     return record;

@@ -24,6 +24,8 @@ export type WriteContext = {
   /** The season of a new record that names none. */
   seasonId: string;
   findSeason(id: string): Season | undefined;
+  /** The write fitted its season when it was queued, so a correction since must not hide it. */
+  queued?: boolean;
 };
 
 export type Refusal = {
@@ -140,7 +142,7 @@ export function applyWrite<Name extends CollectionName>(
     collection
       .problems?.(offered.data, season)
       .filter((problem) => !known.has(problem)) ?? [];
-  if (problems.length > 0)
+  if (problems.length > 0 && !context.queued)
     return refuse("invalid", problems.slice(0, 5).join(" "));
 
   const write = normalised(sent, offered.data, collection);

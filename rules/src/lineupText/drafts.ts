@@ -64,7 +64,7 @@ export function draftsOf(rows: readonly Row[]): Draft[] {
       ...reading,
       line,
       level: label?.level ?? level,
-      time: following(drafts[drafts.length - 1]?.time, reading.time),
+      time: following(drafts[drafts.length - 1], reading),
       fault: fault ?? reading.fault,
     };
     // A bracket numbers its matches through, so a final after one carries on from it.

@@ -19,7 +19,9 @@ const wrongCell = (heading: string, cell: string, wanted: string): string =>
 export function readByHeader(cells: string[], header: Column[]): Reading {
   const under = (column: Column): string[] =>
     cells.filter((_, at) => header[at] === column);
-  const { date, time } = takeWhen(under("when").map(fromSerial).join(" "));
+  const { date, time, dial } = takeWhen(
+    under("when").map(fromSerial).join(" "),
+  );
   const names = under("match");
   const name = names.find(labelOf) ?? names.find(figureOf) ?? "";
   const named = labelOf(name);
@@ -48,6 +50,7 @@ export function readByHeader(cells: string[], header: Column[]): Reading {
   return {
     date,
     time,
+    dial,
     label:
       number === undefined ? undefined : { ...named, level, number, ...staged },
     figures,
@@ -71,9 +74,10 @@ export function readLoosely(
     order: blueThenRed.test(cells.join(" ")) ? blueFirst : order,
   };
   const rests = cells.map((cell) => {
-    const { date, time, rest } = takeWhen(cell);
+    const { date, time, dial, rest } = takeWhen(cell);
     reading.date ??= date;
     reading.time ??= time;
+    reading.dial ??= dial;
     return rest.replace(/\b(field|table) ?#?\d\b/gi, "").trim();
   });
   const withoutScore = (text: string): string =>

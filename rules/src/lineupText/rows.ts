@@ -16,7 +16,8 @@ function delimiterOf(text: string): string {
 /** The rows that hold anything, each with the line on which it starts. */
 export function rowsOf(raw: string): Row[] {
   const text = raw
-    .normalize("NFKC")
+    // In pieces, since normalising a run of accents takes quadratic time.
+    .replace(/.{1,200}/g, (piece) => piece.normalize("NFKC"))
     .replace(/[\u200b-\u200f\ufeff]/g, "")
     .replace(/\r\n?/g, "\n");
   const options = { delimiter: delimiterOf(text), newline: "\n" } as const;

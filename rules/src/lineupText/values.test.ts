@@ -74,6 +74,52 @@ test("an evening without PM stays in the evening", () => {
   ]);
 });
 
+describe.each([",", " ", "\n"])("times parted by %j", (mark) => {
+  test.each([
+    [
+      ["7:30 PM", "8:00 AM", "8:07 AM"],
+      ["19:30", "08:00", "08:07"],
+    ],
+    [
+      ["19:45", "08:30", "8:37"],
+      ["19:45", "08:30", "08:37"],
+    ],
+    [
+      ["2026-11-20 6:55", "2026-11-21 7:45"],
+      ["18:55", "07:45"],
+    ],
+    [
+      ["6:55 PM", "7:02"],
+      ["18:55", "19:02"],
+    ],
+    [
+      ["11:55 AM", "12:02 AM", "12:58", "01:05"],
+      ["11:55", "12:02", "12:58", "13:05"],
+    ],
+  ])("%j are %j", (written, times) => {
+    const rows = written.map((when, at) => [
+      `Q${at + 1}`,
+      when,
+      "1111",
+      "2222",
+      "3333",
+      "4444",
+    ]);
+    const header = ["Match", "Start", "Red 1", "Red 2", "Blue 1", "Blue 2"];
+    for (const table of [rows, [header, ...rows]])
+      expect(
+        parseLineup(join(table, mark)).matches.map(({ time }) => time),
+      ).toEqual(times);
+  });
+});
+
+test("full-width digits are read below a title of piled-up accents", () => {
+  const title = "\u0301\u0316".repeat(240_000);
+  expect(
+    parseLineup(`${title}\nＱ１ １１１１ 2222 3333 4444`).matches,
+  ).toMatchObject([{ number: 1, red: [1111, 2222] }]);
+});
+
 test("a spreadsheet's serial date and time are read", () => {
   const { matches } = parseLineup(
     "Match,Date,Time,Red 1,Red 2,Blue 1,Blue 2\n1,46347,0.4583333,11,22,33,44",

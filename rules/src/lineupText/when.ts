@@ -30,7 +30,15 @@ const dateForms: [RegExp, (parts: string[]) => (string | undefined)[]][] = [
   ],
 ];
 
-export type When = { date?: string; time?: string };
+/** No day of play starts earlier, so 12:02 AM after 11:55 AM is a slip for PM. */
+const earliestMorning = "06:00";
+
+export type When = {
+  date?: string;
+  time?: string;
+  /** Known from an AM or PM, or from an hour past 12. */
+  dial?: "12-hour" | "24-hour";
+};
 
 function isoDate([year, name = "", date = ""]: (string | undefined)[]):
   string | undefined {
@@ -50,6 +58,11 @@ function timeOf(found: RegExpExecArray): string | undefined {
   return `${String(hour).padStart(2, "0")}:${minutes}`;
 }
 
+function dialOf(found: RegExpExecArray): When["dial"] {
+  if (found[3] ?? found[5]) return "12-hour";
+  return Number(found[1]) > 12 ? "24-hour" : undefined;
+}
+
 /** Finds a time and a date in the text, and gives back what is left of it. */
 export function takeWhen(text: string): When & { rest: string } {
   if (/^(\d*|\D*)$/.test(text)) return { rest: text };
@@ -57,6 +70,7 @@ export function takeWhen(text: string): When & { rest: string } {
   // A time in UTC says nothing of the venue's clock, or of its day.
   const inUtc = !!found?.[6];
   const time = found && !inUtc ? timeOf(found) : undefined;
+  const dial = found ? dialOf(found) : undefined;
   const rest = text.replace(clock, " ");
   for (const [form, order] of dateForms) {
     const parts = form.exec(rest);
@@ -66,11 +80,12 @@ export function takeWhen(text: string): When & { rest: string } {
     if (!date && !found && /[a-z]/i.test(parts[0])) continue;
     return {
       time,
+      dial,
       date: inUtc ? undefined : date,
       rest: rest.replace(form, " ").trim(),
     };
   }
-  return { time, rest: rest.trim() };
+  return { time, dial, rest: rest.trim() };
 }
 
 /** A spreadsheet's own count of days (46347.5 is noon on 2026-11-21), written out. Other text stays. */
@@ -82,14 +97,23 @@ export function fromSerial(cell: string): string {
   return `${days ? iso.slice(0, 10) : ""} ${part ? iso.slice(11, 16) : ""}`;
 }
 
-/** Without AM or PM, 7:02 within an hour of 18:55 is 19:02. */
+/**
+ * Without AM or PM, 7:02 within an hour of 18:55 is 19:02. It is the next morning when its AM,
+ * its date or the 24-hour clock says so.
+ */
 export function following(
-  before: string | undefined,
-  time: string | undefined,
+  before: When | undefined,
+  { date, time, dial }: When,
 ): string | undefined {
-  if (!before || !time) return time;
+  if (!before?.time || !time) return time;
+  const stated =
+    dial === "12-hour" ||
+    before.dial === "24-hour" ||
+    (!!date && date !== before.date);
+  if (stated && time >= earliestMorning) return time;
   const evening = `${parseInt(time, 10) + 12}${time.slice(2)}`;
   const wait =
-    Date.parse(`2000-01-01T${evening}Z`) - Date.parse(`2000-01-01T${before}Z`);
+    Date.parse(`2000-01-01T${evening}Z`) -
+    Date.parse(`2000-01-01T${before.time}Z`);
   return wait >= 0 && wait <= 3_600_000 && evening < "24" ? evening : time;
 }

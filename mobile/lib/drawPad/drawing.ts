@@ -27,12 +27,23 @@ export function toPoint(x: number, y: number, side: number): Point {
   return [fraction(x), fraction(y)];
 }
 
+/** The stroke under the finger, in pieces that join end to start. A move changes only the last. */
+export type Trail = Point[][];
+const PIECE_POINTS = 200;
+
 /** Drops a point too near the last one to see, which keeps plans small. */
-export function extended(points: Point[], point: Point): Point[] {
-  const last = points[points.length - 1];
-  const near =
-    last && Math.hypot(point[0] - last[0], point[1] - last[1]) < 0.006;
-  return near ? points : [...points, point];
+export function extended(trail: Trail, point: Point): Trail {
+  const piece = trail[trail.length - 1] ?? [];
+  const last = piece[piece.length - 1];
+  if (!last) return [[point]];
+  if (Math.hypot(point[0] - last[0], point[1] - last[1]) < 0.006) return trail;
+  return piece.length < PIECE_POINTS
+    ? [...trail.slice(0, -1), [...piece, point]]
+    : [...trail, [last, point]];
+}
+
+export function pointsOf(trail: Trail): Point[] {
+  return trail.flatMap((piece, index) => piece.slice(index === 0 ? 0 : 1));
 }
 
 /** An SVG path. Its first point is repeated, so that a tap shows as a dot. */

@@ -12,16 +12,24 @@ import Svg, { Path } from "react-native-svg";
 import { createStore, useStore, type StoreApi } from "zustand";
 import { counted } from "../../components/counted";
 import { FieldDrawing } from "../../components/FieldDrawing";
-import { extended, PAD_UNITS, pathOf, toPoint, type Point } from "../drawing";
+import {
+  extended,
+  PAD_UNITS,
+  pathOf,
+  pointsOf,
+  toPoint,
+  type Point,
+  type Trail,
+} from "../drawing";
 
 export type Pen = Omit<Stroke, "points">;
 
-const Line = memo(function Line({ stroke }: { stroke: Stroke }): ReactNode {
+const Line = memo(function Line({ points, color, width }: Stroke): ReactNode {
   return (
     <Path
-      d={pathOf(stroke.points)}
-      stroke={stroke.color}
-      strokeWidth={stroke.width}
+      d={pathOf(points)}
+      stroke={color}
+      strokeWidth={width}
       strokeLinecap="round"
       strokeLinejoin="round"
       fill="none"
@@ -38,37 +46,37 @@ const Layer = memo(function Layer({
     <View style={styles.layer}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${PAD_UNITS} ${PAD_UNITS}`}>
         {strokes.map((stroke, index) => (
-          <Line key={index} stroke={stroke} />
+          <Line key={index} {...stroke} />
         ))}
       </Svg>
     </View>
   );
 });
 
-/** The stroke under the finger. It alone is drawn again on a move. */
+/** The stroke under the finger. Only its last piece is drawn again on a move. */
 function LiveLayer({
   live,
   pen,
 }: {
-  live: StoreApi<Point[]>;
+  live: StoreApi<Trail>;
   pen: Pen;
 }): ReactNode {
-  const points = useStore(live);
-  return <Layer strokes={points.length > 0 ? [{ ...pen, points }] : []} />;
+  const trail = useStore(live);
+  return <Layer strokes={trail.map((points) => ({ ...pen, points }))} />;
 }
 
 /** Follows one finger from touch to lift. A tap is a stroke of one point. */
 function tracing(
   side: number,
-  show: (points: Point[]) => void,
+  show: (trail: Trail) => void,
   finish: (points: Point[]) => void,
 ): PanGesture {
-  let points: Point[] = [];
+  let trail: Trail = [];
   const reach = ({ x, y }: { x: number; y: number }): void => {
-    points = extended(points, toPoint(x, y, side));
-    show(points);
+    trail = extended(trail, toPoint(x, y, side));
+    show(trail);
   };
-  // Callbacks chained straight onto Gesture.Pan() are compiled to worklets, each with its own copy of `points`.
+  // Callbacks chained straight onto Gesture.Pan() are compiled to worklets, each with its own copy of `trail`.
   const pan = Gesture.Pan();
   return pan
     .withTestId("pen")
@@ -78,9 +86,9 @@ function tracing(
     .onBegin(reach)
     .onUpdate(reach)
     .onFinalize(() => {
-      if (points.length > 0) finish(points);
-      points = [];
-      show(points);
+      if (trail.length > 0) finish(pointsOf(trail));
+      trail = [];
+      show(trail);
     });
 }
 
@@ -94,12 +102,12 @@ type Props = {
 
 export function Pad({ field, strokes, pen, onStroke }: Props): ReactNode {
   const [side, setSide] = useState(0);
-  const [live] = useState(() => createStore<Point[]>(() => []));
+  const [live] = useState(() => createStore<Trail>(() => []));
   const gesture = useMemo(
     () =>
       tracing(
         side,
-        (points) => live.setState(points, true),
+        (trail) => live.setState(trail, true),
         (points) => onStroke({ ...pen, points }),
       ),
     [side, live, pen, onStroke],

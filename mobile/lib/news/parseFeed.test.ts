@@ -44,6 +44,22 @@ test.each([
   ).toBe(summary);
 });
 
+test("a title loses its styling, but not a rule's name", () => {
+  expect(
+    feed(
+      "<title><![CDATA[<i>FIRST</i><sup>®</sup> explains <G401>]]></title>",
+    )[0]?.title,
+  ).toBe("FIRST® explains <G401>");
+});
+
+test("a long summary without spaces is cut at a whole character", () => {
+  expect(
+    feed(
+      `<title>T</title><description>FIRST 机${"🤖".repeat(150)}</description>`,
+    )[0]?.summary,
+  ).toBe(`FIRST 机${"🤖".repeat(96)}…`);
+});
+
 test("only web links are kept", () => {
   expect(
     feed("<title>T</title><link>javascript:go()</link>")[0]?.link,

@@ -46,13 +46,18 @@ function shortened(text: string): string {
   const line = text.replace(/\s+/g, " ").trim();
   if (line.length <= MAX_LENGTH) return line;
   const wordEnd = line.lastIndexOf(" ", MAX_LENGTH);
-  return `${line.slice(0, wordEnd > 0 ? wordEnd : MAX_LENGTH)}…`;
+  // Chinese has no spaces to stop at, and a cut elsewhere may fall inside an emoji.
+  const start = line.slice(0, wordEnd > MAX_LENGTH / 2 ? wordEnd : MAX_LENGTH);
+  return `${start.replace(/[\ud800-\udbff]$/, "")}…`;
 }
+
+/** The only markup taken out of a title, where "<G401>" is a rule's name. */
+const inlineTags = /<\/?(a|b|i|u|em|strong|span|sup|sub)(\s[^<>]*)?>/gi;
 
 function withoutMarkup(html: string): string {
   return html
     .replace(/<(script|style)\b[^]*?(<\/\1>|$)|<!--[^]*?(-->|$)/gi, " ")
-    .replace(/<\/?(a|b|i|u|em|strong|span|sup|sub)(\s[^<>]*)?>/gi, "")
+    .replace(inlineTags, "")
     .replace(/<\/?[a-z][^<>]*>/gi, " ");
 }
 
@@ -76,7 +81,9 @@ export function parseFeed(xml: string): NewsItem[] {
     const summary = shortened(
       decodeHTMLStrict(withoutMarkup(item.description)),
     );
-    const title = shortened(decodeHTMLStrict(item.title)) || summary;
+    const title =
+      shortened(decodeHTMLStrict(item.title.replace(inlineTags, ""))) ||
+      summary;
     const guid = item.guid || item.link || title;
     if (!title || items.has(guid)) continue;
     const time = Date.parse(item.pubDate);

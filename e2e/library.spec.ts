@@ -67,6 +67,10 @@ test("check 4: a downloaded manual opens and is searched offline; another needs 
   await button(page, "Search").click();
   await page
     .getByLabel("Search this document")
+    .fill("a - robot's ".repeat(3000));
+  await expect(page.getByText("No page has that")).toBeVisible();
+  await page
+    .getByLabel("Search this document")
     .fill("r260: a robot must fit inside");
   await expectUsable(page, "search");
   await page.getByRole("button", { name: /^Page 160/ }).click();

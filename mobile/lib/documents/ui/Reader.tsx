@@ -10,6 +10,8 @@ import { patternOf } from "../searchPages";
 import { SearchResults } from "./SearchResults";
 
 const ZOOM_STEP = 0.5;
+/** A pasted chapter would make a pattern too large to run. */
+const MAX_QUERY_LENGTH = 200;
 
 type Props = { title: string; uri: string; pages: string[]; onError(): void };
 
@@ -100,6 +102,7 @@ export function Reader({ title, uri, pages, onError }: Props): ReactNode {
             placeholder="Word or rule"
             autoCapitalize="none"
             autoCorrect={false}
+            maxLength={MAX_QUERY_LENGTH}
             value={query}
             onChangeText={setQuery}
           />

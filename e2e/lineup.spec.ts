@@ -1,3 +1,4 @@
+import { competitionId } from "../rules/src/records/ids";
 import { chooseFile } from "./support/files";
 import { expect, test } from "./support/fixtures";
 import { doubleText, expectUsable, smallPhone } from "./support/looks";
@@ -110,4 +111,36 @@ test("a line-up is pasted, typed on, and added to the schedule once, with large 
   await shows("Clear the line-up?");
   await press("Clear");
   await expect(page.getByText("No line-up yet")).toBeVisible();
+});
+
+test.describe("in Detroit, on the weekend that the clocks go forward", () => {
+  test.use({ timezoneId: "America/Detroit" });
+  test("our matches keep their times when they are added again on the second day", async ({
+    captain,
+    page,
+  }) => {
+    const press = (name) => page.getByRole("button", { name }).click();
+    const { id, seasonId } = captain.workspace;
+    await captain.put(
+      "competitions",
+      { name: "State", chosenAt: new Date().toISOString() },
+      competitionId(id, seasonId, "State"),
+    );
+    await page.clock.setFixedTime("2027-03-13T18:00-05:00");
+    await captain.open("/lineup");
+    await press("Paste");
+    await page
+      .getByLabel("Match schedule")
+      .fill("Q1 7:30 PM 4321 2222 3333 4444\nQ2 8:00 AM 4321 2222 3333 4444");
+    await press("Save 2 matches");
+    await press("Add our matches to the schedule");
+    await expect(page.getByText("2 matches in the schedule.")).toBeVisible();
+
+    await page.clock.setFixedTime("2027-03-14T07:30-04:00");
+    await page.reload();
+    await press("Add our matches to the schedule");
+    await expect(page.getByText("2 matches in the schedule.")).toBeVisible();
+    await captain.open("/");
+    await expect(page.getByText("Next: Q2 in 30:00")).toBeVisible();
+  });
 });

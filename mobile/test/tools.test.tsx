@@ -5,8 +5,9 @@ import {
   getByGestureTestId,
 } from "react-native-gesture-handler/jest-utils";
 import { v4 } from "uuid";
+import { disk } from "../lib/storage/disk";
 import { usePreferences } from "../lib/storage/preferences";
-import { engine, launch, press } from "./app";
+import { engine, launch, open, press, stored, type } from "./app";
 import { phone } from "./notifications";
 
 const MINUTE = 60_000;
@@ -92,4 +93,83 @@ test("a drawn stroke is saved as fractions of the pad, once the plan has a name"
     [0.25, 0.25],
     [0.5, 0.75],
   ]);
+});
+
+describe("our matches from a line-up", () => {
+  const ours = (label, time) => `${label} ${time} 4321 2222 3333 4444`;
+  const schedule = () =>
+    stored("scheduled-matches").filter(({ deleted }) => !deleted);
+  const addOurs = () => press("button", "Add our matches to the schedule");
+  async function compete(name) {
+    await open("/competition");
+    if (stored("competitions").length > 0)
+      await press("button", "New competition");
+    await type("Competition name", name);
+    await press("button", "Add and choose");
+  }
+  async function paste(...rows) {
+    await open("/lineup/paste");
+    await type("Match schedule", rows.join("\n"));
+    await press("button", /^Save \d/);
+    await open("/lineup");
+  }
+  beforeEach(async () => {
+    await launch();
+    await compete("Meet 1");
+  });
+
+  test("a redraw keeps their day, moves the queue time and drops a match past its end", async () => {
+    await paste(ours("Q1", "11:00"), ours("Q2", "11:07"));
+    await press("button", "A day later");
+    await addOurs();
+    const [{ id, startTime }] = schedule();
+    const after = (minutes) =>
+      new Date(Date.parse(startTime) + minutes * MINUTE).toISOString();
+    await act(() =>
+      engine().patch("scheduled-matches", id, {
+        queueTime: after(-10),
+        lateMinutes: 30,
+      }),
+    );
+    await press("button", "Clear the line-up");
+    await press("button", "Clear");
+    await paste(ours("Q1", "11:30"));
+    await addOurs();
+    expect(schedule()).toMatchObject([
+      { id, startTime: after(30), queueTime: after(20), lateMinutes: 0 },
+    ]);
+  });
+
+  test("a second meet that day leaves the first one's alone", async () => {
+    await paste(ours("Q1", "10:00"));
+    await addOurs();
+    await compete("Meet 2");
+    await paste(ours("Q1", "14:00"));
+    await addOurs();
+    expect(schedule().map(({ eventName }) => eventName)).toEqual([
+      "Meet 1",
+      "Meet 2",
+    ]);
+  });
+
+  test("one that was typed into the schedule is not added again", async () => {
+    const { id, start } = await matchIn(0);
+    await paste(ours("Q5", new Date(start).toLocaleString("sv")));
+    await addOurs();
+    expect(schedule()).toMatchObject([{ id, partners: [2222] }]);
+  });
+
+  test("a line-up without us says so", async () => {
+    await paste("Q1 11:00 1111 2222 3333 4444");
+    expect(screen.getByText("Team 4321 isn’t in this line-up.")).toBeTruthy();
+  });
+
+  test("a paste too large for Android to read back is refused, and not stored", async () => {
+    await open("/lineup/paste");
+    await type("Match schedule", "x".repeat(2_100_000));
+    await screen.findByText(/at most 500000 characters/);
+    const sizes = [];
+    await disk.scan("v1/", ({ length }) => sizes.push(length));
+    expect(sizes.reduce((a, b) => Math.max(a, b))).toBeLessThan(2_000_000);
+  });
 });

@@ -1,5 +1,11 @@
 import { expect, test } from "vitest";
-import { coverageOf, isWholeTeam, ownMatches, withMatches } from ".";
+import {
+  coverageOf,
+  firstDayOf,
+  isWholeTeam,
+  ownMatches,
+  withMatches,
+} from ".";
 import type { LineupMatch } from "../records";
 import { scoutedEntries } from "../test/scoutedEntries";
 
@@ -38,6 +44,39 @@ test("our matches have the same ids each time, and run into the next day", () =>
     opponents: [1111, 2222],
   });
   expect(ownMatches(competition, 4444, "2027-01-01")[2]!.id).toBe(own[2]!.id);
+});
+
+test.each([
+  ["a postponed match is no night", 1, ["07", "07", "07", "07", "07", "08"]],
+  [
+    "a list of only our matches has its nights",
+    9,
+    ["07", "07", "08", "08", "08", "09"],
+  ],
+])("%s", (_, step, days) => {
+  const times = ["10:21", "15:30", "10:35", "23:55", "23:59", "00:02"];
+  const competition = {
+    id: entry.competitionId!,
+    name: "Meet",
+    lineup: times.map((time, at) => ({
+      ...lineup[0]!,
+      number: 1 + at * step,
+      time,
+    })),
+  };
+  expect(
+    ownMatches(competition, 4444, "2026-11-07").map(({ startsAt }) =>
+      startsAt!.slice(8, 10),
+    ),
+  ).toEqual(days);
+});
+
+test("the first day follows from a match that was placed on either day", () => {
+  const from = (matchNumber: number, day: string) =>
+    firstDayOf(lineup, [{ level: "qualification", matchNumber, day }]);
+  expect(from(2, "2026-11-30")).toBe("2026-11-30");
+  expect(from(3, "2026-12-01")).toBe("2026-11-30");
+  expect(from(4, "2026-12-01")).toBeUndefined();
 });
 
 test("a retyped match replaces its teams and keeps its time", () => {

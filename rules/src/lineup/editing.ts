@@ -1,11 +1,17 @@
 import { v5 } from "uuid";
 import {
+  compareMatches,
   matchLabel,
   type Competition,
   type LineupMatch,
   type ScheduledMatch,
 } from "../records";
-import { inPlayingOrder, matchRefOf, type MatchRef } from "./lookups";
+import {
+  findLineupMatch,
+  inPlayingOrder,
+  matchRefOf,
+  type MatchRef,
+} from "./lookups";
 import { stationOf } from "./stations";
 
 /** The line-up with `added` in it. A match that was there keeps its time unless the new one has its own. */
@@ -46,27 +52,68 @@ export type OwnMatch = {
   >;
 };
 
-/**
- * A team's matches for the Match schedule. Times without a date start
- * on `firstDay` and move on a day at each night.
- */
+const dayAt = (time: number): string =>
+  new Date(time).toISOString().slice(0, 10);
+
+const hourOf = ({ time = "" }: LineupMatch): number => parseInt(time, 10);
+
+/** The clock steps back over a night, but also after one match that was put off until later. */
+function followsNight(
+  match: LineupMatch,
+  earlier: readonly LineupMatch[],
+): boolean {
+  const [last, before] = earlier.slice(-2).reverse();
+  const carriesOn =
+    before?.number === match.number - 2 && hourOf(before) <= hourOf(match);
+  return !!last && hourOf(match) < hourOf(last) - 2 && !carriesOn;
+}
+
+/** The line-up in playing order. Times without a date start on `firstDay` and move on a day at each night. */
+function dated(
+  lineup: readonly LineupMatch[],
+  firstDay: string,
+): LineupMatch[] {
+  let date = firstDay;
+  const timed: LineupMatch[] = [];
+  return inPlayingOrder(lineup).map((match) => {
+    if (match.time) {
+      if (followsNight(match, timed))
+        date = dayAt(Date.parse(date) + 86_400_000);
+      timed.push(match);
+    }
+    date = match.date ?? date;
+    return { ...match, date };
+  });
+}
+
+/** The `firstDay` that leaves matches on the days where they were placed before. */
+export function firstDayOf(
+  lineup: readonly LineupMatch[],
+  placed: readonly (MatchRef & { day: string })[],
+): string | undefined {
+  const [first] = placed
+    .filter((match) => findLineupMatch(lineup, match)?.time)
+    .sort(compareMatches);
+  if (!first) return undefined;
+  const { date = first.day } =
+    findLineupMatch(dated(lineup, first.day), first) ?? {};
+  const nights = Date.parse(date) - Date.parse(first.day);
+  return dayAt(Date.parse(first.day) - nights);
+}
+
+/** A team's matches for the Match schedule. Times without a date start on `firstDay`. */
 export function ownMatches(
   competition: Pick<Competition, "id" | "name" | "lineup">,
   teamNumber: number,
   firstDay: string,
 ): OwnMatch[] {
-  let [day, lastHour] = [firstDay, 0];
-  return inPlayingOrder(competition.lineup).flatMap((match) => {
-    const hour = match.time ? parseInt(match.time, 10) : lastHour;
-    if (hour < lastHour - 2)
-      day = new Date(Date.parse(day) + 86_400_000).toISOString().slice(0, 10);
-    [day, lastHour] = [match.date ?? day, hour];
+  return dated(competition.lineup, firstDay).flatMap((match) => {
     const alliance = stationOf(match, teamNumber)?.alliance;
     if (!alliance) return [];
     const ref = matchRefOf(match);
     return {
       id: scheduleIdOf(competition.id, ref),
-      startsAt: match.time && `${day}T${match.time}`,
+      startsAt: match.time && `${match.date}T${match.time}`,
       fields: {
         ...ref,
         eventName: competition.name,

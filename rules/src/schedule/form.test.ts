@@ -42,6 +42,7 @@ test.each([
   ["matchNumber", "1e2", "1 to 999"],
   ["matchNumber", "1000", "1 to 999"],
   ["partners", "12x", "1 to 99999"],
+  ["partners", "1".repeat(201), "at most 200"],
   ["opponents", "1 2 3 4 5", "at most 4"],
   ["opponents", "1234", "both a partner"],
   ["startTime", NaN, "Choose the day"],

@@ -15,9 +15,10 @@ function toNumber(text: string): number {
   return /^\d+$/.test(text) ? Number(text) : NaN;
 }
 
-const typedTeams = z
-  .string()
-  .normalize("NFKC")
+/** Full-width digits become plain ones. The length comes first, since normalising can take quadratic time. */
+const typedText = shortText.transform((text) => text.normalize("NFKC").trim());
+
+const typedTeams = typedText
   .refine(
     (text) => !/(^|\D)\d\d?[,.]\d{3}(\D|$)/.test(text),
     "Is that one team or two? Type a team’s number without a comma or point, and a space between teams.",
@@ -46,12 +47,7 @@ export const matchFormSchema = z
   .object({
     eventName: shortText.trim(),
     level: levelSchema,
-    matchNumber: z
-      .string()
-      .normalize("NFKC")
-      .trim()
-      .transform(toNumber)
-      .pipe(matchNumberSchema),
+    matchNumber: typedText.transform(toNumber).pipe(matchNumberSchema),
     alliance: allianceSchema,
     partners: typedTeams,
     opponents: typedTeams,

@@ -61,6 +61,8 @@ test("a delay moves an overdue match, but not played ones or tomorrow's", () => 
   const tomorrow = match("09:00", { startTime: iso("09:00", "10") });
   const all = [tomorrow, later, played, overdue];
   expect(matchesToDelay(all, at("11:04"))).toEqual([overdue, later]);
+  expect(matchesToDelay(all, at("15:12"))).toEqual([]);
+  expect(matchesToDelay(all, at("07:00", "10"))).toEqual([tomorrow]);
   expect(inScheduleOrder(all, at("11:04"))).toEqual([
     later,
     tomorrow,

@@ -19,6 +19,18 @@ export function expectedQueue(match: Timed): number | undefined {
     : Date.parse(match.queueTime) + match.lateMinutes * MINUTE;
 }
 
+/** A match's times once the event gives it another start: it queues as long before, and is no longer late. */
+export function retimed(match: Timed, startTime: string): Timed {
+  const { queueTime, lateMinutes } = match;
+  const shift = Date.parse(startTime) - Date.parse(match.startTime);
+  return {
+    startTime,
+    queueTime:
+      queueTime && new Date(Date.parse(queueTime) + shift).toISOString(),
+    lateMinutes: shift === 0 ? lateMinutes : 0,
+  };
+}
+
 export function isPast(match: Timed, now: number): boolean {
   return expectedStart(match) <= now;
 }
@@ -55,7 +67,10 @@ export function matchesToDelay<M extends Timed>(
   for (const match of inScheduleOrder(matches, now - OVERDUE)) {
     const last = day[day.length - 1];
     if (isPast(match, now - OVERDUE)) break;
-    if (last && expectedStart(match) - expectedStart(last) > OVERNIGHT) break;
+    const wait = last
+      ? expectedStart(match) - expectedStart(last)
+      : Date.parse(match.startTime) - now;
+    if (wait > OVERNIGHT) break;
     day.push(match);
   }
   return day;

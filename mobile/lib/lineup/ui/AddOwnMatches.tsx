@@ -1,64 +1,26 @@
-import {
-  findLineupMatch,
-  ownMatches,
-  scheduleIdOf,
-} from "@toolbox/rules/lineup";
 import { matchLabel } from "@toolbox/rules/records";
 import { addDays } from "date-fns/addDays";
-import { lightFormat } from "date-fns/lightFormat";
-import { parseISO } from "date-fns/parseISO";
 import { useState, type ReactNode } from "react";
 import { colors } from "../../colors";
 import { Button, IconButton } from "../../components/Button";
 import { Card, Row } from "../../components/Card";
 import { counted } from "../../components/counted";
 import { Txt } from "../../components/Txt";
-import { useRecords, useWorkspace } from "../../workspace/hooks";
+import { useWorkspace } from "../../workspace/hooks";
+import { useOwnMatches } from "../useOwnMatches";
 import type { CompetitionProps } from "./WithCompetition";
 
 export function AddOwnMatches({ competition }: CompetitionProps): ReactNode {
-  const { engine, workspace } = useWorkspace();
-  const scheduled = useRecords("scheduled-matches").filter(
-    ({ seasonId }) => seasonId === competition.seasonId,
-  );
-  const [day, setDay] = useState(() => new Date());
+  const { workspace } = useWorkspace();
+  const { own, day, setDay, schedule } = useOwnMatches(competition);
   const [outcome, setOutcome] = useState<string>();
-  const own = ownMatches(
-    competition,
-    workspace.teamNumber,
-    lightFormat(day, "yyyy-MM-dd"),
-  );
-  const timed = own.flatMap(({ startsAt, ...match }) =>
-    startsAt ? { ...match, startTime: parseISO(startsAt).toISOString() } : [],
-  );
+  const timed = own.filter(({ startsAt }) => startsAt);
   const untimed = own
     .filter(({ startsAt }) => !startsAt)
     .map(({ fields }) => matchLabel(fields));
 
   async function add(): Promise<void> {
-    for (const { id, fields, startTime } of timed) {
-      // A match that someone already typed into the schedule is updated, not added again.
-      const there = scheduled.find(
-        (match) =>
-          match.id === id ||
-          (matchLabel(match) === matchLabel(fields) &&
-            (match.eventName === fields.eventName ||
-              Math.abs(Date.parse(match.startTime) - Date.parse(startTime)) <
-                12 * 3_600_000)),
-      );
-      await engine.save("scheduled-matches", there?.id ?? id, {
-        ...fields,
-        startTime,
-      });
-    }
-    // When a line-up is drawn again, what was added from the old one would ring for another team's match.
-    const stale = scheduled.filter(
-      (match) =>
-        match.id === scheduleIdOf(competition.id, match) &&
-        findLineupMatch(competition.lineup, match) &&
-        !own.some(({ id }) => id === match.id),
-    );
-    for (const { id } of stale) await engine.remove("scheduled-matches", id);
+    const stale = await schedule();
     const removed =
       stale.length > 0
         ? ` Removed, since we no longer play there: ${stale.map(matchLabel).join(", ")}.`

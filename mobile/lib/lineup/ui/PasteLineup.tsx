@@ -1,7 +1,7 @@
 import { coverageOf, findLineupMatch, matchRefOf } from "@toolbox/rules/lineup";
 import { lineupTextLimit, parseLineup } from "@toolbox/rules/lineupText";
-import { matchLabel } from "@toolbox/rules/records";
-import { useMemo, type ReactNode } from "react";
+import { byteLength, limits, matchLabel } from "@toolbox/rules/records";
+import { useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { colors, space } from "../../colors";
@@ -22,13 +22,21 @@ const problemsShown = 20;
 export function PasteLineup({ competition }: CompetitionProps): ReactNode {
   const { engine } = useWorkspace();
   const store = useDraftStore();
-  const { pasted, loaded, writeFailed } = useStore(store);
-  const show = (text: string): void => void store.keep({ pasted: text });
+  const { pasted: kept, loaded, writeFailed } = useStore(store);
+  const [oversized, setOversized] = useState<string>();
+  const pasted = oversized ?? kept;
   const { matches, problems } = useMemo(() => parseLineup(pasted), [pasted]);
   const replaced = matches.filter((match) =>
     findLineupMatch(competition.lineup, matchRefOf(match)),
   ).length;
   const skipped = problems.length > 0 ? `, skip ${problems.length}` : "";
+
+  /** A draft too large for Android to read back would lock this screen and the number pad for good. */
+  function show(text: string): void {
+    const fits = byteLength(JSON.stringify(text)) <= limits.recordBytes;
+    setOversized(fits ? undefined : text);
+    if (fits) void store.keep({ pasted: text });
+  }
 
   async function openFile(): Promise<void> {
     const text = await pickText(lineupTextLimit);

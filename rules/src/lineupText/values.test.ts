@@ -176,3 +176,13 @@ test("stations may be lettered", () => {
     parseLineup("Match,Red A,Blue A,Red B,Blue B\n1,11,33,22,44").matches,
   ).toMatchObject([{ red: [11, 22], blue: [33, 44] }]);
 });
+
+test.each([
+  "7:05 p.m.",
+  "7:05:00 p. m.",
+  "下午 07:05:00",
+  "午後7:05",
+  "오후 7:05",
+])("%s is in the evening", (start) => {
+  expect(matchUnder("Match,Start", `1,${start}`).time).toBe("19:05");
+});

@@ -2,7 +2,9 @@ const months = "jan feb mar apr may jun jul aug sep oct nov dec".split(" ");
 const month = `(${months.join("|")})[a-z]*\\.?`;
 const day = "(\\d{1,2})(?:st|nd|rd|th)?";
 const clock =
-  /(?:\b|T)(\d{1,2})(?:[:h](\d\d)(?::\d\d(?:\.\d+)?)?(?: ?([ap])\.?m\b\.?)?|(?:\.(\d\d))? ?([ap])\.?m\b\.?)(?:(Z| ?UTC\b(?![+-]))|[+-]\d\d:\d\d)?/i;
+  /(?:\b|T)(\d{1,2})(?:[:h](\d\d)(?::\d\d(?:\.\d+)?)?(?: ?([ap])(?:\. ?)?m\b\.?)?|(?:\.(\d\d))? ?([ap])(?:\. ?)?m\b\.?)(?:(Z| ?UTC\b(?![+-]))|[+-]\d\d:\d\d)?/i;
+/** Chinese, Japanese and Korean spreadsheets write PM before the time. */
+const afternoonFirst = /(?:下午|午後|오후) ?(\d\d?(?::\d\d){1,2})/;
 const dateForms: [RegExp, (parts: string[]) => (string | undefined)[]][] = [
   [/\b(\d{4})[-/.](\d\d?)[-/.](\d\d?)/, (parts) => parts],
   [new RegExp(`\\b(20\\d\\d)[-/]${month}[-/]${day}\\b`, "i"), (parts) => parts],
@@ -64,8 +66,9 @@ function dialOf(found: RegExpExecArray): When["dial"] {
 }
 
 /** Finds a time and a date in the text, and gives back what is left of it. */
-export function takeWhen(text: string): When & { rest: string } {
-  if (/^(\d*|\D*)$/.test(text)) return { rest: text };
+export function takeWhen(written: string): When & { rest: string } {
+  if (/^(\d*|\D*)$/.test(written)) return { rest: written };
+  const text = written.replace(afternoonFirst, " $1 pm");
   const found = clock.exec(text);
   // A time in UTC says nothing of the venue's clock, or of its day.
   const inUtc = !!found?.[6];

@@ -5,8 +5,9 @@ import { expect, onTestFinished, test, vi } from "vitest";
 import { phoneOn } from "../sync/test/device";
 import { fakeServer } from "../sync/test/fakeApi";
 import { deleteAccount } from "./auth";
+import { setBearer } from "./client";
 import { recordsApi } from "./records";
-import { deleteWorkspace, removeMember } from "./workspaces";
+import { deleteWorkspace, listWorkspaces, removeMember } from "./workspaces";
 
 const account = vi.hoisted(() => ({ server: "" }));
 vi.mock("../storage/account", () => ({
@@ -56,4 +57,14 @@ test.each([
   }
   await answerWith(...done);
   await expect(send(id, id)).resolves.toBeUndefined();
+});
+
+test("a reply is dropped if someone else has signed in while it was on its way", async () => {
+  await answerWith(200, "[]");
+  onTestFinished(() => setBearer(undefined));
+  setBearer({ token: "first", onRefused: vi.fn() });
+  const late = listWorkspaces();
+  setBearer({ token: "second", onRefused: vi.fn() });
+  await expect(late).rejects.toMatchObject({ code: "unreachable" });
+  await expect(listWorkspaces()).resolves.toEqual([]);
 });

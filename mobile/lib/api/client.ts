@@ -42,6 +42,8 @@ export async function call<Reply>(
     .catch(() => {
       throw unreachable();
     });
+  // A slow reply must not reach whoever has signed in since.
+  if (bearer && bearer.token !== sentWith?.token) throw unreachable();
   const { status } = response;
   const data = status === 204 ? undefined : response.data;
   const refusal = status >= 400 ? errorSchema.safeParse(data).data : undefined;

@@ -1,19 +1,42 @@
 import { engine, launch, mount, open, press, slowly } from "./app";
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import NetInfo from "@react-native-community/netinfo";
 import { limits } from "@toolbox/rules/records";
+import { shippedSeasons } from "@toolbox/rules/season";
 import axios from "axios";
 import { act, screen } from "expo-router/testing-library";
+import { AppState } from "react-native";
 import { v4 } from "uuid";
+import { recordsApi } from "../lib/api/records";
+import { keptStore } from "../lib/storage/keptStore";
 import { useSession } from "../lib/workspace/session";
+
+const mends = [];
+function mend() {
+  for (const undo of mends.splice(0)) undo();
+}
+afterEach(mend);
+
+/** Fails the next `times` calls that name a matching key. */
+function fail(module, method, keys, times = 1) {
+  const working = module[method];
+  module[method] = (...args) =>
+    keys.test(String(args[0])) && times-- > 0
+      ? Promise.reject(new Error("database is locked"))
+      : working(...args);
+  mends.push(() => (module[method] = working));
+}
+
+function restart() {
+  screen.unmount();
+  useSession.setState({ started: false, open: undefined });
+  return mount();
+}
 
 test("with a keystore that can't be read the tools still open, until the server asks to sign in", async () => {
   await launch();
-  screen.unmount();
-  jest
-    .spyOn(require("expo-secure-store"), "getItemAsync")
-    .mockRejectedValueOnce(new Error("Could not decrypt the value"));
-  useSession.setState({ started: false, open: undefined });
-  await mount();
+  fail(require("expo-secure-store"), "getItemAsync", /token/, Infinity);
+  await restart();
   await screen.findByText("Offline · 0 pending", {}, slowly);
 
   const data = { code: "signed_out", message: "Sign in to continue." };
@@ -37,4 +60,61 @@ test("unsaved changes to several full plans stay within what Android reads from 
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   const largest = Math.max(...stored.map(([, text]) => text.length));
   expect(largest).toBeLessThan(limits.recordBytes);
+});
+
+test("records and drafts whose first read fails still open", async () => {
+  await launch();
+  await act(() => engine().save("plans", v4(), { name: "Defence" }));
+  fail(AsyncStorage, "multiGet", /queue/);
+  fail(AsyncStorage, "getItem", /drafts/);
+  await restart();
+  await open("/plans");
+  await screen.findByText("Defence", {}, slowly);
+  await open("/teams/new");
+  await screen.findByLabelText("Team name", {}, slowly);
+});
+
+test("a store that could not be read for a while reads again, and overwrites nothing", async () => {
+  jest.useRealTimers();
+  await AsyncStorage.setItem("v1/held", '{"taps":7}');
+  fail(AsyncStorage, "getItem", /held/, Infinity);
+  const store = keptStore("held", { taps: 0, turn: 0 });
+  await expect(store.ready).rejects.toThrow("locked");
+  mend();
+  await store.ready;
+  await store.keep({ turn: 90 });
+  expect(await AsyncStorage.getItem("v1/held")).toBe('{"taps":7,"turn":90}');
+});
+
+test("seasons that could not be stored are stored at the next poll", async () => {
+  await launch();
+  const changes = jest.spyOn(recordsApi, "changes").mockResolvedValue({
+    items: {},
+    serverTime: new Date().toISOString(),
+    seasonsVersion: "corrected",
+    workspace: useSession.getState().open.workspace,
+  });
+  mends.push(() => changes.mockRestore());
+  const data = shippedSeasons();
+  axios.defaults.adapter = async (config) => ({ status: 200, data, config });
+  fail(AsyncStorage, "multiSet", /^v1\/seasons/, Infinity);
+  await act(() => engine().sync());
+  expect(await AsyncStorage.getItem("v1/seasons")).toBeNull();
+  mends.pop()();
+  await act(() => engine().sync());
+  expect(await AsyncStorage.getItem("v1/seasons")).toContain("corrected");
+});
+
+test("a signal that came back in the background is noticed on return", async () => {
+  await launch();
+  const [report] = NetInfo.addEventListener.mock.lastCall;
+  await act(async () => report({ isConnected: false }));
+  const setActive = jest.spyOn(engine(), "setActive");
+  NetInfo.refresh.mockImplementationOnce(async () =>
+    report({ isConnected: true }),
+  );
+  await act(async () => {
+    for (const [, hear] of AppState.addEventListener.mock.calls) hear("active");
+  });
+  expect(setActive).toHaveBeenLastCalledWith(true);
 });

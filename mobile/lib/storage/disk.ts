@@ -1,12 +1,15 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { guarded } from "./guarded";
 import { pageSize, type KeyValue } from "./types";
 
-export const disk: KeyValue = {
+const keysUnder = async (prefix: string): Promise<string[]> =>
+  (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+
+export const disk: KeyValue = guarded({
   get: (key) => AsyncStorage.getItem(key),
-  keys: async (prefix) =>
-    (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix)),
+  keys: keysUnder,
   async scan(prefix, visit) {
-    const keys = await disk.keys(prefix);
+    const keys = await keysUnder(prefix);
     for (let from = 0; from < keys.length; from += pageSize) {
       const page = await AsyncStorage.multiGet(
         keys.slice(from, from + pageSize),
@@ -19,4 +22,4 @@ export const disk: KeyValue = {
     entries.length > 0 ? AsyncStorage.multiSet(entries) : undefined,
   remove: async (keys) =>
     keys.length > 0 ? AsyncStorage.multiRemove(keys) : undefined,
-};
+});

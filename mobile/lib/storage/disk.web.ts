@@ -1,4 +1,5 @@
 import { createStore, delMany, get, promisifyRequest } from "idb-keyval";
+import { guarded } from "./guarded";
 import { pageSize, type KeyValue } from "./types";
 
 // AsyncStorage is localStorage in a browser, which is full at 5 MB.
@@ -13,7 +14,7 @@ function under(prefix: string, after?: IDBValidKey): IDBKeyRange {
   );
 }
 
-export const disk: KeyValue = {
+export const disk: KeyValue = guarded({
   get: async (key) => (await get<string>(key, store)) ?? null,
   keys: (prefix) =>
     store("readonly", async (table) =>
@@ -54,4 +55,4 @@ export const disk: KeyValue = {
     otherTabs.addEventListener("message", hear);
     return () => otherTabs.removeEventListener("message", hear);
   },
-};
+});

@@ -7,7 +7,8 @@ type Status = {
 };
 
 export type KeptStore<Value> = UseBoundStore<StoreApi<Value & Status>> & {
-  ready: Promise<void>;
+  /** After a read that failed, asking for this reads again. */
+  readonly ready: Promise<void>;
   /** Shows the change at once and stores it. Resolves to whether it was stored. */
   keep(change: Partial<Value>): Promise<boolean>;
   /** Called after another browser tab's change has been taken in. */
@@ -27,15 +28,21 @@ export function keptStore<Value extends object>(
   }));
   const show = (change: Partial<Value> | Partial<Status>): void =>
     store.setState(change as Partial<Value & Status>);
-  const ready = disk
-    .get(storageKey)
-    .then((text) =>
-      show({ ...(JSON.parse(text ?? "{}") as Partial<Value>), loaded: true }),
-    );
+  let reading: Promise<void> | undefined;
+  function read(): Promise<void> {
+    if (reading) return reading;
+    reading = disk
+      .get(storageKey)
+      .then((text) =>
+        show({ ...(JSON.parse(text ?? "{}") as Partial<Value>), loaded: true }),
+      );
+    reading.catch(() => (reading = undefined));
+    return reading;
+  }
 
   let changes = 0;
   async function keep(change: Partial<Value>): Promise<boolean> {
-    if (!store.getState().loaded) await ready;
+    if (!store.getState().loaded) await read();
     changes += 1;
     show(change);
     const { loaded, writeFailed, ...value } = store.getState();
@@ -46,7 +53,8 @@ export function keptStore<Value extends object>(
     if (failed !== store.getState().writeFailed) show({ writeFailed: failed });
     return !failed;
   }
-  const kept: KeptStore<Value> = Object.assign(store, { ready, keep });
+  const kept: KeptStore<Value> = Object.assign(store, { ready: read(), keep });
+  Object.defineProperty(kept, "ready", { get: read });
 
   // A tab that went on from its own older value would overwrite, say, a match in progress.
   disk.watch?.(storageKey, async (keys) => {

@@ -85,5 +85,8 @@ export function localStore<Value extends object>(
 ): KeptStore<Value> {
   const key = `local/${user.id}/${workspace.id}/${name}`;
   if (!drafts.has(key)) drafts.set(key, keptStore(key, initial));
-  return drafts.get(key) as KeptStore<Value>;
+  const store = drafts.get(key) as KeptStore<Value>;
+  // Reads again if the last read failed, or its screen would stay blank until a restart.
+  void store.ready;
+  return store;
 }

@@ -7,6 +7,7 @@ import { setBearer } from "../api/client";
 import { listSeasons } from "../api/seasons";
 import { readToken, writeToken } from "../device/keystore";
 import { useAccount } from "../storage/account";
+import { retried } from "../storage/guarded";
 import { usePreferences } from "../storage/preferences";
 import { useServerSeasons } from "../storage/seasons";
 import type { Engine } from "../sync/types";
@@ -35,7 +36,7 @@ export async function startSession(): Promise<void> {
   try {
     const [token] = await Promise.all([
       // A keystore that fails must not lock the app at a venue. Its first call will ask to sign in.
-      readToken().catch(() => "unreadable"),
+      retried(readToken).catch(() => "unreadable"),
       useAccount.ready,
       useServerSeasons.ready,
       usePreferences.ready,
@@ -146,12 +147,13 @@ async function followServer({
   seasonsVersion,
   workspace,
 }: Changes): Promise<void> {
-  if (seasonsVersion !== useServerSeasons.getState().version) {
+  const { version, writeFailed } = useServerSeasons.getState();
+  if (seasonsVersion !== version) {
     // If this fails, the next poll asks again.
     const seasons = await listSeasons().catch(() => undefined);
     if (!seasons) return;
     await useServerSeasons.keep({ version: seasonsVersion, seasons });
-  }
+  } else if (writeFailed) await useServerSeasons.keep({});
   if (useSession.getState().open?.workspace.id === workspace.id)
     await rememberWorkspace(workspace);
 }

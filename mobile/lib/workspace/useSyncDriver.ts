@@ -18,9 +18,17 @@ export function useSyncDriver(engine: Engine | undefined): void {
   useEffect(() => {
     // netinfo's own probe calls a Google address, and fails on a network that only has our server.
     NetInfo.configure({ reachabilityShouldRun: () => false });
-    return NetInfo.addEventListener(({ isConnected }) =>
+    const stop = NetInfo.addEventListener(({ isConnected }) =>
       useConnected.setState(isConnected !== false, true),
     );
+    // iOS doesn't report a signal that came back while the app was in the background.
+    const listener = AppState.addEventListener("change", (state) => {
+      if (state === "active") void NetInfo.refresh();
+    });
+    return () => {
+      stop();
+      listener.remove();
+    };
   }, []);
 
   const connected = useConnected();

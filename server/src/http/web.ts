@@ -53,8 +53,13 @@ export async function webRoutes(
     });
   }
 
+  // These are outside the service worker's scope, so with no signal only a cached redirect gets there.
   for (const url of ["/", "/app"])
-    app.get(url, options, (_request, reply) => reply.redirect("/app/"));
+    app.get(url, options, (_request, reply) =>
+      reply
+        .header("cache-control", "private, max-age=15552000")
+        .redirect("/app/"),
+    );
   app.get<{ Params: { "*": string } }>("/app/*", options, (request, reply) => {
     if (!built)
       throw new HttpError(

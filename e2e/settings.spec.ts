@@ -60,3 +60,56 @@ test("a captain copies the code, hands over the role and leaves, with 200% text"
     await server.api("GET", `/workspaces/${workspace.id}/members`, { token }),
   ).toMatchObject([{ userId: user.id, role: "captain" }]);
 });
+
+test("Cancel calls off a deletion that is still waiting on a slow network", async ({
+  captain,
+  page,
+  server,
+}) => {
+  let release;
+  const slow = new Promise((resolve) => (release = resolve));
+  await button(page, "Settings").click();
+  await page
+    .context()
+    .route("**/changes*", (route) => slow.then(() => route.continue()));
+  for (const [ask, action] of [
+    ["Delete workspace", "Delete for everyone"],
+    ["Delete account", "Delete my account"],
+  ])
+    for (const name of [ask, action, "Cancel"])
+      await button(page, name).click();
+  release();
+  // The held poll, the round that the deletions waited for, and the poll after that.
+  for (let polls = 0; polls < 3; polls++)
+    expect((await page.waitForResponse("**/changes*")).status()).toBe(200);
+  expect(
+    await server.api("GET", "/workspaces", { token: captain.token }),
+  ).toHaveLength(1);
+});
+
+test("work left unsent in another workspace is pointed out, and is sent from there", async ({
+  captain,
+  page,
+  server,
+}) => {
+  await server.api("POST", "/workspaces", {
+    token: captain.token,
+    body: { teamNumber: 8765, teamName: "Second Team" },
+  });
+  await page.context().route("**/competitions/*", (route) => route.abort());
+  await page.getByText("Choose a competition").click();
+  await page.getByLabel("Competition name").fill("League meet");
+  for (const name of ["Add and choose", "Settings", "Switch workspace"])
+    await button(page, name).click();
+  await expect(button(page, /4321/)).toContainText("1 change not sent");
+  await button(page, /8765/).click();
+  await expect(page.getByText("Choose a competition")).toBeVisible();
+  for (const name of ["Settings", "Delete account"])
+    await button(page, name).click();
+  await expect(page.getByText(/1 change has not been sent/)).toBeVisible();
+
+  await page.context().unrouteAll();
+  for (const name of ["Cancel", "Switch workspace", /4321/])
+    await button(page, name).click();
+  await expect.poll(() => captain.list("competitions")).toHaveLength(1);
+});

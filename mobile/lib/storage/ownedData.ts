@@ -10,6 +10,13 @@ async function keysOf(owner: string): Promise<string[]> {
   return (await Promise.all(areasOf(owner).map(disk.keys))).flat();
 }
 
+/** The workspace of each item in a user's queues. */
+export async function queuedWorkspaceIds(userId: string): Promise<string[]> {
+  return (await disk.keys(`v1/${userId}/`)).flatMap(
+    (key) => /([^/]+)\/queue\//.exec(key)?.[1] ?? [],
+  );
+}
+
 export async function eraseData(owner: string): Promise<void> {
   await disk.remove(await keysOf(owner));
 }

@@ -8,6 +8,7 @@ import { useState, type ReactNode } from "react";
 import { createWorkspace, joinWorkspace } from "../../api/workspaces";
 import { Button } from "../../components/Button";
 import { Card, ListRow } from "../../components/Card";
+import { counted } from "../../components/counted";
 import { Confirm } from "../../components/Dialog";
 import { Field } from "../../components/Field";
 import { fieldErrors } from "../../components/fieldErrors";
@@ -18,6 +19,7 @@ import { useAccount } from "../../storage/account";
 import { refreshWorkspaces } from "../../workspace/endedAccess";
 import { openWorkspace, signOut } from "../../workspace/session";
 import { useRefresh } from "../../workspace/useRefresh";
+import { useUnsent } from "../../workspace/useUnsent";
 import { useTypedForm } from "../useTypedForm";
 
 async function enter(workspace: Workspace): Promise<void> {
@@ -37,10 +39,15 @@ export function WorkspaceChoice(): ReactNode {
   const [ended, setEnded] = useState<string[]>([]);
   const list = useRefresh(async () => setEnded(await refreshWorkspaces()));
   const opening = useAction();
+  const unsent = useUnsent();
 
   function roleIn({ id, ownerId }: Workspace): string {
     if (ended.includes(id)) return "Access ended · work is kept on this phone";
-    return ownerId === user?.id ? "Captain" : "Member";
+    const role = ownerId === user?.id ? "Captain" : "Member";
+    const pending = unsent.filter((other) => other === id).length;
+    return pending > 0
+      ? `${role} · ${counted(pending, "change")} not sent`
+      : role;
   }
 
   async function join(): Promise<void> {

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactNode } from "react";
 import { deleteAccount } from "../../api/auth";
 import { deleteWorkspace, removeMember } from "../../api/workspaces";
 import { Button } from "../../components/Button";
@@ -8,10 +8,16 @@ import { Confirm } from "../../components/Dialog";
 import { Txt } from "../../components/Txt";
 import { eraseUser, eraseWorkspace } from "../../workspace/endedAccess";
 import { useSyncState, useWorkspace } from "../../workspace/hooks";
-import { closeWorkspace, signOut } from "../../workspace/session";
+import { closeWorkspace, signOut, useSession } from "../../workspace/session";
+import { useUnsent } from "../../workspace/useUnsent";
 
 type Question =
   "signOut" | "leave" | "erase" | "deleteWorkspace" | "deleteAccount";
+
+const warningOf = (pending: number): string =>
+  pending > 0
+    ? ` ${counted(pending, "change has", "changes have")} not been sent.`
+    : "";
 
 export function AccountActions(): ReactNode {
   const session = useWorkspace();
@@ -19,20 +25,29 @@ export function AccountActions(): ReactNode {
   const pending = useSyncState((state) => state.queue.length);
   const ended = useSyncState((state) => state.ended);
   const [asked, setAsked] = useState<Question>();
-  const unsent = `${counted(pending, "change has", "changes have")} not been sent.`;
-  const warning = pending > 0 ? ` ${unsent}` : "";
+  const warning = warningOf(pending);
+  const pendingAnywhere =
+    pending + useUnsent().filter((id) => id !== workspace.id).length;
+  const closedQuestions = useRef(0);
+  useEffect(() => () => void (closedQuestions.current += 1), [asked]);
 
-  /** Sends what it can first, since nothing can be sent afterwards. */
-  async function quit(request: () => Promise<unknown>): Promise<void> {
+  /** Nothing can be sent afterwards. On a bad network this takes long enough for a change of mind. */
+  async function sendFirst(): Promise<void> {
+    const before = closedQuestions.current;
     await engine.sync();
+    if (closedQuestions.current !== before) throw new Error("Cancelled.");
+  }
+
+  async function quit(request: () => Promise<unknown>): Promise<void> {
+    await sendFirst();
     await request();
     // The server's refusal makes the engine drop the team's records from this phone.
     await engine.sync();
-    await closeWorkspace();
+    if (useSession.getState().open?.engine === engine) await closeWorkspace();
   }
 
   async function eraseAccount(): Promise<void> {
-    await engine.sync();
+    await sendFirst();
     await deleteAccount();
     await eraseUser(user.id);
   }
@@ -40,7 +55,7 @@ export function AccountActions(): ReactNode {
   const questions = {
     signOut: {
       title: "Sign out?",
-      message: `${pending > 0 ? `${unsent} Unsent work stays on this phone until you sign in here again. ` : ""}Signing in needs a connection.`,
+      message: `Signing in needs a connection.${warningOf(pendingAnywhere)}${pendingAnywhere > 0 ? " Unsent work stays on this phone until you sign in here again." : ""}`,
       action: "Sign out now",
       onConfirm: signOut,
     },
@@ -64,7 +79,7 @@ export function AccountActions(): ReactNode {
     },
     deleteAccount: {
       title: "Delete your account?",
-      message: `This can't be undone. What you sent stays with your teammates, and a workspace with no other member is deleted.${warning}`,
+      message: `This can't be undone. What you sent stays with your teammates, and a workspace with no other member is deleted.${warningOf(pendingAnywhere)}`,
       action: "Delete my account",
       onConfirm: eraseAccount,
     },

@@ -1,6 +1,7 @@
 import { choosePhoto } from "./support/files";
 import { expect, test } from "./support/fixtures";
 import { doubleText, expectUsable, smallPhone } from "./support/looks";
+import { button, endEarly, start } from "./support/scouting";
 
 const press = (page, name) =>
   page.getByRole("button", { name, exact: true }).click();
@@ -153,4 +154,45 @@ test("a restore that takes the account and workspace loses nothing; deleting the
   await expect(server.api("GET", "/workspaces", { token })).rejects.toThrow(
     "401",
   );
+});
+
+test("on a shared tablet a match outlasts a 401, another account and a removal, and only its scout sees it", async ({
+  captain,
+  joinAsMember,
+  server,
+}) => {
+  const scout = await joinAsMember();
+  const { page, user, workspace } = scout;
+  async function enterAs({ email, password }) {
+    await page.getByLabel("Email").fill(email);
+    await page.getByLabel("Password").fill(password);
+    await press(page, "Sign in");
+    await button(page, /4321/).click();
+  }
+  await start(page, "5", "1234");
+  await press(page, "Made 3");
+  const poll = await page.waitForRequest("**/changes*");
+  const [, token] = poll.headers().authorization.split(" ");
+  await server.api("POST", "/auth/logout", { token });
+
+  await enterAs(captain);
+  await expect(button(page, "Scout a match")).toBeVisible();
+  for (const name of ["Settings", "Sign out", "Sign out now"])
+    await press(page, name);
+
+  await enterAs(scout);
+  await button(page, /^Resume/).click();
+  await Promise.all([
+    page.waitForResponse((reply) => reply.status() === 403),
+    server.api("DELETE", `/workspaces/${workspace.id}/members/${user.id}`, {
+      token: captain.token,
+    }),
+  ]);
+  await press(page, "Made 3");
+  await expect(page.getByText("2 events")).toBeVisible();
+  await endEarly(page);
+  await press(page, "Save");
+  await page.waitForURL(/entries/);
+  await scout.open("/");
+  await expect(button(page, "Access ended · 1 pending")).toBeVisible();
 });

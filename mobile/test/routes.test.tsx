@@ -1,3 +1,4 @@
+import { shippedSeasons } from "@toolbox/rules/season";
 import axios from "axios";
 import { fireEvent, renderRouter, screen } from "expo-router/testing-library";
 import { useSession } from "../lib/workspace/session";
@@ -7,24 +8,26 @@ const user = {
   email: "scout@example.org",
   displayName: "Scout",
 };
+const season = { ...shippedSeasons()[0], id: "added-2027" };
 const workspace = {
   id: "7f0c7c1e-5a52-4c0b-9d53-0a6f6c3a1b11",
   teamNumber: 4321,
   teamName: "Test Team",
   joinCode: "ACDEFG",
   ownerId: user.id,
-  seasonId: "biobuzz-2026",
+  seasonId: season.id,
   createdAt: "2027-01-01T00:00:00.000Z",
 };
 const replies = {
   "/auth/login": { token: "token", user },
   "/workspaces": [workspace],
+  "/seasons": [season],
 };
 const slowly = { timeout: 30_000 };
 
 afterAll(() => useSession.getState().open?.engine.close());
 
-test("after signing in at a typed address, the routes work with no network", async () => {
+test("after signing in at a typed address, the routes work with no network, in a season that only the server had", async () => {
   const addresses = new Set();
   axios.defaults.adapter = async (config) => {
     addresses.add(config.baseURL);

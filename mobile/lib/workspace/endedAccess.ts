@@ -1,11 +1,13 @@
 import { listWorkspaces } from "../api/workspaces";
 import { useAccount } from "../storage/account";
 import { eraseData } from "../storage/ownedData";
+import { findSeason } from "../storage/seasons";
 import { dropUnusedPhotos } from "./engines";
 import { dropFormerUser } from "./formerUsers";
 import {
   closeWorkspace,
   engineFor,
+  fetchSeasons,
   forgetUser,
   useSession,
   type Session,
@@ -43,6 +45,9 @@ function unlist(workspaceId: string): Promise<unknown> {
 export async function refreshWorkspaces(): Promise<string[]> {
   const { user } = useAccount.getState();
   const listed = await listWorkspaces();
+  // A workspace may first be opened at a venue, where no poll can bring its season.
+  if (listed.some(({ seasonId }) => !findSeason(seasonId)))
+    await fetchSeasons();
   const { workspaces, user: still } = useAccount.getState();
   if (!user || still?.id !== user.id) return [];
   const gone = workspaces.filter(

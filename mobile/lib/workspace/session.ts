@@ -143,16 +143,20 @@ export function engineFor(
   });
 }
 
+/** False if they couldn't be fetched, and then the next poll asks again. */
+export async function fetchSeasons(version?: string): Promise<boolean> {
+  const seasons = await listSeasons().catch(() => undefined);
+  if (seasons) await useServerSeasons.keep({ version, seasons });
+  return seasons !== undefined;
+}
+
 async function followServer({
   seasonsVersion,
   workspace,
 }: Changes): Promise<void> {
   const { version, writeFailed } = useServerSeasons.getState();
   if (seasonsVersion !== version) {
-    // If this fails, the next poll asks again.
-    const seasons = await listSeasons().catch(() => undefined);
-    if (!seasons) return;
-    await useServerSeasons.keep({ version: seasonsVersion, seasons });
+    if (!(await fetchSeasons(seasonsVersion))) return;
   } else if (writeFailed) await useServerSeasons.keep({});
   if (useSession.getState().open?.workspace.id === workspace.id)
     await rememberWorkspace(workspace);

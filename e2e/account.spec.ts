@@ -189,6 +189,15 @@ test("on a shared tablet a match outlasts a 401, another account and a removal, 
     }),
   ]);
   await press(page, "Made 3");
+  for (const name of [
+    "End or restart",
+    "Leave it running",
+    "Settings",
+    "Switch workspace",
+    /work is kept/,
+    /^Resume/,
+  ])
+    await button(page, name).click();
   await expect(page.getByText("2 events")).toBeVisible();
   await endEarly(page);
   await press(page, "Save");

@@ -1,10 +1,9 @@
 import { disk } from "./disk";
 
+const localArea = (owner: string): string => `v1/local/${owner}/`;
+
 /** The prefixes of all that is stored for `owner`: a user's id, or `user/workspace`. */
-const areasOf = (owner: string): string[] => [
-  `v1/${owner}/`,
-  `v1/local/${owner}/`,
-];
+const areasOf = (owner: string): string[] => [`v1/${owner}/`, localArea(owner)];
 
 async function keysOf(owner: string): Promise<string[]> {
   return (await Promise.all(areasOf(owner).map(disk.keys))).flat();
@@ -15,6 +14,15 @@ export async function queuedWorkspaceIds(userId: string): Promise<string[]> {
   return (await disk.keys(`v1/${userId}/`)).flatMap(
     (key) => /([^/]+)\/queue\//.exec(key)?.[1] ?? [],
   );
+}
+
+/** Whether a match or a form was left unsaved. Their stores call it `draft`. */
+export async function holdsDraft(owner: string): Promise<boolean> {
+  let found = false;
+  await disk.scan(localArea(owner), (text) => {
+    found ||= "draft" in JSON.parse(text);
+  });
+  return found;
 }
 
 export async function eraseData(owner: string): Promise<void> {

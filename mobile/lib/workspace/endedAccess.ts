@@ -1,6 +1,6 @@
 import { listWorkspaces } from "../api/workspaces";
 import { useAccount } from "../storage/account";
-import { eraseData } from "../storage/ownedData";
+import { eraseData, holdsDraft } from "../storage/ownedData";
 import { findSeason } from "../storage/seasons";
 import { dropUnusedPhotos } from "./engines";
 import { dropFormerUser } from "./formerUsers";
@@ -63,7 +63,8 @@ export async function refreshWorkspaces(): Promise<string[]> {
     if (mayVisit(id)) await engine.sync();
     engine.close();
     const { ended, queue } = engine.store.getState();
-    if (ended && ended !== "forgotten" && queue.length === 0 && mayVisit(id))
+    const hasWork = queue.length > 0 || (await holdsDraft(`${user.id}/${id}`));
+    if (ended && ended !== "forgotten" && !hasWork && mayVisit(id))
       await unlist(id);
   }
   return gone.map(({ id }) => id);

@@ -9,7 +9,7 @@ import { AppState } from "react-native";
 import { v4 } from "uuid";
 import { recordsApi } from "../lib/api/records";
 import { keptStore } from "../lib/storage/keptStore";
-import { useSession } from "../lib/workspace/session";
+import { rememberWorkspace, useSession } from "../lib/workspace/session";
 
 const mends = [];
 function mend() {
@@ -117,4 +117,14 @@ test("a signal that came back in the background is noticed on return", async () 
     for (const [, hear] of AppState.addEventListener.mock.calls) hear("active");
   });
   expect(setActive).toHaveBeenLastCalledWith(true);
+});
+
+test("work can be handed over before the workspace's season has reached the phone", async () => {
+  await launch();
+  const { workspace } = useSession.getState().open;
+  await act(() => rememberWorkspace({ ...workspace, seasonId: "next-year" }));
+  await open("/handover");
+  expect(
+    await screen.findByRole("button", { name: "Receive" }, slowly),
+  ).toBeEnabled();
 });

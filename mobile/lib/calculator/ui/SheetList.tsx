@@ -5,14 +5,14 @@ import {
   scoreMatch,
   sheetTitle,
 } from "@toolbox/rules/scoring";
-import { format } from "date-fns/format";
 import { router } from "expo-router";
 import { useMemo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../components/Button";
 import { Badge, Empty, ListRow } from "../../components/Card";
 import { ListScreen } from "../../components/Screen";
-import { timeOfDay } from "../../device/timeText";
+import { useNow } from "../../components/useNow";
+import { dayAndTime } from "../../device/timeText";
 import {
   useRecord,
   useRecords,
@@ -23,7 +23,13 @@ import {
 } from "../../workspace/hooks";
 import { TrendChart } from "./TrendChart";
 
-function SheetRow({ sheet }: { sheet: ScoreSheet }): ReactNode {
+function SheetRow({
+  sheet,
+  now,
+}: {
+  sheet: ScoreSheet;
+  now: number;
+}): ReactNode {
   const { workspace } = useWorkspace();
   const season = useSeasons().find(({ id }) => id === sheet.seasonId);
   const competition = useRecord("competitions", sheet.competitionId);
@@ -32,7 +38,7 @@ function SheetRow({ sheet }: { sheet: ScoreSheet }): ReactNode {
   const detail = [
     sheet.seasonId !== workspace.seasonId && season?.name,
     competition?.name,
-    `${format(sheet.createdAt, "d MMM")}, ${timeOfDay(Date.parse(sheet.createdAt))}`,
+    dayAndTime(Date.parse(sheet.createdAt), now),
     [sheet.redTeams.join(" "), sheet.blueTeams.join(" ")]
       .filter(Boolean)
       .join(" v "),
@@ -63,6 +69,7 @@ function SheetRow({ sheet }: { sheet: ScoreSheet }): ReactNode {
 
 export function SheetList(): ReactNode {
   const season = useSeason();
+  const now = useNow(60_000);
   const sheets = useRecords("score-sheets");
   const newestFirst = useMemo(
     () =>
@@ -95,7 +102,7 @@ export function SheetList(): ReactNode {
       list={{
         data: newestFirst,
         keyExtractor: ({ id }) => id,
-        renderItem: ({ item }) => <SheetRow sheet={item} />,
+        renderItem: ({ item }) => <SheetRow sheet={item} now={now} />,
         ListHeaderComponent: trend && <TrendChart trend={trend} />,
         ListEmptyComponent: (
           <Empty

@@ -36,6 +36,19 @@ export function useAction(): Action {
   return { run: (task) => void run(task), busy, error };
 }
 
+/** For controls where every tap counts, also one made while the tap before it is being stored. */
+export function useFailure(): {
+  report(change: Promise<unknown>): void;
+  error: string | undefined;
+} {
+  const [error, setError] = useState<string>();
+  function report(change: Promise<unknown>): void {
+    setError(undefined);
+    change.catch((failure) => setError(messageOf(failure)));
+  }
+  return { report, error };
+}
+
 /** Await this before long work, so that the button's spinner is drawn first. */
 export function painted(): Promise<void> {
   return new Promise((resolve) =>

@@ -17,7 +17,7 @@ import { Field } from "../../components/Field";
 import { Icon } from "../../components/Icon";
 import { Screen } from "../../components/Screen";
 import { ErrorText, Txt } from "../../components/Txt";
-import { messageOf } from "../../components/useAction";
+import { useFailure } from "../../components/useAction";
 import { useLeaveGuard } from "../../components/useLeaveGuard";
 import {
   useCompetition,
@@ -79,16 +79,12 @@ export function CompetitionChooser(): ReactNode {
   const [name, setName] = useState("");
   const [nameError, setNameError] = useState<string>();
   const [tier, setTier] = useState<Tier>();
-  const [error, setError] = useState<string>();
+  const { report, error } = useFailure();
   const adding = wantsNew || !current || name !== "";
   const { question, leave } = useLeaveGuard(name.trim() !== "");
 
-  /** Every tap counts, also one made while the tap before it is being stored. */
   function change(id: string, fields: Partial<Competition>): void {
-    setError(undefined);
-    engine
-      .patch("competitions", id, fields)
-      .catch((failure) => setError(messageOf(failure)));
+    report(engine.patch("competitions", id, fields));
   }
 
   function closeForm(): void {

@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 import { IconButton } from "../../components/Button";
 import { Card, Row } from "../../components/Card";
 import { ErrorText, Txt } from "../../components/Txt";
-import { messageOf } from "../../components/useAction";
+import { useFailure } from "../../components/useAction";
 import { useWorkspace } from "../../workspace/hooks";
 
 const STEP_MINUTES = 5;
@@ -18,7 +18,7 @@ export function RunningLate({
   now: number;
 }): ReactNode {
   const { engine } = useWorkspace();
-  const [error, setError] = useState<string>();
+  const { report, error } = useFailure();
   /** The delay last asked for, while it is being stored, so that quick taps add up. */
   const [asked, setAsked] = useState<number>();
   const day = matchesToDelay(matches, now);
@@ -26,16 +26,15 @@ export function RunningLate({
   if (late === undefined) return null;
   function set(lateMinutes: number): void {
     setAsked(lateMinutes);
-    setError(undefined);
-    void Promise.all(
-      day.map(({ id }) =>
-        engine.patch("scheduled-matches", id, { lateMinutes }),
-      ),
-    )
-      .catch((failure) => setError(messageOf(failure)))
-      .then(() =>
+    report(
+      Promise.all(
+        day.map(({ id }) =>
+          engine.patch("scheduled-matches", id, { lateMinutes }),
+        ),
+      ).finally(() =>
         setAsked((last) => (last === lateMinutes ? undefined : last)),
-      );
+      ),
+    );
   }
   return (
     <Card style={styles.card}>

@@ -6,7 +6,7 @@ import { Segments } from "../../components/Choices";
 import { Confirm } from "../../components/Dialog";
 import { ListScreen, Screen } from "../../components/Screen";
 import { ErrorText } from "../../components/Txt";
-import { messageOf } from "../../components/useAction";
+import { useFailure } from "../../components/useAction";
 import { usePicks, type Candidate } from "../usePicks";
 import { CandidateCard } from "./CandidateCard";
 import type { ShortlistProps } from "./Shortlist";
@@ -19,15 +19,9 @@ export function AllianceSelection({
   Shortlist: ComponentType<ShortlistProps>;
 }): ReactNode {
   const picks = usePicks();
-  const [error, setError] = useState<string>();
+  const { report, error } = useFailure();
   const [onShortlist, setOnShortlist] = useState(false);
   const [clearing, setClearing] = useState(false);
-
-  /** Unlike a button's action, a tap here counts while the one before it is being stored. */
-  function report(change: Promise<unknown>): void {
-    setError(undefined);
-    change.catch((failure) => setError(messageOf(failure)));
-  }
 
   const card = (team: Candidate, index: number, controls?: ReactNode) => (
     <CandidateCard
@@ -88,7 +82,7 @@ export function AllianceSelection({
       {...frame}
       list={{
         data: picks.ranked,
-        initialNumToRender: 6,
+        initialNumToRender: 5,
         keyExtractor: ({ teamNumber }) => String(teamNumber),
         renderItem: ({ item, index }) => card(item, index),
         ListHeaderComponent: (

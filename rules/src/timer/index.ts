@@ -8,8 +8,7 @@ import {
 } from "../clock";
 import type { Season, Sound } from "../season";
 
-export const timerModes = ["full", "auto", "teleop"] as const;
-export type TimerMode = (typeof timerModes)[number];
+export type TimerMode = "full" | "auto" | "teleop";
 type TimedSeason = Timing & Pick<Season, "cues">;
 
 /** A run holds wall-clock times and never counts ticks, so a lock or a restart can't make it drift. */

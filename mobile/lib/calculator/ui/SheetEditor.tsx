@@ -27,7 +27,12 @@ export function SheetEditor({
 }: Props): ReactNode {
   const [dialog, setDialog] = useState<"breakdown" | "save">();
   const close = (): void => setDialog(undefined);
-  if (!useSheet(draft, ({ loaded }) => loaded)) return <Loading />;
+  if (!useSheet(draft, ({ loaded }) => loaded))
+    return (
+      <Screen title={title}>
+        <Loading />
+      </Screen>
+    );
   return (
     <Screen
       title={title}

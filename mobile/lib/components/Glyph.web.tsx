@@ -3,7 +3,7 @@ import type { GlyphProps } from "./Glyph";
 
 const keepsItsSize = { flexShrink: 0 };
 
-/** The browser's own elements, which draw a screen of icons faster than react-native-svg's. */
+/** The browser's own elements, so that Home doesn't have to load react-native-svg. */
 export function Glyph({ viewBox, path, size, color }: GlyphProps): ReactNode {
   return (
     <svg

@@ -6,7 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { colors } from "../../colors";
 import { Touchable } from "../../components/Touchable";
 import { Txt } from "../../components/Txt";
-import { useTextScale } from "../../device/textScale";
+import { useLargeText } from "../../components/useLargeText";
 import { useSheet } from "../useSheetDraft";
 import { Cell, Key } from "./controls";
 import {
@@ -32,8 +32,8 @@ function Line({
   middle?: ReactNode;
 }): ReactNode {
   const { width } = useWindowDimensions();
-  const fontScale = useTextScale();
-  const above = middle !== undefined || fontScale > 1.2 || width < 350;
+  const largeText = useLargeText();
+  const above = middle !== undefined || largeText || width < 350;
   const name = (
     <Touchable
       aria-label={`${label}, ${worthOf(element)}. Explain`}

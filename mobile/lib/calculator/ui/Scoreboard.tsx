@@ -10,7 +10,7 @@ import { StyleSheet, View } from "react-native";
 import { colors, radius } from "../../colors";
 import { Touchable } from "../../components/Touchable";
 import { Txt } from "../../components/Txt";
-import { useTextScale } from "../../device/textScale";
+import { useLargeText } from "../../components/useLargeText";
 import type { SheetDraft } from "../sheetDraft";
 import { useSheet } from "../useSheetDraft";
 
@@ -23,7 +23,7 @@ const Side = memo(function Side({
   draft: SheetDraft;
   alliance: Alliance;
 }): ReactNode {
-  const roomy = useTextScale() <= 1.2;
+  const roomy = !useLargeText();
   const total = useSheet(draft, ({ score }) => score[alliance].total);
   const points = useSheet(draft, ({ ranking }) => ranking?.[alliance].total);
   const hint = useSheet(draft, ({ ranking }) =>

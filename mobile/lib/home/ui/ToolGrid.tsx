@@ -5,7 +5,7 @@ import { colors, radius, space } from "../../colors";
 import { Icon, type IconName } from "../../components/Icon";
 import { Touchable } from "../../components/Touchable";
 import { Txt } from "../../components/Txt";
-import { useTextScale } from "../../device/textScale";
+import { useLargeText } from "../../components/useLargeText";
 
 const tools: [label: string, icon: IconName, route: string][] = [
   ["Calculator", "calculate", "/calculator"],
@@ -20,7 +20,7 @@ const tools: [label: string, icon: IconName, route: string][] = [
 ];
 
 export function ToolGrid(): ReactNode {
-  const flexBasis = useTextScale() > 1.2 ? "45%" : "30%";
+  const flexBasis = useLargeText() ? "45%" : "30%";
   // On a tall screen the tiles grow, which also brings them nearer the thumb.
   const minHeight = Math.min(useWindowDimensions().height / 7.2, 140);
   return (

@@ -9,7 +9,7 @@ import { Card, Row } from "../../components/Card";
 import { Segments } from "../../components/Choices";
 import { Touchable } from "../../components/Touchable";
 import { Txt } from "../../components/Txt";
-import { useTextScale } from "../../device/textScale";
+import { useLargeText } from "../../components/useLargeText";
 import type { Candidate } from "../usePicks";
 import { restsOn, teamTitle, useMeasures } from "../useTeams";
 
@@ -36,7 +36,7 @@ export function CandidateCard({
   children,
 }: Props): ReactNode {
   const { measure } = useMeasures();
-  const largeText = useTextScale() > 1.2;
+  const largeText = useLargeText();
   const listed = team.shortlistRank !== undefined;
   const taken = team.status !== "none";
   return (

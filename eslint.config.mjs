@@ -3,25 +3,39 @@ import { defineConfig, globalIgnores } from "eslint/config";
 import globals from "globals";
 import { readdirSync } from "node:fs";
 
-// What each shared folder of mobile/lib may import. Any other folder is a tool.
+// What each folder of mobile/lib may import.
 const layers = {
-  storage: [],
-  device: ["storage", "api"],
+  device: [],
+  storage: ["device"],
   api: ["storage", "device"],
   sync: ["storage", "api"],
   components: ["device"],
   workspace: ["sync", "storage", "api", "device", "components"],
+  editing: ["workspace", "sync", "storage", "device", "components"],
 };
-const folders = readdirSync(new URL("mobile/lib", import.meta.url)).filter(
-  (name) => !name.includes("."),
-);
-const zones = folders.map((folder) => ({
-  target: `mobile/lib/${folder}`,
-  from: "mobile/lib",
-  except: [folder, "colors.ts", ...(layers[folder] ?? Object.keys(layers))],
-  message:
-    "Imports run tool → workspace → sync → storage, api. Tools don't import each other.",
-}));
+// Until the browser's storage and downloads have moved out of device.
+layers.device = ["storage", "api"];
+const features = readdirSync(new URL("mobile/lib/features", import.meta.url));
+const doors = features.map((name) => `${name}/index.ts`);
+const throughDoors = (target, own) => ({
+  target,
+  from: "mobile/lib/features",
+  except: [...own, ...doors],
+  message: "Use a feature through its index.ts.",
+});
+const zones = [
+  ...Object.entries(layers).map(([folder, allowed]) => ({
+    target: `mobile/lib/${folder}`,
+    from: "mobile/lib",
+    except: [folder, "colors.ts", ...allowed],
+    message:
+      "Imports run features → editing → workspace → sync → storage, api → device.",
+  })),
+  ...features.map((name) =>
+    throughDoors(`mobile/lib/features/${name}`, [name]),
+  ),
+  throughDoors("mobile/app", []),
+];
 const tests = ["**/*.test.{ts,tsx}", "**/test/**/*.{js,ts,tsx}"];
 const notInHermes = [
   "toSorted",

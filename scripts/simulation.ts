@@ -1,5 +1,5 @@
 import { periodAt, periodStarts } from "@toolbox/rules/clock";
-import type { LineupMatch, MatchEvent } from "@toolbox/rules/records";
+import type { Match, MatchEvent } from "@toolbox/rules/records";
 import type { Season } from "@toolbox/rules/season";
 
 // An invented competition for the demo. It is the same on every run.
@@ -16,7 +16,7 @@ export const teams = Array.from({ length: 16 }, (_, index) => ({
 }));
 
 /** Five rounds, in each of which every team plays once. */
-export const lineup: LineupMatch[] = [0, 1, 2, 3, 4].flatMap((round) => {
+export const lineup: Match[] = [0, 1, 2, 3, 4].flatMap((round) => {
   const drawn = teams
     .map(({ number }) => ({ number, lot: random() }))
     .sort((a, b) => a.lot - b.lot)

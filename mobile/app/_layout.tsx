@@ -10,8 +10,9 @@ import { useEffect, type ReactNode } from "react";
 import { colors } from "../lib/colors";
 import { CrashGuard, Crashed } from "../lib/components/CrashGuard";
 import { useAppFonts } from "../lib/device/fonts";
+import { GestureRoot } from "../lib/device/GestureRoot";
 import { KeyboardProvider } from "../lib/device/keyboard";
-import { useReminders } from "../lib/schedule/useReminders";
+import { useReminders } from "../lib/features/schedule";
 import { useAccount } from "../lib/storage/account";
 import { RouteGate } from "../lib/workspace/RouteGate";
 import { startSession, useSession } from "../lib/workspace/session";
@@ -61,22 +62,24 @@ export default function RootLayout(): ReactNode {
       <Crashed error={failure} action="Try again" onPress={startSession} />
     );
   return (
-    <ThemeProvider value={theme}>
-      <KeyboardProvider>
-        <StatusBar style="light" />
-        <Stack
-          // Since iOS 26 a swipe to the right anywhere goes back, unless it is kept to the edge.
-          screenOptions={{
-            headerShown: false,
-            fullScreenGestureEnabled: false,
-          }}
-          screenLayout={({ route, children }) => (
-            <CrashGuard>
-              <Access route={route.name}>{children}</Access>
-            </CrashGuard>
-          )}
-        />
-      </KeyboardProvider>
-    </ThemeProvider>
+    <GestureRoot style={{ flex: 1 }}>
+      <ThemeProvider value={theme}>
+        <KeyboardProvider>
+          <StatusBar style="light" />
+          <Stack
+            // Since iOS 26 a swipe to the right anywhere goes back, unless it is kept to the edge.
+            screenOptions={{
+              headerShown: false,
+              fullScreenGestureEnabled: false,
+            }}
+            screenLayout={({ route, children }) => (
+              <CrashGuard>
+                <Access route={route.name}>{children}</Access>
+              </CrashGuard>
+            )}
+          />
+        </KeyboardProvider>
+      </ThemeProvider>
+    </GestureRoot>
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
-import { Shortlist } from "../lib/gestureScreens";
-import { AllianceSelection } from "../lib/teams/ui/AllianceSelection";
+import { Shortlist, AllianceSelection } from "../lib/features/alliance";
 
 export default function AllianceRoute(): ReactNode {
   return <AllianceSelection Shortlist={Shortlist} />;

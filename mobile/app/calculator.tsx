@@ -1,1 +1,1 @@
-export { Calculator as default } from "../lib/calculator/ui/Calculator";
+export { Calculator as default } from "../lib/features/calculator";

@@ -1,1 +1,1 @@
-export { CompetitionChooser as default } from "../lib/competition/ui/CompetitionChooser";
+export { CompetitionChooser as default } from "../lib/features/competition";

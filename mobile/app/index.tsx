@@ -1,9 +1,8 @@
 import type { ReactNode } from "react";
 import { Screen } from "../lib/components/Screen";
-import { HomeHeader } from "../lib/home/ui/HomeHeader";
-import { ToolGrid } from "../lib/home/ui/ToolGrid";
-import { ScoutButton } from "../lib/matchScouting/ui/ScoutButton";
-import { NextMatchCard } from "../lib/schedule/ui/NextMatchCard";
+import { HomeHeader, ToolGrid } from "../lib/features/home";
+import { ScoutButton } from "../lib/features/matchScouting";
+import { NextMatchCard } from "../lib/features/schedule";
 
 export default function Home(): ReactNode {
   return (

@@ -1,1 +1,1 @@
-export { Scout as default } from "../lib/matchScouting/ui/Scout";
+export { Scout as default } from "../lib/features/matchScouting";

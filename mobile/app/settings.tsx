@@ -1,1 +1,1 @@
-export { Settings as default } from "../lib/settings/ui/Settings";
+export { Settings as default } from "../lib/features/settings";

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { SyncStatus } from "../lib/syncStatus/ui/SyncStatus";
-import { RobotPhoto } from "../lib/teams/ui/RobotPhoto";
+import { SyncStatus } from "../lib/features/syncStatus";
+import { RobotPhoto } from "../lib/features/teams";
 
 export default function Sync(): ReactNode {
   return <SyncStatus Photo={RobotPhoto} />;

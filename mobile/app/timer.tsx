@@ -1,1 +1,1 @@
-export { PracticeTimer as default } from "../lib/timer/ui/PracticeTimer";
+export { PracticeTimer as default } from "../lib/features/timer";

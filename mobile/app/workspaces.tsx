@@ -1,1 +1,1 @@
-export { WorkspaceChoice as default } from "../lib/account/ui/WorkspaceChoice";
+export { WorkspaceChoice as default } from "../lib/features/account";

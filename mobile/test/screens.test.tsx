@@ -12,7 +12,7 @@ import { Share } from "react-native";
 import DraggableFlatList from "react-native-draggable-flatlist";
 import { v4 } from "uuid";
 import { QrCode } from "../lib/components/QrCode";
-import { articleIdOf, useNews } from "../lib/news/news";
+import { articleIdOf, useNews } from "../lib/features/news/news";
 import { usePreferences } from "../lib/storage/preferences";
 import { useSession } from "../lib/workspace/session";
 

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { DocumentViewer } from "../../lib/documents/ui/DocumentViewer";
+import { DocumentViewer } from "../../lib/features/documents";
 
 export default function DocumentViewerRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

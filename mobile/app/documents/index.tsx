@@ -1,1 +1,1 @@
-export { DocumentLibrary as default } from "../../lib/documents/ui/DocumentLibrary";
+export { DocumentLibrary as default } from "../../lib/features/documents";

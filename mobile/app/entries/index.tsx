@@ -1,1 +1,1 @@
-export { EntryList as default } from "../../lib/matchScouting/ui/EntryList";
+export { EntryList as default } from "../../lib/features/matchScouting";

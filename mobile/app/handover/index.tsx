@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
-import { ExportCard, HandoverHub } from "../../lib/transferScreens";
+import { ExportCard } from "../../lib/features/export";
+import { HandoverHub } from "../../lib/features/handover";
 import { useSeasons, useWorkspace } from "../../lib/workspace/hooks";
 
 export default function Handover(): ReactNode {

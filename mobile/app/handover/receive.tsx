@@ -1,1 +1,1 @@
-export { ReceiveCodes as default } from "../../lib/transferScreens";
+export { ReceiveCodes as default } from "../../lib/features/handover";

@@ -1,1 +1,1 @@
-export { SendCodes as default } from "../../lib/transferScreens";
+export { SendCodes as default } from "../../lib/features/handover";

@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
-import { LineupGrid } from "../../lib/lineup/ui/LineupGrid";
-import { WithCompetition } from "../../lib/lineup/ui/WithCompetition";
+import { LineupGrid, WithCompetition } from "../../lib/features/lineup";
 
 export default function LineupRoute(): ReactNode {
   return <WithCompetition screen={LineupGrid} />;

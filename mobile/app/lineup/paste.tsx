@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
-import { WithCompetition } from "../../lib/lineup/ui/WithCompetition";
-import { PasteLineup } from "../../lib/transferScreens";
+import { WithCompetition, PasteLineup } from "../../lib/features/lineup";
 
 export default function PasteRoute(): ReactNode {
   return <WithCompetition screen={PasteLineup} />;

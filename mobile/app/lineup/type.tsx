@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
-import { TypeLineup } from "../../lib/lineup/ui/TypeLineup";
-import { WithCompetition } from "../../lib/lineup/ui/WithCompetition";
+import { TypeLineup, WithCompetition } from "../../lib/features/lineup";
 
 export default function TypeRoute(): ReactNode {
   return <WithCompetition screen={TypeLineup} />;

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { Article } from "../../lib/newsScreens";
+import { Article } from "../../lib/features/news";
 
 export default function ArticleRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,1 +1,1 @@
-export { NewsList as default } from "../../lib/newsScreens";
+export { NewsList as default } from "../../lib/features/news";

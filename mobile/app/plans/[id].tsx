@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { PlanEditor } from "../../lib/gestureScreens";
+import { PlanEditor } from "../../lib/features/drawPad";
 import { Editable } from "../../lib/workspace/editing";
 
 export default function PlanEditorRoute(): ReactNode {

@@ -1,1 +1,1 @@
-export { PlanList as default } from "../../lib/drawPad/ui/PlanList";
+export { PlanList as default } from "../../lib/features/drawPad";

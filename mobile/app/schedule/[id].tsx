@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { MatchEditor } from "../../lib/schedule/ui/MatchEditor";
+import { MatchEditor } from "../../lib/features/schedule";
 import { Editable } from "../../lib/workspace/editing";
 
 export default function MatchEditorRoute(): ReactNode {

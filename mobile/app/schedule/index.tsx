@@ -1,1 +1,1 @@
-export { MatchSchedule as default } from "../../lib/schedule/ui/MatchSchedule";
+export { MatchSchedule as default } from "../../lib/features/schedule";

@@ -1,1 +1,1 @@
-export { SheetList as default } from "../../lib/calculator/ui/SheetList";
+export { SheetList as default } from "../../lib/features/calculator";

@@ -1,1 +1,1 @@
-export { TeamList as default } from "../../lib/teams/ui/TeamList";
+export { TeamList as default } from "../../lib/features/teams";

@@ -1,1 +1,1 @@
-export { TeamForm as default } from "../../lib/teams/ui/TeamForm";
+export { TeamForm as default } from "../../lib/features/teams";

@@ -5,7 +5,6 @@ import { touchableStyle, type KeyProps } from "./Touchable";
 
 /**
  * A button that counts a tap while another finger is down elsewhere, which Pressable drops.
- * It must be inside a `TouchRoot`.
  */
 export function TwoThumbKey({
   onPress,

@@ -1,9 +1,4 @@
-import {
-  currentCompetition,
-  type CollectionName,
-  type Competition,
-  type Records,
-} from "@toolbox/rules/records";
+import { type CollectionName, type Records } from "@toolbox/rules/records";
 import { shippedSeasons, type Season } from "@toolbox/rules/season";
 import { createContext, useContext, useMemo } from "react";
 import { useStore } from "zustand";
@@ -65,14 +60,6 @@ export function useSeason(id?: string): Season {
       "This season's rules haven't reached this phone yet. Connect once to fetch them.",
     );
   return season;
-}
-
-/** The competition that the workspace is at, if one was chosen. */
-export function useCompetition(): Competition | undefined {
-  return currentCompetition(
-    useRecords("competitions"),
-    useWorkspace().workspace.seasonId,
-  );
 }
 
 const drafts = new Map<string, unknown>();

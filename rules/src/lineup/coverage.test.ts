@@ -6,10 +6,10 @@ import {
   ownMatches,
   withMatches,
 } from ".";
-import type { LineupMatch } from "../records";
+import type { Match } from "../records";
 import { scoutedEntries } from "../test/scoutedEntries";
 
-const lineup: LineupMatch[] = ["16:00", "16:30", "09:00"].map((time, at) => ({
+const lineup: Match[] = ["16:00", "16:30", "09:00"].map((time, at) => ({
   level: "qualification",
   number: at + 1,
   red: [1111, 2222],
@@ -80,7 +80,7 @@ test("the first day follows from a match that was placed on either day", () => {
 });
 
 test("a retyped match replaces its teams and keeps its time", () => {
-  const typed: LineupMatch = {
+  const typed: Match = {
     level: "qualification",
     number: 2,
     red: [1, 2],

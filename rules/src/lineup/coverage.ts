@@ -1,7 +1,7 @@
 import {
   compareMatches,
   matchLabel,
-  type LineupMatch,
+  type Match,
   type MatchScout,
 } from "../records";
 import { whyLeftOut } from "../stats";
@@ -9,7 +9,7 @@ import { inPlayingOrder, matchRefOf, type MatchRef } from "./lookups";
 import { stations, teamAt, type Station } from "./stations";
 
 export type CoveredMatch = {
-  match: LineupMatch;
+  match: Match;
   played: boolean;
   robots: { station: Station; teamNumber?: number; entries: number }[];
 };
@@ -19,7 +19,7 @@ export type CoveredMatch = {
  * one, has an entry or is in `scored`.
  */
 export function coverageOf(
-  lineup: readonly LineupMatch[],
+  lineup: readonly Match[],
   entries: readonly MatchScout[],
   scored: readonly MatchRef[] = [],
 ): CoveredMatch[] {

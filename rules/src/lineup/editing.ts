@@ -3,7 +3,7 @@ import {
   compareMatches,
   matchLabel,
   type Competition,
-  type LineupMatch,
+  type Match,
   type ScheduledMatch,
 } from "../records";
 import {
@@ -16,10 +16,10 @@ import { stationOf } from "./stations";
 
 /** The line-up with `added` in it. A match that was there keeps its time unless the new one has its own. */
 export function withMatches(
-  lineup: readonly LineupMatch[],
-  added: readonly LineupMatch[],
-): LineupMatch[] {
-  const matches = new Map<string, LineupMatch>();
+  lineup: readonly Match[],
+  added: readonly Match[],
+): Match[] {
+  const matches = new Map<string, Match>();
   for (const match of [...lineup, ...added]) {
     const key = matchLabel(matchRefOf(match));
     const { date, time } = matches.get(key) ?? {};
@@ -55,13 +55,10 @@ export type OwnMatch = {
 const dayAt = (time: number): string =>
   new Date(time).toISOString().slice(0, 10);
 
-const hourOf = ({ time = "" }: LineupMatch): number => parseInt(time, 10);
+const hourOf = ({ time = "" }: Match): number => parseInt(time, 10);
 
 /** The clock steps back over a night, but also after one match that was put off until later. */
-function followsNight(
-  match: LineupMatch,
-  earlier: readonly LineupMatch[],
-): boolean {
+function followsNight(match: Match, earlier: readonly Match[]): boolean {
   const [last, before] = earlier.slice(-2).reverse();
   const carriesOn =
     before?.number === match.number - 2 && hourOf(before) <= hourOf(match);
@@ -69,12 +66,9 @@ function followsNight(
 }
 
 /** The line-up in playing order. Times without a date start on `firstDay` and move on a day at each night. */
-function dated(
-  lineup: readonly LineupMatch[],
-  firstDay: string,
-): LineupMatch[] {
+function dated(lineup: readonly Match[], firstDay: string): Match[] {
   let date = firstDay;
-  const timed: LineupMatch[] = [];
+  const timed: Match[] = [];
   return inPlayingOrder(lineup).map((match) => {
     if (match.time) {
       if (followsNight(match, timed))
@@ -88,7 +82,7 @@ function dated(
 
 /** The `firstDay` that leaves matches on the days where they were placed before. */
 export function firstDayOf(
-  lineup: readonly LineupMatch[],
+  lineup: readonly Match[],
   placed: readonly (MatchRef & { day: string })[],
 ): string | undefined {
   const [first] = placed

@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import type { LineupMatch } from "../records";
+import type { Match } from "../records";
 import {
   findLineupMatch,
   nearestTeam,
@@ -9,7 +9,7 @@ import {
   stations,
 } from ".";
 
-const lineup: LineupMatch[] = [
+const lineup: Match[] = [
   { level: "playoff", number: 1, red: [11, 16053], blue: [33, 44] },
   { level: "qualification", number: 4, red: [16036, 22], blue: [33, 7911] },
   { level: "qualification", number: 1, red: [11, 16053], blue: [33, 44] },

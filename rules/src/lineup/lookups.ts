@@ -2,7 +2,7 @@ import {
   compareMatches,
   type Alliance,
   type Level,
-  type LineupMatch,
+  type Match,
 } from "../records";
 import { teamAt, type Station } from "./stations";
 
@@ -12,31 +12,28 @@ export type MatchRef = { level: Level; matchNumber: number };
 /** The robot that a scout watches. */
 export type Assignment = MatchRef & { teamNumber: number; alliance: Alliance };
 
-export function matchRefOf({ level, number }: LineupMatch): MatchRef {
+export function matchRefOf({ level, number }: Match): MatchRef {
   return { level, matchNumber: number };
 }
 
-export function inPlayingOrder<Match extends LineupMatch>(
-  lineup: readonly Match[],
-): Match[] {
+export function inPlayingOrder<Played extends Match>(
+  lineup: readonly Played[],
+): Played[] {
   return [...lineup].sort((a, b) =>
     compareMatches(matchRefOf(a), matchRefOf(b)),
   );
 }
 
 export function findLineupMatch(
-  lineup: readonly LineupMatch[],
+  lineup: readonly Match[],
   { level, matchNumber }: MatchRef,
-): LineupMatch | undefined {
+): Match | undefined {
   return lineup.find(
     (match) => match.level === level && match.number === matchNumber,
   );
 }
 
-function assignmentAt(
-  match: LineupMatch,
-  station: Station,
-): Assignment | undefined {
+function assignmentAt(match: Match, station: Station): Assignment | undefined {
   const teamNumber = teamAt(match, station);
   return teamNumber === undefined
     ? undefined
@@ -45,7 +42,7 @@ function assignmentAt(
 
 /** The first match with a robot at `station`, after `previous` if given. None once the line-up ends. */
 export function nextAssignment(
-  lineup: readonly LineupMatch[],
+  lineup: readonly Match[],
   station: Station,
   previous?: MatchRef,
 ): Assignment | undefined {
@@ -55,7 +52,7 @@ export function nextAssignment(
 }
 
 /** Every team in the line-up, in rising order. */
-export function lineupTeams(lineup: readonly LineupMatch[]): number[] {
+export function lineupTeams(lineup: readonly Match[]): number[] {
   const teams = new Set(lineup.flatMap(({ red, blue }) => [...red, ...blue]));
   return [...teams].sort((a, b) => a - b);
 }

@@ -1,4 +1,4 @@
-import type { LineupMatch } from "../records";
+import type { Match } from "../records";
 import { findLineupMatch, lineupTeams, type MatchRef } from "./lookups";
 
 /** How many slips of the thumb (a digit wrong, missed, added, or two swapped) turn one number into the other. */
@@ -31,7 +31,7 @@ function slipsBetween(typed: number, meant: number): number {
  * when there is no line-up. Among equally near numbers, one that plays in `match` comes first.
  */
 export function nearestTeam(
-  lineup: readonly LineupMatch[],
+  lineup: readonly Match[],
   typed: number,
   match?: MatchRef,
 ): number | undefined {

@@ -1,10 +1,10 @@
 import { expect, test } from "vitest";
 import { firstFreeMatch, pressKey, withMatches, type Pressed } from ".";
-import type { LineupMatch } from "../records";
+import type { Match } from "../records";
 
 /** ">" is Next and "<" is Erase. */
 function type(keys: string) {
-  let lineup: LineupMatch[] = [];
+  let lineup: Match[] = [];
   let pad: Pressed = { at: firstFreeMatch(lineup, "qualification"), teams: [] };
   for (const key of keys.replace(/ /g, "")) {
     pad = pressKey(pad, { ">": "Next", "<": "Erase" }[key] ?? key, lineup);

@@ -1,18 +1,15 @@
-import { matchNumberSchema, type Level, type LineupMatch } from "../records";
+import { matchNumberSchema, type Level, type Match } from "../records";
 import { findLineupMatch, lineupTeams, type MatchRef } from "./lookups";
 import { stations } from "./stations";
 
 /** The match being typed on the number pad. The last of `teams` is the one that digits go to. */
 export type Pad = { at: MatchRef; teams: string[] };
-export type Pressed = Pad & { finished?: LineupMatch; problem?: string };
+export type Pressed = Pad & { finished?: Match; problem?: string };
 
 const mostDigits = 5;
 
 /** Whether the number pad can move on: five digits, or a listed team that starts no other. */
-export function isWholeTeam(
-  lineup: readonly LineupMatch[],
-  typed: string,
-): boolean {
+export function isWholeTeam(lineup: readonly Match[], typed: string): boolean {
   const alike = lineupTeams(lineup)
     .map(String)
     .filter((team) => team.startsWith(typed));
@@ -32,7 +29,7 @@ export function stepMatch(at: MatchRef, steps: number): MatchRef {
 
 /** The match after the last one that a level has. */
 export function firstFreeMatch(
-  lineup: readonly LineupMatch[],
+  lineup: readonly Match[],
   level: Level,
 ): MatchRef {
   const numbers = lineup
@@ -42,7 +39,7 @@ export function firstFreeMatch(
 }
 
 /** With nothing typed, Erase reopens the match before, since a slip in its last digit finished it. */
-function erase({ at, teams }: Pad, lineup: readonly LineupMatch[]): Pad {
+function erase({ at, teams }: Pad, lineup: readonly Match[]): Pad {
   const [done, typed] = [teams.slice(0, -1), teams[teams.length - 1]];
   if (typed) return { at, teams: [...done, typed.slice(0, -1)] };
   if (done.length > 0) return { at, teams: done };
@@ -62,7 +59,7 @@ function erase({ at, teams }: Pad, lineup: readonly LineupMatch[]): Pad {
 export function pressKey(
   pad: Pad,
   key: string,
-  lineup: readonly LineupMatch[],
+  lineup: readonly Match[],
 ): Pressed {
   if (key === "Erase") return erase(pad, lineup);
   const { at } = pad;

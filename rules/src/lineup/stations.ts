@@ -1,4 +1,4 @@
-import type { Alliance, LineupMatch } from "../records";
+import type { Alliance, Match } from "../records";
 
 /** A robot's place in a match: its alliance, and its position there counted from 1. */
 export type Station = { alliance: Alliance; position: number };
@@ -16,14 +16,14 @@ export function stationLabel({ alliance, position }: Station): string {
 }
 
 export function teamAt(
-  match: LineupMatch,
+  match: Match,
   { alliance, position }: Station,
 ): number | undefined {
   return match[alliance][position - 1];
 }
 
 export function stationOf(
-  match: LineupMatch,
+  match: Match,
   teamNumber: number,
 ): Station | undefined {
   for (const alliance of ["red", "blue"] as const) {

@@ -5,7 +5,7 @@ import {
   matchLabel,
   matchNumberSchema,
   teamNumberSchema,
-  type LineupMatch,
+  type Match,
 } from "../records";
 import type { Figure } from "./cells";
 import { draftsOf, type Draft } from "./drafts";
@@ -23,15 +23,12 @@ const mostNumbers = 30_000;
 
 export type LineupProblem = { line: number; reason: string };
 export type ParsedLineup = {
-  matches: LineupMatch[];
+  matches: Match[];
   problems: LineupProblem[];
 };
 
 /** The match, or the reason why the row is none. */
-function matchOf(
-  draft: Draft,
-  teams: Figure[] | undefined,
-): LineupMatch | string {
+function matchOf(draft: Draft, teams: Figure[] | undefined): Match | string {
   const { label, level, figures, order, date, time } = draft;
   if (draft.fault) return draft.fault;
   if (!label)
@@ -92,7 +89,7 @@ export function parseLineup(text: string): ParsedLineup {
       "No match was found. Each needs its number and four teams, such as Q12 1111 2222 3333 4444.",
     );
   const teams = teamsOf(drafts);
-  const read = new Map<string, { line: number; match: LineupMatch }>();
+  const read = new Map<string, { line: number; match: Match }>();
   const problems: LineupProblem[] = [];
   for (const draft of drafts) {
     const { line } = draft;

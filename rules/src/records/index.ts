@@ -12,7 +12,6 @@ export {
   type Competition,
   type Collection,
 } from "./collections";
-export type { LineupMatch } from "./competition";
 export { versionIds, envelopeShape, type Conflict } from "./envelope";
 export {
   teamNumberSchema,
@@ -29,6 +28,7 @@ export { teamScoutId, competitionId } from "./ids";
 export * from "./limits";
 export * from "./matches";
 export * from "./names";
+export type { Match, MatchResult, Side } from "./match";
 export type { MatchEvent } from "./matchScout";
 export type { Stroke } from "./plan";
 export {

@@ -16,15 +16,15 @@ const levelLetters: Record<Level, string> = {
   playoff: "M",
 };
 
-type Match = { level: Level; matchNumber: number };
+type Numbered = { level: Level; matchNumber: number };
 
 /** "Q12", as the field display writes it. */
-export function matchLabel({ level, matchNumber }: Match): string {
+export function matchLabel({ level, matchNumber }: Numbered): string {
   return `${levelLetters[level]}${matchNumber}`;
 }
 
 /** The order in which a competition plays its matches. */
-export function compareMatches(a: Match, b: Match): number {
+export function compareMatches(a: Numbered, b: Numbered): number {
   return (
     levels.indexOf(a.level) - levels.indexOf(b.level) ||
     a.matchNumber - b.matchNumber

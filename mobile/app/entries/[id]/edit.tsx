@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { NotFound } from "../../../lib/components/Screen";
-import { EditEntry } from "../../../lib/matchScouting/ui/EditEntry";
+import { EditEntry } from "../../../lib/features/matchScouting";
 import { Editable } from "../../../lib/workspace/editing";
 
 export default function EditEntryRoute(): ReactNode {

@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
-import { Summary } from "../../../lib/matchScouting/ui/Summary";
+import { Summary, EntryCode } from "../../../lib/features/matchScouting";
 import {
   WithEntry,
   type EntryProps,
-} from "../../../lib/matchScouting/ui/WithEntry";
-import { EntryCode } from "../../../lib/transferScreens";
+} from "../../../lib/features/matchScouting";
 
 function SummaryWithCode({ entry }: EntryProps): ReactNode {
   return <Summary entry={entry} code={<EntryCode entry={entry} />} />;

@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
-import { Replay } from "../../../lib/matchScouting/ui/Replay";
-import { WithEntry } from "../../../lib/matchScouting/ui/WithEntry";
+import { Replay, WithEntry } from "../../../lib/features/matchScouting";
 
 export default function ReplayRoute(): ReactNode {
   return <WithEntry screen={Replay} />;

@@ -1,8 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { NotFound } from "../../../lib/components/Screen";
-import { readTeamNumber } from "../../../lib/teams/pitDraft";
-import { TeamForm } from "../../../lib/teams/ui/TeamForm";
+import { readTeamNumber, TeamForm } from "../../../lib/features/teams";
 
 export default function TeamFormRoute(): ReactNode {
   const { number } = useLocalSearchParams<{ number: string }>();

@@ -1,8 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { NotFound } from "../../../lib/components/Screen";
-import { readTeamNumber } from "../../../lib/teams/pitDraft";
-import { TeamDetail } from "../../../lib/teams/ui/TeamDetail";
+import { readTeamNumber, TeamDetail } from "../../../lib/features/teams";
 
 export default function TeamDetailRoute(): ReactNode {
   const { number } = useLocalSearchParams<{ number: string }>();

@@ -1,1 +1,0 @@
-export { View as TouchRoot } from "react-native";

@@ -1,0 +1,2 @@
+export { CredentialsForm } from "./ui/CredentialsForm";
+export { WorkspaceChoice } from "./ui/WorkspaceChoice";

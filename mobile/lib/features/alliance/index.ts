@@ -1,0 +1,2 @@
+export { AllianceSelection } from "./ui/AllianceSelection";
+export { Shortlist } from "./ui/Shortlist";

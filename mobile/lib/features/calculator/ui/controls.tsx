@@ -1,0 +1,147 @@
+import type { Alliance } from "@toolbox/rules/records";
+import { memo, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { colors, radius, touchSize, type Shades } from "../../../colors";
+import { Icon } from "../../../components/Icon";
+import { TwoThumbKey } from "../../../components/TwoThumbKey";
+import { Txt } from "../../../components/Txt";
+
+const cellWidth = 3 * touchSize + 4;
+
+function shadesOf(alliance: Alliance | undefined, filled: boolean): Shades {
+  const rest = filled && alliance ? colors[alliance].deep : colors.surface.rest;
+  return { rest, pressed: colors.neutral.pressed, disabled: rest };
+}
+
+/** Keys joined into one control. */
+export function Cell({
+  narrow,
+  children,
+}: {
+  narrow?: boolean;
+  children: ReactNode;
+}): ReactNode {
+  return <View style={[styles.cell, narrow && styles.narrow]}>{children}</View>;
+}
+
+type KeyProps = {
+  alliance: Alliance;
+  label: string;
+  spoken: string;
+  on: boolean;
+  role?: "checkbox" | "button";
+  onPress(): void;
+};
+
+/** Filled and ticked when on, so that colour is not the only cue. */
+export function Key({
+  alliance,
+  label,
+  spoken,
+  on,
+  role = "checkbox",
+  onPress,
+}: KeyProps): ReactNode {
+  return (
+    <TwoThumbKey
+      role={role}
+      aria-label={spoken}
+      aria-checked={role === "checkbox" ? on : undefined}
+      shades={shadesOf(alliance, on)}
+      onPress={onPress}
+      style={styles.key}
+    >
+      {on && <Icon name="check" size={14} color={colors.text.white} />}
+      <Txt
+        kind="label"
+        center
+        color={on ? colors.text.white : colors[alliance].light}
+        maxFontSizeMultiplier={1.5}
+      >
+        {label}
+      </Txt>
+    </TwoThumbKey>
+  );
+}
+
+type CounterProps = {
+  /** Without one the counter is disabled. */
+  alliance: Alliance | undefined;
+  spoken: string;
+  value: number;
+  max: number;
+  onStep(by: 1 | -1): void;
+  onEnter(): void;
+};
+
+const Step = memo(function Step({
+  alliance,
+  spoken,
+  onStep,
+  by,
+  allowed,
+}: Pick<CounterProps, "alliance" | "spoken" | "onStep"> & {
+  by: 1 | -1;
+  allowed: boolean;
+}): ReactNode {
+  return (
+    <TwoThumbKey
+      aria-label={`${spoken}: ${by > 0 ? "add" : "remove"} one`}
+      disabled={!alliance || !allowed}
+      shades={colors.surface}
+      onPress={() => onStep(by)}
+      style={styles.key}
+    >
+      <Icon
+        name={by > 0 ? "add" : "remove"}
+        color={
+          alliance && allowed ? colors[alliance].light : colors.neutral.pressed
+        }
+      />
+    </TwoThumbKey>
+  );
+});
+
+export function Counter({
+  value,
+  max,
+  onEnter,
+  ...step
+}: CounterProps): ReactNode {
+  const { alliance, spoken } = step;
+  return (
+    <Cell>
+      <Step {...step} by={-1} allowed={value > 0} />
+      <TwoThumbKey
+        aria-label={`${spoken}: ${value}, enter a number`}
+        disabled={!alliance}
+        shades={shadesOf(alliance, value > 0)}
+        onPress={onEnter}
+        style={styles.key}
+      >
+        <Txt
+          kind="heading"
+          color={value > 0 ? colors.text.white : colors.text.body}
+          maxFontSizeMultiplier={1.5}
+        >
+          {value}
+        </Txt>
+      </TwoThumbKey>
+      <Step {...step} by={1} allowed={value < max} />
+    </Cell>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: cellWidth,
+    flexDirection: "row",
+    gap: 2,
+    borderRadius: radius.control,
+    overflow: "hidden",
+  },
+  narrow: { flexBasis: 2 * touchSize },
+  key: { flex: 1, alignItems: "center", borderRadius: 0 },
+});

@@ -1,0 +1,1 @@
+export { CompetitionChooser } from "./ui/CompetitionChooser";

@@ -1,0 +1,2 @@
+export { DocumentLibrary } from "./ui/DocumentLibrary";
+export { DocumentViewer } from "./ui/DocumentViewer";

@@ -1,0 +1,2 @@
+export { PlanEditor } from "./ui/PlanEditor";
+export { PlanList } from "./ui/PlanList";

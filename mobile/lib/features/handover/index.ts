@@ -1,0 +1,3 @@
+export { HandoverHub } from "./ui/HandoverHub";
+export { ReceiveCodes } from "./ui/ReceiveCodes";
+export { SendCodes } from "./ui/SendCodes";

@@ -1,0 +1,58 @@
+import { createFrameReader } from "@toolbox/rules/handover";
+import { useCallback, useRef, useState } from "react";
+import { messageOf } from "../../components/useAction";
+import { haptic } from "../../device/haptics";
+import { useWorkspace } from "../../workspace/hooks";
+import { describeBundle, describeReceived } from "./words";
+
+type Progress = {
+  seen: boolean[];
+  problem?: string;
+  stopped?: boolean;
+  result?: { what: string; counts: string };
+};
+
+/** Collects scanned codes, and stores their records once the last has been seen. */
+export function useReceiver(): Progress & {
+  onCode(text: string): void;
+  again(): void;
+} {
+  const { engine, workspace } = useWorkspace();
+  const [read] = useState(() => createFrameReader(workspace.id));
+  const [progress, setProgress] = useState<Progress>({ seen: [] });
+  const complete = useRef(false);
+  const last = useRef<string>(undefined);
+
+  const onCode = useCallback(
+    async (text: string) => {
+      if (complete.current || text === last.current) return;
+      last.current = text;
+      try {
+        const { seen, open } = read(text);
+        setProgress({ seen });
+        if (!open) return;
+        complete.current = true;
+        const bundle = open();
+        const counts = describeReceived(await engine.receive(bundle));
+        haptic("heavy");
+        setProgress({ seen, result: { what: describeBundle(bundle), counts } });
+      } catch (error) {
+        // A refusal of the whole hand-over stops the scan, so that the next code doesn't hide it.
+        const stopped = complete.current;
+        setProgress(({ seen }) => ({
+          seen,
+          stopped,
+          problem: `${messageOf(error)} Nothing was changed.`,
+        }));
+      }
+    },
+    [engine, read],
+  );
+
+  function again(): void {
+    complete.current = false;
+    last.current = undefined;
+    setProgress({ seen: [] });
+  }
+  return { ...progress, onCode, again };
+}

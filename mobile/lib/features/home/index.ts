@@ -1,0 +1,2 @@
+export { HomeHeader } from "./ui/HomeHeader";
+export { ToolGrid } from "./ui/ToolGrid";

@@ -1,0 +1,65 @@
+import { LinearGradient } from "expo-linear-gradient";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, useWindowDimensions } from "react-native";
+import { colors } from "../../../colors";
+import { IconButton } from "../../../components/Button";
+import { Row } from "../../../components/Card";
+import { Icon } from "../../../components/Icon";
+import { Touchable } from "../../../components/Touchable";
+import { Txt } from "../../../components/Txt";
+import { useCompetition } from "../../../workspace/competition";
+import { useWorkspace } from "../../../workspace/hooks";
+import { StatusPill } from "./StatusPill";
+
+export function HomeHeader(): ReactNode {
+  const { workspace } = useWorkspace();
+  const competition = useCompetition();
+  const { width } = useWindowDimensions();
+  return (
+    <>
+      <LinearGradient
+        colors={[`${colors.accent.rest}30`, `${colors.accent.rest}00`]}
+        style={[styles.wash, { width }]}
+      />
+      <Row style={styles.bar}>
+        <IconButton
+          icon="history"
+          label="Entries"
+          onPress={() => router.push("/entries")}
+        />
+        <StatusPill />
+        <IconButton
+          icon="settings"
+          label="Settings"
+          onPress={() => router.push("/settings")}
+        />
+      </Row>
+      <Touchable onPress={() => router.push("/competition")}>
+        <Txt
+          kind="title"
+          numberOfLines={2}
+        >{`${workspace.teamNumber} ${workspace.teamName}`}</Txt>
+        <Row style={styles.competition}>
+          <Txt kind="label" color={colors.accent.rest} style={styles.name}>
+            {competition?.name ?? "Choose a competition"}
+          </Txt>
+          <Icon name="chevron_right" size={20} color={colors.accent.rest} />
+        </Row>
+      </Touchable>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  wash: {
+    position: "absolute",
+    top: 0,
+    alignSelf: "center",
+    height: 260,
+    pointerEvents: "none",
+  },
+  bar: { justifyContent: "space-between" },
+  competition: { gap: 0 },
+  name: { flexShrink: 1 },
+});

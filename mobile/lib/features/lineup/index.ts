@@ -1,0 +1,4 @@
+export { LineupGrid } from "./ui/LineupGrid";
+export { PasteLineup } from "./ui/PasteLineup";
+export { TypeLineup } from "./ui/TypeLineup";
+export { WithCompetition } from "./ui/WithCompetition";

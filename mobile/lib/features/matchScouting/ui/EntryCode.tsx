@@ -1,0 +1,34 @@
+import { toQrFrames } from "@toolbox/rules/handover";
+import { router } from "expo-router";
+import { useMemo, type ReactNode } from "react";
+import { Button } from "../../../components/Button";
+import { Card } from "../../../components/Card";
+import { QrCode } from "../../../components/QrCode";
+import { Txt } from "../../../components/Txt";
+import type { EntryProps } from "./WithEntry";
+
+export function EntryCode({ entry }: EntryProps): ReactNode {
+  const [code, more] = useMemo(
+    () => toQrFrames({ "match-scouts": [entry] }),
+    [entry],
+  );
+  return (
+    <Card heading="No signal?">
+      {code && !more ? (
+        <>
+          <QrCode text={code} label="This entry as a QR code" />
+          <Txt center>A teammate scans this in Hand over.</Txt>
+        </>
+      ) : (
+        <>
+          <Txt>This entry is too long for one code.</Txt>
+          <Button
+            icon="qr_code"
+            label="Open Hand over"
+            onPress={() => router.push("/handover")}
+          />
+        </>
+      )}
+    </Card>
+  );
+}

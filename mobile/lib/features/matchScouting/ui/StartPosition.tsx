@@ -1,0 +1,80 @@
+import type { Season } from "@toolbox/rules/season";
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { colors, radius } from "../../../colors";
+import { Button } from "../../../components/Button";
+import { FieldDrawing } from "../../../components/FieldDrawing";
+import { turnPoint, type Point } from "../fieldPoint";
+
+type Props = {
+  season: Season;
+  value: Point | undefined;
+  turn?: number;
+  onChange?(point: Point | undefined): void;
+};
+
+const dot = 26;
+
+export function StartPosition({
+  season,
+  value,
+  turn = 0,
+  onChange,
+}: Props): ReactNode {
+  const [size, setSize] = useState(1);
+  const fraction = (at: number): number =>
+    Math.round(Math.min(1, Math.max(0, at / size)) * 100) / 100;
+  const [x, y] = turnPoint(value ?? [0, 0], turn);
+  return (
+    <>
+      <View
+        accessible
+        role="img"
+        aria-label={
+          value
+            ? "Field, with the start position marked"
+            : "Field, with no start position"
+        }
+        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout.width)}
+        onStartShouldSetResponder={() => onChange !== undefined}
+        onResponderRelease={({ nativeEvent: { locationX, locationY } }) =>
+          onChange?.(
+            turnPoint([fraction(locationX), fraction(locationY)], 360 - turn),
+          )
+        }
+        style={styles.field}
+      >
+        <View style={styles.drawing}>
+          <FieldDrawing field={season.fieldImage} turn={turn} />
+          {value && (
+            <View
+              style={[
+                styles.dot,
+                { left: x * size - dot / 2, top: y * size - dot / 2 },
+              ]}
+            />
+          )}
+        </View>
+      </View>
+      {value && onChange && (
+        <Button
+          variant="plain"
+          label="Clear start position"
+          onPress={() => onChange(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { width: "100%", maxWidth: 260, aspectRatio: 1, alignSelf: "center" },
+  drawing: { flex: 1, pointerEvents: "none" },
+  dot: {
+    position: "absolute",
+    width: dot,
+    height: dot,
+    borderRadius: radius.control,
+    backgroundColor: colors.accent.rest,
+  },
+});

@@ -1,0 +1,2 @@
+export { Article } from "./ui/Article";
+export { NewsList } from "./ui/NewsList";

@@ -1,0 +1,132 @@
+import { matchLabel, type ScheduledMatch } from "@toolbox/rules/records";
+import { inScheduleOrder, isPast, MINUTE } from "@toolbox/rules/schedule";
+import { allianceNames } from "@toolbox/rules/scoring";
+import { router } from "expo-router";
+import { memo, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+import { colors, radius, space } from "../../../colors";
+import { Button } from "../../../components/Button";
+import { Empty, ListRow } from "../../../components/Card";
+import { ListScreen } from "../../../components/Screen";
+import { ErrorText, Txt } from "../../../components/Txt";
+import { useAction } from "../../../components/useAction";
+import { useNow } from "../../../components/useNow";
+import {
+  useRecords,
+  useSyncState,
+  useWorkspace,
+} from "../../../workspace/hooks";
+import { reminderSwitches, switchReminder } from "../reminderState";
+import { joined, teamsOf, timesOf } from "../words";
+import { ReminderNote, ReminderSwitch } from "./ReminderSwitch";
+import { RunningLate } from "./RunningLate";
+
+const MatchRow = memo(function MatchRow({
+  match,
+  now,
+}: {
+  match: ScheduledMatch;
+  now: number;
+}): ReactNode {
+  const session = useWorkspace();
+  const on = useStore(reminderSwitches(session), (state) =>
+    state.on.includes(match.id),
+  );
+  const unsent = useSyncState((state) => state.unsent.has(match.id));
+  const { run, error } = useAction();
+  const past = isPast(match, now);
+  const borderLeftColor = past
+    ? colors.neutral.rest
+    : colors[match.alliance].deep;
+  return (
+    <View style={[styles.row, { borderLeftColor }]}>
+      <ListRow
+        title={joined([
+          matchLabel(match),
+          allianceNames[match.alliance],
+          past && "Past",
+        ])}
+        detail={[...timesOf(match, now), ...teamsOf(match)].join("\n")}
+        dim={past}
+        unsent={unsent}
+        onPress={() => router.push(`/schedule/${match.id}`)}
+      />
+      {!past && (
+        <ReminderSwitch
+          label={`Remind me of ${matchLabel(match)}`}
+          match={match}
+          now={now}
+          on={on}
+          onChange={(wanted) =>
+            run(() => switchReminder(session, match.id, wanted))
+          }
+        />
+      )}
+      <ErrorText>{error}</ErrorText>
+    </View>
+  );
+});
+
+export function MatchSchedule(): ReactNode {
+  // To the minute, as the times are, so that the rows aren't drawn again at each tick.
+  const now = Math.floor(useNow(5000) / MINUTE) * MINUTE;
+  const matches = inScheduleOrder(useRecords("scheduled-matches"), now);
+  return (
+    <ListScreen
+      title="Match schedule"
+      footer={
+        <Button
+          variant="accent"
+          icon="add"
+          label="Add match"
+          onPress={() => router.push("/schedule/new")}
+        />
+      }
+      list={{
+        data: matches,
+        keyExtractor: ({ id }) => id,
+        renderItem: ({ item, index }) => (
+          <>
+            {item.eventName !== (matches[index - 1]?.eventName ?? "") && (
+              <Txt kind="label" role="heading" style={styles.event}>
+                {item.eventName || "Other matches"}
+              </Txt>
+            )}
+            <MatchRow match={item} now={now} />
+          </>
+        ),
+        ListHeaderComponent:
+          matches.length > 0 ? (
+            <View style={styles.header}>
+              <RunningLate matches={matches} now={now} />
+              <ReminderNote />
+            </View>
+          ) : null,
+        ListEmptyComponent: (
+          <Empty
+            icon="calendar_month"
+            title="No matches yet"
+            hint="Add your team’s matches to get a countdown on Home and a reminder to queue."
+          >
+            <Button
+              variant="plain"
+              label="Add them from the line-up"
+              onPress={() => router.push("/lineup")}
+            />
+          </Empty>
+        ),
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.buttons, marginBottom: space.label },
+  event: { marginBottom: space.label },
+  row: {
+    borderLeftWidth: 10,
+    borderRadius: radius.control,
+    backgroundColor: colors.surface.rest,
+  },
+});

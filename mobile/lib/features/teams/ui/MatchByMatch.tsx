@@ -1,0 +1,99 @@
+import { matchLabel, type MatchScout } from "@toolbox/rules/records";
+import {
+  disagreement,
+  entryStats,
+  formatMeasure,
+  whyLeftOut,
+  type PlayedMatch,
+} from "@toolbox/rules/stats";
+import { router } from "expo-router";
+import { Fragment, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { colors } from "../../../colors";
+import { Badge, Card, Row } from "../../../components/Card";
+import { Icon } from "../../../components/Icon";
+import {
+  Timeline,
+  TimelineAxis,
+  TimelineKey,
+} from "../../../components/Timeline";
+import { Touchable } from "../../../components/Touchable";
+import { Txt } from "../../../components/Txt";
+import { useRecords, useSeason } from "../../../workspace/hooks";
+
+function Report({ entry }: { entry: MatchScout }): ReactNode {
+  const season = useSeason();
+  const leftOut = whyLeftOut(entry);
+  const points = `${entryStats(season, entry).estimatedScore} points`;
+  const verdict = leftOut
+    ? `${leftOut}, not counted`
+    : entry.noShow
+      ? "No-show, counts as 0"
+      : points;
+  return (
+    <Touchable
+      shades={colors.surface}
+      onPress={() => router.push(`/entries/${entry.id}`)}
+      style={styles.report}
+    >
+      <Row>
+        <Badge label={matchLabel(entry)} alliance={entry.alliance} />
+        <Txt kind={leftOut ? "body" : "label"} style={styles.words}>
+          {[verdict, entry.scoutName].filter(Boolean).join(" · ")}
+        </Txt>
+        <Icon name="chevron_right" size={20} />
+      </Row>
+      {entry.comments ? <Txt numberOfLines={3}>{entry.comments}</Txt> : null}
+      <Timeline season={season} entry={entry} height={30} hideAxis />
+    </Touchable>
+  );
+}
+
+/** Every report's timeline, stacked on one axis. */
+export function MatchByMatch({
+  matches,
+}: {
+  matches: PlayedMatch[];
+}): ReactNode {
+  const season = useSeason();
+  const competitions = useRecords("competitions");
+  const several = matches[0]?.competitionId !== matches.at(-1)?.competitionId;
+  return (
+    <Card heading="Match by match">
+      {matches.map((match, index) => {
+        const differs = disagreement(season, match);
+        const opens =
+          several &&
+          (index === 0 ||
+            matches[index - 1]?.competitionId !== match.competitionId);
+        return (
+          <Fragment key={match.key}>
+            {opens && (
+              <Txt kind="control">
+                {competitions.find(({ id }) => id === match.competitionId)
+                  ?.name ?? "No competition"}
+              </Txt>
+            )}
+            {[...match.reports, ...match.leftOut].map((entry) => (
+              <Report key={entry.id} entry={entry} />
+            ))}
+            {differs && (
+              <Txt color={colors.stale}>
+                {`Scouts disagree on ${matchLabel(match)}: ${differs.measure.label.toLowerCase()} ${differs.values.map((value) => formatMeasure(differs.measure.unit, value)).join(" and ")}. Their average counts.`}
+              </Txt>
+            )}
+          </Fragment>
+        );
+      })}
+      <TimelineAxis season={season} />
+      <TimelineKey
+        season={season}
+        events={matches.flatMap(({ reports }) =>
+          reports.flatMap(({ events }) => events),
+        )}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ report: { gap: 4 }, words: { flex: 1 } });

@@ -1,0 +1,1 @@
+export { PracticeTimer } from "./ui/PracticeTimer";

@@ -3,13 +3,21 @@ import Papa from "papaparse";
 type Cell = string | number | boolean | undefined;
 export type CsvColumn<Item> = [heading: string, read: (item: Item) => Cell];
 
-// papaparse's own pattern misses a formula that has a line break in it.
-const options = { escapeFormulae: /^(\s*[=+\-@]|[\t\r])/ };
+/**
+ * Each place where a formula could start. A spreadsheet that splits on semicolons or tabs doesn't see
+ * our quotes, so for it a cell also starts after each of those marks, and after each line break.
+ */
+const beforeFormula =
+  /^(?=[\s"]*[=+\-@])|[;\t\r\n](?=(?:[^\S\t\r\n]|")*[=+\-@])/g;
+
+const asText = (cell: Cell): Cell =>
+  typeof cell === "string" ? cell.replace(beforeFormula, "$&'") : cell;
+
 const batchRows = 1000;
 
 /** Joining makes one string of what papaparse adds up cell by cell, which frees the pieces. */
 const linesOf = (rows: Cell[][]): string =>
-  [Papa.unparse(rows, options), ""].join("\r\n");
+  [Papa.unparse(rows.map((row) => row.map(asText))), ""].join("\r\n");
 
 /** CSV for Excel: a byte-order mark so that accents survive, and text that never runs as a formula. */
 export function toCsv<Item>(

@@ -12,4 +12,5 @@ export * from "./scoring";
 export * from "./scouting";
 export * from "./season";
 export * from "./stats";
+export * from "./text";
 export * from "./timer";

@@ -111,7 +111,7 @@ export function IconButton({
 }
 
 const styles = StyleSheet.create({
-  box: { gap: space.label },
+  box: { gap: space.label, maxWidth: "100%" },
   button: {
     flexDirection: "row",
     alignItems: "center",

@@ -33,7 +33,13 @@ type RowProps = {
   title: string;
   detail?: string;
   unsent?: boolean;
+  /** Something that waits for the user, such as unsaved changes. */
+  warning?: string;
   dim?: boolean;
+  /** It leads to deleting something. */
+  destructive?: boolean;
+  /** Its content is in the pane beside the list. */
+  selected?: boolean;
   left?: ReactNode;
   right?: ReactNode;
   onPress(): void;
@@ -43,25 +49,29 @@ export function ListRow({
   title,
   detail,
   unsent,
+  warning,
   dim,
+  destructive,
+  selected,
   left,
   right,
   onPress,
 }: RowProps): ReactNode {
+  const faint = dim ? colors.text.placeholder : undefined;
+  const danger = destructive ? colors.text.error : undefined;
   return (
     <Touchable
-      shades={colors.surface}
+      shades={selected ? colors.neutral : colors.surface}
       onPress={() => onPress()}
       style={[styles.row, styles.listRow]}
     >
-      {left}
+      {left ?? (destructive && <Icon name="delete" color={danger} />)}
       <View style={styles.words}>
-        <Txt kind="control" color={dim ? colors.text.placeholder : undefined}>
+        <Txt kind="control" color={danger ?? faint}>
           {title}
         </Txt>
-        {detail ? (
-          <Txt color={dim ? colors.text.placeholder : undefined}>{detail}</Txt>
-        ) : null}
+        {detail ? <Txt color={faint}>{detail}</Txt> : null}
+        {warning ? <Txt color={colors.stale}>{warning}</Txt> : null}
       </View>
       {unsent && (
         <View accessible role="img" aria-label="Not yet sent">
@@ -69,7 +79,7 @@ export function ListRow({
         </View>
       )}
       {right}
-      <Icon name="chevron_right" />
+      <Icon name="chevron_right" color={danger} />
     </Touchable>
   );
 }

@@ -2,7 +2,7 @@ import { Component, type ReactNode } from "react";
 import { reloadPage } from "../device/unload";
 import { Button } from "./Button";
 import { Empty } from "./Card";
-import { goBack, Screen } from "./Screen";
+import { Screen } from "./Screen";
 import { messageOf } from "./useAction";
 
 export function Crashed({
@@ -30,7 +30,7 @@ export function Crashed({
 
 /** A screen that throws shows a way back, and the rest of the app goes on. */
 export class CrashGuard extends Component<
-  { children: ReactNode },
+  { onLeave(): void; children: ReactNode },
   { error?: unknown }
 > {
   state: { error?: unknown } = {};
@@ -47,7 +47,7 @@ export class CrashGuard extends Component<
         action="Go back"
         onPress={() => {
           this.setState({ error: undefined });
-          goBack();
+          this.props.onLeave();
         }}
       />
     );

@@ -1,45 +1,55 @@
-import { router } from "expo-router";
-import type { ReactNode } from "react";
-import { FlatList, StyleSheet, View, type FlatListProps } from "react-native";
+import { use, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { colors, space, touchSize, widths } from "../colors";
-import { AboveKeyboard, FormScroll } from "../device/keyboard";
+import { colors, touchSize } from "../colors";
+import { AboveKeyboard } from "../device/keyboard";
 import { IconButton } from "./Button";
 import { Empty } from "./Card";
+import {
+  headerLook,
+  ListPane,
+  Pane,
+  type ListPaneProps,
+  type PaneProps,
+} from "./Pane";
+import { BackAction } from "./screenContext";
 import { Txt } from "./Txt";
+import { useBreakpoint } from "./useBreakpoint";
 
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace("/");
-}
+export { goBack } from "../device/goBack";
 
-type Props = {
+type HeaderProps = {
   /** Without a title there is no header. */
   title?: string;
   onBack?(): void;
   right?: ReactNode;
-  /** Under the title, such as a search box. */
-  below?: ReactNode;
-  /** Pinned under the thumb. */
-  footer?: ReactNode;
-  width?: keyof typeof widths;
-  /** False hands the children the whole body, with no padding. */
-  scroll?: boolean;
-  children: ReactNode;
+};
+type Panes = {
+  pane: ReactNode;
+  /** A second pane, at the right. Only a wide screen shows it. */
+  beside?: ReactNode;
 };
 
+function SideBySide({ pane, beside }: Panes): ReactNode {
+  const { wide } = useBreakpoint();
+  return (
+    <View style={styles.panes}>
+      <View style={styles.fill}>{pane}</View>
+      {wide && beside ? <View style={styles.beside}>{beside}</View> : null}
+    </View>
+  );
+}
+
+/** A route's frame. Give it a feature's `pane`, or children and whatever else a `Pane` takes. */
 export function Screen({
   title,
-  onBack = goBack,
+  onBack,
   right,
   below,
-  footer,
-  width = "form",
-  scroll = true,
-  children,
-}: Props): ReactNode {
+  ...body
+}: HeaderProps & { below?: ReactNode } & (Panes | PaneProps)): ReactNode {
   const insets = useSafeAreaInsets();
-  const column = [styles.column, { maxWidth: widths[width] }];
+  const back = use(BackAction);
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
   return (
     <View
@@ -49,14 +59,14 @@ export function Screen({
       ]}
     >
       {title ? (
-        <View style={[styles.header, sides, { paddingTop: insets.top }]}>
+        <View style={[headerLook, sides, { paddingTop: insets.top }]}>
           <View style={styles.bar}>
             <View style={styles.side}>
               <IconButton
                 icon="arrow_back_ios_new"
                 label="Back"
                 size={20}
-                onPress={onBack}
+                onPress={onBack ?? back}
               />
             </View>
             <Txt
@@ -71,21 +81,14 @@ export function Screen({
             </Txt>
             <View style={[styles.side, styles.right]}>{right}</View>
           </View>
-          {below ? <View style={[column, styles.below]}>{below}</View> : null}
         </View>
       ) : null}
       <AboveKeyboard style={[styles.fill, sides]}>
-        {scroll ? (
-          <FormScroll
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[column, styles.content]}
-          >
-            {children}
-          </FormScroll>
+        {"pane" in body ? (
+          <SideBySide {...body} />
         ) : (
-          <View style={styles.fill}>{children}</View>
+          <Pane top={below} {...body} />
         )}
-        {footer ? <View style={[column, styles.footer]}>{footer}</View> : null}
       </AboveKeyboard>
     </View>
   );
@@ -94,19 +97,15 @@ export function Screen({
 /** A screen whose body is one virtualised list of rows. */
 export function ListScreen<Item>({
   list,
-  ...screen
-}: Omit<Props, "children" | "scroll"> & {
-  list: FlatListProps<Item>;
-}): ReactNode {
+  below,
+  footer,
+  ...header
+}: HeaderProps & { below?: ReactNode } & ListPaneProps<Item>): ReactNode {
   return (
-    <Screen width="list" {...screen} scroll={false}>
-      <FlatList
-        windowSize={7}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.column, styles.content, styles.list]}
-        {...list}
-      />
-    </Screen>
+    <Screen
+      {...header}
+      pane={<ListPane top={below} footer={footer} list={list} />}
+    />
   );
 }
 
@@ -125,11 +124,8 @@ export function NotFound({ what }: { what: string }): ReactNode {
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
-  header: {
-    backgroundColor: colors.surface.rest,
-    borderBottomWidth: 2,
-    borderBottomColor: colors.neutral.rest,
-  },
+  panes: { flex: 1, flexDirection: "row" },
+  beside: { flex: 1, borderLeftWidth: 2, borderLeftColor: colors.neutral.rest },
   bar: { flexDirection: "row", alignItems: "center", padding: 4 },
   side: {
     flexGrow: 1,
@@ -140,19 +136,4 @@ const styles = StyleSheet.create({
   },
   right: { justifyContent: "flex-end" },
   title: { flexShrink: 1 },
-  below: { paddingHorizontal: 14, paddingBottom: 12, gap: space.buttons },
-  column: { width: "100%", alignSelf: "center" },
-  content: {
-    flexGrow: 1,
-    paddingHorizontal: space.pageX,
-    paddingVertical: space.pageY,
-    gap: space.groups,
-  },
-  list: { maxWidth: widths.list, gap: space.label },
-  footer: {
-    paddingHorizontal: space.pageX,
-    paddingTop: space.label,
-    paddingBottom: space.pageY,
-    gap: space.buttons,
-  },
 });

@@ -5,8 +5,9 @@ import { stopsOf, type Observed } from "@toolbox/rules/stats";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
-import { colors, radius } from "../colors";
+import { colors } from "../colors";
 import { counted } from "./counted";
+import { Legend } from "./Legend";
 import { Txt } from "./Txt";
 
 /** Room at each end, in percent, so that a mark at the buzzer is drawn whole. */
@@ -143,27 +144,15 @@ export function TimelineKey({
 }): ReactNode {
   const keys = new Set(events.map(({ key }) => key));
   return (
-    <View aria-hidden style={styles.key}>
-      {season.actions
+    <Legend
+      items={season.actions
         .filter(({ key }) => keys.has(key))
-        .map(({ key, label, color }) => (
-          <View key={key} style={styles.keyItem}>
-            <View
-              style={[styles.dot, { backgroundColor: colors.zone[color] }]}
-            />
-            <Txt kind="badge" color={colors.text.body}>
-              {label}
-            </Txt>
-          </View>
-        ))}
-    </View>
+        .map(({ label, color }) => ({ label, color: colors.zone[color] }))}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   axis: { flexDirection: "row", paddingTop: 2 },
   period: { flexBasis: 0, fontSize: 10 },
-  key: { flexDirection: "row", flexWrap: "wrap", columnGap: 12, rowGap: 2 },
-  keyItem: { flexDirection: "row", alignItems: "center", gap: 4 },
-  dot: { width: 8, height: 8, borderRadius: radius.pill },
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useId, type ReactNode } from "react";
 import {
   Pressable,
   StyleSheet,
@@ -7,6 +7,7 @@ import {
   type ViewStyle,
 } from "react-native";
 import { colors, radius, touchSize, type Shades } from "../colors";
+import { tapCounts } from "./secondTap";
 
 type Props = Omit<PressableProps, "style"> & {
   shades?: Shades;
@@ -23,6 +24,19 @@ export type KeyProps = Pick<
   children: ReactNode;
 };
 
+/** A key's `onPress` under the second-tap rule. Its label may hold a count, so only its tick is its face. */
+export function useKeyPress({
+  onPress,
+  disabled,
+  "aria-checked": checked,
+}: KeyProps): () => void {
+  const id = useId();
+  return () => {
+    if (!disabled && tapCounts({ id, face: String(checked), isKey: true }))
+      onPress();
+  };
+}
+
 export function touchableStyle(
   shades: Shades,
   { disabled, pressed }: { disabled?: boolean | null; pressed: boolean },
@@ -31,18 +45,27 @@ export function touchableStyle(
   return [styles.base, { backgroundColor: shades[shade] }];
 }
 
-/** Anything that can be tapped: thumb-sized, and it shows the press. */
+/** Anything that can be tapped: thumb-sized, showing the press, and safe from a double tap. */
 export function Touchable({
   shades = colors.clear,
   style,
   disabled,
+  onPress,
   ...rest
 }: Props): ReactNode {
+  const id = useId();
+  const face = [
+    rest["aria-label"],
+    rest["aria-checked"],
+    rest["aria-selected"],
+    rest["aria-expanded"],
+  ].join();
   return (
     <Pressable
       role="button"
       disabled={disabled}
       {...rest}
+      onPress={(event) => tapCounts({ id, face }) && onPress?.(event)}
       style={({ pressed }) => [
         touchableStyle(shades, { disabled, pressed }),
         style,

@@ -1,6 +1,6 @@
 import type { KeyboardEvent, ReactNode } from "react";
 import { View } from "react-native";
-import { touchableStyle, type KeyProps } from "./Touchable";
+import { touchableStyle, useKeyPress, type KeyProps } from "./Touchable";
 
 /** A finger that lands this soon after a scroll is stopping it. */
 const glideMs = 100;
@@ -22,15 +22,9 @@ window.addEventListener(
  * A touch counts as it lifts, since a browser sends no click for touches that overlap or linger.
  * A scroll or pinch cancels it.
  */
-export function TwoThumbKey({
-  onPress,
-  shades,
-  style,
-  disabled,
-  role = "button",
-  ...rest
-}: KeyProps): ReactNode {
-  const press = (): void => void (disabled || onPress());
+export function TwoThumbKey(props: KeyProps): ReactNode {
+  const { onPress, shades, style, disabled, role = "button", ...rest } = props;
+  const press = useKeyPress(props);
   const web = {
     // index.html shows the press, which spares two renders on every tap.
     dataSet: { key: "" },

@@ -6,6 +6,9 @@ type Breakpoint = {
   landscape: boolean;
   /** A small phone, or any phone on its side. */
   short: boolean;
+  /** The window's size, for what grows with it. */
+  width: number;
+  height: number;
 };
 
 export function useBreakpoint(): Breakpoint {
@@ -14,5 +17,7 @@ export function useBreakpoint(): Breakpoint {
     wide: width >= 760 && height >= 500,
     landscape: width > height,
     short: height < 700,
+    width,
+    height,
   };
 }

@@ -1,5 +1,5 @@
-import { useFocusEffect } from "expo-router";
-import { useCallback, useState } from "react";
+import { use, useEffect, useState } from "react";
+import { InFront } from "./screenContext";
 
 /**
  * The wall clock, read again every `everyMs` while the screen is in front.
@@ -7,13 +7,13 @@ import { useCallback, useState } from "react";
  */
 export function useNow(everyMs: number): number {
   const [now, setNow] = useState(() => Date.now());
-  useFocusEffect(
-    useCallback(() => {
-      const read = (): void => setNow(Date.now());
-      read();
-      const timer = setInterval(read, everyMs);
-      return () => clearInterval(timer);
-    }, [everyMs]),
-  );
+  const inFront = use(InFront);
+  useEffect(() => {
+    if (!inFront) return;
+    const read = (): void => setNow(Date.now());
+    read();
+    const timer = setInterval(read, everyMs);
+    return () => clearInterval(timer);
+  }, [everyMs, inFront]);
   return now;
 }

@@ -41,7 +41,7 @@ export function outcomeText({ winner, margin }: Outcome): string {
   return winner ? `${allianceNames[winner]} by ${margin}` : "Tie";
 }
 
-function measured(
+export function measured(
   season: Season,
   { of, measure }: Bonus,
   counts: Counts,

@@ -1,0 +1,30 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { colors, radius } from "../colors";
+import { Txt } from "./Txt";
+
+/** Names the colours of a chart or a timeline. */
+export function Legend({
+  items,
+}: {
+  items: { label: string; color: string }[];
+}): ReactNode {
+  return (
+    <View aria-hidden style={styles.legend}>
+      {items.map(({ label, color }, index) => (
+        <View key={index} style={styles.item}>
+          <View style={[styles.dot, { backgroundColor: color }]} />
+          <Txt kind="badge" color={colors.text.body}>
+            {label}
+          </Txt>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { flexDirection: "row", flexWrap: "wrap", columnGap: 12, rowGap: 2 },
+  item: { flexDirection: "row", alignItems: "center", gap: 4 },
+  dot: { width: 8, height: 8, borderRadius: radius.pill },
+});

@@ -1,0 +1,53 @@
+import { useEffect, useEffectEvent, type ReactNode } from "react";
+import { BackHandler, StyleSheet, View } from "react-native";
+
+export type OverlayProps = {
+  label: string;
+  onClose(): void;
+  children: ReactNode;
+};
+
+/**
+ * Covers the app, and takes Android's Back. It is no native modal, because iOS refuses one that
+ * arrives while another is leaving.
+ */
+export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
+  const close = useEffectEvent(onClose);
+  useEffect(() => {
+    const back = BackHandler.addEventListener("hardwareBackPress", () => {
+      close();
+      return true;
+    });
+    return () => back.remove();
+  }, []);
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={label}
+      onAccessibilityEscape={onClose}
+      style={StyleSheet.absoluteFill}
+    >
+      {children}
+    </View>
+  );
+}
+
+/** What an overlay may lie over. While `covered`, a screen reader passes it by. */
+export function Underlay({
+  covered,
+  children,
+}: {
+  covered: boolean;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <View
+      collapsable={false}
+      aria-hidden={covered}
+      style={StyleSheet.absoluteFill}
+    >
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,9 @@
+import { createContext } from "react";
+
+// The root layout fills these in, so that the kit needs no router.
+
+/** What a header's Back does. */
+export const BackAction = createContext<() => void>(() => {});
+
+/** False while another screen covers this one. */
+export const InFront = createContext(true);

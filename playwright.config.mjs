@@ -5,9 +5,11 @@ export default defineConfig({
   testDir: "e2e",
   timeout: 120_000,
   expect: { timeout: 15_000 },
+  fullyParallel: true,
   workers: 2,
-  // A pass on the second try is reported as flaky.
-  retries: process.env.CI ? 1 : 0,
+  // A second try would let a flaky test pass.
+  retries: 0,
+  forbidOnly: Boolean(process.env.CI),
   reporter: "list",
   use: {
     viewport: { width: 390, height: 844 },

@@ -1,6 +1,7 @@
 import { expect, test as base } from "@playwright/test";
 import { randomUUID } from "node:crypto";
-import { addMember, signIn } from "./members";
+import { cacheApp, postponeCaching } from "./caching";
+import { addMember, openSignedIn } from "./members";
 import { startServer } from "./server";
 
 export { expect };
@@ -9,6 +10,7 @@ export { expect };
  * `server`: a fresh one; `test.use({ settings })` adds to its environment.
  * `captain`: signed in on `page`, at Home of workspace 4321.
  * `joinAsMember()`: another member, at Home in a browser of their own.
+ * Their browsers have no service worker until `cacheApp()` or `goOffline()`.
  */
 export const test = base.extend<{ settings; server; captain; joinAsMember }>({
   settings: [{}, { option: true }],
@@ -36,7 +38,8 @@ export const test = base.extend<{ settings; server; captain; joinAsMember }>({
 });
 
 async function onPage(server, page, member) {
-  await signIn(server, page, member);
+  await postponeCaching(page.context());
+  await openSignedIn(server, page, member);
   const { token, workspace } = member;
   return {
     ...member,
@@ -54,15 +57,10 @@ async function onPage(server, page, member) {
           token,
         })
       ).items,
+    cacheApp: () => cacheApp(page),
     /** Cuts the network, once the app is cached and can be reloaded without it. */
     async goOffline() {
-      await page.evaluate(() => navigator.serviceWorker.ready.then(() => {}));
-      // A page that began loading as the worker took over is never claimed by it.
-      await page
-        .waitForFunction(() => navigator.serviceWorker.controller, null, {
-          timeout: 5000,
-        })
-        .catch(() => page.reload());
+      await cacheApp(page);
       await page.context().setOffline(true);
     },
     goOnline: () => page.context().setOffline(false),

@@ -21,6 +21,30 @@ export async function addMember(server, workspace?) {
   return { ...credentials, token, user, workspace: joined };
 }
 
+/** Opens Home as `member`, from storage that release 1 would have left. Every release opens that. */
+export async function openSignedIn(server, page, { token, user, workspace }) {
+  const account = { user, workspaces: [workspace], workspaceId: workspace.id };
+  await page.addInitScript(
+    ({ origin, entries }) => {
+      if (location.origin !== origin) return;
+      const request = indexedDB.open("toolbox");
+      // This runs only as the database is made, so signing out lasts.
+      request.onupgradeneeded = () => {
+        const table = request.result.createObjectStore("entries");
+        for (const [key, text] of Object.entries(entries)) table.put(text, key);
+      };
+      request.onsuccess = () => request.result.close();
+    },
+    {
+      origin: new URL(server.url).origin,
+      entries: { "v1/token": token, "v1/account": JSON.stringify(account) },
+    },
+  );
+  await page.goto(`${server.url}/app/`);
+  await page.getByRole("button", { name: "Settings" }).waitFor();
+}
+
+/** Goes through Sign in and Workspace choice. */
 export async function signIn(server, page, { email, password }) {
   await page.goto(`${server.url}/app/`);
   await page.getByLabel("Email").fill(email);

@@ -36,11 +36,11 @@ export async function emptyStorage(engine = "sqlite") {
     NEWS_FEED_URL: "http://127.0.0.1:9/rss.xml",
   };
   if (engine === "sqlite") return env;
-  const schema = `test_${randomUUID().replaceAll("-", "")}`;
-  await onPostgres(`create schema ${schema}`);
-  onTestFinished(() => onPostgres(`drop schema ${schema} cascade`));
+  const name = `test_${randomUUID().replaceAll("-", "")}`;
+  await onPostgres(`create database ${name}`);
+  onTestFinished(() => onPostgres(`drop database ${name} with (force)`));
   const url = new URL(postgresUrl);
-  url.searchParams.set("options", `-c search_path=${schema}`);
+  url.pathname = name;
   return { ...env, DATABASE_URL: url.href };
 }
 

@@ -15,3 +15,20 @@ export async function lockTables(
     trx,
   );
 }
+
+/** The PostgreSQL schema that holds our tables. SQLite has none. */
+export async function currentSchema(db: Db): Promise<string | undefined> {
+  if (!isPostgres(db)) return undefined;
+  const { rows } = await sql<{
+    name: string;
+  }>`select current_schema() as name`.execute(db);
+  return rows[0]?.name;
+}
+
+/** Whether any release has set this database up. */
+export async function hasOurTables(db: Db): Promise<boolean> {
+  const ours = await currentSchema(db);
+  return (await db.introspection.getTables()).some(
+    ({ name, schema }) => name === "schemaVersion" && schema === ours,
+  );
+}

@@ -1,6 +1,7 @@
 import {
   CompiledQuery,
   Kysely,
+  SqliteAdapter,
   SqliteDialect,
   type SqliteDatabase,
   type SqliteStatement,
@@ -22,11 +23,22 @@ function reusingStatements(database: SqliteDatabase): SqliteDatabase {
   };
 }
 
+/** SQLite can undo a change to its tables. Told so, Kysely migrates in one transaction. */
+class TransactionalAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
 /**
  * Takes the write lock when a transaction begins. SQLite waits for a lock there, but fails at once
  * if a transaction that has already read meets another process's write.
  */
 class EagerlyLockingDialect extends SqliteDialect {
+  override createAdapter(): SqliteAdapter {
+    return new TransactionalAdapter();
+  }
+
   override createDriver(): ReturnType<SqliteDialect["createDriver"]> {
     const driver = super.createDriver();
     driver.beginTransaction = async (connection, { accessMode }) => {

@@ -3,6 +3,7 @@ import type { Kysely } from "kysely";
 
 /** Times are milliseconds since 1970, which both engines store and compare alike. */
 export interface Tables {
+  /** Marks the data as ours, and tells release 1.0.0 that it is too new to open. */
   schemaVersion: { version: number };
   /** One row. */
   server: { epoch: string; seasonsVersion: string };

@@ -1,19 +1,11 @@
 import { randomUUID } from "node:crypto";
-import { sql, type ColumnDefinitionBuilder } from "kysely";
-import { PlainError } from "../plainError";
-import { isPostgres } from "./engine";
-import type { Db } from "./tables";
+import { hasOurTables, isPostgres } from "../engine";
+import type { Db } from "../tables";
+import { key, partOf, required, unique } from "./columns";
 
-type Column = (column: ColumnDefinitionBuilder) => ColumnDefinitionBuilder;
-const required: Column = (column) => column.notNull();
-const unique: Column = (column) => column.notNull().unique();
-const key: Column = (column) => column.notNull().primaryKey();
-const partOf =
-  (parent: string): Column =>
-  (column) =>
-    column.notNull().references(parent).onDelete("cascade");
-
-async function createTables(db: Db): Promise<void> {
+/** The tables of release 1.0.0. A database that it made has them already. */
+export async function up(db: Db): Promise<void> {
+  if (await hasOurTables(db)) return;
   const { schema } = db;
   const statements = [
     schema
@@ -100,77 +92,31 @@ async function createTables(db: Db): Promise<void> {
       .addColumn("key", "text", key)
       .addColumn("count", "integer", required)
       .addColumn("endsAt", "bigint", required),
+    schema
+      .createTable("unusedPhotos")
+      .addColumn("workspaceId", "text", required)
+      .addColumn("id", "text", required)
+      .addColumn("since", "bigint", required)
+      .addPrimaryKeyConstraint("unusedPhotosKey", ["workspaceId", "id"])
+      .addForeignKeyConstraint(
+        "unusedPhotosOfMedia",
+        ["workspaceId", "id"],
+        "media",
+        ["workspaceId", "id"],
+        (constraint) => constraint.onDelete("cascade"),
+      ),
+    schema
+      .createIndex("recordsByCollection")
+      .on("records")
+      .columns(["workspaceId", "collection", "syncedAt", "bytes"]),
+    schema.createIndex("workspacesByOwner").on("workspaces").column("ownerId"),
+    schema.createTable("schemaVersion").addColumn("version", "integer", key),
+    db
+      .insertInto("schemaVersion")
+      .values([1, 2, 3].map((version) => ({ version }))),
     db
       .insertInto("server")
       .values({ epoch: randomUUID(), seasonsVersion: randomUUID() }),
   ];
   for (const statement of statements) await statement.execute();
-}
-
-async function addUnusedPhotos(db: Db): Promise<void> {
-  await db.schema
-    .createTable("unusedPhotos")
-    .addColumn("workspaceId", "text", required)
-    .addColumn("id", "text", required)
-    .addColumn("since", "bigint", required)
-    .addPrimaryKeyConstraint("unusedPhotosKey", ["workspaceId", "id"])
-    .addForeignKeyConstraint(
-      "unusedPhotosOfMedia",
-      ["workspaceId", "id"],
-      "media",
-      ["workspaceId", "id"],
-      (constraint) => constraint.onDelete("cascade"),
-    )
-    .execute();
-}
-
-async function addIndexes({ schema }: Db): Promise<void> {
-  await schema
-    .createIndex("recordsByCollection")
-    .on("records")
-    .columns(["workspaceId", "collection", "syncedAt", "bytes"])
-    .execute();
-  await schema
-    .createIndex("workspacesByOwner")
-    .on("workspaces")
-    .column("ownerId")
-    .execute();
-}
-
-/** A database's version is how many of these it has had. Add to the end; never edit a released one. */
-const migrations: ((db: Db) => Promise<void>)[] = [
-  createTables,
-  addUnusedPhotos,
-  addIndexes,
-];
-
-/** Brings the database up to date, all or nothing. Instances that start together take turns. */
-export async function migrate(db: Db): Promise<void> {
-  await db.transaction().execute(async (trx) => {
-    if (isPostgres(trx))
-      await sql`select pg_advisory_xact_lock(hashtext('robotics-toolbox'))`.execute(
-        trx,
-      );
-    await trx.schema
-      .createTable("schemaVersion")
-      .ifNotExists()
-      .addColumn("version", "integer", key)
-      .execute();
-    const applied = (
-      await trx.selectFrom("schemaVersion").select("version").execute()
-    ).length;
-    if (applied > migrations.length) {
-      throw new PlainError(
-        `This data was written by a newer release (format ${applied}; this release reads up to ${migrations.length}). Update robotics-toolbox. Nothing was changed.`,
-      );
-    }
-    for (const [index, migration] of migrations.entries()) {
-      if (index < applied) continue;
-      await migration(trx);
-      await trx
-        .insertInto("schemaVersion")
-        .values({ version: index + 1 })
-        .execute();
-    }
-  });
 }

@@ -1,6 +1,13 @@
-import { seasonSchema, type Season } from "@toolbox/rules/season";
+import {
+  readServedSeasons,
+  seasonRevision,
+  type Season,
+} from "@toolbox/rules/season";
 import { z } from "zod";
 import { call } from "./client";
 
 export const listSeasons = (): Promise<Season[]> =>
-  call(z.array(seasonSchema), { url: "/seasons" });
+  call(z.array(z.unknown()).transform(readServedSeasons), {
+    url: "/seasons",
+    params: { revision: seasonRevision },
+  });

@@ -12,6 +12,9 @@ export function seasonMistakes(season: Season): Mistake[] {
     ...referenceMistakes(season),
     ...clockMistakes(season),
     ...questionMistakes(season),
+    ...tiebreakMistakes(season),
+    ...startSideMistakes(season),
+    ...resultKeyMistakes(season),
   ];
 }
 
@@ -24,6 +27,7 @@ function* repeatedKeys(season: Season): Generator<Mistake> {
     keyed(season.actions, "actions"),
     keyed(season.pitQuestions, "pitQuestions"),
     keyed(season.ranking?.bonuses ?? [], "ranking", "bonuses"),
+    keyed(season.tiebreaks ?? [], "tiebreaks"),
   ]) {
     const seen = new Set<string>();
     for (const { key, path } of group) {
@@ -96,10 +100,19 @@ function* referenceMistakes(season: Season): Generator<Mistake> {
       yield* check(["combos", index, "when", at, "key"], key, atLeast);
   for (const [at, key] of (season.pieces?.of ?? []).entries())
     yield* check(["pieces", "of", at], key);
-  for (const [index, bonus] of (season.ranking?.bonuses ?? []).entries())
-    for (const [at, key] of bonus.of.entries())
-      if (!season.combos.some((combo) => combo.key === key))
-        yield* check(["ranking", "bonuses", index, "of", at], key);
+  for (const [at, key] of (season.cycle?.of ?? []).entries())
+    yield* check(["cycle", "of", at], key);
+  function* checkSums(
+    sums: { of?: string[] }[] = [],
+    ...path: Path
+  ): Generator<Mistake> {
+    for (const [index, { of = [] }] of sums.entries())
+      for (const [at, key] of of.entries())
+        if (!season.combos.some((combo) => combo.key === key))
+          yield* check([...path, index, "of", at], key);
+  }
+  yield* checkSums(season.ranking?.bonuses, "ranking", "bonuses");
+  yield* checkSums(season.tiebreaks, "tiebreaks");
   for (const [index, { countsAs }] of season.actions.entries())
     for (const half of ["auto", "teleop"] as const)
       for (const [at, key] of (countsAs?.[half] ?? []).entries())
@@ -133,4 +146,48 @@ function* questionMistakes(season: Season): Generator<Mistake> {
         path: ["pitQuestions", index, "options"],
         message: "A choice or multi question takes options; other kinds don't.",
       };
+}
+
+function* tiebreakMistakes({ tiebreaks = [] }: Season): Generator<Mistake> {
+  for (const [index, { measure, of }] of tiebreaks.entries())
+    if ((measure === "points" || measure === "count") !== (of !== undefined))
+      yield {
+        path: ["tiebreaks", index, "of"],
+        message:
+          "A tiebreak on points or count lists what it adds up; the others don't.",
+      };
+}
+
+function* startSideMistakes({
+  startSides,
+  pitQuestions,
+}: Season): Generator<Mistake> {
+  if (!startSides?.question) return;
+  const { question, sides } = startSides;
+  const asked = pitQuestions.find(({ key }) => key === question);
+  if (asked?.kind !== "choice")
+    return yield {
+      path: ["startSides", "question"],
+      message: `No choice question has the key "${question}".`,
+    };
+  for (const [index, { answer }] of sides.entries())
+    if (!answer || !asked.options?.includes(answer))
+      yield {
+        path: ["startSides", "sides", index, "answer"],
+        message: `Use one of the options of "${question}".`,
+      };
+}
+
+function* resultKeyMistakes(season: Season): Generator<Mistake> {
+  const lists = {
+    bonuses: season.ranking?.bonuses,
+    tiebreaks: season.tiebreaks,
+  };
+  for (const list of ["bonuses", "tiebreaks"] as const)
+    for (const key of Object.keys(season.ftcScout?.[list] ?? {}))
+      if (!lists[list]?.some((item) => item.key === key))
+        yield {
+          path: ["ftcScout", list, key],
+          message: `None of the ${list} has the key "${key}".`,
+        };
 }

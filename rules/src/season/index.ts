@@ -1,15 +1,18 @@
+export { seasonDetails, gameTiebreaks, type SeasonDetails } from "./details";
+export { keySchema } from "./fields";
+export { seasonSchema, readServedSeasons } from "./reading";
+export { seasonRevision, seasonAtRevision } from "./revisions";
 export {
   sections,
   tiers,
   sounds,
-  keySchema,
   seasonIdSchema,
   seasonShape,
-  seasonSchema,
   type Season,
   type ScoringElement,
   type ScoutingAction,
   type PitQuestion,
+  type Tiebreak,
   type Section,
   type Tier,
   type Sound,

@@ -1,5 +1,6 @@
 import { z } from "zod";
-import { seasonMistakes } from "./crossChecks";
+import { detailFields } from "./detailFields";
+import { keys, keySchema, label, noun, span } from "./fields";
 
 export const sections = ["auto", "teleop", "endgame", "penalty"] as const;
 export const tiers = [
@@ -18,14 +19,6 @@ export const sounds = [
   "buzzer",
 ] as const;
 
-/** Keys index plain objects, so the names that every object inherits are refused. */
-export const keySchema = z
-  .string()
-  .regex(
-    /^[A-Za-z][A-Za-z0-9_]{0,39}$/,
-    "Use up to 40 letters, digits and _, starting with a letter.",
-  )
-  .refine((key) => !(key in {}), "That name is reserved.");
 export const seasonIdSchema = z
   .string()
   .regex(
@@ -33,11 +26,9 @@ export const seasonIdSchema = z
     "Use up to 60 lower-case letters, digits and dashes.",
   );
 
-const label = z.string().min(1).max(60);
 const help = z.string().max(300);
 const points = z.int().min(0).max(10_000);
 const seconds = z.int().min(0).max(1800);
-const keys = z.array(keySchema).min(1).max(50);
 
 const elementSchema = z.strictObject({
   key: keySchema,
@@ -86,7 +77,7 @@ const rankingBonusSchema = z.strictObject({
   label,
   measure: z.enum(["points", "count"]),
   of: keys.describe("The elements and combos that are added up."),
-  unit: z.strictObject({ one: label, many: label }),
+  unit: noun,
   thresholds: z
     .partialRecord(z.enum(tiers), z.int().min(1))
     .describe("A tier that is left out is unannounced."),
@@ -156,7 +147,6 @@ const pitQuestionSchema = z.strictObject({
   options: z.array(label).min(2).max(12).optional(),
 });
 
-const span = z.tuple([z.number(), z.number()]);
 const fieldImageSchema = z
   .strictObject({
     size: z.number().positive(),
@@ -208,17 +198,14 @@ export const seasonShape = z.strictObject({
   actions: z.array(actionSchema).max(40).default([]),
   pitQuestions: z.array(pitQuestionSchema).max(40).default([]),
   fieldImage: fieldImageSchema.default({ size: 141.2, tiles: 6, shapes: [] }),
-});
-
-export const seasonSchema = seasonShape.superRefine((season, context) => {
-  for (const mistake of seasonMistakes(season))
-    context.addIssue({ code: "custom", ...mistake });
+  ...detailFields,
 });
 
 export type Season = z.infer<typeof seasonShape>;
 export type ScoringElement = Season["elements"][number];
 export type ScoutingAction = Season["actions"][number];
 export type PitQuestion = Season["pitQuestions"][number];
+export type Tiebreak = NonNullable<Season["tiebreaks"]>[number];
 export type Section = (typeof sections)[number];
 export type Tier = (typeof tiers)[number];
 export type Sound = (typeof sounds)[number];

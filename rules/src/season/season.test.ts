@@ -20,6 +20,14 @@ test.each([
   ["actions.0.countsAs.auto.0", "missing"],
   ["endgameSeconds", 121],
   ["pitQuestions.0.options", undefined],
+  ["tiebreaks.1.key", "score"],
+  ["tiebreaks.1.of.0", "missing"],
+  ["tiebreaks.1.of", undefined],
+  ["tiebreaks.0.of", ["depot"]],
+  ["startSides.question", "sorts"],
+  ["startSides.sides.0.answer", "Middle"],
+  ["cycle.of.0", "missing"],
+  ["ftcScout.bonuses.missing", "goalRp"],
 ])("a mistake at %s (%j) is named by its path", (path, value) => {
   const record = JSON.parse(JSON.stringify(decode));
   const steps = path.split(".");

@@ -1,7 +1,8 @@
 import current from "../../seasons/biobuzz-2026.json";
 import previous from "../../seasons/decode-2025.json";
 import earlier from "../../seasons/into-the-deep-2024.json";
-import { seasonSchema, type Season } from "./schema";
+import { seasonSchema } from "./reading";
+import type { Season } from "./schema";
 
 export const defaultSeasonId: string = current.id;
 

@@ -6,11 +6,15 @@ import { replacedEvents } from "../scouting/replaced";
 import type { Season } from "../season";
 import { indexOf } from "../season/byKey";
 
+/** An event that may leave out a count of 1. */
+export type PlainEvent = Omit<MatchEvent, "count"> & { count?: number };
+
 /** A saved entry, or a match that is still being scouted. */
-export type Observed = {
-  events: readonly MatchEvent[];
+export type Observed<Event = MatchEvent> = {
+  events: readonly Event[];
   noShow?: boolean;
   endedAt?: number;
+  didNothingMore?: boolean;
 };
 
 export type Span = { from: number; to: number };
@@ -57,16 +61,18 @@ function volleyGaps(attempts: readonly MatchEvent[]): number[] {
 }
 
 /** A robot that never moves again is stopped until the match ends. */
-export function stopsOf(season: Season, entry: Observed): Span[] {
+export function stopsOf(season: Season, entry: Observed<PlainEvent>): Span[] {
   if (entry.noShow) return [];
-  const roleOf = ({ key }: MatchEvent) =>
+  const roleOf = ({ key }: { key: string }) =>
     indexOf(season).actions.get(key)?.role;
   const events = entry.events
     .filter(
       (event) => roleOf(event) === "stopped" || roleOf(event) === "resumed",
     )
     .sort((a, b) => a.t - b.t);
-  const end = Math.min(entry.endedAt ?? Infinity, periodStarts(season).end);
+  const starts = periodStarts(season);
+  const watchedTo = Math.min(entry.endedAt ?? Infinity, starts.end);
+  const end = entry.didNothingMore ? starts.end : watchedTo;
   const spans: Span[] = [];
   let from: number | undefined;
   for (const event of events) {
@@ -76,21 +82,25 @@ export function stopsOf(season: Season, entry: Observed): Span[] {
       from = undefined;
     }
   }
+  // A robot with nothing more to do in the end game has finished, not broken down.
+  if (entry.didNothingMore && watchedTo < starts.endgame) from ??= watchedTo;
   if (from !== undefined) spans.push({ from, to: end });
   return spans.filter((span) => span.to > span.from);
 }
 
-function workOut(season: Season, entry: Observed): EntryStats {
+function workOut(season: Season, entry: Observed<PlainEvent>): EntryStats {
   const events = entry.noShow
     ? []
-    : [...entry.events].sort((a, b) => a.t - b.t);
+    : entry.events
+        .map(({ t, period, key, count = 1 }) => ({ t, period, key, count }))
+        .sort((a, b) => a.t - b.t);
   const { actions } = indexOf(season);
 
   const countsIn: EntryStats["countsIn"] = { auto: {}, teleop: {} };
   const worth = { auto: 0, teleop: 0 };
   const atFaceValue: MatchEvent[] = [];
   const attempts: MatchEvent[] = [];
-  const launched = { made: 0, missed: 0 };
+  const outcomes = { made: 0, missed: 0 };
   const replaced = replacedEvents(season, events);
   for (const event of events) {
     if (replaced.has(event)) continue;
@@ -100,7 +110,7 @@ function workOut(season: Season, entry: Observed): EntryStats {
     if (action?.contribution === undefined) atFaceValue.push(event);
     else worth[half] += action.contribution * event.count;
     if (action?.role === "made" || action?.role === "missed") {
-      launched[action.role] += event.count;
+      outcomes[action.role] += event.count;
       attempts.push(event);
     }
   }
@@ -108,7 +118,7 @@ function workOut(season: Season, entry: Observed): EntryStats {
   const score = tally(season, countsFromEvents(season, events));
   const rest = tally(season, countsFromEvents(season, atFaceValue));
   const stops = stopsOf(season, entry);
-  const tried = launched.made + launched.missed;
+  const tried = outcomes.made + outcomes.missed;
   return {
     estimatedScore: score.own,
     contribution: rest.own + worth.auto + worth.teleop,
@@ -118,18 +128,21 @@ function workOut(season: Season, entry: Observed): EntryStats {
       teleop: rest.own - rest.auto + worth.teleop,
     },
     countsIn,
-    ...launched,
-    accuracy: tried === 0 ? undefined : launched.made / tried,
+    ...outcomes,
+    accuracy: tried === 0 ? undefined : outcomes.made / tried,
     secondsBetweenVolleys: mean(volleyGaps(attempts)),
     secondsStopped: stops.reduce((sum, { from, to }) => sum + to - from, 0),
     pointsGivenAway: score.given,
   };
 }
 
-const worked = new WeakMap<Observed, { season: Season; stats: EntryStats }>();
+const worked = new WeakMap<object, { season: Season; stats: EntryStats }>();
 
 /** Kept per entry object, so replace an entry to change it. */
-export function entryStats(season: Season, entry: Observed): EntryStats {
+export function entryStats(
+  season: Season,
+  entry: Observed<PlainEvent>,
+): EntryStats {
   const kept = worked.get(entry);
   if (kept?.season === season) return kept.stats;
   const stats = workOut(season, entry);

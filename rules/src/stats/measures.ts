@@ -1,6 +1,6 @@
 import type { Half } from "../clock";
-import type { MatchScout } from "../records";
-import type { ScoutingAction, Season } from "../season";
+import { seasonDetails, type ScoutingAction, type Season } from "../season";
+import type { Entry } from "./counted";
 import type { EntryStats } from "./entryStats";
 
 export type Unit = "number" | "share" | "seconds";
@@ -12,7 +12,7 @@ export type Measure = {
   unit: Unit;
   lowerIsBetter?: boolean;
   /** Absent where the entry says nothing about it, which is not the same as 0. */
-  read(stats: () => EntryStats, entry: MatchScout): number | undefined;
+  read(stats: () => EntryStats, entry: Entry): number | undefined;
   /** How much a match counts toward the average. 1 unless given. */
   weight?(stats: EntryStats): number;
 };
@@ -22,7 +22,7 @@ export const scoreMeasure: Measure = {
   label: "Match score",
   unit: "number",
   // Every write and every change of season works this out, so the default ranking reads no events.
-  read: (_, entry) => entry.estimatedScore,
+  read: (stats, entry) => entry.estimatedScore ?? stats().estimatedScore,
 };
 
 export const contributionMeasure: Measure = {
@@ -35,13 +35,33 @@ export const contributionMeasure: Measure = {
 const halves: Half[] = ["auto", "teleop"];
 const halfNames: Record<Half, string> = { auto: "auto", teleop: "tele-op" };
 
-function byHalf(whole: Measure, part: "scoreIn" | "contributionIn"): Measure[] {
-  return halves.map((half) => ({
+function inHalf(
+  whole: Measure,
+  part: "scoreIn" | "contributionIn",
+  half: Half,
+): Measure {
+  return {
     key: `${whole.key}.${half}`,
     label: `${whole.label} in ${halfNames[half]}`,
     unit: "number",
     read: (stats) => stats()[part][half],
-  }));
+  };
+}
+
+export const autoMeasure = inHalf(
+  contributionMeasure,
+  "contributionIn",
+  "auto",
+);
+
+/** A measure of something bad. A robot that never came makes no mistakes, so its match says nothing. */
+function fault(measure: Measure): Measure {
+  return {
+    ...measure,
+    lowerIsBetter: true,
+    read: (stats, entry) =>
+      entry.noShow ? undefined : measure.read(stats, entry),
+  };
 }
 
 /** An action that can happen once is a share of matches; any other is a count a match. */
@@ -53,13 +73,6 @@ function actionMeasures(season: Season, action: ScoutingAction): Measure[] {
     key: suffix ? `action.${key}.${suffix}` : `action.${key}`,
     label: suffix ? `${label} in ${halfNames[suffix]}` : label,
     unit: once ? "share" : "number",
-    lowerIsBetter:
-      role === "missed" ||
-      season.elements.some(
-        (element) =>
-          element.awardedTo === "opponent" &&
-          halves.some((half) => countsAs?.[half]?.includes(element.key)),
-      ),
     read: (stats) => {
       const { countsIn } = stats();
       const count = parts.reduce(
@@ -69,12 +82,19 @@ function actionMeasures(season: Season, action: ScoutingAction): Measure[] {
       return once ? Math.min(count, 1) : count;
     },
   });
-  return once && limit.per === "period"
-    ? halves.map((half) => over([half], half))
-    : [over(halves)];
+  const measures =
+    once && limit.per === "period"
+      ? halves.map((half) => over([half], half))
+      : [over(halves)];
+  const isFoul = season.elements.some(
+    (element) =>
+      element.awardedTo === "opponent" &&
+      halves.some((half) => countsAs?.[half]?.includes(element.key)),
+  );
+  return isFoul || role === "missed" ? measures.map(fault) : measures;
 }
 
-const attemptMeasures: Measure[] = [
+const attemptMeasures = (season: Season): Measure[] => [
   {
     key: "accuracy",
     label: "Accuracy",
@@ -84,28 +104,28 @@ const attemptMeasures: Measure[] = [
   },
   {
     key: "volleys",
-    label: "Time between volleys",
+    label: `Time between ${seasonDetails(season).words.volley.many}`,
     unit: "seconds",
     lowerIsBetter: true,
     read: (stats) => stats().secondsBetweenVolleys,
   },
 ];
 
+export const foulsMeasure = fault({
+  key: "given",
+  label: "Points given away",
+  unit: "number",
+  read: (stats) => stats().pointsGivenAway,
+});
+
 const conductMeasures: Measure[] = [
-  {
+  fault({
     key: "stopped",
     label: "Time stopped",
     unit: "seconds",
-    lowerIsBetter: true,
-    read: (stats, entry) => (entry.noShow ? undefined : stats().secondsStopped),
-  },
-  {
-    key: "given",
-    label: "Points given away",
-    unit: "number",
-    lowerIsBetter: true,
-    read: (stats) => stats().pointsGivenAway,
-  },
+    read: (stats) => stats().secondsStopped,
+  }),
+  foulsMeasure,
   {
     key: "driver",
     label: "Driver rating",
@@ -123,11 +143,12 @@ const conductMeasures: Measure[] = [
 export function measuresOf(season: Season): Measure[] {
   return [
     scoreMeasure,
-    ...byHalf(scoreMeasure, "scoreIn"),
+    ...halves.map((half) => inHalf(scoreMeasure, "scoreIn", half)),
     contributionMeasure,
-    ...byHalf(contributionMeasure, "contributionIn"),
+    autoMeasure,
+    inHalf(contributionMeasure, "contributionIn", "teleop"),
     ...(season.actions.some(({ role }) => role === "made")
-      ? attemptMeasures
+      ? attemptMeasures(season)
       : []),
     ...season.actions.flatMap((action) => actionMeasures(season, action)),
     ...conductMeasures,

@@ -104,7 +104,7 @@ describe("one entry", () => {
 });
 
 describe("one team", () => {
-  test("field case 4: two reports of one match are averaged first", () => {
+  test("two reports of one match are averaged first", () => {
     const matches = playedMatches([
       entry(2, made(30)),
       entry(1, made(10)),
@@ -121,7 +121,7 @@ describe("one team", () => {
     );
   });
 
-  test("field case 5: a replayed match counts once, and the first is kept as void", () => {
+  test("a replayed match counts once, and the first is kept as void", () => {
     const matches = playedMatches([
       entry(27, made(4), { voided: true }),
       entry(27, made(18)),
@@ -133,7 +133,7 @@ describe("one team", () => {
     expect(matches[0]!.leftOut.map(whyLeftOut)).toEqual(["Void"]);
   });
 
-  test("field case 6: an absent key is a zero, and no data is a dash", () => {
+  test("an absent key is a zero, and no data is a dash", () => {
     const matches = playedMatches([
       entry(1, [at(150, "park")]),
       entry(2, []),

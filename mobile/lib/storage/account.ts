@@ -1,5 +1,5 @@
 import type { User, Workspace } from "@toolbox/rules/api";
-import { keptStore } from "./keptStore";
+import { persistedStore } from "./persistedStore";
 
 type Account = {
   /** Set when the address from the build was changed on Sign in. */
@@ -9,4 +9,6 @@ type Account = {
   workspaceId?: string;
 };
 
-export const useAccount = keptStore<Account>("account", { workspaces: [] });
+export const useAccount = persistedStore<Account>("account", {
+  workspaces: [],
+});

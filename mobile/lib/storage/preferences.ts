@@ -1,7 +1,7 @@
-import { keptStore } from "./keptStore";
+import { persistedStore } from "./persistedStore";
 
 /** Choices that belong to this phone. */
-export const usePreferences = keptStore("preferences", {
+export const usePreferences = persistedStore("preferences", {
   haptics: true,
   reminderLeadMinutes: 15,
 });

@@ -1,8 +1,8 @@
 import { shippedSeasons, type Season } from "@toolbox/rules/season";
-import { keptStore } from "./keptStore";
+import { persistedStore } from "./persistedStore";
 
 /** The server's seasons, which replace the shipped ones once they have been fetched. */
-export const useServerSeasons = keptStore<{
+export const useServerSeasons = persistedStore<{
   version?: string;
   seasons?: Season[];
 }>("seasons", {});

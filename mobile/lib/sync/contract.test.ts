@@ -74,7 +74,7 @@ describe.each(["fake", ...engines])("the sync contract on %s", (kind) => {
   });
 
   test.each([
-    ["restore", "early"],
+    ["keepBoth", "late\nearly"],
     ["dismiss", "late"],
   ])("a losing value is kept until %s", async (choice, notes) => {
     const { server, team, put } = await setUp();
@@ -98,7 +98,7 @@ describe.each(["fake", ...engines])("the sync contract on %s", (kind) => {
     });
     const phone = await phoneOn(server);
     await phone.engine.sync();
-    await phone.engine.resolveConflict(
+    await phone.engine.resolveClash(
       "team-scouts",
       team,
       merged.conflicts[0].id,

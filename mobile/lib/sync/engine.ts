@@ -1,16 +1,23 @@
-import { unitAsFields } from "@toolbox/rules/merge";
-import { collectionNames, type CollectionName } from "@toolbox/rules/records";
 import {
-  existing,
-  queueEdit,
-  queueReceived,
-  queueRetry,
-  type Edit,
-} from "./edits";
+  collectionNames,
+  type AnyRecord,
+  type CollectionName,
+} from "@toolbox/rules/records";
+import { createRunner } from "./link/runner";
 import { queuePhotos } from "./photos";
-import { Replica } from "./replica";
-import { createRunner } from "./runner";
-import type { Engine, EngineDeps } from "./types";
+import { Batch } from "./replica/batch";
+import { editForClash } from "./replica/clashes";
+import { addEdit } from "./replica/edits";
+import { addReceived } from "./replica/received";
+import { addRetry } from "./replica/refused";
+import { Replica } from "./replica/replica";
+import type { Edit, Engine, EngineDeps, Undo } from "./types";
+
+function existing(batch: Batch, name: CollectionName, id: string): AnyRecord {
+  const record = batch.view(name, id);
+  if (!record) throw new Error("That record is not on this device.");
+  return record;
+}
 
 /** What Home needs. The app waits for these and no others. */
 const readFirst: CollectionName[] = ["scheduled-matches", "competitions"];
@@ -34,30 +41,41 @@ export async function openEngine(deps: EngineDeps): Promise<Engine> {
   await first;
   const { flush, ...runner } = createRunner(replica, deps, loaded);
 
-  function commit<T>(job: () => Promise<T>): Promise<T> {
+  function commit<T>(plan: (batch: Batch) => T): Promise<T> {
     return replica.inTurn(async () => {
       await loaded;
       try {
-        return await job();
+        const batch = new Batch(replica);
+        const result = await plan(batch);
+        await replica.enqueue(batch.added.inOrder());
+        await replica.dequeue(batch.removed.inOrder());
+        return result;
       } finally {
         replica.publish();
         flush();
       }
     });
   }
-  const edit = (describe: () => Edit): Promise<void> =>
-    commit(() => queueEdit(replica, deps.seasonId(), describe()));
-  const setDeleted = (
-    name: CollectionName,
-    id: string,
-    deleted: boolean,
-  ): Promise<void> =>
-    edit(() => ({
-      name,
-      id,
-      change: { deleted },
-      seen: existing(replica, name, id),
-    }));
+  async function edit(describe: (batch: Batch) => Edit[]): Promise<Undo> {
+    const reverse = await commit((batch) =>
+      describe(batch)
+        .map((one) => addEdit(batch, one))
+        .reverse(),
+    );
+    return async () => void (await edit(() => reverse));
+  }
+  const saveOne =
+    (deleted: false | undefined): Engine["save"] =>
+    async (name, id, change, seen) =>
+      void (await edit(() => [
+        { name, id, change: { ...change, deleted }, seen } as Edit,
+      ]));
+  const setDeleted =
+    (deleted: boolean): Engine["remove"] =>
+    (name, id) =>
+      edit((batch) => [
+        { name, id: existing(batch, name, id).id, change: { deleted } },
+      ]);
 
   return {
     ...runner,
@@ -66,41 +84,30 @@ export async function openEngine(deps: EngineDeps): Promise<Engine> {
       runner.close();
     },
     store: replica.store,
-    save: (name, id, change, seen) =>
-      edit(() => ({ name, id, change: { ...change, deleted: false }, seen })),
-    patch: (name, id, change, seen) =>
-      edit(() => ({
-        name,
-        id,
-        change: { ...change, deleted: undefined },
-        seen,
-      })),
-    remove: (name, id) => setDeleted(name, id, true),
-    restore: (name, id) => setDeleted(name, id, false),
-    addPhoto: (photoId, id) =>
-      commit(() => queuePhotos(replica, [{ id, photoId }])),
-    receive: (bundle) => commit(() => queueReceived(replica, bundle)),
-    resolveConflict: (name, id, conflictId, choice) =>
-      edit(() => {
-        const record = existing(replica, name, id);
-        const conflict = record.conflicts?.find(
-          (other) => other.id === conflictId,
-        );
-        if (!conflict)
-          throw new Error("That version was already restored or dismissed.");
-        const change =
-          choice === "restore"
-            ? unitAsFields(record, conflict.field, conflict.value)
-            : {};
-        return { name, id, change, dismiss: [conflictId] };
-      }),
-    retry: (key) => commit(() => queueRetry(replica, key)),
-    discard: (key) =>
-      commit(async () => {
+    saveBatch: (edits) => edit(() => edits),
+    save: saveOne(false),
+    patch: saveOne(undefined),
+    remove: setDeleted(true),
+    restore: setDeleted(false),
+    addPhoto: async (photoId, id) =>
+      commit(() => queuePhotos(replica, [{ id, photoId }])).then(
+        () => undefined,
+      ),
+    receive: (bundle) => commit((batch) => addReceived(batch, bundle)),
+    resolveClash: (name, id, clashId, choice) =>
+      edit((batch) => [
+        editForClash(name, existing(batch, name, id), clashId, choice),
+      ]),
+    retry: (key) =>
+      commit((batch) => {
         const item = replica.queue.get(key);
-        if (item) await replica.dequeue([item]);
-        // Otherwise the server would ask for it again.
-        if (item?.kind === "photo") await deps.photos.remove([item.photoId]);
+        if (item?.problem !== undefined) addRetry(batch, item);
       }),
+    async discard(key) {
+      const item = replica.queue.get(key);
+      await commit((batch) => item && batch.removed.add(item));
+      // Otherwise the server would ask for it again.
+      if (item?.kind === "photo") await deps.photos.remove([item.photoId]);
+    },
   };
 }

@@ -1,7 +1,7 @@
 import type { Changes } from "@toolbox/rules/api";
 import { photosOf } from "@toolbox/rules/records";
 import type { KeyValue } from "../storage/types";
-import type { Replica } from "./replica";
+import type { Replica } from "./replica/replica";
 import type { EngineDeps, PhotoFiles, PhotoItem } from "./types";
 
 type Upload = Pick<PhotoItem, "id" | "photoId">;

@@ -3,6 +3,7 @@ import type { Write } from "@toolbox/rules/merge";
 import type {
   AnyRecord,
   CollectionName,
+  Conflict,
   Records,
 } from "@toolbox/rules/records";
 import type { Season } from "@toolbox/rules/season";
@@ -47,6 +48,35 @@ export type Change<Name extends CollectionName> = {
   [Field in keyof Records[Name]]?: Records[Name][Field] | null;
 };
 
+/** One record's part in a batch. A unit is what merges as one, such as `notes` or one pit answer. */
+export type EditOf<Name extends CollectionName> = {
+  name: Name;
+  id: string;
+  /** New values by field. `deleted` deletes the record or brings it back. */
+  change?: Change<Name>;
+  /** New values by unit, laid over the record as it is now. */
+  units?: Record<string, unknown>;
+  /** By unit, the value that the user saw. Any other value that the save overwrites is kept as a clash. */
+  replaced?: Record<string, unknown>;
+  /** The whole record as the user saw it, or null if they saw none. Left out, it is the current one. */
+  seen?: Records[Name] | null;
+  /** The season of a new record. Left out, it is the workspace's. */
+  seasonId?: string;
+  /** Photos on this phone, to upload after the record. */
+  photoIds?: string[];
+  /** Ids of clashes to drop. */
+  dismiss?: string[];
+  /** Dropped clashes to bring back. */
+  reopen?: Conflict[];
+};
+export type Edit = { [Name in CollectionName]: EditOf<Name> }[CollectionName];
+
+/** Takes a change back. */
+export type Undo = () => Promise<void>;
+
+/** `use` swaps the two values, so the displaced one stays as a clash. `keepBoth` joins two texts. */
+export type ClashChoice = "use" | "keepBoth" | "dismiss";
+
 type Queued = {
   /** Unique, and sorts in the order of sending. */
   key: string;
@@ -57,7 +87,12 @@ type Queued = {
   problem?: string;
 };
 export type WriteItem = Queued & { kind: "write"; write: Write };
-export type PhotoItem = Queued & { kind: "photo"; photoId: string };
+export type PhotoItem = Queued & {
+  kind: "photo";
+  photoId: string;
+  /** The record's photo address before this one. It returns if this one is discarded. */
+  replaces?: string;
+};
 export type QueueItem = WriteItem | PhotoItem;
 
 export type RecordLists = Partial<{
@@ -80,7 +115,7 @@ export type EngineState = {
 };
 
 /** `seen` is the record as the form opened: null if there was none, left out for the current one. */
-type Edit = <Name extends CollectionName>(
+type SaveOne = <Name extends CollectionName>(
   name: Name,
   id: string,
   change: Change<Name>,
@@ -91,20 +126,23 @@ type Edit = <Name extends CollectionName>(
 export type Engine = {
   store: StoreApi<EngineState>;
   /** Saves a form, which also brings back a deleted record. */
-  save: Edit;
+  save: SaveOne;
   /** Changes some fields and leaves a deleted record deleted. */
-  patch: Edit;
-  remove(name: CollectionName, id: string): Promise<void>;
-  restore(name: CollectionName, id: string): Promise<void>;
+  patch: SaveOne;
+  /** Saves several records and their photos: all are stored, or none. */
+  saveBatch(edits: Edit[]): Promise<Undo>;
+  remove(name: CollectionName, id: string): Promise<Undo>;
+  restore(name: CollectionName, id: string): Promise<Undo>;
+  /** @deprecated Give `saveBatch` the `photoIds`. */
   addPhoto(photoId: string, teamRecordId: string): Promise<void>;
   /** Takes in records from a hand-over or a backup: all of them or none. */
   receive(bundle: RecordLists): Promise<Received>;
-  resolveConflict(
+  resolveClash(
     name: CollectionName,
     id: string,
-    conflictId: string,
-    choice: "restore" | "dismiss",
-  ): Promise<void>;
+    clashId: string,
+    choice: ClashChoice,
+  ): Promise<Undo>;
   retry(itemKey: string): Promise<void>;
   discard(itemKey: string): Promise<void>;
   /** One push and pull. Never rejects. */

@@ -33,7 +33,7 @@ export async function eraseWorkspace({
 
 function unlist(workspaceId: string): Promise<unknown> {
   const { workspaces } = useAccount.getState();
-  return useAccount.keep({
+  return useAccount.update({
     workspaces: workspaces.filter(({ id }) => id !== workspaceId),
   });
 }
@@ -53,7 +53,7 @@ export async function refreshWorkspaces(): Promise<string[]> {
   const gone = workspaces.filter(
     ({ id }) => !listed.some((workspace) => workspace.id === id),
   );
-  await useAccount.keep({ workspaces: [...listed, ...gone] });
+  await useAccount.update({ workspaces: [...listed, ...gone] });
   const mayVisit = (id: string): boolean =>
     useAccount.getState().user?.id === user.id &&
     useSession.getState().open?.workspace.id !== id;

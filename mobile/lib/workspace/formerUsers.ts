@@ -2,7 +2,7 @@ import type { SignedIn, User, Workspace } from "@toolbox/rules/api";
 import { serverUrl } from "../api/client";
 import { disk } from "../storage/disk";
 import { moveData } from "../storage/ownedData";
-import { positionKey, type Position } from "../sync/replica";
+import { positionKey, type Position } from "../sync/replica/replica";
 
 // A signed-out user's workspaces are noted, since the server may not list them at the next sign-in.
 

@@ -2,7 +2,8 @@ import { type CollectionName, type Records } from "@toolbox/rules/records";
 import { shippedSeasons, type Season } from "@toolbox/rules/season";
 import { createContext, useContext, useMemo } from "react";
 import { useStore } from "zustand";
-import { keptStore, type KeptStore } from "../storage/keptStore";
+import { localStoreName, ownerOf } from "../storage/keys";
+import { persistedStore, type PersistedStore } from "../storage/persistedStore";
 import { useServerSeasons } from "../storage/seasons";
 import type { EngineState } from "../sync/types";
 import type { Session } from "./session";
@@ -69,10 +70,10 @@ export function localStore<Value extends object>(
   { user, workspace }: Session,
   name: string,
   initial: Value,
-): KeptStore<Value> {
-  const key = `local/${user.id}/${workspace.id}/${name}`;
-  if (!drafts.has(key)) drafts.set(key, keptStore(key, initial));
-  const store = drafts.get(key) as KeptStore<Value>;
+): PersistedStore<Value> {
+  const key = localStoreName(ownerOf(user.id, workspace.id), name);
+  if (!drafts.has(key)) drafts.set(key, persistedStore(key, initial));
+  const store = drafts.get(key) as PersistedStore<Value>;
   // Reads again if the last read failed, or its screen would stay blank until a restart.
   void store.ready;
   return store;

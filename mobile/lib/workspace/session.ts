@@ -68,7 +68,7 @@ export async function acceptSignIn(signedIn: SignedIn): Promise<void> {
   await writeToken(token);
   setBearer({ token, onRefused: () => void forgetUser() });
   const workspaces = former?.workspaces ?? [];
-  const kept = await useAccount.keep({
+  const kept = await useAccount.update({
     user,
     workspaces,
     workspaceId: undefined,
@@ -83,7 +83,7 @@ export async function forgetUser(): Promise<void> {
   await Promise.all([
     user && noteFormerUser(user, workspaces),
     closeWorkspace(),
-    useAccount.keep({ user: undefined, workspaces: [] }),
+    useAccount.update({ user: undefined, workspaces: [] }),
     writeToken(null),
   ]);
 }
@@ -102,7 +102,7 @@ export async function rememberWorkspace(workspace: Workspace): Promise<void> {
   if (open?.workspace.id === workspace.id && !isSame(open.workspace))
     useSession.setState({ open: { ...open, workspace } });
   if (workspaces.some(isSame)) return;
-  await useAccount.keep({
+  await useAccount.update({
     workspaces: [
       workspace,
       ...workspaces.filter(({ id }) => id !== workspace.id),
@@ -119,14 +119,14 @@ export async function openWorkspace(workspace: Workspace): Promise<void> {
   useSession.setState({ open: { engine, user, workspace } });
   await rememberWorkspace(workspace);
   if (workspaceId !== workspace.id)
-    await useAccount.keep({ workspaceId: workspace.id });
+    await useAccount.update({ workspaceId: workspace.id });
 }
 
 /** Back to Workspace choice. */
 export async function closeWorkspace(): Promise<void> {
   closeEngines();
   useSession.setState({ open: undefined });
-  await useAccount.keep({ workspaceId: undefined });
+  await useAccount.update({ workspaceId: undefined });
 }
 
 export function engineFor(
@@ -146,7 +146,7 @@ export function engineFor(
 /** False if they couldn't be fetched, and then the next poll asks again. */
 export async function fetchSeasons(version?: string): Promise<boolean> {
   const seasons = await listSeasons().catch(() => undefined);
-  if (seasons) await useServerSeasons.keep({ version, seasons });
+  if (seasons) await useServerSeasons.update({ version, seasons });
   return seasons !== undefined;
 }
 
@@ -157,7 +157,7 @@ async function followServer({
   const { version, writeFailed } = useServerSeasons.getState();
   if (seasonsVersion !== version) {
     if (!(await fetchSeasons(seasonsVersion))) return;
-  } else if (writeFailed) await useServerSeasons.keep({});
+  } else if (writeFailed) await useServerSeasons.update({});
   if (useSession.getState().open?.workspace.id === workspace.id)
     await rememberWorkspace(workspace);
 }

@@ -16,7 +16,7 @@ export type PhotoView = ComponentType<{ id: string }>;
 // Either choice drops a value for the whole team, so both ask.
 const choices = [
   {
-    choice: "restore",
+    choice: "use",
     label: "Restore",
     question: "Use the other version?",
     message: "It replaces the current one for the whole team.",
@@ -82,7 +82,7 @@ export function VersionCard({
           message={asked.message}
           action={asked.action}
           onConfirm={() =>
-            engine.resolveConflict(name, record.id, conflict.id, asked.choice)
+            engine.resolveClash(name, record.id, conflict.id, asked.choice)
           }
           onClose={() => setAsked(undefined)}
         />

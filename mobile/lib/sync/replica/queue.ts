@@ -1,7 +1,8 @@
 import type { CollectionName } from "@toolbox/rules/records";
-import type { QueueItem, WriteItem } from "./types";
+import type { QueueItem, WriteItem } from "../types";
 
-const byKey = (a: QueueItem, b: QueueItem): number => (a.key < b.key ? -1 : 1);
+export const byKey = (a: QueueItem, b: QueueItem): number =>
+  a.key < b.key ? -1 : 1;
 const orderDigits = 15;
 
 /** The queue in memory, in order and by record. */

@@ -6,7 +6,7 @@ import {
 } from "@toolbox/rules/records";
 import { createStore } from "zustand/vanilla";
 import { Queue } from "./queue";
-import type { Ended, EngineDeps, EngineState, QueueItem } from "./types";
+import type { Ended, EngineDeps, EngineState, QueueItem } from "../types";
 
 export type Copy = { name: CollectionName; record: AnyRecord };
 export type Position = {
@@ -78,6 +78,10 @@ export class Replica {
     return result;
   }
 
+  seasonId(): string {
+    return this.deps.seasonId();
+  }
+
   serverNow(): number {
     return this.deps.now() + this.position.offset;
   }
@@ -107,9 +111,13 @@ export class Replica {
   }
 
   /** The server's copy with the queue laid over it. Someone whose access has ended sees only the queue. */
-  view(name: CollectionName, id: string): AnyRecord | undefined {
+  view(
+    name: CollectionName,
+    id: string,
+    writes = this.queue.writesOf(name, id),
+  ): AnyRecord | undefined {
     let record = this.position.ended ? undefined : this.copies[name].get(id);
-    for (const { write } of this.queue.writesOf(name, id)) {
+    for (const { write } of writes) {
       const result = this.apply(name, id, record, write, true);
       if ("changed" in result && result.changed) record = result.record;
     }

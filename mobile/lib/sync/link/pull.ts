@@ -5,9 +5,9 @@ import {
   type AnyRecord,
   type CollectionName,
 } from "@toolbox/rules/records";
-import { queuePhotos, wantedPhotos } from "./photos";
-import type { Copy, Replica } from "./replica";
-import type { EngineDeps, WriteItem } from "./types";
+import { queuePhotos, wantedPhotos } from "../photos";
+import type { Copy, Replica } from "../replica/replica";
+import type { EngineDeps, WriteItem } from "../types";
 
 /** A smaller change in the clocks' difference is network delay, and not worth a write. */
 const offsetToleranceMs = 2000;

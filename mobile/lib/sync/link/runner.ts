@@ -1,8 +1,8 @@
-import { ApiError } from "../api/errors";
+import { ApiError } from "../../api/errors";
 import { pull } from "./pull";
 import { push } from "./push";
-import type { Position, Replica } from "./replica";
-import type { Ended, Engine, EngineDeps, SyncApi } from "./types";
+import type { Position, Replica } from "../replica/replica";
+import type { Ended, Engine, EngineDeps, SyncApi } from "../types";
 
 const pollMs = 5000;
 const firstBackoffMs = 1000;

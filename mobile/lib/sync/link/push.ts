@@ -1,7 +1,7 @@
-import { ApiError } from "../api/errors";
+import { ApiError } from "../../api/errors";
 import { holdsMore, pull } from "./pull";
-import type { Replica } from "./replica";
-import type { EngineDeps, QueueItem } from "./types";
+import type { Replica } from "../replica/replica";
+import type { EngineDeps, QueueItem } from "../types";
 
 const refusals = [400, 413, 415, 422];
 

@@ -1,0 +1,35 @@
+// Every key under which the app stores something. No other file spells one out.
+
+const root = "v1/";
+
+/** A user's id, or `user/workspace`. */
+export type Owner = string;
+
+export const ownerOf = (userId: string, workspaceId: string): Owner =>
+  `${userId}/${workspaceId}`;
+
+/** A key that ends in `/` is the start of many. */
+export const storageKeys = {
+  all: root,
+  /** A `persistedStore`: account, seasons, preferences, documents, news, or a `localStoreName`. */
+  store: (name: string): string => root + name,
+  /** What was noted about each user who has signed out. */
+  formerUsers: `${root}former/`,
+  /** Drafts, and other state that never leaves the phone. */
+  local: (owner: Owner): string => root + localStoreName(owner, ""),
+  /** The position, the queue and the records. */
+  replica: (owner: Owner): string => `${root}${owner}/`,
+  position: (owner: Owner): string => `${root}${owner}/position`,
+  /** Followed by an item's key. */
+  queue: (owner: Owner): string => `${root}${owner}/queue/`,
+  /** Followed by `collection/id`. */
+  records: (owner: Owner): string => `${root}${owner}/records/`,
+};
+
+export function localStoreName(owner: Owner, name: string): string {
+  return `local/${owner}/${name}`;
+}
+
+/** Matches the start of the keys that can hold a photo's id: anyone's drafts, queue and pit records. */
+export const mayMentionPhotos =
+  /^v1\/(local\/[^/]+\/[^/]+|[^/]+\/[^/]+\/(queue|records\/team-scouts))\//;

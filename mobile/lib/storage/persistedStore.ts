@@ -1,0 +1,95 @@
+import { create, type StoreApi, type UseBoundStore } from "zustand";
+import { disk } from "./disk";
+import { noteStore } from "./failedStores";
+import { storageKeys } from "./keys";
+import { parseStored } from "./parseStored";
+
+type Status = {
+  /** What was stored has been read. */ loaded: boolean;
+  /** The last write failed: tell the user. */ writeFailed: boolean;
+};
+
+export type PersistedStore<Value> = UseBoundStore<StoreApi<Value & Status>> & {
+  /** After a read that failed, asking for this reads again. */
+  readonly ready: Promise<void>;
+  /** Shows the change at once and stores it. Resolves to whether it was stored. */
+  update(change: Partial<Value>): Promise<boolean>;
+  /** @deprecated Use `update`. */
+  keep(change: Partial<Value>): Promise<boolean>;
+  /** Called after another browser tab's change has been taken in. */
+  onOtherTab?(before: Value): void;
+};
+
+/** A zustand store that is kept under one storage key. */
+export function persistedStore<Value extends object>(
+  name: string,
+  initial: Value,
+): PersistedStore<Value> {
+  const key = storageKeys.store(name);
+  const store = create<Value & Status>(() => ({
+    ...initial,
+    loaded: false,
+    writeFailed: false,
+  }));
+  const show = (change: Partial<Value> | Partial<Status>): void =>
+    store.setState(change as Partial<Value & Status>);
+
+  let reading: Promise<void> | undefined;
+  function read(): Promise<void> {
+    if (reading) return reading;
+    reading = disk.get(key).then((text) => {
+      noteStore(key);
+      show({ ...parseStored<Partial<Value>>(text), loaded: true });
+    });
+    reading.catch(() => {
+      reading = undefined;
+      noteStore(key, { step: "read", retry: read });
+    });
+    return reading;
+  }
+
+  let changes = 0;
+  async function update(change: Partial<Value>): Promise<boolean> {
+    if (!store.getState().loaded) await read();
+    changes += 1;
+    show(change);
+    const { loaded, writeFailed, ...value } = store.getState();
+    const failed = await disk.set([[key, JSON.stringify(value)]]).then(
+      () => false,
+      () => true,
+    );
+    if (failed !== store.getState().writeFailed) show({ writeFailed: failed });
+    noteStore(
+      key,
+      failed ? { step: "write", retry: () => update({}) } : undefined,
+    );
+    return !failed;
+  }
+  const persisted: PersistedStore<Value> = Object.assign(store, {
+    ready: read(),
+    update,
+    keep: update,
+  });
+  Object.defineProperty(persisted, "ready", { get: read });
+
+  // A tab that went on from its own older value would overwrite, say, a match in progress.
+  disk.watch?.(key, async (keys) => {
+    if (!keys.includes(key)) return;
+    const seen = changes;
+    const text = await disk.get(key);
+    if (changes !== seen) return;
+    const before = store.getState();
+    noteStore(key);
+    store.setState(
+      {
+        ...initial,
+        ...parseStored<Partial<Value>>(text),
+        loaded: true,
+        writeFailed: false,
+      },
+      true,
+    );
+    persisted.onOtherTab?.(before);
+  });
+  return persisted;
+}

@@ -1,0 +1,63 @@
+import {
+  isTooFarAhead,
+  readUnit,
+  sameValue,
+  type Write,
+} from "@toolbox/rules/merge";
+import type { CollectionName } from "@toolbox/rules/records";
+import type { QueueItem } from "../types";
+import type { Batch } from "./batch";
+import { replacedBy, replacing, withUnits } from "./writes";
+
+export function addRetry(batch: Batch, item: QueueItem): void {
+  const now = batch.replica.serverNow();
+  const next = { ...item, problem: undefined };
+  // A time that the server can never accept was never stored there, so it is safe to replace.
+  if (
+    next.kind === "write" &&
+    !next.write.copy &&
+    isTooFarAhead(next.write, now)
+  )
+    next.write = {
+      ...next.write,
+      createdAt: undefined,
+      updatedAt: new Date(now).toISOString(),
+    };
+  batch.added.add(next);
+}
+
+/**
+ * A new write may correct one that the server refused. So the refused write, and those held up behind
+ * it, give up the values that the new one knowingly replaces, and are tried again. They stay apart
+ * from it, so that either can be discarded alone. Returns the new write, as it is to be queued.
+ */
+export function takeOverFromRefused(
+  batch: Batch,
+  name: CollectionName,
+  id: string,
+  write: Write,
+): Write {
+  const own = batch.writesOf(name, id).filter((item) => !item.write.copy);
+  const first = own.findIndex((item) => item.problem !== undefined);
+  if (first < 0) return write;
+  const replaced = replacedBy(name, write);
+  const taking = new Set(replaced.keys());
+  taking.delete("deleted");
+  for (const item of own.slice(first).reverse()) {
+    const earlier = replacedBy(name, item.write);
+    for (const [unit, seen] of earlier) {
+      if (!sameValue(readUnit(item.write, unit), replaced.get(unit)))
+        taking.delete(unit);
+      if (!taking.has(unit)) continue;
+      replaced.set(unit, seen);
+      earlier.delete(unit);
+    }
+    // The new values go along without competing, since a new record can't be made without some of them.
+    const corrected = withUnits(
+      item.write,
+      [...taking].map((unit) => [unit, readUnit(write, unit)]),
+    );
+    addRetry(batch, { ...item, write: replacing(corrected, earlier) });
+  }
+  return replacing(write, replaced);
+}

@@ -3,15 +3,17 @@ import Papa from "papaparse";
 type Cell = string | number | boolean | undefined;
 export type CsvColumn<Item> = [heading: string, read: (item: Item) => Cell];
 
+const formulaAtStart = /^(?=[\s"]*[=+\-@])/;
 /**
- * Each place where a formula could start. A spreadsheet that splits on semicolons or tabs doesn't see
- * our quotes, so for it a cell also starts after each of those marks, and after each line break.
+ * A spreadsheet that splits on semicolons or tabs doesn't see our quotes, so for it a cell also
+ * starts after each of those marks, and after each line break.
  */
-const beforeFormula =
-  /^(?=[\s"]*[=+\-@])|[;\t\r\n](?=(?:[^\S\t\r\n]|")*[=+\-@])/g;
+const formulaInside = /[;\t\r\n](?=(?:[^\S\t\r\n]|")*[=+\-@])/g;
 
 const asText = (cell: Cell): Cell =>
-  typeof cell === "string" ? cell.replace(beforeFormula, "$&'") : cell;
+  typeof cell === "string"
+    ? cell.replace(formulaAtStart, "'").replace(formulaInside, "$&'")
+    : cell;
 
 const batchRows = 1000;
 

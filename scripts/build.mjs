@@ -104,6 +104,7 @@ await whenStale(
       maximumFileSizeToCacheInBytes: 20_000_000,
       navigateFallback: "/app/index.html",
       swDest: join(web, "sw.js"),
+      importScripts: ["reminder-taps.js"],
       inlineWorkboxRuntime: true,
       clientsClaim: true,
       sourcemap: false,

@@ -1,5 +1,8 @@
-import { disk } from "../storage/disk";
+import { keyValue } from "./keyValue";
 
-export const readToken = (): Promise<string | null> => disk.get("v1/token");
+// A browser has no keystore.
+const key = "v1/token";
+
+export const readToken = (): Promise<string | null> => keyValue.get(key);
 export const writeToken = (token: string | null): Promise<void> =>
-  token === null ? disk.remove(["v1/token"]) : disk.set([["v1/token", token]]);
+  token === null ? keyValue.remove([key]) : keyValue.set([[key, token]]);

@@ -1,4 +1,5 @@
 import { File, Paths } from "expo-file-system";
+import { throwStorageError } from "./storageError";
 
 // Only the id is stored anywhere, since the iOS container moves between launches.
 const fileOf = (id: string): File =>
@@ -6,7 +7,9 @@ const fileOf = (id: string): File =>
 
 /** Moves a photo out of the cache, to keep. A copy could be cut short, and pass for the photo from then on. */
 export async function keepPhoto(id: string, uri: string): Promise<void> {
-  await new File(uri).move(fileOf(id));
+  await new File(uri)
+    .move(fileOf(id), { overwrite: true })
+    .catch(throwStorageError);
 }
 
 export async function localPhotoUri(id: string): Promise<string | undefined> {
@@ -19,6 +22,17 @@ export const photoFiles = {
     Paths.document
       .list()
       .flatMap(({ name }) => /^photo-(.+)\.jpg$/.exec(name)?.[1] ?? []),
+  /** Stores the whole photo or none of it. */
+  async write(id: string, bytes: ArrayBuffer): Promise<void> {
+    const partial = new File(Paths.cache, `photo-${id}`);
+    try {
+      partial.write(new Uint8Array(bytes));
+    } catch (cause) {
+      if (partial.exists) partial.delete();
+      throwStorageError(cause);
+    }
+    await keepPhoto(id, partial.uri);
+  },
   async remove(ids: string[]): Promise<void> {
     for (const file of ids.map(fileOf)) if (file.exists) file.delete();
   },

@@ -1,6 +1,8 @@
 import { limits } from "@toolbox/rules/records";
-import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
+import { useEffect, useEffectEvent } from "react";
+import { notePick, takeInterruptedPick } from "./interruptedPick";
+import { shrinkPhoto } from "./shrinkPhoto";
 
 export type PhotoSource = "camera" | "library";
 
@@ -14,29 +16,19 @@ class PhotoRefused extends Error {
 }
 
 async function shrink(uri: string): Promise<string> {
-  // One context decodes the photo once: a 50-megapixel one takes 200 MB.
-  const context = ImageManipulator.manipulate(uri);
-  try {
-    // The decoded image is measured, since the picker's figures can ignore its rotation.
-    const whole = await context.renderAsync();
-    const edge = limits.photoEdge;
-    const size =
-      whole.width >= whole.height ? { width: edge } : { height: edge };
-    const image =
-      Math.max(whole.width, whole.height) <= edge
-        ? whole
-        : await context.resize(size).renderAsync();
-    return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 }))
-      .uri;
-  } finally {
-    // Android cancels the work if the context is collected before this.
-    context.release();
-  }
+  const small = await shrinkPhoto(uri, limits.photoEdge);
+  if (!small)
+    throw new Error("That picture can’t be read. Choose a JPEG or PNG photo.");
+  return small;
 }
 
-/** The temporary address of a resized JPEG, or nothing if the user backed out. */
+/**
+ * The temporary address of a resized JPEG, or nothing if the user backed out.
+ * `formKey` names the form that asks, for `useInterruptedPhoto`.
+ */
 export async function pickPhoto(
   source: PhotoSource,
+  formKey = "",
 ): Promise<string | undefined> {
   const camera = source === "camera";
   // The system's library picker hands over one photo without a permission of its own.
@@ -45,15 +37,26 @@ export async function pickPhoto(
   const launch = camera
     ? ImagePicker.launchCameraAsync
     : ImagePicker.launchImageLibraryAsync;
-  const { assets } = await launch({ mediaTypes: ["images"] }).catch(
-    (error: Error) => {
+  const dropNote = notePick(formKey);
+  const { assets } = await launch({ mediaTypes: ["images"] })
+    .catch((error: Error) => {
       throw /permission/i.test(error.message)
         ? new PhotoRefused(source)
         : error;
-    },
-  );
-  if (!assets?.[0]) return undefined;
-  return shrink(assets[0].uri).catch(() => {
-    throw new Error("That picture can’t be read. Choose a JPEG or PNG photo.");
-  });
+    })
+    .finally(dropNote);
+  return assets?.[0] && shrink(assets[0].uri);
+}
+
+/** If Android closed the app while this form waited for `pickPhoto`, hands over that result when the form opens again. */
+export function useInterruptedPhoto(
+  formKey: string,
+  onPhoto: (photo: Promise<string>) => void,
+): void {
+  const deliver = useEffectEvent(onPhoto);
+  useEffect(() => {
+    void takeInterruptedPick(formKey).then(
+      (uri) => uri && deliver(shrink(uri)),
+    );
+  }, [formKey]);
 }

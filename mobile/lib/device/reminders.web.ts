@@ -27,10 +27,11 @@ export async function askReminderPermission(): Promise<ReminderPermission> {
 async function show({ id, at, title, body }: Reminder): Promise<void> {
   // The tag makes two open tabs show one notification.
   const options = { body, tag: `${id}@${at}` };
-  // Browsers on phones show notifications only through a service worker.
+  // Browsers on phones show notifications only through a service worker. Taps on those are
+  // handled in public/reminder-taps.js.
   const worker = await navigator.serviceWorker?.getRegistration();
   if (worker?.active) await worker.showNotification(title, options);
-  else new Notification(title, options);
+  else new Notification(title, options).onclick = () => window.focus();
 }
 
 /** One that fell due longer ago, while the device slept, would only mislead. */

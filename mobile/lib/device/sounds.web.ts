@@ -1,7 +1,12 @@
-import type { Sound } from "@toolbox/rules/season";
-import { sounds } from "@toolbox/rules/season";
+import { sounds, type Sound } from "@toolbox/rules/season";
 import { Asset } from "expo-asset";
 import { soundFiles, type SoundBank } from "./soundFiles";
+
+/** Only Safari has an audio session. Unless its type is "playback", a silenced iPhone stays mute. */
+function setSessionType(type: "playback" | "auto"): void {
+  const { audioSession } = navigator as { audioSession?: { type: string } };
+  if (audioSession) audioSession.type = type;
+}
 
 /** Safari wants a tap for each audio element, but only one for a whole audio context. */
 export function openSounds(): SoundBank {
@@ -16,6 +21,8 @@ export function openSounds(): SoundBank {
   let waking: Promise<void> | undefined;
   return {
     wake() {
+      // Not before this tap, since "playback" also pauses the user's music.
+      setSessionType("playback");
       waking = context.resume();
     },
     async play(sound) {
@@ -29,6 +36,7 @@ export function openSounds(): SoundBank {
     },
     release() {
       void context.close();
+      setSessionType("auto");
     },
   };
 }

@@ -18,6 +18,7 @@ function cacheApp(): void {
 window.addEventListener("load", () => {
   // Both exist only on HTTPS and localhost.
   if (!window.isSecureContext) return;
-  void navigator.storage.persist();
-  if (!__DEV__) cacheApp();
+  // Safari can lack either even there.
+  navigator.storage?.persist?.().catch(console.warn);
+  if (!__DEV__ && "serviceWorker" in navigator) cacheApp();
 });

@@ -1,4 +1,5 @@
-import type { KeyValue } from "./types";
+import type { KeyValue } from "../device/keyValue.types";
+import { throwStorageError } from "../device/storageError";
 
 const pausesMs = [100, 1000];
 
@@ -14,13 +15,6 @@ export async function retried<T>(read: () => Promise<T>): Promise<T> {
   return read();
 }
 
-function notStored(cause: unknown): never {
-  throw new Error(
-    "This phone couldn't store that. Free some space and try again.",
-    { cause },
-  );
-}
-
 /**
  * Tries a failed read again, and gives a failed write a message for the user.
  * A write is not repeated, since it could then land after a newer one.
@@ -31,7 +25,7 @@ export function guarded(storage: KeyValue): KeyValue {
     get: (key) => retried(() => storage.get(key)),
     keys: (prefix) => retried(() => storage.keys(prefix)),
     scan: (prefix, visit) => retried(() => storage.scan(prefix, visit)),
-    set: (entries) => storage.set(entries).catch(notStored),
-    remove: (keys) => storage.remove(keys).catch(notStored),
+    set: (entries) => storage.set(entries).catch(throwStorageError),
+    remove: (keys) => storage.remove(keys).catch(throwStorageError),
   };
 }

@@ -1,9 +1,9 @@
-import { createStore, delMany, get, promisifyRequest } from "idb-keyval";
-import { guarded } from "./guarded";
-import { pageSize, type KeyValue } from "./types";
+import { delMany, get, promisifyRequest } from "idb-keyval";
+import { openTable } from "./indexedDb.web";
+import { pageSize, type KeyValue } from "./keyValue.types";
 
 // AsyncStorage is localStorage in a browser, which is full at 5 MB.
-const store = createStore("toolbox", "entries");
+const store = openTable("toolbox", "entries");
 const otherTabs = new BroadcastChannel("toolbox");
 
 function under(prefix: string, after?: IDBValidKey): IDBKeyRange {
@@ -14,7 +14,7 @@ function under(prefix: string, after?: IDBValidKey): IDBKeyRange {
   );
 }
 
-export const disk: KeyValue = guarded({
+export const keyValue: KeyValue = {
   get: async (key) => (await get<string>(key, store)) ?? null,
   keys: (prefix) =>
     store("readonly", async (table) =>
@@ -55,4 +55,4 @@ export const disk: KeyValue = guarded({
     otherTabs.addEventListener("message", hear);
     return () => otherTabs.removeEventListener("message", hear);
   },
-});
+};

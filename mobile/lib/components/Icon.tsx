@@ -9,6 +9,7 @@ declare function inlineIcons<const Name extends string>(
 
 const paths = inlineIcons([
   "add",
+  "add_box",
   "arrow_back_ios_new",
   "arrow_downward",
   "arrow_upward",
@@ -37,6 +38,7 @@ const paths = inlineIcons([
   "history",
   "image",
   "info",
+  "ios_share",
   "keyboard_arrow_down",
   "keyboard_arrow_up",
   "local_florist",

@@ -1,13 +1,7 @@
-import { getDocumentAsync } from "expo-document-picker";
-import { readPicked } from "./textFiles";
+import { pickFile } from "./pickFile";
 
 /** The text of a file that the user chooses, or nothing if they cancel. */
 export async function pickText(maxBytes: number): Promise<string | undefined> {
-  const asset = (await getDocumentAsync({ base64: false })).assets?.[0];
-  if (!asset) return undefined;
-  if ((asset.size ?? 0) > maxBytes)
-    throw new Error(
-      `That file is too large. The most is ${maxBytes / 1e6} MB.`,
-    );
-  return readPicked(asset);
+  const file = await pickFile(maxBytes);
+  return file && new TextDecoder().decode(file.bytes);
 }

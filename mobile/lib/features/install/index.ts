@@ -1,0 +1,2 @@
+export { InstallCard } from "./ui/InstallCard";
+export { InstallRow } from "./ui/InstallRow";

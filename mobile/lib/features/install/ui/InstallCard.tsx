@@ -1,0 +1,58 @@
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Button } from "../../../components/Button";
+import { Card, Row } from "../../../components/Card";
+import { Txt } from "../../../components/Txt";
+import { inIphoneTab } from "../../../device/homeScreen";
+import { persistedStore } from "../../../storage/persistedStore";
+import {
+  installReason,
+  InstallSteps,
+  installTitle,
+  type InstallProps,
+} from "./InstallSteps";
+
+const useInstall = persistedStore("install", { skipped: false });
+
+/** Leads from an iPhone's browser tab to the home screen, until it is skipped. Elsewhere it shows nothing. */
+export function InstallCard({ onHandOver }: InstallProps): ReactNode {
+  const offered = useInstall(
+    ({ loaded, skipped }) => inIphoneTab && loaded && !skipped,
+  );
+  const [explaining, setExplaining] = useState(false);
+  if (!offered) return null;
+  return (
+    <Card>
+      <View>
+        <Txt kind="control" role="heading">
+          {installTitle}
+        </Txt>
+        <Txt>{installReason}</Txt>
+      </View>
+      <Row style={styles.buttons}>
+        <Button
+          icon="ios_share"
+          label="Show me how"
+          onPress={() => setExplaining(true)}
+          style={styles.grow}
+        />
+        <Button
+          variant="plain"
+          label="Not now"
+          onPress={() => void useInstall.update({ skipped: true })}
+        />
+      </Row>
+      {explaining && (
+        <InstallSteps
+          onHandOver={onHandOver}
+          onClose={() => setExplaining(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexWrap: "wrap", justifyContent: "center" },
+  grow: { flexGrow: 1 },
+});

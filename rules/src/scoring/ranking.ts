@@ -43,7 +43,7 @@ export function outcomeText({ winner, margin }: Outcome): string {
 
 export function measured(
   season: Season,
-  { of, measure }: Bonus,
+  { of, measure }: Pick<Bonus, "of" | "measure">,
   counts: Counts,
 ): number {
   let sum = 0;

@@ -1,6 +1,7 @@
 import { periodStarts } from "../clock";
 import { matchLabel } from "../records";
 import type { Season } from "../season";
+import { counted } from "../text";
 import type { Entry } from "./counted";
 import { entryStats, mean } from "./entryStats";
 import type { PlayedMatch } from "./playedMatches";
@@ -63,6 +64,6 @@ export function reliabilityText({
   return (
     [...listed("Stopped", stopped), ...listed("No-show", noShows)].join(
       " · ",
-    ) || `No stops in ${matches} ${matches === 1 ? "match" : "matches"}`
+    ) || `No stops in ${counted(matches, "match", "matches")}`
   );
 }

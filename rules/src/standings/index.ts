@@ -1,0 +1,7 @@
+export { scoreWithoutFouls } from "./figures";
+export * from "./gaps";
+export * from "./projector";
+export * from "./qualifications";
+export * from "./results";
+export * from "./standings";
+export type { StandingsOptions, WinsAndLosses } from "./totals";

@@ -1,0 +1,36 @@
+import type { HeldMatch } from "../standings";
+import { bracket, storedPlayoffs, type PlayoffMatch } from "./bracket";
+import { isBetween, seedOf, type Alliances } from "./plays";
+
+export type BracketChanges<Held> = {
+  /** Pairings that no stored match holds yet. */
+  add: PlayoffMatch[];
+  /** Stored matches between other alliances than the bracket's. A result must go with the old teams. */
+  replace: { stored: Held; pairing: PlayoffMatch }[];
+  /** Stored matches that the bracket doesn't reach. One may only be waiting for an earlier result. */
+  unreached: Held[];
+};
+
+/** How the stored playoff matches differ from the bracket, after a result is entered or corrected. */
+export function bracketChanges<Held extends HeldMatch>(
+  alliances: Alliances,
+  matches: readonly Held[],
+): BracketChanges<Held> {
+  const keyOf = ({ number, play = 1 }: PlayoffMatch) => `${number}.${play}`;
+  const left = new Map(
+    storedPlayoffs(matches).map((match) => [keyOf(match), match]),
+  );
+  const add: PlayoffMatch[] = [];
+  const replace: BracketChanges<Held>["replace"] = [];
+  for (const pairing of bracket(alliances, matches)) {
+    const stored = left.get(keyOf(pairing));
+    left.delete(keyOf(pairing));
+    const seeds = [pairing.red, pairing.blue].map((side) =>
+      seedOf(alliances, side),
+    );
+    if (!stored) add.push(pairing);
+    else if (!isBetween(alliances, stored, seeds))
+      replace.push({ stored, pairing });
+  }
+  return { add, replace, unreached: [...left.values()] };
+}

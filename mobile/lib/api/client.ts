@@ -6,7 +6,7 @@ import { builtInServer } from "../device/serverAddress";
 import { useAccount } from "../storage/account";
 import { ApiError } from "./errors";
 
-let bearer: { token: string; onRefused(): void } | undefined;
+let bearer: { token: string; onRefused(reason: string): void } | undefined;
 
 export function setBearer(next: typeof bearer): void {
   bearer = next;
@@ -53,7 +53,7 @@ export async function call<Reply>(
       sentWith === bearer &&
       !config.url?.startsWith("/auth/login")
     )
-      sentWith?.onRefused();
+      sentWith?.onRefused(refusal.message);
     throw new ApiError(status, refusal.code, refusal.message, refusal.epoch);
   }
   // A proxy answers in its own words, and would do so for ever.

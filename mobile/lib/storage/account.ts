@@ -5,6 +5,8 @@ type Account = {
   /** Set when the address from the build was changed on Sign in. */
   server?: string;
   user?: User;
+  /** Why the last user was signed out, if they did not ask to be. */
+  signOutReason?: string;
   workspaces: Workspace[];
   workspaceId?: string;
 };

@@ -1,19 +1,19 @@
 import { create } from "zustand";
 
-type Failure = { step: "read" | "write"; retry(): Promise<unknown> };
+type Failure = { writeError?: Error; retry(): Promise<unknown> };
 
 /** By storage key, the stores whose last read or write failed. */
 const failures = new Map<string, Failure>();
 
-/** Some store, such as a draft, holds a change that the phone could not write. */
-export const useHasUnwrittenStore = create<boolean>(() => false);
+/** Set while some store, such as a draft, holds a change that the phone could not write. */
+export const useStoreWriteError = create<Error | undefined>(() => undefined);
 
 /** Notes that a store's last step failed or, with no `failure`, that it worked. */
 export function noteStore(key: string, failure?: Failure): void {
   if (failure) failures.set(key, failure);
   else if (!failures.delete(key)) return;
-  useHasUnwrittenStore.setState(
-    [...failures.values()].some(({ step }) => step === "write"),
+  useStoreWriteError.setState(
+    [...failures.values()].find(({ writeError }) => writeError)?.writeError,
     true,
   );
 }

@@ -7,6 +7,7 @@ import { parseStored } from "./parseStored";
 type Status = {
   /** What was stored has been read. */ loaded: boolean;
   /** The last write failed: tell the user. */ writeFailed: boolean;
+  /** Why it failed, in words for the user. */ writeError?: string;
 };
 
 export type PersistedStore<Value> = UseBoundStore<StoreApi<Value & Status>> & {
@@ -43,7 +44,7 @@ export function persistedStore<Value extends object>(
     });
     reading.catch(() => {
       reading = undefined;
-      noteStore(key, { step: "read", retry: read });
+      noteStore(key, { retry: read });
     });
     return reading;
   }
@@ -53,17 +54,15 @@ export function persistedStore<Value extends object>(
     if (!store.getState().loaded) await read();
     changes += 1;
     show(change);
-    const { loaded, writeFailed, ...value } = store.getState();
-    const failed = await disk.set([[key, JSON.stringify(value)]]).then(
-      () => false,
-      () => true,
+    const { loaded, writeFailed, writeError, ...value } = store.getState();
+    const error = await disk.set([[key, JSON.stringify(value)]]).then(
+      () => undefined,
+      (thrown: Error) => thrown,
     );
-    if (failed !== store.getState().writeFailed) show({ writeFailed: failed });
-    noteStore(
-      key,
-      failed ? { step: "write", retry: () => update({}) } : undefined,
-    );
-    return !failed;
+    if (error?.message !== store.getState().writeError)
+      show({ writeFailed: error !== undefined, writeError: error?.message });
+    noteStore(key, error && { writeError: error, retry: () => update({}) });
+    return !error;
   }
   const persisted: PersistedStore<Value> = Object.assign(store, {
     ready: read(),

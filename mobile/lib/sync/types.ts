@@ -39,7 +39,7 @@ export type EngineDeps = {
   newId(): string;
   seasonId(): string;
   findSeason(id: string): Season | undefined;
-  onSignedOut(): void;
+  onSignedOut(reason: string): void;
   onChanges(changes: Changes): void;
 };
 

@@ -8,14 +8,14 @@ import {
   closeWorkspace,
   engineFor,
   fetchSeasons,
-  forgetUser,
+  signOutHere,
   useSession,
   type Session,
 } from "./session";
 
 /** Removes all that this phone holds for a user whose account is deleted. */
 export async function eraseUser(userId: string): Promise<void> {
-  await forgetUser();
+  await signOutHere();
   await eraseData(userId);
   await dropFormerUser(userId);
   await dropUnusedPhotos();

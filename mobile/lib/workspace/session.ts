@@ -1,6 +1,6 @@
 import type { Changes, SignedIn, Workspace } from "@toolbox/rules/api";
 import { sameValue } from "@toolbox/rules/merge";
-import { defaultSeasonId } from "@toolbox/rules/season";
+import { defaultSeasonId, seasonRevision } from "@toolbox/rules/season";
 import { create } from "zustand";
 import { postLogout } from "../api/auth";
 import { setBearer } from "../api/client";
@@ -44,9 +44,10 @@ export async function startSession(): Promise<void> {
     const { user, workspaces, workspaceId } = useAccount.getState();
     const workspace = workspaces.find(({ id }) => id === workspaceId);
     if (token && user) {
-      setBearer({ token, onRefused: () => void forgetUser() });
+      setBearer({ token, onRefused: signOutHere });
       if (workspace) await openWorkspace(workspace);
-    } else if (user) await forgetUser();
+    } else if (user)
+      await signOutHere("This phone no longer has your sign-in.");
     useSession.setState({ started: true });
   } catch (failure) {
     useSession.setState({ failure });
@@ -66,32 +67,45 @@ export async function acceptSignIn(signedIn: SignedIn): Promise<void> {
   const { token, user } = signedIn;
   const former = await takeOverFormerUser(signedIn);
   await writeToken(token);
-  setBearer({ token, onRefused: () => void forgetUser() });
+  setBearer({ token, onRefused: signOutHere });
   const workspaces = former?.workspaces ?? [];
-  const kept = await useAccount.update({
+  const stored = await useAccount.update({
     user,
+    signOutReason: undefined,
     workspaces,
     workspaceId: undefined,
   });
-  if (former && kept) await dropFormerUser(former.user.id);
+  if (former && stored) await dropFormerUser(former.user.id);
 }
 
 /** Signs out on this phone. The user's records and queue stay, for when they sign in again. */
-export async function forgetUser(): Promise<void> {
+export async function signOutHere(reason?: string): Promise<void> {
   const { user, workspaces } = useAccount.getState();
   setBearer(undefined);
   await Promise.all([
     user && noteFormerUser(user, workspaces),
     closeWorkspace(),
-    useAccount.update({ user: undefined, workspaces: [] }),
+    useAccount.update({
+      user: undefined,
+      workspaces: [],
+      signOutReason: reason,
+    }),
     writeToken(null),
   ]);
 }
 
 export async function signOut(): Promise<void> {
-  // With no signal the token is only forgotten here, and expires on the server by itself.
+  // With no signal the token is only dropped here, and expires on the server by itself.
   postLogout().catch(() => undefined);
-  await forgetUser();
+  await signOutHere();
+}
+
+/** Stores the signed-in user as the server now has them. */
+export async function rememberUser(user: Session["user"]): Promise<void> {
+  if (useAccount.getState().user?.id !== user.id) return;
+  const { open } = useSession.getState();
+  if (open) useSession.setState({ open: { ...open, user } });
+  await useAccount.update({ user });
 }
 
 /** Stores a workspace as the server now has it. */
@@ -138,7 +152,7 @@ export function engineFor(
     workspaceId,
     seasonId: () =>
       useSession.getState().open?.workspace.seasonId ?? defaultSeasonId,
-    onSignedOut: () => void forgetUser(),
+    onSignedOut: signOutHere,
     onChanges: (changes) => void followServer(changes),
   });
 }
@@ -153,10 +167,12 @@ export async function fetchSeasons(version?: string): Promise<boolean> {
 async function followServer({
   seasonsVersion,
   workspace,
-}: Changes): Promise<void> {
+}: Omit<Changes, "items">): Promise<void> {
   const { version, writeFailed } = useServerSeasons.getState();
-  if (seasonsVersion !== version) {
-    if (!(await fetchSeasons(seasonsVersion))) return;
+  // The server sends only what an app can read, so an updated app fetches the seasons again.
+  const current = `${seasonRevision}/${seasonsVersion}`;
+  if (version !== current) {
+    if (!(await fetchSeasons(current))) return;
   } else if (writeFailed) await useServerSeasons.update({});
   if (useSession.getState().open?.workspace.id === workspace.id)
     await rememberWorkspace(workspace);

@@ -109,7 +109,7 @@ export function createRunner(
       });
     } else if (error instanceof ApiError && error.status === 401) {
       active = false;
-      deps.onSignedOut();
+      deps.onSignedOut(error.message);
     }
   }
 

@@ -8,11 +8,16 @@ import {
 import { z } from "zod";
 import type { ClashChoice, Edit } from "../types";
 
-/** A field too short for paragraphs is typed on one line. */
-function separatorFor(name: CollectionName, unit: string): string {
+/** What Keep both writes. A field too short for paragraphs is typed on one line. */
+export function joinTexts(
+  name: CollectionName,
+  unit: string,
+  texts: string[],
+): string {
   const field = collections[name].fields[unit];
   const paragraph = "x".repeat(limits.shortText + 1);
-  return !field || z.safeParse(field, paragraph).success ? "\n" : " / ";
+  const isLong = !field || z.safeParse(field, paragraph).success;
+  return texts.filter(Boolean).join(isLong ? "\n" : " / ");
 }
 
 /** The edit that settles a clash as the user chose. */
@@ -31,8 +36,7 @@ export function editForClash(
   if (choice === "use")
     return { ...edit, units: { [unit]: value }, replaced: { [unit]: null } };
   const texts = [readUnit(record, unit) ?? "", value];
-  if (texts.some((text) => typeof text !== "string"))
+  if (!texts.every((text) => typeof text === "string"))
     throw new Error("Only text can be kept side by side.");
-  const joined = texts.filter(Boolean).join(separatorFor(name, unit));
-  return { ...edit, units: { [unit]: joined } };
+  return { ...edit, units: { [unit]: joinTexts(name, unit, texts) } };
 }

@@ -142,7 +142,17 @@ test("a corrected result mends what follows, and results of the old pairings don
     ["M3 4-3", "M3 1-3"],
     ["M4 1-2", "M4 4-2"],
   ]);
+  expect(replace.map(({ result }) => result)).toEqual([undefined, undefined]);
   expect(unreached.map(line)).toEqual(["M5 2-4"]);
+});
+
+test("a corrected pick changes a match's teams and keeps its result", () => {
+  const played = play(four, "rr");
+  expect(
+    bracketChanges([[1, 999], ...four.slice(1)], played).replace,
+  ).toMatchObject([
+    { pairing: { number: 1, red: [1, 999] }, result: played[0].result },
+  ]);
 });
 
 test("a tie corrected to a win drops its tiebreaker", () => {

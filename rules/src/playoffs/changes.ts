@@ -1,22 +1,24 @@
+import type { MatchResult } from "../records";
 import type { HeldMatch } from "../standings";
 import { bracket, storedPlayoffs, type PlayoffMatch } from "./bracket";
-import { isBetween, seedOf, type Alliances } from "./plays";
+import { isBetween, resultBetween, seedOf, type Alliances } from "./plays";
 
 export type BracketChanges<Held> = {
   /** Pairings that no stored match holds yet. */
   add: PlayoffMatch[];
-  /** Stored matches between other alliances than the bracket's. A result must go with the old teams. */
-  replace: { stored: Held; pairing: PlayoffMatch }[];
+  /** Stored matches with the wrong teams. `result` is absent unless only a partner was wrong. */
+  replace: { stored: Held; pairing: PlayoffMatch; result?: MatchResult }[];
   /** Stored matches that the bracket doesn't reach. One may only be waiting for an earlier result. */
   unreached: Held[];
 };
 
-/** How the stored playoff matches differ from the bracket, after a result is entered or corrected. */
+/** How the stored playoff matches differ from the bracket, after a result or a pick is entered or corrected. */
 export function bracketChanges<Held extends HeldMatch>(
   alliances: Alliances,
   matches: readonly Held[],
 ): BracketChanges<Held> {
   const keyOf = ({ number, play = 1 }: PlayoffMatch) => `${number}.${play}`;
+  const teamsOf = ({ red, blue }: PlayoffMatch) => [...red, ...blue];
   const left = new Map(
     storedPlayoffs(matches).map((match) => [keyOf(match), match]),
   );
@@ -29,8 +31,15 @@ export function bracketChanges<Held extends HeldMatch>(
       seedOf(alliances, side),
     );
     if (!stored) add.push(pairing);
-    else if (!isBetween(alliances, stored, seeds))
-      replace.push({ stored, pairing });
+    else if (
+      !isBetween(alliances, stored, seeds) ||
+      teamsOf(stored).some((team) => !teamsOf(pairing).includes(team))
+    )
+      replace.push({
+        stored,
+        pairing,
+        result: resultBetween(alliances, stored, seeds),
+      });
   }
   return { add, replace, unreached: [...left.values()] };
 }

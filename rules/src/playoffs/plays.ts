@@ -41,6 +41,19 @@ export function isBetween(
   return seeds.every((seed) => seed && own.includes(seed));
 }
 
+/** A stored match's result with the first of these seeds as red. Absent if the match is between others. */
+export function resultBetween(
+  alliances: Alliances,
+  match: HeldMatch,
+  seeds: (number | undefined)[],
+): MatchResult | undefined {
+  const result = currentResult(match);
+  if (!result || !isBetween(alliances, match, seeds)) return undefined;
+  return seedOf(alliances, match.red) === seeds[0]
+    ? result
+    : { ...result, red: result.blue, blue: result.red };
+}
+
 /** The plays of one pairing, from the matches stored under its number: each tie, then the one that decides it. */
 export function playsOf(
   alliances: Alliances,
@@ -50,12 +63,8 @@ export function playsOf(
 ): { plays: PlayoffPlay[]; winner?: Alliance } {
   const results: (MatchResult | undefined)[] = [];
   for (const match of stored) {
-    const result = currentResult(match);
-    if (!result || !isBetween(alliances, match, [red, blue])) continue;
-    results[(match.play ?? 1) - 1] =
-      seedOf(alliances, match.red) === red
-        ? result
-        : { ...result, red: result.blue, blue: result.red };
+    const result = resultBetween(alliances, match, [red, blue]);
+    if (result) results[(match.play ?? 1) - 1] = result;
   }
   const sides = {
     red: alliances[red - 1] ?? [],

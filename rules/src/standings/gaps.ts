@@ -11,6 +11,7 @@ export type StandingsGap = { text: string; matches: Match[] };
 /**
  * What may put our order off the posted one: results, bonuses, and what the first tiebreak needs.
  * A match lacks its result once a later one has one, or its number is at most `playedUpTo`.
+ * One that the line-up skips is given with no teams.
  */
 export function standingsGaps(
   season: Season,
@@ -22,9 +23,16 @@ export function standingsGaps(
     playedUpTo,
     ...all.filter(({ result }) => result).map(({ number }) => number),
   );
-  const unentered = all.filter(
-    ({ result, number }) => !result && number <= latest,
-  );
+  const unentered = Array.from({ length: latest }, (_, index): Match => {
+    const number = index + 1;
+    const unlisted: Match = {
+      level: "qualification",
+      number,
+      red: [],
+      blue: [],
+    };
+    return all.find((match) => match.number === number) ?? unlisted;
+  }).filter(({ result }) => !result);
   const gaps: StandingsGap[] = [
     { text: counted(unentered.length, "result"), matches: unentered },
   ];

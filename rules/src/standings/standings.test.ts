@@ -175,6 +175,7 @@ test("the standings say what they lack, but not the matches still to come", () =
   );
   expect(lacking(deep, matches, 5)).toBe("2 results, auto points of 3");
   expect(lacking(season, matches.slice(0, 2))).toBe("");
+  expect(lacking(season, [q(4, [1], [2], whole, whole)])).toBe("3 results");
 });
 
 describe("a calculator sheet", () => {

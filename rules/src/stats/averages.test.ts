@@ -1,7 +1,9 @@
+import { readFileSync } from "node:fs";
 import { describe, expect, test } from "vitest";
 import { periodAt } from "../clock";
 import { shippedSeasons } from "../season";
 import {
+  averagesRule,
   clashingSide,
   countedEntries,
   leftOutReasons,
@@ -37,6 +39,14 @@ const reasons = (entries, matches?) =>
 const time = (clock) => `2027-01-09T${clock}:00.000Z`;
 
 describe("the rule for averages", () => {
+  test("the manual states it as the screens do", () => {
+    const manual = readFileSync(
+      new URL("../../../docs/tournament.md", import.meta.url),
+      "utf8",
+    );
+    for (const sentence of averagesRule) expect(manual).toContain(sentence);
+  });
+
   test("a practice match doesn't count", () => {
     const entries = [entry(1, [], { level: "practice" }), entry(1, tips(1))];
     expect(average(entries)).toBe(20);

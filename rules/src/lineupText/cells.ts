@@ -26,3 +26,19 @@ export function namedTeamOf(cell: string): Figure | undefined {
 
 export const teamOf = (cell: string): Figure | undefined =>
   figureOf(cell) ?? namedTeamOf(cell);
+
+/** The teams of a cell that lists several: "1111 & 2222", or one a line with or without its name. */
+export function teamsIn(cell: string): Figure[] {
+  return cell.split("\n").flatMap((line) => {
+    const parts = line.split(/(?:[ /&+;-]|,(?!\d{3}\b)|\band\b)+(?!\*)/);
+    const figures = parts.flatMap((part) => figureOf(part) ?? []);
+    if (figures.length === parts.length) return figures;
+    // Two long numbers among words may be two teams, or one whose name has a number.
+    return /\d{4}\D+\d{4}/.test(line) && line === cell
+      ? []
+      : (teamOf(line) ?? []);
+  });
+}
+
+/** The start of a cell, for a message. */
+export const quoted = (cell: string): string => `"${cell.slice(0, 40)}"`;

@@ -1,9 +1,11 @@
 import type { Level } from "../records";
+import { quoted } from "./cells";
+import type { Fault } from "./reading";
 
 const levelWords: [Level, string][] = [
   ["qualification", "qualifications?|qualifiers?|qualifying|quals?|qm|q"],
   ["practice", "practice|p"],
-  ["playoff", "playoffs?|eliminations?|elims?|m"],
+  ["playoff", "playoffs?|(?:double ?)?(?:eliminations?|elims?)|m"],
 ];
 const whole = (form: string): RegExp => new RegExp(`^(?:${form})[:.]?$`, "i");
 const levelForms = levelWords.map(
@@ -32,39 +34,60 @@ export function levelInTitle(text: string): Level | undefined {
 export type Label = {
   level?: Level;
   number: number;
-  /** Set when the name gives only a place in a best-of-three round, and `number` is ours. */
-  round?: "semifinal" | "final";
+  play?: number;
+  /** A name whose meaning depends on the file's other matches. See `labelSettler`. */
+  form?: "semifinal" | "final" | "match";
 };
 
 /** Two best-of-three semifinals take turns, so they fill M1 to M6 and the final follows. */
 const semifinalMatches = 6;
 
+const semifinal = (series: number, game: number): Label => ({
+  level: "playoff",
+  number: 2 * (game - 1) + series,
+  form: "semifinal",
+});
+const final = (game: number): Label => ({
+  level: "playoff",
+  number: game,
+  form: "final",
+});
+
+/** "12", or the play after a tie: "12.2", "12 Tiebreaker", and then "12 Tiebreaker 2". */
+const numberAndPlay =
+  "(\\d{1,3})(?:\\.([1-9])|[ ,(-]+(tie-? ?break(?:er)?)(?: ([1-8]))?\\)?)?";
+
+function numbered([number, play, tiebreaker, nth = "1"]: Parts): Label {
+  return {
+    number: Number(number),
+    play: tiebreaker ? Number(nth) + 1 : play ? Number(play) : undefined,
+  };
+}
+
+type Parts = (string | undefined)[];
+
 const anyLevel = levelWords.map(([, words]) => words).join("|");
-const forms: [string, (parts: (string | undefined)[]) => Label][] = [
+const forms: [string, (parts: Parts) => Label][] = [
   [
-    "(?:(?:upper|lower|finals?) bracket,? (?:round \\d,? )?|playoffs? round \\d,? )match (\\d{1,3})",
-    ([number]) => ({ level: "playoff", number: Number(number) }),
+    `(?:(?:upper|lower|finals?) bracket,? (?:round \\d,? )?|playoffs? round \\d,? )match ${numberAndPlay}`,
+    (parts) => ({ level: "playoff", ...numbered(parts) }),
   ],
   [
     "(?:semi[- ]?finals?|semis?|sf)[- ]?([12])(?:(?:,? match |-| ?m)([1-3]))?",
-    ([series, game = "1"]) => ({
-      level: "playoff",
-      number: 2 * (Number(game) - 1) + Number(series),
-      round: "semifinal",
-    }),
+    ([series, game = "1"]) => semifinal(Number(series), Number(game)),
   ],
   [
     // A plain "F1" is left out: that is how a field is named.
     "(?:finals? ?(?:(?:1 )?match |1-)?|f-(?:1-)?|f1[-m])([1-9])",
-    ([game]) => ({
-      level: "playoff",
-      number: semifinalMatches + Number(game),
-      round: "final",
-    }),
+    ([game]) => final(Number(game)),
   ],
   [
-    `(?:(${anyLevel})\\.? ?(?:match ?)?|match ?|#)[-#]? ?(\\d{1,3})`,
-    ([word = "", number]) => ({ level: levelOf(word), number: Number(number) }),
+    `(?:(${anyLevel})\\.? ?(?:match ?)?|(match) ?|#)[-#]? ?${numberAndPlay}`,
+    ([word = "", match, ...parts]) => ({
+      level: levelOf(word),
+      form: match ? "match" : undefined,
+      ...numbered(parts),
+    }),
   ],
 ];
 const wholeForms = forms.map(([form, read]) => [whole(form), read] as const);
@@ -88,4 +111,55 @@ export function takeLabel(text: string): { label?: Label; rest: string } {
     label: labelOf(inText.exec(text)?.[0].trim() ?? ""),
     rest: text.replace(inText, " "),
   };
+}
+
+/** For a file that gives the level, series and number apart. In a bracket the series is the match, and the number its play. */
+export function labelFromParts(
+  levelName: string,
+  series: number,
+  number: number,
+): Label | Fault {
+  const level = levelOf(levelName.replace(/ match(es)?$/i, ""));
+  if (level === "playoff" && series > 0)
+    return { level, number: series, play: number };
+  if (level) return { level, number };
+  if (/^semi/i.test(levelName) && series > 0) return semifinal(series, number);
+  return (
+    labelOf(`${levelName} ${number}`) ?? {
+      fault: `Level is ${quoted(levelName)}. Use Practice, Qualification or Playoff.`,
+    }
+  );
+}
+
+/** Gives a function that settles what "Finals 2" and "Match 12" mean among `all` of a file's labels. */
+export function labelSettler(all: readonly Label[]): (label: Label) => Label {
+  const numbersOf = (wanted: (label: Label) => boolean): number[] =>
+    all.filter(wanted).map(({ number }) => number);
+
+  // "Match 12" is a playoff if the file has a Qualification 12 too, or a tiebreaker.
+  const qualifications = new Set(
+    numbersOf(({ level, form }) => level === "qualification" && !form),
+  );
+  const matchMeansPlayoff = all.some(
+    ({ form, number, play }) =>
+      form === "match" && (play || qualifications.has(number)),
+  );
+  const levelIn = ({ level, form }: Label): Level | undefined =>
+    level ?? (form === "match" && matchMeansPlayoff ? "playoff" : undefined);
+
+  // Finals carry on from the playoff matches before them, if there are any.
+  const lastBefore = Math.max(
+    all.some(({ form }) => form === "semifinal") ? semifinalMatches : 0,
+    ...numbersOf(
+      (label) => levelIn(label) === "playoff" && label.form !== "final",
+    ),
+  );
+  const firstFinal = Math.min(...numbersOf(({ form }) => form === "final"));
+  const finalsShift = lastBefore > 0 ? lastBefore + 1 - firstFinal : 0;
+
+  return (label) => ({
+    ...label,
+    level: levelIn(label),
+    number: label.number + (label.form === "final" ? finalsShift : 0),
+  });
 }

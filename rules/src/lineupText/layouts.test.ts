@@ -131,6 +131,13 @@ const variants: Record<string, (rows: Table) => string> = {
     ),
 };
 
+const totals = (red, blue) => ({ red: { total: red }, blue: { total: blue } });
+const results = {
+  "a web table with a day, and names under the numbers": totals(112, 85),
+  "two lines a match, an alliance a column": totals(140, 85),
+  "one cell a line with names and scores": totals(120, 85),
+};
+
 for (const [name, csv] of Object.entries({
   "our own": ownCsv,
   Belding: beldingCsv,
@@ -154,7 +161,12 @@ for (const [name, csv] of Object.entries({
               [match!, ...teams].map((cell) => parseInt(cell)),
             ),
         );
-        expect(matches).toEqual(parseLineup(csv!).matches);
+        expect(matches).toEqual(
+          parseLineup(csv!).matches.map((match) => ({
+            ...match,
+            result: results[variant],
+          })),
+        );
       });
     },
   );

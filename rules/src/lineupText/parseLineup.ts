@@ -1,120 +1,56 @@
-import { inPlayingOrder, matchRefOf } from "../lineup";
-import { sameValue } from "../merge/values";
-import {
-  limits,
-  matchLabel,
-  matchNumberSchema,
-  teamNumberSchema,
-  type Match,
-} from "../records";
-import type { Figure } from "./cells";
-import { draftsOf, type Draft } from "./drafts";
-import type { TeamColumn } from "./header";
-import { regroup } from "./regroup";
-import { rowsOf } from "./rows";
-import { teamsOf } from "./teams";
-import { unstack } from "./unstack";
+import { checkMatches, type ParsedLineup } from "./checkMatches";
+import { openInput } from "./input";
+import { readJsonMatch } from "./jsonMatches";
+import type { LineupOptions } from "./reading";
+import { readTeamLines, readTeamTable } from "./teamRows";
+import { readMatchText } from "./textMatches";
 
-export const lineupTextLimit = 500_000;
+export type { ParsedLineup };
 
-/** Room for the most matches, each with team names, times and scores, one cell a line. */
-const mostLines = 30_000;
-const mostNumbers = 30_000;
+const refusal = (reason: string): ParsedLineup => ({
+  matches: [],
+  problems: [{ line: 1, reason }],
+});
 
-export type LineupProblem = { line: number; reason: string };
-export type ParsedLineup = {
-  matches: Match[];
-  problems: LineupProblem[];
-};
+const teamListReason =
+  "This is a list of teams, not of matches. Add it under Teams, or open the match schedule here.";
 
-/** The match, or the reason why the row is none. */
-function matchOf(draft: Draft, teams: Figure[] | undefined): Match | string {
-  const { label, level, figures, order, date, time } = draft;
-  if (draft.fault) return draft.fault;
-  if (!label)
-    return `A match needs its number and four teams, such as Q12 1111 2222 3333 4444. This line has ${figures.length} numbers.`;
-  if (!teams)
-    return figures.length < 4
-      ? `A match needs four teams, and this one has ${figures.length}.`
-      : "It isn't clear which four numbers are the teams. Add a header row: Match, Red 1, Red 2, Blue 1, Blue 2.";
-  const numbers = teams.map(({ value }) => value);
-  const error = [
-    matchNumberSchema.safeParse(label.number),
-    ...numbers.map((team) => teamNumberSchema.safeParse(team)),
-  ].find(({ success }) => !success)?.error;
-  if (error) return error.issues[0]?.message ?? error.message;
-  const twice = numbers.find((team, at) => numbers.indexOf(team) !== at);
-  if (twice) return `Team ${twice} is in this match twice.`;
-  const at = (column: TeamColumn): number =>
-    numbers[order.indexOf(column)] ?? 0;
-  const surrogates = teams
-    .filter(({ starred }) => starred)
-    .map(({ value }) => value);
-  return {
-    level,
-    number: label.number,
-    red: [at("red1"), at("red2")],
-    blue: [at("blue1"), at("blue2")],
-    ...(surrogates.length > 0 && { surrogates }),
-    ...(date && { date }),
-    ...(time && { time }),
-  };
-}
-
-function refusal(reason: string): ParsedLineup {
-  return { matches: [], problems: [{ line: 1, reason }] };
-}
-
-/** Reads a pasted or saved match schedule. A row that looks like a match ends up in one of the two lists. */
-export function parseLineup(text: string): ParsedLineup {
-  if (text.length > lineupTextLimit)
-    return refusal(
-      `A line-up holds at most ${lineupTextLimit} characters. Copy only the table of matches.`,
-    );
-  if (text.includes("\0"))
-    return refusal(
-      "This isn't plain text. Save it as CSV UTF-8, or copy the table and paste it.",
-    );
-  const tooMany = refusal(
-    `A line-up holds at most ${limits.lineupMatches} matches. Copy only the table of matches.`,
+function isTeamList(text: string): boolean {
+  if (readTeamTable(text)) return true;
+  const rows = readTeamLines(text);
+  // A "name" with a long number or several in it is more likely the rest of a match.
+  const named = rows.filter(
+    (row) =>
+      "teamName" in row &&
+      /^(?!.*\d{4}|(\D*\d+\b){3})./.test(row.teamName ?? ""),
   );
-  if (
-    text.split(/\r\n?|\n/, mostLines + 1).length > mostLines ||
-    text.split(/\d+/, mostNumbers + 1).length > mostNumbers
-  )
-    return tooMany;
-  const drafts = draftsOf(regroup(unstack(rowsOf(text))));
-  if (drafts.length === 0 && text.trim())
-    return refusal(
-      "No match was found. Each needs its number and four teams, such as Q12 1111 2222 3333 4444.",
+  return named.length * 2 > rows.length;
+}
+
+/**
+ * Reads a pasted or saved match schedule, with its results. Whatever looks like a match is either
+ * read or reported. A match that was read without its time or score is both.
+ */
+export function parseLineup(
+  text: string,
+  options: LineupOptions = {},
+): ParsedLineup {
+  const input = openInput(text);
+  if ("fault" in input) return refusal(input.fault);
+  if ("teams" in input) return refusal(teamListReason);
+  if ("matches" in input)
+    return checkMatches(
+      input.matches.map((row, at) => ({
+        line: at + 1,
+        ...readJsonMatch(row, options),
+      })),
     );
-  const teams = teamsOf(drafts);
-  const read = new Map<string, { line: number; match: Match }>();
-  const problems: LineupProblem[] = [];
-  for (const draft of drafts) {
-    const { line } = draft;
-    const match = matchOf(draft, teams.get(draft));
-    if (typeof match === "string") {
-      problems.push({ line, reason: match });
-      continue;
-    }
-    const name = matchLabel(matchRefOf(match));
-    const earlier = read.get(name);
-    if (!earlier) read.set(name, { line, match });
-    else if (
-      !sameValue(
-        [match.red, match.blue],
-        [earlier.match.red, earlier.match.blue],
-      )
-    )
-      problems.push({
-        line,
-        reason: `${name} is already on line ${earlier.line} with other teams.`,
-      });
-  }
-  if (read.size > limits.lineupMatches) return tooMany;
-  return {
-    matches: inPlayingOrder([...read.values()].map(({ match }) => match)),
-    problems,
-  };
+  const parsed = checkMatches(readMatchText(text, options));
+  if (parsed.matches.length > 0 || !text.trim()) return parsed;
+  if (isTeamList(text)) return refusal(teamListReason);
+  return parsed.problems.length > 0
+    ? parsed
+    : refusal(
+        "No match was found. Each needs its number and four teams, such as Q12 1111 2222 3333 4444.",
+      );
 }

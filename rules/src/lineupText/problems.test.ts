@@ -5,10 +5,23 @@ import { ownCsv } from "./test/tables";
 
 test.each([
   ["Q1\t1111\t3333\n2222\t4444", "two lines"],
+  ["M1 1111 2222 3333 4444 5555 6666", "which four"],
+  ["Q32 3:03 PM 5980 1 1531 19429 15397", '"1 1531" may be one team'],
+  ["Q32 3:03 PM 5980 11531 19429 1539 7", '"1539 7" may be one team'],
+  ["Match\tRed\tBlue\nM1\t11\t33\n22", "who is red"],
   [
-    "Match,Red 1,Red 2,Red 3,Blue 1,Blue 2,Blue 3\nM1,11,22,33,44,55,66",
-    "three teams",
+    "Match,Red 1,Red 2,Blue 1,Blue 2,Red Score,Blue Score\n1,11,22,33,44,80,",
+    "Blue total is empty",
   ],
+  ['{"matches":[{"teams":[', "cut short"],
+  ['{"schedule":[]}', "lists nothing yet"],
+  ['{"rankings":[{"rank":1}]}', "isn't an event's matches"],
+  ['[{"id":"x","tournamentLevel":"Quals","teams":[]}]', '"id" is missing'],
+  ['{"teams":[{"teamNumber":1111}]}', "list of teams"],
+  ["Number,Name\n1111,Tin Otters", "list of teams"],
+  ["1111 Tin Otters\n2222 Gear 42", "list of teams"],
+  ["<!DOCTYPE html><table>", "web page"],
+  ["%PDF-1.7", "plain text"],
   [
     "Level,Match,Red 1,Red 2,Blue 1,Blue 2\nScrimmage,1,11,22,33,44",
     'Level is "Scrimmage"',

@@ -1,5 +1,5 @@
 import { figureOf } from "./cells";
-import { headerOf, stationOrder } from "./header";
+import { headerOf, layoutOf } from "./header";
 import { labelOf, levelInTitle } from "./labels";
 import type { Row } from "./rows";
 import { takeWhen } from "./when";
@@ -22,7 +22,7 @@ function isTable(rows: readonly Row[]): boolean {
 
 /** A table copied from a web page often arrives one cell a line. This puts each match back on one row. */
 export function regroup(rows: Row[]): Row[] {
-  if (isTable(rows)) return rows;
+  if (isTable(rows) || rows.some(({ fault }) => fault)) return rows;
   const cells = rows.flatMap(({ line, cells }) =>
     cells.filter(Boolean).map((text) => ({ line, text })),
   );
@@ -44,21 +44,25 @@ export function regroup(rows: Row[]): Row[] {
 
   const [first = 0] = starts;
   const headings = cells.slice(0, first).map(({ text }) => text);
-  const header = headerOf(headings);
+  const header = headerOf(headings) ?? [];
+  // One small number with no other in turn after it is more likely a team than a match.
+  if (!labelled && starts.length === 1 && expected > 100 && !header[0])
+    return rows;
+  const timeColumn = header.findIndex((column) =>
+    /start|time|date/.test(column),
+  );
+  const lastHeading = headings[first - 1] ?? "";
   // Where the time comes before the match's number, each row starts that much earlier.
-  const lead = header?.includes("when")
-    ? Number(
-        header.indexOf("when") < header.indexOf("match") &&
-          hasWhen(headings[first - 1] ?? ""),
-      )
-    : Number(takeWhen(headings[first - 1] ?? "").time !== undefined);
+  const lead = Number(
+    timeColumn < 0
+      ? takeWhen(lastHeading).time !== undefined
+      : timeColumn < header.indexOf("match") && hasWhen(lastHeading),
+  );
   const titles = (texts: string[]): Row[] =>
     texts.filter(levelInTitle).map((text) => ({ line: 1, cells: [text] }));
   const grouped = titles(headings);
   const names = headings.filter((text) => !/\d\d/.test(text));
-  // One cell, so that it gives the stations' order without claiming that the columns line up.
-  const order = stationOrder(names);
-  if (order) grouped.push({ line: 1, cells: [order.join(" ")] });
+  if (layoutOf(names)) grouped.push({ line: 1, cells: names, detached: true });
   starts.forEach((start, at) => {
     const own = cells
       .slice(start - lead, (starts[at + 1] ?? cells.length + lead) - lead)

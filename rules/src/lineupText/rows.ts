@@ -1,26 +1,38 @@
 import Papa from "papaparse";
 
-export type Row = { line: number; cells: string[]; fault?: string };
+export type Row = {
+  line: number;
+  cells: string[];
+  fault?: string;
+  /** Headings that give the columns' order, though the cells below don't line up with them. */
+  detached?: boolean;
+};
 
-/** The mark that parts the most lines into enough cells for a match. */
-function delimiterOf(text: string): string {
-  const lines = text.split("\n");
+/** The mark that parts the most lines into cells that `fit`. */
+export function delimiterOf(
+  text: string,
+  fit: (cells: string[]) => boolean,
+): string | undefined {
+  const lines = text.split(/[\r\n]+/).map((line) => line.slice(0, 1000));
   const ranked = ["\t", ";", "|", ","].map((mark) => ({
     mark,
-    lines: lines.filter((line) => line.split(mark, 5).length > 4).length,
+    lines: lines.filter((line) => fit(line.split(mark, 5))).length,
   }));
   const best = ranked.reduce((a, b) => (b.lines > a.lines ? b : a));
-  return best.lines > 0 ? best.mark : "\t";
+  return best.lines > 0 ? best.mark : undefined;
 }
 
-/** The rows that hold anything, each with the line on which it starts. */
-export function rowsOf(raw: string): Row[] {
-  const text = raw
-    // In pieces, since normalising a run of accents takes quadratic time.
-    .replace(/.{1,200}/g, (piece) => piece.normalize("NFKC"))
-    .replace(/[\u200b-\u200f\ufeff]/g, "")
+/** Without invisible marks, and with full-width characters and line ends in their usual form. */
+export function tidied(text: string): string {
+  return text
+    .replace(/[\uff01-\uff5e]/g, (wide) => wide.normalize("NFKC"))
+    .replace(/[\u200b\u200e\u200f\u2060\ufeff]/g, "")
     .replace(/\r\n?/g, "\n");
-  const options = { delimiter: delimiterOf(text), newline: "\n" } as const;
+}
+
+/** The rows of tidied text that hold anything, each with the line on which it starts. */
+export function rowsOf(text: string, delimiter = "\t"): Row[] {
+  const options = { delimiter, newline: "\n" } as const;
   let parsed = Papa.parse<string[]>(text, options);
   // A stray quote in a team's name must not swallow the rows below it.
   if (parsed.errors.length > 0)

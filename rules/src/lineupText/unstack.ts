@@ -1,51 +1,58 @@
 import { teamOf } from "./cells";
+import { headerOf, layoutOf, type Column } from "./header";
 import { labelOf } from "./labels";
 import type { Row } from "./rows";
 
-const isTeam = (cell: string): boolean => (teamOf(cell)?.value ?? 0) > 0;
-const heads = (cells: string[], colour: RegExp): boolean =>
-  cells.filter((cell) => colour.test(cell)).length === 1;
+const isTeam = (cell = ""): boolean => (teamOf(cell)?.value ?? 0) > 0;
 
-/**
- * A results table can give each match two lines, with an alliance's second team under its first.
- * This joins them, when a heading row shows that the two columns are the two alliances.
- */
+const unclear = (row: Row): Row => ({
+  ...row,
+  fault:
+    "This match takes two lines or more, and it isn't clear who is red. Copy the table with its headings.",
+});
+
+/** Adds a line of teams to the alliances' cells in the row above. */
+function stackOn(above: Row, cells: string[], header: Column[]): Row {
+  const columns = [header.indexOf("red"), header.indexOf("blue")].sort(
+    (a, b) => a - b,
+  );
+  const filled = cells.filter(Boolean);
+  const aligned =
+    cells.length === header.length ? columns.map((at) => cells[at]) : [];
+  // A lone team is placed only by the empty cells around it.
+  const lower = [filled, cells, aligned].find(({ length }) => length === 2);
+  if (!lower) return unclear(above);
+  return {
+    ...above,
+    cells: above.cells.map((cell, at) =>
+      [cell, lower[columns.indexOf(at)]].filter(Boolean).join("\n"),
+    ),
+  };
+}
+
+/** A results table can put an alliance's teams one under another. This gives each match one row. */
 export function unstack(rows: readonly Row[]): Row[] {
   const joined: Row[] = [];
-  let [headed, sideBySide] = [false, false];
+  let header: Column[] | undefined;
+  /** How many more lines the last row can take, for alliances of three. */
+  let room = 0;
   for (const row of rows) {
-    const text = row.cells.join(" ");
-    if (
-      !/\d\d/.test(text) &&
-      row.cells.some((cell) =>
-        /^(red|blue)( alliance| teams?| ?[12])?$/i.test(cell),
-      )
-    ) {
-      headed = true;
-      sideBySide =
-        heads(row.cells, /^red( alliance| teams?)?$/i) &&
-        heads(row.cells, /^blue( alliance| teams?)?$/i);
-    }
-    const above = joined[joined.length - 1];
-    const lower = row.cells.filter(Boolean);
-    const upper =
-      lower.length === 2 && lower.every(isTeam) && above?.cells.some(labelOf)
-        ? above.cells.filter(isTeam)
-        : [];
-    if (!above || upper.length !== 2 || (headed && !sideBySide)) {
-      joined.push(row);
+    const filled = row.cells.filter(Boolean);
+    const continues = room > 0 && filled.length <= 2 && filled.every(isTeam);
+    const above = continues && joined.pop();
+    if (above) {
+      joined.push(header ? stackOn(above, row.cells, header) : unclear(above));
+      room--;
       continue;
     }
-    joined[joined.length - 1] = {
-      line: above.line,
-      cells: [
-        ...above.cells.filter((cell) => cell && !isTeam(cell)),
-        ...upper.flatMap((team, at) => [team, lower[at] ?? ""]),
-      ],
-      fault: headed
-        ? undefined
-        : "This match takes two lines, so it isn't clear who is red. Copy the table with its headings.",
-    };
+    if (layoutOf(row.cells)) header = headerOf(row.cells);
+    const opensStack = header
+      ? !header.includes("red1") &&
+        isTeam(row.cells[header.indexOf("red")]) &&
+        isTeam(row.cells[header.indexOf("blue")])
+      : filled.filter(isTeam).length === 2 && filled.some(labelOf);
+    room = opensStack ? 2 : 0;
+    joined.push(row);
   }
   return joined;
 }

@@ -1,8 +1,15 @@
+import { tzOffset } from "@date-fns/tz";
+
 const months = "jan feb mar apr may jun jul aug sep oct nov dec".split(" ");
 const month = `(${months.join("|")})[a-z]*\\.?`;
 const day = "(\\d{1,2})(?:st|nd|rd|th)?";
 const clock =
-  /(?:\b|T)(\d{1,2})(?:[:h](\d\d)(?::\d\d(?:\.\d+)?)?(?: ?([ap])(?:\. ?)?m\b\.?)?|(?:\.(\d\d))? ?([ap])(?:\. ?)?m\b\.?)(?:(Z| ?UTC\b(?![+-]))|[+-]\d\d:\d\d)?/i;
+  /(?:\b|T)(\d{1,2})(?:[:h](\d\d)(?::\d\d(?:\.\d+)?)?(?: ?([ap])(?:\. ?)?m\b\.?)?|(?:\.(\d\d))? ?([ap])(?:\. ?)?m\b\.?)(?:(Z|\+00:?00| ?UTC\b(?![+-]))|[+-]\d\d:\d\d)?/i;
+/** "10:00 - 10:07" is one match's start and end. */
+const clockOrRange = new RegExp(
+  `${clock.source}(?: ?(?:[-–]|to) ?${clock.source})?`,
+  "i",
+);
 /** Chinese, Japanese and Korean spreadsheets write PM before the time. */
 const afternoonFirst = /(?:下午|午後|오후) ?(\d\d?(?::\d\d){1,2})/;
 const dateForms: [RegExp, (parts: string[]) => (string | undefined)[]][] = [
@@ -74,7 +81,7 @@ export function takeWhen(written: string): When & { rest: string } {
   const inUtc = !!found?.[6];
   const time = found && !inUtc ? timeOf(found) : undefined;
   const dial = found ? dialOf(found) : undefined;
-  const rest = text.replace(clock, " ");
+  const rest = text.replace(clockOrRange, " ");
   for (const [form, order] of dateForms) {
     const parts = form.exec(rest);
     if (!parts) continue;
@@ -91,6 +98,24 @@ export function takeWhen(written: string): When & { rest: string } {
   return { time, dial, rest: rest.trim() };
 }
 
+const instantWithZone =
+  /\b(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(?::[\d.]+)?(?:Z| ?UTC\b(?![+-]))|\b(\d{4}-\d\d-\d\dT\d\d:\d\d)(?::[\d.]+)?([+-]\d\d):?(\d\d)/g;
+
+/** Rewrites each time that names a zone as the venue's clock shows it. */
+export function onVenueClock(text: string, timeZone?: string): string {
+  if (!timeZone) return text;
+  return text.replace(
+    instantWithZone,
+    (written, date, time, stamp, hours, minutes) => {
+      const instant = new Date(
+        stamp ? `${stamp}:00${hours}:${minutes}` : `${date}T${time}:00Z`,
+      );
+      const local = new Date(+instant + tzOffset(timeZone, instant) * 60_000);
+      return local.toJSON()?.slice(0, 16) ?? written;
+    },
+  );
+}
+
 /** A spreadsheet's own count of days (46347.5 is noon on 2026-11-21), written out. Other text stays. */
 export function fromSerial(cell: string): string {
   const [, days, part] = /^(?:([45]\d{4})|0)([.,]\d+)?$/.exec(cell) ?? [];
@@ -104,7 +129,7 @@ export function fromSerial(cell: string): string {
  * Without AM or PM, 7:02 within an hour of 18:55 is 19:02. It is the next morning when its AM,
  * its date or the 24-hour clock says so.
  */
-export function following(
+export function timeAfter(
   before: When | undefined,
   { date, time, dial }: When,
 ): string | undefined {

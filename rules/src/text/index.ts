@@ -1,2 +1,3 @@
 export * from "./counted";
 export * from "./search";
+export * from "./pdfPages";

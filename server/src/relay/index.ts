@@ -5,8 +5,15 @@ import { documentTextSchema, listedDocumentSchema } from "@toolbox/rules/api";
 import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
 import { z } from "zod";
 import { HttpError } from "../http/errors";
-import { Mirror, type MirrorOptions } from "./mirror";
-import { isWholePdf } from "./pdf";
+import { reasonOf } from "../plainError";
+import { checkedFeed } from "./feed";
+import {
+  Mirror,
+  UnusableReply,
+  type Checked,
+  type Copy,
+  type MirrorOptions,
+} from "./mirror";
 import { RelayedDocument } from "./relayedDocument";
 import { officialFeedUrl, readSources } from "./sources";
 
@@ -16,6 +23,7 @@ export interface RelayOptions {
   newsFeedUrl?: string;
   /** How long a request waits for a source before taking the last good copy. */
   waitMs?: number;
+  fetchLimitMs?: number;
 }
 
 const MAX_PDF_BYTES = 100_000_000;
@@ -26,12 +34,6 @@ const unknownDocument = (): HttpError =>
     "not_found",
     "That document is no longer listed. Check updates.",
   );
-const sourceDown = (): HttpError =>
-  new HttpError(
-    502,
-    "source_down",
-    "The server can't reach the official site. Try again later.",
-  );
 const superseded = (): HttpError =>
   new HttpError(
     412,
@@ -39,42 +41,61 @@ const superseded = (): HttpError =>
     "That document has just changed. Download it again.",
   );
 
+function copyOrRefuse({ copy, failure }: Checked): Copy {
+  if (copy) return copy;
+  throw new HttpError(
+    502,
+    "source_down",
+    failure instanceof UnusableReply
+      ? failure.message
+      : "The server can't reach the official site. Try again later.",
+  );
+}
+
+/** A failed fetch says only "fetch failed", and keeps the reason in its cause. */
+function withCauses(error: unknown): string {
+  const cause = error instanceof Error && error.cause;
+  return reasonOf(error) + (cause ? ` (${withCauses(cause)})` : "");
+}
+
 /** Documents and news. A source is contacted only when a client asks for it. */
 export const relay: FastifyPluginAsyncZod<RelayOptions> = async (
   app,
-  { dataDir, documentsFile, newsFeedUrl = officialFeedUrl, waitMs = 10_000 },
+  {
+    dataDir,
+    documentsFile,
+    newsFeedUrl = officialFeedUrl,
+    waitMs = 10_000,
+    fetchLimitMs = 120_000,
+  },
 ) => {
   const closing = new AbortController();
   app.addHook("preClose", async () => closing.abort());
-  const mirror = (
+  const mirrorOptions = (
     url: string,
     maxBytes: number,
-    accepts: MirrorOptions["accepts"],
-  ): Mirror =>
-    new Mirror({
-      url,
-      maxBytes,
-      accepts,
-      folder: join(dataDir, "relay"),
-      signal: closing.signal,
-      // Any part of an address but its host may hold a password or key, and fetch quotes it whole.
-      onFailure: (error) =>
-        app.log.warn(
-          `Could not refresh ${url}: ${String(error)}`.replaceAll(
-            url,
-            `a source on ${new URL(url).host}`,
-          ),
+  ): Omit<MirrorOptions, "accept"> => ({
+    url,
+    maxBytes,
+    fetchLimitMs,
+    folder: join(dataDir, "relay"),
+    signal: closing.signal,
+    // Any part of an address but its host may hold a password or key, and fetch quotes it whole.
+    onFailure: (error) =>
+      app.log.warn(
+        `Could not refresh ${url}: ${withCauses(error)}`.replaceAll(
+          url,
+          `a source on ${new URL(url).host}`,
         ),
-    });
-  const feed = mirror(newsFeedUrl, MAX_FEED_BYTES, (body) =>
-    body.includes("</rss>"),
-  );
+      ),
+  });
+  const feed = new Mirror({
+    ...mirrorOptions(newsFeedUrl, MAX_FEED_BYTES),
+    accept: checkedFeed,
+  });
   const documents = (await readSources(documentsFile)).map(
     (source) =>
-      new RelayedDocument(
-        source,
-        mirror(source.url, MAX_PDF_BYTES, isWholePdf),
-      ),
+      new RelayedDocument(source, mirrorOptions(source.url, MAX_PDF_BYTES)),
   );
   function find(id: string): RelayedDocument {
     const document = documents.find(({ source }) => source.id === id);
@@ -113,8 +134,7 @@ export const relay: FastifyPluginAsyncZod<RelayOptions> = async (
     async (request) => {
       const document = find(request.params.id);
       const checked = await document.mirror.latest(waitMs);
-      if (!checked.copy) throw sourceDown();
-      const pages = await document.pages(checked.copy);
+      const pages = await document.pages(copyOrRefuse(checked));
       return { ...document.listing(checked), pages };
     },
   );
@@ -135,8 +155,7 @@ export const relay: FastifyPluginAsyncZod<RelayOptions> = async (
       const copy =
         stored && stored.version === version
           ? stored
-          : (await document.mirror.latest(waitMs)).copy;
-      if (!copy) throw sourceDown();
+          : copyOrRefuse(await document.mirror.latest(waitMs));
       if (version && version !== copy.version) throw superseded();
       return reply
         .type("application/pdf")
@@ -149,15 +168,15 @@ export const relay: FastifyPluginAsyncZod<RelayOptions> = async (
     "/news",
     { schema: { summary: "The news feed's XML" } },
     async (_request, reply) => {
-      const { copy, stale } = await feed.latest(waitMs);
-      if (!copy) throw sourceDown();
+      const checked = await feed.latest(waitMs);
+      const copy = copyOrRefuse(checked);
       return reply
         .type("application/rss+xml; charset=utf-8")
         .headers({
           age: Math.max(0, Math.floor((Date.now() - copy.checkedAt) / 1000)),
-          stale: String(stale),
-          // A web app on another origin can't read them otherwise.
-          "access-control-expose-headers": "age, stale",
+          stale: String(checked.stale),
+          // For relative links. The rest of the address may hold a key.
+          "feed-origin": new URL(newsFeedUrl).origin,
         })
         .send(await readFile(feed.pathOf(copy)));
     },

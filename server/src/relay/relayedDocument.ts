@@ -1,16 +1,40 @@
+import { readFile } from "node:fs/promises";
 import type { ListedDocument } from "@toolbox/rules/api";
-import type { Checked, Copy, Mirror } from "./mirror";
-import { readPageTexts } from "./pdf";
+import {
+  digest,
+  Mirror,
+  type Checked,
+  type Copy,
+  type MirrorOptions,
+} from "./mirror";
+import { checkedPagesOf, pagesOf } from "./pdf";
 import type { DocumentSource } from "./sources";
 
 /** One document of the library: its mirror, its line in the index and its text. */
 export class RelayedDocument {
   private text?: { version: string; pages: Promise<string[]> };
+  readonly mirror: Mirror;
 
   constructor(
     readonly source: DocumentSource,
-    readonly mirror: Mirror,
-  ) {}
+    options: Omit<MirrorOptions, "accept">,
+  ) {
+    this.mirror = new Mirror({
+      ...options,
+      accept: (file) => this.accept(file),
+    });
+  }
+
+  /** A new version is read whole before it replaces the copy. */
+  private async accept(file: Buffer): Promise<Buffer> {
+    const version = digest(file);
+    if (this.text?.version !== version)
+      this.text = {
+        version,
+        pages: Promise.resolve(await checkedPagesOf(file)),
+      };
+    return file;
+  }
 
   listing({ copy, stale }: Checked): ListedDocument {
     const { id, title } = this.source;
@@ -30,7 +54,7 @@ export class RelayedDocument {
     if (this.text?.version !== copy.version)
       this.text = {
         version: copy.version,
-        pages: readPageTexts(this.mirror.pathOf(copy)),
+        pages: readFile(this.mirror.pathOf(copy)).then(pagesOf),
       };
     try {
       return await this.text.pages;

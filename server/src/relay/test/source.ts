@@ -1,5 +1,5 @@
 import { once } from "node:events";
-import { createServer } from "node:http";
+import { createServer, type ServerResponse } from "node:http";
 import type { AddressInfo } from "node:net";
 import { PDFDocument, StandardFonts } from "pdf-lib";
 
@@ -18,12 +18,16 @@ export async function makeManual(edition: string, pageCount = 175) {
   return Buffer.from(await pdf.save());
 }
 
-/** A loopback site that serves `files` by path, and 503 for the rest. `null` never answers. */
+/** A loopback site that serves `files` by path, and 503 for the rest. `null` never answers, and a function answers for itself. */
 export async function startSource() {
-  const files = new Map<string, Buffer | string | null>();
+  const files = new Map<
+    string,
+    Buffer | string | null | ((reply: ServerResponse) => void)
+  >();
   const server = createServer((request, reply) => {
     const body = files.get(request.url ?? "");
-    if (body !== null)
+    if (typeof body === "function") body(reply);
+    else if (body !== null)
       reply.writeHead(body === undefined ? 503 : 200).end(body);
   }).listen(0, "127.0.0.1");
   await once(server, "listening");

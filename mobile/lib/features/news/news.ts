@@ -1,17 +1,20 @@
 import { v5 } from "uuid";
 import { getFeed } from "../../api/news";
-import { keptStore } from "../../storage/keptStore";
+import { persistedStore } from "../../storage/persistedStore";
 import { parseFeed, type NewsItem } from "./parseFeed";
 
-export const useNews = keptStore<{ items: NewsItem[]; fetchedAt?: number }>(
-  "news",
-  { items: [] },
-);
+export const useNews = persistedStore<{
+  items: NewsItem[];
+  fetchedAt?: number;
+}>("news", { items: [] });
 
-/** A failure leaves the cached items as they were. */
+/** A failure, or a feed that has come empty, leaves the cached items as they were. */
 export async function refreshNews(): Promise<void> {
-  const { xml, ageMs, stale } = await getFeed();
-  await useNews.keep({ items: parseFeed(xml), fetchedAt: Date.now() - ageMs });
+  const { xml, ageMs, stale, origin } = await getFeed();
+  const items = parseFeed(xml, origin);
+  if (items.length === 0)
+    throw new Error("The news site sent no items. Try again later.");
+  await useNews.update({ items, fetchedAt: Date.now() - ageMs });
   if (stale)
     throw new Error(
       "The news site isn’t answering, so there may be newer items.",

@@ -1,3 +1,4 @@
+import { existsSync, readFileSync } from "node:fs";
 import { expect, test } from "vitest";
 import { parseFeed } from "./parseFeed";
 
@@ -82,4 +83,74 @@ test("items come newest first, once each, and undated ones last", () => {
 
 test("a Wi-Fi sign-in page is not an empty feed", () => {
   expect(() => parseFeed("<html><body>Sign in</body></html>")).toThrow();
+});
+
+test.each([
+  "05 Jan 2027 15:00:00 GMT",
+  "Tuesday, 5 January 27 10:00 EST",
+  "5 Jan 2027 16:00:00 +0100",
+  "Tue, 05 Jan 2027 9:00:00 GMT-06:00",
+  "2027-01-05T10:00:00-05:00",
+])("%s is three in the afternoon in UTC", (date) => {
+  expect(feed(`<title>T</title><pubDate>${date}</pubDate>`)[0]?.published).toBe(
+    "2027-01-05T15:00:00.000Z",
+  );
+});
+
+test.each([
+  [
+    "<link>https://site.test/blog/</link>",
+    "pits?a=1&amp;b=2",
+    "https://site.test/blog/pits?a=1&b=2",
+  ],
+  ["", "/pits", "https://origin.test/pits"],
+  ["", "//other.test/pits", "https://other.test/pits"],
+])("in a channel with %j, the link %s is %s", (own, link, whole) => {
+  const xml = `<rss><channel>${own}<item><title>T</title><link>${link}</link></item></channel></rss>`;
+  expect(parseFeed(xml, "https://origin.test")[0]?.link).toBe(whole);
+});
+
+test("an Atom entry gives its article's link, its first date and its words in order", () => {
+  expect(
+    parseFeed(`<feed xmlns="http://www.w3.org/2005/Atom" xml:base="https://a.test/news/"><entry>
+      <id>urn:1</id><title type="xhtml"><div>Read <b>all</b> of &lt;G401&gt;</div></title>
+      <link rel="replies" href="talk"/><link href="rule"/>
+      <updated>2027-01-06T00:00:00Z</updated><published>2027-01-05T00:00:00Z</published>
+      <content type="xhtml"><div><p>One <i>two</i></p><p>three</p></div></content>
+    </entry></feed>`),
+  ).toEqual([
+    {
+      guid: "urn:1",
+      title: "Read all of <G401>",
+      link: "https://a.test/news/rule",
+      published: "2027-01-05T00:00:00.000Z",
+      summary: "One two three",
+    },
+  ]);
+});
+
+const sample = new URL(
+  "../../../../../shared/data/imports/feed-atom.xml",
+  import.meta.url,
+);
+test.skipIf(!existsSync(sample))(
+  "the sample Atom feed is read (skipped without the file)",
+  () => {
+    expect(parseFeed(readFileSync(sample, "utf8"))).toMatchObject([
+      {
+        title: "Pits & parking",
+        link: "https://news.example.org/pits",
+        published: "2026-12-03T23:30:00.000Z",
+      },
+      { title: "Practice field", summary: "Book a ten-minute slot." },
+    ]);
+  },
+);
+
+test("a feed that arrives garbled is refused by its encoding's name", () => {
+  expect(() =>
+    parseFeed(
+      '<?xml version="1.0" encoding="ISO-8859-1"?><rss><channel><item><title>Caf\ufffd</title></item></channel></rss>',
+    ),
+  ).toThrow("ISO-8859-1");
 });

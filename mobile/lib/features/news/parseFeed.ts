@@ -1,6 +1,7 @@
 import { decodeHTMLStrict } from "entities/decode";
 import { XMLParser } from "fast-xml-parser";
-import { z } from "zod";
+import { parseFeedDate } from "./feedDate";
+import { plainSummary, plainTitle } from "./plainText";
 
 export interface NewsItem {
   guid: string;
@@ -12,89 +13,126 @@ export interface NewsItem {
 }
 
 const MAX_ITEMS = 100;
-const MAX_LENGTH = 200;
+
+/** An element: its text under "#text", its attributes under "@name", and its children by name. */
+type XmlElement = Record<string, unknown>;
 
 const parser = new XMLParser({
   parseTagValue: false,
-  trimValues: false,
   htmlEntities: true,
-  isArray: (name) => name === "item",
+  ignoreAttributes: false,
+  attributeNamePrefix: "@",
+  // These may hold markup, whose words would lose their order if it were parsed.
+  stopNodes: ["*.title", "*.description", "*.summary", "*.content"],
 });
 
-const field = z.string().trim().catch("");
-const itemSchema = z.object({
-  guid: field,
-  title: field,
-  link: field,
-  pubDate: field,
-  description: field,
-});
-const feedSchema = z.object({
-  rss: z.object({
-    channel: z.union([
-      z.object({ item: z.array(z.unknown()).default([]) }),
-      z.string().transform(() => ({ item: [] })),
-    ]),
-  }),
-});
+const childrenOf = (
+  parent: XmlElement | undefined,
+  name: string,
+): XmlElement[] =>
+  [parent?.[name] ?? []]
+    .flat()
+    .map((child) =>
+      typeof child === "string" ? { "#text": child } : (child as XmlElement),
+    );
+
+const stringOf = (value: unknown): string =>
+  typeof value === "string" ? value.trim() : "";
+
+/** The text of the first of these children that has any. */
+function textOf(parent: XmlElement, ...names: string[]): string {
+  const texts = names
+    .flatMap((name) => childrenOf(parent, name))
+    .map((child) => stringOf(child["#text"]));
+  return texts.find(Boolean) ?? "";
+}
+
+/** The HTML in one of the parser's stop nodes: it is escaped, in CDATA, or Atom's XHTML in a div. */
+function htmlOf(parent: XmlElement, ...names: string[]): string {
+  const raw = textOf(parent, ...names);
+  if (raw.startsWith("<div")) return raw.replace(/<\/?div[^<>]*>/g, " ");
+  return raw
+    .split(/<!\[CDATA\[([^]*?)(?:\]\]>|$)/)
+    .map((part, at) => (at % 2 ? part : decodeHTMLStrict(part)))
+    .join("");
+}
 
 export function isWebLink(link: string): boolean {
   return /^https?:\/\/\S+$/i.test(link);
 }
 
-function shortened(text: string): string {
-  const line = text.replace(/\s+/g, " ").trim();
-  if (line.length <= MAX_LENGTH) return line;
-  const wordEnd = line.lastIndexOf(" ", MAX_LENGTH);
-  // Chinese has no spaces to stop at, and a cut elsewhere may fall inside an emoji.
-  const start = line.slice(0, wordEnd > MAX_LENGTH / 2 ? wordEnd : MAX_LENGTH);
-  return `${start.replace(/[\ud800-\udbff]$/, "")}…`;
-}
-
-/** The only markup taken out of a title, where "<G401>" is a rule's name. */
-const inlineTags = /<\/?(a|b|i|u|em|strong|span|sup|sub)(\s[^<>]*)?>/gi;
-
-function withoutMarkup(html: string): string {
-  return html
-    .replace(/<(script|style)\b[^]*?(<\/\1>|$)|<!--[^]*?(-->|$)/gi, " ")
-    .replace(inlineTags, "")
-    .replace(/<\/?[a-z][^<>]*>/gi, " ");
-}
-
-function entriesOf(xml: string): unknown[] {
+function resolved(link: string, base?: string): string | undefined {
+  if (!link || isWebLink(link)) return link || undefined;
   try {
-    return feedSchema.parse(parser.parse(xml)).rss.channel.item;
-  } catch (cause) {
+    const { href } = new URL(link, base);
+    return isWebLink(href) ? href : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+/** RSS writes a link as text. Atom has several, and the article's is the "alternate" one. */
+function linkOf(parent: XmlElement, relation = "alternate"): string {
+  const atomLink = [
+    ...childrenOf(parent, "link"),
+    ...childrenOf(parent, "atom:link"),
+  ].find((link) => link["@href"] && (link["@rel"] ?? "alternate") === relation);
+  return textOf(parent, "link") || stringOf(atomLink?.["@href"]);
+}
+
+const baseOf = (element: XmlElement, outer?: string): string | undefined =>
+  resolved(stringOf(element["@xml:base"]), outer) ?? outer;
+
+function channelOf(xml: string): XmlElement | undefined {
+  try {
+    const root = parser.parse(xml) as XmlElement;
+    const [rss] = childrenOf(root, "rss");
+    return childrenOf(rss, "channel")[0] ?? childrenOf(root, "feed")[0];
+  } catch {
+    return undefined;
+  }
+}
+
+function itemOf(entry: XmlElement, base?: string): NewsItem {
+  const summary = plainSummary(
+    htmlOf(entry, "description", "summary", "content"),
+  );
+  const title = plainTitle(htmlOf(entry, "title")) || summary;
+  const link = linkOf(entry);
+  return {
+    guid: textOf(entry, "guid", "id") || link || title,
+    title,
+    link: resolved(link, baseOf(entry, base)) ?? null,
+    published: parseFeedDate(
+      textOf(entry, "pubDate", "published", "dc:date", "updated"),
+    ),
+    summary: summary === title ? "" : summary,
+  };
+}
+
+/**
+ * The newest items of an RSS 2.0 or Atom feed, as plain text. Throws on anything that is not a feed.
+ * Relative links go by the feed's own address, or by `origin` if it gives none.
+ */
+export function parseFeed(xml: string, origin?: string): NewsItem[] {
+  const encoding = /^\s*<\?xml[^>]*encoding=["']([\w-]+)/.exec(xml)?.[1];
+  if (encoding && !/^utf-?8$/i.test(encoding) && xml.includes("\ufffd"))
+    throw new Error(
+      `The news is in ${encoding}. The server needs an update to read that.`,
+    );
+  const channel = channelOf(xml);
+  if (!channel)
     throw new Error(
       "The reply wasn't the news. This Wi-Fi may need you to sign in.",
-      { cause },
     );
-  }
-}
-
-/** The newest items of an RSS 2.0 feed, as plain text. Throws on anything that is not a feed. */
-export function parseFeed(xml: string): NewsItem[] {
+  const site = resolved(linkOf(channel, "self") || linkOf(channel), origin);
+  const base = baseOf(channel, site ?? origin);
   const items = new Map<string, NewsItem>();
-  for (const entry of entriesOf(xml)) {
-    const item = itemSchema.safeParse(entry).data;
-    if (!item) continue;
-    const summary = shortened(
-      decodeHTMLStrict(withoutMarkup(item.description)),
-    );
-    const title =
-      shortened(decodeHTMLStrict(item.title.replace(inlineTags, ""))) ||
-      summary;
-    const guid = item.guid || item.link || title;
-    if (!title || items.has(guid)) continue;
-    const time = Date.parse(item.pubDate);
-    items.set(guid, {
-      guid,
-      title,
-      link: isWebLink(item.link) ? item.link : null,
-      published: Number.isNaN(time) ? null : new Date(time).toISOString(),
-      summary: summary === title ? "" : summary,
-    });
-  }
+  for (const name of ["item", "entry"])
+    for (const entry of childrenOf(channel, name)) {
+      const item = itemOf(entry, base);
+      if (item.title && !items.has(item.guid)) items.set(item.guid, item);
+    }
   return [...items.values()]
     .sort((a, b) => (b.published ?? "").localeCompare(a.published ?? ""))
     .slice(0, MAX_ITEMS);

@@ -2,6 +2,7 @@ import { signedInSchema, workspaceSchema } from "@toolbox/rules/api";
 import {
   alliances,
   competitionId,
+  matchId,
   teamScoutId,
   type CollectionName,
 } from "@toolbox/rules/records";
@@ -53,8 +54,14 @@ async function fill(url: string): Promise<void> {
     });
 
   const name = "Simulated competition";
-  const competition = competitionId(workspace.id, season.id, name);
-  await put("competitions", competition, { name, chosenAt: now, lineup });
+  const date = now.slice(0, 10);
+  const competition = competitionId(season.id, name, date);
+  await put("competitions", competition, { name, date, chosenAt: now });
+  for (const match of lineup)
+    await put("matches", matchId(competition, match), {
+      ...match,
+      competitionId: competition,
+    });
   for (const [index, { number: teamNumber, skill }] of teams.entries()) {
     await put("team-scouts", teamScoutId(workspace.id, teamNumber), {
       teamNumber,

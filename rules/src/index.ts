@@ -1,6 +1,7 @@
 // The app imports by folder ("@toolbox/rules/scoring"), so that a screen loads only what it uses.
 export * from "./api";
 export * from "./clock";
+export * from "./competition";
 export * from "./export";
 export * from "./handover";
 export * from "./lineup";
@@ -16,3 +17,4 @@ export * from "./standings";
 export * from "./stats";
 export * from "./text";
 export * from "./timer";
+export * from "./upgrade";

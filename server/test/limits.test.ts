@@ -23,7 +23,8 @@ test("a record may reach each limit, and one past it is told the limit", async (
       ...fields,
       ...extra,
     });
-  const match = { level: "playoff", number: 1, red: [], blue: [] };
+  const roster = (length) =>
+    Object.fromEntries(Array.from({ length }, (_, n) => [n + 1, {}]));
   for (const [name, field, within, past, message] of [
     ["match-scouts", "events", events(2000), events(2001), "2000 events"],
     ["plans", "strokes", strokes(2000, 1), strokes(2001, 1), "2000 strokes"],
@@ -39,13 +40,7 @@ test("a record may reach each limit, and one past it is told the limit", async (
     ["plans", "extra", nested(11), nested(12), "12 levels"],
     ["plans", "name", "a".repeat(200), "a".repeat(201), "200 characters"],
     ["plans", "extra", "a".repeat(1_990_000), "a".repeat(2e6), "2 MB"],
-    [
-      "competitions",
-      "lineup",
-      Array(1000).fill(match),
-      Array(1001).fill(match),
-      "1000 matches",
-    ],
+    ["competitions", "roster", roster(500), roster(501), "500 teams"],
   ]) {
     expect((await put(name, { [field]: within })).status, message).toBe(200);
     expect((await put(name, { [field]: past })).body.message).toContain(

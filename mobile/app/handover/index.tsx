@@ -1,11 +1,21 @@
+import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { ExportCard } from "../../lib/features/export";
+import { Screen } from "../../lib/components/Screen";
 import { HandoverHub } from "../../lib/features/handover";
-import { useSeasons, useWorkspace } from "../../lib/workspace/hooks";
 
-export default function Handover(): ReactNode {
-  const { seasonId } = useWorkspace().workspace;
-  // Only the export needs the season's rules.
-  const hasSeason = useSeasons().some(({ id }) => id === seasonId);
-  return <HandoverHub>{hasSeason && <ExportCard />}</HandoverHub>;
+export default function HandoverRoute(): ReactNode {
+  return (
+    <Screen
+      title="Hand over"
+      pane={
+        <HandoverHub
+          onReceive={() => router.push("/handover/receive")}
+          onSendUnsent={() => router.push("/handover/send")}
+          onSendCompetition={() =>
+            router.push("/handover/send?scope=competition")
+          }
+        />
+      }
+    />
+  );
 }

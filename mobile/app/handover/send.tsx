@@ -1,1 +1,20 @@
-export { SendCodes as default } from "../../lib/features/handover";
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { Screen } from "../../lib/components/Screen";
+import { goBack } from "../../lib/device/goBack";
+import { SendCodes } from "../../lib/features/handover";
+import { useOpenedCompetition } from "../../lib/workspace/competition";
+
+export default function SendRoute(): ReactNode {
+  const { scope } = useLocalSearchParams<{ scope?: string }>();
+  const opened = useOpenedCompetition();
+  const competition = scope === "competition" ? opened.competition : undefined;
+  return (
+    <Screen
+      title="Show codes"
+      pane={
+        opened.loaded && <SendCodes competition={competition} onDone={goBack} />
+      }
+    />
+  );
+}

@@ -1,6 +1,30 @@
+import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { LineupGrid, WithCompetition } from "../../lib/features/lineup";
+import { Screen } from "../../lib/components/Screen";
+import {
+  ClearLineup,
+  LineupGrid,
+  NoCompetition,
+} from "../../lib/features/lineup";
+import { useContents } from "../../lib/workspace/competition";
 
 export default function LineupRoute(): ReactNode {
-  return <WithCompetition screen={LineupGrid} />;
+  const contents = useContents();
+  return (
+    <Screen
+      title="Line-up"
+      right={<ClearLineup matches={contents.matches} />}
+      pane={
+        contents.competition ? (
+          <LineupGrid
+            contents={contents}
+            onType={() => router.push("/lineup/type")}
+            onPaste={() => router.push("/lineup/paste")}
+          />
+        ) : (
+          <NoCompetition onChoose={() => router.push("/competition")} />
+        )
+      }
+    />
+  );
 }

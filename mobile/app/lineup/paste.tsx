@@ -1,6 +1,20 @@
+import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { WithCompetition, PasteLineup } from "../../lib/features/lineup";
+import { Screen } from "../../lib/components/Screen";
+import { goBack } from "../../lib/device/goBack";
+import { PasteLineup, WithCompetition } from "../../lib/features/lineup";
 
 export default function PasteRoute(): ReactNode {
-  return <WithCompetition screen={PasteLineup} />;
+  return (
+    <Screen
+      title="Paste a line-up"
+      pane={
+        <WithCompetition onChoose={() => router.push("/competition")}>
+          {(competition) => (
+            <PasteLineup competition={competition} onSaved={goBack} />
+          )}
+        </WithCompetition>
+      }
+    />
+  );
 }

@@ -1,6 +1,17 @@
+import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { Screen } from "../../lib/components/Screen";
 import { TypeLineup, WithCompetition } from "../../lib/features/lineup";
 
 export default function TypeRoute(): ReactNode {
-  return <WithCompetition screen={TypeLineup} />;
+  return (
+    <Screen
+      title="Type a line-up"
+      pane={
+        <WithCompetition onChoose={() => router.push("/competition")}>
+          {(competition) => <TypeLineup competition={competition} />}
+        </WithCompetition>
+      }
+    />
+  );
 }

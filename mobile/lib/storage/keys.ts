@@ -11,6 +11,8 @@ export const ownerOf = (userId: string, workspaceId: string): Owner =>
 /** A key that ends in `/` is the start of many. */
 export const storageKeys = {
   all: root,
+  /** How far `migrations/` has brought what is stored. */
+  version: `${root}version`,
   /** A `persistedStore`: account, seasons, preferences, documents, news, or a `localStoreName`. */
   store: (name: string): string => root + name,
   /** What was noted about each user who has signed out. */
@@ -19,7 +21,9 @@ export const storageKeys = {
   local: (owner: Owner): string => root + localStoreName(owner, ""),
   /** The position, the queue and the records. */
   replica: (owner: Owner): string => `${root}${owner}/`,
-  position: (owner: Owner): string => `${root}${owner}/position`,
+  position: (owner: Owner): string => `${root}${owner}/position/2`,
+  /** A tab that still runs release 1.0.0 writes here, so it can't move today's cursor. */
+  release1Position: (owner: Owner): string => `${root}${owner}/position`,
   /** Followed by an item's key. */
   queue: (owner: Owner): string => `${root}${owner}/queue/`,
   /** Followed by `collection/id`. */
@@ -33,3 +37,7 @@ export function localStoreName(owner: Owner, name: string): string {
 /** Matches the start of the keys that can hold a photo's id: anyone's drafts, queue and pit records. */
 export const mayMentionPhotos =
   /^v1\/(local\/[^/]+\/[^/]+|[^/]+\/[^/]+\/(queue|records\/team-scouts))\//;
+
+/** Matches the key of a position, a queue item or a record, and captures its owner. */
+export const replicaKey =
+  /^v1\/(?!local\/)([^/]+\/[^/]+)\/(?:position|queue|records)/;

@@ -1,20 +1,145 @@
 import {
+  competitionsOf,
+  contentsOf,
   currentCompetition,
-  type Competition,
-  type Match,
-} from "@toolbox/rules/records";
-import { useRecord, useRecords, useWorkspace } from "./hooks";
+  earlierCompetitions,
+  findCompetition,
+  matchesAt,
+  type Contents,
+} from "@toolbox/rules/competition";
+import type { Competition, MatchRecord } from "@toolbox/rules/records";
+import { useState } from "react";
+import { useStore } from "zustand";
+import { shallow } from "zustand/shallow";
+import { useShallow } from "zustand/react/shallow";
+import type { PersistedStore } from "../storage/persistedStore";
+import type { EngineState } from "../sync/types";
+import { localStore, useSyncState, useWorkspace } from "./hooks";
+import type { Session } from "./session";
 
-/** The competition that the workspace is at, if one was chosen. */
+/** The competition that the team is at, if one was chosen. New work goes there. */
 export function useCompetition(): Competition | undefined {
-  return currentCompetition(
-    useRecords("competitions"),
-    useWorkspace().workspace.seasonId,
+  const { seasonId } = useWorkspace().workspace;
+  return useSyncState(({ records }) =>
+    currentCompetition(records.competitions, seasonId),
   );
 }
 
-const none: Match[] = [];
+/** The competition that a record's `competitionId` stands for, with merges followed. */
+export function useCompetitionOf(
+  id: string | undefined,
+): Competition | undefined {
+  return useSyncState(({ records }) =>
+    findCompetition(records.competitions, id),
+  );
+}
 
-export function useMatches(competitionId: string | undefined): Match[] {
-  return useRecord("competitions", competitionId)?.lineup ?? none;
+/** The season's competitions, oldest first. */
+export function useCompetitions(): Competition[] {
+  const { seasonId } = useWorkspace().workspace;
+  return useSyncState(({ records }) =>
+    competitionsOf(records.competitions, seasonId),
+  );
+}
+
+/** `since` is the team's choice at the time. Once the team makes another, this phone follows it. */
+type View = { id?: string; since?: string };
+
+function viewStore(session: Session): PersistedStore<View> {
+  return localStore<View>(session, "viewed-competition", {});
+}
+
+/** Shows a competition on this phone only. With none, it goes back to the one that the team is at. */
+export function lookAt(session: Session, id: string | undefined): void {
+  const { competitions } = session.engine.store.getState().records;
+  const current = currentCompetition(competitions, session.workspace.seasonId);
+  void viewStore(session).update({ id, since: current?.chosenAt });
+}
+
+/** The competition that this phone looks at. Lists and figures show it. */
+export function useViewedCompetition(): Competition | undefined {
+  const session = useWorkspace();
+  const current = useCompetition();
+  const viewed = useCompetitionOf(
+    useStore(viewStore(session), ({ id, since }) =>
+      since === current?.chosenAt ? id : undefined,
+    ),
+  );
+  return viewed?.seasonId === session.workspace.seasonId ? viewed : current;
+}
+
+/** The competition in view when a screen opened. Work begun there ends there, wherever the team goes meanwhile. */
+export function useOpenedCompetition(): {
+  loaded: boolean;
+  competition: Competition | undefined;
+} {
+  const loaded = useStore(viewStore(useWorkspace()), (view) => view.loaded);
+  const viewed = useViewedCompetition();
+  const [opened, setOpened] = useState<Competition>();
+  if (loaded && viewed && !opened) setOpened(viewed);
+  return { loaded, competition: useCompetitionOf(opened?.id) ?? opened };
+}
+
+type Records = EngineState["records"];
+type Latest = Map<string, { records: Records; contents: Contents }>;
+const latestByEngine = new WeakMap<Session["engine"], Latest>();
+
+/** Every screen shares one result. It, and each list in it, keeps its identity until its records change. */
+function sharedContents(
+  { engine, workspace: { seasonId } }: Session,
+  records: Records,
+  competitionId: string | undefined,
+): Contents {
+  const latest: Latest = latestByEngine.get(engine) ?? new Map();
+  latestByEngine.set(engine, latest);
+  const key = `${seasonId}/${competitionId}`;
+  const last = latest.get(key);
+  if (last?.records === records) return last.contents;
+  let contents = contentsOf(records, { seasonId, competitionId });
+  if (last) {
+    const parts = Object.entries(contents).map(([name, part]) => {
+      const before = last.contents[name as keyof Contents];
+      return [name, shallow<unknown>(before, part) ? before : part];
+    });
+    contents = Object.fromEntries(parts) as Contents;
+    if (shallow(contents, last.contents)) ({ contents } = last);
+  }
+  latest.set(key, { records, contents });
+  return contents;
+}
+
+/** What one competition holds or, with none, what belongs to no competition. */
+export function useContentsOf(competitionId: string | undefined): Contents {
+  const session = useWorkspace();
+  return useSyncState(({ records }) =>
+    sharedContents(session, records, competitionId),
+  );
+}
+
+/** What the competition that this phone looks at holds. */
+export function useContents(): Contents {
+  return useContentsOf(useViewedCompetition()?.id);
+}
+
+/** What each of the season's competitions before this one holds, oldest first. */
+export function useEarlierContents(
+  competition: Competition | undefined,
+): Contents[] {
+  const session = useWorkspace();
+  return useSyncState(
+    useShallow(({ records }) =>
+      (competition
+        ? earlierCompetitions(records.competitions, competition)
+        : []
+      ).map(({ id }) => sharedContents(session, records, id)),
+    ),
+  );
+}
+
+/** A competition's matches in playing order. It reads no entry, so it is ready at launch. */
+export function useMatches(competitionId: string | undefined): MatchRecord[] {
+  const { seasonId } = useWorkspace().workspace;
+  return useSyncState(({ records }) =>
+    matchesAt(records, { seasonId, competitionId }),
+  );
 }

@@ -7,7 +7,9 @@ import { setBearer } from "../api/client";
 import { listSeasons } from "../api/seasons";
 import { readToken, writeToken } from "../device/keystore";
 import { useAccount } from "../storage/account";
+import { disk } from "../storage/disk";
 import { retried } from "../storage/guarded";
+import { migrateStorage } from "../storage/migrations";
 import { usePreferences } from "../storage/preferences";
 import { useServerSeasons } from "../storage/seasons";
 import type { Engine } from "../sync/types";
@@ -40,6 +42,7 @@ export async function startSession(): Promise<void> {
       useAccount.ready,
       useServerSeasons.ready,
       usePreferences.ready,
+      migrateStorage(disk),
     ]);
     const { user, workspaces, workspaceId } = useAccount.getState();
     const workspace = workspaces.find(({ id }) => id === workspaceId);

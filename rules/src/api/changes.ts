@@ -36,6 +36,10 @@ export const changesSchema = z.object({
       "Changed records by collection. One without changes is left out.",
     ),
   ...page,
+  left: z
+    .int()
+    .optional()
+    .describe("With `more`, how many records follow this page."),
   missingPhotos: z
     .array(z.string())
     .optional()

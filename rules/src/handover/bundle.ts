@@ -1,10 +1,16 @@
 import { deflateSync, Inflate } from "fflate";
 import { isFields } from "../merge/values";
-import { collectionNames, type CollectionName, type Records } from "../records";
+import type { AnyRecord, CollectionName, Records } from "../records";
+import {
+  upgradeRecords,
+  type OldCompetition,
+  type UpgradeContext,
+} from "../upgrade";
 import { ByteReader, pushVarint } from "./bytes";
 import { HandoverError, handoverLimits } from "./errors";
 import { pack } from "./pack";
 import { unpack } from "./unpack";
+import { vocabularyOf } from "./vocabulary";
 
 /** Records by collection. They travel exactly as given; whoever stores them checks their fields. */
 export type Bundle = { [Name in CollectionName]?: Records[Name][] };
@@ -47,14 +53,22 @@ function inflate(bytes: Uint8Array): Uint8Array {
   return packed;
 }
 
-export function expand(bytes: Uint8Array, workspaceId?: string): Bundle {
-  const data = unpack(inflate(bytes));
+/** A collection that only a newer release knows is passed on like any other. */
+export function expand(
+  bytes: Uint8Array,
+  version: number,
+  workspaceId?: string,
+): Bundle {
+  const data = unpack(inflate(bytes), vocabularyOf(version));
   if (!isFields(data)) throw new HandoverError("damaged");
   for (const [name, records] of Object.entries(data)) {
-    if (!Array.isArray(records) || !records.every(isFields))
+    if (
+      !/^[a-z][a-z-]{0,39}$/.test(name) ||
+      name in {} ||
+      !Array.isArray(records) ||
+      !records.every(isFields)
+    )
       throw new HandoverError("damaged");
-    if (!collectionNames.some((known) => known === name))
-      throw new HandoverError("newer");
     if (
       workspaceId &&
       records.some((record) => record.workspaceId !== workspaceId)
@@ -62,4 +76,30 @@ export function expand(bytes: Uint8Array, workspaceId?: string): Bundle {
       throw new HandoverError("workspace");
   }
   return data;
+}
+
+/** The records of an RCT1 hand-over as today's. */
+export function upgradeBundle(old: Bundle, receiver: UpgradeContext): Bundle {
+  const bundle: Record<string, AnyRecord[]> = {};
+  const records = Object.entries(old).flatMap(([name, list]) =>
+    list.map((record) => ({ name: name as CollectionName, record })),
+  );
+  const sent = (old.competitions ?? []).map((one) => [one.id, one] as const);
+  // Marks belong to the competition that the sender was at, if the hand-over says which that was.
+  const known = [...receiver.competitions].map(
+    ([id, one]) =>
+      [id, sent.length > 0 ? { ...one, chosenAt: undefined } : one] as const,
+  );
+  const context = {
+    ...receiver,
+    competitions: new Map<string, OldCompetition>([...known, ...sent]),
+  };
+  try {
+    for (const { name, record } of upgradeRecords(records, context))
+      (bundle[name] ??= []).push(record);
+  } catch {
+    // Nothing has checked these records yet, so they may have any shape.
+    throw new HandoverError("damaged");
+  }
+  return bundle;
 }

@@ -149,7 +149,7 @@ test("each refusal has its reason", () => {
   const hugeList = Uint8Array.of(5, 255, 255, 255, 127, 0, 0);
   const cases = {
     foreign: ["https://example.com"],
-    newer: [frames[0]!.replace("RCT1", "RCT2")],
+    newer: [frames[0]!.replace("RCT2", "RCT3")],
     incomplete: frames.slice(1),
     mixed: [...frames, ...other],
     workspace: other,

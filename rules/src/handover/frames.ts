@@ -1,4 +1,5 @@
-import { compress, expand, type Bundle } from "./bundle";
+import type { UpgradeContext } from "../upgrade";
+import { compress, expand, upgradeBundle, type Bundle } from "./bundle";
 import {
   ByteReader,
   checksum,
@@ -8,13 +9,19 @@ import {
 } from "./bytes";
 import { HandoverError, handoverLimits } from "./errors";
 
-const version = 1;
+const version = 2;
 const framePrefix = /^RCT([1-9]\d{0,3}):/;
 /** With its header, a frame of this many bytes fills a version 17 code at level M. */
 const qrPieceBytes = 474;
 const filePieceBytes = 32_000;
 
-type Frame = { set: string; index: number; total: number; piece: Uint8Array };
+type Frame = {
+  version: number;
+  set: string;
+  index: number;
+  total: number;
+  piece: Uint8Array;
+};
 
 export function framesOf(
   bytes: readonly number[],
@@ -55,10 +62,14 @@ function readFrame(text: string): Frame {
     total > 1
       ? body.subarray(reader.position, reader.position + 4)
       : checksum(piece);
-  return { set: set.join(), index, total, piece };
+  return { version: Number(prefix[1]), set: set.join(), index, total, piece };
 }
 
-function assemble(frames: readonly Frame[], workspaceId?: string): Bundle {
+function assemble(
+  frames: readonly Frame[],
+  workspaceId?: string,
+  receiver?: UpgradeContext,
+): Bundle {
   const [first] = frames;
   if (frames.some(({ set }) => set !== first?.set))
     throw new HandoverError("mixed");
@@ -76,26 +87,37 @@ function assemble(frames: readonly Frame[], workspaceId?: string): Bundle {
     filled += piece.length;
   }
   if (checksum(bytes).join() !== first.set) throw new HandoverError("damaged");
-  return expand(bytes, workspaceId);
+  const bundle = expand(bytes, first.version, workspaceId);
+  return first.version === 1 && receiver
+    ? upgradeBundle(bundle, receiver)
+    : bundle;
 }
 
 export function toQrFrames(bundle: Bundle): string[] {
   return framesOf(compress(bundle));
 }
 
-/** Takes frames in any order, repeats included. Throws a HandoverError that gives the reason. */
+/**
+ * Takes frames in any order, repeats included. Throws a HandoverError that gives the reason.
+ * With a `receiver`, the records of an older release come out as today's.
+ */
 export function fromQrFrames(
   frames: readonly string[],
   workspaceId?: string,
+  receiver?: UpgradeContext,
 ): Bundle {
-  return assemble(frames.map(readFrame), workspaceId);
+  return assemble(frames.map(readFrame), workspaceId, receiver);
 }
 
 export function toHandoverFile(bundle: Bundle): string {
   return `${framesOf(compress(bundle), filePieceBytes).join("\n")}\n`;
 }
 
-export function fromHandoverFile(text: string, workspaceId?: string): Bundle {
+export function fromHandoverFile(
+  text: string,
+  workspaceId?: string,
+  receiver?: UpgradeContext,
+): Bundle {
   if (text.length > handoverLimits.fileBytes)
     throw new HandoverError("oversized");
   // A file that has been through mail or an editor may have other lines around its frames.
@@ -104,11 +126,14 @@ export function fromHandoverFile(text: string, workspaceId?: string): Bundle {
     .map((line) => line.trim())
     .filter((line) => framePrefix.test(line));
   if (frames.length === 0) throw new HandoverError("foreign");
-  return fromQrFrames(frames, workspaceId);
+  return fromQrFrames(frames, workspaceId, receiver);
 }
 
 /** `seen` has a flag for each frame of the hand-over in view. `open` comes with the last one, and may refuse. */
-export type FrameProgress = { seen: boolean[]; open?(): Bundle };
+export type FrameProgress = {
+  seen: boolean[];
+  open?(receiver?: UpgradeContext): Bundle;
+};
 
 /**
  * Collects codes as a camera sees them. A glimpse of a neighbour's screen loses no progress, since
@@ -129,7 +154,11 @@ export function createFrameReader(
       frames.has(index),
     );
     if (frames.size >= frame.total)
-      return { seen, open: () => assemble([...frames.values()], workspaceId) };
+      return {
+        seen,
+        open: (receiver) =>
+          assemble([...frames.values()], workspaceId, receiver),
+      };
     sets.set(frame.set, frames);
     for (const stale of [...sets.keys()].slice(0, -8)) sets.delete(stale);
     return { seen };

@@ -2,7 +2,12 @@ import { ByteReader } from "./bytes";
 import { HandoverError, handoverLimits } from "./errors";
 import { readIntegers, unzigzag } from "./integers";
 import { readLetters } from "./letters";
-import { kind, mostDecimals, vocabulary, wordTag } from "./vocabulary";
+import {
+  kind,
+  mostDecimals,
+  vocabulary as latestWords,
+  wordTag,
+} from "./vocabulary";
 
 function present<Value>(value: Value | undefined): Value {
   if (value === undefined) throw new HandoverError("damaged");
@@ -32,7 +37,7 @@ function deal<Label>(
 }
 
 /** The inverse of `pack`. A few bytes can claim any amount of data, so every claim is counted first. */
-export function unpack(bytes: Uint8Array): unknown {
+export function unpack(bytes: Uint8Array, vocabulary = latestWords): unknown {
   const reader = new ByteReader(bytes);
   const known = [...vocabulary];
   const left = {

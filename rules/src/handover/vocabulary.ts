@@ -1,5 +1,4 @@
-/** Words that both sides know, so that they cost one byte. Changing this list changes the format's version. */
-export const vocabulary: readonly string[] = [
+const firstWords = [
   "",
   ...`auto transition teleop endgame red blue practice qualification playoff match none regular
   hit miss leave park defense minorFoul majorFoul stopped resumed
@@ -14,6 +13,17 @@ export const vocabulary: readonly string[] = [
     /\s+/,
   ),
 ];
+
+/** Words that both sides know, so that they cost one byte. Changing this list changes the format's version. */
+export const vocabulary: readonly string[] = [
+  ...firstWords,
+  ...`startedAt play didNothingMore matches picks fieldAuthors by answers scouts result total
+  foulPoints status timeZone roster city`.split(/\s+/),
+];
+
+export function vocabularyOf(version: number): readonly string[] {
+  return version === 1 ? firstWords : vocabulary;
+}
 
 /** A value's kind. `decimal` is followed by one kind for each further decimal place. */
 export const kind = {

@@ -4,7 +4,7 @@ import {
   type Match,
   type MatchScout,
 } from "../records";
-import { whyLeftOut } from "../stats";
+import { leftOutReasons, whyLeftOut } from "../stats";
 import { inPlayingOrder, matchRefOf, type MatchRef } from "./lookups";
 import { stations, teamAt, type Station } from "./stations";
 
@@ -16,15 +16,17 @@ export type CoveredMatch = {
 
 /**
  * How many entries each robot of a competition has. A match counts as played once it, or a later
- * one, has an entry or is in `scored`.
+ * one, has an entry or a result, or is in `scored`.
  */
 export function coverageOf(
   lineup: readonly Match[],
   entries: readonly MatchScout[],
   scored: readonly MatchRef[] = [],
 ): CoveredMatch[] {
+  const reasons = leftOutReasons(entries, lineup);
   const counted = entries.filter(
-    (entry) => !entry.deleted && !whyLeftOut(entry),
+    (entry) =>
+      !entry.deleted && !whyLeftOut(entry) && reasons.get(entry) !== "Replayed",
   );
   const counts = new Map<string, number>();
   for (const entry of counted) {
@@ -33,7 +35,8 @@ export function coverageOf(
   }
   // A mistyped match number that the line-up lacks must not mark the whole day as played.
   const listed = new Set(lineup.map((match) => matchLabel(matchRefOf(match))));
-  const latest = [...counted, ...scored]
+  const decided = lineup.filter(({ result }) => result).map(matchRefOf);
+  const latest = [...counted, ...scored, ...decided]
     .filter((match) => listed.has(matchLabel(match)))
     .sort(compareMatches)
     .pop();

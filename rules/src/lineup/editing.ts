@@ -1,8 +1,6 @@
-import { v5 } from "uuid";
 import {
   compareMatches,
   matchLabel,
-  type Competition,
   type Match,
   type ScheduledMatch,
 } from "../records";
@@ -32,23 +30,13 @@ export function withMatches(
   return inPlayingOrder([...matches.values()]);
 }
 
-/** The id under which a competition's match goes into the Match schedule, the same on every phone. */
-export function scheduleIdOf(competitionId: string, match: MatchRef): string {
-  return v5(matchLabel(match), competitionId);
-}
-
-export type OwnMatch = {
-  id: string;
+export type OwnMatch<Played> = {
+  match: Played;
   /** A local date and time such as 2026-11-07T11:00. Absent when the line-up gives no time. */
   startsAt?: string;
   fields: Pick<
     ScheduledMatch,
-    | "eventName"
-    | "level"
-    | "matchNumber"
-    | "alliance"
-    | "partners"
-    | "opponents"
+    "level" | "matchNumber" | "alliance" | "partners" | "opponents"
   >;
 };
 
@@ -66,7 +54,10 @@ function followsNight(match: Match, earlier: readonly Match[]): boolean {
 }
 
 /** The line-up in playing order. Times without a date start on `firstDay` and move on a day at each night. */
-function dated(lineup: readonly Match[], firstDay: string): Match[] {
+function dated<Played extends Match>(
+  lineup: readonly Played[],
+  firstDay: string,
+): Played[] {
   let date = firstDay;
   const timed: Match[] = [];
   return inPlayingOrder(lineup).map((match) => {
@@ -96,21 +87,20 @@ export function firstDayOf(
 }
 
 /** A team's matches for the Match schedule. Times without a date start on `firstDay`. */
-export function ownMatches(
-  competition: Pick<Competition, "id" | "name" | "lineup">,
+export function ownMatches<Played extends Match>(
+  lineup: readonly Played[],
   teamNumber: number,
   firstDay: string,
-): OwnMatch[] {
-  return dated(competition.lineup, firstDay).flatMap((match) => {
+): OwnMatch<Played>[] {
+  return dated(lineup, firstDay).flatMap((match) => {
     const alliance = stationOf(match, teamNumber)?.alliance;
     if (!alliance) return [];
     const ref = matchRefOf(match);
     return {
-      id: scheduleIdOf(competition.id, ref),
+      match,
       startsAt: match.time && `${match.date}T${match.time}`,
       fields: {
         ...ref,
-        eventName: competition.name,
         alliance,
         partners: match[alliance].filter((team) => team !== teamNumber),
         opponents: match[alliance === "red" ? "blue" : "red"],

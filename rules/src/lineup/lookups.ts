@@ -7,13 +7,13 @@ import {
 import { teamAt, type Station } from "./stations";
 
 /** A match as entries and score sheets name it. */
-export type MatchRef = { level: Level; matchNumber: number };
+export type MatchRef = { level: Level; matchNumber: number; play?: number };
 
 /** The robot that a scout watches. */
 export type Assignment = MatchRef & { teamNumber: number; alliance: Alliance };
 
-export function matchRefOf({ level, number }: Match): MatchRef {
-  return { level, matchNumber: number };
+export function matchRefOf({ level, number, play = 1 }: Match): MatchRef {
+  return { level, matchNumber: number, ...(play > 1 && { play }) };
 }
 
 export function inPlayingOrder<Played extends Match>(
@@ -24,12 +24,15 @@ export function inPlayingOrder<Played extends Match>(
   );
 }
 
-export function findLineupMatch(
-  lineup: readonly Match[],
-  { level, matchNumber }: MatchRef,
-): Match | undefined {
+export function findLineupMatch<Played extends Match>(
+  lineup: readonly Played[],
+  { level, matchNumber, play }: MatchRef,
+): Played | undefined {
   return lineup.find(
-    (match) => match.level === level && match.number === matchNumber,
+    (match) =>
+      match.level === level &&
+      match.number === matchNumber &&
+      (match.play ?? 1) === (play ?? 1),
   );
 }
 

@@ -38,16 +38,20 @@ describe("later wins, field by field", () => {
   test("edits of different fields and answers all stay", () => {
     const late = put(
       created,
-      form(created, { drivetrain: "Tank", gameData: { a: 1 } }, 9),
+      form(created, { drivetrain: "Tank", answers: { s: { a: 1 } } }, 9),
     ).record;
     const { record } = put(
       late,
-      form(created, { notes: "second", gameData: { b: 2 } }, 5),
+      form(
+        created,
+        { notes: "second", answers: { s: { b: 2 }, t: { a: 3 } } },
+        5,
+      ),
     );
     expect(record).toMatchObject({
       drivetrain: "Tank",
       notes: "second",
-      gameData: { a: 1, b: 2 },
+      answers: { s: { a: 1, b: 2 }, t: { a: 3 } },
       updatedAt: at(9),
     });
     expect(record.conflicts).toBeUndefined();
@@ -83,13 +87,13 @@ describe("later wins, field by field", () => {
     expect(record).toMatchObject({ teamName: "Gears", notes: "first" });
   });
 
-  test("a pick status doesn't bring a deleted record back; its form does", () => {
+  test("a change of one field doesn't bring a deleted record back; its form does", () => {
     const gone = put(created, { updatedAt: at(2), deleted: true }).record;
     expect(gone).toMatchObject({ deleted: true, notes: "first" });
     expect(
       put(
         gone,
-        writeForChange("team-scouts", created, { pickStatus: "picked" }, at(3)),
+        writeForChange("team-scouts", created, { location: "Belding" }, at(3)),
       ).record.deleted,
     ).toBe(true);
     expect(put(gone, form(created, { notes: "back" }, 3)).record.deleted).toBe(
@@ -106,30 +110,6 @@ describe("later wins, field by field", () => {
       put(created, { ...created, notes: "later", updatedAt: at(2) }).record
         .notes,
     ).toBe("later");
-  });
-
-  test("a sheet's columns win or lose together", () => {
-    const name = "score-sheets";
-    const sheet = put(
-      undefined,
-      form(undefined, { red: { autoTips: 1 } }, 1, name),
-      name,
-    ).record;
-    const late = put(
-      sheet,
-      form(sheet, { red: { autoTips: 2 } }, 9, name),
-      name,
-    ).record;
-    const { record } = put(
-      late,
-      form(sheet, { blue: { minorFouls: 1 } }, 5, name),
-      name,
-    );
-    expect(record).toMatchObject({ redTotal: 40, blueTotal: 0 });
-    expect(record.conflicts[0].value).toEqual({
-      red: { autoTips: 1 },
-      blue: { minorFouls: 1 },
-    });
   });
 
   test("an old copy undoes no newer edit and adds no conflict", () => {

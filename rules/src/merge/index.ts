@@ -1,11 +1,41 @@
+export { applyWrite, isTooFarAhead, type WriteResult } from "./applyWrite";
+export { otherVersion } from "./contest";
+export { withItemIds } from "./items";
+export type { WriteContext } from "./offer";
+export { withLaterUnits } from "./overlay";
 export {
-  describeIssues,
-  applyWrite,
-  isTooFarAhead,
-  type WriteContext,
-  type Refusal,
-  type WriteResult,
-} from "./applyWrite";
-export { readUnit, unitAsFields, unitsOf } from "./units";
-export { sameValue } from "./values";
-export { writeSchema, writeForChange, writeForCopy, type Write } from "./write";
+  fieldOf,
+  membersOf,
+  readUnit,
+  unitAsFields,
+  unitsAsFields,
+  withUnits,
+} from "./paths";
+export { describeIssues, Refused, valid, type Refusal } from "./refusal";
+export { seasonRules } from "./seasonRules";
+export {
+  authorAt,
+  lastWrite,
+  longAgo,
+  stampsOf,
+  withStamps,
+  type Stamp,
+  type Stamped,
+  type Stamps,
+} from "./stamps";
+export { changedUnits, isBlank, unitsOf } from "./units";
+export { parseKeepingUnknown, readRecord } from "./unknown";
+export {
+  definedFields,
+  isFields,
+  onlyFields,
+  sameValue,
+  type Fields,
+} from "./values";
+export { combineWrites, writeForChange, writeForCopy } from "./write";
+export {
+  readWrite,
+  recordFormat,
+  writeSchema,
+  type Write,
+} from "./writeSchema";

@@ -14,28 +14,37 @@ const context = {
 };
 const at = (second) =>
   new Date(Date.UTC(2027, 0, 9, 12, 0, second)).toISOString();
+const required = { plans: { name: "A" }, "team-scouts": { teamNumber: 1234 } };
 const put = (name, stored, fields) =>
   applyWrite(
     name,
     stored,
-    { name: "A", teamNumber: 1234, updatedAt: at(1), ...fields },
+    { ...required[name], updatedAt: at(1), ...fields },
     context,
   );
 
-test.each(["team-scouts", "score-sheets"])(
+test.each(["team-scouts", "score-sheets", "plans"])(
   "whatever a write names, one of the %s keeps its origin and can be read, copied and deleted",
   (name) => {
     const first = put(name, undefined, {}).record;
     const { id, seasonId, createdAt, createdBy } = first;
     const key = fc.constantFrom(
       ...Object.keys(first),
-      ...["gameData.a", "gameData.a b", "red+blue", "red.a", "id+seasonId"],
+      ...[
+        "answers.s.a",
+        "answers.s.a b",
+        "strokes#1",
+        "notes.a",
+        "red+blue",
+        "red.a",
+        "id+seasonId",
+      ],
       "k".repeat(75),
     );
     const names = (value) => fc.dictionary(key, value, { maxKeys: 3 });
     const odd = fc.oneof(
       fc.record({ base: names(fc.constant(null)) }),
-      fc.record({ base: fc.record({ gameData: names(fc.constant(null)) }) }),
+      fc.record({ base: fc.record({ answers: names(fc.constant(null)) }) }),
       fc.record({
         copy: fc.constant(true),
         fieldTimes: names(fc.constant(at(2))),
@@ -57,7 +66,9 @@ test.each(["team-scouts", "score-sheets"])(
           createdAt,
           createdBy,
         });
-        expect(put(name, undefined, writeForCopy(record)).outcome).toBe("won");
+        expect(
+          applyWrite(name, undefined, writeForCopy(record), context).outcome,
+        ).toBe("won");
         expect(
           put(name, record, { deleted: true, updatedAt: at(3) }).outcome,
         ).toBe("won");

@@ -1,101 +1,140 @@
 import { z } from "zod";
-import { collections, type CollectionName } from "../records";
-import { keySchema } from "../season";
+import { collectionOf, envelopeShape, type CollectionName } from "../records";
+import type { Season } from "../season";
+import { itemsIn } from "./items";
+import { membersOf, readUnit } from "./paths";
 import { isFields, sameValue, type Fields } from "./values";
 
-// A unit is what wins or loses as one: a field ("notes"), a key of a map ("gameData.range"),
-// or fields that go together ("red+blue").
+/** What a write holds besides a record's fields. */
+const instructions = ["base", "dismiss", "reopen", "copy", "recordFormat"];
 
-/** A write can name anything in `base` or `fieldTimes`, but only what people write competes. */
-function isUnit(name: CollectionName, unit: string): boolean {
-  const { fields, together, byKey } = collections[name];
-  if (byKey && unit.startsWith(`${byKey}.`))
-    return keySchema.safeParse(unit.slice(byKey.length + 1)).success;
-  if (Object.hasOwn(fields, unit))
-    return unit !== byKey && !together?.includes(unit);
-  return unit === "deleted" || unit === together?.join("+");
-}
-
-/** The units that `fields` mentions, with their values. */
-export function unitsOf(
-  name: CollectionName,
-  fields: Fields,
-): Map<string, unknown> {
-  const { together = [], byKey } = collections[name];
-  const units = new Map<string, unknown>();
-  const add = (unit: string, value: unknown): void => {
-    if (isUnit(name, unit)) units.set(unit, value);
-  };
-  for (const [field, value] of Object.entries(fields)) {
-    if (value === undefined) continue;
-    if (together.includes(field)) {
-      const unit = together.join("+");
-      add(unit, readUnit(fields, unit));
-    } else if (field === byKey && isFields(value)) {
-      for (const [key, answer] of Object.entries(value))
-        add(`${field}.${key}`, answer);
-    } else if (!field.includes("+")) add(field, value);
-  }
-  return units;
-}
-
-export function readUnit(fields: Fields, unit: string): unknown {
-  const dot = unit.indexOf(".");
-  if (dot >= 0) {
-    const map = fields[unit.slice(0, dot)];
-    const key = unit.slice(dot + 1);
-    return isFields(map) && Object.hasOwn(map, key) ? map[key] : undefined;
-  }
-  if (unit.includes("+"))
-    return Object.fromEntries(
-      unit.split("+").map((field) => [field, fields[field]]),
-    );
-  return fields[unit];
-}
-
-/** The top-level fields to lay over `fields` so that `unit` holds `value`. Null clears it. */
-export function unitAsFields(
-  fields: Fields,
-  unit: string,
-  value: unknown,
-): Fields {
-  const dot = unit.indexOf(".");
-  if (dot >= 0) {
-    const [field, key] = [unit.slice(0, dot), unit.slice(dot + 1)];
-    const map = fields[field];
-    const others = Object.entries(isFields(map) ? map : {}).filter(
-      ([other]) => other !== key,
-    );
-    return {
-      [field]: Object.fromEntries(
-        value == null ? others : [...others, [key, value]],
-      ),
-    };
-  }
-  if (!unit.includes("+")) return { [unit]: value ?? null };
-  return Object.fromEntries(
-    unit
-      .split("+")
-      .map((field) => [field, isFields(value) ? (value[field] ?? null) : null]),
+/** Whether people write this field. One that only a newer release declares is taken to be such. */
+export function isWritten(name: CollectionName, field: string): boolean {
+  const { derived = {}, deviceFields, retired = {} } = collectionOf(name);
+  return (
+    field === "deleted" ||
+    !(
+      field in envelopeShape ||
+      field in derived ||
+      field in retired ||
+      instructions.includes(field) ||
+      deviceFields?.includes(field)
+    )
   );
 }
 
-const defaults = new Map<CollectionName, Fields>();
+export function isDeclared(name: CollectionName, field: string): boolean {
+  return field === "deleted" || Object.hasOwn(collectionOf(name).fields, field);
+}
 
-/** What each field holds until someone fills it in. */
-function defaultsOf(name: CollectionName): Fields {
-  let fields = defaults.get(name);
-  if (!fields) {
-    const entries = Object.entries(collections[name].fields);
-    fields = Object.fromEntries(
-      entries.map(([field, schema]) => [
-        field,
-        z.safeParse(schema, undefined).data,
-      ]),
-    );
-    defaults.set(name, fields);
+/** A write can name anything in `base` or `fieldTimes`, but only the fields and keys that people write compete. */
+export function isPath(name: CollectionName, path: string): boolean {
+  const { maps, lists } = collectionOf(name);
+  const [field = "", ...keys] = path.split(".");
+  return (
+    /^\w{1,32}(\.[\w-]{1,60}){0,2}$/.test(path) &&
+    isWritten(name, field) &&
+    !lists?.includes(field) &&
+    (!isDeclared(name, field) || keys.length <= (maps?.[field] ?? 0))
+  );
+}
+
+/** Whether a path ends at a declared map, and not at one of its values. */
+export function isMap(name: CollectionName, path: string): boolean {
+  const [field = "", ...keys] = path.split(".");
+  return keys.length < (collectionOf(name).maps?.[field] ?? 0);
+}
+
+/** The fields and map keys that `fields` mentions. `otherMaps` are maps that this release doesn't declare. */
+export function pathsOf(
+  name: CollectionName,
+  fields: Fields,
+  otherMaps?: ReadonlySet<string>,
+): string[] {
+  const under = (prefix: string, map: unknown): string[] =>
+    Object.entries(isFields(map) ? map : {}).flatMap(([key, value]) => {
+      const path = prefix + key;
+      if (value === undefined || !isPath(name, path)) return [];
+      return isMap(name, path) || otherMaps?.has(path)
+        ? under(`${path}.`, value)
+        : path;
+    });
+  return under("", fields);
+}
+
+/** The units that these paths belong to, each once. */
+export function groupPaths(
+  name: CollectionName,
+  paths: Iterable<string>,
+  season: Season | undefined,
+): string[] {
+  const groups = collectionOf(name).together?.(season) ?? [];
+  const unitOf = (path: string): string =>
+    groups.find((group) => group.includes(path))?.join("+") ?? path;
+  return [...new Set([...paths].map(unitOf))];
+}
+
+/** The units that `fields`, or a write's `base`, mentions. A sheet's shared rows need its season. */
+export function unitsOf(
+  name: CollectionName,
+  fields: Fields,
+  season?: Season,
+): Map<string, unknown> {
+  const units = new Map(
+    groupPaths(name, pathsOf(name, fields), season).map((unit) => [
+      unit,
+      Object.hasOwn(fields, unit) ? fields[unit] : readUnit(fields, unit),
+    ]),
+  );
+  for (const field of collectionOf(name).lists ?? [])
+    for (const item of itemsIn(fields[field]))
+      units.set(`${field}#${item.id}`, item);
+  return units;
+}
+
+/** The units in which `after` differs from `before`, each with its new value or null. */
+export function changedUnits(
+  name: CollectionName,
+  before: Fields,
+  after: Fields,
+  season?: Season,
+): Map<string, unknown> {
+  const was = unitsOf(name, before, season);
+  const now = unitsOf(name, after, season);
+  return new Map(
+    [...new Set([...was.keys(), ...now.keys()])]
+      .filter((unit) => differ(name, unit, was.get(unit), now.get(unit)))
+      .map((unit) => [unit, now.get(unit) ?? null]),
+  );
+}
+
+export function differ(
+  name: CollectionName,
+  unit: string,
+  a: unknown,
+  b: unknown,
+): boolean {
+  return (
+    !sameValue(a, b) && !(isBlank(name, unit, a) && isBlank(name, unit, b))
+  );
+}
+
+type Blanks = { defaults: Fields; required: string[] };
+const blanks = new Map<CollectionName, Blanks>();
+
+/** What each field holds until someone fills it in, and which fields must be filled in. */
+export function blanksOf(name: CollectionName): Blanks {
+  let found = blanks.get(name);
+  if (!found) {
+    found = { defaults: {}, required: [] };
+    for (const [field, schema] of Object.entries(collectionOf(name).fields)) {
+      const { success, data } = z.safeParse(schema, undefined);
+      if (success) found.defaults[field] = data;
+      else found.required.push(field);
+    }
+    blanks.set(name, found);
   }
-  return fields;
+  return found;
 }
 
 export function isBlank(
@@ -103,20 +142,9 @@ export function isBlank(
   unit: string,
   value: unknown,
 ): boolean {
-  return value == null || sameValue(value, readUnit(defaultsOf(name), unit));
-}
-
-/** When each unit of a record was written. A unit that nobody filled in has no time. */
-export function timesOf(
-  name: CollectionName,
-  record: Fields & { updatedAt: string; fieldTimes?: Record<string, string> },
-): Map<string, string> {
-  if (record.fieldTimes)
-    return new Map(
-      Object.entries(record.fieldTimes).filter(([unit]) => isUnit(name, unit)),
-    );
-  const filled = [...unitsOf(name, record)].filter(
-    ([unit, value]) => !isBlank(name, unit, value),
+  if (unit.includes("+") && isFields(value))
+    return membersOf(unit).every((path) => isBlank(name, path, value[path]));
+  return (
+    value == null || sameValue(value, readUnit(blanksOf(name).defaults, unit))
   );
-  return new Map(filled.map(([unit]) => [unit, record.updatedAt]));
 }

@@ -7,7 +7,7 @@ export function isFields(value: unknown): value is Fields {
 }
 
 /** JSON in which equal values are equal text, whatever their key order. Absent and null are one. */
-function canonical(value: unknown): string {
+export function canonical(value: unknown): string {
   return JSON.stringify(value ?? null, (_key, child: unknown) =>
     isFields(child)
       ? Object.fromEntries(
@@ -31,4 +31,17 @@ export function sameValue(a: unknown, b: unknown): boolean {
 export function versionId(field: string, at: string, value: unknown): string {
   const name = new TextEncoder().encode(`${field}\n${at}\n${canonical(value)}`);
   return v5(name, v5.URL).slice(-12);
+}
+
+export function definedFields<Held extends Fields>(fields: Held): Held {
+  return Object.fromEntries(
+    Object.entries(fields).filter(([, value]) => value !== undefined),
+  ) as Held;
+}
+
+/** The named fields that have a value. */
+export function onlyFields(fields: Fields, names: readonly string[]): Fields {
+  return definedFields(
+    Object.fromEntries(names.map((name) => [name, fields[name]])),
+  );
 }

@@ -1,84 +1,107 @@
-import { z } from "zod";
-import {
-  envelopeShape,
-  timeSchema,
-  versionIds,
-  type AnyRecord,
-  type CollectionName,
-} from "../records";
-import { isBlank, readUnit, unitsOf } from "./units";
-import { sameValue, type Fields } from "./values";
+import { collectionOf, type AnyRecord, type CollectionName } from "../records";
+import { inIdOrder, itemsIn, itemsMissingFrom, putBack } from "./items";
+import { fieldOf, readUnit, unitsAsFields, withUnits } from "./paths";
+import { blanksOf, differ, pathsOf } from "./units";
+import { definedFields, onlyFields, type Fields } from "./values";
+import { recordFormat, type Write } from "./writeSchema";
 
-/** The body of a PUT: a record's fields, and how they compete with the stored ones. */
-export const writeSchema = z
-  .looseObject(envelopeShape)
-  .partial()
-  .omit({ deleted: true, syncedAt: true })
-  .extend({
-    updatedAt: timeSchema,
-    // The server knows who is writing, so a name or email here is no reason to refuse a record.
-    createdBy: envelopeShape.createdBy.optional().catch(undefined),
-    updatedBy: envelopeShape.updatedBy.optional().catch(undefined),
-    base: z
-      .record(z.string().max(80), z.unknown())
-      .optional()
-      .describe(
-        "The fields that changed, each with the value the user saw (null for none). Without it the whole record competes.",
-      ),
-    dismiss: versionIds.optional().describe("Ids of conflicts to drop."),
-    copy: z
-      .boolean()
-      .optional()
-      .describe(
-        "The body is another device's copy: each field competes at its own time.",
-      ),
-  });
-export type Write = z.infer<typeof writeSchema>;
+/** What every write carries, so that a server that has lost the record can still take it. */
+function identityOf(name: CollectionName, record: Fields): Fields {
+  return onlyFields(record, [
+    "seasonId",
+    "createdAt",
+    "createdBy",
+    ...blanksOf(name).required,
+    ...(collectionOf(name).naturalKey?.fields ?? []),
+  ]);
+}
 
 /**
- * The write for a user's change. It names only what differs from the record they saw, and `deleted`
- * whenever that is given. The unchanged fields travel along so that a server that has lost the
- * record can still take it.
+ * The write for a user's change. It holds what differs from the record that they saw, and `deleted`
+ * whenever that is given. Of a list it holds the new items, and its `base` the ids of the erased ones.
  */
 export function writeForChange(
   name: CollectionName,
-  seen: AnyRecord | undefined,
+  seen: (Fields & Pick<AnyRecord, "erased">) | undefined,
   change: Fields,
   updatedAt: string,
 ): Write {
-  const {
-    syncedAt,
-    fieldTimes,
-    conflicts,
-    settled,
-    updatedBy,
-    ...kept
-  }: Fields = seen ?? {};
-  const next = {
-    ...kept,
-    ...Object.fromEntries(
-      Object.entries(change).filter(([, value]) => value !== undefined),
-    ),
-  };
-  const base: Fields = {};
-  for (const unit of new Set([
-    ...unitsOf(name, kept).keys(),
-    ...unitsOf(name, next).keys(),
-  ])) {
-    const [before, after] = [readUnit(kept, unit), readUnit(next, unit)];
-    const same =
-      sameValue(before, after) ||
-      (isBlank(name, unit, before) && isBlank(name, unit, after));
-    if (unit === "deleted" ? change.deleted === undefined : same) continue;
-    if (unit.includes("+"))
-      for (const field of unit.split("+")) base[field] = kept[field] ?? null;
-    else base[unit] = before ?? null;
+  const { lists = [], sentTogether = [] } = collectionOf(name);
+  const before: Fields = seen ?? {};
+  const after = { ...before, ...definedFields(change) };
+  const paths = [
+    ...new Set([...pathsOf(name, before), ...pathsOf(name, after)]),
+  ].filter((path) =>
+    path === "deleted"
+      ? change.deleted !== undefined
+      : differ(name, path, readUnit(before, path), readUnit(after, path)),
+  );
+  const base: Fields = Object.fromEntries(
+    paths.map((path) => [path, readUnit(before, path) ?? null]),
+  );
+  const sent = unitsAsFields(
+    {},
+    paths.map((path) => [path, readUnit(after, path)]),
+  );
+  if (sentTogether.some((field) => field in sent))
+    for (const field of sentTogether) sent[field] = after[field] ?? null;
+
+  const erased = new Set(seen?.erased);
+  for (const field of lists) {
+    const was = itemsIn(before[field]);
+    const now = itemsIn(after[field], was).map((item) => putBack(item, erased));
+    const added = itemsMissingFrom(was, now);
+    const removed = itemsMissingFrom(now, was);
+    if (added.length + removed.length === 0) continue;
+    sent[field] = added;
+    base[field] = removed.map(({ id }) => ({ id }));
   }
-  return { ...next, updatedAt, base };
+  return { ...identityOf(name, after), ...sent, updatedAt, base, recordFormat };
 }
 
 /** The write that offers a record from elsewhere (a hand-over, a backup) with its own times. */
 export function writeForCopy(record: AnyRecord): Write {
   const { syncedAt, ...fields } = record;
-  return { ...fields, copy: true };
+  return { ...fields, copy: true, recordFormat };
+}
+
+/** One write that makes the changes of two from `writeForChange`, at the later one's time. */
+export function combineWrites(
+  name: CollectionName,
+  earlier: Write,
+  later: Write,
+): Write {
+  const { lists = [], sentTogether = [] } = collectionOf(name);
+  const base = { ...later.base, ...earlier.base };
+  const named = (write: Write): [string, unknown][] =>
+    pathsOf(name, write.base ?? {}).map((path) => [
+      path,
+      readUnit(write, path),
+    ]);
+  // Fields that are sent together already hold the earlier change, as the later writer saw it.
+  const stillNeeded = named(earlier).filter(
+    ([path]) =>
+      !(sentTogether.includes(fieldOf(path)) && fieldOf(path) in later),
+  );
+  const combined: Write = withUnits({ ...earlier, ...later, base }, [
+    ...stillNeeded,
+    ...named(later),
+  ]);
+  for (const field of lists.filter((list) => list in base)) {
+    const both = (
+      read: (write: Write) => unknown,
+    ): ReturnType<typeof itemsIn> =>
+      inIdOrder([earlier, later].flatMap((write) => itemsIn(read(write))));
+    const removed = both((write) => write.base?.[field]);
+    base[field] = removed;
+    combined[field] = itemsMissingFrom(
+      removed,
+      both((write) => write[field]),
+    );
+  }
+  if (earlier.dismiss && later.dismiss)
+    combined.dismiss = [...new Set([...earlier.dismiss, ...later.dismiss])];
+  if (earlier.reopen && later.reopen)
+    combined.reopen = [...earlier.reopen, ...later.reopen];
+  return combined;
 }

@@ -1,36 +1,102 @@
 import { z } from "zod";
-import { scoreMatch, sheetProblems } from "../scoring";
-import { estimatedScore, eventProblems } from "../scouting/estimate";
-import type { Season } from "../season";
+import { declareCollection, type Collection } from "./collection";
 import { competitionFields } from "./competition";
-import { envelopeShape } from "./envelope";
-import { competitionId, teamScoutId } from "./ids";
+import { matchId, pickId, teamScoutId } from "./ids";
+import { matchFields } from "./match";
+import { matchLabel } from "./matches";
 import { matchScoutFields } from "./matchScout";
-import type { CollectionName } from "./names";
+import { collectionNames, type CollectionName } from "./names";
+import { pickFields } from "./pick";
 import { planFields } from "./plan";
 import { scheduledMatchFields } from "./scheduledMatch";
-import { scoreSheetFields } from "./scoreSheet";
-import { teamScoutFields } from "./teamScout";
+import { scoreSheetFields, sharedRows } from "./scoreSheet";
+import { teamScoutApiFields, teamScoutFields } from "./teamScout";
 
 const total = z.int().default(0).describe("Worked out by the server.");
+const matchTeams = ["red", "blue", "surrogates"];
 
-export const recordSchemas = {
-  "score-sheets": z.object({
-    ...envelopeShape,
-    ...scoreSheetFields,
-    redTotal: total,
-    blueTotal: total,
+/** A collection is its name in `names.ts` and its entry here. Everything else follows from them. */
+export const collections = {
+  "score-sheets": declareCollection({
+    noun: ["score sheet", "score sheets"],
+    fields: scoreSheetFields,
+    derived: { redTotal: total, blueTotal: total },
+    title: ({ redTotal, blueTotal }) => `Score sheet ${redTotal}–${blueTotal}`,
+    maps: { red: 1, blue: 1 },
+    together: sharedRows,
+    sentTogether: ["red", "blue"],
+    clearedByOmission: ["matchNumber"],
   }),
-  "team-scouts": z.object({ ...envelopeShape, ...teamScoutFields }),
-  "match-scouts": z.object({
-    ...envelopeShape,
-    ...matchScoutFields,
-    estimatedScore: total,
+  "team-scouts": declareCollection({
+    noun: ["pit record", "pit records"],
+    fields: teamScoutFields,
+    derived: teamScoutApiFields,
+    title: ({ teamNumber, teamName }) =>
+      `Team ${teamNumber} ${teamName}`.trim(),
+    maps: { answers: 2 },
+    clearedByOmission: ["photoUrl"],
+    naturalKey: {
+      fields: ["teamNumber"],
+      id: (team) => teamScoutId(team.workspaceId, team.teamNumber),
+    },
   }),
-  plans: z.object({ ...envelopeShape, ...planFields }),
-  "scheduled-matches": z.object({ ...envelopeShape, ...scheduledMatchFields }),
-  competitions: z.object({ ...envelopeShape, ...competitionFields }),
-};
+  "match-scouts": declareCollection({
+    noun: ["entry", "entries"],
+    fields: matchScoutFields,
+    derived: { estimatedScore: total },
+    title: (entry) => `${matchLabel(entry)} entry for ${entry.teamNumber}`,
+  }),
+  plans: declareCollection({
+    noun: ["plan", "plans"],
+    fields: planFields,
+    title: ({ name }) => `Plan ${name}`,
+    lists: ["strokes"],
+  }),
+  "scheduled-matches": declareCollection({
+    noun: ["scheduled match", "scheduled matches"],
+    fields: scheduledMatchFields,
+    title: (match) => `${matchLabel(match)} in the schedule`,
+    quiet: ["lateMinutes"],
+    clearedByOmission: ["queueTime"],
+    deviceFields: ["remind", "notificationId"],
+  }),
+  competitions: declareCollection({
+    noun: ["competition", "competitions"],
+    fields: competitionFields,
+    title: ({ name }) => `Competition ${name}`,
+    maps: { roster: 1 },
+    quiet: ["name", "chosenAt", "timeZone", "delay", "roster", "mergedInto"],
+    retired: {
+      lineup:
+        "a line-up is now one record a match. Update the app, or put each match to `matches`.",
+    },
+  }),
+  matches: declareCollection({
+    noun: ["match", "matches"],
+    fields: matchFields,
+    title: (match) =>
+      `${matchLabel({ ...match, matchNumber: match.number })} in the line-up`,
+    maps: { scouts: 1 },
+    together: () => [matchTeams],
+    sentTogether: matchTeams,
+    quiet: ["scouts", "replayedAt"],
+    naturalKey: {
+      fields: ["competitionId", "level", "number", "play"],
+      id: (match) => matchId(match.competitionId, match),
+    },
+  }),
+  picks: declareCollection({
+    noun: ["pick", "picks"],
+    fields: pickFields,
+    title: ({ teamNumber }) => `Team ${teamNumber} on the pick list`,
+    quiet: ["status", "shortlistRank"],
+    naturalKey: { fields: ["competitionId", "teamNumber"], id: pickId },
+  }),
+} satisfies Record<CollectionName, unknown>;
+
+export const recordSchemas = Object.fromEntries(
+  collectionNames.map((name) => [name, collections[name].schema]),
+) as { [Name in CollectionName]: (typeof collections)[Name]["schema"] };
 
 export type Records = {
   [Name in CollectionName]: z.infer<(typeof recordSchemas)[Name]>;
@@ -42,61 +108,26 @@ export type MatchScout = Records["match-scouts"];
 export type StrategyPlan = Records["plans"];
 export type ScheduledMatch = Records["scheduled-matches"];
 export type Competition = Records["competitions"];
+export type MatchRecord = Records["matches"];
+export type TeamPick = Records["picks"];
 
-export type Collection<R> = {
-  /** The fields that people write. */
-  fields: z.ZodRawShape;
-  /** Fields that win or lose as one. */
-  together?: string[];
-  /** A map whose keys each win or lose alone. */
-  byKey?: string;
-  /** Fields whose losing values are not worth keeping. */
-  quiet?: string[];
-  /** The spec's optional fields, which a whole-record write clears by leaving them out. */
-  clearedByOmission?: string[];
-  naturalId?(record: R): string;
-  problems?(record: R, season: Season): string[];
-  derive?(record: R, season: Season): Partial<R>;
+/** Records by collection and id, deleted ones included. */
+export type HeldRecords = {
+  [Name in CollectionName]: ReadonlyMap<string, Records[Name]>;
 };
 
-/** A collection is its name, its schema and an entry here. The store, queue, routes and fake API follow from it. */
-export const collections: {
-  [Name in CollectionName]: Collection<Records[Name]>;
-} = {
-  "score-sheets": {
-    fields: scoreSheetFields,
-    together: ["red", "blue"],
-    clearedByOmission: ["matchNumber"],
-    problems: (sheet, season) => sheetProblems(season, sheet),
-    derive: (sheet, season) => {
-      const { red, blue } = scoreMatch(season, sheet);
-      return { redTotal: red.total, blueTotal: blue.total };
-    },
-  },
-  "team-scouts": {
-    fields: teamScoutFields,
-    byKey: "gameData",
-    quiet: ["pickStatus", "shortlistRank"],
-    clearedByOmission: ["photoUrl", "shortlistRank"],
-    naturalId: (team) => teamScoutId(team.workspaceId, team.teamNumber),
-  },
-  "match-scouts": {
-    fields: matchScoutFields,
-    problems: (entry, season) => eventProblems(season, entry.events),
-    derive: (entry, season) => ({
-      estimatedScore: estimatedScore(season, entry),
-    }),
-  },
-  plans: { fields: planFields },
-  "scheduled-matches": {
-    fields: scheduledMatchFields,
-    quiet: ["lateMinutes"],
-    clearedByOmission: ["queueTime"],
-  },
-  competitions: {
-    fields: competitionFields,
-    quiet: ["name", "chosenAt"],
-    naturalId: ({ workspaceId, seasonId, name }) =>
-      competitionId(workspaceId, seasonId, name),
-  },
-};
+type AnyCollection = Collection<AnyRecord> & { schema: z.ZodType<AnyRecord> };
+
+const fromNewerRelease = declareCollection({
+  noun: ["other record", "other records"],
+  fields: {},
+  title: () => "A record from a newer version",
+});
+
+/** A collection by name. One that only a newer release knows has the envelope and no declared field. */
+export function collectionOf(name: string): AnyCollection {
+  const known = collectionNames.find((each) => each === name);
+  return (known
+    ? collections[known]
+    : fromNewerRelease) as unknown as AnyCollection;
+}

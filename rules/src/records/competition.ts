@@ -1,20 +1,46 @@
 import { z } from "zod";
 import { tiers } from "../season";
-import { shortText, timeSchema } from "./fields";
+import { idSchema, shortText, teamList, timeSchema } from "./fields";
 import { limits } from "./limits";
-import { matchSchema } from "./match";
+
+const rosterTeamSchema = z.object({
+  name: shortText.default(""),
+  city: shortText.default(""),
+});
+export type RosterTeam = z.infer<typeof rosterTeamSchema>;
 
 export const competitionFields = {
   name: shortText.trim().min(1, "Give the competition a name."),
   tier: z.enum(tiers).default("regular"),
   chosenAt: timeSchema
     .optional()
-    .describe("The workspace is at the competition that was chosen last."),
-  lineup: z
-    .array(matchSchema)
-    .max(
-      limits.lineupMatches,
-      `A line-up holds at most ${limits.lineupMatches} matches.`,
+    .describe("The team is at the competition that was chosen last."),
+  date: z.iso.date().optional().describe("Its first day."),
+  timeZone: z
+    .string()
+    .regex(/^[\w+:/-]{1,64}$/, "Use a time zone such as America/Detroit.")
+    .optional()
+    .describe("The venue's. Without it, each phone uses its own."),
+  delay: z
+    .object({ minutes: z.int().min(-600).max(600), setAt: timeSchema })
+    .optional()
+    .describe("How late it runs on the day of setAt. Below 0 is early."),
+  roster: z
+    .record(
+      z.string().regex(/^[1-9]\d{0,4}$/, "A roster's keys are team numbers."),
+      rosterTeamSchema,
     )
-    .default([]),
+    .refine(
+      (teams) => Object.keys(teams).length <= limits.rosterTeams,
+      `A roster holds at most ${limits.rosterTeams} teams.`,
+    )
+    .default({}),
+  alliances: z
+    .array(teamList)
+    .max(16)
+    .optional()
+    .describe("The playoff alliances in order, each with its lead first."),
+  mergedInto: idSchema
+    .optional()
+    .describe("Its records count as that competition's, whenever they arrive."),
 };

@@ -1,20 +1,21 @@
 import { z } from "zod";
 import { seasonIdSchema } from "../season";
-import { idSchema, timeSchema } from "./fields";
+import { idSchema, itemIdSchema, timeSchema } from "./fields";
 import { limits } from "./limits";
 
-const fieldName = z.string().max(80);
+export const unitPathSchema = z.string().max(160);
 const author = z.string().regex(/^[\w-]{1,64}$/, "An author is a user's id.");
 export const versionIds = z
   .array(z.string().max(24))
   .max(limits.conflictsPerRecord);
 
 /** A value that lost to another person's edit of the same field, kept until restored or dismissed. */
-const conflictSchema = z.object({
+export const conflictSchema = z.object({
   id: z.string().max(24),
-  field: fieldName,
+  field: z.string().max(20_000),
   value: z.unknown(),
   at: timeSchema,
+  by: author.optional().describe("Who wrote it."),
 });
 export type Conflict = z.infer<typeof conflictSchema>;
 
@@ -32,10 +33,16 @@ export const envelopeShape = {
     .optional()
     .describe("The server's stamp. A record that never reached it has none."),
   fieldTimes: z
-    .record(fieldName, timeSchema)
+    .record(unitPathSchema, timeSchema)
     .optional()
     .describe(
       "When each field was written. Absent when all that is filled in dates from updatedAt.",
+    ),
+  fieldAuthors: z
+    .record(unitPathSchema, author)
+    .optional()
+    .describe(
+      "Who wrote each field. Left out where its time is updatedAt or createdAt, whose authors are known.",
     ),
   conflicts: z
     .array(conflictSchema)
@@ -47,4 +54,9 @@ export const envelopeShape = {
   settled: versionIds
     .optional()
     .describe("Versions that someone knowingly replaced or dismissed."),
+  erased: z
+    .array(itemIdSchema)
+    .max(limits.erasedPerRecord)
+    .optional()
+    .describe("The ids of list items, such as strokes, that were removed."),
 };

@@ -9,9 +9,15 @@ function wholeNumber(name: string, max: number): z.ZodInt {
 
 export const teamNumberSchema = wholeNumber("team number", 99_999);
 export const matchNumberSchema = wholeNumber("match number", 999);
+export const playSchema = wholeNumber("play", 9).describe(
+  "2 follows a playoff tie. Absent means 1.",
+);
 export const allianceSchema = z.enum(alliances);
 export const levelSchema = z.enum(levels);
 export const idSchema = z.guid("An id is a UUID.").toLowerCase();
+/** An item's place in its list, then a hash of its content. */
+export const itemIdPattern = /^[0-9a-z]{4}-[0-9a-z]{7}$/;
+export const itemIdSchema = z.string().regex(itemIdPattern);
 export const shortText = z
   .string()
   .max(limits.shortText, `Use at most ${limits.shortText} characters.`);

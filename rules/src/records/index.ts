@@ -10,21 +10,39 @@ export {
   type StrategyPlan,
   type ScheduledMatch,
   type Competition,
-  type Collection,
+  type MatchRecord,
+  type TeamPick,
+  type HeldRecords,
+  collectionOf,
 } from "./collections";
-export { versionIds, envelopeShape, type Conflict } from "./envelope";
+export type { Collection } from "./collection";
+export type { RosterTeam } from "./competition";
+export {
+  versionIds,
+  conflictSchema,
+  unitPathSchema,
+  envelopeShape,
+  type Conflict,
+} from "./envelope";
 export {
   teamNumberSchema,
   matchNumberSchema,
   allianceSchema,
   levelSchema,
   idSchema,
+  itemIdPattern,
   shortText,
   longText,
   teamList,
   timeSchema,
 } from "./fields";
-export { teamScoutId, competitionId } from "./ids";
+export {
+  teamScoutId,
+  competitionId,
+  comparableName,
+  matchId,
+  pickId,
+} from "./ids";
 export * from "./limits";
 export * from "./matches";
 export * from "./names";
@@ -34,6 +52,7 @@ export type { Stroke } from "./plan";
 export {
   photoIdOf,
   photosOf,
-  pickStatuses,
-  type PickStatus,
+  type Answers,
+  teamScoutApiFields,
 } from "./teamScout";
+export { pickStatuses, type PickStatus } from "./pick";

@@ -8,7 +8,11 @@ export const limits = {
   eventsPerEntry: 2000,
   strokesPerPlan: 2000,
   pointsPerPlan: 40_000,
+  /** How many erased strokes a plan remembers, so that an old copy can't bring them back. */
+  erasedPerRecord: 10_000,
   lineupMatches: 1000,
+  rosterTeams: 500,
+  answersPerSeason: 200,
   conflictsPerRecord: 200,
   shortText: 200,
   longText: 10_000,

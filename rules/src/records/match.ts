@@ -1,8 +1,11 @@
 import { z } from "zod";
 import { keySchema } from "../season";
 import {
+  idSchema,
   levelSchema,
   matchNumberSchema,
+  playSchema,
+  shortText,
   teamList,
   teamNumberSchema,
   timeSchema,
@@ -30,10 +33,17 @@ const resultSchema = z.object({
 });
 export type MatchResult = z.infer<typeof resultSchema>;
 
+const scoutsSchema = z
+  .record(
+    z.string().regex(/^(red|blue)[1-4]$/, "A station is red1 to blue4."),
+    shortText,
+  )
+  .describe("The name of the scout who watches each station.");
+
 export const matchSchema = z.object({
   level: levelSchema,
   number: matchNumberSchema,
-  play: z.int().min(1).max(9).optional().describe("2 follows a playoff tie."),
+  play: playSchema.optional(),
   red: teamList,
   blue: teamList,
   surrogates: teamList.optional(),
@@ -42,10 +52,25 @@ export const matchSchema = z.object({
     .time({ precision: -1 })
     .optional()
     .describe("24-hour time at the venue, HH:MM."),
+  startTime: timeSchema
+    .optional()
+    .describe("An exact start, which takes the place of date and time."),
+  queueTime: timeSchema
+    .optional()
+    .describe("When our team queues for this match."),
   replayedAt: timeSchema
     .optional()
     .describe("Voids the entries and the result from before it."),
   result: resultSchema.optional(),
+  scouts: scoutsSchema.optional(),
 });
 /** One match of a competition, without a record's envelope. */
 export type Match = z.infer<typeof matchSchema>;
+
+export const matchFields = {
+  competitionId: idSchema,
+  ...matchSchema.shape,
+  red: teamList.default([]),
+  blue: teamList.default([]),
+  scouts: scoutsSchema.default({}),
+};

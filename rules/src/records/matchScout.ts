@@ -7,8 +7,10 @@ import {
   levelSchema,
   longText,
   matchNumberSchema,
+  playSchema,
   shortText,
   teamNumberSchema,
+  timeSchema,
 } from "./fields";
 import { limits } from "./limits";
 
@@ -26,6 +28,7 @@ const fraction = z.number().min(0).max(1);
 export const matchScoutFields = {
   matchNumber: matchNumberSchema,
   level: levelSchema.default("qualification"),
+  play: playSchema.optional(),
   teamNumber: teamNumberSchema,
   alliance: allianceSchema,
   competitionId: idSchema.optional(),
@@ -44,12 +47,19 @@ export const matchScoutFields = {
     .describe("From the top left of the field drawing, 0 to 1."),
   driverRating: rating.optional(),
   defenseRating: rating.optional(),
+  startedAt: timeSchema
+    .optional()
+    .describe("When the match clock started, which tells a replay apart."),
   endedAt: z
     .number()
     .min(0)
     .max(7200)
     .optional()
     .describe("Set when the scout ended the match early: its elapsed seconds."),
+  didNothingMore: z
+    .boolean()
+    .optional()
+    .describe("The robot did nothing after endedAt, so the entry is whole."),
   unfinished: z.boolean().default(false),
   noShow: z.boolean().default(false),
   training: z.boolean().default(false),

@@ -1,4 +1,3 @@
-import type { Competition } from "./collections";
 import { levels, type Level } from "./names";
 
 const levelNames: Record<Level, string> = {
@@ -16,40 +15,18 @@ const levelLetters: Record<Level, string> = {
   playoff: "M",
 };
 
-type Numbered = { level: Level; matchNumber: number };
+type Numbered = { level: Level; matchNumber: number; play?: number };
 
-/** "Q12", as the field display writes it. */
-export function matchLabel({ level, matchNumber }: Numbered): string {
-  return `${levelLetters[level]}${matchNumber}`;
+/** "Q12", as the field display writes it, or "M5.2" for the play that follows a tie. */
+export function matchLabel({ level, matchNumber, play }: Numbered): string {
+  return `${levelLetters[level]}${matchNumber}${play && play > 1 ? `.${play}` : ""}`;
 }
 
 /** The order in which a competition plays its matches. */
 export function compareMatches(a: Numbered, b: Numbered): number {
   return (
     levels.indexOf(a.level) - levels.indexOf(b.level) ||
-    a.matchNumber - b.matchNumber
+    a.matchNumber - b.matchNumber ||
+    (a.play ?? 1) - (b.play ?? 1)
   );
-}
-
-/** The competition that the workspace is at: the one of its season that was chosen last. */
-export function currentCompetition(
-  competitions: readonly Competition[],
-  seasonId: string,
-): Competition | undefined {
-  let current: Competition | undefined;
-  for (const competition of competitions) {
-    if (
-      competition.deleted ||
-      competition.seasonId !== seasonId ||
-      !competition.chosenAt
-    )
-      continue;
-    if (
-      !current ||
-      `${competition.chosenAt}${competition.id}` >
-        `${current.chosenAt}${current.id}`
-    )
-      current = competition;
-  }
-  return current;
 }

@@ -1,10 +1,14 @@
 import { z } from "zod";
-import { shortText } from "./fields";
+import { itemIdSchema, shortText } from "./fields";
 import { limits } from "./limits";
 
 const fraction = z.number().min(0).max(1);
 
 const strokeSchema = z.object({
+  id: itemIdSchema
+    .optional()
+    .catch(undefined)
+    .describe("Leave it out of a new stroke. Strokes are drawn in its order."),
   color: z.string().regex(/^#[0-9a-fA-F]{6}$/, "A colour is written #rrggbb."),
   width: z.int().min(1).max(100),
   points: z.array(z.tuple([fraction, fraction])),

@@ -1,15 +1,9 @@
 import { z } from "zod";
-import { keySchema } from "../season";
+import { keySchema, seasonIdSchema } from "../season";
 import type { Conflict } from "./envelope";
 import { longText, shortText, teamNumberSchema } from "./fields";
-
-export const pickStatuses = [
-  "none",
-  "picked",
-  "declined",
-  "unavailable",
-] as const;
-export type PickStatus = (typeof pickStatuses)[number];
+import { limits } from "./limits";
+import { pickFields } from "./pick";
 
 const answer = z.union([
   z.boolean(),
@@ -17,6 +11,15 @@ const answer = z.union([
   longText,
   z.array(shortText).max(20),
 ]);
+
+const answersSchema = z
+  .record(keySchema, answer)
+  .refine(
+    (answers) => Object.keys(answers).length <= limits.answersPerSeason,
+    `At most ${limits.answersPerSeason} answers.`,
+  );
+/** One season's pit answers, by the question's key. */
+export type Answers = z.infer<typeof answersSchema>;
 
 const photoAddress = /^\/media\/([0-9a-f-]{36})$/;
 
@@ -46,18 +49,20 @@ export const teamScoutFields = {
   drivetrain: shortText.default(""),
   sizeInches: shortText.default(""),
   autoNotes: longText.default(""),
-  gameData: z
-    .record(keySchema, answer)
-    .refine(
-      (answers) => Object.keys(answers).length <= 200,
-      "At most 200 answers.",
-    )
-    .default({}),
+  answers: z
+    .record(seasonIdSchema, answersSchema)
+    .default({})
+    .describe("The game-specific answers, by season."),
   photoUrl: z
     .string()
     .regex(photoAddress, "A photo's address is /media/<id>.")
     .optional(),
   notes: longText.default(""),
-  pickStatus: z.enum(pickStatuses).default("none"),
-  shortlistRank: z.int().min(0).max(1_000_000).optional(),
+};
+
+/** The server fills these in for API clients, as the current season's and competition's. The app uses `answers` and `picks`. */
+export const teamScoutApiFields = {
+  gameData: answersSchema.default({}),
+  pickStatus: pickFields.status,
+  shortlistRank: pickFields.shortlistRank,
 };

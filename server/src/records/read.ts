@@ -66,6 +66,21 @@ export async function readPage(
   };
 }
 
+/** How many records are stamped after a page's cursor. */
+export async function countAfter(
+  db: Db,
+  workspaceId: string,
+  cursor: string,
+): Promise<number> {
+  const { count } = await db
+    .selectFrom("records")
+    .select(({ fn }) => fn.countAll<number>().as("count"))
+    .where("workspaceId", "=", workspaceId)
+    .where("syncedAt", ">", Date.parse(cursor))
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
 // Stored bodies are spliced into a reply as they are, never parsed and written again.
 
 export function listJson(rows: Page["rows"]): string {

@@ -5,6 +5,7 @@ import {
   collections,
   idSchema,
   recordSchemas,
+  teamScoutApiFields,
   timeSchema,
 } from "@toolbox/rules/records";
 import { z } from "zod";
@@ -13,7 +14,13 @@ import type { App } from "../http/types";
 import { missingPhotos } from "../media/uses";
 import { actorOf } from "../workspaces/access";
 import { toWorkspace } from "../workspaces/store";
-import { listJson, listsByCollectionJson, pageJson, readPage } from "./read";
+import {
+  countAfter,
+  listJson,
+  listsByCollectionJson,
+  pageJson,
+  readPage,
+} from "./read";
 import { putRecord } from "./write";
 
 const params = z.object({ workspaceId: idSchema });
@@ -45,6 +52,9 @@ export async function recordRoutes(app: App): Promise<void> {
       const { rows, ...page } = await readPage(db, caller, query.since);
       const rest: Omit<Changes, "items"> = {
         ...page,
+        left: page.more
+          ? await countAfter(db, workspace.id, page.cursor)
+          : undefined,
         missingPhotos: await missingPhotos(db, workspace.id, rows),
         seasonsVersion,
         serverTime: new Date().toISOString(),
@@ -83,7 +93,10 @@ export async function recordRoutes(app: App): Promise<void> {
       {
         config: {
           described: {
-            body: writeSchema.extend(collections[collection].fields),
+            body: writeSchema.extend({
+              ...collections[collection].fields,
+              ...(collection === "team-scouts" && teamScoutApiFields),
+            }),
           },
         },
         schema: {

@@ -1,7 +1,24 @@
-import type { AnyRecord, CollectionName } from "@toolbox/rules/records";
+import type {
+  AnyRecord,
+  CollectionName,
+  Records,
+} from "@toolbox/rules/records";
+import type { SelectQueryBuilder } from "kysely";
 import type { Db, Tables, WorkspaceRow } from "../db/tables";
 
 export type RecordRow = Tables["records"];
+
+export function rowsOf(
+  trx: Db,
+  workspaceId: string,
+  collection: CollectionName,
+): SelectQueryBuilder<Tables, "records", RecordRow> {
+  return trx
+    .selectFrom("records")
+    .selectAll()
+    .where("workspaceId", "=", workspaceId)
+    .where("collection", "=", collection);
+}
 
 export function findRow(
   trx: Db,
@@ -10,13 +27,23 @@ export function findRow(
   by: "id" | "alias",
   value: string,
 ): Promise<RecordRow | undefined> {
-  return trx
-    .selectFrom("records")
-    .selectAll()
-    .where("workspaceId", "=", workspaceId)
-    .where("collection", "=", collection)
+  return rowsOf(trx, workspaceId, collection)
     .where(by, "=", value)
     .executeTakeFirst();
+}
+
+/** All of a small collection, or one season of it, by id. */
+export async function readCollection<Name extends CollectionName>(
+  trx: Db,
+  workspaceId: string,
+  collection: Name,
+  seasonId?: string,
+): Promise<Map<string, Records[Name]>> {
+  const all = rowsOf(trx, workspaceId, collection);
+  const rows = await (
+    seasonId ? all.where("seasonId", "=", seasonId) : all
+  ).execute();
+  return new Map(rows.map((row) => [row.id, recordOf(row) as Records[Name]]));
 }
 
 export function recordOf(row: Pick<RecordRow, "body">): AnyRecord {

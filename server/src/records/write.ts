@@ -1,21 +1,30 @@
 import {
-  applyWrite,
-  isTooFarAhead,
-  type WriteResult,
+  onlyFields,
+  readWrite,
+  Refused,
+  sameValue,
+  type Write,
 } from "@toolbox/rules/merge";
 import {
-  collections,
-  limits,
-  type AnyRecord,
+  teamScoutId,
   type CollectionName,
+  type TeamPick,
+  type TeamScout,
 } from "@toolbox/rules/records";
 import type { Db } from "../db/tables";
 import { HttpError } from "../http/errors";
 import { currentSeasons } from "../seasons/store";
 import { changeWorkspace, type Actor } from "../workspaces/access";
-import { requireRoom } from "../workspaces/store";
-import { findRow, recordOf, storeRecord, type RecordRow } from "./rows";
-import { readdressed, withoutLocalPhoto } from "./sentBody";
+import { refuseOutdated } from "./olderApps";
+import { findRow, recordOf } from "./rows";
+import {
+  pickWriteFor,
+  readCurrentPicks,
+  refreshTeamScouts,
+  teamScoutWrite,
+  withSpecFields,
+} from "./teamScouts";
+import { applyTo, storeApplied, type Applied, type Writer } from "./writer";
 
 export type Put = Actor & {
   collection: CollectionName;
@@ -25,85 +34,74 @@ export type Put = Actor & {
 /** The server's copy after a write, as JSON, and whether the write had its way in any field. */
 export type PutResult = { won: boolean; json: string };
 
-/** The most that deleting adds to a record: a time for each of its fields. */
-const deletionBytes = 20_000;
-
-function keyChanged(collection: CollectionName): HttpError {
-  const message =
-    collection === "team-scouts"
-      ? "teamNumber: a scouted team keeps its number. Add the other team, then delete this one."
-      : "name: a competition keeps its name. Add another competition, then delete this one.";
-  return new HttpError(422, "key_changed", message);
+/** The marks that a team scout's write carries go to the team's pick. */
+async function putTeamScout(
+  writer: Writer,
+  id: string,
+  write: Write,
+): Promise<PutResult> {
+  const { trx, workspace } = writer;
+  const team = await applyTo(writer, "team-scouts", id, (stored) =>
+    teamScoutWrite(write, stored as TeamScout | undefined, workspace.seasonId),
+  );
+  let { won } = team;
+  let current = await readCurrentPicks(trx, workspace);
+  // A whole record wins or loses with its marks; those that `base` names compete by themselves.
+  const marksCount = write.base ? !team.duplicate : won && !write.copy;
+  const { teamNumber } = team.record as TeamScout;
+  const toPick = marksCount && pickWriteFor(write, teamNumber, current);
+  if (toPick) {
+    const pick = await applyTo(writer, "picks", toPick.id, () => toPick.write);
+    await storeApplied(writer, pick);
+    won ||= pick.won;
+    current = await readCurrentPicks(trx, workspace);
+  }
+  const record = withSpecFields(team.record as TeamScout, current);
+  const changed = team.changed || !sameValue(record, team.record);
+  return {
+    won,
+    json: await storeApplied(writer, { ...team, record, changed }),
+  };
 }
 
-/**
- * Applies one PUT. A client that makes up an id where a natural key gives one still gets its new
- * record: it is stored under the natural id, and the made-up id goes on reaching it as an alias.
- */
-export function putRecord(
+/** Brings the team scouts up to date with a pick, or with another competition having become the current one. */
+async function refreshAfter(
+  { trx, workspace }: Writer,
+  { collection, row, record }: Applied,
+): Promise<void> {
+  if (collection === "picks") {
+    const id = teamScoutId(workspace.id, (record as TeamPick).teamNumber);
+    const team = await findRow(trx, workspace.id, "team-scouts", "id", id);
+    if (team) await refreshTeamScouts(trx, workspace, [team]);
+  } else if (collection === "competitions") {
+    const choice = ["chosenAt", "mergedInto", "deleted"];
+    const before = row && onlyFields(recordOf(row), choice);
+    if (!sameValue(before, onlyFields(record, choice)))
+      await refreshTeamScouts(trx, workspace);
+  }
+}
+
+/** Applies one PUT. */
+export async function putRecord(
   db: Db,
   put: Put,
   workspaceBytes: number,
 ): Promise<PutResult> {
-  const { workspaceId, userId, collection } = put;
-  return changeWorkspace(db, put, async (trx, workspace) => {
-    const seasons = await currentSeasons(trx);
-    const find = (
-      by: "id" | "alias",
-      value: string,
-    ): Promise<RecordRow | undefined> =>
-      findRow(trx, workspaceId, collection, by, value);
-    const apply = (
-      row: RecordRow | undefined,
-      id: string,
-    ): WriteResult<AnyRecord> => {
-      const held = row && recordOf(row);
-      const body = withoutLocalPhoto(readdressed(put.body, put.id, id), held);
-      return applyWrite(collection, held, body, {
-        id,
-        workspaceId,
-        userId,
-        seasonId: workspace.seasonId,
-        findSeason: (seasonId) => seasons.get(seasonId),
-      });
-    };
-
-    let row = await find("id", put.id);
-    if (!row && collections[collection].naturalId)
-      row = await find("alias", put.id);
-    let alias = row?.alias ?? null;
-    let result = apply(row, row?.id ?? put.id);
-    if (result.outcome === "wrongId" && !row) {
-      row = await find("id", result.naturalId);
-      if (row && !recordOf(row).deleted) return { won: false, json: row.body };
-      alias = put.id;
-      result = apply(row, result.naturalId);
-    }
-    if (result.outcome === "wrongId") throw keyChanged(collection);
-    if (result.outcome === "refused")
-      throw new HttpError(result.status, result.code, result.message);
-
-    const { record, changed, outcome } = result;
-    const won = outcome === "won";
-    if (row && !changed) return { won, json: row.body };
-    if (isTooFarAhead(record, Date.now()))
-      throw new HttpError(
-        422,
-        "clock_ahead",
-        `updatedAt: it is more than ${limits.yearsAhead} years ahead, or older than one of its fields. Check this device's date.`,
-      );
-    const stored = await storeRecord(
-      trx,
-      workspace,
-      { collection, alias, bytes: row?.bytes ?? 0 },
-      record,
-    );
-    // A full workspace can still delete. For anything else that grows it, this undoes the transaction.
-    const deletes =
-      record.deleted && row !== undefined && !recordOf(row).deleted;
-    const added = stored.workspace.bytes - workspace.bytes;
-    if (!deletes || added > deletionBytes)
-      requireRoom(workspace, added, workspaceBytes);
-    return { won, json: stored.body };
-  });
+  const { userId, collection, id } = put;
+  try {
+    const write = readWrite(put.body);
+    return await changeWorkspace(db, put, async (trx, workspace) => {
+      await refuseOutdated(trx, put, write);
+      const seasons = await currentSeasons(trx);
+      const writer = { trx, workspace, userId, seasons, workspaceBytes };
+      if (collection === "team-scouts") return putTeamScout(writer, id, write);
+      const applied = await applyTo(writer, collection, id, () => write);
+      const json = await storeApplied(writer, applied);
+      if (applied.changed) await refreshAfter(writer, applied);
+      return { won: applied.won, json };
+    });
+  } catch (error) {
+    if (!(error instanceof Refused)) throw error;
+    throw new HttpError(error.status, error.code, error.message);
+  }
 }

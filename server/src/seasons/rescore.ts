@@ -1,10 +1,5 @@
-import { sameValue } from "@toolbox/rules/merge";
-import {
-  collectionNames,
-  collections,
-  type AnyRecord,
-  type Collection,
-} from "@toolbox/rules/records";
+import { sameValue, seasonRules } from "@toolbox/rules/merge";
+import { collectionNames, type AnyRecord } from "@toolbox/rules/records";
 import type { Season } from "@toolbox/rules/season";
 import type { Db } from "../db/tables";
 import { recordOf, storeRecord } from "../records/rows";
@@ -22,7 +17,7 @@ export async function rescore(trx: Db, season: Season): Promise<number> {
     .selectAll()
     .execute()) {
     for (const name of collectionNames) {
-      const { derive } = collections[name] as Collection<AnyRecord>;
+      const derive = seasonRules[name]?.derive;
       let lastId: string | undefined = "";
       while (derive && lastId !== undefined) {
         const rows = await trx

@@ -1,2 +1,1 @@
 export { AllianceSelection } from "./ui/AllianceSelection";
-export { Shortlist } from "./ui/Shortlist";

@@ -1,13 +1,14 @@
-import { teamScoutId, type PickStatus } from "@toolbox/rules/records";
+import { pickEdit, type FieldChanges } from "@toolbox/rules/competition";
+import type { PickStatus } from "@toolbox/rules/records";
 import {
   ranksAfterMove,
   shortlistGap,
   type RankedTeam,
 } from "@toolbox/rules/stats";
 import { useRef } from "react";
-import type { Change } from "../../sync/types";
+import { useContents } from "../../workspace/competition";
 import { useWorkspace } from "../../workspace/hooks";
-import { usePitRecords, useRankedTeams } from "../teams";
+import { useRankedTeams } from "../teams";
 
 export type Candidate = RankedTeam & {
   status: PickStatus;
@@ -18,25 +19,30 @@ type Picks = {
   ranked: Candidate[];
   shortlist: Candidate[];
   /** Giving a team the status that it has takes it away again. */
-  mark(team: Candidate, status: PickStatus): Promise<void>;
-  toggleShortlist(team: Candidate): Promise<void>;
+  mark(team: Candidate, status: PickStatus): Promise<unknown>;
+  toggleShortlist(team: Candidate): Promise<unknown>;
   move(team: Candidate, to: number): Promise<unknown>;
-  clear(): Promise<unknown>;
 };
 
-/** Alliance selection: every team but our own, with its marks. */
+/** Alliance selection: every team of the competition but our own, with its marks. */
 export function usePicks(): Picks {
   const { engine, workspace } = useWorkspace();
-  const pits = usePitRecords();
-  const ranked = useRankedTeams()
+  const contents = useContents();
+  const pickOf = new Map(contents.picks.map((pick) => [pick.teamNumber, pick]));
+  const scouted = useRankedTeams().filter(({ teamNumber }) =>
+    contents.teams.includes(teamNumber),
+  );
+  const unscouted = contents.teams
+    .filter(
+      (number) => !scouted.some(({ teamNumber }) => teamNumber === number),
+    )
+    .map((teamNumber): RankedTeam => ({ teamNumber }));
+  const ranked = [...scouted, ...unscouted]
     .filter(({ teamNumber }) => teamNumber !== workspace.teamNumber)
     .map((team) => {
-      const pit = pits.get(team.teamNumber);
-      return {
-        ...team,
-        status: pit?.pickStatus ?? "none",
-        shortlistRank: pit?.shortlistRank,
-      };
+      const { status = "none", shortlistRank } =
+        pickOf.get(team.teamNumber) ?? {};
+      return { ...team, status, shortlistRank };
     });
   const shortlist = ranked
     .filter((team) => team.shortlistRank !== undefined)
@@ -45,14 +51,14 @@ export function usePicks(): Picks {
         (a.shortlistRank ?? 0) - (b.shortlistRank ?? 0) ||
         a.teamNumber - b.teamNumber,
     );
-  const patch = (
-    { teamNumber }: { teamNumber: number },
-    change: Change<"team-scouts">,
-  ) =>
-    engine.patch("team-scouts", teamScoutId(workspace.id, teamNumber), {
-      teamNumber,
-      ...change,
-    });
+  const save = (
+    changes: [Candidate, FieldChanges<"picks">][],
+  ): Promise<unknown> =>
+    engine.saveBatch(
+      changes.map(([team, change]) =>
+        pickEdit(contents, team.teamNumber, change),
+      ),
+    );
   // A star that is still being stored is not in `shortlist` yet.
   const lastStar = useRef(0);
   function nextRank(): number {
@@ -64,29 +70,23 @@ export function usePicks(): Picks {
     ranked,
     shortlist,
     mark: (team, status) =>
-      patch(team, { pickStatus: team.status === status ? "none" : status }),
+      save([[team, { status: team.status === status ? "none" : status }]]),
     toggleShortlist: (team) =>
-      patch(team, {
-        shortlistRank: team.shortlistRank === undefined ? nextRank() : null,
-      }),
+      save([
+        [
+          team,
+          {
+            shortlistRank: team.shortlistRank === undefined ? nextRank() : null,
+          },
+        ],
+      ]),
     move: (team, to) =>
-      Promise.all(
-        ranksAfterMove(
+      save(
+        ranksAfterMove<Candidate>(
           shortlist.filter(({ teamNumber }) => teamNumber !== team.teamNumber),
           team,
           to,
-        ).map(([moved, shortlistRank]) => patch(moved, { shortlistRank })),
-      ),
-    clear: () =>
-      Promise.all(
-        [...pits.values()]
-          .filter(
-            (pit) =>
-              pit.pickStatus !== "none" || pit.shortlistRank !== undefined,
-          )
-          .map((pit) =>
-            patch(pit, { pickStatus: "none", shortlistRank: null }),
-          ),
+        ).map(([moved, shortlistRank]) => [moved, { shortlistRank }]),
       ),
   };
 }

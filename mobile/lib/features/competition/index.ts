@@ -1,1 +1,5 @@
-export { CompetitionChooser } from "./ui/CompetitionChooser";
+export { goTo, mergeCompetitions } from "./actions";
+export { CompetitionList } from "./ui/CompetitionList";
+export { NewCompetition } from "./ui/NewCompetition";
+export { ViewingNotice } from "./ui/ViewingNotice";
+export { dayText } from "./words";

@@ -1,23 +1,25 @@
 import { createFrameReader } from "@toolbox/rules/handover";
-import { useCallback, useRef, useState } from "react";
+import { useCallback, useRef, useState, type ReactNode } from "react";
 import { messageOf } from "../../components/useAction";
 import { haptic } from "../../device/haptics";
 import { useWorkspace } from "../../workspace/hooks";
-import { describeBundle, describeReceived } from "./words";
+import { useIntake, type Taken } from "./useIntake";
 
 type Progress = {
   seen: boolean[];
   problem?: string;
   stopped?: boolean;
-  result?: { what: string; counts: string };
+  result?: Taken;
 };
 
 /** Collects scanned codes, and stores their records once the last has been seen. */
 export function useReceiver(): Progress & {
   onCode(text: string): void;
   again(): void;
+  question: ReactNode;
 } {
-  const { engine, workspace } = useWorkspace();
+  const { workspace } = useWorkspace();
+  const { take, question } = useIntake();
   const [read] = useState(() => createFrameReader(workspace.id));
   const [progress, setProgress] = useState<Progress>({ seen: [] });
   const complete = useRef(false);
@@ -32,10 +34,9 @@ export function useReceiver(): Progress & {
         setProgress({ seen });
         if (!open) return;
         complete.current = true;
-        const bundle = open();
-        const counts = describeReceived(await engine.receive(bundle));
+        const result = await take(open);
         haptic("heavy");
-        setProgress({ seen, result: { what: describeBundle(bundle), counts } });
+        setProgress({ seen, result });
       } catch (error) {
         // A refusal of the whole hand-over stops the scan, so that the next code doesn't hide it.
         const stopped = complete.current;
@@ -46,7 +47,7 @@ export function useReceiver(): Progress & {
         }));
       }
     },
-    [engine, read],
+    [take, read],
   );
 
   function again(): void {
@@ -54,5 +55,5 @@ export function useReceiver(): Progress & {
     last.current = undefined;
     setProgress({ seen: [] });
   }
-  return { ...progress, onCode, again };
+  return { ...progress, onCode, again, question };
 }

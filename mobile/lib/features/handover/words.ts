@@ -1,24 +1,15 @@
 import type { Bundle } from "@toolbox/rules/handover";
-import { collectionNames, type CollectionName } from "@toolbox/rules/records";
-import { counted } from "../../components/counted";
+import { collectionOf } from "@toolbox/rules/records";
+import { counted } from "@toolbox/rules/text";
 import type { Received } from "../../sync/types";
-
-const nouns: Record<CollectionName, [string, string]> = {
-  "match-scouts": ["entry", "entries"],
-  "score-sheets": ["score sheet", "score sheets"],
-  "team-scouts": ["pit record", "pit records"],
-  plans: ["plan", "plans"],
-  "scheduled-matches": ["scheduled match", "scheduled matches"],
-  competitions: ["competition", "competitions"],
-};
 
 /** "3 entries, 1 pit record". */
 export function describeBundle(bundle: Bundle): string {
-  return collectionNames
-    .flatMap((name) => {
-      const count = bundle[name]?.length;
-      return count ? counted(count, ...nouns[name]) : [];
-    })
+  return Object.entries(bundle)
+    .filter(([, records]) => records.length > 0)
+    .map(([name, records]) =>
+      counted(records.length, ...collectionOf(name).noun),
+    )
     .join(", ");
 }
 

@@ -1,21 +1,8 @@
-import { withMatches, type MatchRef } from "@toolbox/rules/lineup";
+import type { MatchRef } from "@toolbox/rules/lineup";
 import type { Match } from "@toolbox/rules/records";
-import type { KeptStore } from "../../storage/keptStore";
-import type { Engine } from "../../sync/types";
+import { useState } from "react";
+import type { PersistedStore } from "../../storage/persistedStore";
 import { localStore, useWorkspace } from "../../workspace/hooks";
-
-/** Adds to the line-up as it is now, which may be newer than the one on screen. */
-export async function addMatches(
-  engine: Engine,
-  competitionId: string,
-  matches: Match[],
-): Promise<void> {
-  const { lineup = [] } =
-    engine.store.getState().records.competitions.get(competitionId) ?? {};
-  await engine.patch("competitions", competitionId, {
-    lineup: withMatches(lineup, matches),
-  });
-}
 
 export type Draft = {
   pasted: string;
@@ -25,14 +12,16 @@ export type Draft = {
   unsaved: { competitionId: string; match: Match }[];
 };
 
-/** What was typed and not yet saved. It is kept, so leaving the screen loses nothing. */
-export function useDraftStore(): KeptStore<Draft> {
-  return localStore<Draft>(useWorkspace(), "lineup-draft", {
+/** What was typed for one competition and not yet saved. It is stored, so leaving the screen loses nothing. */
+export function useDraftStore(competitionId: string): PersistedStore<Draft> {
+  // A merge gives an open screen another competition, and must not take its draft away.
+  const [id] = useState(competitionId);
+  return localStore<Draft>(useWorkspace(), `lineup-draft/${id}`, {
     pasted: "",
     teams: [],
     unsaved: [],
   });
 }
 
-export const draftNotKept =
-  "This phone couldn’t store what you typed. Free some space before you close the app.";
+export const draftNotStored =
+  "This phone couldn’t store what you typed, so closing the app loses it.";

@@ -1,4 +1,5 @@
+export { ClearLineup } from "./ui/ClearLineup";
 export { LineupGrid } from "./ui/LineupGrid";
 export { PasteLineup } from "./ui/PasteLineup";
 export { TypeLineup } from "./ui/TypeLineup";
-export { WithCompetition } from "./ui/WithCompetition";
+export { NoCompetition, WithCompetition } from "./ui/WithCompetition";

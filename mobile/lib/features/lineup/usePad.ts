@@ -1,3 +1,4 @@
+import { lineupEdits, matchesAt } from "@toolbox/rules/competition";
 import {
   firstFreeMatch,
   pressKey,
@@ -10,8 +11,9 @@ import { useCallback, useEffect, useRef, useState } from "react";
 import { useStore } from "zustand";
 import { messageOf } from "../../components/useAction";
 import { haptic } from "../../device/haptics";
+import { useMatches } from "../../workspace/competition";
 import { useWorkspace } from "../../workspace/hooks";
-import { addMatches, draftNotKept, useDraftStore, type Draft } from "./draft";
+import { draftNotStored, useDraftStore, type Draft } from "./draft";
 
 type Typing = Pad & { lineup: Match[] };
 type PadControls = Typing & {
@@ -25,7 +27,8 @@ type PadControls = Typing & {
 
 function typingOf(
   { at, teams, unsaved }: Draft,
-  { id, lineup: saved }: Competition,
+  id: string,
+  saved: Match[],
 ): Typing {
   const lineup = withMatches(
     saved,
@@ -37,9 +40,10 @@ function typingOf(
 }
 
 /** No key waits for a save: a finished match joins the draft, and goes from there into the line-up. */
-export function usePad(competition: Competition): PadControls {
+export function usePad({ id, seasonId }: Competition): PadControls {
   const { engine } = useWorkspace();
-  const store = useDraftStore();
+  const store = useDraftStore(id);
+  const matches = useMatches(id);
   const draft = useStore(store);
   const [problem, setProblem] = useState<string>();
   const [saveError, setSaveError] = useState<string>();
@@ -51,8 +55,11 @@ export function usePad(competition: Competition): PadControls {
     try {
       for (let next; (next = store.getState().unsaved[0]);) {
         const saved = next;
-        await addMatches(engine, saved.competitionId, [saved.match]);
-        void store.keep({
+        const { records } = engine.store.getState();
+        await engine.saveBatch(
+          lineupEdits(records, saved.competitionId, [saved.match]),
+        );
+        void store.update({
           unsaved: store.getState().unsaved.filter((other) => other !== saved),
         });
       }
@@ -66,7 +73,8 @@ export function usePad(competition: Competition): PadControls {
   useEffect(() => {
     void store.ready.then(() => {
       // Only a half-typed match holds its place from one visit to the next.
-      if (!store.getState().teams.join("")) void store.keep({ at: undefined });
+      if (!store.getState().teams.join(""))
+        void store.update({ at: undefined });
       return save();
     });
   }, [store, save]);
@@ -77,24 +85,27 @@ export function usePad(competition: Competition): PadControls {
     haptic();
     const { lineup, ...pad } = typingOf(
       current,
-      engine.store.getState().records.competitions.get(competition.id) ??
-        competition,
+      id,
+      matchesAt(engine.store.getState().records, {
+        seasonId,
+        competitionId: id,
+      }),
     );
     const { at, teams, finished, problem } = pressKey(pad, key, lineup);
     setProblem(problem);
     const unsaved = finished
-      ? [...current.unsaved, { competitionId: competition.id, match: finished }]
+      ? [...current.unsaved, { competitionId: id, match: finished }]
       : current.unsaved;
-    void store.keep({ at, teams, unsaved });
+    void store.update({ at, teams, unsaved });
     if (finished) void save();
   }
 
   return {
-    ...typingOf(draft, competition),
-    problem: problem ?? (draft.writeFailed ? draftNotKept : undefined),
+    ...typingOf(draft, id, matches),
+    problem: problem ?? (draft.writeFailed ? draftNotStored : undefined),
     saveError,
     press,
-    moveTo: (at) => void store.keep({ at }),
+    moveTo: (at) => void store.update({ at }),
     save,
   };
 }

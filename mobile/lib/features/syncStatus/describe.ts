@@ -1,4 +1,5 @@
 import {
+  collections,
   matchLabel,
   type AnyRecord,
   type CollectionName,
@@ -34,8 +35,10 @@ const kinds: { [Name in CollectionName]: Kind<Records[Name]> } = {
   },
   competitions: {
     title: ({ name }) => `Competition ${name}`,
-    editor: () => "/lineup",
+    editor: () => "/competition",
   },
+  matches: { title: collections.matches.title, editor: () => "/lineup" },
+  picks: { title: collections.picks.title, editor: () => "/alliance" },
 };
 
 export function titleOf(

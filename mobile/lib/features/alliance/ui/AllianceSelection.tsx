@@ -1,85 +1,63 @@
-import { router } from "expo-router";
-import { useState, type ComponentType, type ReactNode } from "react";
-import { Button, IconButton } from "../../../components/Button";
+import { useState, type ReactNode } from "react";
+import { Button } from "../../../components/Button";
 import { Empty } from "../../../components/Card";
 import { Segments } from "../../../components/Choices";
-import { Confirm } from "../../../components/Dialog";
-import { ListScreen, Screen } from "../../../components/Screen";
+import { ListPane, Pane } from "../../../components/Pane";
 import { ErrorText } from "../../../components/Txt";
 import { useFailure } from "../../../components/useAction";
+import { ViewingNotice } from "../../competition";
+import { MeasurePicker, ScopeSwitch } from "../../teams";
 import { usePicks, type Candidate } from "../usePicks";
 import { CandidateCard } from "./CandidateCard";
-import type { ShortlistProps } from "./Shortlist";
-import { MeasurePicker, ScopeSwitch } from "../../teams";
+import { Shortlist } from "./Shortlist";
 
-/** The route hands over the shortlist, which the web build fetches only when it is opened. */
-export function AllianceSelection({
-  Shortlist,
-}: {
-  Shortlist: ComponentType<ShortlistProps>;
-}): ReactNode {
+type Props = { onTeam(teamNumber: number): void; onAddTeam(): void };
+
+export function AllianceSelection({ onTeam, onAddTeam }: Props): ReactNode {
   const picks = usePicks();
   const { report, error } = useFailure();
   const [onShortlist, setOnShortlist] = useState(false);
-  const [clearing, setClearing] = useState(false);
 
   const card = (team: Candidate, index: number, controls?: ReactNode) => (
     <CandidateCard
       team={team}
       place={index + 1}
+      onOpen={() => onTeam(team.teamNumber)}
       onMark={(status) => report(picks.mark(team, status))}
       onStar={() => report(picks.toggleShortlist(team))}
     >
       {controls}
     </CandidateCard>
   );
-  const frame = {
-    title: "Alliance selection",
-    right: (
-      <IconButton
-        icon="restart_alt"
-        label="Clear picks"
-        onPress={() => setClearing(true)}
+  const top = (
+    <>
+      <ViewingNotice />
+      <Segments
+        label="List"
+        hideLabel
+        options={[
+          { value: false, label: "Ranking" },
+          { value: true, label: `Shortlist (${picks.shortlist.length})` },
+        ]}
+        value={onShortlist}
+        onChange={setOnShortlist}
       />
-    ),
-    below: (
-      <>
-        <Segments
-          label="List"
-          hideLabel
-          options={[
-            { value: false, label: "Ranking" },
-            { value: true, label: `Shortlist (${picks.shortlist.length})` },
-          ]}
-          value={onShortlist}
-          onChange={setOnShortlist}
-        />
-        <ErrorText>{error}</ErrorText>
-        {clearing && (
-          <Confirm
-            title="Clear picks for a new competition?"
-            message="Every mark and the shortlist go, for everyone. Scouting data stays."
-            action="Clear"
-            onConfirm={picks.clear}
-            onClose={() => setClearing(false)}
-          />
-        )}
-      </>
-    ),
-  };
+      <ErrorText>{error}</ErrorText>
+    </>
+  );
   if (onShortlist)
     return (
-      <Screen {...frame} width="list" scroll={false}>
+      <Pane top={top} width="list" scroll={false}>
         <Shortlist
           teams={picks.shortlist}
           card={card}
           onMove={(team, to) => report(picks.move(team, to))}
         />
-      </Screen>
+      </Pane>
     );
   return (
-    <ListScreen
-      {...frame}
+    <ListPane
+      top={top}
       list={{
         data: picks.ranked,
         initialNumToRender: 5,
@@ -101,7 +79,7 @@ export function AllianceSelection({
               variant="accent"
               icon="add"
               label="Add team"
-              onPress={() => router.push("/teams/new")}
+              onPress={onAddTeam}
             />
           </Empty>
         ),

@@ -1,6 +1,5 @@
 import { pickStatuses, type PickStatus } from "@toolbox/rules/records";
 import { formatMeasure } from "@toolbox/rules/stats";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { colors } from "../../../colors";
@@ -23,6 +22,7 @@ const statuses = pickStatuses
 type Props = {
   team: Candidate;
   place: number;
+  onOpen(): void;
   onMark(status: PickStatus): void;
   onStar(): void;
   children?: ReactNode;
@@ -31,6 +31,7 @@ type Props = {
 export function CandidateCard({
   team,
   place,
+  onOpen,
   onMark,
   onStar,
   children,
@@ -46,7 +47,7 @@ export function CandidateCard({
           {place}
         </Txt>
         <Touchable
-          onPress={() => router.push(`/teams/${team.teamNumber}`)}
+          onPress={() => onOpen()}
           style={[styles.words, largeText && styles.wholeLine]}
         >
           <Txt

@@ -8,14 +8,14 @@ import { Icon } from "../../../components/Icon";
 import { Touchable } from "../../../components/Touchable";
 import type { Candidate } from "../usePicks";
 
-export type ShortlistProps = {
+type Props = {
   teams: Candidate[];
   card(team: Candidate, index: number, controls: ReactNode): ReactNode;
   onMove(team: Candidate, to: number): void;
 };
 
 /** Ordered by dragging, or by arrows, which screen readers and touch browsers need. */
-export function Shortlist({ teams, card, onMove }: ShortlistProps): ReactNode {
+export function Shortlist({ teams, card, onMove }: Props): ReactNode {
   if (teams.length === 0)
     return (
       <Empty

@@ -1,3 +1,4 @@
+import { contentsOfSeason } from "@toolbox/rules/competition";
 import {
   averagesCsv,
   entriesCsv,
@@ -9,9 +10,9 @@ import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { Segments } from "../../../components/Choices";
 import { painted } from "../../../components/useAction";
-import { shareText } from "../../../device/textFiles";
-import { useCompetition } from "../../../workspace/competition";
-import { useRecords, useSeason, useWorkspace } from "../../../workspace/hooks";
+import { shareFile } from "../../../device/files";
+import { useContents } from "../../../workspace/competition";
+import { useSeason, useWorkspace } from "../../../workspace/hooks";
 
 const tables = [
   { label: "Entries", file: "entries", write: entriesCsv },
@@ -25,32 +26,26 @@ const scopes = [
 ];
 
 export function ExportCard(): ReactNode {
-  const { workspace } = useWorkspace();
+  const { engine, workspace } = useWorkspace();
   const season = useSeason();
-  const competition = useCompetition();
+  const contents = useContents();
+  const { competition } = contents;
   const [wholeSeason, setWholeSeason] = useState(false);
-  const wanted = (record: {
-    seasonId: string;
-    competitionId?: string;
-  }): boolean =>
-    competition && !wholeSeason
-      ? record.competitionId === competition.id
-      : record.seasonId === season.id;
-  const competitions = useRecords("competitions");
-  const entries = useRecords("match-scouts");
-  const sheets = useRecords("score-sheets");
-  const pits = useRecords("team-scouts");
 
   async function send({ file, write }: (typeof tables)[number]): Promise<void> {
     await painted();
+    const parts =
+      competition && !wholeSeason
+        ? [contents]
+        : contentsOfSeason(engine.store.getState().records, season.id);
     const text = write({
       season,
-      competitions,
-      entries: entries.filter(wanted),
-      sheets: sheets.filter(wanted),
-      pits: pits.filter(({ seasonId }) => seasonId === season.id),
+      competitions: parts.flatMap((part) => part.competition ?? []),
+      entries: parts.flatMap(({ entries }) => entries),
+      sheets: parts.flatMap(({ sheets }) => sheets),
+      pits: [...new Set(parts.flatMap(({ pits }) => pits))],
     });
-    await shareText(
+    await shareFile(
       `team-${workspace.teamNumber}-${file}.csv`,
       "text/csv",
       text,

@@ -5,27 +5,45 @@ import {
   toHandoverFile,
 } from "@toolbox/rules/handover";
 import { lightFormat } from "date-fns/lightFormat";
-import { router } from "expo-router";
 import { useMemo, useState, type ReactNode } from "react";
 import { colors } from "../../../colors";
 import { Button } from "../../../components/Button";
 import { Card, ListRow } from "../../../components/Card";
 import { Icon } from "../../../components/Icon";
-import { Screen } from "../../../components/Screen";
+import { Pane } from "../../../components/Pane";
 import { Txt } from "../../../components/Txt";
 import { painted } from "../../../components/useAction";
+import { shareFile } from "../../../device/files";
 import { pickText } from "../../../device/pickText";
-import { shareText } from "../../../device/textFiles";
-import { useCompetition } from "../../../workspace/competition";
-import { useSyncState, useWorkspace } from "../../../workspace/hooks";
-import { describeBundle, describeReceived } from "../words";
+import { useViewedCompetition } from "../../../workspace/competition";
+import {
+  useSeasons,
+  useSyncState,
+  useWorkspace,
+} from "../../../workspace/hooks";
+import { ExportCard } from "../../export";
+import { useIntake } from "../useIntake";
+import { describeBundle } from "../words";
 
-export function HandoverHub({ children }: { children: ReactNode }): ReactNode {
-  const { engine, workspace } = useWorkspace();
+type Props = {
+  onReceive(): void;
+  onSendUnsent(): void;
+  onSendCompetition(): void;
+};
+
+export function HandoverHub({
+  onReceive,
+  onSendUnsent,
+  onSendCompetition,
+}: Props): ReactNode {
+  const { workspace } = useWorkspace();
+  const { take, question } = useIntake();
+  // Only the export needs the season's rules.
+  const hasSeason = useSeasons().some(({ id }) => id === workspace.seasonId);
   const records = useSyncState((state) => state.records);
   const unsent = useSyncState((state) => state.unsent);
   const ended = useSyncState((state) => state.ended);
-  const competition = useCompetition();
+  const competition = useViewedCompetition();
   const [opened, setOpened] = useState<string>();
   const waiting = useMemo(
     () => describeBundle(selectRecords(records, ({ id }) => unsent.has(id))),
@@ -35,7 +53,7 @@ export function HandoverHub({ children }: { children: ReactNode }): ReactNode {
   async function saveFile(): Promise<void> {
     await painted();
     const name = `team-${workspace.teamNumber}-backup-${lightFormat(new Date(), "yyyy-MM-dd")}.txt`;
-    return shareText(
+    return shareFile(
       name,
       "text/plain",
       toHandoverFile(selectRecords(records, () => true)),
@@ -46,23 +64,21 @@ export function HandoverHub({ children }: { children: ReactNode }): ReactNode {
     setOpened(undefined);
     const text = await pickText(handoverLimits.fileBytes);
     if (text === undefined) return;
-    setOpened(
-      describeReceived(
-        await engine.receive(fromHandoverFile(text, workspace.id)),
-      ),
+    const { counts } = await take((receiver) =>
+      fromHandoverFile(text, workspace.id, receiver),
     );
+    setOpened(counts);
   }
 
   return (
-    <Screen
-      title="Hand over"
+    <Pane
       footer={
         !ended && (
           <Button
             variant="accent"
             icon="qr_code_scanner"
             label="Receive"
-            onPress={() => router.push("/handover/receive")}
+            onPress={onReceive}
           />
         )
       }
@@ -75,14 +91,14 @@ export function HandoverHub({ children }: { children: ReactNode }): ReactNode {
         left={<Icon name="qr_code" color={colors.accent.rest} />}
         title="Everything not yet sent"
         detail={waiting || "Nothing is waiting"}
-        onPress={() => router.push("/handover/send")}
+        onPress={onSendUnsent}
       />
       {competition && (
         <ListRow
           left={<Icon name="qr_code" color={colors.accent.rest} />}
           title={`All of ${competition.name}`}
-          detail="Line-up, entries, score sheets and pit records"
-          onPress={() => router.push("/handover/send?scope=competition")}
+          detail="Line-up, entries, score sheets, pit records and picks"
+          onPress={onSendCompetition}
         />
       )}
       <Card heading="File">
@@ -100,7 +116,8 @@ export function HandoverHub({ children }: { children: ReactNode }): ReactNode {
           </Txt>
         )}
       </Card>
-      {children}
-    </Screen>
+      {hasSeason && <ExportCard />}
+      {question}
+    </Pane>
   );
 }

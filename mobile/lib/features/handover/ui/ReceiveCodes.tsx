@@ -1,10 +1,10 @@
+import { counted } from "@toolbox/rules/text";
 import { useCallback, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, radius } from "../../../colors";
 import { Button } from "../../../components/Button";
 import { Empty } from "../../../components/Card";
-import { counted } from "../../../components/counted";
-import { goBack, Screen } from "../../../components/Screen";
+import { Pane } from "../../../components/Pane";
 import { ErrorText, Txt } from "../../../components/Txt";
 import { Scanner } from "../../../device/Scanner";
 import { cameraHelp, openCameraSettings } from "../../../device/scannerSetUp";
@@ -14,15 +14,15 @@ import { KeepAwake } from "./KeepAwake";
 /** With more codes than this, their marks join into one bar. */
 const mostSpaced = 40;
 
-export function ReceiveCodes(): ReactNode {
-  const { seen, problem, stopped, result, onCode, again } = useReceiver();
+export function ReceiveCodes({ onDone }: { onDone(): void }): ReactNode {
+  const { seen, problem, stopped, result, onCode, again, question } =
+    useReceiver();
   const [refused, setRefused] = useState(false);
   const onUnavailable = useCallback(() => setRefused(true), []);
 
   if (result || stopped)
     return (
-      <Screen
-        title="Receive"
+      <Pane
         width="main"
         footer={
           <>
@@ -32,7 +32,7 @@ export function ReceiveCodes(): ReactNode {
               label="Scan another phone"
               onPress={again}
             />
-            <Button label="Done" onPress={goBack} />
+            <Button label="Done" onPress={onDone} />
           </>
         }
       >
@@ -45,11 +45,12 @@ export function ReceiveCodes(): ReactNode {
         ) : (
           <Empty icon="error" title="Not received" hint={problem} />
         )}
-      </Screen>
+        {question}
+      </Pane>
     );
 
   return (
-    <Screen title="Receive" width="main">
+    <Pane width="main">
       {refused ? (
         <Empty
           icon="photo_camera"
@@ -98,7 +99,7 @@ export function ReceiveCodes(): ReactNode {
           )}
         </>
       )}
-    </Screen>
+    </Pane>
   );
 }
 

@@ -4,16 +4,15 @@ import {
   selectRecords,
   toQrFrames,
 } from "@toolbox/rules/handover";
-import { useLocalSearchParams } from "expo-router";
+import type { Competition } from "@toolbox/rules/records";
 import { useEffect, useState, type ReactNode } from "react";
 import { Button } from "../../../components/Button";
 import { Empty } from "../../../components/Card";
 import { Segments } from "../../../components/Choices";
+import { Pane } from "../../../components/Pane";
 import { QrCode } from "../../../components/QrCode";
-import { goBack, Screen } from "../../../components/Screen";
 import { Txt } from "../../../components/Txt";
 import { messageOf } from "../../../components/useAction";
-import { useCompetition } from "../../../workspace/competition";
 import { useWorkspace } from "../../../workspace/hooks";
 import { describeBundle } from "../words";
 import { KeepAwake } from "./KeepAwake";
@@ -61,17 +60,20 @@ function CodeLoop({
   );
 }
 
-export function SendCodes(): ReactNode {
-  const { scope } = useLocalSearchParams<{ scope?: string }>();
+type Props = {
+  /** All of it is sent. With none, the work that has not reached the server is. */
+  competition?: Competition;
+  onDone(): void;
+};
+
+export function SendCodes({ competition, onDone }: Props): ReactNode {
   const { engine } = useWorkspace();
-  const competition = useCompetition();
   // Taken once: a sync in the background must not restart the other phone's scan.
   const [{ what, frames, problem }] = useState(() => {
     const { records, unsent } = engine.store.getState();
-    const bundle =
-      scope === "competition" && competition
-        ? selectCompetition(records, competition)
-        : selectRecords(records, ({ id }) => unsent.has(id));
+    const bundle = competition
+      ? selectCompetition(records, competition)
+      : selectRecords(records, ({ id }) => unsent.has(id));
     try {
       return {
         what: describeBundle(bundle),
@@ -82,11 +84,7 @@ export function SendCodes(): ReactNode {
     }
   });
   return (
-    <Screen
-      title="Show codes"
-      width="main"
-      footer={<Button label="Done" onPress={goBack} />}
-    >
+    <Pane width="main" footer={<Button label="Done" onPress={onDone} />}>
       {frames ? (
         <>
           <CodeLoop frames={frames} what={what} />
@@ -102,6 +100,6 @@ export function SendCodes(): ReactNode {
           hint={problem ?? "Everything on this phone has reached the server."}
         />
       )}
-    </Screen>
+    </Pane>
   );
 }

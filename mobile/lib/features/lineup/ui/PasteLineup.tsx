@@ -1,41 +1,70 @@
+import {
+  lineupEdits,
+  matchesLeftOut,
+  matchRemovals,
+} from "@toolbox/rules/competition";
 import { coverageOf, findLineupMatch, matchRefOf } from "@toolbox/rules/lineup";
 import { lineupTextLimit, parseLineup } from "@toolbox/rules/lineupText";
-import { byteLength, limits, matchLabel } from "@toolbox/rules/records";
+import {
+  byteLength,
+  limits,
+  matchLabel,
+  type Competition,
+  type Match,
+} from "@toolbox/rules/records";
+import { counted } from "@toolbox/rules/text";
 import { useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { colors, space } from "../../../colors";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
-import { counted } from "../../../components/counted";
+import { CheckRow } from "../../../components/Choices";
 import { Field } from "../../../components/Field";
-import { goBack, ListScreen } from "../../../components/Screen";
+import { ListPane } from "../../../components/Pane";
+import { showToast } from "../../../components/Toast";
 import { Txt } from "../../../components/Txt";
 import { pickText } from "../../../device/pickText";
+import { useMatches } from "../../../workspace/competition";
 import { useWorkspace } from "../../../workspace/hooks";
-import { addMatches, draftNotKept, useDraftStore } from "../draft";
+import { draftNotStored, useDraftStore } from "../draft";
 import { MatchRow } from "./MatchRow";
-import type { CompetitionProps } from "./WithCompetition";
 
 const problemsShown = 20;
 
-export function PasteLineup({ competition }: CompetitionProps): ReactNode {
+const labelsShown = 8;
+
+function labelsOf(matches: Match[]): string {
+  const labels = matches.map((match) => matchLabel(matchRefOf(match)));
+  return labels.length > labelsShown
+    ? `${labels.slice(0, labelsShown - 1).join(", ")} … ${labels[labels.length - 1]}`
+    : labels.join(", ");
+}
+
+type Props = { competition: Competition; onSaved(): void };
+
+export function PasteLineup({ competition, onSaved }: Props): ReactNode {
   const { engine } = useWorkspace();
-  const store = useDraftStore();
+  const store = useDraftStore(competition.id);
+  const lineup = useMatches(competition.id);
+  const [removesRest, setRemovesRest] = useState(false);
   const { pasted: kept, loaded, writeFailed } = useStore(store);
   const [oversized, setOversized] = useState<string>();
   const pasted = oversized ?? kept;
   const { matches, problems } = useMemo(() => parseLineup(pasted), [pasted]);
   const replaced = matches.filter((match) =>
-    findLineupMatch(competition.lineup, matchRefOf(match)),
+    findLineupMatch(lineup, matchRefOf(match)),
   ).length;
+  const rest = matchesLeftOut(lineup, matches);
+  const removed = removesRest ? rest : [];
+  const removing = removed.length > 0 ? `, remove ${removed.length}` : "";
   const skipped = problems.length > 0 ? `, skip ${problems.length}` : "";
 
   /** A draft too large for Android to read back would lock this screen and the number pad for good. */
   function show(text: string): void {
     const fits = byteLength(JSON.stringify(text)) <= limits.recordBytes;
     setOversized(fits ? undefined : text);
-    if (fits) void store.keep({ pasted: text });
+    if (fits) void store.update({ pasted: text });
   }
 
   async function openFile(): Promise<void> {
@@ -45,20 +74,29 @@ export function PasteLineup({ competition }: CompetitionProps): ReactNode {
   }
 
   async function save(): Promise<void> {
-    await addMatches(engine, competition.id, matches);
+    const { records } = engine.store.getState();
+    const undo = await engine.saveBatch([
+      ...lineupEdits(records, competition.id, matches),
+      ...matchRemovals(records, removed),
+    ]);
+    showToast(`Line-up saved in ${competition.name}`, undo);
     // Text with lines that weren't understood stays, to be mended.
     if (problems.length === 0) show("");
-    goBack();
+    onSaved();
   }
 
   return (
-    <ListScreen
-      title="Paste a line-up"
+    <ListPane
+      top={
+        <Txt center numberOfLines={1}>
+          {competition.name}
+        </Txt>
+      }
       footer={
         matches.length > 0 && (
           <Button
             variant="accent"
-            label={`Save ${counted(matches.length, "match", "matches")}${skipped}`}
+            label={`Save ${counted(matches.length, "match", "matches")}${removing}${skipped}`}
             onPress={save}
           />
         )
@@ -79,7 +117,7 @@ export function PasteLineup({ competition }: CompetitionProps): ReactNode {
               editable={loaded}
               value={pasted}
               onChangeText={show}
-              error={writeFailed ? draftNotKept : undefined}
+              error={writeFailed ? draftNotStored : undefined}
             />
             <Button icon="upload" label="Open a CSV file" onPress={openFile} />
             {problems.length > 0 && (
@@ -101,6 +139,14 @@ export function PasteLineup({ competition }: CompetitionProps): ReactNode {
             )}
             {replaced > 0 && (
               <Txt>Saving replaces {replaced} already in the line-up.</Txt>
+            )}
+            {rest.length > 0 && (
+              <CheckRow
+                label={`Remove the ${counted(rest.length, "match", "matches")} that this leaves out`}
+                detail={labelsOf(rest)}
+                checked={removesRest}
+                onChange={setRemovesRest}
+              />
             )}
           </View>
         ),

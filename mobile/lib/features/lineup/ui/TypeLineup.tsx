@@ -6,21 +6,28 @@ import {
   stations,
   stepMatch,
 } from "@toolbox/rules/lineup";
-import { levelOptions, matchLabel } from "@toolbox/rules/records";
+import {
+  levelOptions,
+  matchLabel,
+  type Competition,
+} from "@toolbox/rules/records";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, radius } from "../../../colors";
 import { Button, IconButton } from "../../../components/Button";
 import { Row } from "../../../components/Card";
 import { Segments } from "../../../components/Choices";
-import { Screen } from "../../../components/Screen";
+import { Pane } from "../../../components/Pane";
 import { ErrorText, Txt } from "../../../components/Txt";
 import { usePad } from "../usePad";
 import { MatchRow } from "./MatchRow";
 import { NumberPad } from "./NumberPad";
-import type { CompetitionProps } from "./WithCompetition";
 
-export function TypeLineup({ competition }: CompetitionProps): ReactNode {
+export function TypeLineup({
+  competition,
+}: {
+  competition: Competition;
+}): ReactNode {
   const { lineup, at, teams, problem, saveError, press, moveTo, save } =
     usePad(competition);
   const current = Math.max(0, teams.length - 1);
@@ -28,9 +35,13 @@ export function TypeLineup({ competition }: CompetitionProps): ReactNode {
   const shown = existing ?? findLineupMatch(lineup, stepMatch(at, -1));
 
   return (
-    <Screen
-      title="Type a line-up"
+    <Pane
       width="main"
+      top={
+        <Txt center numberOfLines={1}>
+          {competition.name}
+        </Txt>
+      }
       footer={<NumberPad onKey={press} />}
     >
       <Row>
@@ -99,7 +110,7 @@ export function TypeLineup({ competition }: CompetitionProps): ReactNode {
         value={at.level}
         onChange={(level) => moveTo(firstFreeMatch(lineup, level))}
       />
-    </Screen>
+    </Pane>
   );
 }
 

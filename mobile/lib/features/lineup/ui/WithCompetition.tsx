@@ -1,23 +1,13 @@
 import type { Competition } from "@toolbox/rules/records";
-import { router } from "expo-router";
-import type { ComponentType, ReactNode } from "react";
+import type { ReactNode } from "react";
 import { Button } from "../../../components/Button";
 import { Empty } from "../../../components/Card";
-import { Screen } from "../../../components/Screen";
-import { useCompetition } from "../../../workspace/competition";
+import { Pane } from "../../../components/Pane";
+import { useOpenedCompetition } from "../../../workspace/competition";
 
-export type CompetitionProps = { competition: Competition };
-
-/** Shows `screen` for the chosen competition, or asks for one. */
-export function WithCompetition({
-  screen: Chosen,
-}: {
-  screen: ComponentType<CompetitionProps>;
-}): ReactNode {
-  const competition = useCompetition();
-  if (competition) return <Chosen competition={competition} />;
+export function NoCompetition({ onChoose }: { onChoose(): void }): ReactNode {
   return (
-    <Screen title="Line-up">
+    <Pane>
       <Empty
         icon="trophy"
         title="Which competition?"
@@ -26,9 +16,25 @@ export function WithCompetition({
         <Button
           variant="accent"
           label="Choose a competition"
-          onPress={() => router.push("/competition")}
+          onPress={onChoose}
         />
       </Empty>
-    </Screen>
+    </Pane>
+  );
+}
+
+type Props = {
+  children(competition: Competition): ReactNode;
+  onChoose(): void;
+};
+
+/** Gives an editor the competition in which it was opened, or asks for one. */
+export function WithCompetition({ children, onChoose }: Props): ReactNode {
+  const { loaded, competition } = useOpenedCompetition();
+  if (!loaded) return null;
+  return competition ? (
+    children(competition)
+  ) : (
+    <NoCompetition onChoose={onChoose} />
   );
 }

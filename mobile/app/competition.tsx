@@ -1,1 +1,0 @@
-export { CompetitionChooser as default } from "../lib/features/competition";

@@ -1,0 +1,41 @@
+import { dayOf, type LooseWork } from "@toolbox/rules/competition";
+import type { Competition } from "@toolbox/rules/records";
+import { tiers, type Tier } from "@toolbox/rules/season";
+import { counted } from "@toolbox/rules/text";
+import { isThisYear } from "date-fns/isThisYear";
+import { parseISO } from "date-fns/parseISO";
+
+const tierNames: Record<Tier, string> = {
+  regular: "Regular",
+  regional: "Regional",
+  championship: "Worlds",
+  premier: "Premier",
+};
+export const tierOptions = tiers.map((value) => ({
+  value,
+  label: tierNames[value],
+}));
+
+export function dayText(competition: Competition): string {
+  const day = parseISO(dayOf(competition));
+  return day.toLocaleDateString(undefined, {
+    weekday: "short",
+    month: "short",
+    day: "numeric",
+    year: isThisYear(day) ? undefined : "numeric",
+  });
+}
+
+/** "34 matches, 2 entries". Empty if there is nothing. */
+export function workText(work: LooseWork & { matches?: unknown[] }): string {
+  const parts: [number, string, string?][] = [
+    [work.matches?.length ?? 0, "match", "matches"],
+    [work.entries.length, "entry", "entries"],
+    [work.sheets.length, "score sheet"],
+    [work.picks.length, "marked team"],
+  ];
+  return parts
+    .filter(([count]) => count > 0)
+    .map((part) => counted(...part))
+    .join(", ");
+}

@@ -1,0 +1,108 @@
+import { z } from "zod";
+import {
+  fieldOf,
+  onlyFields,
+  readUnit,
+  sameValue,
+  valid,
+  writeForChange,
+  type Fields,
+  type Write,
+} from "../merge";
+import {
+  teamScoutApiFields,
+  type Answers,
+  type TeamPick,
+  type TeamScout,
+} from "../records";
+import type { Scope } from "./contents";
+
+// Through the API a team scout keeps the spec's `gameData`, `pickStatus` and `shortlistRank`.
+// They stand for the current season's answers and the current competition's pick.
+
+type SpecFields = Pick<TeamScout, keyof typeof teamScoutApiFields>;
+
+export function specFieldsOf(
+  team: Pick<TeamScout, "answers">,
+  seasonId: string,
+  pick: TeamPick | undefined,
+): SpecFields {
+  return {
+    gameData: team.answers[seasonId] ?? {},
+    pickStatus: pick?.status ?? "none",
+    shortlistRank: pick?.shortlistRank,
+  };
+}
+
+/** Throws `Refused` under the name that the client used. Null clears a field or an answer. */
+export function checkSpecFields(write: Write): void {
+  const sent = onlyFields(write, Object.keys(teamScoutApiFields));
+  const filled: unknown = JSON.parse(
+    JSON.stringify(sent, (_key, value: unknown) => value ?? undefined),
+  );
+  valid(z.object(teamScoutApiFields).safeParse(filled));
+}
+
+/** The write with its `gameData` as the answers of a season. */
+export function withGameDataAsAnswers(
+  write: Write,
+  stored: Pick<TeamScout, "answers"> | undefined,
+  seasonId: string,
+): Write {
+  const { gameData, answers, base } = write;
+  const renamed = (path: string): string =>
+    fieldOf(path) === "gameData"
+      ? path.replace("gameData", `answers.${seasonId}`)
+      : path;
+  // A client that sends back a record as it read it holds both, and has changed one of them.
+  const isEcho =
+    answers != null && sameValue(gameData, stored?.answers[seasonId] ?? {});
+  const others = (answers ?? stored?.answers) as Record<string, Answers>;
+  return {
+    ...write,
+    ...(gameData !== undefined &&
+      !isEcho && { answers: { ...others, [seasonId]: gameData } }),
+    ...(base && {
+      base: Object.fromEntries(
+        Object.entries(base).map(([path, seen]) => [renamed(path), seen]),
+      ),
+    }),
+  };
+}
+
+/** The marks that a team scout's write sets, as a pick's fields. Leaving the rank out of a whole record clears it. */
+export function marksIn(write: Write): Fields {
+  const { base, deleted } = write;
+  const sets = (field: string): boolean =>
+    base ? field in base : write[field] !== undefined;
+  return {
+    ...(sets("pickStatus") && { status: write.pickStatus ?? "none" }),
+    ...((sets("shortlistRank") || (!base && !deleted)) && {
+      shortlistRank: write.shortlistRank ?? null,
+    }),
+  };
+}
+
+/** The write to a team's pick that a write to its team scout stands for, if it changes a mark. */
+export function pickWriteOf(
+  write: Write,
+  key: Scope & { teamNumber: number },
+  pick: TeamPick | undefined,
+): Write | undefined {
+  const marks = marksIn(write);
+  const changed = Object.keys(marks).some(
+    (field) =>
+      !sameValue(
+        marks[field],
+        readUnit(pick ?? { status: "none" }, field) ?? null,
+      ),
+  );
+  return changed
+    ? writeForChange(
+        "picks",
+        pick,
+        { ...key, ...marks, deleted: false },
+        write.updatedAt,
+      )
+    : undefined;
+}

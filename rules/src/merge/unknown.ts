@@ -1,0 +1,96 @@
+import type { z } from "zod";
+import { collectionOf, type CollectionName, type Records } from "../records";
+import { isWritten } from "./units";
+import { isFields, type Fields } from "./values";
+
+// A newer release may add fields and options. A phone keeps them whole; a server refuses them.
+
+/** `parsed` with the keys that its schema dropped from `sent` put back. */
+function withDroppedKeys(sent: unknown, parsed: unknown): unknown {
+  if (Array.isArray(sent) && Array.isArray(parsed))
+    return parsed.map((item, at) => withDroppedKeys(sent[at], item));
+  if (sent === parsed || !isFields(sent) || !isFields(parsed)) return parsed;
+  const whole = { ...parsed };
+  for (const [key, value] of Object.entries(sent)) {
+    if (Object.hasOwn(parsed, key)) {
+      if (typeof value === "object")
+        whole[key] = withDroppedKeys(value, parsed[key]);
+    } else if (value !== undefined && !(key in {})) whole[key] = value;
+  }
+  return whole;
+}
+
+export function holdsData(value: unknown): boolean {
+  return value != null && !(Array.isArray(value) && value.length === 0);
+}
+
+/** The path of the first value that a schema dropped from `sent`. */
+export function firstDropped(
+  sent: unknown,
+  parsed: unknown,
+): string[] | undefined {
+  if (sent === parsed || typeof sent !== "object" || typeof parsed !== "object")
+    return undefined;
+  for (const [key, value] of Object.entries(sent ?? {})) {
+    if (!holdsData(value)) continue;
+    if (!parsed || !Object.hasOwn(parsed, key)) return [key];
+    const deeper = firstDropped(value, (parsed as Fields)[key]);
+    if (deeper) return [key, ...deeper];
+  }
+  return undefined;
+}
+
+/** Sets the value at `path`, in place, and returns the one that was there. */
+function swap(data: unknown, path: PropertyKey[], value: unknown): unknown {
+  type Node = Record<PropertyKey, unknown>;
+  const parent = path
+    .slice(0, -1)
+    .reduce((node, key) => node[key] as Node, data as Node);
+  const key = path[path.length - 1] ?? "";
+  const before = parent[key];
+  parent[key] = value;
+  return before;
+}
+
+/** Checks all that the schema knows, and keeps the fields and options that it doesn't. */
+export function parseKeepingUnknown<Parsed>(
+  schema: z.ZodType<Parsed>,
+  sent: unknown,
+): z.ZodSafeParseResult<Parsed> {
+  let result = schema.safeParse(sent);
+  if (!result.success) {
+    // Known options stand in for the unknown ones while the rest is checked.
+    const known: unknown = JSON.parse(JSON.stringify(sent));
+    const options: [PropertyKey[], unknown][] = [];
+    for (const issue of result.error.issues) {
+      if (issue.code !== "invalid_value") return result;
+      const option = swap(known, issue.path, issue.values[0]);
+      if (typeof option !== "string") return result;
+      options.push([issue.path, option]);
+    }
+    result = schema.safeParse(known);
+    if (!result.success) return result;
+    for (const [path, option] of options) swap(result.data, path, option);
+  }
+  return { success: true, data: withDroppedKeys(sent, result.data) as Parsed };
+}
+
+/** A write's fields without its instructions, and without those that are never stored. */
+export function storedFieldsOf(name: CollectionName, write: Fields): Fields {
+  const { shape } = collectionOf(name).schema as unknown as z.ZodObject;
+  return Object.fromEntries(
+    Object.entries(write).filter(
+      ([field]) => Object.hasOwn(shape, field) || isWritten(name, field),
+    ),
+  );
+}
+
+/** A record from a server or from storage, with whatever a newer release put in it. None if it is unreadable. */
+export function readRecord<Name extends CollectionName>(
+  name: Name,
+  data: unknown,
+): Records[Name] | undefined {
+  if (!isFields(data)) return undefined;
+  return parseKeepingUnknown(collectionOf(name).schema, data).data as
+    Records[Name] | undefined;
+}

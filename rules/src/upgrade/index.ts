@@ -1,0 +1,11 @@
+export {
+  copiedFrom,
+  scopeOfMarks,
+  withQueuedChoice,
+  type NamedRecord,
+  type NamedWrite,
+  type OldCompetition,
+  type UpgradeContext,
+} from "./release1";
+export { foldedMatchId } from "./schedule";
+export { upgradeRecords, upgradeWrite } from "./upgrade";

@@ -1,0 +1,149 @@
+import { stationOf } from "../lineup";
+import { allianceCount } from "../playoffs";
+import { alliances, type Alliance, type Match } from "../records";
+import { labelOf, orderOf } from "../rating/evidence";
+import { ownVariance, ratingOf } from "../rating/forecast";
+import { matchVariance } from "../rating/model";
+import { rateTeams } from "../rating/rateTeams";
+import type { RatingInput, Ratings } from "../rating/types";
+import { currentResult } from "../standings";
+import { counted } from "../text";
+import { worthInReach, type Unseen } from "./plan";
+
+export type WatchInput = RatingInput & {
+  ourTeam?: number;
+  /** The ratings of the same input, where the caller has them already. */
+  ratings?: Ratings;
+};
+
+export type WatchSuggestion = {
+  team: number;
+  alliance: Alliance;
+  /** "our partner in Q20, not seen yet". */
+  reason: string;
+};
+
+/** How much more a look at each kind of team is worth. */
+const interest = { partner: 0.5, opponent: 0.25, likelyPick: 0.25 };
+
+function sideOf(match: Match, team = 0): Alliance | undefined {
+  return stationOf(match, team)?.alliance;
+}
+
+/** One robot's reason, and how much watching it would teach us. */
+function weigh(
+  ratings: Ratings,
+  team: number,
+  ourTeam: number | undefined,
+  meeting: Match | undefined,
+): { reason: string; worth: number } {
+  const rated = ratingOf(ratings, team);
+  const { watched, rating } = rated;
+  const seen =
+    watched === 0
+      ? "not seen yet"
+      : `seen in ${counted(watched, "match", "matches")}`;
+  const variance = ownVariance(ratings, rated);
+  const taught =
+    variance ** 2 / (variance + matchVariance(ratings.fitted, rating));
+  const role =
+    meeting &&
+    (sideOf(meeting, team) === sideOf(meeting, ourTeam)
+      ? "partner"
+      : "opponent");
+  const ahead = ratings.teams.filter((other) => other.rating >= rating).length;
+  const isLikelyPick =
+    rated.results + watched > 0 &&
+    ahead <= 2 * allianceCount(ratings.teams.length);
+  const weight =
+    1 + (role ? interest[role] : 0) + (isLikelyPick ? interest.likelyPick : 0);
+  // A first look also shows what no result can: its auto, its driving, whether it breaks.
+  const firstLook = watched === 0 ? ratings.fitted.typical ** 2 : 0;
+
+  if (team === ourTeam)
+    return { reason: `our own robot, ${seen}`, worth: taught / 4 };
+  let why = watched > 0 ? "rating still unsure" : undefined;
+  if (isLikelyPick) why = "a likely pick";
+  if (meeting) why = `our ${role} in ${labelOf(meeting)}`;
+  return {
+    reason: why ? `${why}, ${seen}` : seen,
+    worth: weight * (taught + firstLook),
+  };
+}
+
+/**
+ * A match's robots in the order in which scouts should take them, each with its reason. First comes
+ * whichever leaves a lone scout able to see every team, and our partners and opponents in time. The
+ * alliances alternate, since a watched robot and the result together also measure its partner.
+ */
+export function watchSuggestions(
+  input: WatchInput,
+  match: Match,
+): WatchSuggestion[] {
+  const { matches = [], ourTeam, ratings = rateTeams(input) } = input;
+  const coming = matches
+    .filter(
+      (later) =>
+        orderOf(later) > orderOf(match) &&
+        later.level !== "practice" &&
+        !later.deleted &&
+        !currentResult(later),
+    )
+    .sort((a, b) => orderOf(a) - orderOf(b));
+
+  const teams = new Map<number, Unseen>();
+  function teamOf(team: number): Unseen {
+    const worth = team === ourTeam ? 0.5 : 1;
+    const held = teams.get(team) ?? { team, matches: [], worth };
+    teams.set(team, held);
+    return held;
+  }
+  for (const [index, later] of [match, ...coming].entries())
+    for (const team of [...later.red, ...later.blue]) {
+      const held = teamOf(team);
+      if (index === 0) continue;
+      held.matches.push(index);
+      if (team !== ourTeam && sideOf(later, ourTeam)) held.meetsUs ??= index;
+    }
+
+  let unseen = [...teams.values()].filter(
+    ({ team }) => ratingOf(ratings, team).watched === 0,
+  );
+  let left = alliances.flatMap((alliance) =>
+    match[alliance].map((team) => {
+      const meeting = coming[(teamOf(team).meetsUs ?? 0) - 1];
+      return { team, alliance, ...weigh(ratings, team, ourTeam, meeting) };
+    }),
+  );
+  const order: WatchSuggestion[] = [];
+  for (;;) {
+    const covered = order.length % 2 === 1 && order.at(-1)?.alliance;
+    const across = left.filter(({ alliance }) => alliance !== covered);
+    const [best] = (across.length > 0 ? across : left)
+      .map((robot) => ({
+        ...robot,
+        reach: worthInReach(
+          unseen.map((one) =>
+            one.team === robot.team ? { ...one, matches: [0] } : one,
+          ),
+        ),
+      }))
+      .sort((a, b) => b.reach - a.reach || b.worth - a.worth);
+    if (!best) return order;
+    const { team, alliance, reason } = best;
+    order.push({ team, alliance, reason });
+    left = left.filter((robot) => robot.team !== team);
+    unseen = unseen.filter((one) => one.team !== team);
+  }
+}
+
+/** The teams that `count` scouts should watch in a match, best first. */
+export function whomToWatch(
+  input: WatchInput,
+  match: Match,
+  count = 1,
+): number[] {
+  return watchSuggestions(input, match)
+    .slice(0, Math.max(0, count))
+    .map(({ team }) => team);
+}

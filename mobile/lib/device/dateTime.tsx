@@ -18,6 +18,7 @@ const parts = [
 export function DateTimeInput({
   label,
   value,
+  dayOnly,
   onChange,
 }: DateTimeProps): ReactNode {
   const picker = {
@@ -30,13 +31,13 @@ export function DateTimeInput({
       {Platform.OS === "ios" ? (
         <DateTimePicker
           {...picker}
-          mode="datetime"
+          mode={dayOnly ? "date" : "datetime"}
           themeVariant="dark"
           accentColor={colors.accent.rest}
           accessibilityLabel={label}
         />
       ) : (
-        parts.map(([mode, text]) => (
+        parts.slice(0, dayOnly ? 1 : 2).map(([mode, text]) => (
           <Pressable
             key={mode}
             role="button"

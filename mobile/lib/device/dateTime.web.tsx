@@ -1,4 +1,5 @@
 import { lightFormat } from "date-fns/lightFormat";
+import { parseISO } from "date-fns/parseISO";
 import { useState, type CSSProperties, type ReactNode } from "react";
 import { colors, fonts, radius, touchSize } from "../colors";
 import type { DateTimeProps } from "./dateTimeTypes";
@@ -7,21 +8,24 @@ import { useTextScale } from "./textScale";
 export function DateTimeInput({
   label,
   value,
+  dayOnly,
   onChange,
 }: DateTimeProps): ReactNode {
   // The box keeps its own text, so that a half-typed date isn't wiped.
   const [first] = useState(() =>
-    Number.isFinite(value) ? lightFormat(value, "yyyy-MM-dd'T'HH:mm") : "",
+    Number.isFinite(value)
+      ? lightFormat(value, dayOnly ? "yyyy-MM-dd" : "yyyy-MM-dd'T'HH:mm")
+      : "",
   );
   // The box can't wrap, so its text grows only as far as the screen's width allows.
   const fontSize = `clamp(16px, 5.6vw, ${16 * useTextScale()}px)`;
   return (
     <input
-      type="datetime-local"
-      aria-label={`${label} time`}
-      max="9999-01-01T00:00"
+      type={dayOnly ? "date" : "datetime-local"}
+      aria-label={dayOnly ? label : `${label} time`}
+      max={dayOnly ? "9999-01-01" : "9999-01-01T00:00"}
       defaultValue={first}
-      onChange={({ target }) => onChange(new Date(target.value).getTime())}
+      onChange={({ target }) => onChange(parseISO(target.value).getTime())}
       style={{ ...box, fontSize }}
     />
   );

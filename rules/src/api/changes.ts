@@ -46,6 +46,12 @@ export const changesSchema = z.object({
     .describe(
       "Photos that these records refer to and the server lacks. Upload any that you hold.",
     ),
+  recordFormat: z
+    .int()
+    .optional()
+    .describe(
+      "The format of its records. A server of release 1.0.0 gives none.",
+    ),
   serverTime: timeSchema,
   seasonsVersion: z
     .string()

@@ -7,7 +7,7 @@ import {
   type HeldRecords,
   type Records,
 } from "../records";
-import { isMarked, type Contents } from "./contents";
+import { isMarked, picksAt, type Contents, type Scope } from "./contents";
 import { currentCompetition, findCompetition } from "./merged";
 
 /** Some of a record's fields. Null clears one. */
@@ -68,21 +68,43 @@ export function mergeEdit(merged: Competition, kept: Competition): RecordEdit {
   };
 }
 
+const unmarked: FieldChanges<"picks"> = {
+  status: "none",
+  shortlistRank: null,
+  note: "",
+  doNotPick: null,
+};
+
+type HeldPicks = Pick<HeldRecords, "competitions" | "picks">;
+
+/** Changes a team's pick at a competition, whether or not it has one yet. */
 export function pickEdit(
-  {
-    seasonId,
-    competitionId,
-    picks,
-  }: Pick<Contents, "seasonId" | "competitionId" | "picks">,
+  held: HeldPicks,
+  scope: Scope,
   teamNumber: number,
   change: FieldChanges<"picks">,
 ): RecordEdit {
+  const { seasonId } = scope;
+  const competitionId = findCompetition(
+    held.competitions,
+    scope.competitionId,
+  )?.id;
+  const id = pickId({ seasonId, competitionId, teamNumber });
+  const seen = picksAt(held, scope).find((pick) => pick.id === id);
+  // A pick that Undo took away must not return with the next mark.
+  const cleared = !seen && held.picks.has(id) && unmarked;
   return {
     name: "picks",
-    id: pickId({ seasonId, competitionId, teamNumber }),
+    id,
     seasonId,
-    change: { ...change, competitionId, teamNumber, deleted: false },
-    seen: picks.find((pick) => pick.teamNumber === teamNumber),
+    change: {
+      ...cleared,
+      ...change,
+      competitionId,
+      teamNumber,
+      deleted: false,
+    },
+    seen,
   };
 }
 
@@ -98,7 +120,11 @@ export function looseWork({ entries, sheets, picks }: Contents): LooseWork {
 }
 
 /** Moves loose work into a competition. A team that is already marked there keeps those marks. */
-export function takeInEdits(loose: LooseWork, into: Contents): RecordEdit[] {
+export function takeInEdits(
+  held: HeldPicks,
+  loose: LooseWork,
+  into: Contents,
+): RecordEdit[] {
   const change = { competitionId: into.competitionId };
   return [
     ...loose.entries.map(({ id }): RecordEdit => ({
@@ -116,7 +142,7 @@ export function takeInEdits(loose: LooseWork, into: Contents): RecordEdit[] {
         (own) => own.teamNumber === pick.teamNumber,
       );
       return [
-        pickEdit(into, pick.teamNumber, {
+        pickEdit(held, into, pick.teamNumber, {
           status: there && there.status !== "none" ? there.status : pick.status,
           shortlistRank: there?.shortlistRank ?? pick.shortlistRank,
           note: there?.note || pick.note,
@@ -127,10 +153,3 @@ export function takeInEdits(loose: LooseWork, into: Contents): RecordEdit[] {
     }),
   ];
 }
-
-const unmarked: FieldChanges<"picks"> = {
-  status: "none",
-  shortlistRank: null,
-  note: "",
-  doNotPick: null,
-};

@@ -61,12 +61,12 @@ function changesTo(before: Match, match: Match): MatchChanges {
 /** Adds matches to a competition's line-up, or changes those that it has. */
 export function lineupEdits(
   held: Held,
-  id: string,
+  into: string,
   matches: readonly Match[],
 ): RecordEdit[] {
   // Matches typed for a competition that was deleted meanwhile come back with it.
   const competition =
-    findCompetition(held.competitions, id) ?? held.competitions.get(id);
+    findCompetition(held.competitions, into) ?? held.competitions.get(into);
   if (!competition) throw new Error("That competition is not on this phone.");
   const { id: competitionId, seasonId } = competition;
   const shown = matchesAt(held, { seasonId, competitionId });
@@ -81,11 +81,17 @@ export function lineupEdits(
       const changed = changedUnits("matches", before, { ...before, ...change });
       return changed.size > 0 ? matchEdit(before, change) : [];
     }
+    const id = matchId(competitionId, match);
     return {
       name: "matches",
-      id: matchId(competitionId, match),
+      id,
       seasonId,
-      change: { ...blank, ...match, competitionId, deleted: false },
+      change: {
+        ...(held.matches.has(id) && blank),
+        ...match,
+        competitionId,
+        deleted: false,
+      },
     };
   });
 }

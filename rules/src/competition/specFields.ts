@@ -1,8 +1,8 @@
 import { z } from "zod";
 import {
+  changedUnits,
   fieldOf,
   onlyFields,
-  readUnit,
   sameValue,
   valid,
   writeForChange,
@@ -83,26 +83,19 @@ export function marksIn(write: Write): Fields {
   };
 }
 
-/** The write to a team's pick that a write to its team scout stands for, if it changes a mark. */
+/** The write to a team's pick that a write to its team scout stands for, if it changes a mark that the client could see. */
 export function pickWriteOf(
   write: Write,
+  stored: TeamScout | undefined,
   key: Scope & { teamNumber: number },
   pick: TeamPick | undefined,
 ): Write | undefined {
-  const marks = marksIn(write);
-  const changed = Object.keys(marks).some(
-    (field) =>
-      !sameValue(
-        marks[field],
-        readUnit(pick ?? { status: "none" }, field) ?? null,
-      ),
-  );
-  return changed
-    ? writeForChange(
-        "picks",
-        pick,
-        { ...key, ...marks, deleted: false },
-        write.updatedAt,
-      )
-    : undefined;
+  const shown = {
+    status: stored?.pickStatus,
+    shortlistRank: stored?.shortlistRank,
+  };
+  const changed = changedUnits("picks", shown, { ...shown, ...marksIn(write) });
+  if (changed.size === 0) return undefined;
+  const change = { ...key, ...Object.fromEntries(changed), deleted: false };
+  return writeForChange("picks", pick, change, write.updatedAt);
 }

@@ -1,5 +1,5 @@
 import { changesSchema, pageSchema, type Changes } from "@toolbox/rules/api";
-import { writeSchema } from "@toolbox/rules/merge";
+import { recordFormat, writeSchema } from "@toolbox/rules/merge";
 import {
   collectionNames,
   collections,
@@ -56,6 +56,7 @@ export async function recordRoutes(app: App): Promise<void> {
           ? await countAfter(db, workspace.id, page.cursor)
           : undefined,
         missingPhotos: await missingPhotos(db, workspace.id, rows),
+        recordFormat,
         seasonsVersion,
         serverTime: new Date().toISOString(),
         workspace: toWorkspace(workspace),

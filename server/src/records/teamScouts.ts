@@ -2,19 +2,16 @@ import {
   checkSpecFields,
   currentCompetition,
   picksAt,
-  pickWriteOf,
   specFieldsOf,
   withGameDataAsAnswers,
   type Scope,
 } from "@toolbox/rules/competition";
 import { sameValue, type Write } from "@toolbox/rules/merge";
 import {
-  pickId,
   type HeldRecords,
   type TeamPick,
   type TeamScout,
 } from "@toolbox/rules/records";
-import type { NamedWrite } from "@toolbox/rules/upgrade";
 import type { Db, WorkspaceRow } from "../db/tables";
 import {
   readCollection,
@@ -94,15 +91,4 @@ export function teamScoutWrite(
       ? { ...write, photoUrl: stored?.photoUrl }
       : write;
   return write.copy ? sent : withGameDataAsAnswers(sent, stored, seasonId);
-}
-
-/** The write to a pick that the marks in a team scout's write stand for. */
-export function pickWriteFor(
-  write: Write,
-  teamNumber: number,
-  { scope, picks }: CurrentPicks,
-): NamedWrite | undefined {
-  const key = { ...scope, teamNumber };
-  const toPick = pickWriteOf(write, key, picks.get(teamNumber));
-  return toPick && { name: "picks", id: pickId(key), write: toPick };
 }

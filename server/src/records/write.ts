@@ -1,3 +1,4 @@
+import { pickWriteOf } from "@toolbox/rules/competition";
 import {
   onlyFields,
   readWrite,
@@ -6,6 +7,7 @@ import {
   type Write,
 } from "@toolbox/rules/merge";
 import {
+  pickId,
   teamScoutId,
   type CollectionName,
   type TeamPick,
@@ -18,7 +20,6 @@ import { changeWorkspace, type Actor } from "../workspaces/access";
 import { refuseOutdated } from "./olderApps";
 import { findRow, recordOf } from "./rows";
 import {
-  pickWriteFor,
   readCurrentPicks,
   refreshTeamScouts,
   teamScoutWrite,
@@ -49,9 +50,13 @@ async function putTeamScout(
   // A whole record wins or loses with its marks; those that `base` names compete by themselves.
   const marksCount = write.base ? !team.duplicate : won && !write.copy;
   const { teamNumber } = team.record as TeamScout;
-  const toPick = marksCount && pickWriteFor(write, teamNumber, current);
+  const key = { ...current.scope, teamNumber };
+  const stored = team.row && (recordOf(team.row) as TeamScout);
+  const toPick =
+    marksCount &&
+    pickWriteOf(write, stored, key, current.picks.get(teamNumber));
   if (toPick) {
-    const pick = await applyTo(writer, "picks", toPick.id, () => toPick.write);
+    const pick = await applyTo(writer, "picks", pickId(key), () => toPick);
     await storeApplied(writer, pick);
     won ||= pick.won;
     current = await readCurrentPicks(trx, workspace);

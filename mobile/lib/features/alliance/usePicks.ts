@@ -56,7 +56,12 @@ export function usePicks(): Picks {
   ): Promise<unknown> =>
     engine.saveBatch(
       changes.map(([team, change]) =>
-        pickEdit(contents, team.teamNumber, change),
+        pickEdit(
+          engine.store.getState().records,
+          contents,
+          team.teamNumber,
+          change,
+        ),
       ),
     );
   // A star that is still being stored is not in `shortlist` yet.

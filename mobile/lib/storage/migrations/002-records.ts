@@ -17,7 +17,12 @@ import {
 import { pageSize, type KeyValue } from "../../device/keyValue.types";
 import { storageKeys, type Owner } from "../keys";
 import { parseStored } from "../parseStored";
-import { ownersOf, readAll, upgradeContextOf } from "./release1";
+import {
+  holdsRelease1Data,
+  ownersOf,
+  readAll,
+  upgradeContextOf,
+} from "./release1";
 
 // Matches and picks become records of their own, in the copies from the server and in the queue.
 
@@ -182,5 +187,6 @@ async function upgradeReplica(storage: KeyValue, owner: Owner): Promise<void> {
 
 export async function upgradeReplicas(storage: KeyValue): Promise<void> {
   for (const owner of await ownersOf(storage))
-    await upgradeReplica(storage, owner);
+    if (await holdsRelease1Data(storage, owner))
+      await upgradeReplica(storage, owner);
 }

@@ -34,7 +34,14 @@ export async function release1HasWritten(storage: KeyValue): Promise<boolean> {
   const { user, workspaceId } =
     (await readStore<Account>(storage, "account")) ?? {};
   if (!user || !workspaceId) return false;
-  const owner = ownerOf(user.id, workspaceId);
+  return holdsRelease1Data(storage, ownerOf(user.id, workspaceId));
+}
+
+/** Release 1.0.0 stored its position with every copy, and marked no write with a format. */
+export async function holdsRelease1Data(
+  storage: KeyValue,
+  owner: Owner,
+): Promise<boolean> {
   let queued = false;
   const [position] = await Promise.all([
     storage.get(storageKeys.release1Position(owner)),

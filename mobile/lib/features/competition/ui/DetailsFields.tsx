@@ -34,6 +34,7 @@ export function DetailsFields({
       <View style={{ gap: space.label }}>
         <Txt kind="label">First day</Txt>
         <DateTimeInput
+          dayOnly
           label="First day"
           value={parseISO(date.field.value).getTime()}
           onChange={(time) =>

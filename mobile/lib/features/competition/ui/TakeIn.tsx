@@ -38,7 +38,9 @@ export function TakeInQuestion({ competitionId, onClose }: Props): ReactNode {
       onConfirm={async () =>
         showToast(
           `Moved into ${name}`,
-          await engine.saveBatch(takeInEdits(loose, into)),
+          await engine.saveBatch(
+            takeInEdits(engine.store.getState().records, loose, into),
+          ),
         )
       }
       onClose={onClose}

@@ -3,6 +3,7 @@ import { once } from "node:events";
 import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import Database from "better-sqlite3";
 
 /** The built server on a free port, with an empty data folder and its sources on loopback. */
 export async function startServer(settings = {}) {
@@ -54,7 +55,7 @@ export async function startServer(settings = {}) {
     await exited;
     rmSync(dataDir, { recursive: true, force: true });
   }
-  /** Takes a backup, and returns the function that restores it. */
+  /** Takes a backup, and returns the function that loses the database and restores the backup. */
   function backUp() {
     const run = (command) =>
       execFileSync(
@@ -63,7 +64,12 @@ export async function startServer(settings = {}) {
         { env },
       );
     run("backup");
-    return () => run("restore");
+    return () => {
+      new Database(join(dataDir, "toolbox.sqlite"))
+        .exec("delete from workspaces; delete from users")
+        .close();
+      run("restore");
+    };
   }
   return { url, env, api, backUp, stop };
 }

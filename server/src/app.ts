@@ -1,16 +1,16 @@
+import compress from "@fastify/compress";
 import Fastify, { LogController, type FastifyInstance } from "fastify";
 import { limits } from "@toolbox/rules/records";
-import { z } from "zod";
 import { guardRoutes } from "./auth/guard";
 import { authRoutes } from "./auth/routes";
-import { readEpoch } from "./db/epoch";
 import { openDatabase } from "./db/open";
+import { watchHealth } from "./health";
 import { keepHouse } from "./housekeeping";
-import { notFound, sendError } from "./http/errors";
+import { notFound } from "./http/errors";
 import { addHeaders } from "./http/headers";
 import { speakJson } from "./http/json";
 import { describeApi } from "./http/openapi";
-import type { App } from "./http/types";
+import { sendError } from "./http/sendError";
 import { webRoutes } from "./http/web";
 import { mediaRoutes } from "./media/routes";
 import { recordRoutes } from "./records/routes";
@@ -18,23 +18,6 @@ import { relay } from "./relay";
 import { seasonRoutes } from "./seasons/routes";
 import type { Settings } from "./settings";
 import { workspaceRoutes } from "./workspaces/routes";
-
-async function healthRoute(app: App): Promise<void> {
-  app.get(
-    "/health",
-    {
-      config: { access: "public" },
-      schema: {
-        summary: "Whether the server can reach its database",
-        response: { 200: z.object({ status: z.literal("ok") }) },
-      },
-    },
-    async () => {
-      await readEpoch(app.db);
-      return { status: "ok" as const };
-    },
-  );
-}
 
 /** Names the route, never the address, headers or body, so no token or password can reach a log. */
 function logRequests(app: FastifyInstance): void {
@@ -67,7 +50,9 @@ export async function buildApp(settings: Settings): Promise<FastifyInstance> {
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.trustProxy.length > 0 && settings.trustProxy,
     bodyLimit: limits.bodyBytes,
-    requestTimeout: 120_000,
+    // On a weak signal a large save takes minutes, so it is silence that ends a request early.
+    connectionTimeout: 120_000,
+    requestTimeout: 900_000,
     frameworkErrors: sendError,
   }) as unknown as FastifyInstance;
   app.decorate("db", db).decorate("settings", settings);
@@ -78,13 +63,18 @@ export async function buildApp(settings: Settings): Promise<FastifyInstance> {
   );
 
   try {
-    addHeaders(app, settings.allowOrigins);
+    await addHeaders(app, settings.allowOrigins);
+    await app.register(compress, {
+      encodings: ["br", "gzip"],
+      zlibOptions: { level: 3 },
+      globalDecompression: false,
+    });
     keepHouse(app);
     guardRoutes(app);
     speakJson(app);
     if (settings.logLevel === "info") logRequests(app);
     await describeApi(app);
-    await app.register(healthRoute);
+    watchHealth(app);
     await app.register(authRoutes);
     await app.register(seasonRoutes);
     await app.register(workspaceRoutes);

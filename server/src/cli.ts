@@ -20,6 +20,8 @@ function readArguments() {
       options: {
         help: { type: "boolean", short: "h" },
         version: { type: "boolean", short: "v" },
+        replace: { type: "boolean" },
+        "dry-run": { type: "boolean" },
         stdin: { type: "boolean", default: false },
       },
     });
@@ -35,6 +37,9 @@ async function run(): Promise<string | void> {
   if (values.help || command === "help") return help;
   if (values.version) return version;
 
+  if (values["dry-run"] && command !== "season")
+    throw new PlainError("Only season add has --dry-run. Nothing was done.");
+
   const settings = readSettings(process.env);
   const given = positionals.length - 1;
   if (command === "serve" && given < 1)
@@ -44,7 +49,10 @@ async function run(): Promise<string | void> {
         settings.webDir ?? fileURLToPath(new URL("../web", import.meta.url)),
     });
   if (command === "season" && first === "add" && second && given === 2)
-    return addSeasonCommand(settings, second);
+    return addSeasonCommand(settings, second, {
+      replace: values.replace,
+      dryRun: values["dry-run"],
+    });
   if (command === "backup" && given <= 1) return backup(settings, first);
   if (command === "restore" && first && given === 1)
     return restore(settings, first);

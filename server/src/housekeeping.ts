@@ -1,5 +1,5 @@
 import type { FastifyInstance } from "fastify";
-import { sessionLifeMs } from "./auth/sessions";
+import { endSessions, sessionLifeMs } from "./auth/sessions";
 import type { Db } from "./db/tables";
 import { prunePhotos } from "./media/uses";
 import { reasonOf } from "./plainError";
@@ -8,10 +8,11 @@ const sweepEveryMs = 3_600_000;
 
 /** Drops the sign-ins, rate-limit counts and unused photos that have run out. */
 export async function sweep(db: Db, now: number): Promise<void> {
-  await db
-    .deleteFrom("sessions")
-    .where("usedAt", "<", now - sessionLifeMs)
-    .execute();
+  const longAgo = now - sessionLifeMs;
+  await db.deleteFrom("endedSessions").where("endedAt", "<", longAgo).execute();
+  await endSessions(db, "expired", (session) =>
+    session("usedAt", "<", longAgo),
+  );
   await db.deleteFrom("rateLimits").where("endsAt", "<", now).execute();
   await prunePhotos(db, now);
 }

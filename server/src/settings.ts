@@ -17,8 +17,8 @@ export interface Settings {
   tls?: { cert: Buffer; key: Buffer };
   /** Proxies whose X-Forwarded-For and X-Forwarded-Proto are believed. */
   trustProxy: string[];
-  /** Other origins whose pages may call the API. */
-  allowOrigins: string[];
+  /** The only other origins whose pages may call the API. Without it, any may. */
+  allowOrigins?: string[];
   workspaceBytes: number;
   logLevel: string;
   /** Standard error unless given. */
@@ -75,7 +75,7 @@ const environmentSchema = z.object({
   TRUST_PROXY: listOf(proxy).default([]),
   ALLOW_ORIGINS: listOf(
     webAddress.transform((url) => new URL(url).origin),
-  ).default([]),
+  ).optional(),
   WORKSPACE_LIMIT_MB: wholeNumber(1, 1_000_000).default(
     limits.workspaceBytes / 1e6,
   ),

@@ -26,6 +26,9 @@ const table = {
   "GET /health": anyone,
   "POST /auth/signup": anyone,
   "POST /auth/login": anyone,
+  "GET /auth/account": users,
+  "PATCH /auth/account": users,
+  "POST /auth/password": users,
   "GET /seasons": users,
   "GET /workspaces": users,
   "POST /workspaces": users,
@@ -44,6 +47,7 @@ const table = {
       [`PUT ${inside}/${name}/{id}`, members],
     ]),
   ),
+  [`POST ${inside}/join-code`]: captainOnly,
   [`PATCH ${inside}`]: captainOnly,
   [`DELETE ${inside}/members/{userId}`]: captainOnly,
   [`DELETE ${inside}`]: captainOnly,
@@ -94,7 +98,14 @@ describe.each(engines)("access on %s", (engine) => {
             })
           ).body.token;
         const body = /^P/.test(method)
-          ? { ...fields, ...credentials, joinCode: workspace.joinCode }
+          ? {
+              ...fields,
+              ...credentials,
+              displayName: "Sam",
+              currentPassword: password,
+              newPassword: password,
+              joinCode: workspace.joinCode,
+            }
           : undefined;
         const { status } = await (route === "POST /media"
           ? server.upload(person, { id, workspaceId: workspace.id }, smallPhoto)

@@ -5,7 +5,7 @@ import { readFileSync, writeFileSync } from "node:fs";
 import { get } from "node:https";
 import { join } from "node:path";
 import { text } from "node:stream/consumers";
-import { shippedSeasons } from "@toolbox/rules/season";
+import { seasonRevision, shippedSeasons } from "@toolbox/rules/season";
 import { describe, expect, test, vi } from "vitest";
 import { storeShippedSeasons } from "../src/seasons/store";
 import { builtCommand } from "./command";
@@ -56,7 +56,10 @@ describe.each(engines)("commands on %s", (engine) => {
       before.pages[0].seasonsVersion,
     );
     await storeShippedSeasons(app.db);
-    expect((await captain.call("GET", "/seasons")).body[0]).toEqual(season);
+    expect(
+      (await captain.call("GET", `/seasons?revision=${seasonRevision}`))
+        .body[0],
+    ).toEqual(season);
   });
 
   test("a backup restores into every engine with a new epoch, keeping what it replaces", async () => {

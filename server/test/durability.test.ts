@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
 import { builtCommand } from "./command";
+import { release1Storage } from "./release1";
 import { emptyStorage, engines, now, password, pullAll } from "./support";
 
 const { start } = builtCommand();
@@ -39,8 +40,7 @@ describe.each(engines)("on %s", (engine) => {
 
   test("two instances that start together miss no row under six writers", async () => {
     const env = await emptyStorage(engine);
-    const first = engine === "sqlite" && (await start(env));
-    const servers = await Promise.all([first || start(env), start(env)]);
+    const servers = await Promise.all([start(env), start(env)]);
     const { captain, path } = await servers[0].team();
     const [written, seen] = [[], []];
     let writing = true;
@@ -63,6 +63,14 @@ describe.each(engines)("on %s", (engine) => {
     await writers;
     expect(seen).toHaveLength(240);
     expect(seen.sort()).toEqual(written.sort());
+  });
+
+  test("two instances that start together upgrade a database once", async () => {
+    const env = await release1Storage(engine);
+    for (const server of await many(2, () => start(env)))
+      expect(
+        (await server.signIn("scout@example.org", "a long password")).status,
+      ).toBe(200);
   });
 
   test("100 phones behind one address sign in, then keep writing and polling with none refused", async () => {

@@ -1,8 +1,12 @@
 import { mkdirSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
-import { brotliCompressSync } from "node:zlib";
+import {
+  brotliCompressSync,
+  brotliDecompressSync,
+  gunzipSync,
+} from "node:zlib";
 import { expect, test } from "vitest";
-import { emptyStorage, password, testServer } from "./support";
+import { emptyStorage, password, smallPhoto, testServer } from "./support";
 
 test("the web app is served compressed, cached by name, under a strict policy", async () => {
   const env = await emptyStorage();
@@ -42,32 +46,67 @@ test("the web app is served compressed, cached by name, under a strict policy", 
     expect([400, 403, 404]).toContain((await get(url)).status);
 });
 
-test("only listed origins get CORS, and only a trusted proxy is believed", async () => {
-  const headers = {
-    origin: "http://localhost:8081",
-    "x-forwarded-proto": "https",
-  };
-  const plain = await (
-    await testServer()
-  ).call("OPTIONS", "/seasons", { headers });
-  expect(Object.keys(plain.headers).join()).not.toMatch(
-    /access-control|strict-transport/,
-  );
-  const env = {
-    ...(await emptyStorage()),
-    ALLOW_ORIGINS: "http://localhost:8081/",
-    TRUST_PROXY: "loopback",
-  };
-  const open = await (
-    await testServer("sqlite", { env })
-  ).call("OPTIONS", "/seasons", { headers });
-  expect(open).toMatchObject({
-    status: 204,
+const origin = "https://team.example.org";
+
+test("by default a page on any origin may call the API, and read its refusals and photos", async () => {
+  const { call, team, upload } = await testServer();
+  const { captain } = await team();
+  const preflight = await call("OPTIONS", "/auth/account", {
     headers: {
-      "access-control-allow-origin": headers.origin,
-      "strict-transport-security": expect.any(String),
+      origin,
+      "access-control-request-method": "PATCH",
+      "access-control-request-headers": "authorization,content-type",
     },
   });
+  expect(preflight).toMatchObject({
+    status: 204,
+    headers: {
+      "access-control-allow-origin": "*",
+      "access-control-allow-methods": "GET, POST, PUT, PATCH, DELETE",
+      "access-control-allow-headers": "authorization,content-type",
+    },
+  });
+  const { url } = (await upload(captain, {}, smallPhoto)).body;
+  for (const token of [captain.token, "wrong"]) {
+    const { headers } = await call("GET", url, { token, headers: { origin } });
+    expect(headers).toMatchObject({
+      "access-control-allow-origin": "*",
+      "access-control-expose-headers": "age, stale, feed-origin, retry-after",
+    });
+    expect(headers).not.toHaveProperty("access-control-allow-credentials");
+  }
+});
+
+test("ALLOW_ORIGINS lets in only the origins that it lists", async () => {
+  const env = { ...(await emptyStorage()), ALLOW_ORIGINS: `${origin}/` };
+  const { call } = await testServer("sqlite", { env });
+  const allowed = async (origin) =>
+    (await call("OPTIONS", "/seasons", { headers: { origin } })).headers[
+      "access-control-allow-origin"
+    ];
+  expect(await allowed(origin)).toBe(origin);
+  expect(await allowed("https://other.example.org")).toBeUndefined();
+});
+
+test("only a trusted proxy is believed", async () => {
+  const headers = { "x-forwarded-proto": "https" };
+  for (const trustProxy of [[], ["loopback"]]) {
+    const { call } = await testServer("sqlite", { trustProxy });
+    const reply = await call("GET", "/health", { headers });
+    expect("strict-transport-security" in reply.headers).toBe(
+      trustProxy.length > 0,
+    );
+  }
+});
+
+test("a long reply is compressed in a way that the client accepts", async () => {
+  const { call } = await testServer();
+  const get = (encoding) =>
+    call("GET", "/openapi.json", { headers: { "accept-encoding": encoding } });
+  const plain = String((await get("identity")).bytes);
+  expect(String(gunzipSync((await get("gzip")).bytes))).toBe(plain);
+  expect(String(brotliDecompressSync((await get("br")).bytes))).toBe(plain);
+  expect(String((await get("gzip;q=0")).bytes)).toBe(plain);
 });
 
 test("the OpenAPI document describes bodies and replies", async () => {

@@ -1,6 +1,7 @@
 import { Readable } from "node:stream";
 import { describe, expect, test, vi } from "vitest";
-import { deleteAccount, resetPassword } from "../src/auth/accounts";
+import { resetPassword } from "../src/auth/accounts";
+import { deleteAccount } from "../src/auth/deletion";
 import { passwordMatches } from "../src/auth/passwords";
 import { engines, password, testServer } from "./support";
 

@@ -6,6 +6,7 @@ import pg from "pg";
 import sharp from "sharp";
 import { onTestFinished } from "vitest";
 import { buildApp } from "../src/app";
+import { accessTables } from "../src/restore/newerAccess";
 import { readSettings } from "../src/settings";
 
 const postgresUrl = process.env.TEST_DATABASE_URL;
@@ -74,6 +75,8 @@ export function apiOver(send) {
       call: (method, url, body) => call(method, url, { token, body }),
     };
   }
+  const signIn = (email, given = password) =>
+    call("POST", "/auth/login", { body: { email, password: given } });
   /** A new workspace with its captain. */
   async function team() {
     const captain = await signUp();
@@ -97,7 +100,7 @@ export function apiOver(send) {
       addMember,
     };
   }
-  return { call, signUp, team };
+  return { call, signUp, signIn, team };
 }
 
 /** The real server in this process, closed after the test. `overrides` go over its settings. */
@@ -121,6 +124,12 @@ export async function testServer(
     return api.call("POST", "/media", { token, payload });
   }
   return { app, env, settings, upload, ...api };
+}
+
+/** Leaves a server as a dead disk would: knowing no account or workspace. A restore then keeps nothing newer. */
+export async function loseDatabase(db) {
+  for (const table of [...accessTables].reverse())
+    await db.deleteFrom(table).execute();
 }
 
 export const now = (laterMs = 0) =>

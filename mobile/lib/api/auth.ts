@@ -1,4 +1,12 @@
-import { signedInSchema, type SignedIn } from "@toolbox/rules/api";
+import {
+  accountSchema,
+  signedInSchema,
+  userSchema,
+  type Account,
+  type PasswordChange,
+  type SignedIn,
+  type User,
+} from "@toolbox/rules/api";
 import { z } from "zod";
 import { call } from "./client";
 
@@ -15,5 +23,11 @@ export const postCredentials = (
   call(signedInSchema, { method: "POST", url: `/auth/${path}`, data });
 export const postLogout = (): Promise<void> =>
   call(z.void(), { method: "POST", url: "/auth/logout", data: {} });
+export const getAccount = (): Promise<Account> =>
+  call(accountSchema, { url: "/auth/account" });
+export const patchAccount = (data: Pick<User, "displayName">): Promise<User> =>
+  call(userSchema, { method: "PATCH", url: "/auth/account", data });
+export const postPassword = (data: PasswordChange): Promise<void> =>
+  call(z.void(), { method: "POST", url: "/auth/password", data });
 export const deleteAccount = (): Promise<void> =>
   call(z.void(), { method: "DELETE", url: "/auth/account" });

@@ -24,6 +24,12 @@ export const patchWorkspace = (
   data: WorkspacePatch,
 ): Promise<Workspace> =>
   call(workspaceSchema, { method: "PATCH", url: `/workspaces/${id}`, data });
+export const renewJoinCode = (id: string): Promise<Workspace> =>
+  call(workspaceSchema, {
+    method: "POST",
+    url: `/workspaces/${id}/join-code`,
+    data: {},
+  });
 export const deleteWorkspace = (id: string): Promise<void> =>
   call(z.void(), { method: "DELETE", url: `/workspaces/${id}` });
 export const listMembers = (id: string): Promise<Member[]> =>

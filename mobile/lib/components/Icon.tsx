@@ -47,6 +47,8 @@ const paths = inlineIcons([
   "newspaper",
   "open_in_new",
   "pause",
+  "person",
+  "person_remove",
   "photo_camera",
   "play_arrow",
   "qr_code",

@@ -26,17 +26,27 @@ const nameText = z
 const passwordText = z.string().max(200, "Use at most 200 characters.");
 const passwordSchema = passwordText.min(8, "Use at least 8 characters.");
 
+const displayNameText = nameText.max(60, "Use at most 60 characters.");
+
 export const signUpSchema = z.object({
   email: emailSchema,
   password: passwordSchema,
-  displayName: nameText.max(60, "Use at most 60 characters.").optional(),
+  displayName: displayNameText.optional(),
 });
 export const signInSchema = z.object({
   email: emailSchema,
   password: passwordText.min(1, "Enter your password."),
 });
+export const nameChangeSchema = z.object({
+  displayName: displayNameText.min(1, "Enter your name."),
+});
+export const passwordChangeSchema = z.object({
+  currentPassword: passwordText.min(1, "Enter your current password."),
+  newPassword: passwordSchema,
+});
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;
 
-const userSchema = z.object({
+export const userSchema = z.object({
   id: idSchema,
   email: z.string(),
   displayName: z.string(),
@@ -52,13 +62,16 @@ export const signedInSchema = z.object({
 export type User = z.infer<typeof userSchema>;
 export type SignedIn = z.infer<typeof signedInSchema>;
 
-/** Leaves out both halves of 0/O, 1/I/L, 2/Z, 5/S and 8/B, and 6, which passes for G. */
-export const joinCodeAlphabet = "ACDEFGHJKMNPQRTUVWXY3479";
+/**
+ * No vowels, so that a code spells no word. It also leaves out both halves of 0/O, 1/I/L, 2/Z, 5/S
+ * and 8/B, and 6, which passes for G.
+ */
+export const joinCodeAlphabet = "CDFGHJKMNPQRTVWX3479";
 
 const teamNameSchema = nameText
   .min(1, "Enter your team's name.")
   .max(100, "Use at most 100 characters.");
-const teamSchema = z.object({
+export const teamSchema = z.object({
   teamNumber: teamNumberSchema,
   teamName: teamNameSchema,
   seasonId: seasonIdSchema.optional(),
@@ -68,7 +81,9 @@ export const newWorkspaceSchema = teamSchema.extend({
     .uuid("An id is a UUID.")
     .toLowerCase()
     .optional()
-    .describe("Brings back a workspace that a restored server has lost."),
+    .describe(
+      "Made by the client, so that the call can be repeated. It also brings back a workspace that the server has lost.",
+    ),
 });
 export const workspacePatchSchema = teamSchema.partial().extend({
   ownerId: idSchema
@@ -100,6 +115,20 @@ export const memberSchema = z.object({
   role: z.enum(["captain", "member"]),
   joinedAt: timeSchema,
 });
+export const accountSchema = z.object({
+  user: userSchema,
+  captainOf: z.array(
+    z.object({
+      workspace: workspaceSchema,
+      nextCaptain: memberSchema
+        .optional()
+        .describe(
+          "Takes over if this account is deleted. With nobody to do so, the workspace is deleted too.",
+        ),
+    }),
+  ),
+});
+export type Account = z.infer<typeof accountSchema>;
 export type Workspace = z.infer<typeof workspaceSchema>;
 export type NewWorkspace = z.infer<typeof newWorkspaceSchema>;
 export type WorkspacePatch = z.infer<typeof workspacePatchSchema>;

@@ -1,14 +1,11 @@
 import { randomUUID } from "node:crypto";
-import type { SignedIn, User } from "@toolbox/rules/api";
-import { lockTables } from "../db/engine";
+import type { PasswordChange, SignedIn, User } from "@toolbox/rules/api";
 import { readEpoch } from "../db/epoch";
-import type { Db } from "../db/tables";
+import type { Db, Tables } from "../db/tables";
 import { HttpError } from "../http/errors";
 import { forgetSignInTries } from "../http/rateLimit";
-import { listMembers } from "../workspaces/members";
-import { eraseWorkspace } from "../workspaces/store";
 import { hashPassword, passwordMatches } from "./passwords";
-import { startSession } from "./sessions";
+import { endSessions, signedOut, startSession } from "./sessions";
 
 type Credentials = { email: string; password: string };
 
@@ -41,6 +38,7 @@ export async function signUp(
         displayName: displayName || email.slice(0, email.indexOf("@")),
         passwordHash,
         createdAt: Date.now(),
+        changedAt: Date.now(),
       })
       .onConflict((conflict) => conflict.column("email").doNothing())
       .returning(["id", "email", "displayName"])
@@ -79,51 +77,74 @@ export async function signIn(
   });
 }
 
-/** Sets the password and signs the account out everywhere. False if there is no such account. */
-export async function resetPassword(
+/** Sets the password of the account that matches, and ends its sign-ins but for one. False if none matches. */
+async function setPassword(
   db: Db,
-  { email, password }: Credentials,
+  matching: Partial<Tables["users"]>,
+  password: string,
+  sparedTokenHash = "",
 ): Promise<boolean> {
   const passwordHash = await hashPassword(password);
   return db.transaction().execute(async (trx) => {
     const user = await trx
       .updateTable("users")
-      .set({ passwordHash })
-      .where("email", "=", email)
-      .returning("id")
+      .set({ passwordHash, changedAt: Date.now() })
+      .where((row) => row.and(matching))
+      .returning(["id", "email"])
       .executeTakeFirst();
     if (!user) return false;
-    await trx.deleteFrom("sessions").where("userId", "=", user.id).execute();
-    await forgetSignInTries(trx, email);
+    await endSessions(trx, "passwordChanged", (session) =>
+      session("userId", "=", user.id).and("tokenHash", "!=", sparedTokenHash),
+    );
+    await forgetSignInTries(trx, user.email);
     return true;
   });
 }
 
-/**
- * The team keeps what the user recorded. A workspace that they captain passes to its longest-standing
- * member, and is deleted only if nobody else is in it.
- */
-export async function deleteAccount(db: Db, userId: string): Promise<void> {
-  await db.transaction().execute(async (trx) => {
-    // Otherwise someone could hand this user a workspace, or join one of theirs, half-way through.
-    await lockTables(trx, ["workspaces"]);
-    const captained = await trx
-      .selectFrom("workspaces")
-      .selectAll()
-      .where("ownerId", "=", userId)
-      .execute();
-    for (const workspace of captained) {
-      const heir = (await listMembers(trx, workspace)).find(
-        (member) => member.userId !== userId,
-      );
-      if (heir)
-        await trx
-          .updateTable("workspaces")
-          .set({ ownerId: heir.userId })
-          .where("id", "=", workspace.id)
-          .execute();
-      else await eraseWorkspace(trx, workspace.id);
-    }
-    await trx.deleteFrom("users").where("id", "=", userId).execute();
-  });
+/** Sets the password and signs the account out everywhere. False if there is no such account. */
+export function resetPassword(
+  db: Db,
+  { email, password }: Credentials,
+): Promise<boolean> {
+  return setPassword(db, { email }, password);
+}
+
+export function readUser(db: Db, userId: string): Promise<Tables["users"]> {
+  return db
+    .selectFrom("users")
+    .selectAll()
+    .where("id", "=", userId)
+    .executeTakeFirstOrThrow(() => signedOut("accountDeleted"));
+}
+
+/** The phone that asks stays signed in, and every other is signed out. */
+export async function changePassword(
+  db: Db,
+  { userId, tokenHash }: { userId: string; tokenHash: string },
+  { currentPassword, newPassword }: PasswordChange,
+): Promise<void> {
+  const { id, passwordHash } = await readUser(db, userId);
+  const changed =
+    (await passwordMatches(passwordHash, currentPassword)) &&
+    (await setPassword(db, { id, passwordHash }, newPassword, tokenHash));
+  // Not a 401, which would sign the phone out for a slip of the thumb.
+  if (!changed)
+    throw new HttpError(
+      403,
+      "wrong_password",
+      "That isn't your current password.",
+    );
+}
+
+export function rename(
+  db: Db,
+  userId: string,
+  displayName: string,
+): Promise<User> {
+  return db
+    .updateTable("users")
+    .set({ displayName, changedAt: Date.now() })
+    .where("id", "=", userId)
+    .returning(["id", "email", "displayName"])
+    .executeTakeFirstOrThrow(() => signedOut("accountDeleted"));
 }

@@ -1,8 +1,15 @@
 import { idSchema } from "@toolbox/rules/records";
 import type { FastifyInstance } from "fastify";
+import { storageFailure } from "../db/failures";
 import type { Db, Tables, WorkspaceRow } from "../db/tables";
 import { noAccess, requireCaptain } from "../workspaces/access";
-import { dayMs, hashToken, sessionLifeMs, signedOut } from "./sessions";
+import {
+  dayMs,
+  hashToken,
+  sessionLifeMs,
+  signedOut,
+  whySignedOut,
+} from "./sessions";
 
 export type Access = "public" | "captain";
 
@@ -40,6 +47,23 @@ function prepareLookUp(db: Db) {
   };
 }
 
+/** A full disk must not stop people from reading, so then the use goes unrecorded. */
+async function noteUse(
+  db: Db,
+  tokenHash: string,
+  usedAt: number,
+): Promise<void> {
+  try {
+    await db
+      .updateTable("sessions")
+      .set({ usedAt })
+      .where("tokenHash", "=", tokenHash)
+      .execute();
+  } catch (error) {
+    if (!storageFailure(error)) throw error;
+  }
+}
+
 /** Checks each request's token and membership before its body is read. A route has to opt out. */
 export function guardRoutes(app: FastifyInstance): void {
   const { db } = app;
@@ -52,23 +76,19 @@ export function guardRoutes(app: FastifyInstance): void {
     const token = /^Bearer +(\S+)$/i.exec(
       request.headers.authorization ?? "",
     )?.[1];
-    if (!token) throw signedOut();
+    if (!token) throw signedOut("noToken");
     const tokenHash = hashToken(token);
     const named = (request.params as { workspaceId?: string }).workspaceId;
     const workspaceId =
       named === undefined ? "" : (idSchema.safeParse(named).data ?? "");
     const found = await lookUp(workspaceId, tokenHash);
     const now = Date.now();
-    if (!found || found.usedAt < now - sessionLifeMs) throw signedOut();
+    if (!found) throw await whySignedOut(db, tokenHash);
+    if (found.usedAt < now - sessionLifeMs) throw signedOut("expired");
 
     const { userId, usedAt, epoch, seasonsVersion, ...joined } = found;
     const workspace = joined as WorkspaceRow;
-    if (usedAt < now - dayMs)
-      await db
-        .updateTable("sessions")
-        .set({ usedAt: now })
-        .where("tokenHash", "=", tokenHash)
-        .execute();
+    if (usedAt < now - dayMs) await noteUse(db, tokenHash, now);
     if (named !== undefined && joined.id === null)
       throw await noAccess(db, workspaceId);
     if (access === "captain") requireCaptain(workspace, userId);

@@ -1,8 +1,31 @@
-import { signedInSchema, signInSchema, signUpSchema } from "@toolbox/rules/api";
+import { setImmediate } from "node:timers/promises";
+import {
+  accountSchema,
+  nameChangeSchema,
+  passwordChangeSchema,
+  signedInSchema,
+  signInSchema,
+  signUpSchema,
+  userSchema,
+} from "@toolbox/rules/api";
+import pLimit from "p-limit";
 import { noContent } from "../http/json";
-import { refund, spend, type Bucket } from "../http/rateLimit";
+import { limitFailures, spend, type Bucket } from "../http/rateLimit";
 import type { App } from "../http/types";
-import { deleteAccount, signIn, signUp } from "./accounts";
+import { changePassword, readUser, rename, signIn, signUp } from "./accounts";
+import { deleteAccount, listCaptaincies } from "./deletion";
+import { endSessions } from "./sessions";
+
+const twoAtATime = pLimit(2);
+
+/** A crowd that signs in together waits here, which leaves threads and time for everyone's polls. */
+function inPasswordQueue<Result>(work: () => Promise<Result>): Promise<Result> {
+  return twoAtATime(async () => {
+    // SQLite's calls never yield, so a run of refused tries would otherwise hold up the rest.
+    await setImmediate();
+    return work();
+  });
+}
 
 export async function authRoutes(app: App): Promise<void> {
   const { db } = app;
@@ -15,26 +38,26 @@ export async function authRoutes(app: App): Promise<void> {
       config,
       schema: { summary: "Create an account", body: signUpSchema, response },
     },
-    async ({ body, ip }) => {
-      await spend(db, [["signUpByAddress", ip]]);
-      return signUp(db, body);
-    },
+    ({ body, ip }) =>
+      inPasswordQueue(async () => {
+        await spend(db, [["signUpByAddress", ip]]);
+        return signUp(db, body);
+      }),
   );
 
   app.post(
     "/auth/login",
     { config, schema: { summary: "Sign in", body: signInSchema, response } },
-    async ({ body, ip }) => {
+    ({ body, ip }) => {
       // Narrowest first, so that one guesser can't use up the account's or the venue's allowance.
       const buckets: Bucket[] = [
         ["signInByEmailAndAddress", body.email, ip],
         ["signInByEmail", body.email],
         ["signInByAddress", ip],
       ];
-      await spend(db, buckets);
-      const signedIn = await signIn(db, body);
-      await refund(db, buckets);
-      return signedIn;
+      return inPasswordQueue(() =>
+        limitFailures(db, buckets, () => signIn(db, body)),
+      );
     },
   );
 
@@ -42,12 +65,59 @@ export async function authRoutes(app: App): Promise<void> {
     "/auth/logout",
     { schema: { summary: "End this sign-in", response: noContent } },
     async ({ caller }, reply) => {
-      await db
-        .deleteFrom("sessions")
-        .where("tokenHash", "=", caller.tokenHash)
-        .execute();
+      await endSessions(db, "signedOut", (session) =>
+        session("tokenHash", "=", caller.tokenHash),
+      );
       return reply.code(204).send();
     },
+  );
+
+  app.post(
+    "/auth/password",
+    {
+      schema: {
+        summary: "Change your password, and end your other sign-ins",
+        body: passwordChangeSchema,
+        response: noContent,
+      },
+    },
+    async ({ caller, body }, reply) => {
+      await inPasswordQueue(() =>
+        limitFailures(db, [["passwordByUser", caller.userId]], () =>
+          changePassword(db, caller, body),
+        ),
+      );
+      return reply.code(204).send();
+    },
+  );
+
+  app.get(
+    "/auth/account",
+    {
+      schema: {
+        summary: "Your account, and who would take over its workspaces",
+        response: { 200: accountSchema },
+      },
+    },
+    async ({ caller }) => {
+      const { id, email, displayName } = await readUser(db, caller.userId);
+      return {
+        user: { id, email, displayName },
+        captainOf: await listCaptaincies(db, id),
+      };
+    },
+  );
+
+  app.patch(
+    "/auth/account",
+    {
+      schema: {
+        summary: "Change your name",
+        body: nameChangeSchema,
+        response: { 200: userSchema },
+      },
+    },
+    ({ caller, body }) => rename(db, caller.userId, body.displayName),
   );
 
   app.delete(

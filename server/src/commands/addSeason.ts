@@ -1,9 +1,13 @@
 import { readFile } from "node:fs/promises";
 import { seasonSchema, type Season } from "@toolbox/rules/season";
 import { z } from "zod";
-import { describeLocation, withDatabase, type Location } from "../db/open";
+import {
+  describeLocation,
+  withExistingDatabase,
+  type Location,
+} from "../db/open";
 import { PlainError, reasonOf } from "../plainError";
-import { addSeason } from "../seasons/store";
+import { addSeason, type AddOptions } from "../seasons/add";
 
 /** V8 names the offset of a syntax error; an editor wants its line. */
 function withLine(message: string, text: string): string {
@@ -43,18 +47,25 @@ async function readSeason(file: string): Promise<Season> {
 export async function addSeasonCommand(
   location: Location,
   file: string,
+  options: AddOptions,
 ): Promise<string> {
   const season = await readSeason(file);
-  const { outcome, rescored } = await withDatabase(location, (db) =>
-    addSeason(db, season),
+  const { outcome, changes, rescored } = await withExistingDatabase(
+    location,
+    (db) => addSeason(db, season, options),
   );
-  const [name, place] = [
-    `${season.name} (${season.id})`,
-    describeLocation(location),
-  ];
-  return {
-    added: `Added ${name} to ${place}. A captain can now choose it in Settings.`,
-    corrected: `Corrected ${name} in ${place}. Saved records whose score changed: ${rescored}.`,
-    unchanged: `${name} is already in ${place}, unchanged.`,
-  }[outcome];
+  const name = `${season.name} (${season.id})`;
+  const place = describeLocation(location);
+  if (outcome === "unchanged")
+    return `${name} is already in ${place}, unchanged.`;
+  const headlines = options.dryRun
+    ? {
+        added: `This would add ${name} to ${place}. Nothing was stored.`,
+        corrected: `This would correct ${name} in ${place}. Saved records that it would re-score: ${rescored}. Nothing was stored.`,
+      }
+    : {
+        added: `Added ${name} to ${place}. A captain can now choose it in Settings.`,
+        corrected: `Corrected ${name} in ${place}. Saved records whose score changed: ${rescored}.`,
+      };
+  return [headlines[outcome], ...changes].join("\n  ");
 }

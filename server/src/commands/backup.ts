@@ -3,8 +3,9 @@ import { existsSync } from "node:fs";
 import { rename, rm, writeFile } from "node:fs/promises";
 import { resolve } from "node:path";
 import { copyTables, describeContents } from "../db/copy";
+import { setForTransaction } from "../db/engine";
 import { migrate } from "../db/migrations";
-import { requireDatabase, withDatabase, type Location } from "../db/open";
+import { withExistingDatabase, type Location } from "../db/open";
 import { connectSqlite } from "../db/sqlite";
 import type { Db } from "../db/tables";
 import { PlainError, reasonOf } from "../plainError";
@@ -17,6 +18,12 @@ export function datedName(prefix: string): string {
 export async function writeBackup(snapshot: Db, file: string): Promise<void> {
   if (existsSync(file))
     throw new PlainError(`${file} already exists. Name a new file.`);
+  // Flushing a large file takes long enough for PostgreSQL to think this process frozen.
+  await setForTransaction(
+    snapshot,
+    "idle_in_transaction_session_timeout",
+    "10min",
+  );
   const partial = `${file}.${randomUUID()}.partial`;
   try {
     await writeFile(partial, "", { mode: 0o600 });
@@ -39,9 +46,8 @@ export function backup(
   location: Location,
   name = datedName("toolbox-backup"),
 ): Promise<string> {
-  requireDatabase(location);
   const file = resolve(name);
-  return withDatabase(location, (db) =>
+  return withExistingDatabase(location, (db) =>
     db
       .transaction()
       .setIsolationLevel("repeatable read")

@@ -2,7 +2,7 @@ import { text } from "node:stream/consumers";
 import { signUpSchema } from "@toolbox/rules/api";
 import { describeIssues } from "@toolbox/rules/merge";
 import { resetPassword } from "../auth/accounts";
-import { requireDatabase, withDatabase, type Location } from "../db/open";
+import { withExistingDatabase, type Location } from "../db/open";
 import { PlainError } from "../plainError";
 import { randomCode } from "../workspaces/joinCodes";
 
@@ -12,13 +12,12 @@ export async function resetPasswordCommand(
   email: string,
   fromStdin: boolean,
 ): Promise<string> {
-  requireDatabase(location);
   const password = fromStdin
     ? (await text(process.stdin)).replace(/\r?\n$/, "")
-    : [4, 4, 4].map(randomCode).join("-").toLowerCase();
+    : [5, 5, 5].map(randomCode).join("-").toLowerCase();
   const { data, error } = signUpSchema.safeParse({ email, password });
   if (error) throw new PlainError(describeIssues(error));
-  if (!(await withDatabase(location, (db) => resetPassword(db, data))))
+  if (!(await withExistingDatabase(location, (db) => resetPassword(db, data))))
     throw new PlainError(`No account has the email ${data.email}.`);
   const done = fromStdin
     ? `The password of ${data.email} is changed.`

@@ -1,16 +1,10 @@
-import { randomUUID } from "node:crypto";
 import { existsSync, statSync } from "node:fs";
 import { chmod, copyFile, mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { sql } from "kysely";
-import {
-  copiedTables,
-  copyTables,
-  countOf,
-  describeContents,
-} from "../db/copy";
-import { lockTables } from "../db/engine";
+import { copiedTables, countOf, describeContents } from "../db/copy";
+import { hasOurTables, lockTables } from "../db/engine";
 import { migrate } from "../db/migrations";
 import {
   describeLocation,
@@ -21,6 +15,7 @@ import {
 import { connectSqlite } from "../db/sqlite";
 import type { Db } from "../db/tables";
 import { PlainError, reasonOf } from "../plainError";
+import { rebuild } from "../restore/rebuild";
 import { storeShippedSeasons } from "../seasons/store";
 import { datedName, writeBackup } from "./backup";
 
@@ -41,11 +36,7 @@ async function openBackup(file: string, scratch: string): Promise<Db> {
     }>`pragma integrity_check(1)`.execute(db);
     if (rows[0]?.integrity_check !== "ok")
       throw new Error("the file is damaged.");
-    if (
-      !(await db.introspection.getTables()).some(
-        ({ name }) => name === "schemaVersion",
-      )
-    )
+    if (!(await hasOurTables(db)))
       throw new Error("it is not a robotics-toolbox backup.");
     await migrate(db);
     await storeShippedSeasons(db);
@@ -56,33 +47,44 @@ async function openBackup(file: string, scratch: string): Promise<Db> {
   }
 }
 
+async function holdsAnything(db: Db): Promise<boolean> {
+  const addedSeason = await db
+    .selectFrom("seasons")
+    .select("id")
+    .where("source", "=", "added")
+    .executeTakeFirst();
+  return addedSeason !== undefined || (await countOf(db, "users")) > 0;
+}
+
+/** Saves what the database holds, then rebuilds it from that copy and the backup. Returns what to tell. */
+async function restoreOverLive(
+  trx: Db,
+  source: Db,
+  dataDir: string,
+): Promise<string[]> {
+  makeDataDir(dataDir);
+  const previous = join(dataDir, datedName("before-restore"));
+  await writeBackup(trx, previous);
+  const live = await connectSqlite(previous, "delete");
+  await rebuild(trx, source, live).finally(() => live.destroy());
+  return [
+    "Newer accounts, passwords, workspaces, members and join codes were kept.",
+    `What it held before is in ${previous}; restore that file to get those records back.`,
+  ];
+}
+
 function replaceAll(db: Db, source: Db, location: Location): Promise<string> {
   return db.transaction().execute(async (trx) => {
-    // Workspaces first, as every other transaction takes them.
+    // Workspaces first, as every save takes them.
     await lockTables(trx, ["workspaces", ...copiedTables]);
-    const lines = [
-      `Restored ${describeLocation(location)} (${await describeContents(source)}).`,
-    ];
-    const hasAddedSeason = await trx
-      .selectFrom("seasons")
-      .select("id")
-      .where("source", "=", "added")
-      .executeTakeFirst();
-    if (hasAddedSeason || (await countOf(trx, "users")) > 0) {
-      makeDataDir(location.dataDir);
-      const previous = join(location.dataDir, datedName("before-restore"));
-      await writeBackup(trx, previous);
-      lines.push(
-        `What it held before is in ${previous}; restore that file to undo this.`,
-      );
-    }
-    await copyTables(source, trx);
-    await trx
-      .updateTable("server")
-      .set({ epoch: randomUUID(), seasonsVersion: randomUUID() })
-      .execute();
+    let notes: string[] = [];
+    if (await holdsAnything(trx))
+      notes = await restoreOverLive(trx, source, location.dataDir);
+    // With no records to keep it needs no copy, though it may still know of deleted accounts.
+    else await rebuild(trx, source, trx);
     return [
-      ...lines,
+      `Restored ${describeLocation(location)} (${await describeContents(trx)}).`,
+      ...notes,
       "Phones will send what the backup lacks when they next connect.",
     ].join("\n");
   });

@@ -44,6 +44,8 @@ function stopOnSignal(app: FastifyInstance): void {
 }
 
 export async function serve(settings: Settings): Promise<void> {
+  // A log file on a full disk fails each write. Unheard, that would end the process.
+  process.stderr.on("error", () => {});
   const app = await buildApp(settings);
   await app.ready();
   try {

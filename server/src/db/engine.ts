@@ -32,3 +32,13 @@ export async function hasOurTables(db: Db): Promise<boolean> {
     ({ name, schema }) => name === "schemaVersion" && schema === ours,
   );
 }
+
+/** Changes a PostgreSQL setting until the transaction ends. */
+export async function setForTransaction(
+  trx: Db,
+  name: string,
+  value: string,
+): Promise<void> {
+  if (isPostgres(trx))
+    await sql`select set_config(${name}, ${value}, true)`.execute(trx);
+}

@@ -3,6 +3,7 @@ import { join } from "node:path";
 import { PlainError, reasonOf } from "../plainError";
 import { storeShippedSeasons } from "../seasons/store";
 import type { Settings } from "../settings";
+import { hasOurTables } from "./engine";
 import { migrate } from "./migrations";
 import { connectPostgres } from "./postgres";
 import { connectSqlite } from "./sqlite";
@@ -23,15 +24,25 @@ export function describeLocation({ dataDir, databaseUrl }: Location): string {
     : sqliteFile(dataDir);
 }
 
-/** Opens the database, creating it if need be, with its tables and shipped seasons up to date. */
-export async function openDatabase(location: Location): Promise<Db> {
+const noData =
+  "Use the server's folder, DATA_DIR or DATABASE_URL. A new server makes its database when it first starts.";
+
+/** Opens the database, with its tables and shipped seasons up to date. */
+export async function openDatabase(
+  location: Location,
+  { create = true } = {},
+): Promise<Db> {
   const { dataDir, databaseUrl } = location;
+  if (!create && !databaseUrl && !existsSync(sqliteFile(dataDir)))
+    throw new PlainError(`There is no data in ${dataDir}. ${noData}`);
   let db: Db | undefined;
   try {
     if (!databaseUrl) makeDataDir(dataDir);
     db = await (databaseUrl
       ? connectPostgres(databaseUrl)
       : connectSqlite(sqliteFile(dataDir)));
+    if (!create && !(await hasOurTables(db)))
+      throw new Error(`There is no data in it. ${noData}`);
     await migrate(db);
     await storeShippedSeasons(db);
     return db;
@@ -47,8 +58,9 @@ export async function openDatabase(location: Location): Promise<Db> {
 export async function withDatabase<Result>(
   location: Location,
   work: (db: Db) => Promise<Result>,
+  options?: { create: boolean },
 ): Promise<Result> {
-  const db = await openDatabase(location);
+  const db = await openDatabase(location, options);
   try {
     return await work(db);
   } finally {
@@ -57,9 +69,9 @@ export async function withDatabase<Result>(
 }
 
 /** For commands that would seem to succeed on a new, empty database when run in the wrong folder. */
-export function requireDatabase({ dataDir, databaseUrl }: Location): void {
-  if (!databaseUrl && !existsSync(sqliteFile(dataDir)))
-    throw new PlainError(
-      `There is no data in ${dataDir}. Use the server's folder, DATA_DIR or DATABASE_URL.`,
-    );
+export function withExistingDatabase<Result>(
+  location: Location,
+  work: (db: Db) => Promise<Result>,
+): Promise<Result> {
+  return withDatabase(location, work, { create: false });
 }

@@ -1,5 +1,10 @@
-import { Kysely, PostgresDialect } from "kysely";
+import { CompiledQuery, Kysely, PostgresDialect } from "kysely";
 import type { Db } from "./tables";
+
+/** PostgreSQL itself then frees the locks of an instance that froze or lost its network in mid-write. */
+const endWhenFrozen = CompiledQuery.raw(
+  "set idle_in_transaction_session_timeout = '5s'",
+);
 
 export async function connectPostgres(url: string): Promise<Db> {
   const { default: pg } = await import("pg");
@@ -14,5 +19,12 @@ export async function connectPostgres(url: string): Promise<Db> {
   pool
     .on("error", ignore)
     .on("connect", (client) => client.on("error", ignore));
-  return new Kysely({ dialect: new PostgresDialect({ pool }) });
+  return new Kysely({
+    dialect: new PostgresDialect({
+      pool,
+      onCreateConnection: async (connection) => {
+        await connection.executeQuery(endWhenFrozen);
+      },
+    }),
+  });
 }

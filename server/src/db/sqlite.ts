@@ -1,3 +1,4 @@
+import type { Database } from "better-sqlite3";
 import {
   CompiledQuery,
   Kysely,
@@ -30,23 +31,30 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
-/**
- * Takes the write lock when a transaction begins. SQLite waits for a lock there, but fails at once
- * if a transaction that has already read meets another process's write.
- */
-class EagerlyLockingDialect extends SqliteDialect {
+class OurSqliteDialect extends SqliteDialect {
+  constructor(private readonly database: Database) {
+    super({ database: reusingStatements(database) });
+  }
+
   override createAdapter(): SqliteAdapter {
     return new TransactionalAdapter();
   }
 
   override createDriver(): ReturnType<SqliteDialect["createDriver"]> {
     const driver = super.createDriver();
+    // SQLite waits for the write lock as a transaction begins, but fails at once
+    // if a transaction that has already read meets another process's write.
     driver.beginTransaction = async (connection, { accessMode }) => {
       await connection.executeQuery(
         CompiledQuery.raw(
           accessMode === "read only" ? "begin" : "begin immediate",
         ),
       );
+    };
+    // On a full disk SQLite rolls back by itself. A second rollback would fail, and hide the cause.
+    driver.rollbackTransaction = async (connection) => {
+      if (this.database.inTransaction)
+        await connection.executeQuery(CompiledQuery.raw("rollback"));
     };
     return driver;
   }
@@ -57,8 +65,8 @@ export async function connectSqlite(
   file: string,
   journal: "wal" | "delete" = "wal",
 ): Promise<Db> {
-  const { default: Database } = await import("better-sqlite3");
-  const database = new Database(file, { timeout: 10_000 });
+  const { default: Sqlite } = await import("better-sqlite3");
+  const database = new Sqlite(file, { timeout: 10_000 });
   try {
     database.pragma(`journal_mode = ${journal}`);
     database.pragma("synchronous = full");
@@ -67,9 +75,5 @@ export async function connectSqlite(
     database.close();
     throw error;
   }
-  return new Kysely({
-    dialect: new EagerlyLockingDialect({
-      database: reusingStatements(database),
-    }),
-  });
+  return new Kysely({ dialect: new OurSqliteDialect(database) });
 }

@@ -20,8 +20,17 @@ export interface Tables {
     displayName: string;
     passwordHash: string;
     createdAt: number;
+    /** When its name or password last changed. A restore keeps the later side. */
+    changedAt: number;
   };
+  /** So that a restore can tell a deleted account from one that the server has lost. */
+  deletedUsers: { id: string };
   sessions: { tokenHash: string; userId: string; usedAt: number };
+  endedSessions: {
+    tokenHash: string;
+    reason: "signedOut" | "expired" | "passwordChanged" | "accountDeleted";
+    endedAt: number;
+  };
   workspaces: {
     id: string;
     teamNumber: number;
@@ -30,12 +39,19 @@ export interface Tables {
     ownerId: string;
     seasonId: string;
     createdAt: number;
+    /** When its details, code or members last changed. A restore keeps the later side. */
+    changedAt: number;
     /** The latest `syncedAt` handed out. */
     stamp: number;
     /** What its records and photos take up. */
     bytes: number;
   };
-  deletedWorkspaces: { id: string; deletedAt: number };
+  deletedWorkspaces: {
+    id: string;
+    deletedAt: number;
+    /** Its last members, with commas, the captain first. Release 1.0.0 kept none. */
+    memberIds: string | null;
+  };
   memberships: { workspaceId: string; userId: string; joinedAt: number };
   records: {
     workspaceId: string;
@@ -58,6 +74,8 @@ export interface Tables {
   };
   /** Photos that no record refers to. Backups leave this out, so a restore starts the wait afresh. */
   unusedPhotos: { workspaceId: string; id: string; since: number };
+  /** Empty, but for the moment in which `/health` tries a write. */
+  diskProbe: { filler: string };
   rateLimits: { key: string; count: number; endsAt: number };
 }
 

@@ -1,14 +1,9 @@
-import { promisify } from "node:util";
-import { gzip } from "node:zlib";
 import { describeIssues } from "@toolbox/rules/merge";
 import { limits, nestsDeeperThan } from "@toolbox/rules/records";
 import type { FastifyInstance, FastifyReply } from "fastify";
 import { serializerCompiler } from "fastify-type-provider-zod";
 import { z } from "zod";
 import { HttpError } from "./errors";
-
-const compress = promisify(gzip);
-const compressFrom = 1400;
 
 export const noContent = { 204: z.undefined().describe("Done.") };
 
@@ -31,7 +26,7 @@ export function sendJson(
   return reply.code(status).type("application/json; charset=utf-8").send(json);
 }
 
-/** Bodies are JSON within the limits, checked by each route's zod schemas. Long replies are gzipped. */
+/** Bodies are JSON within the limits, checked by each route's zod schemas. */
 export function speakJson(app: FastifyInstance): void {
   const parse = app.getDefaultJsonParser("error", "error");
   app.removeAllContentTypeParsers();
@@ -83,24 +78,4 @@ export function speakJson(app: FastifyInstance): void {
     }
   });
   app.setSerializerCompiler(serializerCompiler);
-
-  app.addHook("onSend", (request, reply, payload, done) => {
-    const worthIt =
-      typeof payload === "string" &&
-      payload.length >= compressFrom &&
-      !reply.hasHeader("content-encoding");
-    if (
-      !worthIt ||
-      !/\bgzip\b(?!;\s*q=0(\.0*)?\s*(,|$))/.test(
-        request.headers["accept-encoding"] ?? "",
-      )
-    )
-      return done(null, payload);
-    compress(payload, { level: 3 }).then((packed) => {
-      void reply
-        .header("content-encoding", "gzip")
-        .header("vary", "accept-encoding");
-      done(null, packed);
-    }, done);
-  });
 }

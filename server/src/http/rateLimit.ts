@@ -11,6 +11,7 @@ const allowances = {
   signInByEmail: 100,
   signInByAddress: 1000,
   signUpByAddress: 1000,
+  passwordByUser: 10,
   joinByUser: 10,
   joinByAddress: 1000,
   photoByUser: 1000,
@@ -55,8 +56,14 @@ export async function spend(db: Db, buckets: Bucket[]): Promise<void> {
   }
 }
 
-/** Takes back a try that proved right. Counting first keeps parallel guesses within the allowance. */
-export async function refund(db: Db, buckets: Bucket[]): Promise<void> {
+/** Counts a try, and takes it back if it proves right. Counting first keeps parallel guesses within the allowance. */
+export async function limitFailures<Result>(
+  db: Db,
+  buckets: Bucket[],
+  attempt: () => Promise<Result>,
+): Promise<Result> {
+  await spend(db, buckets);
+  const result = await attempt();
   for (const bucket of buckets) {
     await db
       .updateTable("rateLimits")
@@ -65,6 +72,7 @@ export async function refund(db: Db, buckets: Bucket[]): Promise<void> {
       .where("count", ">", 0)
       .execute();
   }
+  return result;
 }
 
 export async function forgetSignInTries(db: Db, email: string): Promise<void> {

@@ -2,6 +2,7 @@ import { setImmediate } from "node:timers/promises";
 import { photosOf } from "@toolbox/rules/records";
 import { dayMs } from "../auth/sessions";
 import type { Db } from "../db/tables";
+import { inTurn } from "../db/turns";
 import { recordOf, type RecordRow } from "../records/rows";
 import { lockWorkspace } from "../workspaces/access";
 import { countBytes } from "../workspaces/store";
@@ -40,7 +41,7 @@ async function pruneWorkspace(
   workspaceId: string,
   now: number,
 ): Promise<void> {
-  if (!(await lockWorkspace(trx, "id", workspaceId))) return;
+  if (!(await lockWorkspace(trx, workspaceId))) return;
   const used = photosIn(
     await trx
       .selectFrom("records")
@@ -88,9 +89,9 @@ export async function prunePhotos(db: Db, now: number): Promise<void> {
     .distinct()
     .execute();
   for (const { workspaceId } of workspaces) {
-    await db
-      .transaction()
-      .execute((trx) => pruneWorkspace(trx, workspaceId, now));
+    await inTurn(db, workspaceId, (trx) =>
+      pruneWorkspace(trx, workspaceId, now),
+    );
     // SQLite's calls never yield, and requests are waiting.
     await setImmediate();
   }

@@ -1,4 +1,4 @@
-import { seasonShape } from "@toolbox/rules/season";
+import { seasonAtRevision, seasonShape } from "@toolbox/rules/season";
 import { z } from "zod";
 import { sendJson } from "../http/json";
 import type { App } from "../http/types";
@@ -10,13 +10,27 @@ export async function seasonRoutes(app: App): Promise<void> {
     {
       schema: {
         summary: "List the seasons",
+        querystring: z.object({
+          revision: z.coerce
+            .number()
+            .int()
+            .min(1)
+            .default(1)
+            .describe(
+              "The newest revision of the Season record that the client reads. Later fields are left out.",
+            ),
+        }),
         response: { 200: z.array(seasonShape) },
       },
     },
-    async (_request, reply) =>
-      sendJson(
+    async ({ query }, reply) => {
+      const seasons = [...(await currentSeasons(app.db)).values()];
+      return sendJson(
         reply,
-        JSON.stringify([...(await currentSeasons(app.db)).values()]),
-      ),
+        JSON.stringify(
+          seasons.map((season) => seasonAtRevision(season, query.revision)),
+        ),
+      );
+    },
   );
 }

@@ -11,10 +11,6 @@ import { rescore } from "./rescore";
 
 type Seasons = ReadonlyMap<string, Season>;
 type SeasonRow = Tables["seasons"];
-export type SeasonChange = {
-  outcome: "added" | "corrected" | "unchanged";
-  rescored: number;
-};
 
 /** A version is random, so it names one list of seasons in whichever database it is found. */
 let cached: { version: string; seasons: Seasons } | undefined;
@@ -39,75 +35,58 @@ export async function currentSeasons(db: Db): Promise<Seasons> {
   return seasons;
 }
 
-function findSeason(db: Db, id: string): Promise<SeasonRow | undefined> {
-  return db
-    .selectFrom("seasons")
-    .selectAll()
-    .where("id", "=", id)
-    .executeTakeFirst();
+/** No write may be scored by the old rules and commit after the re-scoring has passed it. */
+export function holdOffWrites(trx: Db): Promise<void> {
+  return lockTables(trx, ["workspaces"]);
 }
 
-/** Stores a season and re-scores its records, all or nothing, unless `keeps` says the stored one stays. */
-function storeSeason(
-  db: Db,
+/** Stores a season and re-scores its records, after `holdOffWrites`. Returns how many changed. */
+export async function storeSeason(
+  trx: Db,
   season: Season,
   { source, createdAt }: Pick<SeasonRow, "source" | "createdAt">,
-  keeps: (stored: SeasonRow) => boolean,
-): Promise<SeasonChange> {
-  return db.transaction().execute(async (trx) => {
-    // No write may be scored by the old rules and commit after the re-scoring has passed it.
-    await lockTables(trx, ["workspaces"]);
-    const stored = await findSeason(trx, season.id);
-    if (stored && keeps(stored)) return { outcome: "unchanged", rescored: 0 };
-    const body = JSON.stringify(season);
-    await trx
-      .insertInto("seasons")
-      .values({ id: season.id, body, source, createdAt })
-      .onConflict((conflict) =>
-        conflict.column("id").doUpdateSet({ body, source }),
-      )
-      .execute();
-    await trx
-      .updateTable("server")
-      .set({ seasonsVersion: randomUUID() })
-      .execute();
-    return {
-      outcome: stored ? "corrected" : "added",
-      rescored: await rescore(trx, season),
-    };
-  });
-}
-
-/** Adds a season or corrects one. Adding a shipped season's own file makes it follow releases again. */
-export function addSeason(db: Db, season: Season): Promise<SeasonChange> {
+): Promise<number> {
   const body = JSON.stringify(season);
-  const shipped = shippedSeasons().some(
-    (other) => JSON.stringify(other) === body,
-  );
-  return storeSeason(
-    db,
-    season,
-    { source: shipped ? "shipped" : "added", createdAt: Date.now() },
-    (stored) => stored.body === body,
-  );
+  await trx
+    .insertInto("seasons")
+    .values({ id: season.id, body, source, createdAt })
+    .onConflict((conflict) =>
+      conflict.column("id").doUpdateSet({ body, source }),
+    )
+    .execute();
+  await trx
+    .updateTable("server")
+    .set({ seasonsVersion: randomUUID() })
+    .execute();
+  return rescore(trx, season);
 }
 
-/** Brings in this release's seasons, except where `season add` has replaced one. */
+/** A season that `season add` has replaced stays as it was added. */
+async function needsStoring(db: Db, shipped: Season): Promise<boolean> {
+  const stored = await db
+    .selectFrom("seasons")
+    .selectAll()
+    .where("id", "=", shipped.id)
+    .executeTakeFirst();
+  return stored?.source !== "added" && stored?.body !== JSON.stringify(shipped);
+}
+
+/** Brings in this release's seasons. */
 export async function storeShippedSeasons(
   db: Db,
   seasons: Season[] = shippedSeasons(),
 ): Promise<void> {
   const now = Date.now();
   for (const [age, season] of seasons.entries()) {
-    const keeps = ({ source, body }: SeasonRow): boolean =>
-      source === "added" || body === JSON.stringify(season);
-    const stored = await findSeason(db, season.id);
-    if (!stored || !keeps(stored))
-      await storeSeason(
-        db,
-        season,
-        { source: "shipped", createdAt: now - age },
-        keeps,
-      );
+    if (!(await needsStoring(db, season))) continue;
+    await db.transaction().execute(async (trx) => {
+      await holdOffWrites(trx);
+      // Another instance may have stored it while this one waited.
+      if (await needsStoring(trx, season))
+        await storeSeason(trx, season, {
+          source: "shipped",
+          createdAt: now - age,
+        });
+    });
   }
 }

@@ -1,5 +1,6 @@
 import { readEpoch } from "../db/epoch";
 import type { Db, WorkspaceRow } from "../db/tables";
+import { inTurn } from "../db/turns";
 import { HttpError } from "../http/errors";
 
 export type Actor = { workspaceId: string; userId: string };
@@ -59,13 +60,12 @@ export async function isMember(
 /** Takes a workspace's row lock until the transaction ends. An update does so on both engines. */
 export function lockWorkspace(
   trx: Db,
-  by: "id" | "joinCode",
-  value: string,
+  id: string,
 ): Promise<WorkspaceRow | undefined> {
   return trx
     .updateTable("workspaces")
     .set((row) => ({ stamp: row.ref("stamp") }))
-    .where(by, "=", value)
+    .where("id", "=", id)
     .returningAll()
     .executeTakeFirst();
 }
@@ -79,8 +79,8 @@ export function changeWorkspace<Result>(
   actor: Actor,
   change: (trx: Db, workspace: WorkspaceRow) => Promise<Result>,
 ): Promise<Result> {
-  return db.transaction().execute(async (trx) => {
-    const workspace = await lockWorkspace(trx, "id", actor.workspaceId);
+  return inTurn(db, actor.workspaceId, async (trx) => {
+    const workspace = await lockWorkspace(trx, actor.workspaceId);
     if (!workspace || !(await isMember(trx, actor)))
       throw await noAccess(trx, actor.workspaceId);
     return change(trx, workspace);

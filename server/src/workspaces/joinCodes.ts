@@ -9,8 +9,9 @@ export function randomCode(length: number): string {
   ).join("");
 }
 
+/** Wider than today's alphabet, since codes from release 1.0.0 have vowels. */
 export function couldBeJoinCode(code: string): boolean {
-  return [...code].every((letter) => joinCodeAlphabet.includes(letter));
+  return /^[A-Z0-9]+$/.test(code);
 }
 
 export async function unusedJoinCode(db: Db): Promise<string> {

@@ -1,6 +1,7 @@
 import type { Member, Workspace } from "@toolbox/rules/api";
-import { requireAccount } from "../auth/sessions";
+import { lockAccount } from "../auth/sessions";
 import type { Db, WorkspaceRow } from "../db/tables";
+import { inTurn } from "../db/turns";
 import { HttpError } from "../http/errors";
 import {
   changeWorkspace,
@@ -9,12 +10,12 @@ import {
   type Actor,
 } from "./access";
 import { couldBeJoinCode, unusedJoinCode } from "./joinCodes";
-import { toWorkspace } from "./store";
+import { toWorkspace, updateWorkspace } from "./store";
 
 /** In the order in which they joined. */
 export async function listMembers(
   db: Db,
-  workspace: WorkspaceRow,
+  workspace: Pick<WorkspaceRow, "id" | "ownerId">,
 ): Promise<Member[]> {
   const rows = await db
     .selectFrom("memberships")
@@ -31,28 +32,43 @@ export async function listMembers(
   }));
 }
 
-export function joinWorkspace(
+const wrongCode = (): HttpError =>
+  new HttpError(
+    404,
+    "wrong_code",
+    "No workspace has that code. Check it with your captain: it may have changed.",
+  );
+
+export async function joinWorkspace(
   db: Db,
   userId: string,
   joinCode: string,
 ): Promise<Workspace> {
-  return db.transaction().execute(async (trx) => {
-    const workspace =
-      couldBeJoinCode(joinCode) &&
-      (await lockWorkspace(trx, "joinCode", joinCode));
-    if (!workspace)
-      throw new HttpError(
-        404,
-        "wrong_code",
-        "No workspace has that code. Check it with your captain: it changes when a member is removed.",
-      );
-    await requireAccount(trx, userId);
+  if (!couldBeJoinCode(joinCode)) throw wrongCode();
+  const { id } = await db
+    .selectFrom("workspaces")
+    .select("id")
+    .where("joinCode", "=", joinCode)
+    .executeTakeFirstOrThrow(wrongCode);
+  return inTurn(db, id, async (trx) => {
+    const workspace = await lockWorkspace(trx, id);
+    if (workspace?.joinCode !== joinCode) throw wrongCode();
+    await lockAccount(trx, userId);
     await trx
       .insertInto("memberships")
       .values({ workspaceId: workspace.id, userId, joinedAt: Date.now() })
       .onConflict((conflict) => conflict.doNothing())
       .execute();
-    return toWorkspace(workspace);
+    return toWorkspace(await updateWorkspace(trx, id));
+  });
+}
+
+/** The old code stops working. Those who have joined stay. */
+export function renewJoinCode(db: Db, actor: Actor): Promise<Workspace> {
+  return changeWorkspace(db, actor, async (trx, workspace) => {
+    requireCaptain(workspace, actor.userId);
+    const joinCode = await unusedJoinCode(trx);
+    return toWorkspace(await updateWorkspace(trx, workspace.id, { joinCode }));
   });
 }
 
@@ -77,11 +93,7 @@ export function removeMember(
       .where("userId", "=", userId)
       .execute();
     // The code changes even if they left a moment before, or leaving first would be a way to keep it.
-    if (!leaving)
-      await trx
-        .updateTable("workspaces")
-        .set({ joinCode: await unusedJoinCode(trx) })
-        .where("id", "=", workspace.id)
-        .execute();
+    const joinCode = leaving ? workspace.joinCode : await unusedJoinCode(trx);
+    await updateWorkspace(trx, workspace.id, { joinCode });
   });
 }

@@ -8,16 +8,17 @@ import {
 import { idSchema } from "@toolbox/rules/records";
 import { z } from "zod";
 import { noContent } from "../http/json";
-import { refund, spend, type Bucket } from "../http/rateLimit";
+import { limitFailures, type Bucket } from "../http/rateLimit";
 import type { App } from "../http/types";
 import { actorOf } from "./access";
-import { joinWorkspace, listMembers, removeMember } from "./members";
+import { deleteWorkspace } from "./deletion";
 import {
-  createWorkspace,
-  deleteWorkspace,
-  listWorkspaces,
-  patchWorkspace,
-} from "./store";
+  joinWorkspace,
+  listMembers,
+  removeMember,
+  renewJoinCode,
+} from "./members";
+import { createWorkspace, listWorkspaces, patchWorkspace } from "./store";
 
 export async function workspaceRoutes(app: App): Promise<void> {
   const { db } = app;
@@ -51,15 +52,14 @@ export async function workspaceRoutes(app: App): Promise<void> {
   app.post(
     "/workspaces/join",
     { schema: { summary: "Join by code", body: joinSchema, response } },
-    async ({ caller, body, ip }) => {
+    ({ caller, body, ip }) => {
       const buckets: Bucket[] = [
         ["joinByUser", caller.userId],
         ["joinByAddress", ip],
       ];
-      await spend(db, buckets);
-      const workspace = await joinWorkspace(db, caller.userId, body.joinCode);
-      await refund(db, buckets);
-      return workspace;
+      return limitFailures(db, buckets, () =>
+        joinWorkspace(db, caller.userId, body.joinCode),
+      );
     },
   );
 
@@ -75,6 +75,15 @@ export async function workspaceRoutes(app: App): Promise<void> {
       },
     },
     ({ caller, body }) => patchWorkspace(db, actorOf(caller), body),
+  );
+
+  app.post(
+    "/workspaces/:workspaceId/join-code",
+    {
+      config: captain,
+      schema: { summary: "Renew the join code", params, response },
+    },
+    ({ caller }) => renewJoinCode(db, actorOf(caller)),
   );
 
   app.delete(

@@ -5,9 +5,11 @@ import type {
   WorkspacePatch,
 } from "@toolbox/rules/api";
 import { defaultSeasonId } from "@toolbox/rules/season";
-import { requireAccount } from "../auth/sessions";
+import { lockAccount } from "../auth/sessions";
 import type { Db, WorkspaceRow } from "../db/tables";
+import { inTurn } from "../db/turns";
 import { HttpError } from "../http/errors";
+import { refreshTeamScouts } from "../records/teamScouts";
 import {
   changeWorkspace,
   isMember,
@@ -24,6 +26,7 @@ const workspacesPerCaptain = 50;
 export function toWorkspace({
   stamp,
   bytes,
+  changedAt,
   createdAt,
   ...fields
 }: WorkspaceRow): Workspace {
@@ -59,6 +62,20 @@ export async function listWorkspaces(
   return rows.map(toWorkspace);
 }
 
+/** Every change to a locked workspace's details or members ends here, so that its time is noted. */
+export function updateWorkspace(
+  trx: Db,
+  id: string,
+  fields: Partial<WorkspaceRow> = {},
+): Promise<WorkspaceRow> {
+  return trx
+    .updateTable("workspaces")
+    .set({ ...fields, changedAt: Date.now() })
+    .where("id", "=", id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
 export function createWorkspace(
   db: Db,
   ownerId: string,
@@ -69,9 +86,11 @@ export function createWorkspace(
     seasonId = defaultSeasonId,
   }: NewWorkspace,
 ): Promise<Workspace> {
-  return db.transaction().execute(async (trx) => {
-    await lockWorkspace(trx, "id", id);
-    await requireAccount(trx, ownerId);
+  return inTurn(db, ownerId, async (trx) => {
+    // First, so that a repeat on another instance waits for the original and then finds its workspace.
+    await lockAccount(trx, ownerId);
+    const existing = await lockWorkspace(trx, id);
+    if (existing?.ownerId === ownerId) return toWorkspace(existing);
     await requireSeason(trx, seasonId);
     const captained = await trx
       .selectFrom("workspaces")
@@ -95,6 +114,7 @@ export function createWorkspace(
         ownerId,
         seasonId,
         createdAt: now,
+        changedAt: now,
         stamp: now,
         bytes: 0,
       })
@@ -137,30 +157,14 @@ export function patchWorkspace(
         "invalid",
         "ownerId: the new captain must be a member of this workspace.",
       );
-    return toWorkspace(
-      await trx
-        .updateTable("workspaces")
-        .set({ seasonId, ownerId, teamName, teamNumber })
-        .where("id", "=", workspace.id)
-        .returningAll()
-        .executeTakeFirstOrThrow(),
-    );
-  });
-}
-
-/** Its members, records and photos go with it. Only the id stays, to tell phones what happened. */
-export async function eraseWorkspace(trx: Db, id: string): Promise<void> {
-  await trx.deleteFrom("workspaces").where("id", "=", id).execute();
-  await trx
-    .insertInto("deletedWorkspaces")
-    .values({ id, deletedAt: Date.now() })
-    .execute();
-}
-
-export function deleteWorkspace(db: Db, actor: Actor): Promise<void> {
-  return changeWorkspace(db, actor, (trx, workspace) => {
-    requireCaptain(workspace, actor.userId);
-    return eraseWorkspace(trx, workspace.id);
+    const updated = await updateWorkspace(trx, workspace.id, {
+      seasonId,
+      ownerId,
+      teamName,
+      teamNumber,
+    });
+    if (seasonId !== workspace.seasonId) await refreshTeamScouts(trx, updated);
+    return toWorkspace(updated);
   });
 }
 

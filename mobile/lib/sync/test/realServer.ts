@@ -4,7 +4,11 @@ import { changesSchema } from "@toolbox/rules/api";
 import { recordSchemas } from "@toolbox/rules/records";
 import { backup } from "../../../../server/src/commands/backup";
 import { restore } from "../../../../server/src/commands/restore";
-import { smallPhoto, testServer } from "../../../../server/test/support";
+import {
+  loseDatabase,
+  smallPhoto,
+  testServer,
+} from "../../../../server/test/support";
 import { ApiError } from "../../api/errors";
 
 function accepted({ status, body }) {
@@ -64,7 +68,7 @@ export async function realServer(engine) {
     async backUp() {
       const file = join(settings.dataDir, `${randomUUID()}.sqlite`);
       await backup(settings, file);
-      return () => restore(settings, file);
+      return () => loseDatabase(app.db).then(() => restore(settings, file));
     },
   };
 }

@@ -125,7 +125,7 @@ test("check 3: a blue foul pays red, and a flower has one owner", async ({
   await expectTotals(page, 10, 8);
 });
 
-test("field case 11: a sheet saved at 40-20 reopens, saves as 45-20 and stays one sheet", async ({
+test("a sheet saved at 40-20 reopens, saves as 45-20 and stays one sheet", async ({
   captain,
   page,
 }) => {
@@ -157,7 +157,8 @@ test("field case 11: a sheet saved at 40-20 reopens, saves as 45-20 and stays on
 
   await page.getByRole("button", { name: /Match Q5/ }).click();
   await tap(page, "Delete sheet");
-  await tap(page, "Undo delete");
+  await tap(page, /^Undo: .* deleted/);
+  await page.getByRole("button", { name: /Match Q5/ }).click();
   await expectTotals(page, 45, 20);
 
   for (const name of ["Save", "Practice run", "Save sheet"])
@@ -195,7 +196,7 @@ test("the official matches read as published, in at most 17 taps each on average
   expect(count / matches.length).toBeLessThanOrEqual(17);
 });
 
-test("field case 10: the manual's example season, added to a running server, is scored and scouted with its own values", async ({
+test("the manual's example season, added to a running server, is scored and scouted with its own values", async ({
   server,
   captain,
   page,

@@ -35,7 +35,7 @@ const chooseCompetition = async (captain) => {
   await captain.page.getByText("Meet").waitFor();
 };
 
-test("field case 7: a mistyped team is questioned, and can be corrected after saving", async ({
+test("a mistyped team is questioned, and can be corrected after saving", async ({
   captain,
   page,
 }) => {
@@ -69,7 +69,7 @@ test("field case 7: a mistyped team is questioned, and can be corrected after sa
   await expect(page.getByText("No entry matches")).toBeVisible();
 });
 
-test("field case 5: a replay voids the first report, and the next match is two taps away", async ({
+test("a replay voids the first report, and the next match is two taps away", async ({
   captain,
   page,
 }) => {
@@ -95,6 +95,7 @@ test("field case 5: a replay voids the first report, and the next match is two t
   const replayed = page.getByRole("checkbox", { name: /was replayed/ });
   await replayed.click();
   await tap(page, "Back");
+  await tap(page, "Keep as a draft");
   await tap(page, /^Resume/);
   await page.reload();
   await expect(replayed).toBeChecked();

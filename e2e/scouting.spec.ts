@@ -49,7 +49,7 @@ for (const [name, width, height] of [
   ["portrait", 360, 640],
   ["landscape", 844, 390],
 ])
-  test(`field case 3: a whole match in ${name}`, async ({ captain, page }) => {
+  test(`a whole match in ${name}`, async ({ captain, page }) => {
     await page.setViewportSize({ width, height });
     const at = await holdClock(page);
     await start(page, "1", "1234");
@@ -93,7 +93,7 @@ for (const [name, width, height] of [
     ]);
   });
 
-test("field case 1: a restart in the match and another in the review lose nothing", async ({
+test("a restart in the match and another in the review lose nothing", async ({
   captain,
   page,
 }) => {

@@ -23,8 +23,8 @@ export async function download(page, button) {
   return readFileSync(await (await started).path(), "utf8");
 }
 
-/** Picks a plain picture in the pit form, and waits for it to show. */
-export async function choosePhoto(page, width, height) {
+/** Picks a plain picture in the pit form. */
+export async function pickPhoto(page, width, height) {
   const buffer = await sharp({
     create: { width, height, channels: 3, background: "teal" },
   })
@@ -35,5 +35,10 @@ export async function choosePhoto(page, width, height) {
     mimeType: "image/jpeg",
     buffer,
   });
+}
+
+/** Picks a picture, and waits for it to show. */
+export async function choosePhoto(page, width, height) {
+  await pickPhoto(page, width, height);
   await page.getByAltText("Robot photo").waitFor({ state: "attached" });
 }

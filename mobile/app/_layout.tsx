@@ -19,6 +19,7 @@ import { useAppFonts } from "../lib/device/fonts";
 import { GestureRoot } from "../lib/device/GestureRoot";
 import { goBack } from "../lib/device/goBack";
 import { KeyboardProvider } from "../lib/device/keyboard";
+import { DraftsGate } from "../lib/editing/DraftsGate";
 import { useReminders } from "../lib/features/schedule";
 import { useAccount } from "../lib/storage/account";
 import { SessionContext } from "../lib/workspace/hooks";
@@ -46,9 +47,11 @@ function Access({
   if (route === "sign-in" || route === "sign-up")
     return signedIn ? <Redirect href="/workspaces" /> : children;
   if (!signedIn) return <Redirect href="/sign-in" />;
-  if (route === "workspaces") return children;
+  if (route === "workspaces" || route.startsWith("account/")) return children;
   return open ? (
-    <RouteGate route={route}>{children}</RouteGate>
+    <RouteGate route={route}>
+      <DraftsGate>{children}</DraftsGate>
+    </RouteGate>
   ) : (
     <Redirect href="/workspaces" />
   );

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { SyncStatus } from "../lib/features/syncStatus";
-import { RobotPhoto } from "../lib/features/teams";
+import { RobotPhoto } from "../lib/editing/RobotPhoto";
 
 export default function Sync(): ReactNode {
   return <SyncStatus Photo={RobotPhoto} />;

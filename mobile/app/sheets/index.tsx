@@ -1,1 +1,18 @@
-export { SheetList as default } from "../../lib/features/calculator";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { Screen } from "../../lib/components/Screen";
+import { SheetList } from "../../lib/features/calculator";
+
+export default function SheetsRoute(): ReactNode {
+  return (
+    <Screen
+      title="Saved sheets"
+      pane={
+        <SheetList
+          onOpen={(id) => router.push(`/sheets/${id}`)}
+          onNew={() => router.dismissTo("/calculator")}
+        />
+      }
+    />
+  );
+}

@@ -19,6 +19,8 @@ export const storageKeys = {
   formerUsers: `${root}former/`,
   /** Drafts, and other state that never leaves the phone. */
   local: (owner: Owner): string => root + localStoreName(owner, ""),
+  /** Followed by `collection/id`. */
+  drafts: (owner: Owner): string => root + localStoreName(owner, "unsaved/"),
   /** The position, the queue and the records. */
   replica: (owner: Owner): string => `${root}${owner}/`,
   position: (owner: Owner): string => `${root}${owner}/position/2`,
@@ -41,3 +43,7 @@ export const mayMentionPhotos =
 /** Matches the key of a position, a queue item or a record, and captures its owner. */
 export const replicaKey =
   /^v1\/(?!local\/)([^/]+\/[^/]+)\/(?:position|queue|records)/;
+
+/** Matches a key under which release 1.0.0 kept a draft, and captures its owner and the rest. */
+export const release1DraftKey =
+  /^v1\/local\/([^/]+\/[^/]+)\/((?:drafts|sheet|calculator)\/.+|match-scouting)$/;

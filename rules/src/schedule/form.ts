@@ -6,14 +6,10 @@ import {
   shortText,
   teamNumberSchema,
 } from "../records/fields";
+import { parseWholeNumber } from "../typed";
 import { OVERNIGHT } from "./times";
 
 const MOST_TEAMS = 4;
-
-/** Anything but digits becomes NaN, which the number's own rule then refuses in its own words. */
-function toNumber(text: string): number {
-  return /^\d+$/.test(text) ? Number(text) : NaN;
-}
 
 /** Full-width digits become plain ones. The length comes first, since normalising can take quadratic time. */
 const typedText = shortText.transform((text) => text.normalize("NFKC").trim());
@@ -27,7 +23,7 @@ const typedTeams = typedText
     text
       .split(/(?:[\s,;./&+#]|\band\b)+/i)
       .filter(Boolean)
-      .map(toNumber),
+      .map(parseWholeNumber),
   )
   .pipe(
     z
@@ -47,7 +43,7 @@ export const matchFormSchema = z
   .object({
     eventName: shortText.trim(),
     level: levelSchema,
-    matchNumber: typedText.transform(toNumber).pipe(matchNumberSchema),
+    matchNumber: z.string().transform(parseWholeNumber).pipe(matchNumberSchema),
     alliance: allianceSchema,
     partners: typedTeams,
     opponents: typedTeams,

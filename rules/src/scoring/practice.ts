@@ -1,7 +1,13 @@
 import type { Season } from "../season";
 import { scoreMatch, type Columns } from "./score";
 
-export type PracticeTrend = { scores: number[]; best: number; average: number };
+export type PracticeTrend = {
+  scores: number[];
+  /** When each run was saved. */
+  times: string[];
+  best: number;
+  average: number;
+};
 
 /**
  * Practice runs, oldest first. A run's score is the better column's own points, so it doesn't matter
@@ -12,14 +18,16 @@ export function practiceTrend(
   runs: readonly (Columns & { createdAt: string })[],
 ): PracticeTrend | undefined {
   if (runs.length === 0) return undefined;
-  const scores = [...runs]
-    .sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt))
-    .map((run) => {
-      const { red, blue } = scoreMatch(season, run);
-      return Math.max(red.own, blue.own);
-    });
+  const inOrder = [...runs].sort(
+    (a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt),
+  );
+  const scores = inOrder.map((run) => {
+    const { red, blue } = scoreMatch(season, run);
+    return Math.max(red.own, blue.own);
+  });
   return {
     scores,
+    times: inOrder.map(({ createdAt }) => createdAt),
     best: scores.reduce((best, score) => Math.max(best, score)),
     average: scores.reduce((sum, score) => sum + score) / scores.length,
   };

@@ -81,7 +81,7 @@ test("an implausible sheet gets notes and is still allowed", () => {
   ).toEqual([]);
 });
 
-test("field case 10: a major foul worth 15 says 15 in the label, the breakdown and the total", () => {
+test("a major foul worth 15 says 15 in the label, the breakdown and the total", () => {
   const sheet = { red: {}, blue: { majorFouls: 1 } };
   expect(
     worthOf(decode.elements.find(({ key }) => key === "majorFouls")!),

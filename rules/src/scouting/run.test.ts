@@ -36,14 +36,14 @@ const times = (run: Run) =>
   runEvents(season, run).map(({ t, period }) => [t, period]);
 
 describe("a running match", () => {
-  test("field case 1: a stored run comes back with its events and the true clock", () => {
+  test("a stored run comes back with its events and the true clock", () => {
     const run = play([1, 2, 3, 4, 5, 6, 7].map((n) => [n * 10, tap("hit")]));
     const restored = runSchema.parse(JSON.parse(JSON.stringify(run)));
     expect(runEvents(season, restored)).toHaveLength(7);
     expect(runElapsed(restored, at(95))).toBe(95);
   });
 
-  test("field case 2: start and undo never touch a running clock", () => {
+  test("start and undo never touch a running clock", () => {
     const run = play(
       [1, 2, 3, 4, 45].flatMap((t): [number, RunStep][] => [
         [t, { type: "start" }],
@@ -54,7 +54,22 @@ describe("a running match", () => {
     expect(periodAt(season, runElapsed(run, at(45)))).toBe("teleop");
   });
 
-  test("field case 3: taps at the edges of periods", () => {
+  test("undo takes back taps and clock corrections in the order they were made", () => {
+    const steps: [number, RunStep][] = [
+      [20, tap("tip")],
+      [25, { type: "teleopNow" }],
+      [26, { type: "nudge", seconds: -5 }],
+      [27, tap("hit")],
+    ];
+    for (const [index, step] of steps.entries()) {
+      const before = play(steps.slice(0, index));
+      expect(play([step, [28, { type: "undo" }]], before)).toMatchObject(
+        before,
+      );
+    }
+  });
+
+  test("taps at the edges of periods", () => {
     const run = play([29.9, 29.999, 34, 38, 157.9].map((t) => [t, tap("tip")]));
     expect(times(run)).toEqual([
       [29.9, "auto"],

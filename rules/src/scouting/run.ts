@@ -12,6 +12,10 @@ import { refusalOf, stampEvent, withinLimits } from "./events";
 export const runSchema = z.object({
   startedAt: z.number().optional(),
   taps: z.array(z.object({ at: z.number(), key: z.string(), count: z.int() })),
+  /** For Undo: how far each correction moved the start, and how many taps came before it. */
+  corrections: z
+    .array(z.object({ movedMs: z.number(), afterTaps: z.int() }))
+    .optional(),
 });
 export type Run = z.infer<typeof runSchema>;
 
@@ -31,6 +35,7 @@ export function runElapsed({ startedAt }: Run, now: number): number {
 export function setRunBack(run: Run, milliseconds: number): Run {
   if (run.startedAt === undefined) return run;
   return {
+    ...run,
     startedAt: run.startedAt - milliseconds,
     taps: run.taps.map((tap) => ({ ...tap, at: tap.at - milliseconds })),
   };
@@ -66,6 +71,33 @@ export function tapRefusal(
   return refusalOf(season, events, stampEvent(season, { t, key, count }));
 }
 
+export function canUndoRun({ taps, corrections = [] }: Run): boolean {
+  return taps.length + corrections.length > 0;
+}
+
+function corrected(run: Run, from: number, startedAt: number): Run {
+  if (startedAt === from) return run;
+  const correction = { movedMs: startedAt - from, afterTaps: run.taps.length };
+  return {
+    ...run,
+    startedAt,
+    corrections: [...(run.corrections ?? []), correction],
+  };
+}
+
+/** Takes back the last tap or clock correction, whichever came later. */
+function undone(run: Run, startedAt: number): Run {
+  const { taps, corrections = [] } = run;
+  const last = corrections.at(-1);
+  if (last?.afterTaps === taps.length)
+    return {
+      taps,
+      startedAt: startedAt - last.movedMs,
+      corrections: corrections.slice(0, -1),
+    };
+  return taps.length > 0 ? { ...run, taps: taps.slice(0, -1) } : run;
+}
+
 /** The run after one step at the time `now`. A step that changes nothing returns the same object. */
 export function advanceRun(
   season: Season,
@@ -81,16 +113,19 @@ export function advanceRun(
     case "restart":
       return unstartedRun;
     case "undo":
-      return run.taps.length > 0
-        ? { ...run, taps: run.taps.slice(0, -1) }
-        : run;
+      return undone(run, run.startedAt);
     case "teleopNow":
-      return { ...run, startedAt: now - periodStarts(season).teleop * 1000 };
+      return corrected(
+        run,
+        run.startedAt,
+        now - periodStarts(season).teleop * 1000,
+      );
     case "nudge":
-      return {
-        ...run,
-        startedAt: Math.min(now, run.startedAt - step.seconds * 1000),
-      };
+      return corrected(
+        run,
+        run.startedAt,
+        Math.min(now, run.startedAt - step.seconds * 1000),
+      );
     case "tap": {
       const tap = { at: now, key: step.key, count: step.count };
       return tapRefusal(season, run, tap, now)

@@ -1,16 +1,18 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { NotFound } from "../../../lib/components/Screen";
+import { NotFound, Screen } from "../../../lib/components/Screen";
+import { goBack } from "../../../lib/device/goBack";
 import { EditEntry } from "../../../lib/features/matchScouting";
-import { Editable } from "../../../lib/workspace/editing";
+import { useRecord } from "../../../lib/workspace/hooks";
 
 export default function EditEntryRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
+  const entry = useRecord("match-scouts", id);
+  if (!entry) return <NotFound what="entry" />;
   return (
-    <Editable key={id} name="match-scouts" id={id} what="entry">
-      {(entry) =>
-        entry ? <EditEntry entry={entry} /> : <NotFound what="entry" />
-      }
-    </Editable>
+    <Screen
+      title="Edit entry"
+      pane={<EditEntry key={id} entry={entry} onSaved={goBack} />}
+    />
   );
 }

@@ -1,14 +1,24 @@
-import { useLocalSearchParams } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { NotFound } from "../../../lib/components/Screen";
+import { NotFound, Screen } from "../../../lib/components/Screen";
 import { readTeamNumber, TeamDetail } from "../../../lib/features/teams";
 
-export default function TeamDetailRoute(): ReactNode {
-  const { number } = useLocalSearchParams<{ number: string }>();
-  const team = readTeamNumber(number).data;
-  return team ? (
-    <TeamDetail key={team} teamNumber={team} />
-  ) : (
-    <NotFound what="team" />
+export default function TeamRoute(): ReactNode {
+  const team = readTeamNumber(
+    useLocalSearchParams<{ number: string }>().number,
+  );
+  if (!team) return <NotFound what="team" />;
+  return (
+    <Screen
+      title={`Team ${team}`}
+      pane={
+        <TeamDetail
+          key={team}
+          teamNumber={team}
+          onEdit={() => router.push(`/teams/${team}/edit`)}
+          onOpenEntry={(id) => router.push(`/entries/${id}`)}
+        />
+      }
+    />
   );
 }

@@ -1,179 +1,92 @@
-import { sameValue } from "@toolbox/rules/merge";
-import type { Alliance, Competition, ScoreSheet } from "@toolbox/rules/records";
 import {
-  emptyColumns,
+  alliances,
+  type Alliance,
+  type Competition,
+} from "@toolbox/rules/records";
+import {
   fitToSeason,
   rankingPoints,
   scoreMatch,
   setCounts,
-  withChange,
-  withoutLastChange,
   type Columns,
   type Counts,
   type RankingPoints,
-  type Undoable,
 } from "@toolbox/rules/scoring";
 import type { Season } from "@toolbox/rules/season";
-import { v4 } from "uuid";
 import { haptic } from "../../device/haptics";
-import type { KeptStore } from "../../storage/keptStore";
-import type { Engine } from "../../sync/types";
-import {
-  blankForm,
-  formAfter,
-  formOf,
-  type SheetDetails,
-  type SheetForm,
-} from "./sheetForm";
+import type { Draft, DraftState } from "../../editing/types";
+import type { SheetValues } from "./sheetForm";
 
-/** `seen` is the saved sheet as it was when editing began, so that only what changed competes. */
-export type StoredSheet = {
-  history?: Undoable<Columns>;
-  form?: SheetForm;
-  seen?: ScoreSheet;
-};
+type Plain = DraftState<"score-sheets", SheetValues>;
 
-export type Sheet = {
-  loaded: boolean;
-  writeFailed: boolean;
-  history: Undoable<Columns>;
+export type Sheet = Plain & {
+  /** The counts as today's Season record reads them. `values` also has those that it lacks. */
   columns: Columns;
   score: ReturnType<typeof scoreMatch>;
   /** Absent in a match that gives no ranking points. */
   ranking: Record<Alliance, RankingPoints> | undefined;
-  form: SheetForm;
-  canUndo: boolean;
-  /** A saved sheet has changes that are only on this phone. */
-  edited: boolean;
 };
 
-type Subject = {
-  season: Season;
-  saved?: ScoreSheet;
-  competition?: Competition;
-};
+type Rules = { season: Season; competition?: Competition };
 
-export type SheetDraft = Subject & {
-  /** The same object until the sheet changes. */
-  read(): Sheet;
-  subscribe(listener: () => void): () => void;
-  set(alliance: Alliance, values: Counts): void;
-  setForm(change: Partial<SheetForm>): void;
-  undo(): void;
-  reset(): void;
-  discard(): void;
-  /** Resolves to the sheet's id. */
-  save(details: SheetDetails): Promise<string>;
-};
-
-type Kept = ReturnType<KeptStore<StoredSheet>["getState"]>;
-
-const cleared: StoredSheet = {
-  history: undefined,
-  form: undefined,
-  seen: undefined,
-};
-
-/** Changes that were all taken back must not hide what a teammate has saved since. */
-function changesTo(
-  saved: ScoreSheet | undefined,
-  { seen, history, form }: StoredSheet,
-): StoredSheet {
-  const outdated =
-    seen &&
-    seen !== saved &&
-    (!history || sameValue(history.now, { red: seen.red, blue: seen.blue })) &&
-    (!form || sameValue(form, formOf(seen))) &&
-    !sameValue(seen, saved);
-  return outdated ? cleared : { seen, history, form };
-}
-
-function sheetOf(kept: Kept, { season, saved, competition }: Subject): Sheet {
-  const seen = kept.seen ?? saved;
-  const history = kept.history ?? {
-    now: seen ? { red: seen.red, blue: seen.blue } : emptyColumns,
-    before: [],
+/** A sheet's draft, with its score and the calculator's taps. */
+export type SheetDraft = Omit<Draft<"score-sheets", SheetValues>, "read"> &
+  Rules & {
+    read(): Sheet;
+    set(alliance: Alliance, counts: Counts): void;
+    reset(): void;
   };
-  const form = kept.form ?? (seen ? formOf(seen) : blankForm);
-  const columns = fitToSeason(season, history.now);
-  const ranked = form.mode === "practice" || form.level === "qualification";
+
+function scored(plain: Plain, { season, competition }: Rules): Sheet {
+  const { mode, level } = plain.values;
+  const columns = fitToSeason(season, plain.values);
+  const ranked = mode === "practice" || level === "qualification";
   return {
-    loaded: kept.loaded,
-    writeFailed: kept.writeFailed,
-    history,
+    ...plain,
     columns,
     score: scoreMatch(season, columns),
     ranking: ranked
       ? rankingPoints(season, columns, competition?.tier)
       : undefined,
-    form,
-    canUndo: history.before.length > 0,
-    edited: kept.seen !== undefined,
   };
 }
 
-/** The sheet in progress, or the unsaved changes to `saved`. Every change is kept across a restart. */
-export function openSheetDraft(
-  store: KeptStore<StoredSheet>,
-  engine: Pick<Engine, "save">,
-  subject: Subject,
+export function withScoring(
+  draft: Draft<"score-sheets", SheetValues>,
+  rules: Rules,
 ): SheetDraft {
-  const { season, saved, competition } = subject;
-  const changes = (): StoredSheet => changesTo(saved, store.getState());
-  let last: { kept: Kept; sheet: Sheet } | undefined;
-  function read(): Sheet {
-    const kept = store.getState();
-    if (last?.kept !== kept)
-      last = { kept, sheet: sheetOf({ ...kept, ...changes() }, subject) };
-    return last.sheet;
+  const { season } = rules;
+  let last: { plain: Plain; sheet: Sheet } | undefined;
+  function counts(): Columns {
+    const { red, blue } = draft.read().values;
+    return { red, blue };
   }
-  const seen = (): ScoreSheet | undefined => changes().seen ?? saved;
-  const keep = (change: StoredSheet): void =>
-    void store.keep({ ...changes(), ...change, seen: seen() });
-
   return {
-    ...subject,
-    read,
-    subscribe: store.subscribe,
-    set(alliance, values) {
-      const { history } = read();
-      const rising = Object.entries(values).some(
-        ([key, value]) => value > (history.now[alliance][key] ?? 0),
+    ...draft,
+    ...rules,
+    read() {
+      const plain = draft.read();
+      if (last?.plain !== plain) last = { plain, sheet: scored(plain, rules) };
+      return last.sheet;
+    },
+    set(alliance, next) {
+      const before = counts();
+      const rising = Object.entries(next).some(
+        ([key, value]) => value > (before[alliance][key] ?? 0),
       );
       haptic(rising ? "medium" : "light");
-      keep({
-        history: withChange(
-          history,
-          setCounts(season, history.now, alliance, values),
-        ),
-      });
+      draft.edit(setCounts(season, before, alliance, next));
     },
-    setForm: (change) => keep({ form: { ...read().form, ...change } }),
-    undo: () => keep({ history: withoutLastChange(read().history) }),
-    reset: () => keep({ history: withChange(read().history, emptyColumns) }),
-    discard: () => void store.keep(cleared),
-    async save(details) {
-      const id = saved?.id ?? v4();
-      const competitionId =
-        details.mode === "match"
-          ? (seen()?.competitionId ?? competition?.id ?? null)
-          : null;
-      await engine.save(
-        "score-sheets",
-        id,
-        {
-          ...details,
-          ...read().columns,
-          matchNumber: details.matchNumber ?? null,
-          competitionId,
-        },
-        seen(),
+    reset() {
+      const zeros = Object.fromEntries(
+        season.elements.map(({ key }) => [key, 0]),
       );
-      await store.keep({
-        ...cleared,
-        form: saved ? undefined : formAfter(details),
-      });
-      return id;
+      draft.edit(
+        alliances.reduce(
+          (left, alliance) => setCounts(season, left, alliance, zeros),
+          counts(),
+        ),
+      );
     },
   };
 }

@@ -4,125 +4,130 @@ import {
   longText,
   matchNumberSchema,
   teamNumberSchema,
-  type Alliance,
-  type Level,
   type Match,
   type ScoreSheet,
 } from "@toolbox/rules/records";
+import { parseWholeNumber } from "@toolbox/rules/typed";
+import { z } from "zod";
+import type { DraftKind } from "../../editing/types";
 
-/** The Save form as typed. Until someone types a team, `teams` is absent and follows the line-up. */
-export type SheetForm = {
-  mode: ScoreSheet["mode"];
-  level: Level;
-  number: string;
-  teams?: Record<Alliance, string[]>;
-  note: string;
-};
+type TypedTeams = { redTeams: string[]; blueTeams: string[] };
+/** A sheet as it is tapped and typed. Until someone types a team, there are none and they follow the line-up. */
+export type SheetValues = Pick<
+  ScoreSheet,
+  "mode" | "level" | "note" | "red" | "blue"
+> &
+  TypedTeams & { matchNumber: string };
 export type SheetDetails = Pick<
   ScoreSheet,
   "mode" | "level" | "matchNumber" | "redTeams" | "blueTeams" | "note"
 >;
 
-export const blankForm: SheetForm = {
-  mode: "practice",
-  level: "qualification",
-  number: "",
-  note: "",
+export const sheetKind: DraftKind<"score-sheets", SheetValues> = {
+  name: "score-sheets",
+  blank: {
+    mode: "practice",
+    level: "qualification",
+    matchNumber: "",
+    note: "",
+    red: {},
+    blue: {},
+    redTeams: [],
+    blueTeams: [],
+  },
+  valuesOf: (sheet) => ({
+    ...sheet,
+    matchNumber: String(sheet.matchNumber ?? ""),
+    redTeams: sheet.redTeams.map(String),
+    blueTeams: sheet.blueTeams.map(String),
+  }),
+  undoable: ["red", "blue"],
 };
 
-function teamFields(teams: number[] = []): string[] {
+/** The sheet after this one is of the same kind, and of the next match. */
+export function nextSheet({
+  mode,
+  level,
+  matchNumber,
+}: SheetDetails): Partial<SheetValues> {
+  const next = matchNumberSchema.safeParse(matchNumber && matchNumber + 1);
+  return { mode, level, matchNumber: String(next.data ?? "") };
+}
+
+function teamFields(teams: (number | string)[] = []): string[] {
   return Array.from({ length: Math.max(2, teams.length) }, (_, index) =>
     String(teams[index] ?? ""),
   );
 }
 
-export function formOf(sheet: ScoreSheet): SheetForm {
-  const { mode, level, matchNumber, redTeams, blueTeams, note } = sheet;
-  const named = redTeams.length + blueTeams.length > 0;
-  return {
-    mode,
-    level,
-    number: String(matchNumber ?? ""),
-    note,
-    teams: named
-      ? { red: teamFields(redTeams), blue: teamFields(blueTeams) }
-      : undefined,
-  };
-}
-
-/** The form for the sheet after this one: the same kind, and the next match. */
-export function formAfter({
-  mode,
-  level,
-  matchNumber,
-}: SheetDetails): SheetForm {
-  return {
-    mode,
-    level,
-    number: String(
-      matchNumberSchema.safeParse(matchNumber && matchNumber + 1).data ?? "",
-    ),
-    note: "",
-  };
-}
-
-export function numberOf(text: string): number {
-  const digits = text.normalize("NFKC").trim();
-  return /^\d+$/.test(digits) ? Number(digits) : NaN;
-}
-
 export function teamsOf(
-  form: SheetForm,
+  { mode, level, matchNumber, redTeams, blueTeams }: SheetValues,
   lineup: readonly Match[],
-): Record<Alliance, string[]> {
+): TypedTeams {
   const match =
-    form.mode === "match"
+    mode === "match" && redTeams.length + blueTeams.length === 0
       ? findLineupMatch(lineup, {
-          level: form.level,
-          matchNumber: numberOf(form.number),
+          level,
+          matchNumber: parseWholeNumber(matchNumber),
         })
       : undefined;
-  return (
-    form.teams ?? { red: teamFields(match?.red), blue: teamFields(match?.blue) }
-  );
+  return {
+    redTeams: teamFields(match?.red ?? redTeams),
+    blueTeams: teamFields(match?.blue ?? blueTeams),
+  };
 }
 
-/** The details to save, or the errors by field ("number", "note", "red0"…). */
-export function readForm(
-  form: SheetForm,
+const typedTeams = z.array(
+  z
+    .string()
+    .transform((text) => (text.trim() ? parseWholeNumber(text) : undefined))
+    .pipe(teamNumberSchema.optional()),
+);
+const named = (teams: (number | undefined)[]): number[] =>
+  teams.filter((team) => team !== undefined);
+
+const detailsSchema = z
+  .object({
+    mode: z.custom<ScoreSheet["mode"]>(),
+    level: z.custom<ScoreSheet["level"]>(),
+    matchNumber: z
+      .string()
+      .transform(parseWholeNumber)
+      .pipe(matchNumberSchema)
+      .optional(),
+    redTeams: typedTeams,
+    blueTeams: typedTeams,
+    note: longText,
+  })
+  .superRefine((sheet, context) => {
+    const seen = new Set<number | undefined>();
+    for (const alliance of alliances)
+      for (const [index, team] of sheet[`${alliance}Teams`].entries()) {
+        if (team && seen.has(team))
+          context.addIssue({
+            code: "custom",
+            path: [`${alliance}Teams`, index],
+            message: `Team ${team} is here twice.`,
+          });
+        seen.add(team);
+      }
+  })
+  .transform((sheet) => ({
+    ...sheet,
+    redTeams: named(sheet.redTeams),
+    blueTeams: named(sheet.blueTeams),
+  }));
+
+/** Checks the Save form. A practice run has no match number, whatever was typed before. */
+export function sheetFormSchema(
   lineup: readonly Match[],
-): { details?: SheetDetails; errors: Record<string, string | undefined> } {
-  const { mode, level, note } = form;
-  const number =
-    mode === "match"
-      ? matchNumberSchema.safeParse(numberOf(form.number))
-      : undefined;
-  const errors: Record<string, string | undefined> = {
-    number: number?.error?.issues[0]?.message,
-    note: longText.safeParse(note).error?.issues[0]?.message,
-  };
-  const typed = teamsOf(form, lineup);
-  const teams: Record<Alliance, number[]> = { red: [], blue: [] };
-  for (const alliance of alliances)
-    for (const [index, text] of typed[alliance].entries()) {
-      if (!text.trim()) continue;
-      const team = teamNumberSchema.safeParse(numberOf(text));
-      if (!team.success)
-        errors[alliance + index] = team.error.issues[0]?.message;
-      else if ([...teams.red, ...teams.blue].includes(team.data))
-        errors[alliance + index] = `Team ${team.data} is here twice.`;
-      else teams[alliance].push(team.data);
-    }
-  if (Object.values(errors).some(Boolean)) return { errors };
-  return {
-    errors,
-    details: {
-      mode,
-      level,
-      matchNumber: number?.data,
-      redTeams: teams.red,
-      blueTeams: teams.blue,
-      note,
-    },
-  };
+): z.ZodType<SheetDetails> {
+  return z.preprocess(
+    (values: SheetValues) => ({
+      ...values,
+      ...teamsOf(values, lineup),
+      matchNumber: values.mode === "match" ? values.matchNumber : undefined,
+    }),
+    detailsSchema,
+  );
 }

@@ -1,39 +1,27 @@
-import type { ScoreSheet } from "@toolbox/rules/records";
-import type { Season } from "@toolbox/rules/season";
-import { useMemo, useSyncExternalStore } from "react";
-import { useCompetition } from "../../workspace/competition";
-import { localStore, useRecord, useWorkspace } from "../../workspace/hooks";
-import {
-  openSheetDraft,
-  type Sheet,
-  type SheetDraft,
-  type StoredSheet,
-} from "./sheetDraft";
+import { useMemo } from "react";
+import { useDraft, useDraftState } from "../../editing/useDraft";
+import { useCompetition, useCompetitionOf } from "../../workspace/competition";
+import { useSeason } from "../../workspace/hooks";
+import { withScoring, type SheetDraft } from "./sheetDraft";
+import { sheetKind } from "./sheetForm";
 
-/** A tap doesn't change the draft object. Follow what it holds with `useSheet`. */
-export function useSheetDraft(season: Season, saved?: ScoreSheet): SheetDraft {
-  const session = useWorkspace();
+export function useSheetDraft(id: string): SheetDraft {
+  const draft = useDraft(sheetKind, id);
+  const season = useSeason(useDraftState(draft, (state) => state.seasonId));
+  const own = useCompetitionOf(
+    useDraftState(draft, (state) => state.competitionId),
+  );
+  const isSavedMatch = useDraftState(
+    draft,
+    (state) => state.record?.mode === "match",
+  );
   const current = useCompetition();
-  const own = useRecord("competitions", saved?.competitionId);
+  // A sheet that began outside any competition joins the team's when it becomes a match.
   const competition =
     own ??
-    (saved?.mode === "match" || current?.seasonId !== season.id
-      ? undefined
-      : current);
-  return useMemo(() => {
-    const name = saved ? `sheet/${saved.id}` : `calculator/${season.id}`;
-    return openSheetDraft(
-      localStore<StoredSheet>(session, name, {}),
-      session.engine,
-      { season, saved, competition },
-    );
-  }, [session, season, saved, competition]);
-}
-
-/** Each control follows only its own value, so a tap redraws a few of them and not the screen. */
-export function useSheet<Part>(
-  draft: SheetDraft,
-  select: (sheet: Sheet) => Part,
-): Part {
-  return useSyncExternalStore(draft.subscribe, () => select(draft.read()));
+    (isSavedMatch || current?.seasonId !== season.id ? undefined : current);
+  return useMemo(
+    () => withScoring(draft, { season, competition }),
+    [draft, season, competition],
+  );
 }

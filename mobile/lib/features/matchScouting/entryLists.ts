@@ -4,6 +4,7 @@ import {
   type MatchScout,
 } from "@toolbox/rules/records";
 import { whyLeftOut } from "@toolbox/rules/stats";
+import { search } from "@toolbox/rules/text";
 import type { EntryFields } from "./formSchema";
 
 /** "Void", "No-show" and the like. */
@@ -16,23 +17,16 @@ export function searchEntries(
   entries: readonly MatchScout[],
   query: string,
 ): MatchScout[] {
-  const words = query.toLowerCase().split(/\s+/).filter(Boolean);
-  const textOf = (entry: MatchScout): string =>
-    [
-      matchLabel(entry),
-      entry.teamNumber,
-      entry.scoutName,
-      entry.comments,
-      entryMark(entry),
-    ]
-      .join(" ")
-      .toLowerCase();
-  return entries
-    .filter((entry) => words.every((word) => textOf(entry).includes(word)))
-    .sort((a, b) => compareMatches(b, a) || a.teamNumber - b.teamNumber);
+  return search(entries, query, (entry) => [
+    matchLabel(entry),
+    entry.teamNumber,
+    entry.scoutName,
+    entry.comments,
+    entryMark(entry),
+  ]).sort((a, b) => compareMatches(b, a) || a.teamNumber - b.teamNumber);
 }
 
-/** The reports that count for the same robot in the same match. */
+/** Of one competition's entries, the reports that count for the same robot in the same match. */
 export function sameRobotReports(
   entries: readonly MatchScout[],
   fields: EntryFields,
@@ -40,7 +34,6 @@ export function sameRobotReports(
   return entries.filter(
     (entry) =>
       entry.teamNumber === fields.teamNumber &&
-      entry.competitionId === fields.competitionId &&
       compareMatches(entry, fields) === 0 &&
       !whyLeftOut(entry),
   );

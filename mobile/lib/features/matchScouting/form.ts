@@ -1,19 +1,30 @@
 import type { MatchRef } from "@toolbox/rules/lineup";
-import { splitToFit } from "@toolbox/rules/scouting";
-import type { Season } from "@toolbox/rules/season";
-import { fieldErrors } from "../../components/fieldErrors";
-import { formSchema, type EntryFields } from "./formSchema";
+import { matchLabel } from "@toolbox/rules/records";
+import type { Run } from "@toolbox/rules/scouting";
+import { parseWholeNumber } from "@toolbox/rules/typed";
+import type { Draft, DraftKind } from "../../editing/types";
+import type { EntryFields } from "./formSchema";
 
 /** An entry while it is written: its numbers are still the text that was typed. */
 export type EntryForm = Omit<EntryFields, "matchNumber" | "teamNumber"> & {
   matchNumber: string;
   teamNumber: string;
 };
-export type FormErrors = ReturnType<typeof fieldErrors>;
 export type FormProps = {
   form: EntryForm;
   onChange(change: Partial<EntryForm>): void;
 };
+
+export type ScoutingStep = "setup" | "live" | "review";
+
+/** The draft of a new entry is the match in progress, so it also holds how far that has come. */
+export type EntryValues = EntryForm & {
+  step?: ScoutingStep;
+  run?: Run;
+  /** Saving voids the earlier reports of this robot in this match. */
+  replayed?: boolean;
+};
+export type EntryDraft = Draft<"match-scouts", EntryValues>;
 
 export function formOf({
   matchNumber,
@@ -34,42 +45,24 @@ export function formOf({
   };
 }
 
-export function typedNumber(text: string): number {
-  return /^\s*\d+\s*$/.test(text) ? Number(text) : NaN;
+export const entryKind: DraftKind<"match-scouts", EntryValues> = {
+  name: "match-scouts",
+  blank: formOf({}),
+  valuesOf: formOf,
+};
+
+export function beginMatch(draft: EntryDraft, form: EntryForm): void {
+  draft.discard();
+  draft.edit({ ...form, step: form.noShow ? "review" : "live" });
 }
 
-export function typedMatch({ level, matchNumber }: EntryForm): MatchRef {
-  return { level, matchNumber: typedNumber(matchNumber) };
+export function typedMatch({ level, matchNumber, play }: EntryForm): MatchRef {
+  return { level, play, matchNumber: parseWholeNumber(matchNumber) };
 }
 
-export function readForm(form: EntryForm): {
-  fields?: EntryFields;
-  errors: FormErrors;
-} {
-  const { data, error } = formSchema.safeParse({
-    ...form,
-    matchNumber: typedNumber(form.matchNumber),
-    teamNumber: typedNumber(form.teamNumber),
-  });
-  return { fields: data, errors: fieldErrors(error) };
-}
-
-/** The form as a change to its record, in which null clears a field. Throws what is wrong with it. */
-export function changeOf(
-  season: Season,
-  form: EntryForm,
-): {
-  [Field in keyof EntryFields]: Exclude<EntryFields[Field], undefined> | null;
-} {
-  const { fields, errors } = readForm(form);
-  if (!fields) throw new Error(Object.values(errors).join(" "));
-  return {
-    ...fields,
-    events: splitToFit(season, fields.events),
-    competitionId: fields.competitionId ?? null,
-    startPosition: fields.startPosition ?? null,
-    driverRating: fields.driverRating ?? null,
-    defenseRating: fields.defenseRating ?? null,
-    endedAt: fields.endedAt ?? null,
-  };
+export function formTitle(form: EntryForm): string {
+  const [match, team] = [typedMatch(form), parseWholeNumber(form.teamNumber)];
+  return match.matchNumber && team
+    ? `${matchLabel(match)} · Team ${team}`
+    : "Unsaved match";
 }

@@ -1,19 +1,37 @@
-import { recordSchemas, type MatchScout } from "@toolbox/rules/records";
+import {
+  matchNumberSchema,
+  recordSchemas,
+  teamNumberSchema,
+} from "@toolbox/rules/records";
+import { parseWholeNumber } from "@toolbox/rules/typed";
+import { z } from "zod";
 
-export const formSchema = recordSchemas["match-scouts"].pick({
-  level: true,
-  matchNumber: true,
-  teamNumber: true,
-  alliance: true,
-  competitionId: true,
-  events: true,
-  comments: true,
-  startPosition: true,
-  driverRating: true,
-  defenseRating: true,
-  endedAt: true,
-  unfinished: true,
-  noShow: true,
-  training: true,
-});
-export type EntryFields = Pick<MatchScout, keyof typeof formSchema.shape>;
+export const formSchema = recordSchemas["match-scouts"]
+  .pick({
+    level: true,
+    play: true,
+    alliance: true,
+    competitionId: true,
+    events: true,
+    comments: true,
+    startPosition: true,
+    driverRating: true,
+    defenseRating: true,
+    startedAt: true,
+    endedAt: true,
+    unfinished: true,
+    noShow: true,
+    training: true,
+  })
+  .extend({
+    matchNumber: z.string().transform(parseWholeNumber).pipe(matchNumberSchema),
+    teamNumber: z.string().transform(parseWholeNumber).pipe(teamNumberSchema),
+  });
+export type EntryFields = z.output<typeof formSchema>;
+
+export const labels = {
+  comments: "Comments",
+  events: "Events",
+  matchNumber: "Match number",
+  teamNumber: "Team number",
+};

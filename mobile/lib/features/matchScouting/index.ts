@@ -1,8 +1,9 @@
 export { EditEntry } from "./ui/EditEntry";
-export { EntryCode } from "./ui/EntryCode";
 export { EntryList } from "./ui/EntryList";
+export { Live } from "./ui/Live";
 export { Replay } from "./ui/Replay";
-export { Scout } from "./ui/Scout";
+export { DiscardMatchButton, Review } from "./ui/Review";
 export { ScoutButton } from "./ui/ScoutButton";
+export { SetUp } from "./ui/SetUp";
 export { Summary } from "./ui/Summary";
-export { WithEntry, type EntryProps } from "./ui/WithEntry";
+export { useScoutingStep } from "./useScoutingStep";

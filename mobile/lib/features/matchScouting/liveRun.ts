@@ -13,7 +13,7 @@ import {
 import type { Season } from "@toolbox/rules/season";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { haptic } from "../../device/haptics";
-import { changeDraft, type ScoutingStore } from "./store";
+import type { EntryDraft } from "./form";
 
 /** The running match as of its last step or whole second. */
 export type Moment = {
@@ -27,6 +27,7 @@ export type Moment = {
 
 /** Each part of the screen follows its own piece of `moment`, so a tap redraws only what it changed. */
 export type LiveRun = {
+  draft: EntryDraft;
   season: Season;
   moment: StoreApi<Moment>;
   /** Keeps `moment` current until the returned function is called. */
@@ -36,9 +37,10 @@ export type LiveRun = {
 };
 
 /** What a scout does to the running match. Each step is stored as it happens. */
-export function openLiveRun(store: ScoutingStore, season: Season): LiveRun {
+export function openLiveRun(draft: EntryDraft, season: Season): LiveRun {
+  const runNow = (): Run => draft.read().values.run ?? unstartedRun;
   function read(before?: Moment): Moment {
-    const run = store.getState().draft?.run ?? unstartedRun;
+    const run = runNow();
     const now = Date.now();
     if (run === before?.run) return { ...before, now };
     const events = runEvents(season, run);
@@ -53,12 +55,12 @@ export function openLiveRun(store: ScoutingStore, season: Season): LiveRun {
     const now = Date.now();
     const back = latest - now;
     latest = now;
-    if (back > 0)
-      changeDraft(store, ({ run }) => ({ run: setRunBack(run, back) }));
+    if (back > 0) draft.edit({ run: setRunBack(runNow(), back) });
     return now;
   }
 
   return {
+    draft,
     season,
     moment,
     follow() {
@@ -76,7 +78,7 @@ export function openLiveRun(store: ScoutingStore, season: Season): LiveRun {
           );
       }
       update();
-      const stop = store.subscribe(update);
+      const stop = draft.subscribe(update);
       return () => {
         stop();
         clearTimeout(timer);
@@ -84,20 +86,19 @@ export function openLiveRun(store: ScoutingStore, season: Season): LiveRun {
     },
     step(step) {
       const now = readClock();
-      changeDraft(store, ({ run: before }) => {
-        const run = advanceRun(season, before, step, now);
-        if (run !== before) haptic(step.type === "undo" ? "light" : "medium");
-        else if (step.type === "tap")
-          moment.setState({ refusal: tapRefusal(season, run, step, now) });
-        return { run };
-      });
+      const before = runNow();
+      const run = advanceRun(season, before, step, now);
+      if (run !== before) {
+        haptic(step.type === "undo" ? "light" : "medium");
+        draft.edit({ run });
+      } else if (step.type === "tap")
+        moment.setState({ refusal: tapRefusal(season, run, step, now) });
     },
     end() {
       const now = readClock();
-      changeDraft(store, ({ run, form }) => ({
-        step: "review",
-        form: { ...form, ...finishRun(season, run, now) },
-      }));
+      const run = runNow();
+      const startedAt = new Date(run.startedAt ?? now).toISOString();
+      draft.edit({ step: "review", startedAt, ...finishRun(season, run, now) });
     },
   };
 }

@@ -6,7 +6,7 @@ import { useStore } from "zustand";
 import { useCompetition, useMatches } from "../../workspace/competition";
 import { useRecords } from "../../workspace/hooks";
 import { formOf, type EntryForm } from "./form";
-import { useScoutingStore } from "./store";
+import { useScoutSettings } from "./scoutSettings";
 
 function latestAt(
   competitionId: string,
@@ -25,7 +25,7 @@ function latestAt(
  * line-up gives one. A scout who joins later in the day starts where the others have got to.
  */
 export function useNextForm(): EntryForm {
-  const store = useScoutingStore();
+  const store = useScoutSettings();
   const previous = useStore(store, (state) => state.previous);
   const station = useStore(store, (state) => state.station);
   const competition = useCompetition();

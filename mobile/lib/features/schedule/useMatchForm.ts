@@ -5,106 +5,102 @@ import {
   MINUTE,
   type MatchForm,
 } from "@toolbox/rules/schedule";
-import { useState } from "react";
 import { useStore } from "zustand";
-import { fieldErrors } from "../../components/fieldErrors";
-import { useOpened, useUnsaved } from "../../workspace/editing";
+import { showToast } from "../../components/Toast";
+import { messageOf } from "../../components/useAction";
+import type { Draft, DraftKind } from "../../editing/types";
+import { useDraft } from "../../editing/useDraft";
+import { useDraftForm, type DraftForm } from "../../editing/useDraftForm";
 import { useCompetition } from "../../workspace/competition";
-import { useRecords, useWorkspace } from "../../workspace/hooks";
+import { useRecord, useRecords, useWorkspace } from "../../workspace/hooks";
 import { reminderSwitches, switchReminder } from "./reminderState";
 
-function blankForm(eventName: string): MatchForm {
-  const step = 5 * MINUTE;
-  return {
-    eventName,
+/** `reminder` is unset until its switch is touched. */
+type MatchValues = MatchForm & { reminder?: boolean };
+
+const matchKind: DraftKind<"scheduled-matches", MatchValues> = {
+  name: "scheduled-matches",
+  blank: {
+    eventName: "",
     level: "qualification",
     matchNumber: "",
     alliance: "red",
     partners: "",
     opponents: "",
-    startTime: Math.ceil(Date.now() / step) * step + 30 * MINUTE,
-    queueTime: undefined,
-  };
-}
-
-function formOf(match: ScheduledMatch): MatchForm {
-  return {
-    eventName: match.eventName,
-    level: match.level,
+    startTime: 0,
+  },
+  valuesOf: (match) => ({
+    ...match,
     matchNumber: String(match.matchNumber),
-    alliance: match.alliance,
     partners: match.partners.join(", "),
     opponents: match.opponents.join(", "),
     startTime: Date.parse(match.startTime),
     queueTime:
       match.queueTime === undefined ? undefined : Date.parse(match.queueTime),
-  };
-}
+  }),
+};
 
-/** `remind` is unset until its switch is touched. */
-type Typed = MatchForm & { remind?: boolean };
+export const labels = {
+  eventName: "Event",
+  matchNumber: "Match number",
+  partners: "Partners",
+  opponents: "Opponents",
+  startTime: "Start time",
+  queueTime: "Queue time",
+};
 
-type State = ReturnType<typeof useUnsaved> & {
-  form: MatchForm;
-  change(fields: Partial<Typed>): void;
-  errors: Record<string, string | undefined>;
-  restored: boolean;
+const timeStep = 5 * MINUTE;
+
+type State = {
+  draft: Draft<"scheduled-matches", MatchValues>;
+  form: DraftForm<MatchValues>;
   /** The form's times with the delay that they will have, once they are valid. */
   times:
     Pick<ScheduledMatch, "startTime" | "queueTime" | "lateMinutes"> | undefined;
   remind: boolean;
-  /** Leaves the editor, unless a field needs fixing. */
-  save(): Promise<void>;
 };
 
 export function useMatchForm(
-  match: ScheduledMatch | undefined,
+  id: string,
   now: number,
+  onSaved: () => void,
 ): State {
   const session = useWorkspace();
   const matches = useRecords("scheduled-matches");
-  const eventName =
-    useCompetition()?.name ?? matches[matches.length - 1]?.eventName ?? "";
-  const opened = useOpened<"scheduled-matches", Typed>(
-    "scheduled-matches",
-    match,
-    () => (match ? formOf(match) : blankForm(eventName)),
+  const match = useRecord("scheduled-matches", id);
+  const eventName = useCompetition()?.name ?? matches.at(-1)?.eventName ?? "";
+  const draft = useDraft(matchKind, id, () => ({
+    eventName,
+    startTime: Math.ceil(now / timeStep) * timeStep + 30 * MINUTE,
+  }));
+  const wasOn = useStore(reminderSwitches(session), ({ on }) =>
+    on.includes(id),
   );
-  const [form, setForm] = useState(opened.value);
-  const unsaved = useUnsaved(opened, form);
-  const [tried, setTried] = useState(false);
-  const stored = useStore(reminderSwitches(session), ({ on }) =>
-    on.includes(opened.id),
-  );
-  const remind = form.remind ?? stored;
+  const delayAt = (startTime: string): number =>
+    match?.lateMinutes ?? inheritedDelay(matches, startTime, now);
 
-  const { data, error } = matchFormSchema.safeParse(form);
-  const lateMinutes =
-    match?.lateMinutes ??
-    (data ? inheritedDelay(matches, data.startTime, now) : 0);
-  return {
-    ...unsaved,
-    form,
-    change: (fields) => setForm((before) => ({ ...before, ...fields })),
-    errors: fieldErrors(tried ? error : undefined),
-    restored: opened.restored,
-    times: data && { ...data, lateMinutes },
-    remind,
-    async save() {
-      setTried(true);
-      if (!data) return;
-      await session.engine.save(
-        "scheduled-matches",
-        opened.id,
-        {
-          ...data,
-          queueTime: data.queueTime ?? null,
-          ...(!match && { lateMinutes }),
-        },
-        opened.seen,
-      );
-      if (remind !== stored) await switchReminder(session, opened.id, remind);
-      unsaved.leave();
+  const form = useDraftForm(draft, {
+    schema: matchFormSchema,
+    labels,
+    async onSave(fields) {
+      const { reminder = wasOn } = draft.read().values;
+      const saved = await draft.save({
+        ...fields,
+        lateMinutes: delayAt(fields.startTime),
+      });
+      // The match is saved by now, so a failure here must not invite a second Save.
+      if (reminder !== wasOn)
+        await switchReminder(session, saved.id, reminder).catch((error) =>
+          showToast(messageOf(error)),
+        );
+      onSaved();
     },
+  });
+  const { data } = matchFormSchema.safeParse(form.values);
+  return {
+    draft,
+    form,
+    times: data && { ...data, lateMinutes: delayAt(data.startTime) },
+    remind: form.values.reminder ?? wasOn,
   };
 }

@@ -1,11 +1,10 @@
-export { readTeamNumber } from "./pitDraft";
-export { RobotPhoto } from "./ui/RobotPhoto";
+export { readTeamNumber } from "./pitForm";
 export { TeamDetail } from "./ui/TeamDetail";
 export { TeamForm } from "./ui/TeamForm";
 export { TeamList } from "./ui/TeamList";
 export { MeasurePicker, ScopeSwitch } from "./ui/ViewControls";
 export {
-  restsOn,
+  matchCountText,
   teamTitle,
   useMeasures,
   usePitRecords,

@@ -1,4 +1,5 @@
-import type { MatchScout, TeamScout } from "@toolbox/rules/records";
+import { contentsOfSeason, type Contents } from "@toolbox/rules/competition";
+import type { TeamScout } from "@toolbox/rules/records";
 import {
   matchesByTeam,
   measuresOf,
@@ -8,10 +9,10 @@ import {
   type RankedTeam,
   type Summary,
 } from "@toolbox/rules/stats";
+import { counted } from "@toolbox/rules/text";
 import { useMemo } from "react";
 import { create } from "zustand";
-import { counted } from "../../components/counted";
-import { useCompetition } from "../../workspace/competition";
+import { useContents } from "../../workspace/competition";
 import { useRecords, useSeason, useSyncState } from "../../workspace/hooks";
 
 /** Shared by the list, the detail and alliance selection, so that their figures agree. */
@@ -20,21 +21,28 @@ export const useTeamView = create(() => ({
   measureKey: scoreMeasure.key,
 }));
 
-/** This competition's entries, or the season's by the switch or while no competition is chosen. */
-export function useEntriesInView(): MatchScout[] {
-  const entries = useRecords("match-scouts");
-  const { id: seasonId } = useSeason();
-  const chosen = useCompetition()?.id;
-  const only = useTeamView((view) => (view.wholeSeason ? undefined : chosen));
-  return useMemo(
-    () =>
-      entries.filter(
-        (entry) =>
-          entry.seasonId === seasonId &&
-          (!only || entry.competitionId === only),
-      ),
-    [entries, seasonId, only],
+/** This competition's work, or the season's by the switch or while no competition is chosen. */
+export function useWorkInView(): Pick<
+  Contents,
+  "entries" | "matches" | "teams"
+> {
+  const contents = useContents();
+  const wholeSeason =
+    useTeamView((view) => view.wholeSeason) || !contents.competition;
+  const held = useSyncState(({ records }) =>
+    wholeSeason ? records : undefined,
   );
+  return useMemo(() => {
+    const parts = held ? contentsOfSeason(held, contents.seasonId) : [contents];
+    return {
+      entries: parts.flatMap(({ entries }) => entries),
+      matches: parts.flatMap(({ matches }) => matches),
+      teams: parts.flatMap(({ teams, pits }) => [
+        ...teams,
+        ...pits.map(({ teamNumber }) => teamNumber),
+      ]),
+    };
+  }, [contents, held]);
 }
 
 export function useMeasures(): { measures: Measure[]; measure: Measure } {
@@ -50,16 +58,19 @@ export function useMeasures(): { measures: Measure[]; measure: Measure } {
 export function useRankedTeams(): RankedTeam[] {
   const season = useSeason();
   const pits = useRecords("team-scouts");
-  const entries = useEntriesInView();
+  const { entries, matches, teams } = useWorkInView();
   const { measure } = useMeasures();
-  const matches = useMemo(() => matchesByTeam(entries), [entries]);
+  const played = useMemo(
+    () => matchesByTeam(entries, matches),
+    [entries, matches],
+  );
   return useMemo(
-    () => rankTeams(season, pits, matches, measure),
-    [season, pits, matches, measure],
+    () => rankTeams(season, pits, played, measure, teams),
+    [season, pits, played, measure, teams],
   );
 }
 
-/** Pit records by team number, deleted ones included: those still hold a team's pick status. */
+/** Pit records by team number, deleted ones included. */
 export function usePitRecords(): Map<number, TeamScout> {
   const records = useSyncState((state) => state.records["team-scouts"]);
   return useMemo(
@@ -72,7 +83,7 @@ export function teamTitle({ teamNumber, pit }: RankedTeam): string {
   return `${teamNumber} ${pit?.teamName ?? ""}`.trim();
 }
 
-export function restsOn(summary: Summary | undefined): string {
+export function matchCountText(summary: Summary | undefined): string {
   return summary
     ? counted(summary.matches, "match", "matches")
     : "No matches yet";

@@ -1,6 +1,7 @@
 import type { KeyValue } from "../../device/keyValue.types";
 import { storageKeys } from "../keys";
 import { upgradeReplicas } from "./002-records";
+import { upgradeDrafts } from "./003-drafts";
 import { release1HasWritten } from "./release1";
 
 /**
@@ -9,6 +10,7 @@ import { release1HasWritten } from "./release1";
  */
 const steps: ((storage: KeyValue) => Promise<void>)[] = [
   (storage) => upgradeReplicas(storage),
+  (storage) => upgradeDrafts(storage),
 ];
 
 /** Brings what an earlier release stored up to date. Await it before any workspace's data is read. */

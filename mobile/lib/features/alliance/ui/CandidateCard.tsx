@@ -10,7 +10,7 @@ import { Touchable } from "../../../components/Touchable";
 import { Txt } from "../../../components/Txt";
 import { useLargeText } from "../../../components/useLargeText";
 import type { Candidate } from "../usePicks";
-import { restsOn, teamTitle, useMeasures } from "../../teams";
+import { matchCountText, teamTitle, useMeasures } from "../../teams";
 
 const statuses = pickStatuses
   .filter((value) => value !== "none")
@@ -57,7 +57,7 @@ export function CandidateCard({
           >
             {teamTitle(team)}
           </Txt>
-          <Txt>{restsOn(team.summary)}</Txt>
+          <Txt>{matchCountText(team.summary)}</Txt>
         </Touchable>
         <Txt kind="heading">
           {formatMeasure(measure.unit, team.summary?.mean)}

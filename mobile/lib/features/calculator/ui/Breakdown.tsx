@@ -14,18 +14,26 @@ import { Card, Row } from "../../../components/Card";
 import { Dialog } from "../../../components/Dialog";
 import { Txt } from "../../../components/Txt";
 import { sendText } from "../../../device/sendText";
-import { readForm } from "../sheetForm";
+import { sheetFormSchema } from "../sheetForm";
 import type { SheetDraft } from "../sheetDraft";
-import { useSheet } from "../useSheetDraft";
+import { useDraftState } from "../../../editing/useDraft";
 
 type Props = { draft: SheetDraft; onClose(): void };
 
 export function Breakdown({ draft, onClose }: Props): ReactNode {
-  const { season, saved } = draft;
-  const { columns, score, ranking, form } = useSheet(draft, (sheet) => sheet);
-  const unnamed = { ...form, redTeams: [], blueTeams: [] };
+  const { season } = draft;
+  const { record, values, columns, score, ranking } = useDraftState(
+    draft,
+    (sheet) => sheet,
+  );
+  const unnamed = {
+    ...values,
+    matchNumber: undefined,
+    redTeams: [],
+    blueTeams: [],
+  };
   const text = sheetText(season, {
-    ...((saved && readForm(form, []).details) ?? unnamed),
+    ...((record && sheetFormSchema([]).safeParse(values).data) ?? unnamed),
     ...columns,
   });
   const [sent, setSent] = useState<string>();
@@ -34,7 +42,25 @@ export function Breakdown({ draft, onClose }: Props): ReactNode {
     ...breakdownOf(season, columns),
   ];
   return (
-    <Dialog title={outcomeText(outcomeOf(score))} onClose={onClose}>
+    <Dialog
+      title={outcomeText(outcomeOf(score))}
+      onClose={onClose}
+      actions={
+        <>
+          {sent ? (
+            <Txt role="alert" color={colors.good}>
+              {sent}
+            </Txt>
+          ) : null}
+          <Button
+            icon="share"
+            label="Share as text"
+            onPress={async () => setSent(await sendText(text))}
+          />
+          <Button variant="plain" label="Close" onPress={onClose} />
+        </>
+      }
+    >
       <Card style={styles.card}>
         {lines.map(({ label, red, blue }) => (
           <View
@@ -90,17 +116,6 @@ export function Breakdown({ draft, onClose }: Props): ReactNode {
         <Txt>Only qualification matches give ranking points.</Txt>
       )}
       <Txt>{[season.name, season.rulesVersion].filter(Boolean).join(": ")}</Txt>
-      {sent ? (
-        <Txt role="alert" color={colors.good}>
-          {sent}
-        </Txt>
-      ) : null}
-      <Button
-        icon="share"
-        label="Share as text"
-        onPress={async () => setSent(await sendText(text))}
-      />
-      <Button variant="plain" label="Close" onPress={onClose} />
     </Dialog>
   );
 }

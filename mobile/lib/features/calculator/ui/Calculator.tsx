@@ -1,44 +1,55 @@
-import { sheetTitle } from "@toolbox/rules/scoring";
-import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
-import { colors } from "../../../colors";
-import { IconButton } from "../../../components/Button";
-import { Txt } from "../../../components/Txt";
-import { useRecord, useSeason } from "../../../workspace/hooks";
-import { totalsText } from "../totalsText";
-import { useSheet, useSheetDraft } from "../useSheetDraft";
-import { SheetEditor } from "./SheetEditor";
+import { Pane } from "../../../components/Pane";
+import { ClashNotice } from "../../../editing/ClashNotice";
+import { DraftNotice } from "../../../editing/DraftNotice";
+import { NEW } from "../../../editing/types";
+import { useDraftState, useUnsavedIds } from "../../../editing/useDraft";
+import { useSheetDraft } from "../useSheetDraft";
+import { Breakdown } from "./Breakdown";
+import { SaveDialog } from "./SaveDialog";
+import { Scoreboard } from "./Scoreboard";
+import { SheetFooter } from "./SheetFooter";
+import { SheetGrid } from "./SheetGrid";
 
-export function Calculator(): ReactNode {
-  const season = useSeason();
-  const draft = useSheetDraft(season);
-  const [lastId, setLastId] = useState<string>();
-  const last = useRecord("score-sheets", lastId);
-  // The notice goes at the first tap on the next sheet.
-  const justSaved = useSheet(draft, ({ canUndo }) =>
-    last && !last.deleted && last.seasonId === season.id && !canUndo
-      ? last
-      : undefined,
+type Props = {
+  /** A saved sheet. Without one it scores a new sheet, and another after each save. */
+  id?: string;
+  onSaved?(): void;
+  onOpenSheet(id: string): void;
+};
+
+const inset = { marginHorizontal: 6, marginTop: 4 };
+
+export function Calculator({ id, onSaved, onOpenSheet }: Props): ReactNode {
+  // Version 1 kept an unsaved sheet for each season. They come back one at a time.
+  const [unsavedId] = useState(
+    useUnsavedIds("score-sheets")
+      .filter((slot) => slot.startsWith(NEW))
+      .sort()[0],
   );
+  const draft = useSheetDraft(id ?? unsavedId ?? NEW);
+  const record = useDraftState(draft, (sheet) => sheet.record);
+  const [dialog, setDialog] = useState<"breakdown" | "save">();
+  const close = (): void => setDialog(undefined);
   return (
-    <SheetEditor
-      title="Calculator"
-      draft={draft}
-      right={
-        <IconButton
-          icon="history"
-          label="Saved sheets"
-          onPress={() => router.push("/sheets")}
+    <Pane
+      width="list"
+      scroll={false}
+      top={<Scoreboard draft={draft} onOpen={() => setDialog("breakdown")} />}
+      footer={<SheetFooter draft={draft} onSave={() => setDialog("save")} />}
+    >
+      <DraftNotice draft={draft} style={inset} />
+      <ClashNotice name="score-sheets" record={record} style={inset} />
+      <SheetGrid draft={draft} />
+      {dialog === "breakdown" && <Breakdown draft={draft} onClose={close} />}
+      {dialog === "save" && (
+        <SaveDialog
+          draft={draft}
+          onSaved={onSaved}
+          onOpenSheet={onOpenSheet}
+          onClose={close}
         />
-      }
-      notice={
-        justSaved && (
-          <Txt role="alert" center color={colors.good}>
-            {sheetTitle(justSaved)} saved, {totalsText(season, justSaved)}
-          </Txt>
-        )
-      }
-      onSaved={setLastId}
-    />
+      )}
+    </Pane>
   );
 }

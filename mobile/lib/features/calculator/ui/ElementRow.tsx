@@ -2,12 +2,13 @@ import { alliances, type Alliance } from "@toolbox/rules/records";
 import { allianceNames, worthOf, type SheetRow } from "@toolbox/rules/scoring";
 import type { ScoringElement } from "@toolbox/rules/season";
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { colors } from "../../../colors";
 import { Touchable } from "../../../components/Touchable";
 import { Txt } from "../../../components/Txt";
+import { useBreakpoint } from "../../../components/useBreakpoint";
 import { useLargeText } from "../../../components/useLargeText";
-import { useSheet } from "../useSheetDraft";
+import { useDraftState } from "../../../editing/useDraft";
 import { Cell, Key } from "./controls";
 import {
   Choice,
@@ -31,7 +32,7 @@ function Line({
   side(alliance: Alliance): ReactNode;
   middle?: ReactNode;
 }): ReactNode {
-  const { width } = useWindowDimensions();
+  const { width } = useBreakpoint();
   const largeText = useLargeText();
   const above = middle !== undefined || largeText || width < 350;
   const name = (
@@ -89,7 +90,7 @@ function Single(props: ElementProps): ReactNode {
 /** A count that one alliance holds: an owner key on each side of one counter. */
 function Owned(props: ElementProps): ReactNode {
   const { draft, element, onEnter } = props;
-  const owner = useSheet(draft, ({ columns }) =>
+  const owner = useDraftState(draft, ({ columns }) =>
     alliances.find((alliance) => columns[alliance][element.key]),
   );
   const side = (alliance: Alliance): ReactNode => (

@@ -1,7 +1,7 @@
 import { stationLabel } from "@toolbox/rules/lineup";
 import { alliances, levelOptions } from "@toolbox/rules/records";
 import { sheetNotes, sheetTitle } from "@toolbox/rules/scoring";
-import { router } from "expo-router";
+import { parseWholeNumber } from "@toolbox/rules/typed";
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { colors } from "../../../colors";
@@ -10,17 +10,26 @@ import { Card, Row } from "../../../components/Card";
 import { Segments } from "../../../components/Choices";
 import { Dialog } from "../../../components/Dialog";
 import { Field } from "../../../components/Field";
-import { ErrorText, Txt } from "../../../components/Txt";
-import { useMatches } from "../../../workspace/competition";
-import { useRecords } from "../../../workspace/hooks";
-import { numberOf, readForm, teamsOf } from "../sheetForm";
+import { FormField } from "../../../components/FormField";
+import { showToast } from "../../../components/Toast";
+import { Txt } from "../../../components/Txt";
+import { SaveButton } from "../../../editing/buttons";
+import { useDraftState } from "../../../editing/useDraft";
+import { useDraftForm } from "../../../editing/useDraftForm";
+import { useContentsOf } from "../../../workspace/competition";
 import type { SheetDraft } from "../sheetDraft";
-import { useSheet } from "../useSheetDraft";
+import {
+  nextSheet,
+  sheetFormSchema,
+  teamsOf,
+  type SheetDetails,
+} from "../sheetForm";
 import { totalsText } from "../totalsText";
 
 type Props = {
   draft: SheetDraft;
-  onSaved(id: string): void;
+  onSaved?(): void;
+  onOpenSheet(id: string): void;
   onClose(): void;
 };
 
@@ -28,66 +37,98 @@ const modes = [
   { value: "practice", label: "Practice run" },
   { value: "match", label: "Match" },
 ] as const;
+const labels = {
+  matchNumber: "Match number",
+  redTeams: "Red teams",
+  blueTeams: "Blue teams",
+  note: "Note",
+};
 
-export function SaveDialog({ draft, onSaved, onClose }: Props): ReactNode {
-  const { season, saved, competition, setForm } = draft;
-  const { form, columns } = useSheet(draft, (sheet) => sheet);
-  const [tried, setTried] = useState(false);
-  const [saving, setSaving] = useState(false);
-  const [unfolded, setUnfolded] = useState(Boolean(form.teams ?? form.note));
-  const lineup = useMatches(competition?.id);
-  const teams = teamsOf(form, lineup);
-  const { details, errors } = readForm(form, lineup);
-  const summary = alliances
-    .map((alliance) => teams[alliance].join(" ").trim())
+export function SaveDialog({
+  draft,
+  onSaved,
+  onOpenSheet,
+  onClose,
+}: Props): ReactNode {
+  const { season, competition, edit } = draft;
+  const { record, values, columns } = useDraftState(draft, (sheet) => sheet);
+  const { matches: lineup, sheets } = useContentsOf(competition?.id);
+
+  async function onSave(details: SheetDetails): Promise<void> {
+    // A saved sheet keeps the counts that today's Season record lacks. A new one would be refused for them.
+    const { red, blue } = record ? draft.read().values : draft.read().columns;
+    const competitionId =
+      details.mode === "match"
+        ? (record?.competitionId ?? competition?.id)
+        : undefined;
+    await draft.save(
+      { ...details, red, blue, competitionId },
+      { carry: record ? undefined : nextSheet(details) },
+    );
+    showToast(`${sheetTitle(details)} saved, ${totalsText(season, columns)}`);
+    onClose();
+    onSaved?.();
+  }
+  const form = useDraftForm(draft, {
+    schema: sheetFormSchema(lineup),
+    labels,
+    onSave,
+  });
+
+  const [unfolded, setUnfolded] = useState(
+    values.note !== "" || values.redTeams.length + values.blueTeams.length > 0,
+  );
+  const teams = teamsOf(values, lineup);
+  const summary = Object.values(teams)
+    .map((side) => side.join(" ").trim())
     .filter(Boolean)
     .join(" v ");
-  const errorOf = (field: string): string | undefined =>
-    tried ? errors[field] : undefined;
-  const twin = useRecords("score-sheets").find(
+  const twin = sheets.find(
     (sheet) =>
-      !saving &&
-      form.mode === "match" &&
+      values.mode === "match" &&
       sheet.mode === "match" &&
-      sheet.id !== saved?.id &&
+      sheet.id !== record?.id &&
       sheet.seasonId === season.id &&
-      sheet.competitionId === competition?.id &&
-      sheet.level === form.level &&
-      sheet.matchNumber === numberOf(form.number),
+      sheet.level === values.level &&
+      sheet.matchNumber === parseWholeNumber(values.matchNumber),
   );
 
-  async function save(): Promise<void> {
-    setTried(true);
-    if (!details) return setUnfolded(unfolded || !errors.number);
-    setSaving(true);
-    onSaved(await draft.save(details).finally(() => setSaving(false)));
-  }
-
   return (
-    <Dialog title={`Save ${totalsText(season, columns)}`} onClose={onClose}>
+    <Dialog
+      title={`Save ${totalsText(season, columns)}`}
+      onClose={onClose}
+      actions={
+        <>
+          <SaveButton
+            form={form}
+            label={twin && !record ? "Save a second sheet" : "Save sheet"}
+          />
+          <Button variant="plain" label="Keep scoring" onPress={onClose} />
+        </>
+      }
+    >
       <Segments
         label="Save as"
         hideLabel
         options={modes}
-        value={form.mode}
-        onChange={(mode) => setForm({ mode })}
+        value={values.mode}
+        onChange={(mode) => edit({ mode })}
       />
-      {form.mode === "match" && (
+      {values.mode === "match" && (
         <>
           <Segments
             label="Level"
             options={levelOptions}
-            value={form.level}
-            onChange={(level) => setForm({ level })}
+            value={values.level}
+            onChange={(level) => edit({ level })}
           />
-          <Field
-            label="Match number"
+          <FormField
+            control={form.control}
+            name="matchNumber"
+            label={labels.matchNumber}
             inputMode="numeric"
             selectTextOnFocus
-            value={form.number}
-            error={errorOf("number")}
             hint={competition?.name}
-            onChangeText={(number) => setForm({ number })}
           />
         </>
       )}
@@ -100,44 +141,44 @@ export function SaveDialog({ draft, onSaved, onClose }: Props): ReactNode {
             label="Open that sheet"
             onPress={() => {
               onClose();
-              router.push(`/sheets/${twin.id}`);
+              onOpenSheet(twin.id);
             }}
           />
         </Card>
       )}
       {unfolded ? (
         <>
-          {alliances.map((alliance) => (
-            <Row key={alliance} style={styles.teams}>
-              {teams[alliance].map((text, index) => (
-                <Field
-                  key={index}
-                  label={stationLabel({ alliance, position: index + 1 })}
-                  placeholder="Optional"
-                  inputMode="numeric"
-                  value={text}
-                  error={errorOf(alliance + index)}
-                  onChangeText={(typed) =>
-                    setForm({
-                      teams: {
+          {alliances.map((alliance) => {
+            const side = `${alliance}Teams` as const;
+            return (
+              <Row key={alliance} style={styles.teams}>
+                {teams[side].map((text, index) => (
+                  <Field
+                    key={index}
+                    label={stationLabel({ alliance, position: index + 1 })}
+                    placeholder="Optional"
+                    inputMode="numeric"
+                    value={text}
+                    error={form.errorOf(`${side}.${index}`)}
+                    onChangeText={(typed) =>
+                      edit({
                         ...teams,
-                        [alliance]: teams[alliance].map((old, at) =>
+                        [side]: teams[side].map((old, at) =>
                           at === index ? typed : old,
                         ),
-                      },
-                    })
-                  }
-                  style={styles.team}
-                />
-              ))}
-            </Row>
-          ))}
-          <Field
-            label="Note"
+                      })
+                    }
+                    style={styles.team}
+                  />
+                ))}
+              </Row>
+            );
+          })}
+          <FormField
+            control={form.control}
+            name="note"
+            label={labels.note}
             placeholder="Optional"
-            value={form.note}
-            error={errorOf("note")}
-            onChangeText={(note) => setForm({ note })}
           />
         </>
       ) : (
@@ -150,15 +191,6 @@ export function SaveDialog({ draft, onSaved, onClose }: Props): ReactNode {
       {sheetNotes(season, columns).map((note) => (
         <Txt key={note}>{note}</Txt>
       ))}
-      <ErrorText>
-        {tried && !details ? "Not saved. Fix the marked field." : undefined}
-      </ErrorText>
-      <Button
-        variant="accent"
-        label={twin && !saved ? "Save a second sheet" : "Save sheet"}
-        onPress={save}
-      />
-      <Button variant="plain" label="Keep scoring" onPress={onClose} />
     </Dialog>
   );
 }

@@ -12,7 +12,7 @@ import { Touchable } from "../../../components/Touchable";
 import { Txt } from "../../../components/Txt";
 import { useLargeText } from "../../../components/useLargeText";
 import type { SheetDraft } from "../sheetDraft";
-import { useSheet } from "../useSheetDraft";
+import { useDraftState } from "../../../editing/useDraft";
 
 const capped = { maxFontSizeMultiplier: 1.2 };
 
@@ -24,9 +24,12 @@ const Side = memo(function Side({
   alliance: Alliance;
 }): ReactNode {
   const roomy = !useLargeText();
-  const total = useSheet(draft, ({ score }) => score[alliance].total);
-  const points = useSheet(draft, ({ ranking }) => ranking?.[alliance].total);
-  const hint = useSheet(draft, ({ ranking }) =>
+  const total = useDraftState(draft, ({ score }) => score[alliance].total);
+  const points = useDraftState(
+    draft,
+    ({ ranking }) => ranking?.[alliance].total,
+  );
+  const hint = useDraftState(draft, ({ ranking }) =>
     ranking?.[alliance].bonuses.length
       ? (nearestBonus(ranking[alliance])?.text ?? "Every bonus earned")
       : undefined,
@@ -70,7 +73,7 @@ export function Scoreboard({
   draft: SheetDraft;
   onOpen(): void;
 }): ReactNode {
-  const score = useSheet(draft, (sheet) => sheet.score);
+  const score = useDraftState(draft, (sheet) => sheet.score);
   const result = outcomeText(outcomeOf(score));
   return (
     <Touchable

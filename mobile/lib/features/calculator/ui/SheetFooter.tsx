@@ -3,29 +3,22 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Button, IconButton } from "../../../components/Button";
 import { Row } from "../../../components/Card";
-import { ErrorText, Txt } from "../../../components/Txt";
+import { Txt } from "../../../components/Txt";
 import type { SheetDraft } from "../sheetDraft";
-import { useSheet } from "../useSheetDraft";
+import { useDraftState } from "../../../editing/useDraft";
 
-type Props = { draft: SheetDraft; notice: ReactNode; onSave(): void };
+type Props = { draft: SheetDraft; onSave(): void };
 
-export function SheetFooter({ draft, notice, onSave }: Props): ReactNode {
-  const writeFailed = useSheet(draft, (sheet) => sheet.writeFailed);
-  const canUndo = useSheet(draft, (sheet) => sheet.canUndo);
-  const empty = useSheet(draft, ({ columns }) => isEmptySheet(columns));
-  const note = useSheet(draft, ({ columns }) => {
+export function SheetFooter({ draft, onSave }: Props): ReactNode {
+  const canUndo = useDraftState(draft, (sheet) => sheet.canUndo);
+  const empty = useDraftState(draft, ({ columns }) => isEmptySheet(columns));
+  const note = useDraftState(draft, ({ columns }) => {
     const [first, ...more] = sheetNotes(draft.season, columns);
     return more.length > 0 ? `${first} (+${more.length} more)` : first;
   });
   return (
     <>
-      <ErrorText>
-        {writeFailed
-          ? "This phone's storage refused the last change. Keep the app open and free some space."
-          : undefined}
-      </ErrorText>
       {note ? <Txt maxFontSizeMultiplier={1.4}>{note}</Txt> : null}
-      {notice}
       <Row>
         <IconButton
           icon="undo"

@@ -1,17 +1,18 @@
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { shippedSeasons } from "@toolbox/rules/season";
+import { launch } from "../../../../test/app";
+import { act, fireEvent, screen } from "expo-router/testing-library";
 import { DeviceEventEmitter } from "react-native";
 import { GestureDetector, State } from "react-native-gesture-handler";
-import { keptStore } from "../../../storage/keptStore";
-import { openSheetDraft } from "../sheetDraft";
-import { SheetGrid } from "./SheetGrid";
+import { workspace } from "../../../../test/teammate";
+import { rememberWorkspace } from "../../../workspace/session";
 
-const season = shippedSeasons().find(({ id }) => id === "decode-2025")!;
+beforeEach(async () => {
+  await launch("/calculator");
+  await act(() =>
+    rememberWorkspace({ ...workspace(), seasonId: "decode-2025" }),
+  );
+});
 
 test("a counter takes a digit in two taps and stops at its max", async () => {
-  const store = keptStore("sheet", {});
-  await store.ready;
-  render(<SheetGrid draft={openSheetDraft(store, {}, { season })} />);
   expect(
     screen.getByLabelText("Red Autonomous Pattern: remove one"),
   ).toBeDisabled();
@@ -26,10 +27,6 @@ test("a counter takes a digit in two taps and stops at its max", async () => {
 }, 60_000);
 
 test("two thumbs that overlap both count, and a touch that becomes a scroll doesn't", async () => {
-  const store = keptStore("thumbs", {});
-  await store.ready;
-  const draft = openSheetDraft(store, {}, { season });
-  render(<SheetGrid draft={draft} />);
   async function thumb(side, oldState, state) {
     const { gesture } = screen
       .UNSAFE_getAllByType(GestureDetector)
@@ -54,8 +51,5 @@ test("two thumbs that overlap both count, and a touch that becomes a scroll does
   }
   await thumb("Red", State.UNDETERMINED, State.BEGAN);
   await thumb("Red", State.BEGAN, State.CANCELLED);
-  expect(draft.read().score).toMatchObject({
-    red: { total: 2 },
-    blue: { total: 2 },
-  });
+  screen.getByLabelText(/^Red 2, Blue 2\./);
 }, 60_000);

@@ -8,13 +8,9 @@ import {
   type SheetDrawer,
 } from "@toolbox/rules/scoring";
 import type { ScoringElement, Section } from "@toolbox/rules/season";
-import { Fragment, useMemo, useState, type ReactNode } from "react";
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from "react-native";
+import { counted } from "@toolbox/rules/text";
+import { Fragment, memo, useMemo, useState, type ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, touchSize, widths } from "../../../colors";
 import { Button } from "../../../components/Button";
@@ -22,8 +18,9 @@ import { Dialog } from "../../../components/Dialog";
 import { Icon } from "../../../components/Icon";
 import { Touchable } from "../../../components/Touchable";
 import { Txt } from "../../../components/Txt";
+import { useBreakpoint } from "../../../components/useBreakpoint";
 import type { Sheet, SheetDraft } from "../sheetDraft";
-import { useSheet } from "../useSheetDraft";
+import { useDraftState } from "../../../editing/useDraft";
 import type { RowProps, Target } from "./elementControls";
 import { ElementRow } from "./ElementRow";
 import { ValuePad } from "./ValuePad";
@@ -43,8 +40,8 @@ function Drawer({
             sum + pointsFor(element, columns[alliance][element.key] ?? 0),
           0,
         );
-  const red = useSheet(shared.draft, pointsOf("red"));
-  const blue = useSheet(shared.draft, pointsOf("blue"));
+  const red = useDraftState(shared.draft, pointsOf("red"));
+  const blue = useDraftState(shared.draft, pointsOf("blue"));
   return (
     <>
       <Touchable
@@ -55,7 +52,7 @@ function Drawer({
         style={styles.spread}
       >
         <Txt kind="label" center color={colors.red.light} style={styles.side}>
-          {red} pts
+          {counted(red, "pt")}
         </Txt>
         <Txt kind="label">{drawer.label}</Txt>
         <Icon
@@ -63,7 +60,7 @@ function Drawer({
           size={20}
         />
         <Txt kind="label" center color={colors.blue.light} style={styles.side}>
-          {blue} pts
+          {counted(blue, "pt")}
         </Txt>
       </Touchable>
       {open &&
@@ -83,7 +80,7 @@ function Subtotal({
   alliance: Alliance;
   section: Section;
 }): ReactNode {
-  const points = useSheet(draft, ({ score }) =>
+  const points = useDraftState(draft, ({ score }) =>
     section === "penalty"
       ? `gives ${score[alliance].given}`
       : score[alliance][section],
@@ -106,14 +103,18 @@ const frameHeight = 370;
 
 /** It follows the window and not the space left, so that a note in the footer moves no key. */
 function useRowHeight(rows: number): number {
-  const { height } = useWindowDimensions();
+  const { height } = useBreakpoint();
   const { top, bottom } = useSafeAreaInsets();
   const share = Math.floor((height - top - bottom - frameHeight) / rows);
   return Math.min(Math.max(share, touchSize), 2 * touchSize);
 }
 
 /** Every element of the season, red at the left and blue at the right. */
-export function SheetGrid({ draft }: { draft: SheetDraft }): ReactNode {
+export const SheetGrid = memo(function SheetGrid({
+  draft,
+}: {
+  draft: SheetDraft;
+}): ReactNode {
   const { season } = draft;
   const layout = useMemo(() => sheetLayout(season), [season]);
   const [target, onEnter] = useState<Target>();
@@ -172,17 +173,17 @@ export function SheetGrid({ draft }: { draft: SheetDraft }): ReactNode {
         <Dialog
           title={explained.row ?? explained.label}
           onClose={() => onHelp(undefined)}
+          actions={<Button label="Close" onPress={() => onHelp(undefined)} />}
         >
           <Txt kind="label">
             {sectionNames[explained.period]} · {worthOf(explained)}
           </Txt>
           {explained.help ? <Txt>{explained.help}</Txt> : null}
-          <Button label="Close" onPress={() => onHelp(undefined)} />
         </Dialog>
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

@@ -4,36 +4,73 @@ import {
   practiceTrend,
   scoreMatch,
   sheetTitle,
+  type PracticeTrend,
 } from "@toolbox/rules/scoring";
-import { router } from "expo-router";
+import { counted } from "@toolbox/rules/text";
 import { useMemo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/Button";
-import { Badge, Empty, ListRow } from "../../../components/Card";
-import { ListScreen } from "../../../components/Screen";
+import { Badge, Card, Empty, ListRow } from "../../../components/Card";
+import { Chart } from "../../../components/Chart";
+import { ListPane } from "../../../components/Pane";
+import { Txt } from "../../../components/Txt";
 import { useNow } from "../../../components/useNow";
 import { dayAndTime } from "../../../device/timeText";
-import {
-  useRecord,
-  useRecords,
-  useSeason,
-  useSeasons,
-  useSyncState,
-  useWorkspace,
-} from "../../../workspace/hooks";
-import { TrendChart } from "./TrendChart";
+import { useEditedList } from "../../../editing/useDraft";
+import { useCompetitionOf } from "../../../workspace/competition";
+import { useSeason, useSeasons, useWorkspace } from "../../../workspace/hooks";
+
+const shownRuns = 30;
+
+function PracticeCard({
+  trend: { scores, times, best, average },
+}: {
+  trend: PracticeTrend;
+}): ReactNode {
+  const day = new Intl.DateTimeFormat(undefined, {
+    month: "short",
+    day: "numeric",
+  });
+  return (
+    <Card>
+      <Txt kind="control">
+        Practice: best {best} · average {Math.round(average * 10) / 10}
+      </Txt>
+      <Chart
+        labels={times
+          .slice(-shownRuns)
+          .map((time) => day.format(Date.parse(time)))}
+        series={[
+          {
+            name: "Practice scores",
+            values: scores.slice(-shownRuns),
+            mean: average,
+          },
+        ]}
+      />
+      <Txt>
+        {scores.length > shownRuns ? `Latest ${shownRuns} of ` : ""}
+        {counted(scores.length, "run")}, without foul points. The line is the
+        average.
+      </Txt>
+    </Card>
+  );
+}
 
 function SheetRow({
   sheet,
   now,
+  ...row
 }: {
   sheet: ScoreSheet;
   now: number;
+  unsent: boolean;
+  warning?: string;
+  onPress(): void;
 }): ReactNode {
   const { workspace } = useWorkspace();
   const season = useSeasons().find(({ id }) => id === sheet.seasonId);
-  const competition = useRecord("competitions", sheet.competitionId);
-  const unsent = useSyncState((state) => state.unsent.has(sheet.id));
+  const competition = useCompetitionOf(sheet.competitionId);
   const score = season && scoreMatch(season, sheet);
   const detail = [
     sheet.seasonId !== workspace.seasonId && season?.name,
@@ -48,7 +85,7 @@ function SheetRow({
     <ListRow
       title={sheetTitle(sheet)}
       detail={detail.filter(Boolean).join(" · ")}
-      unsent={unsent}
+      {...row}
       right={
         score && (
           <View style={styles.totals}>
@@ -62,15 +99,20 @@ function SheetRow({
           </View>
         )
       }
-      onPress={() => router.push(`/sheets/${sheet.id}`)}
     />
   );
 }
 
-export function SheetList(): ReactNode {
+export function SheetList({
+  onOpen,
+  onNew,
+}: {
+  onOpen(id: string): void;
+  onNew(): void;
+}): ReactNode {
   const season = useSeason();
   const now = useNow(60_000);
-  const sheets = useRecords("score-sheets");
+  const { records: sheets, marksOf } = useEditedList("score-sheets");
   const newestFirst = useMemo(
     () =>
       [...sheets].sort(
@@ -89,21 +131,27 @@ export function SheetList(): ReactNode {
     [season, sheets],
   );
   return (
-    <ListScreen
-      title="Saved sheets"
+    <ListPane
       footer={
         <Button
           variant="accent"
           icon="calculate"
           label="Open the calculator"
-          onPress={() => router.dismissTo("/calculator")}
+          onPress={onNew}
         />
       }
       list={{
         data: newestFirst,
         keyExtractor: ({ id }) => id,
-        renderItem: ({ item }) => <SheetRow sheet={item} now={now} />,
-        ListHeaderComponent: trend && <TrendChart trend={trend} />,
+        renderItem: ({ item }) => (
+          <SheetRow
+            sheet={item}
+            now={now}
+            {...marksOf(item.id)}
+            onPress={() => onOpen(item.id)}
+          />
+        ),
+        ListHeaderComponent: trend && <PracticeCard trend={trend} />,
         ListEmptyComponent: (
           <Empty
             icon="calculate"

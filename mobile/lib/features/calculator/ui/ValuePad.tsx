@@ -4,13 +4,13 @@ import {
   optionsOf,
   pointsFor,
 } from "@toolbox/rules/scoring";
+import { parseWholeNumber } from "@toolbox/rules/typed";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../../colors";
 import { Button } from "../../../components/Button";
 import { Dialog } from "../../../components/Dialog";
 import { Field } from "../../../components/Field";
-import { numberOf } from "../sheetForm";
 import type { Target } from "./elementControls";
 
 type Props = Target & {
@@ -33,13 +33,22 @@ export function ValuePad({
   const variant = (option: number): "accent" | "neutral" =>
     option === value ? "accent" : "neutral";
   function submit(): void {
-    if (numberOf(text) <= max) onPick(numberOf(text));
+    const typed = parseWholeNumber(text);
+    if (typed <= max) onPick(typed);
     else setError(`Type a whole number from 0 to ${max}.`);
   }
   return (
     <Dialog
       title={`${allianceNames[alliance]} · ${element.label}`}
       onClose={onClose}
+      actions={
+        <>
+          {text !== "" && (
+            <Button variant="accent" label="Set" onPress={submit} />
+          )}
+          <Button variant="plain" label="Cancel" onPress={onClose} />
+        </>
+      }
     >
       {options.map((label, index) => (
         <Button
@@ -74,8 +83,6 @@ export function ValuePad({
           onSubmitEditing={submit}
         />
       )}
-      {text !== "" && <Button variant="accent" label="Set" onPress={submit} />}
-      <Button variant="plain" label="Cancel" onPress={onClose} />
     </Dialog>
   );
 }

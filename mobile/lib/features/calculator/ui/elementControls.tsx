@@ -8,7 +8,7 @@ import {
 import type { ScoringElement } from "@toolbox/rules/season";
 import { useCallback, type ReactNode } from "react";
 import type { SheetDraft } from "../sheetDraft";
-import { useSheet } from "../useSheetDraft";
+import { useDraftState } from "../../../editing/useDraft";
 import { Counter, Key } from "./controls";
 
 export type Target = { alliance: Alliance; element: ScoringElement };
@@ -40,7 +40,7 @@ export function ElementCounter({
   spoken: string;
 }): ReactNode {
   const { key } = element;
-  const value = useSheet(
+  const value = useDraftState(
     draft,
     ({ columns }) => (alliance && columns[alliance][key]) ?? 0,
   );
@@ -76,7 +76,7 @@ export function Toggle({
   label: string;
   spoken: string;
 }): ReactNode {
-  const on = useSheet(draft, ({ columns }) =>
+  const on = useDraftState(draft, ({ columns }) =>
     elements.every((element) => columns[key.alliance][element.key]),
   );
   const flip = (): void =>
@@ -93,7 +93,7 @@ export function Choice({
   onEnter,
   alliance,
 }: ElementProps & { alliance: Alliance }): ReactNode {
-  const value = useSheet(
+  const value = useDraftState(
     draft,
     ({ columns }) => columns[alliance][element.key] ?? 0,
   );

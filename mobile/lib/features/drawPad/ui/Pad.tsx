@@ -1,5 +1,6 @@
 import type { Stroke } from "@toolbox/rules/records";
 import type { Season } from "@toolbox/rules/season";
+import { counted } from "@toolbox/rules/text";
 import { memo, useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import {
@@ -9,8 +10,8 @@ import {
 } from "react-native-gesture-handler";
 import Svg, { Path } from "react-native-svg";
 import { createStore, useStore, type StoreApi } from "zustand";
-import { counted } from "../../../components/counted";
 import { FieldDrawing } from "../../../components/FieldDrawing";
+import { noteTouch, tapCounts } from "../../../components/secondTap";
 import {
   extended,
   PAD_UNITS,
@@ -82,7 +83,10 @@ function tracing(
     .runOnJS(true)
     .minDistance(0)
     .maxPointers(1)
-    .onBegin(reach)
+    .onBegin((touch) => {
+      noteTouch({ x: touch.absoluteX, y: touch.absoluteY });
+      if (tapCounts()) reach(touch);
+    })
     .onUpdate(reach)
     .onFinalize(() => {
       if (trail.length > 0) finish(pointsOf(trail));

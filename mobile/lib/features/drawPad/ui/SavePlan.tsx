@@ -1,45 +1,76 @@
 import { recordSchemas } from "@toolbox/rules/records";
 import { useState, type ReactNode } from "react";
+import { v4 } from "uuid";
+import { z } from "zod";
 import { Button } from "../../../components/Button";
+import { CheckRow } from "../../../components/Choices";
 import { Dialog } from "../../../components/Dialog";
-import { Field } from "../../../components/Field";
-import { ErrorText } from "../../../components/Txt";
-import { useAction } from "../../../components/useAction";
+import { FormField } from "../../../components/FormField";
+import { SaveButton } from "../../../editing/buttons";
+import { useDraftState } from "../../../editing/useDraft";
+import { useDraftForm } from "../../../editing/useDraftForm";
+import type { PlanDraft } from "../planDraft";
 
-type Props = {
-  name: string;
-  onName(name: string): void;
-  onSave(name: string): Promise<void>;
-  onClose(): void;
-};
+type Props = { draft: PlanDraft; onSaved(): void; onClose(): void };
 
-export function SavePlan({ name, onName, onSave, onClose }: Props): ReactNode {
-  const [tried, setTried] = useState(false);
-  const { run, busy, error } = useAction();
-  const parsed = recordSchemas.plans.shape.name.safeParse(name.trim());
-  function save(): void {
-    setTried(true);
-    if (parsed.success) run(() => onSave(parsed.data));
-  }
+const schema = z.object({
+  name: z.string().trim().pipe(recordSchemas.plans.shape.name),
+});
+const labels = { name: "Plan name" };
+
+export function SavePlan({ draft, onSaved, onClose }: Props): ReactNode {
+  const oldName = useDraftState(draft, ({ record, values }) =>
+    record?.name.trim() === values.name.trim() ? undefined : record?.name,
+  );
+  const [copy, setCopy] = useState(true);
+  const form = useDraftForm(draft, {
+    schema,
+    labels,
+    async onSave({ name }) {
+      await draft.save(
+        { name, strokes: draft.read().values.strokes },
+        { as: oldName && copy ? v4() : undefined },
+      );
+      onClose();
+      onSaved();
+    },
+  });
   return (
-    <Dialog title="Save plan" onClose={onClose}>
-      <Field
-        label="Plan name"
+    <Dialog
+      title="Save plan"
+      onClose={onClose}
+      actions={
+        <>
+          <SaveButton form={form} label="Save plan" />
+          <Button label="Keep drawing" onPress={onClose} />
+        </>
+      }
+    >
+      <FormField
+        control={form.control}
+        name="name"
+        label={labels.name}
         autoFocus
-        value={name}
-        error={tried ? parsed.error?.issues[0]?.message : undefined}
         returnKeyType="done"
-        onChangeText={onName}
-        onSubmitEditing={save}
+        onSubmitEditing={form.submit}
       />
-      <ErrorText>{error}</ErrorText>
-      <Button
-        variant="accent"
-        label="Save plan"
-        working={busy}
-        onPress={save}
-      />
-      <Button label="Keep drawing" onPress={onClose} />
+      {oldName !== undefined && (
+        <>
+          <CheckRow
+            role="radio"
+            label="Save as a copy"
+            detail={`${oldName} stays as it was.`}
+            checked={copy}
+            onChange={() => setCopy(true)}
+          />
+          <CheckRow
+            role="radio"
+            label={`Rename ${oldName}`}
+            checked={!copy}
+            onChange={() => setCopy(false)}
+          />
+        </>
+      )}
     </Dialog>
   );
 }

@@ -1,44 +1,30 @@
-import { useState, type ReactNode } from "react";
-import { Button } from "../../../components/Button";
-import { Screen } from "../../../components/Screen";
-import { ErrorText } from "../../../components/Txt";
-import { useOpened, useUnsaved } from "../../../workspace/editing";
-import { useSeason, useWorkspace } from "../../../workspace/hooks";
-import { changeOf, formOf } from "../form";
+import type { MatchScout } from "@toolbox/rules/records";
+import type { ReactNode } from "react";
+import { Pane } from "../../../components/Pane";
+import { SaveButton } from "../../../editing/buttons";
+import { ClashNotice } from "../../../editing/ClashNotice";
+import { DraftNotice } from "../../../editing/DraftNotice";
+import { useDraft } from "../../../editing/useDraft";
+import { entryKind } from "../form";
+import { useEntryForm } from "../useEntryForm";
 import { EntryEditor } from "./EntryEditor";
-import type { EntryProps } from "./WithEntry";
 
-export function EditEntry({ entry }: EntryProps): ReactNode {
-  const { engine } = useWorkspace();
-  const season = useSeason(entry.seasonId);
-  const opened = useOpened("match-scouts", entry, () => formOf(entry));
-  const [form, setForm] = useState(opened.value);
-  const guard = useUnsaved(opened, form);
-  async function save(): Promise<void> {
-    await engine.save(
-      "match-scouts",
-      entry.id,
-      changeOf(season, form),
-      opened.seen,
-    );
-    guard.leave();
-  }
+export function EditEntry({
+  entry,
+  onSaved,
+}: {
+  entry: MatchScout;
+  onSaved(): void;
+}): ReactNode {
+  const draft = useDraft(entryKind, entry.id);
+  const form = useEntryForm(draft, (fields) =>
+    draft.save(fields).then(() => onSaved()),
+  );
   return (
-    <Screen
-      title="Edit entry"
-      footer={
-        <>
-          <ErrorText>{guard.problem}</ErrorText>
-          <Button variant="accent" label="Save" onPress={save} />
-        </>
-      }
-    >
-      <EntryEditor
-        season={season}
-        form={form}
-        onChange={(change) => setForm((held) => ({ ...held, ...change }))}
-      />
-      {guard.question}
-    </Screen>
+    <Pane footer={<SaveButton form={form} />}>
+      <DraftNotice draft={draft} />
+      <ClashNotice name="match-scouts" record={entry} />
+      <EntryEditor draft={draft} form={form} />
+    </Pane>
   );
 }

@@ -1,13 +1,18 @@
+import type { MatchScout } from "@toolbox/rules/records";
 import { toQrFrames } from "@toolbox/rules/handover";
-import { router } from "expo-router";
 import { useMemo, type ReactNode } from "react";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { QrCode } from "../../../components/QrCode";
 import { Txt } from "../../../components/Txt";
-import type { EntryProps } from "./WithEntry";
 
-export function EntryCode({ entry }: EntryProps): ReactNode {
+export function EntryCode({
+  entry,
+  onHandOver,
+}: {
+  entry: MatchScout;
+  onHandOver(): void;
+}): ReactNode {
   const [code, more] = useMemo(
     () => toQrFrames({ "match-scouts": [entry] }),
     [entry],
@@ -22,11 +27,7 @@ export function EntryCode({ entry }: EntryProps): ReactNode {
       ) : (
         <>
           <Txt>This entry is too long for one code.</Txt>
-          <Button
-            icon="qr_code"
-            label="Open Hand over"
-            onPress={() => router.push("/handover")}
-          />
+          <Button icon="qr_code" label="Open Hand over" onPress={onHandOver} />
         </>
       )}
     </Card>

@@ -1,14 +1,15 @@
-import type { Season } from "@toolbox/rules/season";
 import { useState, type ReactNode } from "react";
 import { BelowTheFold } from "../../../components/BelowTheFold";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { CheckRow, Segments } from "../../../components/Choices";
-import { Field } from "../../../components/Field";
+import { FormField } from "../../../components/FormField";
 import { Timeline } from "../../../components/Timeline";
 import { Txt } from "../../../components/Txt";
-import { useRecords } from "../../../workspace/hooks";
-import { readForm, type FormProps } from "../form";
+import { useDraftState } from "../../../editing/useDraft";
+import type { DraftForm } from "../../../editing/useDraftForm";
+import { useRecords, useSeason } from "../../../workspace/hooks";
+import type { EntryDraft, EntryValues } from "../form";
 import { EventDialog } from "./EventDialog";
 import { EventList } from "./EventList";
 import { Marks } from "./Marks";
@@ -22,40 +23,41 @@ const ratings = [
 
 /** Everything about an entry that can be changed, for the review and for later edits. */
 export function EntryEditor({
-  season,
-  form,
-  onChange,
-}: FormProps & { season: Season }): ReactNode {
+  draft,
+  form: { control, values, errorOf },
+}: {
+  draft: EntryDraft;
+  form: DraftForm<EntryValues>;
+}): ReactNode {
+  const season = useSeason(useDraftState(draft, (state) => state.seasonId));
+  const onChange = draft.edit;
   const [picked, setPicked] = useState<number>();
-  const { errors } = readForm(form);
   const competitions = useRecords("competitions").filter(
     ({ seasonId }) => seasonId === season.id,
   );
   return (
     <>
-      <Timeline season={season} entry={form} />
+      <Timeline season={season} entry={values} />
       <Segments
         label="Driver rating (5 is best)"
         options={ratings}
-        value={form.driverRating}
+        value={values.driverRating}
         onChange={(driverRating) => onChange({ driverRating })}
       />
       <Segments
         label="Defence rating (5 is best)"
         options={ratings}
-        value={form.defenseRating}
+        value={values.defenseRating}
         onChange={(defenseRating) => onChange({ defenseRating })}
       />
-      <Field
-        label="Comments"
-        multiline
-        value={form.comments}
-        error={errors.comments}
-        onChangeText={(comments) => onChange({ comments })}
-      />
+      <FormField control={control} name="comments" label="Comments" multiline />
       <BelowTheFold>
         <Card heading="Events">
-          <EventList season={season} events={form.events} onPick={setPicked} />
+          <EventList
+            season={season}
+            events={values.events}
+            onPick={setPicked}
+          />
           <Button
             icon="add"
             label="Add an event"
@@ -65,11 +67,11 @@ export function EntryEditor({
         <Txt kind="heading" role="heading">
           Match and team
         </Txt>
-        <MatchFields form={form} onChange={onChange} errors={errors} />
+        <MatchFields form={values} onChange={onChange} errorOf={errorOf} />
         {competitions.length > 0 && (
           <Segments
             label="Competition"
-            value={form.competitionId}
+            value={values.competitionId}
             onChange={(competitionId) => onChange({ competitionId })}
             options={[
               { value: undefined, label: "No competition" },
@@ -80,24 +82,24 @@ export function EntryEditor({
             ]}
           />
         )}
-        <Marks form={form} onChange={onChange} />
+        <Marks form={values} onChange={onChange} />
         <CheckRow
           label="Unfinished"
           detail="I missed part of the match. It is left out of averages."
-          checked={form.unfinished}
+          checked={values.unfinished}
           onChange={(unfinished) => onChange({ unfinished })}
         />
         <Txt kind="label">Start position, seen from the audience</Txt>
         <StartPosition
           season={season}
-          value={form.startPosition}
+          value={values.startPosition}
           onChange={(startPosition) => onChange({ startPosition })}
         />
       </BelowTheFold>
       {picked !== undefined && (
         <EventDialog
           season={season}
-          events={form.events}
+          events={values.events}
           index={picked}
           onChange={(events) => onChange({ events })}
           onClose={() => setPicked(undefined)}

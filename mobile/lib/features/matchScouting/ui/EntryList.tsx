@@ -1,13 +1,16 @@
+import { findCompetition } from "@toolbox/rules/competition";
 import { matchLabel } from "@toolbox/rules/records";
-import { router } from "expo-router";
+import { counted } from "@toolbox/rules/text";
 import { useMemo, useState, type ReactNode } from "react";
-import { Button, IconButton } from "../../../components/Button";
+import { Button } from "../../../components/Button";
 import { Badge, Empty, ListRow } from "../../../components/Card";
 import { Segments } from "../../../components/Choices";
 import { Field } from "../../../components/Field";
-import { ListScreen } from "../../../components/Screen";
-import { useCompetition } from "../../../workspace/competition";
-import { useRecords, useSyncState } from "../../../workspace/hooks";
+import { ListPane } from "../../../components/Pane";
+import { useEditedList } from "../../../editing/useDraft";
+import { useViewedCompetition } from "../../../workspace/competition";
+import { useSyncState } from "../../../workspace/hooks";
+import { ViewingNotice } from "../../competition";
 import { entryMark, searchEntries } from "../entryLists";
 
 const scopes = [
@@ -15,11 +18,16 @@ const scopes = [
   { value: true, label: "All entries" },
 ];
 
-export function EntryList(): ReactNode {
-  const entries = useRecords("match-scouts");
-  const competitions = useRecords("competitions");
-  const current = useCompetition();
-  const unsent = useSyncState((state) => state.unsent);
+export function EntryList({
+  onOpen,
+  onScout,
+}: {
+  onOpen(id: string): void;
+  onScout(): void;
+}): ReactNode {
+  const { records: entries, marksOf } = useEditedList("match-scouts");
+  const competitions = useSyncState(({ records }) => records.competitions);
+  const current = useViewedCompetition();
   const [query, setQuery] = useState("");
   const [all, setAll] = useState(false);
   const only = all ? undefined : current?.id;
@@ -28,19 +36,24 @@ export function EntryList(): ReactNode {
       searchEntries(
         only
           ? entries.filter(
-              ({ competitionId }) => !competitionId || competitionId === only,
+              ({ competitionId }) =>
+                (findCompetition(competitions, competitionId)?.id ?? only) ===
+                only,
             )
           : entries,
         query,
       ),
     [entries, only, query],
   );
-  const scout = (): void => router.push("/scout");
+  function placeOf(competitionId: string | undefined): string | false {
+    const competition = findCompetition(competitions, competitionId);
+    return (
+      competition?.id !== current?.id && (competition?.name ?? "No competition")
+    );
+  }
   return (
-    <ListScreen
-      title="Match entries"
-      right={<IconButton icon="add" label="Scout a match" onPress={scout} />}
-      below={
+    <ListPane
+      top={
         <>
           <Field
             label="Search entries"
@@ -62,7 +75,7 @@ export function EntryList(): ReactNode {
       }
       list={{
         data: shown,
-        extraData: unsent,
+        ListHeaderComponent: <ViewingNotice />,
         keyExtractor: ({ id }) => id,
         renderItem: ({ item }) => (
           <ListRow
@@ -70,19 +83,15 @@ export function EntryList(): ReactNode {
             title={`Team ${item.teamNumber}`}
             detail={[
               entryMark(item),
-              `${item.estimatedScore} points`,
+              counted(item.estimatedScore, "point"),
               item.scoutName,
-              current &&
-                item.competitionId !== current.id &&
-                (competitions.find(({ id }) => id === item.competitionId)
-                  ?.name ??
-                  "No competition"),
+              current && placeOf(item.competitionId),
             ]
               .filter(Boolean)
               .join(" · ")}
-            unsent={unsent.has(item.id)}
+            {...marksOf(item.id)}
             dim={item.voided}
-            onPress={() => router.push(`/entries/${item.id}`)}
+            onPress={() => onOpen(item.id)}
           />
         ),
         ListEmptyComponent: query.trim() ? (
@@ -100,7 +109,7 @@ export function EntryList(): ReactNode {
             <Button
               variant="accent"
               label="Scout your first match"
-              onPress={scout}
+              onPress={onScout}
             />
           </Empty>
         ),

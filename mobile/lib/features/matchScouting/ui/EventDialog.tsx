@@ -12,6 +12,7 @@ import { Button } from "../../../components/Button";
 import { Segments } from "../../../components/Choices";
 import { Dialog } from "../../../components/Dialog";
 import { Field } from "../../../components/Field";
+import { showToast } from "../../../components/Toast";
 
 type Props = {
   season: Season;
@@ -52,7 +53,26 @@ export function EventDialog({
     finish(result.events);
   }
   return (
-    <Dialog title={event ? "Change event" : "Add an event"} onClose={onClose}>
+    <Dialog
+      title={event ? "Change event" : "Add an event"}
+      onClose={onClose}
+      actions={
+        <>
+          <Button variant="accent" label="Done" onPress={apply} />
+          {event && (
+            <Button
+              variant="danger"
+              label="Delete event"
+              onPress={() => {
+                finish(removeEvent(events, index));
+                showToast("Event deleted", () => onChange(events));
+              }}
+            />
+          )}
+          <Button variant="plain" label="Cancel" onPress={onClose} />
+        </>
+      }
+    >
       <Field
         label="Seconds from the start"
         inputMode="decimal"
@@ -79,15 +99,6 @@ export function EventDialog({
           }))}
         />
       )}
-      <Button variant="accent" label="Done" onPress={apply} />
-      {event && (
-        <Button
-          variant="danger"
-          label="Delete event"
-          onPress={() => finish(removeEvent(events, index))}
-        />
-      )}
-      <Button variant="plain" label="Cancel" onPress={onClose} />
     </Dialog>
   );
 }

@@ -1,3 +1,4 @@
+import type { MatchScout } from "@toolbox/rules/records";
 import type { Season } from "@toolbox/rules/season";
 import { entryStats } from "@toolbox/rules/stats";
 import type { ReactNode } from "react";
@@ -6,7 +7,6 @@ import { colors } from "../../../colors";
 import { Card, Row } from "../../../components/Card";
 import { Txt } from "../../../components/Txt";
 import { useTextScale } from "../../../device/textScale";
-import type { EntryProps } from "./WithEntry";
 
 const round = (value: number): number => Math.round(value * 10) / 10;
 const seconds = (value: number | undefined): string =>
@@ -15,7 +15,10 @@ const seconds = (value: number | undefined): string =>
 export function Figures({
   season,
   entry,
-}: EntryProps & { season: Season }): ReactNode {
+}: {
+  season: Season;
+  entry: MatchScout;
+}): ReactNode {
   const stats = entryStats(season, entry);
   const flexBasis = 120 * useTextScale();
   const { accuracy, made, missed } = stats;

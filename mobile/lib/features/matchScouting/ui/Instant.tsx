@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { noteTouch, tapCounts } from "../../../components/secondTap";
 import type { InstantProps } from "./instantProps";
 
 /**
@@ -21,7 +22,10 @@ export function Instant({
     .runOnJS(true)
     .onTouchesDown(({ changedTouches }) => {
       setHeld(true);
-      changedTouches.forEach(() => onTap());
+      for (const { absoluteX, absoluteY } of changedTouches) {
+        noteTouch({ x: absoluteX, y: absoluteY });
+        if (tapCounts()) onTap();
+      }
     })
     .onTouchesUp(() => setHeld(false))
     .onFinalize(() => setHeld(false));

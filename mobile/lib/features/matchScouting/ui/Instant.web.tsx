@@ -5,6 +5,7 @@ import {
   type PointerEvent,
   type ViewStyle,
 } from "react-native";
+import { tapCounts } from "../../../components/secondTap";
 import type { InstantProps } from "./instantProps";
 
 /** index.html shows the press, which spares two renders on every tap. */
@@ -26,6 +27,9 @@ export function Instant({
   const web = {
     // A keyboard or screen reader clicks without a pointer, so with no click count.
     onClick: ({ detail }: MouseEvent) => detail === 0 && onTap(),
+    // Only this event of a mouse tells whether its click is the second of a double.
+    onMouseDown: ({ button }: MouseEvent) =>
+      button === 0 && tapCounts() && onTap(),
   };
   return (
     <View
@@ -35,7 +39,7 @@ export function Instant({
       onPointerDown={(event) => {
         if (event.nativeEvent.button !== 0) return;
         showHeld(event);
-        onTap();
+        if (event.nativeEvent.pointerType !== "mouse" && tapCounts()) onTap();
       }}
       onPointerUp={showHeld}
       // The touch has counted, so the browser needn't play it again as mouse events.

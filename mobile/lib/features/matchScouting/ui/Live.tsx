@@ -1,38 +1,33 @@
 import { useEffect, useMemo, useState, type ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { colors, radius, space, widths } from "../../../colors";
 import { Button } from "../../../components/Button";
-import { goBack, Screen } from "../../../components/Screen";
+import { hideToast } from "../../../components/Toast";
 import { Txt } from "../../../components/Txt";
+import { useBreakpoint } from "../../../components/useBreakpoint";
 import { haptic } from "../../../device/haptics";
 import { useHoldScreen } from "../../../device/holdScreen";
 import { useStayAwake } from "../../../device/stayAwake";
+import { useDraft, useDraftState } from "../../../editing/useDraft";
 import { useSeason } from "../../../workspace/hooks";
-import type { EntryForm } from "../form";
+import { entryKind } from "../form";
 import { openLiveRun } from "../liveRun";
-import { changeDraft, useScoutingStore } from "../store";
+import { useScoutSettings } from "../scoutSettings";
 import { LiveBar, phaseName } from "./LiveBar";
 import { LiveDialogs, type LiveDialog } from "./LiveDialogs";
 import { LiveStrip } from "./LiveStrip";
 import { Zones } from "./Zones";
 
-export function Live({
-  seasonId,
-  form,
-}: {
-  seasonId: string;
-  form: EntryForm;
-}): ReactNode {
+export function Live({ onLeave }: { onLeave(): void }): ReactNode {
   useStayAwake();
-  const season = useSeason(seasonId);
-  const store = useScoutingStore();
-  const turn = useStore(store, (state) => state.turn);
-  const live = useMemo(() => openLiveRun(store, season), [store, season]);
+  const draft = useDraft(entryKind);
+  const season = useSeason(useDraftState(draft, (state) => state.seasonId));
+  const turn = useStore(useScoutSettings(), (state) => state.turn);
+  const live = useMemo(() => openLiveRun(draft, season), [draft, season]);
   useEffect(() => live.follow(), [live]);
   const [dialog, setDialog] = useState<LiveDialog>();
-  const { width, height } = useWindowDimensions();
-  const landscape = width > height;
+  const { landscape } = useBreakpoint();
   const started = useStore(
     live.moment,
     ({ run }) => run.startedAt !== undefined,
@@ -45,14 +40,13 @@ export function Live({
 
   const strip = <LiveStrip live={live} />;
   return (
-    <Screen scroll={false}>
+    <View style={styles.fill}>
       <LiveBar
         live={live}
-        form={form}
         started={started}
         onLeave={() => {
-          goBack();
-          changeDraft(store, () => ({ step: "setup" }));
+          onLeave();
+          draft.edit({ step: "setup" });
         }}
         onClock={() => setDialog("clock")}
         onStop={() => setDialog("stop")}
@@ -72,20 +66,29 @@ export function Live({
               <Button
                 variant="plain"
                 label="Change match or team"
-                onPress={() => changeDraft(store, () => ({ step: "setup" }))}
+                onPress={() => draft.edit({ step: "setup" })}
               />
               <Button
                 variant="accent"
                 icon="play_arrow"
                 label="Start match"
-                onPress={() => live.step({ type: "start" })}
+                onPress={() => {
+                  // A toast would hide the clock.
+                  hideToast();
+                  live.step({ type: "start" });
+                }}
               />
             </View>
           </View>
         )}
       </View>
-      <LiveDialogs open={dialog} live={live} onOpen={setDialog} />
-    </Screen>
+      <LiveDialogs
+        open={dialog}
+        live={live}
+        onOpen={setDialog}
+        onLeave={onLeave}
+      />
+    </View>
   );
 }
 

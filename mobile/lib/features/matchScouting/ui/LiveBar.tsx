@@ -4,7 +4,7 @@ import {
   periodAt,
   periodNames,
 } from "@toolbox/rules/clock";
-import { isRunOver, runElapsed } from "@toolbox/rules/scouting";
+import { canUndoRun, isRunOver, runElapsed } from "@toolbox/rules/scouting";
 import type { Season } from "@toolbox/rules/season";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -14,9 +14,9 @@ import { IconButton } from "../../../components/Button";
 import { Badge } from "../../../components/Card";
 import { Touchable } from "../../../components/Touchable";
 import { Txt } from "../../../components/Txt";
-import type { EntryForm } from "../form";
+import { useDraftState } from "../../../editing/useDraft";
+import { formTitle } from "../form";
 import type { LiveRun, Moment } from "../liveRun";
-import { formTitle } from "../store";
 
 export function phaseName(season: Season, { run, now }: Moment): string {
   if (run.startedAt === undefined) return "Ready";
@@ -44,7 +44,6 @@ export function LiveClock({
 
 type Props = {
   live: LiveRun;
-  form: EntryForm;
   started: boolean;
   onLeave(): void;
   onClock(): void;
@@ -54,14 +53,18 @@ type Props = {
 
 export function LiveBar({
   live,
-  form,
   started,
   onLeave,
   onClock,
   onStop,
   children,
 }: Props): ReactNode {
-  const canUndo = useStore(live.moment, ({ run }) => run.taps.length > 0);
+  const canUndo = useStore(live.moment, ({ run }) => canUndoRun(run));
+  const alliance = useDraftState(live.draft, ({ values }) => values.alliance);
+  const title = useDraftState(
+    live.draft,
+    ({ values }) => formTitle(values) + (values.training ? " · Training" : ""),
+  );
   return (
     <View style={styles.bar}>
       {started ? (
@@ -87,10 +90,7 @@ export function LiveBar({
         onPress={onClock}
         style={styles.clock}
       >
-        <Badge
-          label={`${formTitle(form)}${form.training ? " · Training" : ""}`}
-          alliance={form.alliance}
-        />
+        <Badge label={title} alliance={alliance} />
         <LiveClock live={live} />
       </Touchable>
       <IconButton

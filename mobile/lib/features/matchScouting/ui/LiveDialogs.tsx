@@ -1,50 +1,68 @@
 import type { ReactNode } from "react";
 import { Button } from "../../../components/Button";
 import { Row } from "../../../components/Card";
-import { Confirm, Dialog } from "../../../components/Dialog";
-import { goBack } from "../../../components/Screen";
+import { Dialog } from "../../../components/Dialog";
+import { showToast } from "../../../components/Toast";
 import { Txt } from "../../../components/Txt";
 import type { LiveRun } from "../liveRun";
 import { LiveClock } from "./LiveBar";
 
-export type LiveDialog = "clock" | "stop" | "restart";
+export type LiveDialog = "clock" | "stop";
 type Props = {
   open: LiveDialog | undefined;
   live: LiveRun;
   onOpen(dialog: LiveDialog | undefined): void;
+  onLeave(): void;
 };
 
 const fill = { flexGrow: 1 };
 const wrap = { flexWrap: "wrap", gap: 4 } as const;
 
-export function LiveDialogs({ open, live, onOpen }: Props): ReactNode {
+export function LiveDialogs({ open, live, onOpen, onLeave }: Props): ReactNode {
   const close = (): void => onOpen(undefined);
   const closing = (task: () => void) => (): void => {
     close();
     task();
   };
-  if (open === "restart")
-    return (
-      <Confirm
-        title="Restart this match?"
-        message="The clock goes back to the start and every event is removed."
-        action="Restart"
-        onConfirm={() => live.step({ type: "restart" })}
-        onClose={close}
-      />
-    );
+  function restart(): void {
+    const { run } = live.draft.read().values;
+    live.step({ type: "restart" });
+    showToast("Match restarted", () => live.draft.edit({ run, step: "live" }));
+  }
   if (open === "stop")
     return (
-      <Dialog title="End the match now?" onClose={close}>
-        <Button variant="accent" label="End and review" onPress={live.end} />
-        <Button label="Restart match" onPress={() => onOpen("restart")} />
-        <Button label="Leave it running" onPress={closing(goBack)} />
-        <Button variant="plain" label="Keep scouting" onPress={close} />
-      </Dialog>
+      <Dialog
+        title="End the match now?"
+        onClose={close}
+        actions={
+          <>
+            <Button
+              variant="accent"
+              label="End and review"
+              onPress={live.end}
+            />
+            <Button label="Restart match" onPress={closing(restart)} />
+            <Button label="Leave it running" onPress={closing(onLeave)} />
+            <Button variant="plain" label="Keep scouting" onPress={close} />
+          </>
+        }
+      />
     );
   return (
     open === "clock" && (
-      <Dialog title="Correct the clock" onClose={close}>
+      <Dialog
+        title="Correct the clock"
+        onClose={close}
+        actions={
+          <>
+            <Button variant="accent" label="Done" onPress={close} />
+            <Button
+              label="Tele-op starts now"
+              onPress={closing(() => live.step({ type: "teleopNow" }))}
+            />
+          </>
+        }
+      >
         <LiveClock live={live} />
         <Txt>Started late? Add seconds. Every event moves with the clock.</Txt>
         <Row style={wrap}>
@@ -57,11 +75,6 @@ export function LiveDialogs({ open, live, onOpen }: Props): ReactNode {
             />
           ))}
         </Row>
-        <Button
-          label="Tele-op starts now"
-          onPress={closing(() => live.step({ type: "teleopNow" }))}
-        />
-        <Button variant="accent" label="Done" onPress={close} />
       </Dialog>
     )
   );

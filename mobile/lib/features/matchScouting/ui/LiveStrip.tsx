@@ -1,15 +1,15 @@
 import { periodStarts } from "@toolbox/rules/clock";
 import { eventLabel, isRunOver, runElapsed } from "@toolbox/rules/scouting";
+import { counted } from "@toolbox/rules/text";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { colors, space } from "../../../colors";
 import { Button } from "../../../components/Button";
-import { counted } from "../../../components/counted";
 import { Timeline } from "../../../components/Timeline";
 import { Txt } from "../../../components/Txt";
+import { useDraftState } from "../../../editing/useDraft";
 import type { LiveRun } from "../liveRun";
-import { useScoutingStore } from "../store";
 
 /** "Tele-op starts now" is one tap away for this long on each side of the expected start. */
 const correctionSeconds = 15;
@@ -41,10 +41,7 @@ function Progress({ live: { season, moment } }: { live: LiveRun }): ReactNode {
 /** What has been recorded, or why a tap wasn't, beside the one action that the clock calls for. */
 export function LiveStrip({ live }: { live: LiveRun }): ReactNode {
   const { season, moment } = live;
-  const writeFailed = useStore(
-    useScoutingStore(),
-    (state) => state.writeFailed,
-  );
+  const writeError = useDraftState(live.draft, (state) => state.writeError);
   const refusal = useStore(moment, (at) => at.refusal);
   const over = useStore(moment, ({ run, now }) => isRunOver(season, run, now));
   const nearTeleop = useStore(
@@ -54,8 +51,8 @@ export function LiveStrip({ live }: { live: LiveRun }): ReactNode {
       Math.abs(runElapsed(run, now) - periodStarts(season).teleop) <
         correctionSeconds,
   );
-  const warning = writeFailed
-    ? "This phone can't store taps. Free some space, and keep the app open."
+  const warning = writeError
+    ? `The app can't store taps. ${writeError}`
     : refusal;
   return (
     <View style={styles.strip}>

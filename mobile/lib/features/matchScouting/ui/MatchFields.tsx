@@ -7,6 +7,7 @@ import {
   teamAt,
 } from "@toolbox/rules/lineup";
 import { levelOptions } from "@toolbox/rules/records";
+import { parseWholeNumber } from "@toolbox/rules/typed";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { colors } from "../../../colors";
@@ -16,13 +17,7 @@ import { Segments } from "../../../components/Choices";
 import { Field } from "../../../components/Field";
 import { Txt } from "../../../components/Txt";
 import { useMatches } from "../../../workspace/competition";
-import {
-  typedMatch,
-  typedNumber,
-  type EntryForm,
-  type FormErrors,
-  type FormProps,
-} from "../form";
+import { typedMatch, type EntryForm, type FormProps } from "../form";
 
 const allianceOptions = [
   { value: "red", label: "Red" },
@@ -33,12 +28,12 @@ const allianceOptions = [
 export function MatchFields({
   form,
   onChange,
-  errors,
-}: FormProps & { errors: FormErrors }): ReactNode {
+  errorOf,
+}: FormProps & { errorOf(field: string): string | undefined }): ReactNode {
   const lineup = useMatches(form.competitionId);
   const ref = typedMatch(form);
   const match = findLineupMatch(lineup, ref);
-  const team = typedNumber(form.teamNumber);
+  const team = parseWholeNumber(form.teamNumber);
   const meant = team > 0 ? nearestTeam(lineup, team, ref) : undefined;
   const robots = stations.flatMap((station) => {
     const value = match && teamAt(match, station);
@@ -50,7 +45,8 @@ export function MatchFields({
   function setRobot(change: Partial<EntryForm>): void {
     const next = { ...form, ...change };
     const played = findLineupMatch(lineup, typedMatch(next));
-    const station = played && stationOf(played, typedNumber(next.teamNumber));
+    const station =
+      played && stationOf(played, parseWholeNumber(next.teamNumber));
     onChange({ ...change, ...(station && { alliance: station.alliance }) });
   }
   const setTeam = (teamNumber: string): void => setRobot({ teamNumber });
@@ -60,22 +56,24 @@ export function MatchFields({
         label="Level"
         options={levelOptions}
         value={form.level}
-        onChange={(level) => setRobot({ level })}
+        onChange={(level) => setRobot({ level, play: undefined })}
       />
       <Row style={styles.top}>
         <Field
           label="Match number"
           inputMode="numeric"
           value={form.matchNumber}
-          error={errors.matchNumber}
-          onChangeText={(matchNumber) => setRobot({ matchNumber })}
+          error={errorOf("matchNumber")}
+          onChangeText={(matchNumber) =>
+            setRobot({ matchNumber, play: undefined })
+          }
           style={styles.fill}
         />
         <Field
           label="Team number"
           inputMode="numeric"
           value={form.teamNumber}
-          error={errors.teamNumber}
+          error={errorOf("teamNumber")}
           onChangeText={setTeam}
           style={styles.fill}
         />

@@ -1,3 +1,4 @@
+import type { MatchScout } from "@toolbox/rules/records";
 import {
   fieldClockAt,
   formatClock,
@@ -6,23 +7,23 @@ import {
   periodStarts,
 } from "@toolbox/rules/clock";
 import { estimatedScore, eventLabel } from "@toolbox/rules/scouting";
+import { counted } from "@toolbox/rules/text";
 import { useMemo, useState, type ReactNode } from "react";
 import { Button, IconButton } from "../../../components/Button";
 import { Card, Row } from "../../../components/Card";
-import { Screen } from "../../../components/Screen";
+import { Pane } from "../../../components/Pane";
 import { Timeline } from "../../../components/Timeline";
 import { Txt } from "../../../components/Txt";
 import { useSeason } from "../../../workspace/hooks";
 import { useMoment } from "../useMoment";
 import { EventList } from "./EventList";
-import type { EntryProps } from "./WithEntry";
 
 /** The match time and how many events have passed. While playing, `since` is when they were so. */
 type Place = { t: number; passed: number; since?: number };
 
 const fill = { flex: 1 };
 
-export function Replay({ entry }: EntryProps): ReactNode {
+export function Replay({ entry }: { entry: MatchScout }): ReactNode {
   const season = useSeason(entry.seasonId);
   const events = useMemo(
     () => [...entry.events].sort((a, b) => a.t - b.t),
@@ -58,8 +59,7 @@ export function Replay({ entry }: EntryProps): ReactNode {
         : { t: t < end ? t : 0, passed, since: Date.now() },
     );
   return (
-    <Screen
-      title={`Team ${entry.teamNumber}, step by step`}
+    <Pane
       footer={
         <Row>
           <IconButton
@@ -98,7 +98,7 @@ export function Replay({ entry }: EntryProps): ReactNode {
           {last ? eventLabel(season, last) : "Nothing yet"}
         </Txt>
         <Txt center>
-          Event {passed} of {events.length} · {points} points so far
+          Event {passed} of {events.length} · {counted(points, "point")} so far
         </Txt>
       </Card>
       {passed > 0 && (
@@ -106,6 +106,6 @@ export function Replay({ entry }: EntryProps): ReactNode {
           <EventList season={season} events={latestFirst} />
         </Card>
       )}
-    </Screen>
+    </Pane>
   );
 }

@@ -1,105 +1,87 @@
-import { limits } from "@toolbox/rules/records";
-import { router } from "expo-router";
-import { useState, type ReactNode } from "react";
-import { useStore } from "zustand";
-import { Button, IconButton } from "../../../components/Button";
+import { limits, type MatchScout } from "@toolbox/rules/records";
+import type { ReactNode } from "react";
+import { IconButton } from "../../../components/Button";
 import { CheckRow } from "../../../components/Choices";
-import { Confirm } from "../../../components/Dialog";
-import { Screen } from "../../../components/Screen";
-import { ErrorText, Txt } from "../../../components/Txt";
-import { useRecords, useSeason, useWorkspace } from "../../../workspace/hooks";
+import { Pane } from "../../../components/Pane";
+import { Txt } from "../../../components/Txt";
+import { SaveButton } from "../../../editing/buttons";
+import { discardWithUndo } from "../../../editing/discard";
+import { DraftNotice } from "../../../editing/DraftNotice";
+import { useDraft, useDraftState } from "../../../editing/useDraft";
+import { useContentsOf } from "../../../workspace/competition";
+import { useWorkspace } from "../../../workspace/hooks";
 import { sameRobotReports } from "../entryLists";
-import { changeOf, readForm } from "../form";
-import { changeDraft, formTitle, useScoutingStore, type Draft } from "../store";
+import { entryKind, formTitle } from "../form";
+import { formSchema, type EntryFields } from "../formSchema";
+import { useScoutSettings } from "../scoutSettings";
+import { useEntryForm } from "../useEntryForm";
 import { EntryEditor } from "./EntryEditor";
 
-export function Review({
-  draft: { id, seasonId, form },
-}: {
-  draft: Pick<Draft, "id" | "seasonId" | "form">;
-}): ReactNode {
-  const { engine, user } = useWorkspace();
-  const season = useSeason(seasonId);
-  const store = useScoutingStore();
-  const { writeFailed, previous, draft } = useStore(store);
-  const [discarding, setDiscarding] = useState(false);
-  const replayed = draft?.replayed ?? false;
-  const entries = useRecords("match-scouts");
-  const { fields } = readForm(form);
-  const earlier =
+export function DiscardMatchButton(): ReactNode {
+  const draft = useDraft(entryKind);
+  return (
+    <IconButton
+      icon="delete"
+      label="Discard this match"
+      onPress={() => discardWithUndo(draft, "Match discarded")}
+    />
+  );
+}
+
+type Props = {
+  /** The review follows straight on from its match, so it is no draft that came back. */
+  continued: boolean;
+  onSaved(id: string): void;
+};
+
+export function Review({ continued, onSaved }: Props): ReactNode {
+  const { user } = useWorkspace();
+  const draft = useDraft(entryKind);
+  const settings = useScoutSettings();
+  const { entries } = useContentsOf(
+    useDraftState(draft, ({ values }) => values.competitionId),
+  );
+  const earlierThan = (fields: EntryFields | undefined): MatchScout[] =>
     fields && !fields.training
       ? sameRobotReports(entries, fields).filter(
-          (entry) => entry.id !== id && entry.seasonId === seasonId,
+          ({ seasonId }) => seasonId === draft.read().seasonId,
         )
       : [];
 
-  async function save(): Promise<void> {
-    await engine.save("match-scouts", id, {
-      ...changeOf(season, form),
-      seasonId,
-      scoutName: user.displayName.slice(0, limits.shortText),
-    });
-    if (replayed)
-      for (const entry of earlier)
-        await engine.patch("match-scouts", entry.id, { voided: true });
-    const { level, competitionId } = form;
-    void store.keep({
-      draft: undefined,
-      previous: form.training
-        ? previous
-        : { level, competitionId, matchNumber: Number(form.matchNumber) },
-    });
-    router.replace(`/entries/${id}`);
-  }
+  const form = useEntryForm(draft, async (fields) => {
+    const voided = draft.read().values.replayed ? earlierThan(fields) : [];
+    const saved = await draft.save(
+      { ...fields, scoutName: user.displayName.slice(0, limits.shortText) },
+      {
+        also: voided.map(({ id }) => ({
+          name: "match-scouts",
+          id,
+          change: { voided: true },
+        })),
+      },
+    );
+    const { level, competitionId, matchNumber, play, training } = fields;
+    if (!training)
+      void settings.update({
+        previous: { level, competitionId, matchNumber, play },
+      });
+    onSaved(saved.id);
+  });
+  const { values } = form;
 
   return (
-    <Screen
-      title="Review"
-      right={
-        <IconButton
-          icon="delete"
-          label="Discard this match"
-          onPress={() => setDiscarding(true)}
-        />
-      }
-      footer={<Button variant="accent" label="Save" onPress={save} />}
-    >
-      {fields && <Txt kind="heading">{formTitle(form)}</Txt>}
-      {writeFailed && (
-        <ErrorText>
-          {
-            "This phone can't store the match. Free some space, and keep the app open."
-          }
-        </ErrorText>
-      )}
-      {earlier.length > 0 && (
+    <Pane footer={<SaveButton form={form} />}>
+      <DraftNotice draft={draft} continued={continued} />
+      <Txt kind="heading">{formTitle(values)}</Txt>
+      {earlierThan(formSchema.safeParse(values).data).length > 0 && (
         <CheckRow
           label="This match was replayed"
-          checked={replayed}
-          onChange={(ticked) =>
-            changeDraft(store, () => ({ replayed: ticked }))
-          }
+          checked={values.replayed ?? false}
+          onChange={(replayed) => draft.edit({ replayed })}
           detail="This robot was already scouted in this match. Tick to void the earlier reports; otherwise they are averaged with yours."
         />
       )}
-      <EntryEditor
-        season={season}
-        form={form}
-        onChange={(change) =>
-          changeDraft(store, (draft) => ({
-            form: { ...draft.form, ...change },
-          }))
-        }
-      />
-      {discarding && (
-        <Confirm
-          title="Discard this match?"
-          message="Its events and comments will be lost."
-          action="Discard"
-          onConfirm={() => store.keep({ draft: undefined })}
-          onClose={() => setDiscarding(false)}
-        />
-      )}
-    </Screen>
+      <EntryEditor draft={draft} form={form} />
+    </Pane>
   );
 }

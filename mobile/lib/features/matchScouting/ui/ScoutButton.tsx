@@ -1,30 +1,30 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
 import { Button, IconButton } from "../../../components/Button";
 import { Row } from "../../../components/Card";
 import { Txt } from "../../../components/Txt";
-import { useWorkspace } from "../../../workspace/hooks";
-import { beginDraft, formTitle, useScoutingStore } from "../store";
+import { useDraft, useDraftState } from "../../../editing/useDraft";
+import { beginMatch, entryKind, formTitle } from "../form";
+import { useScoutSettings } from "../scoutSettings";
 import { useNextForm } from "../useNextForm";
 
 const fill = { flex: 1 };
 
-/** Resumes the match in progress, or opens the next one. `replace` takes the place of this screen. */
-export function ScoutButton({ replace }: { replace?: boolean }): ReactNode {
-  const { workspace } = useWorkspace();
-  const store = useScoutingStore();
+/** Resumes the match in progress, or begins the next one. */
+export function ScoutButton({ onOpen }: { onOpen(): void }): ReactNode {
+  const draft = useDraft(entryKind);
   // It stays under the live match, whose taps must not redraw it.
-  const begun = useStore(store, ({ draft }) =>
-    draft?.step === "setup" ? undefined : draft?.form,
+  const begun = useDraftState(draft, ({ values }) =>
+    (values.step ?? "setup") === "setup" ? undefined : formTitle(values),
   );
-  const hasScouted = useStore(store, ({ previous }) => previous !== undefined);
+  const hasScouted = useStore(
+    useScoutSettings(),
+    ({ previous }) => previous !== undefined,
+  );
   const next = useNextForm();
-  const open = (): void =>
-    replace ? router.replace("/scout") : router.push("/scout");
   const setUp = (): void => {
-    if (store.getState().draft) void store.keep({ draft: undefined });
-    open();
+    draft.discard();
+    onOpen();
   };
 
   if (begun)
@@ -32,8 +32,8 @@ export function ScoutButton({ replace }: { replace?: boolean }): ReactNode {
       <Button
         variant="accent"
         icon="play_arrow"
-        label={`Resume ${formTitle(begun)}`}
-        onPress={open}
+        label={`Resume ${begun}`}
+        onPress={onOpen}
       />
     );
   if (!next.teamNumber)
@@ -56,8 +56,8 @@ export function ScoutButton({ replace }: { replace?: boolean }): ReactNode {
         variant="accent"
         label="Scout this match"
         onPress={() => {
-          beginDraft(store, workspace.seasonId, next);
-          open();
+          beginMatch(draft, next);
+          onOpen();
         }}
       />
     </>

@@ -1,16 +1,18 @@
 import { findLineupMatch, stationOf, teamAt } from "@toolbox/rules/lineup";
-import { router } from "expo-router";
+import { parseWholeNumber } from "@toolbox/rules/typed";
 import { useState, type ReactNode } from "react";
 import { useStore } from "zustand";
 import { Button } from "../../../components/Button";
 import { ListRow } from "../../../components/Card";
 import { Segments } from "../../../components/Choices";
-import { Screen } from "../../../components/Screen";
+import { Pane } from "../../../components/Pane";
 import { Txt } from "../../../components/Txt";
+import { useDraft } from "../../../editing/useDraft";
 import { useCompetition, useMatches } from "../../../workspace/competition";
 import { useSeason } from "../../../workspace/hooks";
-import { readForm, typedMatch, typedNumber, type EntryForm } from "../form";
-import { beginDraft, useScoutingStore } from "../store";
+import { beginMatch, entryKind, typedMatch, type EntryForm } from "../form";
+import { formSchema } from "../formSchema";
+import { useScoutSettings } from "../scoutSettings";
 import { useNextForm } from "../useNextForm";
 import { Marks } from "./Marks";
 import { MatchFields } from "./MatchFields";
@@ -23,24 +25,35 @@ const seats = [
   { value: 180, label: "Rear" },
 ];
 
-export function SetUp({ initial }: { initial?: EntryForm }): ReactNode {
+export function SetUp({
+  onChooseCompetition,
+}: {
+  onChooseCompetition(): void;
+}): ReactNode {
+  const draft = useDraft(entryKind);
   const season = useSeason();
   const competition = useCompetition();
   const matches = useMatches(competition?.id);
-  const store = useScoutingStore();
+  const store = useScoutSettings();
   const state = useStore(store);
-  const [typed, setTyped] = useState<Partial<EntryForm>>(initial ?? {});
+  const [typed, setTyped] = useState<Partial<EntryForm>>(() =>
+    draft.read().unsaved ? draft.read().values : {},
+  );
   const [tried, setTried] = useState(false);
   const form = {
     ...useNextForm(),
     ...typed,
     competitionId: competition?.id,
   };
-  const { fields, errors } = readForm(form);
+  const { error } = formSchema.safeParse(form);
+  const errorOf = (field: string): string | undefined =>
+    tried
+      ? error?.issues.find(({ path }) => path[0] === field)?.message
+      : undefined;
   const lineupMatch = (of: EntryForm) =>
     findLineupMatch(matches, typedMatch(of));
   const match = lineupMatch(form);
-  const station = match && stationOf(match, typedNumber(form.teamNumber));
+  const station = match && stationOf(match, parseWholeNumber(form.teamNumber));
 
   function change(next: Partial<EntryForm>): void {
     // The scout keeps their station when they pick another match.
@@ -62,14 +75,13 @@ export function SetUp({ initial }: { initial?: EntryForm }): ReactNode {
   }
   function go(): void {
     setTried(true);
-    if (!fields) throw new Error("Check the match and team numbers.");
-    if (station) void store.keep({ station });
-    beginDraft(store, season.id, form);
+    if (error) throw new Error("Check the match and team numbers.");
+    if (station) void store.update({ station });
+    beginMatch(draft, form);
   }
 
   return (
-    <Screen
-      title="Match scouting"
+    <Pane
       footer={
         <Button
           variant="accent"
@@ -81,15 +93,15 @@ export function SetUp({ initial }: { initial?: EntryForm }): ReactNode {
       <ListRow
         title={competition?.name ?? "No competition chosen"}
         detail={competition ? undefined : "You can scout now and choose later."}
-        onPress={() => router.push("/competition")}
+        onPress={onChooseCompetition}
       />
-      <MatchFields form={form} onChange={change} errors={tried ? errors : {}} />
+      <MatchFields form={form} onChange={change} errorOf={errorOf} />
       <Marks form={form} onChange={change} />
       <Segments
         label="Where I sit"
         options={seats}
         value={state.turn}
-        onChange={(turn) => void store.keep({ turn })}
+        onChange={(turn) => void store.update({ turn })}
       />
       <Txt kind="label">Tap where the robot starts (optional)</Txt>
       <StartPosition
@@ -98,6 +110,6 @@ export function SetUp({ initial }: { initial?: EntryForm }): ReactNode {
         value={form.startPosition}
         onChange={(startPosition) => change({ startPosition })}
       />
-    </Screen>
+    </Pane>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { colors, radius } from "../../../colors";
 import { Button } from "../../../components/Button";
 import { FieldDrawing } from "../../../components/FieldDrawing";
+import { tapCounts } from "../../../components/secondTap";
 import { turnPoint, type Point } from "../fieldPoint";
 
 type Props = {
@@ -38,6 +39,7 @@ export function StartPosition({
         onLayout={({ nativeEvent }) => setSize(nativeEvent.layout.width)}
         onStartShouldSetResponder={() => onChange !== undefined}
         onResponderRelease={({ nativeEvent: { locationX, locationY } }) =>
+          tapCounts() &&
           onChange?.(
             turnPoint([fraction(locationX), fraction(locationY)], 360 - turn),
           )

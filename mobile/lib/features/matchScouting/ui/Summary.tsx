@@ -1,43 +1,64 @@
-import { matchLabel } from "@toolbox/rules/records";
+import type { MatchScout } from "@toolbox/rules/records";
 import { whyLeftOut } from "@toolbox/rules/stats";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { colors } from "../../../colors";
 import { BelowTheFold } from "../../../components/BelowTheFold";
-import { Button, IconButton } from "../../../components/Button";
+import { Button } from "../../../components/Button";
 import { Badge, Card, Empty, ListRow, Row } from "../../../components/Card";
-import { Screen } from "../../../components/Screen";
+import { Pane } from "../../../components/Pane";
 import { Timeline, TimelineKey } from "../../../components/Timeline";
 import { Txt } from "../../../components/Txt";
+import { ClashNotice } from "../../../editing/ClashNotice";
+import { useUnsavedIds } from "../../../editing/useDraft";
+import { useCompetitionOf } from "../../../workspace/competition";
 import {
-  useRecord,
   useSeason,
   useSyncState,
   useWorkspace,
 } from "../../../workspace/hooks";
 import { entryMark } from "../entryLists";
+import { EntryCode } from "./EntryCode";
 import { EventList } from "./EventList";
 import { Figures } from "./Figures";
 import { ScoutButton } from "./ScoutButton";
 import { StartPosition } from "./StartPosition";
-import type { EntryProps } from "./WithEntry";
 
 const wrap = { flexWrap: "wrap" } as const;
 
+type Props = {
+  entry: MatchScout;
+  onEdit(): void;
+  onReplay(): void;
+  onOpenTeam(): void;
+  onHandOver(): void;
+  onScout(): void;
+};
+
 export function Summary({
   entry,
-  code,
-}: EntryProps & { code: ReactNode }): ReactNode {
+  onEdit,
+  onReplay,
+  onOpenTeam,
+  onHandOver,
+  onScout,
+}: Props): ReactNode {
   const { id, teamNumber, alliance } = entry;
   const { engine } = useWorkspace();
   const season = useSeason(entry.seasonId);
-  const competition = useRecord("competitions", entry.competitionId);
+  const competition = useCompetitionOf(entry.competitionId);
   const unsent = useSyncState((state) => state.unsent.has(id));
-  const title = `${matchLabel(entry)} · Team ${teamNumber}`;
+  const unsaved = useUnsavedIds("match-scouts").includes(id) && (
+    <ListRow
+      title="Continue editing"
+      warning="Has unsaved changes"
+      onPress={onEdit}
+    />
+  );
   const mark = entryMark(entry);
   if (entry.deleted)
     return (
-      <Screen title={title}>
+      <Pane>
+        {unsaved}
         <Empty icon="delete" title="Entry deleted">
           <Button
             variant="accent"
@@ -46,20 +67,12 @@ export function Summary({
             onPress={() => engine.restore("match-scouts", id)}
           />
         </Empty>
-      </Screen>
+      </Pane>
     );
   return (
-    <Screen
-      title={title}
-      footer={<ScoutButton replace />}
-      right={
-        <IconButton
-          icon="edit"
-          label="Edit entry"
-          onPress={() => router.push(`/entries/${id}/edit`)}
-        />
-      }
-    >
+    <Pane footer={<ScoutButton onOpen={onScout} />}>
+      {unsaved}
+      <ClashNotice name="match-scouts" record={entry} />
       <Row style={wrap}>
         <Badge
           label={alliance === "red" ? "Red" : "Blue"}
@@ -88,18 +101,14 @@ export function Summary({
       <ListRow
         title={`Team ${teamNumber}`}
         detail="Averages and every match"
-        onPress={() => router.push(`/teams/${teamNumber}`)}
+        onPress={onOpenTeam}
       />
       <BelowTheFold>
-        {code}
+        <EntryCode entry={entry} onHandOver={onHandOver} />
         <Card heading="Events">
           <EventList season={season} events={entry.events} />
           {entry.events.length > 0 && (
-            <Button
-              icon="play_arrow"
-              label="Step through"
-              onPress={() => router.push(`/entries/${id}/replay`)}
-            />
+            <Button icon="play_arrow" label="Step through" onPress={onReplay} />
           )}
         </Card>
         {entry.startPosition && (
@@ -123,6 +132,6 @@ export function Summary({
           onPress={() => engine.remove("match-scouts", id)}
         />
       </BelowTheFold>
-    </Screen>
+    </Pane>
   );
 }

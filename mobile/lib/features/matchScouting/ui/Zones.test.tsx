@@ -1,55 +1,44 @@
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { shippedSeasons } from "@toolbox/rules/season";
+import { launch, press, stored, type } from "../../../../test/app";
+import { act, fireEvent, screen } from "expo-router/testing-library";
 import { DeviceEventEmitter } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
-import { keptStore } from "../../../storage/keptStore";
-import { openLiveRun } from "../liveRun";
-import { Zones } from "./Zones";
 
-/** Shows a match that has begun, and returns a way to read its taps. */
-async function show() {
-  const store = keptStore(expect.getState().currentTestName, {
-    draft: { run: { startedAt: Date.now(), taps: [] } },
-  });
-  await store.ready;
-  render(
-    <Zones
-      live={openLiveRun(store, shippedSeasons()[0])}
-      landscape={false}
-      turn={0}
-    />,
+function land(label, absoluteX) {
+  const { gesture } = screen
+    .UNSAFE_getAllByType(GestureDetector)
+    .find(
+      ({ props }) => props.children.props.accessibilityLabel === label,
+    )!.props;
+  const touches = [{ id: absoluteX, absoluteX, absoluteY: 700 }];
+  return act(async () =>
+    DeviceEventEmitter.emit("onGestureHandlerEvent", {
+      handlerTag: gesture.handlerTag,
+      eventType: 1,
+      changedTouches: touches,
+      allTouches: touches,
+    }),
   );
-  return () =>
-    store.getState().draft.run.taps.map(({ key, count }) => [key, count]);
 }
 
-test("each finger that lands records an event before it lifts", async () => {
-  const taps = await show();
-  for (const [id, label] of ["Made 3", "Missed 1"].entries()) {
-    const { gesture } = screen
-      .UNSAFE_getAllByType(GestureDetector)
-      .find(
-        ({ props }) => props.children.props.accessibilityLabel === label,
-      )!.props;
-    act(() =>
-      DeviceEventEmitter.emit("onGestureHandlerEvent", {
-        handlerTag: gesture.handlerTag,
-        eventType: 1,
-        changedTouches: [{ id }],
-        allTouches: [{ id }],
-      }),
-    );
-  }
-  expect(taps()).toEqual([
-    ["hit", 3],
-    ["miss", 1],
-  ]);
-});
-
-test("a screen reader can activate a zone", async () => {
-  const taps = await show();
-  fireEvent(screen.getByLabelText("Tip, 0 so far"), "accessibilityAction", {
-    nativeEvent: { actionName: "activate" },
+test("each finger that lands records an event, as does a screen reader, but not the second half of a double tap on Start", async () => {
+  await launch("/scout");
+  await type("Team number", "1234");
+  await press("button", "Scout this match");
+  fireEvent(screen.getByLabelText("Start match"), "touchStart", {
+    nativeEvent: { pageX: 200, pageY: 700 },
   });
-  expect(taps()).toEqual([["tip", 1]]);
+  await press("button", "Start match");
+  await land("Made 2", 205);
+  await land("Made 3", 300);
+  await land("Missed 1", 50);
+  await act(async () =>
+    fireEvent(screen.getByLabelText("Tip, 0 so far"), "accessibilityAction"),
+  );
+  for (const name of ["End or restart", "End and review", "Save"])
+    await press("button", name);
+  expect(stored("match-scouts")[0].events).toMatchObject([
+    { key: "hit", count: 3 },
+    { key: "miss", count: 1 },
+    { key: "tip", count: 1 },
+  ]);
 });

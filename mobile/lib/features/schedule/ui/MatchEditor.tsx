@@ -1,42 +1,29 @@
-import {
-  alliances,
-  levelOptions,
-  matchLabel,
-  type ScheduledMatch,
-} from "@toolbox/rules/records";
+import { alliances, levelOptions } from "@toolbox/rules/records";
 import { MINUTE } from "@toolbox/rules/schedule";
 import { allianceNames } from "@toolbox/rules/scoring";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 import { space } from "../../../colors";
-import { Button, IconButton } from "../../../components/Button";
 import { CheckRow, Segments } from "../../../components/Choices";
-import { Confirm } from "../../../components/Dialog";
-import { Field } from "../../../components/Field";
-import { Screen } from "../../../components/Screen";
+import { FormField } from "../../../components/FormField";
+import { Pane } from "../../../components/Pane";
 import { ErrorText, Txt } from "../../../components/Txt";
 import { useAction } from "../../../components/useAction";
 import { useNow } from "../../../components/useNow";
 import { DateTimeInput } from "../../../device/dateTime";
 import type { DateTimeProps } from "../../../device/dateTimeTypes";
-import { useWorkspace } from "../../../workspace/hooks";
+import { SaveButton } from "../../../editing/buttons";
+import { ClashNotice } from "../../../editing/ClashNotice";
+import { DraftNotice } from "../../../editing/DraftNotice";
+import { useRecord } from "../../../workspace/hooks";
 import { allowReminders } from "../reminderState";
-import { useMatchForm } from "../useMatchForm";
+import { labels, useMatchForm } from "../useMatchForm";
 import { ReminderNote, ReminderSwitch } from "./ReminderSwitch";
 
 const allianceOptions = alliances.map((value) => ({
   value,
   label: allianceNames[value],
 }));
-
-const labels = {
-  eventName: "Event",
-  matchNumber: "Match number",
-  partners: "Partners",
-  opponents: "Opponents",
-  startTime: "Start time",
-  queueTime: "Queue time",
-};
 
 function TimeField({
   error,
@@ -51,101 +38,73 @@ function TimeField({
   );
 }
 
-export function MatchEditor({ match }: { match?: ScheduledMatch }): ReactNode {
-  const { engine } = useWorkspace();
+export function MatchEditor({
+  id,
+  onSaved,
+}: {
+  id: string;
+  onSaved(): void;
+}): ReactNode {
   const now = useNow(5000);
-  const {
-    form,
-    change,
-    errors,
-    times,
-    remind,
-    save,
-    restored,
-    problem,
-    question,
-    leave,
-  } = useMatchForm(match, now);
+  const record = useRecord("scheduled-matches", id);
+  const { draft, form, times, remind } = useMatchForm(id, now, onSaved);
+  const { control, values } = form;
   const asking = useAction();
-  const [deleting, setDeleting] = useState(false);
   const typed = (
     name: "eventName" | "matchNumber" | "partners" | "opponents",
-  ) => ({
-    label: labels[name],
-    value: form[name],
-    error: errors[name],
-    onChangeText: (text: string) => change({ [name]: text }),
-  });
-  const toFix = Object.entries(labels)
-    .flatMap(([name, label]) => (errors[name] ? label : []))
-    .join(", ");
+  ) => ({ control, name, label: labels[name] });
   return (
-    <Screen
-      title={match ? `Edit ${matchLabel(match)}` : "Add match"}
-      right={
-        match && (
-          <IconButton
-            icon="delete"
-            label="Delete match"
-            onPress={() => setDeleting(true)}
-          />
-        )
-      }
-      footer={
-        <>
-          <ErrorText>{toFix && `To fix: ${toFix}`}</ErrorText>
-          <Button variant="accent" label="Save" onPress={save} />
-        </>
-      }
-    >
-      {restored && <Txt>Your unsaved changes were kept.</Txt>}
-      <ErrorText>{problem}</ErrorText>
-      <Field {...typed("eventName")} />
+    <Pane footer={<SaveButton form={form} />}>
+      <DraftNotice draft={draft} />
+      <ClashNotice name="scheduled-matches" record={record} />
+      <FormField {...typed("eventName")} />
       <Segments
         label="Level"
         options={levelOptions}
-        value={form.level}
-        onChange={(level) => change({ level })}
+        value={values.level}
+        onChange={(level) => draft.edit({ level })}
       />
-      <Field inputMode="numeric" {...typed("matchNumber")} />
+      <FormField inputMode="numeric" {...typed("matchNumber")} />
       <Segments
         label="Alliance"
         options={allianceOptions}
-        value={form.alliance}
-        onChange={(alliance) => change({ alliance })}
+        value={values.alliance}
+        onChange={(alliance) => draft.edit({ alliance })}
       />
-      <Field
+      <FormField
         keyboardType="numbers-and-punctuation"
         placeholder="Team number"
         {...typed("partners")}
       />
-      <Field
+      <FormField
         keyboardType="numbers-and-punctuation"
         placeholder="Team numbers"
         {...typed("opponents")}
       />
       <TimeField
         label="Start"
-        value={form.startTime}
-        error={errors.startTime}
-        onChange={(startTime) => change({ startTime })}
+        value={values.startTime}
+        error={form.errorOf("startTime")}
+        onChange={(startTime) => draft.edit({ startTime })}
       />
       {times?.lateMinutes ? (
         <Txt>{`Enter times as scheduled. The event’s delay of ${times.lateMinutes} min is added to them.`}</Txt>
       ) : null}
       <CheckRow
         label="Set a time to queue"
-        checked={form.queueTime !== undefined}
+        checked={values.queueTime !== undefined}
         onChange={(on) =>
-          change({ queueTime: on ? form.startTime - 10 * MINUTE : undefined })
+          draft.edit({
+            queueTime: on ? values.startTime - 10 * MINUTE : undefined,
+          })
         }
       />
-      {form.queueTime !== undefined && (
+      {values.queueTime !== undefined && (
         <TimeField
           label="Queue"
-          value={form.queueTime}
-          error={errors.queueTime}
-          onChange={(queueTime) => change({ queueTime })}
+          value={values.queueTime}
+          error={form.errorOf("queueTime")}
+          onChange={(queueTime) => draft.edit({ queueTime })}
         />
       )}
       <ReminderSwitch
@@ -155,24 +114,12 @@ export function MatchEditor({ match }: { match?: ScheduledMatch }): ReactNode {
         on={remind}
         onChange={(on) =>
           asking.run(async () =>
-            change({ remind: on && (await allowReminders()) }),
+            draft.edit({ reminder: on && (await allowReminders()) }),
           )
         }
       />
       <ErrorText>{asking.error}</ErrorText>
       <ReminderNote />
-      {question}
-      {match && deleting && (
-        <Confirm
-          title={`Delete ${matchLabel(match)}?`}
-          message="It leaves the schedule for the whole team, and its reminder is cancelled."
-          action="Delete"
-          onConfirm={() =>
-            engine.remove("scheduled-matches", match.id).then(leave)
-          }
-          onClose={() => setDeleting(false)}
-        />
-      )}
-    </Screen>
+    </Pane>
   );
 }

@@ -1,22 +1,19 @@
 import { matchLabel, type ScheduledMatch } from "@toolbox/rules/records";
 import { inScheduleOrder, isPast, MINUTE } from "@toolbox/rules/schedule";
 import { allianceNames } from "@toolbox/rules/scoring";
-import { router } from "expo-router";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { colors, radius, space } from "../../../colors";
 import { Button } from "../../../components/Button";
 import { Empty, ListRow } from "../../../components/Card";
-import { ListScreen } from "../../../components/Screen";
+import { ListPane } from "../../../components/Pane";
 import { ErrorText, Txt } from "../../../components/Txt";
 import { useAction } from "../../../components/useAction";
 import { useNow } from "../../../components/useNow";
-import {
-  useRecords,
-  useSyncState,
-  useWorkspace,
-} from "../../../workspace/hooks";
+import { NEW } from "../../../editing/types";
+import { useEditedList } from "../../../editing/useDraft";
+import { useWorkspace } from "../../../workspace/hooks";
 import { reminderSwitches, switchReminder } from "../reminderState";
 import { joined, teamsOf, timesOf } from "../words";
 import { ReminderNote, ReminderSwitch } from "./ReminderSwitch";
@@ -25,15 +22,19 @@ import { RunningLate } from "./RunningLate";
 const MatchRow = memo(function MatchRow({
   match,
   now,
+  onOpen,
+  ...marks
 }: {
   match: ScheduledMatch;
   now: number;
+  unsent: boolean;
+  warning?: string;
+  onOpen(id: string): void;
 }): ReactNode {
   const session = useWorkspace();
   const on = useStore(reminderSwitches(session), (state) =>
     state.on.includes(match.id),
   );
-  const unsent = useSyncState((state) => state.unsent.has(match.id));
   const { run, error } = useAction();
   const past = isPast(match, now);
   const borderLeftColor = past
@@ -49,8 +50,8 @@ const MatchRow = memo(function MatchRow({
         ])}
         detail={[...timesOf(match, now), ...teamsOf(match)].join("\n")}
         dim={past}
-        unsent={unsent}
-        onPress={() => router.push(`/schedule/${match.id}`)}
+        {...marks}
+        onPress={() => onOpen(match.id)}
       />
       {!past && (
         <ReminderSwitch
@@ -68,19 +69,26 @@ const MatchRow = memo(function MatchRow({
   );
 });
 
-export function MatchSchedule(): ReactNode {
+export function MatchSchedule({
+  onOpen,
+  onLineup,
+}: {
+  onOpen(id: string): void;
+  onLineup(): void;
+}): ReactNode {
+  const { records, hasUnsavedNew, marksOf } =
+    useEditedList("scheduled-matches");
   // To the minute, as the times are, so that the rows aren't drawn again at each tick.
   const now = Math.floor(useNow(5000) / MINUTE) * MINUTE;
-  const matches = inScheduleOrder(useRecords("scheduled-matches"), now);
+  const matches = inScheduleOrder(records, now);
   return (
-    <ListScreen
-      title="Match schedule"
+    <ListPane
       footer={
         <Button
           variant="accent"
           icon="add"
-          label="Add match"
-          onPress={() => router.push("/schedule/new")}
+          label={hasUnsavedNew ? "Continue unsaved match" : "Add match"}
+          onPress={() => onOpen(NEW)}
         />
       }
       list={{
@@ -93,7 +101,12 @@ export function MatchSchedule(): ReactNode {
                 {item.eventName || "Other matches"}
               </Txt>
             )}
-            <MatchRow match={item} now={now} />
+            <MatchRow
+              match={item}
+              now={now}
+              onOpen={onOpen}
+              {...marksOf(item.id)}
+            />
           </>
         ),
         ListHeaderComponent:
@@ -112,7 +125,7 @@ export function MatchSchedule(): ReactNode {
             <Button
               variant="plain"
               label="Add them from the line-up"
-              onPress={() => router.push("/lineup")}
+              onPress={onLineup}
             />
           </Empty>
         ),

@@ -11,7 +11,7 @@ import { colors } from "../../../colors";
 import { Card, Row } from "../../../components/Card";
 import { Txt } from "../../../components/Txt";
 import { useSeason } from "../../../workspace/hooks";
-import { restsOn, useMeasures } from "../useTeams";
+import { matchCountText, useMeasures } from "../useTeams";
 
 type Props = { matches: PlayedMatch[] };
 
@@ -41,7 +41,7 @@ export function Headline({ matches }: Props): ReactNode {
       </Row>
       <Txt center>
         {matches.some(({ reports }) => reports.length > 0) ? "Average of " : ""}
-        {restsOn(summarise(season, matches, scoreMeasure))}
+        {matchCountText(summarise(season, matches, scoreMeasure))}
       </Txt>
     </Card>
   );
@@ -63,7 +63,9 @@ export function Averages({ matches }: Props): ReactNode {
           <Row key={measure.key}>
             <View style={styles.words}>
               <Txt kind="label">{measure.label}</Txt>
-              <Txt>{summary ? restsOn(summary) + spread : "Not recorded"}</Txt>
+              <Txt>
+                {summary ? matchCountText(summary) + spread : "Not recorded"}
+              </Txt>
             </View>
             <Txt kind="heading">{show(summary?.mean)}</Txt>
           </Row>

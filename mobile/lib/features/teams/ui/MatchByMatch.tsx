@@ -3,10 +3,9 @@ import {
   disagreement,
   entryStats,
   formatMeasure,
-  whyLeftOut,
   type PlayedMatch,
 } from "@toolbox/rules/stats";
-import { router } from "expo-router";
+import { counted } from "@toolbox/rules/text";
 import { Fragment, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { colors } from "../../../colors";
@@ -21,21 +20,24 @@ import { Touchable } from "../../../components/Touchable";
 import { Txt } from "../../../components/Txt";
 import { useRecords, useSeason } from "../../../workspace/hooks";
 
-function Report({ entry }: { entry: MatchScout }): ReactNode {
+function Report({
+  entry,
+  leftOut,
+  onPress,
+}: {
+  entry: MatchScout;
+  leftOut?: string;
+  onPress(): void;
+}): ReactNode {
   const season = useSeason();
-  const leftOut = whyLeftOut(entry);
-  const points = `${entryStats(season, entry).estimatedScore} points`;
+  const points = counted(entryStats(season, entry).estimatedScore, "point");
   const verdict = leftOut
     ? `${leftOut}, not counted`
     : entry.noShow
       ? "No-show, counts as 0"
       : points;
   return (
-    <Touchable
-      shades={colors.surface}
-      onPress={() => router.push(`/entries/${entry.id}`)}
-      style={styles.report}
-    >
+    <Touchable shades={colors.surface} onPress={onPress} style={styles.report}>
       <Row>
         <Badge label={matchLabel(entry)} alliance={entry.alliance} />
         <Txt kind={leftOut ? "body" : "label"} style={styles.words}>
@@ -52,8 +54,10 @@ function Report({ entry }: { entry: MatchScout }): ReactNode {
 /** Every report's timeline, stacked on one axis. */
 export function MatchByMatch({
   matches,
+  onOpenEntry,
 }: {
   matches: PlayedMatch[];
+  onOpenEntry(id: string): void;
 }): ReactNode {
   const season = useSeason();
   const competitions = useRecords("competitions");
@@ -75,7 +79,12 @@ export function MatchByMatch({
               </Txt>
             )}
             {[...match.reports, ...match.leftOut].map((entry) => (
-              <Report key={entry.id} entry={entry} />
+              <Report
+                key={entry.id}
+                entry={entry}
+                leftOut={match.reasons.get(entry)}
+                onPress={() => onOpenEntry(entry.id)}
+              />
             ))}
             {differs && (
               <Txt color={colors.stale}>

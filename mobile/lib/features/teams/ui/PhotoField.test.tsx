@@ -37,7 +37,7 @@ function takePhoto(granted, uri?) {
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted });
   ImagePicker.launchCameraAsync.mockResolvedValue({ assets: [{ uri }] });
   const onChange = jest.fn();
-  render(<PhotoField photo={undefined} onChange={onChange} />);
+  render(<PhotoField formKey="form" onChange={onChange} onWork={() => {}} />);
   fireEvent.press(screen.getByRole("button", { name: /camera/ }));
   return onChange;
 }
@@ -56,5 +56,8 @@ test.each([
 ])("a %s photo is at most 1600 px on its long edge", async (size, uri) => {
   const onChange = takePhoto(true, size);
   await waitFor(() => expect(onChange).toHaveBeenCalled(), slowly);
-  expect(keepPhoto).toHaveBeenLastCalledWith(onChange.mock.calls[0][0].id, uri);
+  expect(keepPhoto).toHaveBeenLastCalledWith(
+    onChange.mock.calls[0][0].replace("/media/", ""),
+    uri,
+  );
 });

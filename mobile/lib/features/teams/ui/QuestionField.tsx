@@ -5,7 +5,7 @@ import { space } from "../../../colors";
 import { CheckRow, Segments } from "../../../components/Choices";
 import { Field } from "../../../components/Field";
 import { Txt } from "../../../components/Txt";
-import { answerText, type Answer } from "../pitDraft";
+import { answerText, type Answer } from "../pitForm";
 
 type Props = {
   question: PitQuestion;
@@ -44,8 +44,9 @@ export function QuestionField({
             label={option}
             checked={held.includes(option)}
             onChange={(checked) => {
-              const next = options.filter((other) =>
-                other === option ? checked : held.includes(other),
+              // An option that the Season record has since dropped stays in the answer.
+              const next = [...new Set([...options, ...held])].filter(
+                (other) => (other === option ? checked : held.includes(other)),
               );
               onChange(next.length > 0 ? next : undefined);
             }}

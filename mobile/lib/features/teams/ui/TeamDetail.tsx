@@ -1,32 +1,33 @@
-import type { TeamScout } from "@toolbox/rules/records";
+import { photoIdOf, teamScoutId, type TeamScout } from "@toolbox/rules/records";
 import { playedMatches } from "@toolbox/rules/stats";
-import { router } from "expo-router";
 import { useMemo, type ReactNode } from "react";
 import { View } from "react-native";
 import { BelowTheFold } from "../../../components/BelowTheFold";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
-import { Screen } from "../../../components/Screen";
+import { Pane } from "../../../components/Pane";
 import { Txt } from "../../../components/Txt";
-import { useSeason } from "../../../workspace/hooks";
-import { answerText, photoIdOf, textFields } from "../pitDraft";
-import { useEntriesInView, usePitRecords } from "../useTeams";
+import { ClashNotice } from "../../../editing/ClashNotice";
+import { RobotPhoto } from "../../../editing/RobotPhoto";
+import { useUnsavedIds } from "../../../editing/useDraft";
+import { useSeason, useWorkspace } from "../../../workspace/hooks";
+import { answerText, textFields } from "../pitForm";
+import { usePitRecords, useWorkInView } from "../useTeams";
 import { Averages, Headline } from "./Averages";
 import { MatchByMatch } from "./MatchByMatch";
-import { RobotPhoto } from "./RobotPhoto";
 import { Trend } from "./Trend";
 import { ScopeSwitch } from "./ViewControls";
 
 function PitCard({ pit }: { pit: TeamScout }): ReactNode {
-  const { pitQuestions } = useSeason();
-  const photoId = photoIdOf(pit);
+  const { id: seasonId, pitQuestions } = useSeason();
+  const photoId = photoIdOf(pit.photoUrl);
   const facts = [
     ...textFields
       .filter(({ name }) => name !== "teamName")
       .map(({ name, label }) => [label, pit[name]]),
     ...pitQuestions.map(({ key, label }) => [
       label,
-      answerText(pit.gameData[key]),
+      answerText(pit.answers[seasonId]?.[key]),
     ]),
   ].filter(([, text]) => text);
   return (
@@ -43,28 +44,51 @@ function PitCard({ pit }: { pit: TeamScout }): ReactNode {
   );
 }
 
-export function TeamDetail({ teamNumber }: { teamNumber: number }): ReactNode {
+type Props = {
+  teamNumber: number;
+  onEdit(): void;
+  onOpenEntry(id: string): void;
+};
+
+export function TeamDetail({
+  teamNumber,
+  onEdit,
+  onOpenEntry,
+}: Props): ReactNode {
+  const { workspace } = useWorkspace();
+  const unsaved = useUnsavedIds("team-scouts").includes(
+    teamScoutId(workspace.id, teamNumber),
+  );
   const stored = usePitRecords().get(teamNumber);
   const pit = stored?.deleted ? undefined : stored;
-  const entries = useEntriesInView();
+  const { entries, matches: lineup } = useWorkInView();
   const matches = useMemo(
     () =>
-      playedMatches(entries.filter((entry) => entry.teamNumber === teamNumber)),
-    [entries, teamNumber],
+      playedMatches(
+        entries.filter((entry) => entry.teamNumber === teamNumber),
+        lineup,
+      ),
+    [entries, lineup, teamNumber],
   );
   return (
-    <Screen
-      title={`Team ${teamNumber}`}
+    <Pane
       footer={
         <Button
           variant="accent"
           icon={pit ? "edit" : "add"}
-          label={pit ? "Edit pit record" : "Add pit record"}
-          onPress={() => router.push(`/teams/${teamNumber}/edit`)}
+          label={
+            unsaved
+              ? "Continue unsaved changes"
+              : pit
+                ? "Edit pit record"
+                : "Add pit record"
+          }
+          onPress={onEdit}
         />
       }
     >
       {pit?.teamName ? <Txt kind="title">{pit.teamName}</Txt> : null}
+      <ClashNotice name="team-scouts" record={pit} />
       <ScopeSwitch />
       <Headline matches={matches} />
       {pit && <PitCard pit={pit} />}
@@ -76,11 +100,11 @@ export function TeamDetail({ teamNumber }: { teamNumber: number }): ReactNode {
         <>
           <Trend matches={matches} />
           <BelowTheFold>
-            <MatchByMatch matches={matches} />
+            <MatchByMatch matches={matches} onOpenEntry={onOpenEntry} />
             <Averages matches={matches} />
           </BelowTheFold>
         </>
       )}
-    </Screen>
+    </Pane>
   );
 }

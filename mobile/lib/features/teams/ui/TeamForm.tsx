@@ -1,186 +1,145 @@
-import { teamScoutId, type TeamScout } from "@toolbox/rules/records";
-import { router } from "expo-router";
-import { useState, type ReactNode } from "react";
-import { useStore } from "zustand";
-import { colors } from "../../../colors";
-import { Button, IconButton } from "../../../components/Button";
-import { Confirm } from "../../../components/Dialog";
-import { Field } from "../../../components/Field";
-import { Screen } from "../../../components/Screen";
-import { ErrorText, Txt } from "../../../components/Txt";
-import {
-  NEW,
-  useDraft,
-  useOpened,
-  useUnsaved,
-} from "../../../workspace/editing";
+import { teamScoutId } from "@toolbox/rules/records";
+import { sameValue } from "@toolbox/rules/merge";
+import { useMemo, useState, type ReactNode } from "react";
+import { FormField } from "../../../components/FormField";
+import { Pane } from "../../../components/Pane";
+import { showToast } from "../../../components/Toast";
+import { SaveButton } from "../../../editing/buttons";
+import { ClashNotice } from "../../../editing/ClashNotice";
+import { DraftNotice } from "../../../editing/DraftNotice";
+import { OldBesideNew } from "../../../editing/OldBesideNew";
+import { NEW } from "../../../editing/types";
+import { useDraft, useDraftState } from "../../../editing/useDraft";
+import { useDraftForm } from "../../../editing/useDraftForm";
+import type { Change } from "../../../sync/types";
 import { useSeason, useWorkspace } from "../../../workspace/hooks";
 import {
-  addTyped,
-  draftOf,
-  readDraft,
-  readTeamNumber,
+  pitFormSchema,
+  pitKind,
   textFields,
   type Answer,
-  type PitDraft,
-} from "../pitDraft";
+  type PitFields,
+} from "../pitForm";
 import { usePitRecords } from "../useTeams";
 import { PhotoField } from "./PhotoField";
 import { QuestionField } from "./QuestionField";
 
-/** `found` is the record that the typed number turned out to have, now merged into `draft`. */
-type Typed = { number: string; draft: PitDraft; found?: TeamScout };
-type Props = { teamNumber?: number };
+type Props = {
+  /** Without one it adds a team. */
+  teamNumber?: number;
+  /** The number may have been corrected. */
+  onSaved(teamNumber: number): void;
+  /** Nothing was typed but the number of a team that has a record. */
+  onFound(teamNumber: number): void;
+};
 
-/** A team's pit record. Without `teamNumber` it adds a team. */
-export function TeamForm({ teamNumber }: Props): ReactNode {
+export function TeamForm({ teamNumber, onSaved, onFound }: Props): ReactNode {
   const { workspace } = useWorkspace();
   const id = teamNumber ? teamScoutId(workspace.id, teamNumber) : NEW;
-  const loaded = useStore(useDraft("team-scouts", id), (state) => state.loaded);
-  return loaded && <OpenForm teamNumber={teamNumber} draftKey={id} />;
-}
-
-function OpenForm({
-  teamNumber,
-  draftKey,
-}: Props & { draftKey: string }): ReactNode {
-  const { engine, workspace } = useWorkspace();
-  const season = useSeason();
+  const draft = useDraft(pitKind, id, () => ({
+    teamNumber: String(teamNumber ?? ""),
+  }));
+  const { record, seasonId, values } = useDraftState(draft, (state) => state);
+  const season = useSeason(seasonId);
   const pits = usePitRecords();
-  const pit = teamNumber ? pits.get(teamNumber) : undefined;
-  const record = pit?.deleted ? undefined : pit;
-  const opened = useOpened(
-    "team-scouts",
-    record,
-    (): Typed => ({ number: String(teamNumber ?? ""), draft: draftOf(record) }),
-    draftKey,
-  );
-  const [typed, setTyped] = useState(opened.value);
-  const { number, draft, found } = typed;
-  const seen = found ?? opened.seen ?? undefined;
-  const [tried, setTried] = useState(false);
-  const [deleting, setDeleting] = useState(false);
-  // A team number alone is not worth a question on leaving.
-  const dirty = JSON.stringify(draft) !== JSON.stringify(draftOf(seen));
-  const { question, leave, problem } = useUnsaved(
-    opened,
-    dirty || opened.restored ? typed : opened.value,
-  );
+  /** Set while what was typed is shown beside the record that its number already has. */
+  const [added, setAdded] = useState<PitFields>();
+  const existing = added && pits.get(added.teamNumber);
 
-  const adding = !teamNumber && !seen;
-  const team = readTeamNumber(number);
-  const { fields, errors } = readDraft(draft, season.pitQuestions);
-  const toFix = [
-    !team.success && "Team number",
-    ...textFields.map(({ name, label }) => errors[name] && label),
-    ...season.pitQuestions.map(
-      ({ key, label }) => errors[`gameData.${key}`] && label,
-    ),
-  ]
-    .filter(Boolean)
-    .join(", ");
-  const change = (part: Partial<PitDraft>): void =>
-    setTyped((held) => ({ ...held, draft: { ...held.draft, ...part } }));
-  function answer(key: string, value: Answer | undefined): void {
-    const gameData = { ...draft.gameData };
-    if (value === undefined) delete gameData[key];
-    else gameData[key] = value;
-    change({ gameData });
+  /** A record's id comes from its number, so correcting the number moves the record. */
+  async function saveUnder(
+    number: number,
+    fields: Change<"team-scouts">,
+  ): Promise<void> {
+    const as = teamScoutId(workspace.id, number);
+    const moves = record !== undefined && as !== id;
+    const { undo } = await draft.save(fields, {
+      as,
+      also: moves
+        ? [{ name: "team-scouts", id, change: { deleted: true } }]
+        : [],
+    });
+    if (moves || existing) showToast(`Saved as team ${number}`, undo);
+    setAdded(undefined);
+    onSaved(number);
   }
 
-  async function save(): Promise<void> {
-    setTried(true);
-    if (!team.success) return;
-    const stored = pits.get(team.data);
-    if (!seen && stored && !stored.deleted) {
-      if (!dirty)
-        return teamNumber ? leave() : router.replace(`/teams/${team.data}`);
-      return setTyped({
-        number,
-        draft: addTyped(stored, draft),
-        found: stored,
-      });
-    }
-    if (toFix) return;
-    const id = teamScoutId(workspace.id, team.data);
-    await engine.save(
-      "team-scouts",
-      id,
-      { teamNumber: team.data, ...fields },
-      seen ?? stored ?? null,
-    );
-    if (draft.photo?.picked) await engine.addPhoto(draft.photo.id, id);
-    leave();
+  const form = useDraftForm(draft, {
+    schema: useMemo(() => pitFormSchema(season), [season]),
+    labels: Object.fromEntries([
+      ["teamNumber", "Team number"],
+      ...textFields.map(({ name, label }) => [name, label]),
+      ...season.pitQuestions.map(({ key, label }) => [
+        `answers.${seasonId}.${key}`,
+        label,
+      ]),
+    ]),
+    onSave(fields) {
+      const other =
+        fields.teamNumber !== teamNumber && pits.get(fields.teamNumber);
+      if (!other) return saveUnder(fields.teamNumber, fields);
+      const onlyNumber =
+        !record && sameValue({ ...fields, teamNumber: "" }, pitKind.blank);
+      if (!onlyNumber || other.deleted) return setAdded(fields);
+      draft.discard();
+      onFound(fields.teamNumber);
+    },
+  });
+
+  function answer(key: string, value: Answer | undefined): void {
+    const { answers } = draft.read().values;
+    const given = { ...answers[seasonId] };
+    if (value === undefined) delete given[key];
+    else given[key] = value;
+    draft.edit({ answers: { ...answers, [seasonId]: given } });
   }
 
   const texts = textFields.map(({ name, label, long }) => (
-    <Field
+    <FormField
       key={name}
+      control={form.control}
+      name={name}
       label={label}
       multiline={long}
-      value={draft[name]}
-      error={errors[name]}
-      onChangeText={(text) => change({ [name]: text })}
     />
   ));
   return (
-    <Screen
-      title={adding ? "Add team" : `Team ${team.data}`}
-      right={
-        seen && (
-          <IconButton
-            icon="delete"
-            label="Delete pit record"
-            onPress={() => setDeleting(true)}
-          />
-        )
-      }
-      footer={
-        <>
-          <ErrorText>{problem}</ErrorText>
-          {found && (
-            <Txt role="alert" color={colors.stale}>
-              This team already has a record. Here it is, with what you typed
-              added. Check it, then save.
-            </Txt>
-          )}
-          {tried && <ErrorText>{toFix && `To fix: ${toFix}`}</ErrorText>}
-          <Button variant="accent" label="Save" onPress={save} />
-        </>
-      }
-    >
-      {opened.restored && <Txt>Your unsaved changes were kept.</Txt>}
-      {adding && (
-        <Field
-          label="Team number"
-          inputMode="numeric"
-          value={number}
-          error={tried ? team.error?.issues[0]?.message : undefined}
-          onChangeText={(text) => setTyped({ ...typed, number: text })}
-        />
-      )}
+    <Pane footer={<SaveButton form={form} />}>
+      <DraftNotice draft={draft} />
+      <ClashNotice name="team-scouts" record={record} />
+      <FormField
+        control={form.control}
+        name="teamNumber"
+        label="Team number"
+        inputMode="numeric"
+      />
       {texts.slice(0, -1)}
-      {season.pitQuestions.map((asked) => (
+      {season.pitQuestions.map((question) => (
         <QuestionField
-          key={asked.key}
-          question={asked}
-          answer={draft.gameData[asked.key]}
-          error={tried ? errors[`gameData.${asked.key}`] : undefined}
-          onChange={(value) => answer(asked.key, value)}
+          key={question.key}
+          question={question}
+          answer={values.answers[seasonId]?.[question.key]}
+          error={form.errorOf(`answers.${seasonId}.${question.key}`)}
+          onChange={(value) => answer(question.key, value)}
         />
       ))}
       {texts.at(-1)}
-      <PhotoField photo={draft.photo} onChange={(photo) => change({ photo })} />
-      {seen && deleting && (
-        <Confirm
-          title={`Delete team ${seen.teamNumber}’s pit record?`}
-          message="It goes for everyone in the workspace. The team’s match entries stay."
-          action="Delete"
-          onConfirm={() => engine.remove("team-scouts", seen.id).then(leave)}
-          onClose={() => setDeleting(false)}
+      <PhotoField
+        formKey={`${workspace.id}/${id}`}
+        photoUrl={values.photoUrl}
+        onChange={(photoUrl) => draft.edit({ photoUrl })}
+        onWork={form.waitFor}
+      />
+      {existing && (
+        <OldBesideNew
+          name="team-scouts"
+          existing={existing}
+          added={added}
+          cancel="Change the number"
+          onSave={(fields) => saveUnder(added.teamNumber, fields)}
+          onClose={() => setAdded(undefined)}
         />
       )}
-      {question}
-    </Screen>
+    </Pane>
   );
 }

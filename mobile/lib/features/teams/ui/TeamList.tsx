@@ -1,51 +1,62 @@
+import { teamScoutId } from "@toolbox/rules/records";
 import { formatMeasure } from "@toolbox/rules/stats";
-import { router } from "expo-router";
+import { search } from "@toolbox/rules/text";
 import { useState, type ReactNode } from "react";
 import { Button } from "../../../components/Button";
 import { Empty, ListRow } from "../../../components/Card";
 import { Field } from "../../../components/Field";
-import { ListScreen } from "../../../components/Screen";
+import { ListPane } from "../../../components/Pane";
 import { Txt } from "../../../components/Txt";
-import { useSyncState } from "../../../workspace/hooks";
-import { restsOn, teamTitle, useMeasures, useRankedTeams } from "../useTeams";
+import { useEditedList } from "../../../editing/useDraft";
+import { useWorkspace } from "../../../workspace/hooks";
+import { ViewingNotice } from "../../competition";
+import {
+  matchCountText,
+  teamTitle,
+  useMeasures,
+  useRankedTeams,
+} from "../useTeams";
 import { MeasurePicker, ScopeSwitch } from "./ViewControls";
 
-const plain = (text: string): string =>
-  text
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .toLowerCase()
-    .trim();
+type Props = { onOpen(teamNumber: number): void; onAdd(): void };
 
-export function TeamList(): ReactNode {
-  const teams = useRankedTeams();
+export function TeamList({ onOpen, onAdd }: Props): ReactNode {
+  const { workspace } = useWorkspace();
+  const { records, hasUnsavedNew, marksOf } = useEditedList("team-scouts");
+  const ranked = useRankedTeams();
   const { measure } = useMeasures();
-  const unsent = useSyncState((state) => state.unsent);
-  const [search, setSearch] = useState("");
-  const found = teams.filter((team) =>
-    plain(`${teamTitle(team)} ${team.pit?.location ?? ""}`).includes(
-      plain(search),
-    ),
+  const [query, setQuery] = useState("");
+  // A team whose record waits for the user stays within reach, even if the record was deleted.
+  const waiting = records.filter(
+    (pit) =>
+      marksOf(pit.id).warning &&
+      !ranked.some((team) => team.teamNumber === pit.teamNumber),
   );
+  const teams = ranked.concat(
+    waiting.map((pit) => ({ teamNumber: pit.teamNumber, pit })),
+  );
+  const found = search(teams, query, (team) => [
+    teamTitle(team),
+    team.pit?.location,
+  ]);
   return (
-    <ListScreen
-      title="Teams"
-      below={
+    <ListPane
+      top={
         <Field
           label="Search teams"
           hideLabel
           placeholder="Search by number, name or city"
           autoCorrect={false}
-          value={search}
-          onChangeText={setSearch}
+          value={query}
+          onChangeText={setQuery}
         />
       }
       footer={
         <Button
           variant="accent"
           icon="add"
-          label="Add team"
-          onPress={() => router.push("/teams/new")}
+          label={hasUnsavedNew ? "Continue unsaved team" : "Add team"}
+          onPress={onAdd}
         />
       }
       list={{
@@ -53,6 +64,7 @@ export function TeamList(): ReactNode {
         keyExtractor: ({ teamNumber }) => String(teamNumber),
         ListHeaderComponent: (
           <>
+            <ViewingNotice />
             <ScopeSwitch />
             {teams.length > 0 && <MeasurePicker verb="Sort by" />}
           </>
@@ -75,18 +87,20 @@ export function TeamList(): ReactNode {
           <ListRow
             title={teamTitle(item)}
             detail={[
-              restsOn(item.summary),
+              matchCountText(item.summary),
               item.pit ? item.pit.location : "No pit record",
             ]
               .filter(Boolean)
               .join(" · ")}
-            unsent={item.pit && unsent.has(item.pit.id)}
+            {...marksOf(
+              item.pit?.id ?? teamScoutId(workspace.id, item.teamNumber),
+            )}
             right={
               <Txt kind="heading">
                 {formatMeasure(measure.unit, item.summary?.mean)}
               </Txt>
             }
-            onPress={() => router.push(`/teams/${item.teamNumber}`)}
+            onPress={() => onOpen(item.teamNumber)}
           />
         ),
       }}

@@ -1,0 +1,34 @@
+import { expect, test } from "vitest";
+import { pitFormSchema, pitKind, readTeamNumber } from "./pitForm";
+
+test("a team number is read as people type it", () => {
+  expect(["1234", " 01234 ", "#1234"].map(readTeamNumber)).toEqual([
+    1234, 1234, 1234,
+  ]);
+  expect(
+    ["", "0", "100000", "1e3", "12.5", "0x10"].filter(readTeamNumber),
+  ).toEqual([]);
+});
+
+const read = (answers) =>
+  pitFormSchema({
+    id: "now",
+    pitQuestions: [{ key: "tips", label: "Tips", kind: "number" }],
+  }).safeParse({ ...pitKind.blank, teamNumber: "1", answers });
+
+test("a number's answer is saved as a number, and an unclear one is refused", () => {
+  expect(
+    ["2", "1.5", "1,5", " "].map(
+      (tips) => read({ now: { tips } }).data.answers.now.tips,
+    ),
+  ).toEqual([2, 1.5, 1.5, undefined]);
+  for (const tips of ["two", "1,500"])
+    expect(read({ now: { tips } }).error.issues).toMatchObject([
+      { path: ["answers", "now", "tips"] },
+    ]);
+});
+
+test("answers that the form doesn't ask for stay", () => {
+  const answers = { now: { retired: "Yes" }, before: { tips: "many" } };
+  expect(read(answers).data.answers).toEqual(answers);
+});

@@ -1,19 +1,10 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Screen } from "../lib/components/Screen";
-import { HomeHeader, ToolGrid } from "../lib/features/home";
-import { ScoutButton } from "../lib/features/matchScouting";
-import { NextMatchCard } from "../lib/features/schedule";
+import { Home } from "../lib/features/home";
 
-export default function Home(): ReactNode {
+export default function HomeRoute(): ReactNode {
   return (
-    <Screen
-      width="main"
-      footer={<ScoutButton onOpen={() => router.push("/scout")} />}
-    >
-      <HomeHeader />
-      <NextMatchCard />
-      <ToolGrid />
-    </Screen>
+    <Screen pane={<Home onOpen={(place) => router.push(`/${place}`)} />} />
   );
 }

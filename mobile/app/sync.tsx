@@ -1,7 +1,39 @@
+import { router, type Href } from "expo-router";
 import type { ReactNode } from "react";
-import { SyncStatus } from "../lib/features/syncStatus";
-import { RobotPhoto } from "../lib/editing/RobotPhoto";
+import { Screen } from "../lib/components/Screen";
+import { SyncStatus, type NamedRecord } from "../lib/features/syncStatus";
 
-export default function Sync(): ReactNode {
-  return <SyncStatus Photo={RobotPhoto} />;
+function editorOf({ name, record }: NamedRecord): Href {
+  switch (name) {
+    case "score-sheets":
+      return `/sheets/${record.id}`;
+    case "team-scouts":
+      return `/teams/${record.teamNumber}/edit`;
+    case "match-scouts":
+      return `/entries/${record.id}/edit`;
+    case "plans":
+      return `/plans/${record.id}`;
+    case "scheduled-matches":
+      return `/schedule/${record.id}`;
+    case "competitions":
+      return "/competition";
+    case "matches":
+      return "/lineup";
+    case "picks":
+      return "/alliance";
+  }
+}
+
+export default function SyncRoute(): ReactNode {
+  return (
+    <Screen
+      title="Sync"
+      pane={
+        <SyncStatus
+          onEdit={(refused) => router.push(editorOf(refused))}
+          onHandOver={() => router.push("/handover")}
+        />
+      }
+    />
+  );
 }

@@ -2,6 +2,7 @@ import { launch, mount, open, press, slowly, stored, type } from "./app";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { File, Paths } from "expo-file-system";
 import { act, fireEvent, render, screen } from "expo-router/testing-library";
+import axios from "axios";
 import {
   DeviceEventEmitter,
   Modal,
@@ -15,7 +16,7 @@ import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 import { Dialog } from "../lib/components/Dialog";
 import { Screen } from "../lib/components/Screen";
 import { FormScroll } from "../lib/device/keyboard";
-import { downloadPhoto } from "../lib/device/photoDownload";
+import { downloadPhoto } from "../lib/api/photos";
 import { localPhotoUri } from "../lib/device/photoStore";
 import { holdReminders } from "../lib/device/reminders";
 import { disk } from "../lib/storage/disk";
@@ -201,20 +202,23 @@ test("many records are read back whole, in short lists", async () => {
 });
 
 test("a photo is kept only once it has arrived whole, and leaves nothing in the cache", async () => {
-  const download = jest
-    .spyOn(File, "downloadFileAsync")
-    .mockImplementationOnce(async (_url, file) => {
-      file.write("JP");
-      throw new Error("The connection was lost.");
-    })
-    .mockImplementationOnce(async (_url, file) => {
-      file.write("JPEG");
-      return file;
-    });
-  await expect(downloadPhoto("robot")).rejects.toThrow("lost");
+  const jpeg = Uint8Array.of(0xff, 0xd8, 0xff, 0xd9);
+  const answer = ({ buffer }) =>
+    (axios.defaults.adapter = async (config) => ({
+      status: 200,
+      data: buffer,
+      config,
+    }));
+  axios.defaults.adapter = () =>
+    Promise.reject(new Error("The connection was lost."));
+  await expect(downloadPhoto("robot")).rejects.toThrow("Can't reach");
+  answer(new TextEncoder().encode("<h1>Guest Wi-Fi</h1>"));
+  await expect(downloadPhoto("robot")).rejects.toThrow("Can't reach");
   expect(await localPhotoUri("robot")).toBeUndefined();
+  answer(jpeg);
   await downloadPhoto("robot");
-  expect(await new File(await localPhotoUri("robot")).text()).toBe("JPEG");
+  expect([...(await new File(await localPhotoUri("robot")).bytes())]).toEqual([
+    ...jpeg,
+  ]);
   expect(new File(Paths.cache, "photo-robot").exists).toBe(false);
-  download.mockRestore();
 });

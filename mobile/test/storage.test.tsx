@@ -2,13 +2,14 @@ import { engine, launch, mount, open, press, slowly } from "./app";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import NetInfo from "@react-native-community/netinfo";
 import { limits } from "@toolbox/rules/records";
+import { recordFormat } from "@toolbox/rules/merge";
 import { shippedSeasons } from "@toolbox/rules/season";
 import axios from "axios";
 import { act, screen } from "expo-router/testing-library";
 import { AppState } from "react-native";
 import { v4 } from "uuid";
 import { recordsApi } from "../lib/api/records";
-import { keptStore } from "../lib/storage/keptStore";
+import { persistedStore } from "../lib/storage/persistedStore";
 import { rememberWorkspace, useSession } from "../lib/workspace/session";
 
 const mends = [];
@@ -78,11 +79,11 @@ test("a store that could not be read for a while reads again, and overwrites not
   jest.useRealTimers();
   await AsyncStorage.setItem("v1/held", '{"taps":7}');
   fail(AsyncStorage, "getItem", /held/, Infinity);
-  const store = keptStore("held", { taps: 0, turn: 0 });
+  const store = persistedStore("held", { taps: 0, turn: 0 });
   await expect(store.ready).rejects.toThrow("locked");
   mend();
   await store.ready;
-  await store.keep({ turn: 90 });
+  await store.update({ turn: 90 });
   expect(await AsyncStorage.getItem("v1/held")).toBe('{"taps":7,"turn":90}');
 });
 
@@ -91,6 +92,7 @@ test("seasons that could not be stored are stored at the next poll", async () =>
   const changes = jest.spyOn(recordsApi, "changes").mockResolvedValue({
     items: {},
     serverTime: new Date().toISOString(),
+    recordFormat,
     seasonsVersion: "corrected",
     workspace: useSession.getState().open.workspace,
   });

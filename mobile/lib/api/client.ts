@@ -4,7 +4,9 @@ import { create, type AxiosRequestConfig } from "axios";
 import type { z } from "zod";
 import { builtInServer } from "../device/serverAddress";
 import { useAccount } from "../storage/account";
+import { noteCall } from "./connection";
 import { ApiError } from "./errors";
+import { whileProgressing } from "./progress";
 
 let bearer: { token: string; onRefused(reason: string): void } | undefined;
 
@@ -20,10 +22,13 @@ export function authHeaders(): Record<string, string> {
   return bearer ? { Authorization: `Bearer ${bearer.token}` } : {};
 }
 
-/** Calls the server and parses its reply. A captive portal also says 200, so a reply that doesn't parse counts as no reply. */
+/**
+ * Calls the server and parses its reply. `timeout` counts time without progress.
+ * A captive portal also says 200, so a reply that doesn't parse counts as no reply.
+ */
 export async function call<Reply>(
   reply: z.ZodType<Reply>,
-  config: AxiosRequestConfig,
+  { timeout, ...config }: AxiosRequestConfig,
 ): Promise<Reply> {
   const sentWith = bearer;
   const unreachable = (): ApiError =>
@@ -32,16 +37,24 @@ export async function call<Reply>(
       "unreachable",
       "Can't reach the server. Check your connection and try again.",
     );
-  const response = await create({
+  const client = create({
     baseURL: serverUrl(),
-    timeout: 15_000,
     validateStatus: null,
     headers: authHeaders(),
-  })
-    .request<unknown>(config)
-    .catch(() => {
-      throw unreachable();
-    });
+  });
+  const response = await whileProgressing(
+    ({ signal, sent, received }) =>
+      client.request<unknown>({
+        ...config,
+        signal,
+        onUploadProgress: ({ loaded }) => sent(loaded),
+        // React Native reports a reply piece by piece only when there is such a listener.
+        onDownloadProgress: received,
+      }),
+    timeout,
+  ).catch(() => undefined);
+  noteCall(response !== undefined);
+  if (!response) throw unreachable();
   // A slow reply must not reach whoever has signed in since.
   if (bearer && bearer.token !== sentWith?.token) throw unreachable();
   const { status } = response;
@@ -62,6 +75,12 @@ export async function call<Reply>(
       413,
       "too_large",
       "The server's proxy refuses anything this large. Tell whoever runs the server.",
+    );
+  if (status >= 500 && status <= 504)
+    throw new ApiError(
+      status,
+      "server_error",
+      "The server isn't working just now. Try again in a while.",
     );
   const parsed =
     status < 300 || status === 409 ? reply.safeParse(data) : undefined;

@@ -1,50 +1,30 @@
-import { changesSchema, photoSchema, type Changes } from "@toolbox/rules/api";
 import type { Write } from "@toolbox/rules/merge";
-import {
-  recordSchemas,
-  type AnyRecord,
-  type CollectionName,
-} from "@toolbox/rules/records";
-import { photoPart } from "../device/photoStore";
 import { call } from "./client";
-import { ApiError } from "./errors";
+import { downloadPhoto, uploadPhoto } from "./photos";
+import {
+  servedChangesSchema,
+  servedRecordSchema,
+  type ServedChanges,
+  type ServedRecord,
+} from "./served";
 
 export const recordsApi = {
   put: (
     workspaceId: string,
-    name: CollectionName,
+    name: string,
     id: string,
     write: Write,
-  ): Promise<AnyRecord> =>
-    call<AnyRecord>(recordSchemas[name], {
+  ): Promise<ServedRecord> =>
+    call(servedRecordSchema, {
       method: "PUT",
       url: `/workspaces/${workspaceId}/${name}/${id}`,
       data: write,
     }),
-
-  changes: (workspaceId: string, since?: string): Promise<Changes> =>
-    call(changesSchema, {
+  changes: (workspaceId: string, since?: string): Promise<ServedChanges> =>
+    call(servedChangesSchema, {
       url: `/workspaces/${workspaceId}/changes`,
       params: { since },
     }),
-
-  async uploadPhoto(workspaceId: string, photoId: string): Promise<void> {
-    const file = await photoPart(photoId);
-    if (!file)
-      throw new ApiError(
-        422,
-        "photo_missing",
-        "The photo is no longer on this phone. Take it again.",
-      );
-    const data = new FormData();
-    data.append("id", photoId);
-    data.append("workspaceId", workspaceId);
-    data.append("file", file);
-    await call(photoSchema, {
-      method: "POST",
-      url: "/media",
-      data,
-      headers: { "Content-Type": "multipart/form-data" },
-    });
-  },
+  uploadPhoto,
+  downloadPhoto,
 };

@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactNode } from "react";
 import { Image, StyleSheet } from "react-native";
+import { downloadPhoto } from "../api/photos";
 import { colors, radius } from "../colors";
 import { Txt } from "../components/Txt";
-import { downloadPhoto } from "../device/photoDownload";
 import { localPhotoUri } from "../device/photoStore";
 
 /** A record can arrive before its photo does, so a failed download is tried again. */

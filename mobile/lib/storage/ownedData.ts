@@ -1,31 +1,29 @@
 import { disk } from "./disk";
+import { abandonFailedStores } from "./failedStores";
+import { storageKeys, type Owner } from "./keys";
+import { parseStored } from "./parseStored";
 
-const localArea = (owner: string): string => `v1/local/${owner}/`;
+/** The prefixes of all that is stored for `owner`. */
+const areasOf = (owner: Owner): string[] => [
+  storageKeys.replica(owner),
+  storageKeys.local(owner),
+];
 
-/** The prefixes of all that is stored for `owner`: a user's id, or `user/workspace`. */
-const areasOf = (owner: string): string[] => [`v1/${owner}/`, localArea(owner)];
-
-async function keysOf(owner: string): Promise<string[]> {
+async function keysOf(owner: Owner): Promise<string[]> {
   return (await Promise.all(areasOf(owner).map(disk.keys))).flat();
 }
 
-/** The workspace of each item in a user's queues. */
-export async function queuedWorkspaceIds(userId: string): Promise<string[]> {
-  return (await disk.keys(`v1/${userId}/`)).flatMap(
-    (key) => /([^/]+)\/queue\//.exec(key)?.[1] ?? [],
-  );
-}
-
 /** Whether a match or a form was left unsaved. Their stores call it `draft`. */
-export async function holdsDraft(owner: string): Promise<boolean> {
+export async function holdsDraft(owner: Owner): Promise<boolean> {
   let found = false;
-  await disk.scan(localArea(owner), (text) => {
-    found ||= "draft" in JSON.parse(text);
+  await disk.scan(storageKeys.local(owner), (text) => {
+    found ||= "draft" in (parseStored(text) ?? {});
   });
   return found;
 }
 
-export async function eraseData(owner: string): Promise<void> {
+export async function eraseData(owner: Owner): Promise<void> {
+  abandonFailedStores(storageKeys.local(owner));
   await disk.remove(await keysOf(owner));
 }
 

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { teamScoutId } from "@toolbox/rules/records";
 import { describe, expect, test } from "vitest";
 import { engines } from "../../../server/test/support";
-import { prunePhotos } from "./photos";
+import { prunePhotos } from "./photoFiles";
 import { phoneOn, takePhoto } from "./test/device";
 import { fakeServer } from "./test/fakeApi";
 import { realServer } from "./test/realServer";
@@ -57,7 +57,7 @@ describe.each(["fake", ...engines])("the sync contract on %s", (kind) => {
     await after(phone.engine.remove("team-scouts", team));
     expect(
       await after(
-        phone.engine.patch("team-scouts", team, { pickStatus: "picked" }),
+        phone.engine.patch("team-scouts", team, { location: "Pit 4" }),
       ),
     ).toMatchObject({ deleted: true, notes: "kept" });
     expect(
@@ -139,7 +139,7 @@ describe.each(["fake", ...engines])("the sync contract on %s", (kind) => {
     await restore();
     await server.deleteWorkspace();
     await phone.engine.sync();
-    expect(phone.state().ended).toBe("forgotten");
+    expect(phone.state().ended).toBe("membership_lost");
     expect(phone.state().records.plans.size).toBe(0);
 
     await restore();
@@ -165,7 +165,7 @@ describe.each(["fake", ...engines])("the sync contract on %s", (kind) => {
 
     await restore();
     await phone.engine.sync();
-    expect(phone.state().ended).toBe("forgotten");
+    expect(phone.state().ended).toBe("membership_lost");
     expect(phone.get("team-scouts", team)).toBeUndefined();
     await phone.restart();
     expect(phone.get("team-scouts", team)).toBeUndefined();

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { teamScoutId } from "@toolbox/rules/records";
 import { afterEach, expect, test, vi } from "vitest";
 import { ApiError } from "../api/errors";
-import { phoneOn } from "./test/device";
+import { phoneOn, takePhoto } from "./test/device";
 import { fakeServer, findSeason } from "./test/fakeApi";
 
 const entry = (matchNumber) => ({
@@ -27,7 +27,7 @@ async function saveThree({ engine }) {
 afterEach(() => vi.useRealTimers());
 
 test.each(["edit", "retry", "discard"])(
-  "field case 8: a refused record blocks nothing, and leaves by %s",
+  "a refused record blocks nothing, and leaves by %s",
   async (remedy) => {
     const { server, phone } = await setUp();
     const [, second] = await saveThree(phone);
@@ -54,7 +54,7 @@ test.each(["edit", "retry", "discard"])(
   },
 );
 
-test("field case 9: a removed member's unsent entries can still be handed over", async () => {
+test("a removed member's unsent entries can still be handed over", async () => {
   const { server, phone, team } = await setUp();
   const captain = await phoneOn(server);
   await captain.engine.save("team-scouts", team, {
@@ -100,11 +100,12 @@ test("a bundle with one bad record is not taken in at all", async () => {
   expect(other.state().queue).toEqual([]);
 });
 
-test("a save that is invalid or can't be stored is reported and not shown", async () => {
+test("a save that is invalid, or can be neither stored nor sent, is reported and not shown", async () => {
   const { phone } = await setUp();
   await expect(
     phone.engine.save("match-scouts", randomUUID(), entry(1000)),
   ).rejects.toThrow("1 to 999");
+  phone.api.switches.offline = true;
   phone.storage.beforeWrite = () => {
     throw new Error("Disk full");
   };
@@ -115,27 +116,30 @@ test("a save that is invalid or can't be stored is reported and not shown", asyn
 });
 
 test("a change too large to send is refused before it is queued", async () => {
-  const { phone } = await setUp();
-  const id = randomUUID();
-  const drawing = (x) => ({
-    name: "Dense",
-    strokes: [
-      { color: "#ff0000", width: 2, points: Array(30_000).fill([x, x]) },
-    ],
-  });
-  await phone.engine.save("plans", id, drawing(1 / 3));
-  await expect(phone.engine.save("plans", id, drawing(2 / 3))).rejects.toThrow(
-    "2 MB",
-  );
+  const { phone, team } = await setUp();
+  const answer = (letter) =>
+    phone.engine.save("team-scouts", team, {
+      teamNumber: 1234,
+      answers: {
+        "biobuzz-2026": Object.fromEntries(
+          Array.from({ length: 110 }, (_, n) => [
+            `q${n}`,
+            letter.repeat(10_000),
+          ]),
+        ),
+      },
+    });
+  await answer("a");
+  await expect(answer("b")).rejects.toThrow("2 MB");
   expect(phone.state().queue).toHaveLength(1);
 });
 
-test("a 401 signs out and keeps the queue", async () => {
+test("a 401 signs out with its reason and keeps the queue", async () => {
   const { phone } = await setUp({ onSignedOut: vi.fn() });
   await saveThree(phone);
   phone.api.switches.refuse = () => new ApiError(401, "signed_out", "Sign in.");
   await phone.engine.sync();
-  expect(phone.onSignedOut).toHaveBeenCalledOnce();
+  expect(phone.onSignedOut).toHaveBeenCalledExactlyOnceWith("Sign in.");
   expect(phone.state().queue.map(({ problem }) => problem)).toEqual([
     undefined,
     undefined,
@@ -146,13 +150,14 @@ test("a 401 signs out and keeps the queue", async () => {
 test("an item that always times out starves neither other records nor photos", async () => {
   const { server, phone, team } = await setUp();
   const [first] = await saveThree(phone);
-  await phone.engine.addPhoto("photo", team);
+  const photoId = randomUUID();
+  await takePhoto(phone, team, 1234, photoId);
   phone.api.switches.refuse = (_, id) =>
     id === first && new ApiError(0, "unreachable", "Timed out.");
   await phone.engine.sync();
   await phone.engine.sync();
   expect(phone.state().queue).toMatchObject([{ id: first }]);
-  expect(server.photos()).toEqual(["photo"]);
+  expect(server.photos()).toEqual([photoId]);
 });
 
 test("work from a phone whose date was decades ahead goes through on retry", async () => {

@@ -1,14 +1,9 @@
-import type { Changes } from "@toolbox/rules/api";
 import type { Write } from "@toolbox/rules/merge";
-import type {
-  AnyRecord,
-  CollectionName,
-  Conflict,
-  Records,
-} from "@toolbox/rules/records";
+import type { CollectionName, Conflict, Records } from "@toolbox/rules/records";
 import type { Season } from "@toolbox/rules/season";
 import type { StoreApi } from "zustand/vanilla";
-import type { KeyValue } from "../storage/types";
+import type { ServedChanges, ServedRecord } from "../api/served";
+import type { KeyValue } from "../device/keyValue.types";
 
 /** The calls that sync makes. Each rejects with an `ApiError`. */
 export type SyncApi = {
@@ -18,9 +13,11 @@ export type SyncApi = {
     name: CollectionName,
     id: string,
     write: Write,
-  ): Promise<AnyRecord>;
-  changes(workspaceId: string, since?: string): Promise<Changes>;
+  ): Promise<ServedRecord>;
+  changes(workspaceId: string, since?: string): Promise<ServedChanges>;
   uploadPhoto(workspaceId: string, photoId: string): Promise<void>;
+  /** Puts the photo among this device's files. */
+  downloadPhoto(photoId: string): Promise<void>;
 };
 
 /** The photo files on this device, which all its users and workspaces share. */
@@ -29,19 +26,26 @@ export type PhotoFiles = {
   remove(ids: string[]): Promise<void>;
 };
 
-export type EngineDeps = {
+/** What the stored replica needs. None of it touches a network. */
+export type ReplicaDeps = {
   userId: string;
   workspaceId: string;
-  api: SyncApi;
   storage: KeyValue;
-  photos: PhotoFiles;
   now(): number;
   newId(): string;
   seasonId(): string;
   findSeason(id: string): Season | undefined;
-  onSignedOut(reason: string): void;
-  onChanges(changes: Changes): void;
 };
+
+/** What the link between a replica and a server needs. */
+export type LinkDeps = {
+  api: SyncApi;
+  photos: PhotoFiles;
+  onSignedOut(reason: string): void;
+  onChanges(changes: ServedChanges): void;
+};
+
+export type EngineDeps = ReplicaDeps & LinkDeps;
 
 /** Some of a record's fields. Null clears one. */
 export type Change<Name extends CollectionName> = {
@@ -99,18 +103,42 @@ export type RecordLists = Partial<{
   [Name in CollectionName]: Records[Name][];
 }>;
 export type Received = { added: number; updated: number; unchanged: number };
-/** `forgotten`: a restore may have undone the membership, so the copies are hidden but kept. */
-export type Ended = "not_member" | "workspace_deleted" | "forgotten";
+/** `membership_lost`: a restore may have undone the membership, so the team's records are hidden but kept. */
+export type Ended = "not_member" | "workspace_deleted" | "membership_lost";
+
+/** How far this phone has followed the server. */
+export type Position = {
+  cursor?: string;
+  epoch?: string;
+  /** Server time less device time, in milliseconds. */
+  offset: number;
+  ended?: Ended;
+  /** How many damaged records were stored when everything was last fetched again. */
+  damaged?: number;
+};
 
 export type EngineState = {
-  /** False while only the queue, the schedule and the competitions have been read. */
+  /** False while only the queue and the collections that Home needs have been read. */
   loaded: boolean;
-  /** Server copies with the queue laid over them, deleted ones included. */
+  /** Why the rest could not be read. */
+  readFailure?: unknown;
+  /** Why the last write to this phone failed. */
+  writeFailure?: unknown;
+  /** Server copies with the queue laid over them, deleted ones included. A newer server's collections are further keys. */
   records: { [Name in CollectionName]: ReadonlyMap<string, Records[Name]> };
+  /** How many stored records and queued changes this app can't read. They stay as they are. */
+  unreadable: number;
   queue: QueueItem[];
   /** Ids of the records that have something in the queue. */
   unsent: ReadonlySet<string>;
-  reachable: boolean;
+  /** Those of them that were changed on this phone, and not only received from another. */
+  ownUnsent: ReadonlySet<string>;
+  /** Whether the server answers. Unknown until the first call ends. */
+  reachable?: boolean;
+  /** Why the last pull or send failed. Status 0 means no reply. */
+  failure?: { status: number; message: string };
+  /** Set during the first sync, and any other of several pages. */
+  receiving?: { done: number; left?: number };
   ended?: Ended;
 };
 
@@ -122,9 +150,8 @@ type SaveOne = <Name extends CollectionName>(
   seen?: Records[Name] | null,
 ) => Promise<void>;
 
-/** Every edit resolves once it is stored on this device, and rejects with a message for the user. */
-export type Engine = {
-  store: StoreApi<EngineState>;
+/** Each resolves once its change is safe, and rejects with a message for the user. */
+export type Actions = {
   /** Saves a form, which also brings back a deleted record. */
   save: SaveOne;
   /** Changes some fields and leaves a deleted record deleted. */
@@ -133,8 +160,6 @@ export type Engine = {
   saveBatch(edits: Edit[]): Promise<Undo>;
   remove(name: CollectionName, id: string): Promise<Undo>;
   restore(name: CollectionName, id: string): Promise<Undo>;
-  /** @deprecated Give `saveBatch` the `photoIds`. */
-  addPhoto(photoId: string, teamRecordId: string): Promise<void>;
   /** Takes in records from a hand-over or a backup: all of them or none. */
   receive(bundle: RecordLists): Promise<Received>;
   resolveClash(
@@ -143,11 +168,19 @@ export type Engine = {
     clashId: string,
     choice: ClashChoice,
   ): Promise<Undo>;
-  retry(itemKey: string): Promise<void>;
-  discard(itemKey: string): Promise<void>;
-  /** One push and pull. Never rejects. */
+  /** Lets a refused item be sent again or, with no key, all of them. */
+  retry(itemKey?: string): Promise<void>;
+  /** Drops a queued item. Later changes to its record stay. */
+  discard(itemKey: string): Promise<Undo>;
+};
+
+export type Engine = Actions & {
+  store: StoreApi<EngineState>;
+  /** Resolves once every record has been read. After a `readFailure` it reads again. */
+  load(): Promise<void>;
+  /** Sends, pulls and uploads once, and starts fetching photos. Never rejects. */
   sync(): Promise<void>;
-  /** While active it polls, sends each save at once and backs off after failures. */
+  /** While active it polls, sends each save at once and backs off after failures. Each call with true tries at once. */
   setActive(active: boolean): void;
   close(): void;
 };

@@ -1,10 +1,30 @@
 import { useState, type ReactNode } from "react";
+import { Button } from "../components/Button";
+import { Empty } from "../components/Card";
 import { Loading } from "../components/Loading";
-import { SessionContext, useSyncState } from "./hooks";
+import { Screen } from "../components/Screen";
+import { messageOf } from "../components/useAction";
+import { EndedNotice } from "./EndedNotice";
+import { SessionContext, useSyncState, useWorkspace } from "./hooks";
 import { useSession } from "./session";
 
 function AfterLoading({ children }: { children: ReactNode }): ReactNode {
-  return useSyncState((state) => state.loaded) ? children : <Loading />;
+  const { engine } = useWorkspace();
+  const loaded = useSyncState((state) => state.loaded);
+  const failure = useSyncState((state) => state.readFailure);
+  if (loaded) return children;
+  if (!failure) return <Loading />;
+  return (
+    <Screen title="Not read">
+      <Empty
+        icon="error"
+        title="The records on this phone can't be read"
+        hint={`What you saved is still there. ${messageOf(failure)}`}
+      >
+        <Button variant="accent" label="Try again" onPress={engine.load} />
+      </Empty>
+    </Screen>
+  );
 }
 
 /** These need no stored entry or sheet to begin, so a match resumes as fast whatever the phone holds. */
@@ -25,11 +45,13 @@ export function RouteGate({
     return null;
   return (
     <SessionContext key={open.workspace.id} value={open}>
-      {shownAtOnce.includes(route) ? (
-        children
-      ) : (
-        <AfterLoading>{children}</AfterLoading>
-      )}
+      <EndedNotice>
+        {shownAtOnce.includes(route) ? (
+          children
+        ) : (
+          <AfterLoading>{children}</AfterLoading>
+        )}
+      </EndedNotice>
     </SessionContext>
   );
 }

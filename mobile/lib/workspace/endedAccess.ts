@@ -1,5 +1,6 @@
 import { listWorkspaces } from "../api/workspaces";
 import { useAccount } from "../storage/account";
+import { ownerOf } from "../storage/keys";
 import { eraseData, holdsDraft } from "../storage/ownedData";
 import { findSeason } from "../storage/seasons";
 import { dropUnusedPhotos } from "./engines";
@@ -27,7 +28,7 @@ export async function eraseWorkspace({
   workspace,
 }: Session): Promise<void> {
   await Promise.all([closeWorkspace(), unlist(workspace.id)]);
-  await eraseData(`${user.id}/${workspace.id}`);
+  await eraseData(ownerOf(user.id, workspace.id));
   await dropUnusedPhotos();
 }
 
@@ -63,8 +64,9 @@ export async function refreshWorkspaces(): Promise<string[]> {
     if (mayVisit(id)) await engine.sync();
     engine.close();
     const { ended, queue } = engine.store.getState();
-    const hasWork = queue.length > 0 || (await holdsDraft(`${user.id}/${id}`));
-    if (ended && ended !== "forgotten" && !hasWork && mayVisit(id))
+    const hasWork =
+      queue.length > 0 || (await holdsDraft(ownerOf(user.id, id)));
+    if (ended && ended !== "membership_lost" && !hasWork && mayVisit(id))
       await unlist(id);
   }
   return gone.map(({ id }) => id);

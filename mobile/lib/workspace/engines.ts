@@ -4,7 +4,7 @@ import { photoFiles } from "../device/photoStore";
 import { disk } from "../storage/disk";
 import { findSeason } from "../storage/seasons";
 import { openEngine } from "../sync/engine";
-import { prunePhotos } from "../sync/photos";
+import { prunePhotos } from "../sync/photoFiles";
 import type { Engine, EngineDeps } from "../sync/types";
 
 let running = new Set<Engine>();

@@ -1,13 +1,16 @@
 import type { SignedIn, User, Workspace } from "@toolbox/rules/api";
 import { serverUrl } from "../api/client";
 import { disk } from "../storage/disk";
+import { ownerOf, storageKeys } from "../storage/keys";
 import { moveData } from "../storage/ownedData";
-import { positionKey, type Position } from "../sync/replica/replica";
+import { parseStored } from "../storage/parseStored";
+import { parsePosition } from "../sync/replica/reading";
+import type { Position } from "../sync/types";
 
 // A signed-out user's workspaces are noted, since the server may not list them at the next sign-in.
 
 type Former = { server: string; user: User; workspaces: Workspace[] };
-const prefix = "v1/former/";
+const prefix = storageKeys.formerUsers;
 
 export function noteFormerUser(
   user: User,
@@ -27,9 +30,8 @@ async function positionsOf({
 }: Former): Promise<[string, Position][]> {
   return Promise.all(
     workspaces.map(async ({ id }) => {
-      const key = positionKey(user.id, id);
-      const text = await disk.get(key);
-      return [key, text ? JSON.parse(text) : { offset: 0 }];
+      const key = storageKeys.position(ownerOf(user.id, id));
+      return [key, parsePosition(await disk.get(key))];
     }),
   );
 }
@@ -45,7 +47,10 @@ export async function takeOverFormerUser({
   epoch,
 }: SignedIn): Promise<Former | undefined> {
   const all: Former[] = [];
-  await disk.scan(prefix, (text) => void all.push(JSON.parse(text)));
+  await disk.scan(prefix, (text) => {
+    const former = parseStored<Former>(text);
+    if (former?.user) all.push(former);
+  });
   const same = all.find((former) => former.user.id === user.id);
   if (same) return same;
   for (const lost of all) {
@@ -57,7 +62,10 @@ export async function takeOverFormerUser({
     await disk.set(
       positions.map(([key, position]) => [
         key,
-        JSON.stringify({ ended: "forgotten", ...position } satisfies Position),
+        JSON.stringify({
+          ended: "membership_lost",
+          ...position,
+        } satisfies Position),
       ]),
     );
     await moveData(lost.user.id, user.id);

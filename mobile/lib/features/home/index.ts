@@ -1,2 +1,1 @@
-export { HomeHeader } from "./ui/HomeHeader";
-export { ToolGrid } from "./ui/ToolGrid";
+export { Home } from "./ui/Home";

@@ -1,121 +1,74 @@
-import type { Changes } from "@toolbox/rules/api";
-import { writeForCopy } from "@toolbox/rules/merge";
-import {
-  collectionNames,
-  type AnyRecord,
-  type CollectionName,
-} from "@toolbox/rules/records";
-import { queuePhotos, wantedPhotos } from "../photos";
-import type { Copy, Replica } from "../replica/replica";
-import type { EngineDeps, WriteItem } from "../types";
+import { sameValue } from "@toolbox/rules/merge";
+import { unconfirmed } from "@toolbox/rules/records";
+import type { Replica } from "../replica/replica";
+import type { LinkDeps } from "../types";
+import { fetchPage, showProgress, type Page } from "./page";
+import { uploadItems } from "./photos";
+import { recover } from "./recover";
 
-/** A smaller change in the clocks' difference is network delay, and not worth a write. */
-const offsetToleranceMs = 2000;
-
-function copiesIn({ items }: Changes): Copy[] {
-  return collectionNames.flatMap((name) =>
-    (items[name] ?? []).map((record) => ({ name, record })),
-  );
-}
-
-/** Whether the copy held here has anything that the server's lacks. */
-export function holdsMore(
-  replica: Replica,
-  name: CollectionName,
-  id: string,
-  theirs: AnyRecord | undefined,
-): boolean {
-  const held = replica.copies[name].get(id);
-  if (!held) return false;
-  if (!theirs) return true;
-  if (held.syncedAt === theirs.syncedAt && held.updatedAt === theirs.updatedAt)
-    return false;
-  const result = replica.apply(name, id, theirs, writeForCopy(held));
-  return !("changed" in result) || result.changed;
-}
-
-/** Records first, so that a crash between the two only repeats a page. */
-async function storePage(
-  replica: Replica,
-  copies: Copy[],
-  page: Changes,
-  offset: number,
-): Promise<void> {
-  const { cursor, epoch } = page;
-  const was = replica.position;
-  await replica.storeCopies(copies);
-  if (
-    cursor !== was.cursor ||
-    epoch !== was.epoch ||
-    was.ended ||
-    Math.abs(offset - was.offset) > offsetToleranceMs
-  )
-    await replica.storePosition({ cursor, epoch, offset });
-  replica.publish();
-}
-
-/** After the server was restored from a backup: read all that it has, and queue what it lacks. */
-async function recover(replica: Replica, deps: EngineDeps): Promise<void> {
-  let page = await deps.api.changes(deps.workspaceId);
-  const { epoch } = page;
-  const copies = copiesIn(page);
-  const uploads = await wantedPhotos(replica, deps, page);
-  while (page.more) {
-    page = await deps.api.changes(deps.workspaceId, page.cursor);
-    if (page.epoch !== epoch) return recover(replica, deps);
-    copies.push(...copiesIn(page));
-    uploads.push(...(await wantedPhotos(replica, deps, page)));
-  }
-  const offset = Date.parse(page.serverTime) - deps.now();
-  const theirs = new Map(
-    copies.map(({ name, record }) => [`${name}/${record.id}`, record]),
-  );
-  await replica.inTurn(async () => {
-    const lacking: WriteItem[] = [];
-    for (const name of collectionNames)
-      for (const [id, held] of replica.copies[name])
-        if (holdsMore(replica, name, id, theirs.get(`${name}/${id}`)))
-          lacking.push({
-            kind: "write",
-            key: replica.newKey("first"),
-            name,
-            id,
-            write: writeForCopy(held),
-          });
-    await replica.enqueue(lacking);
-    await queuePhotos(replica, uploads);
-    await storePage(replica, copies, page, offset);
+/** The server has a good copy of a record that was damaged here. Which one it is can't be read, so all are fetched, once. */
+async function refetchDamaged(replica: Replica): Promise<void> {
+  const { position, damaged } = replica;
+  const known = position.damaged ?? 0;
+  if (damaged.records === known) return;
+  await replica.storeSynced({
+    position: {
+      ...position,
+      cursor: damaged.records > known ? undefined : position.cursor,
+      damaged: damaged.records || undefined,
+    },
   });
-  deps.onChanges(page);
 }
 
-export async function pull(
-  replica: Replica,
-  deps: EngineDeps,
-): Promise<"current" | "recovered"> {
+async function storePage(replica: Replica, page: Page): Promise<void> {
+  // The reply to a save can overtake a page that holds the record as it was before.
+  const copies = page.copies.filter(
+    ({ name, record }) =>
+      (record.syncedAt ?? "") >
+        (replica.copies.raw(name, record.id)?.syncedAt ?? "") ||
+      !replica.copies.get(name, record.id),
+  );
+  const enqueue = uploadItems(replica, page.uploads);
+  const { position } = page;
+  if (
+    copies.length + enqueue.length > 0 ||
+    !sameValue(position, replica.position)
+  )
+    await replica.storeSynced({ copies, enqueue, position });
+  if (page.changes.more) return;
+  // The phone's migration made these, and the server's has not: its line-up had moved on.
+  const dropCopies = replica.copies
+    .all()
+    .filter(({ record }) => record.syncedAt === unconfirmed);
+  if (dropCopies.length > 0) await replica.storeSynced({ dropCopies });
+}
+
+/** Fetches and stores everything that has changed on the server, a page at a time. */
+export async function pull(replica: Replica, deps: LinkDeps): Promise<void> {
+  await replica.inTurn(() => refetchDamaged(replica));
+  if (replica.position.cursor === undefined)
+    replica.show({ receiving: { done: 0 } });
   for (;;) {
     const { cursor, epoch } = replica.position;
-    const page = await deps.api.changes(deps.workspaceId, cursor);
-    if (epoch !== undefined && page.epoch !== epoch) {
-      await recover(replica, deps);
-      return "recovered";
-    }
-    const offset = Date.parse(page.serverTime) - deps.now();
-    const uploads = await wantedPhotos(replica, deps, page);
+    const page = await fetchPage(replica, deps, cursor);
+    // With no epoch, copies that are held all the same may be from any.
+    if (
+      epoch === undefined
+        ? replica.position.epoch === undefined &&
+          replica.copies.all().length > 0
+        : page.changes.epoch !== epoch
+    )
+      return recover(replica, deps);
     const stored = await replica.inTurn(async () => {
       // Another tab has pulled meanwhile, and its copies may be newer than these.
       const { position } = replica;
       if (position.cursor !== cursor || position.epoch !== epoch) return false;
-      const fresh = copiesIn(page).filter(
-        ({ name, record }) =>
-          replica.copies[name].get(record.id)?.syncedAt !== record.syncedAt,
-      );
-      await queuePhotos(replica, uploads);
-      await storePage(replica, fresh, page, offset);
+      await storePage(replica, page);
       return true;
     });
     if (!stored) continue;
-    deps.onChanges(page);
-    if (!page.more) return "current";
+    showProgress(replica, page);
+    deps.onChanges(page.changes);
+    if (!page.changes.more) return;
   }
 }

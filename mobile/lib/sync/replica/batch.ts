@@ -5,7 +5,7 @@ import {
   type AnyRecord,
   type CollectionName,
 } from "@toolbox/rules/records";
-import type { QueueItem, WriteItem } from "../types";
+import type { WriteItem } from "../types";
 import { byKey, Queue } from "./queue";
 import type { Replica } from "./replica";
 
@@ -37,6 +37,15 @@ export class Batch {
   addWrite(name: CollectionName, id: string, write: Write): void {
     const key = this.replica.newKey();
     this.added.add({ kind: "write", key, name, id, write });
+  }
+
+  /** Stores the whole batch and shows it, or rejects and changes nothing. */
+  async store(): Promise<void> {
+    await this.replica.storeOwn({
+      enqueue: this.added.inOrder(),
+      dequeue: this.removed.inOrder(),
+    });
+    this.replica.publish();
   }
 
   /** The record after `write`, or an error with the reason that the server would give. */

@@ -1,15 +1,17 @@
 import {
+  changedUnits,
+  definedFields,
   readUnit,
   sameValue,
-  unitsOf,
+  withUnits,
   writeForChange,
+  type Fields,
   type Write,
 } from "@toolbox/rules/merge";
 import type { AnyRecord, Conflict } from "@toolbox/rules/records";
 import type { Edit } from "../types";
 import type { Batch } from "./batch";
 import { takeOverFromRefused } from "./refused";
-import { withUnits } from "./writes";
 
 /** Later than the record, so that an edit wins over what its user saw, whatever this phone's clock says. */
 function timeAfter({ replica }: Batch, record: AnyRecord | undefined): string {
@@ -22,14 +24,11 @@ function writeFor(
   edit: Edit,
   current: AnyRecord | undefined,
 ): Write {
-  const { name, change, units = {}, replaced = {}, dismiss } = edit;
+  const { name, change, units = {}, replaced = {}, dismiss, reopen } = edit;
   const start = edit.seen === undefined ? current : edit.seen;
-  const { deleted, ...fields }: Record<string, unknown> = { ...start };
-  const given = Object.entries({ ...change }).filter(
-    ([, value]) => value !== undefined,
-  );
+  const { deleted, ...fields }: Fields = { ...start };
   const next = withUnits(
-    { ...fields, ...Object.fromEntries(given) },
+    { ...fields, ...definedFields({ ...change }) },
     Object.entries(units),
   );
   // A unit that the edit leaves as it is must not look changed because of what it once replaced.
@@ -40,36 +39,23 @@ function writeFor(
     ),
   );
   return {
-    seasonId: edit.seasonId ?? batch.replica.seasonId(),
-    ...writeForChange(name, seen as AnyRecord, next, timeAfter(batch, current)),
+    seasonId: edit.seasonId ?? batch.replica.deps.seasonId(),
+    ...writeForChange(name, seen, next, timeAfter(batch, current)),
     ...(dismiss?.length ? { dismiss } : {}),
-  };
-}
-
-/** A write that is sure to lose, so that its value becomes a clash again. A dropped id never returns, so its time differs. */
-function writeReopening(write: Write, { field, value, at }: Conflict): Write {
-  return {
-    ...withUnits(write, [[field, value]]),
-    base: Object.fromEntries(field.split("+").map((part) => [part, null])),
-    updatedAt: new Date(Date.parse(at) - 1).toISOString(),
+    ...(reopen?.length ? { reopen } : {}),
   };
 }
 
 /** The edit that leads from `after` back to `before`. */
 function reverseOf(
+  { replica }: Batch,
   { name, id }: Edit,
   before: AnyRecord | undefined,
   after: AnyRecord,
 ): Edit {
   if (!before) return { name, id, change: { deleted: true } };
-  const changed = [
-    ...new Set([
-      ...unitsOf(name, before).keys(),
-      ...unitsOf(name, after).keys(),
-    ]),
-  ].filter((unit) => !sameValue(readUnit(before, unit), readUnit(after, unit)));
-  const valuesIn = (record: AnyRecord): Record<string, unknown> =>
-    Object.fromEntries(changed.map((unit) => [unit, readUnit(record, unit)]));
+  const season = replica.deps.findSeason(after.seasonId);
+  const units = [...changedUnits(name, after, before, season)];
   const clashesOnlyIn = (record: AnyRecord, other: AnyRecord): Conflict[] =>
     (record.conflicts ?? []).filter(
       (clash) => !other.conflicts?.some((known) => known.id === clash.id),
@@ -77,8 +63,10 @@ function reverseOf(
   return {
     name,
     id,
-    units: valuesIn(before),
-    replaced: valuesIn(after),
+    units: Object.fromEntries(units),
+    replaced: Object.fromEntries(
+      units.map(([unit]) => [unit, readUnit(after, unit)]),
+    ),
     dismiss: clashesOnlyIn(after, before).map((clash) => clash.id),
     reopen: clashesOnlyIn(before, after),
   };
@@ -86,14 +74,12 @@ function reverseOf(
 
 /** Adds an edit to the batch, and returns the edit that takes it back. */
 export function addEdit(batch: Batch, edit: Edit): Edit {
-  const { name, id, photoIds = [], reopen = [] } = edit;
+  const { name, id, photoIds = [] } = edit;
   const before = batch.view(name, id);
   const write = writeFor(batch, edit, before);
   const { record } = batch.check(name, id, before, write);
-  if (write.dismiss || Object.keys(write.base ?? {}).length > 0)
+  if (write.dismiss || write.reopen || Object.keys(write.base ?? {}).length > 0)
     batch.addWrite(name, id, takeOverFromRefused(batch, name, id, write));
-  for (const clash of reopen)
-    batch.addWrite(name, id, writeReopening(write, clash));
   for (const photoId of photoIds)
     batch.added.add({
       kind: "photo",
@@ -103,5 +89,5 @@ export function addEdit(batch: Batch, edit: Edit): Edit {
       photoId,
       replaces: before && "photoUrl" in before ? before.photoUrl : undefined,
     });
-  return reverseOf(edit, before, record);
+  return reverseOf(batch, edit, before, record);
 }

@@ -4,12 +4,25 @@ import type { QueueItem, WriteItem } from "../types";
 export const byKey = (a: QueueItem, b: QueueItem): number =>
   a.key < b.key ? -1 : 1;
 const orderDigits = 15;
+const orderOf = ({ key }: QueueItem): number =>
+  Number(key.slice(0, orderDigits)) || 0;
+
+/** A record from elsewhere that this phone only passes on. It is the team's, not this user's own work. */
+export function isTeamCopy(item: QueueItem): boolean {
+  return item.kind === "write" && item.write.copy === true;
+}
+
+/** A team copy from a hand-over or a file. The others go first, to a server that is known to have lost them. */
+export function isReceived(item: QueueItem): boolean {
+  return isTeamCopy(item) && orderOf(item) > 0;
+}
 
 /** The queue in memory, in order and by record. */
 export class Queue {
   private readonly items = new Map<string, QueueItem>();
   private readonly writes = new Map<string, WriteItem[]>();
-  private lastOrder = 0;
+  /** Grows whenever something new is queued. */
+  lastOrder = 0;
 
   get(key: string): QueueItem | undefined {
     return this.items.get(key);
@@ -37,10 +50,7 @@ export class Queue {
     const { key, name, id } = item;
     this.delete(item);
     this.items.set(key, item);
-    this.lastOrder = Math.max(
-      this.lastOrder,
-      Number(key.slice(0, orderDigits)),
-    );
+    this.lastOrder = Math.max(this.lastOrder, orderOf(item));
     if (item.kind === "write")
       this.writes.set(
         `${name}/${id}`,

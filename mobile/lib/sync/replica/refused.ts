@@ -2,12 +2,13 @@ import {
   isTooFarAhead,
   readUnit,
   sameValue,
+  withUnits,
   type Write,
 } from "@toolbox/rules/merge";
-import type { CollectionName } from "@toolbox/rules/records";
+import { collectionOf, type CollectionName } from "@toolbox/rules/records";
 import type { QueueItem } from "../types";
 import type { Batch } from "./batch";
-import { replacedBy, replacing, withUnits } from "./writes";
+import { replacedBy, replacing } from "./writes";
 
 export function addRetry(batch: Batch, item: QueueItem): void {
   const now = batch.replica.serverNow();
@@ -24,6 +25,22 @@ export function addRetry(batch: Batch, item: QueueItem): void {
       updatedAt: new Date(now).toISOString(),
     };
   batch.added.add(next);
+}
+
+/** `earlier` without the list items that `later` erases. */
+function withoutErased(
+  name: CollectionName,
+  earlier: Write,
+  later: Write,
+): Write {
+  const erased = (collectionOf(name).lists ?? [])
+    .filter((list) => list in earlier)
+    .flatMap((list) =>
+      ((later.base?.[list] ?? []) as { id: string }[]).map(
+        ({ id }) => [`${list}#${id}`, null] as const,
+      ),
+    );
+  return withUnits(earlier, erased);
 }
 
 /**
@@ -45,19 +62,19 @@ export function takeOverFromRefused(
   taking.delete("deleted");
   for (const item of own.slice(first).reverse()) {
     const earlier = replacedBy(name, item.write);
-    for (const [unit, seen] of earlier) {
-      if (!sameValue(readUnit(item.write, unit), replaced.get(unit)))
-        taking.delete(unit);
-      if (!taking.has(unit)) continue;
-      replaced.set(unit, seen);
-      earlier.delete(unit);
+    for (const [path, seen] of earlier) {
+      if (!sameValue(readUnit(item.write, path), replaced.get(path)))
+        taking.delete(path);
+      if (!taking.has(path)) continue;
+      replaced.set(path, seen);
+      earlier.delete(path);
     }
     // The new values go along without competing, since a new record can't be made without some of them.
     const corrected = withUnits(
-      item.write,
-      [...taking].map((unit) => [unit, readUnit(write, unit)]),
+      withoutErased(name, item.write, write),
+      [...taking].map((path) => [path, readUnit(write, path)]),
     );
-    addRetry(batch, { ...item, write: replacing(corrected, earlier) });
+    addRetry(batch, { ...item, write: replacing(name, corrected, earlier) });
   }
-  return replacing(write, replaced);
+  return replacing(name, write, replaced);
 }

@@ -5,70 +5,64 @@ import {
   type CollectionName,
 } from "@toolbox/rules/records";
 import { createStore } from "zustand/vanilla";
-import { Queue } from "./queue";
-import type { Ended, EngineDeps, EngineState, QueueItem } from "../types";
+import { ownerOf, storageKeys, type Owner } from "../../storage/keys";
+import type {
+  EngineState,
+  Position,
+  QueueItem,
+  ReplicaDeps,
+  WriteItem,
+} from "../types";
+import { Copies, type Copy } from "./copies";
+import { isTeamCopy, Queue } from "./queue";
+import { Writer, type Step } from "./writer";
+import { onlyItsChanges } from "./writes";
 
-export type Copy = { name: CollectionName; record: AnyRecord };
-export type Position = {
-  cursor?: string;
-  epoch?: string;
-  /** Server time less device time, in milliseconds. */
-  offset: number;
-  ended?: Ended;
+export type QueueChange = { enqueue?: QueueItem[]; dequeue?: QueueItem[] };
+/** What sync has learnt from the server. */
+export type ServerChange = QueueChange & {
+  copies?: Copy[];
+  dropCopies?: Copy[];
+  position?: Position;
 };
 
-export const positionKey = (userId: string, workspaceId: string): string =>
-  `v1/${userId}/${workspaceId}/position`;
+const idsOf = (items: QueueItem[]): Set<string> =>
+  new Set(items.map(({ id }) => id));
 
-function perCollection<T>(make: () => T): Record<CollectionName, T> {
-  return Object.fromEntries(
-    collectionNames.map((name) => [name, make()]),
-  ) as Record<CollectionName, T>;
-}
-
-/** One user's data for one workspace on this device. Every change is stored before it is shown. */
+/** One user's data for one workspace on this device: the server's copies and the queue. It calls no server. */
 export class Replica {
+  readonly deps: ReplicaDeps;
+  readonly owner: Owner;
   readonly store = createStore<EngineState>(() => ({
     loaded: false,
-    records: perCollection(() => new Map<string, never>()),
+    records: Object.fromEntries(
+      collectionNames.map((name) => [name, new Map()]),
+    ) as Record<CollectionName, Map<string, never>>,
+    unreadable: 0,
     queue: [],
     unsent: new Set(),
-    reachable: true,
+    ownUnsent: new Set(),
   }));
-  readonly copies = perCollection(() => new Map<string, AnyRecord>());
-  /** Changed only through `enqueue` and `dequeue`. */
+  readonly writer: Writer;
+  // Only loading changes these directly. Everything else goes through `storeOwn` and `storeSynced`.
+  readonly copies = new Copies();
   readonly queue = new Queue();
   position: Position = { offset: 0 };
+  /** How many stored values hold no record, or no queue item, at all. */
+  readonly damaged = { records: 0, items: 0 };
+  /** The collections that have yet to be read from storage, and so are not shown. */
+  readonly unread = new Set<CollectionName>(collectionNames);
 
-  private readonly deps: EngineDeps;
-  private readonly prefix: string;
-  private readonly positionKey: string;
-  private readonly stale = perCollection(() => new Set<string>());
-  private readonly read = new Set<CollectionName>();
+  private readonly changed = new Map<CollectionName, Set<string>>();
   private queueChanged = false;
   private turn: Promise<unknown> = Promise.resolve();
 
-  constructor(deps: EngineDeps) {
+  constructor(deps: ReplicaDeps) {
     this.deps = deps;
-    this.prefix = `v1/${deps.userId}/${deps.workspaceId}/`;
-    this.positionKey = positionKey(deps.userId, deps.workspaceId);
-  }
-
-  async loadQueue(): Promise<void> {
-    const [position] = await Promise.all([
-      this.deps.storage.get(this.positionKey),
-      this.deps.storage.scan(`${this.prefix}queue/`, (text) =>
-        this.index(JSON.parse(text)),
-      ),
-    ]);
-    if (position) this.position = JSON.parse(position);
-  }
-
-  async loadCollection(name: CollectionName): Promise<void> {
-    await this.deps.storage.scan(this.recordKey(name, ""), (text) =>
-      this.hold({ name, record: JSON.parse(text) }),
+    this.owner = ownerOf(deps.userId, deps.workspaceId);
+    this.writer = new Writer(deps.storage, (writeFailure) =>
+      this.show({ writeFailure }),
     );
-    this.read.add(name);
   }
 
   /** Runs jobs one at a time, so that each reads what the one before it stored. */
@@ -76,10 +70,6 @@ export class Replica {
     const result = this.turn.then(job);
     this.turn = result.catch(() => undefined);
     return result;
-  }
-
-  seasonId(): string {
-    return this.deps.seasonId();
   }
 
   serverNow(): number {
@@ -107,155 +97,151 @@ export class Replica {
       seasonId: seasonId(),
       findSeason,
       queued,
+      keepUnknown: true,
     });
   }
 
-  /** The server's copy with the queue laid over it. Someone whose access has ended sees only the queue. */
+  /** The server's copy with the queue laid over it. Someone whose access has ended sees only their own changes. */
   view(
     name: CollectionName,
     id: string,
     writes = this.queue.writesOf(name, id),
   ): AnyRecord | undefined {
-    let record = this.position.ended ? undefined : this.copies[name].get(id);
-    for (const { write } of writes) {
+    if (!this.position.ended)
+      return this.overlay(this.copies.get(name, id), writes);
+    const own = writes
+      .filter((item) => !isTeamCopy(item))
+      .map((item) => ({ ...item, write: onlyItsChanges(item, this.deps) }));
+    return this.overlay(undefined, own);
+  }
+
+  overlay(
+    copy: AnyRecord | undefined,
+    writes: WriteItem[],
+  ): AnyRecord | undefined {
+    return writes.reduce((record, { name, id, write }) => {
       const result = this.apply(name, id, record, write, true);
-      if ("changed" in result && result.changed) record = result.record;
-    }
-    return record;
+      return "changed" in result && result.changed ? result.record : record;
+    }, copy);
   }
 
-  async enqueue(items: QueueItem[]): Promise<void> {
-    if (items.length === 0) return;
-    const texts = items.map((item): [string, string] => [
-      this.itemKey(item),
-      JSON.stringify(item),
-    ]);
-    await this.deps.storage.set(texts);
-    // Parsed back, so that a caller who reuses its objects can't alter a queued item.
-    for (const [, text] of texts) this.index(JSON.parse(text));
+  /** Stores the user's own change before it takes effect, and rejects if it can't. */
+  async storeOwn(change: QueueChange): Promise<void> {
+    const step = this.stepFor(change);
+    await this.writer.now(step);
+    this.changeQueue(change, step);
   }
 
-  async dequeue(items: QueueItem[]): Promise<void> {
-    if (items.length === 0) return;
-    await this.deps.storage.remove(items.map((item) => this.itemKey(item)));
-    for (const item of items) this.unindex(item);
-  }
-
-  async storeCopies(copies: Copy[]): Promise<void> {
-    if (copies.length === 0) return;
+  /** Takes effect at once, and is stored when there is room. So a full phone goes on syncing. */
+  storeSynced(change: ServerChange): Promise<void> {
+    const { copies = [], dropCopies = [], position } = change;
+    const step = this.stepFor(change);
+    this.changeQueue(change, step);
+    if (position) this.moveTo(position);
     // Another tab may have stored newer copies and a later cursor. Ours goes back with our copies.
-    await this.deps.storage.set([
-      [this.positionKey, JSON.stringify(this.position)],
-      ...copies.map(({ name, record }): [string, string] => [
-        this.recordKey(name, record.id),
-        JSON.stringify(record),
-      ]),
-    ]);
-    for (const copy of copies) this.hold(copy);
+    if (position || copies.length > 0)
+      step.set(storageKeys.position(this.owner), JSON.stringify(this.position));
+    const keyOf = ({ name, record }: Copy): string =>
+      `${storageKeys.records(this.owner)}${name}/${record.id}`;
+    for (const copy of copies)
+      step.set(keyOf(copy), JSON.stringify(this.copies.addServed(copy)));
+    for (const copy of dropCopies) {
+      step.set(keyOf(copy), null);
+      this.copies.delete(copy.name, copy.record.id);
+    }
+    for (const { name, record } of [...copies, ...dropCopies])
+      this.noteRecord(name, record.id);
+    return this.writer.whenPossible(step);
   }
 
-  async storePosition(position: Position): Promise<void> {
-    await this.deps.storage.set([[this.positionKey, JSON.stringify(position)]]);
-    this.moveTo(position);
+  moveTo(position: Position): void {
+    if (position.ended !== this.position.ended) {
+      for (const { name, record } of this.copies.all())
+        this.noteRecord(name, record.id);
+      for (const item of this.queue.inOrder()) this.noteItem(item);
+    }
+    this.position = position;
   }
 
-  async dropCopies(): Promise<void> {
-    await this.deps.storage.remove(
-      collectionNames.flatMap((name) =>
-        [...this.copies[name].keys()].map((id) => this.recordKey(name, id)),
-      ),
+  /** Marks a record for the next `publish`. */
+  noteRecord(name: CollectionName, id: string): void {
+    this.changed.set(
+      name,
+      (this.changed.get(name) ?? new Set<string>()).add(id),
     );
-    for (const name of collectionNames) this.copies[name].clear();
   }
 
-  /** Takes in what another tab stores, once `loaded`, until the returned function is called. */
-  follow(loaded: Promise<void>): (() => void) | undefined {
-    const { storage } = this.deps;
-    return storage.watch?.(this.prefix, (keys) => {
-      this.inTurn(async () => {
-        await loaded;
-        const texts = await Promise.all(keys.map((key) => storage.get(key)));
-        for (const [index, key] of keys.entries())
-          this.adopt(key, JSON.parse(texts[index] ?? "null"));
-        this.publish();
-        // What can't be read now is still stored, and is read at the next launch.
-      }).catch(() => undefined);
-    });
+  /** Marks an item that came or went for the next `publish`. */
+  noteItem({ kind, name, id }: QueueItem): void {
+    this.queueChanged = true;
+    if (kind === "write") this.noteRecord(name, id);
   }
 
-  /** Shows what has changed since the last call. Everything else keeps its identity. */
-  publish(): void {
-    const state = this.store.getState();
-    const next: Partial<EngineState> = {};
-    for (const name of this.read) {
-      if (this.stale[name].size === 0) continue;
-      const shown = new Map<string, AnyRecord>(state.records[name]);
-      for (const id of this.stale[name]) {
+  /** Shows what has changed since the last call, along with `status`. Everything else keeps its identity. */
+  publish(status?: Partial<EngineState>): void {
+    const { ended } = this.position;
+    let { records, queue, unsent, ownUnsent } = this.store.getState();
+    for (const [name, ids] of this.changed) {
+      if (this.unread.has(name)) continue;
+      const shown = new Map<string, AnyRecord>(records[name]);
+      for (const id of ids) {
         const record = this.view(name, id);
         if (record) shown.set(id, record);
         else shown.delete(id);
       }
-      this.stale[name].clear();
-      next.records = { ...(next.records ?? state.records), [name]: shown };
+      this.changed.delete(name);
+      records = { ...records, [name]: shown };
     }
     if (this.queueChanged) {
-      next.queue = this.queue.inOrder();
-      next.unsent = new Set(next.queue.map(({ id }) => id));
+      const all = this.queue.inOrder();
+      const own = all.filter((item) => !isTeamCopy(item));
+      queue = ended ? own : all;
+      [unsent, ownUnsent] = [idsOf(queue), idsOf(own)];
       this.queueChanged = false;
     }
-    if (!state.loaded && this.read.size === collectionNames.length)
-      next.loaded = true;
-    if (state.ended !== this.position.ended) next.ended = this.position.ended;
-    if (Object.keys(next).length > 0) this.store.setState(next);
+    const unreadable =
+      this.copies.unreadableCount + this.damaged.records + this.damaged.items;
+    this.show({
+      records,
+      unreadable,
+      queue,
+      unsent,
+      ownUnsent,
+      ended,
+      ...status,
+    });
   }
 
-  private recordKey(name: CollectionName, id: string): string {
-    return `${this.prefix}records/${name}/${id}`;
+  /** Tells the screens, if anything differs. */
+  show(change: Partial<EngineState>): void {
+    const state = this.store.getState();
+    const fields = Object.keys(change) as (keyof EngineState)[];
+    if (fields.some((field) => change[field] !== state[field]))
+      this.store.setState(change);
   }
 
   private itemKey({ key }: QueueItem): string {
-    return `${this.prefix}queue/${key}`;
+    return storageKeys.queue(this.owner) + key;
   }
 
-  private hold({ name, record }: Copy): void {
-    this.copies[name].set(record.id, record);
-    this.stale[name].add(record.id);
+  private stepFor({ enqueue = [], dequeue = [] }: QueueChange): Step {
+    const step: Step = new Map();
+    for (const item of enqueue)
+      step.set(this.itemKey(item), JSON.stringify(item));
+    for (const item of dequeue) step.set(this.itemKey(item), null);
+    return step;
   }
 
-  private moveTo(position: Position): void {
-    if (position.ended !== this.position.ended)
-      for (const name of collectionNames)
-        for (const id of this.copies[name].keys()) this.stale[name].add(id);
-    this.position = position;
-  }
-
-  private adopt(key: string, value: unknown): void {
-    const [area, part = "", id = ""] = key.slice(this.prefix.length).split("/");
-    if (area === "position") this.moveTo((value as Position) ?? { offset: 0 });
-    else if (area === "queue") {
-      const held = this.queue.get(part);
-      if (value) this.index(value as QueueItem);
-      else if (held) this.unindex(held);
-    } else {
-      const name = part as CollectionName;
-      if (value) this.copies[name].set(id, value as AnyRecord);
-      else this.copies[name].delete(id);
-      this.stale[name].add(id);
+  private changeQueue(
+    { enqueue = [], dequeue = [] }: QueueChange,
+    step: Step,
+  ): void {
+    for (const item of [...enqueue, ...dequeue]) {
+      const text = step.get(this.itemKey(item));
+      // Parsed back, so that a caller who reuses its objects can't alter a queued item.
+      if (text) this.queue.add(JSON.parse(text));
+      else this.queue.delete(item);
+      this.noteItem(item);
     }
-  }
-
-  private index(item: QueueItem): void {
-    this.queue.add(item);
-    this.noteChange(item);
-  }
-
-  private unindex(item: QueueItem): void {
-    this.queue.delete(item);
-    this.noteChange(item);
-  }
-
-  private noteChange({ kind, name, id }: QueueItem): void {
-    this.queueChanged = true;
-    if (kind === "write") this.stale[name].add(id);
   }
 }

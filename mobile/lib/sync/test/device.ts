@@ -1,8 +1,9 @@
 import { randomUUID } from "node:crypto";
+import { StorageError } from "../../device/storageError";
 import { openEngine } from "../engine";
 import { findSeason } from "./fakeApi";
 
-/** `beforeWrite` may throw, which stands for a full disk or a crash. */
+/** `beforeWrite` may throw, which stands for a crash. While `full`, it can only remove. */
 export function memoryStorage(data = new Map(), watchers = new Set()) {
   function announce(keys) {
     for (const { tab, prefix, onChange } of watchers)
@@ -11,6 +12,7 @@ export function memoryStorage(data = new Map(), watchers = new Set()) {
   }
   const storage = {
     data,
+    full: false,
     beforeWrite: () => {},
     get: async (key) => data.get(key) ?? null,
     keys: async (prefix) =>
@@ -20,6 +22,7 @@ export function memoryStorage(data = new Map(), watchers = new Set()) {
     },
     async set(entries) {
       storage.beforeWrite();
+      if (storage.full) throw new StorageError("QuotaExceededError");
       for (const [key, text] of entries) data.set(key, text);
       announce(entries.map(([key]) => key));
     },
@@ -68,15 +71,11 @@ export async function phoneOn(server, overrides = {}) {
         { ...deps, files, storage: deps.storage.newTab() },
       ),
     state: () => phone.engine.store.getState(),
-    get: (name, id) => phone.state().records[name].get(id),
+    get: (name, id) => phone.state().records[name]?.get(id),
     async restart() {
       phone.engine?.close();
       phone.engine = await openEngine(deps);
-      const { store } = phone.engine;
-      if (!store.getState().loaded)
-        await new Promise((resolve) =>
-          store.subscribe(({ loaded }) => loaded && resolve()),
-        );
+      await phone.engine.load();
     },
   };
   await phone.restart();
@@ -86,9 +85,12 @@ export async function phoneOn(server, overrides = {}) {
 /** What the pit form does with a new photo. */
 export async function takePhoto({ engine, files }, id, teamNumber, photoId) {
   files.add(photoId);
-  await engine.save("team-scouts", id, {
-    teamNumber,
-    photoUrl: `/media/${photoId}`,
-  });
-  await engine.addPhoto(photoId, id);
+  await engine.saveBatch([
+    {
+      name: "team-scouts",
+      id,
+      change: { teamNumber, photoUrl: `/media/${photoId}`, deleted: false },
+      photoIds: [photoId],
+    },
+  ]);
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { applyWrite, isTooFarAhead } from "@toolbox/rules/merge";
+import { applyWrite, isTooFarAhead, recordFormat } from "@toolbox/rules/merge";
 import { limits, photosOf } from "@toolbox/rules/records";
 import { defaultSeasonId, shippedSeasons } from "@toolbox/rules/season";
 import { ApiError } from "../../api/errors";
@@ -8,10 +8,11 @@ export const findSeason = (id) =>
   shippedSeasons().find((season) => season.id === id);
 const overWire = (value) => JSON.parse(JSON.stringify(value));
 
-/** One workspace's sync endpoints, in memory. Each user's client has its own switches. */
+/** One workspace's sync endpoints, in memory. Each user's client has its own switches. A `newer` one takes any collection, field and option. */
 export function fakeServer({
   now = Date.now,
   pageSize = limits.pageSize,
+  newer = false,
 } = {}) {
   const workspace = {
     id: "7f0c7c1e-5a52-4c0b-9d53-0a6f6c3a1b11",
@@ -34,6 +35,7 @@ export function fakeServer({
       workspaceId: workspace.id,
       seasonId: workspace.seasonId,
       findSeason,
+      keepUnknown: newer,
     };
     const result = applyWrite(name, stored, write, context);
     if (result.outcome === "refused")
@@ -70,11 +72,13 @@ export function fakeServer({
       items,
       missingPhotos: missing.length > 0 ? missing : undefined,
       more,
+      left: more ? later.length - pageSize : undefined,
       cursor: more
         ? later[pageSize - 1].record.syncedAt
         : new Date(stamp).toISOString(),
       epoch: String(epoch),
       serverTime: new Date(now()).toISOString(),
+      recordFormat,
       seasonsVersion: "1",
       workspace,
     };
@@ -102,6 +106,11 @@ export function fakeServer({
       changes: (_, since) => serve(() => changes(since)),
       uploadPhoto: (_, photoId) =>
         serve(() => photos.add(photoId), "media", photoId),
+      downloadPhoto: (photoId) =>
+        serve(() => {
+          if (photos.has(photoId)) return null;
+          throw new ApiError(404, "not_found", "No such photo.");
+        }),
     };
   }
 
@@ -112,6 +121,7 @@ export function fakeServer({
 
   return {
     workspace,
+    newer,
     client,
     stranger,
     admit: (userId) => members.add(userId),
@@ -121,6 +131,7 @@ export function fakeServer({
       return member;
     },
     photos: () => [...photos],
+    switchSeason: (seasonId) => (workspace.seasonId = seasonId),
     removeMember: (userId) => members.delete(userId),
     deleteWorkspace: () => (deleted = true),
     records: () => [...rows.values()].map(({ record }) => record),

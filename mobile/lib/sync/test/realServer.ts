@@ -1,7 +1,5 @@
 import { randomUUID } from "node:crypto";
 import { join } from "node:path";
-import { changesSchema } from "@toolbox/rules/api";
-import { recordSchemas } from "@toolbox/rules/records";
 import { backup } from "../../../../server/src/commands/backup";
 import { restore } from "../../../../server/src/commands/restore";
 import {
@@ -10,6 +8,7 @@ import {
   testServer,
 } from "../../../../server/test/support";
 import { ApiError } from "../../api/errors";
+import { servedChangesSchema, servedRecordSchema } from "../../api/served";
 
 function accepted({ status, body }) {
   if (status !== 200 && status !== 409)
@@ -36,13 +35,14 @@ export async function realServer(engine) {
       schema.parse(accepted(await user.call(...request)));
     const api = {
       put: (_, name, id, write) =>
-        call(recordSchemas[name], "PUT", `${path}/${name}/${id}`, write),
+        call(servedRecordSchema, "PUT", `${path}/${name}/${id}`, write),
       changes: (_, since) =>
         call(
-          changesSchema,
+          servedChangesSchema,
           "GET",
           `${path}/changes${since ? `?since=${since}` : ""}`,
         ),
+      downloadPhoto: async () => {},
       uploadPhoto: async (workspaceId, id) =>
         accepted(await upload(user, { id, workspaceId }, smallPhoto)),
     };
@@ -60,6 +60,8 @@ export async function realServer(engine) {
     },
     removeMember: (userId) =>
       captain.call("DELETE", `${path}/members/${userId}`),
+    switchSeason: async (seasonId) =>
+      accepted(await captain.call("PATCH", path, { seasonId })),
     deleteWorkspace: () => captain.call("DELETE", path),
     photos: async () =>
       (await app.db.selectFrom("media").select("id").execute()).map(

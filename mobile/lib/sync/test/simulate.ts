@@ -1,18 +1,21 @@
-import { readUnit } from "@toolbox/rules/merge";
-import { photosOf, teamScoutId } from "@toolbox/rules/records";
+import { photosOf } from "@toolbox/rules/records";
 import { v5 } from "uuid";
 import { expect } from "vitest";
 import { ApiError } from "../../api/errors";
-import { prunePhotos } from "../photos";
+import { migrateStorage } from "../../storage/migrations";
+import { prunePhotos } from "../photoFiles";
 import { phoneOn } from "./device";
+import { release1Phone } from "./release1Phone";
+import { simulatedWork } from "./simulatedWork";
 
 const year = 365 * 86_400_000;
-const typedFields = ["notes", "autoNotes", "location", "photoUrl"];
 
 /**
- * Six phones edit three teams and add entries through every fault at once. Afterwards all must
- * agree, and every typed value and photo that nobody knowingly replaced must still be there.
+ * Six phones work, and hand over to each other, through every fault at once. Afterwards all must
+ * agree, and every value, stroke and photo that nobody knowingly replaced must still be there.
  * The first phone has a second tab open, and the last joins after the first backup.
+ * With a `newer` server the second phone is a version ahead, so all the others are one behind.
+ * With any other, a seventh phone runs release 1.0.0 until it is updated halfway.
  */
 export async function simulate(seed, makeServer) {
   let state = Math.imul(seed + 1, 0x9e3779b1);
@@ -30,9 +33,7 @@ export async function simulate(seed, makeServer) {
   for (const { userId } of users.slice(0, 5)) await server.admit(userId);
   const admitLast = () => server.admit(users[5].userId);
 
-  const phones = [];
-  for (const [index, skew] of [0, 90_000, -90_000, year, -year, 0].entries()) {
-    const { userId, api } = users[index];
+  function connect({ userId, api }) {
     const life = { offline: random() < 0.3, crashed: false };
     const unreliable =
       (method) =>
@@ -48,86 +49,85 @@ export async function simulate(seed, makeServer) {
         if (roll < 0.23) throw new ApiError(0, "unreachable", "Reply lost.");
         return reply;
       };
-    const phone = await phoneOn(
-      {
-        workspace: server.workspace,
-        join: () => ({
-          userId,
-          api: {
-            put: unreliable("put"),
-            changes: unreliable("changes"),
-            uploadPhoto: unreliable("uploadPhoto"),
-          },
-        }),
-      },
-      { now: () => time + skew, newId },
-    );
-    phones.push(Object.assign(phone, { life }));
+    const calls = ["put", "changes", "uploadPhoto"].map((method) => [
+      method,
+      unreliable(method),
+    ]);
+    return { userId, life, api: { ...api, ...Object.fromEntries(calls) } };
   }
-  phones.push(
-    Object.assign(await phones[0].newTab(), { life: phones[0].life }),
-  );
-  for (const { storage, life } of phones)
-    storage.beforeWrite = () => {
+  const phones = [];
+  function addPhone(phone, life) {
+    phones.push(Object.assign(phone, { life }));
+    phone.storage.beforeWrite = () => {
       life.crashed ||= faulty && random() < 0.03;
       if (life.crashed) throw new Error("Crashed");
     };
-
-  const typed = [];
-  const replaced = new Set();
-  async function type(phone, name, id, field, fixed) {
-    const photoId = field === "photoUrl" && newId();
-    const value = photoId ? `/media/${photoId}` : `typed ${serial++}`;
-    const seen = phone.get(name, id);
-    // A teammate's edit may arrive while the form is open.
-    if (random() < 0.2) await phone.engine.sync();
-    if (seen) replaced.add(seen[field]);
-    if (photoId) phone.files.add(photoId);
-    await phone.engine.save(
-      name,
-      id,
-      { ...fixed, [field]: value },
-      seen ?? null,
-    );
-    typed.push({ name, id, field, value });
-    if (photoId) await phone.engine.addPhoto(photoId, id);
   }
+  async function start({ life, ...member }, skew, more = {}) {
+    const { workspace } = server;
+    let { seasonId } = workspace;
+    const deps = {
+      now: () => time + skew,
+      newId,
+      seasonId: () => seasonId,
+      onChanges: (page) => ({ seasonId } = page.workspace),
+      ...more,
+    };
+    addPhone(await phoneOn({ workspace, join: () => member }, deps), life);
+  }
+  for (const [index, skew] of [0, 90_000, -90_000, year, -year, 0].entries())
+    await start(connect(users[index]), skew);
+  addPhone(await phones[0].newTab(), phones[0].life);
+  const olderUser = connect(await server.join());
+  const older = release1Phone({
+    ...olderUser,
+    workspace: server.workspace,
+    newId,
+    now: () => time,
+  });
 
+  const work = simulatedWork({
+    random,
+    pick,
+    newId,
+    workspaceId: server.workspace.id,
+  });
   async function act(phone) {
-    const teamNumber = pick([11, 22, 33]);
-    const id = teamScoutId(server.workspace.id, teamNumber);
-    const known = phone.get("team-scouts", id);
     const roll = random();
-    if (roll < 0.3)
-      await type(phone, "team-scouts", id, pick(typedFields), { teamNumber });
-    else if (roll < 0.38)
-      await type(phone, "match-scouts", newId(), "comments", {
-        teamNumber,
-        matchNumber: 1,
-        alliance: "red",
-      });
-    else if (roll < 0.42 && known) await phone.engine.remove("team-scouts", id);
-    else if (roll < 0.47 && known)
-      await phone.engine.patch("team-scouts", id, { shortlistRank: serial++ });
-    else if (roll < 0.55) phone.life.offline = !phone.life.offline;
+    if (roll < 0.3 && server.newer && phone === phones[1])
+      await work.newerWork(phone);
+    else if (roll < 0.46) await pick(work.jobs)(phone);
+    else if (roll < 0.52) await work.handOver(pick(phones), phone);
+    else if (roll < 0.6) phone.life.offline = !phone.life.offline;
     else
       await Promise.all([
         phone.engine.sync(),
-        random() < 0.2 &&
-          type(phone, "team-scouts", id, "drivetrain", { teamNumber }),
+        random() < 0.2 && work.pit(phone, "drivetrain"),
       ]);
   }
 
-  // In every other run the server is also put back to a backup, more than once.
+  // In every other run the server is also put back to a backup, more than once. In the rest, phones
+  // run out of room: a save that only the server holds could not outlast its restore.
   let restore;
   for (let step = 0; step < 150; step++) {
     time += Math.floor(random() * 4000);
     if (seed % 2 && step % 60 === 20) restore = await server.backUp();
     if (step % 60 === 21) await admitLast();
     if (seed % 2 && step % 60 === 50) await restore();
+    if (step % 50 === 40)
+      await server.switchSeason(step === 90 ? "biobuzz-2026" : "decode-2025");
+    // It keeps no copies to send again, so it has been updated before the first restore can lose its work.
+    const update = seed % 2 ? 19 : 80;
+    if (step < update && !server.newer && random() < 0.3)
+      await pick(older.jobs)();
+    if (step === update) {
+      await migrateStorage(older.storage);
+      await start(olderUser, 0, { storage: older.storage });
+    }
     const phone = pick(phones);
+    if (seed % 2 === 0 && random() < 0.3) phone.storage.full = random() < 0.2;
     await act(phone).catch((error) => {
-      if (!phone.life.crashed) throw error;
+      if (!phone.life.crashed && !phone.storage.full) throw error;
     });
     if (!phone.life.crashed) continue;
     await phone.engine.sync();
@@ -139,7 +139,8 @@ export async function simulate(seed, makeServer) {
   for (let round = 0; round < 3; round++)
     for (const phone of phones) {
       phone.life.offline = false;
-      for (const { key } of phone.state().queue) await phone.engine.retry(key);
+      phone.storage.full = false;
+      await phone.engine.retry();
       await phone.engine.sync();
     }
   const newcomer = await phoneOn(server);
@@ -161,14 +162,6 @@ export async function simulate(seed, makeServer) {
       newcomer.state().records,
     );
   }
-  const lost = typed.filter(({ name, id, field, value }) => {
-    const record = newcomer.get(name, id) ?? {};
-    return (
-      !replaced.has(value) &&
-      readUnit(record, field) !== value &&
-      !record.conflicts?.some((other) => other.value === value)
-    );
-  });
-  expect(lost, `seed ${seed}`).toEqual([]);
-  expect(typed.length).toBeGreaterThan(20);
+  expect(work.lost(newcomer), `seed ${seed}`).toEqual([]);
+  expect(work.written.length).toBeGreaterThan(20);
 }

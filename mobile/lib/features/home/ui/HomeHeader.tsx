@@ -1,21 +1,22 @@
 import { LinearGradient } from "expo-linear-gradient";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import { colors } from "../../../colors";
 import { IconButton } from "../../../components/Button";
 import { Row } from "../../../components/Card";
 import { Icon } from "../../../components/Icon";
 import { Touchable } from "../../../components/Touchable";
 import { Txt } from "../../../components/Txt";
+import { useBreakpoint } from "../../../components/useBreakpoint";
 import { useCompetition } from "../../../workspace/competition";
 import { useWorkspace } from "../../../workspace/hooks";
-import { StatusPill } from "./StatusPill";
+import { StatusPill } from "../../syncStatus";
+import type { Opening } from "../places";
 
-export function HomeHeader(): ReactNode {
+export function HomeHeader({ onOpen }: Opening): ReactNode {
   const { workspace } = useWorkspace();
   const competition = useCompetition();
-  const { width } = useWindowDimensions();
+  const { width } = useBreakpoint();
   return (
     <>
       <LinearGradient
@@ -26,16 +27,16 @@ export function HomeHeader(): ReactNode {
         <IconButton
           icon="history"
           label="Entries"
-          onPress={() => router.push("/entries")}
+          onPress={() => onOpen("entries")}
         />
-        <StatusPill />
+        <StatusPill onPress={() => onOpen("sync")} />
         <IconButton
           icon="settings"
           label="Settings"
-          onPress={() => router.push("/settings")}
+          onPress={() => onOpen("settings")}
         />
       </Row>
-      <Touchable onPress={() => router.push("/competition")}>
+      <Touchable onPress={() => onOpen("competition")}>
         <Txt
           kind="title"
           numberOfLines={2}

@@ -1,35 +1,36 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { colors, radius, space } from "../../../colors";
 import { Icon, type IconName } from "../../../components/Icon";
 import { Touchable } from "../../../components/Touchable";
 import { Txt } from "../../../components/Txt";
+import { useBreakpoint } from "../../../components/useBreakpoint";
 import { useLargeText } from "../../../components/useLargeText";
+import type { Opening, Place } from "../places";
 
-const tools: [label: string, icon: IconName, route: string][] = [
-  ["Calculator", "calculate", "/calculator"],
-  ["Teams", "groups", "/teams"],
-  ["Alliance", "trophy", "/alliance"],
-  ["Timer", "timer", "/timer"],
-  ["Draw pad", "draw", "/plans"],
-  ["Schedule", "calendar_month", "/schedule"],
-  ["Hand over", "qr_code", "/handover"],
-  ["Documents", "description", "/documents"],
-  ["News", "newspaper", "/news"],
+const tools: [label: string, icon: IconName, place: Place][] = [
+  ["Calculator", "calculate", "calculator"],
+  ["Teams", "groups", "teams"],
+  ["Alliance", "trophy", "alliance"],
+  ["Timer", "timer", "timer"],
+  ["Draw pad", "draw", "plans"],
+  ["Schedule", "calendar_month", "schedule"],
+  ["Hand over", "qr_code", "handover"],
+  ["Documents", "description", "documents"],
+  ["News", "newspaper", "news"],
 ];
 
-export function ToolGrid(): ReactNode {
+export function ToolGrid({ onOpen }: Opening): ReactNode {
   const flexBasis = useLargeText() ? "45%" : "30%";
   // On a tall screen the tiles grow, which also brings them nearer the thumb.
-  const minHeight = Math.min(useWindowDimensions().height / 7.2, 140);
+  const minHeight = Math.min(useBreakpoint().height / 7.2, 140);
   return (
     <View style={styles.grid}>
-      {tools.map(([label, icon, route]) => (
+      {tools.map(([label, icon, place]) => (
         <Touchable
-          key={route}
+          key={place}
           shades={colors.surface}
-          onPress={() => router.push(route)}
+          onPress={() => onOpen(place)}
           style={[styles.tool, { flexBasis, minHeight }]}
         >
           <Icon name={icon} size={30} color={colors.accent.rest} />

@@ -1,26 +1,35 @@
-import { router } from "expo-router";
-import { useState, type ReactNode } from "react";
+import { collectionNames, collectionOf } from "@toolbox/rules/records";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, space } from "../../../colors";
 import { Button } from "../../../components/Button";
 import { Card, Row } from "../../../components/Card";
-import { Confirm } from "../../../components/Dialog";
 import { Icon } from "../../../components/Icon";
+import { showToast } from "../../../components/Toast";
 import { ErrorText, Txt } from "../../../components/Txt";
+import { useNow } from "../../../components/useNow";
 import { useTextScale } from "../../../device/textScale";
+import { dayAndTime } from "../../../device/timeText";
+import { ClashCard } from "../../../editing/ClashNotice";
 import { useWorkspace } from "../../../workspace/hooks";
-import { editorOf, titleOf } from "../describe";
-import type { SyncRow } from "../rows";
-import { VersionCard, type PhotoView } from "./VersionCard";
+import { useMemberName } from "../../../workspace/useMemberName";
+import type { NamedRecord, SyncRow } from "../rows";
 
 type RowOf<Kind extends SyncRow["kind"]> = {
   row: Extract<SyncRow, { kind: Kind }>;
 };
+type Editing = { onEdit(refused: NamedRecord): void };
 
-function Queued({ row: { item, record } }: RowOf<"item">): ReactNode {
+function Queued({
+  row: { item, record },
+  onEdit,
+}: RowOf<"item"> & Editing): ReactNode {
   const { engine } = useWorkspace();
-  const [asking, setAsking] = useState(false);
-  const title = `${item.kind === "photo" ? "Photo: " : ""}${titleOf(item.name, record)}`;
+  const { name } = item;
+  const subject = record
+    ? collectionOf(name).title(record)
+    : "A record that can't be shown";
+  const title = item.kind === "photo" ? `Photo: ${subject}` : subject;
   const refused = item.problem !== undefined;
   return (
     <Card>
@@ -37,12 +46,12 @@ function Queued({ row: { item, record } }: RowOf<"item">): ReactNode {
       <ErrorText>{item.problem}</ErrorText>
       {refused && (
         <Row style={styles.actions}>
-          {record && !record.deleted && (
+          {record && !record.deleted && collectionNames.includes(name) && (
             <Button
               label="Edit"
               spoken={`Edit ${title}`}
               style={styles.action}
-              onPress={() => router.push(editorOf(item.name, record))}
+              onPress={() => onEdit({ name, record } as NamedRecord)}
             />
           )}
           <Button
@@ -55,38 +64,38 @@ function Queued({ row: { item, record } }: RowOf<"item">): ReactNode {
             label="Discard"
             spoken={`Discard ${title}`}
             style={styles.action}
-            onPress={() => setAsking(true)}
+            onPress={async () =>
+              showToast("Change discarded", await engine.discard(item.key))
+            }
           />
         </Row>
-      )}
-      {asking && (
-        <Confirm
-          title="Discard this change?"
-          message={`${title}\nThe change never reached the server, so it can't be brought back.`}
-          action="Discard change"
-          onConfirm={() => engine.discard(item.key)}
-          onClose={() => setAsking(false)}
-        />
       )}
     </Card>
   );
 }
 
-function Deleted({ row: { name, record } }: RowOf<"deleted">): ReactNode {
+function Deleted({
+  row: { name, record, deletion },
+}: RowOf<"deleted">): ReactNode {
   const { engine } = useWorkspace();
-  const title = titleOf(name, record);
+  const title = collectionOf(name).title(record);
+  const who = useMemberName(deletion.by);
+  const when = dayAndTime(Date.parse(deletion.at), useNow(60_000));
   // With large text the button drops below the title.
   const flexBasis = 140 * useTextScale();
   return (
     <Card>
       <Row style={styles.wrap}>
-        <Txt kind="control" style={[styles.beside, { flexBasis }]}>
-          {title}
-        </Txt>
+        <View style={[styles.beside, { flexBasis }]}>
+          <Txt kind="control">{title}</Txt>
+          <Txt>{`${who} · ${when}`}</Txt>
+        </View>
         <Button
           label="Restore"
           spoken={`Restore ${title}`}
-          onPress={() => engine.restore(name, record.id)}
+          onPress={async () =>
+            showToast("Restored", await engine.restore(name, record.id))
+          }
         />
       </Row>
     </Card>
@@ -95,11 +104,8 @@ function Deleted({ row: { name, record } }: RowOf<"deleted">): ReactNode {
 
 export function RowCard({
   row,
-  Photo,
-}: {
-  row: SyncRow;
-  Photo: PhotoView;
-}): ReactNode {
+  onEdit,
+}: { row: SyncRow } & Editing): ReactNode {
   switch (row.kind) {
     case "heading":
       return (
@@ -111,9 +117,16 @@ export function RowCard({
         </View>
       );
     case "item":
-      return <Queued row={row} />;
-    case "version":
-      return <VersionCard row={row} Photo={Photo} />;
+      return <Queued row={row} onEdit={onEdit} />;
+    case "clash":
+      return (
+        <ClashCard
+          name={row.name}
+          record={row.record}
+          conflict={row.conflict}
+          title={collectionOf(row.name).title(row.record)}
+        />
+      );
     case "deleted":
       return <Deleted row={row} />;
   }

@@ -1,19 +1,20 @@
-import { router } from "expo-router";
+import { counted } from "@toolbox/rules/text";
 import type { ReactNode } from "react";
 import { createWorkspace } from "../../../api/workspaces";
+import { colors } from "../../../colors";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
-import { counted } from "../../../components/counted";
 import { Txt } from "../../../components/Txt";
 import { useSyncState, useWorkspace } from "../../../workspace/hooks";
 import { closeWorkspace } from "../../../workspace/session";
-import { useOnline } from "../../../workspace/useSyncDriver";
+import { noticesOf } from "../status";
+import { useFacts } from "../useFacts";
 
 const removed = "The team's records were removed from this phone.";
 const endings = {
   not_member: ["You are no longer a member of this workspace", removed],
   workspace_deleted: ["This workspace was deleted", removed],
-  forgotten: [
+  membership_lost: [
     "The server no longer lists you in this workspace",
     "It was put back to an earlier backup. This phone is keeping the team's records, and sends them once you are back in.",
   ],
@@ -42,42 +43,52 @@ function WaysBack(): ReactNode {
   );
 }
 
-export function Summary(): ReactNode {
+export function Summary({ onHandOver }: { onHandOver(): void }): ReactNode {
   const { engine } = useWorkspace();
-  const pending = useSyncState((state) => state.queue.length);
-  const ended = useSyncState((state) => state.ended);
-  const online = useOnline();
+  const facts = useFacts();
+  const { ended, pending } = facts;
+  const notices = noticesOf(facts);
+  const unreadable = useSyncState((state) => state.unreadable);
+  const hasOwnWork = useSyncState((state) => state.ownUnsent.size > 0);
   const saved = `${counted(pending, "change is", "changes are")} saved on this phone`;
   const [title, detail] = ended
     ? endings[ended]
     : pending > 0
-      ? [online ? "Online" : "Offline", `${saved} but not yet on the server.`]
+      ? ["Not everything is sent", `${saved} but not yet on the server.`]
       : [
           "Everything is sent",
-          online
-            ? "Teammates' changes arrive by themselves."
-            : "You are offline. Teammates' changes arrive when you reconnect.",
+          notices.length === 0 && "Teammates' changes arrive by themselves.",
         ];
+  async function syncNow(): Promise<void> {
+    await engine.retry();
+    await engine.sync();
+  }
   return (
     <Card>
       <Txt kind="heading">{title}</Txt>
-      <Txt>{detail}</Txt>
-      {ended === "forgotten" && <WaysBack />}
+      {detail ? <Txt>{detail}</Txt> : null}
+      {notices.map(({ word, sentence, tone }) => (
+        <Txt key={word} color={tone === "bad" ? colors.text.error : undefined}>
+          {sentence}
+        </Txt>
+      ))}
+      {unreadable > 0 && (
+        <Txt>{`This app can't read ${counted(unreadable, "stored record")}. Nothing was erased, and an update may help.`}</Txt>
+      )}
+      {ended === "membership_lost" && <WaysBack />}
       {ended && pending > 0 && (
         <Txt>{`Your ${saved} and can still be handed over.`}</Txt>
       )}
-      {pending > 0 && (ended || !online) && (
+      {hasOwnWork && (ended || facts.failure || !facts.connected) && (
         <Button
-          variant={ended === "forgotten" ? "neutral" : "accent"}
+          variant={ended === "membership_lost" ? "neutral" : "accent"}
           icon="qr_code"
           label="Hand over to a teammate"
-          onPress={() => router.push("/handover")}
+          onPress={onHandOver}
         />
       )}
-      {!ended && (
-        <Button icon="refresh" label="Sync now" onPress={engine.sync} />
-      )}
-      {ended && ended !== "forgotten" && (
+      {!ended && <Button icon="refresh" label="Sync now" onPress={syncNow} />}
+      {ended && ended !== "membership_lost" && (
         <Button label="Switch workspace" onPress={closeWorkspace} />
       )}
     </Card>

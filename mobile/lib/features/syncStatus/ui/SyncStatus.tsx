@@ -1,22 +1,22 @@
 import { useMemo, type ReactNode } from "react";
-import { ListScreen } from "../../../components/Screen";
+import { ListPane } from "../../../components/Pane";
 import { useSyncState } from "../../../workspace/hooks";
-import { syncRows } from "../rows";
+import { syncRows, type NamedRecord } from "../rows";
 import { RowCard } from "./RowCard";
 import { Summary } from "./Summary";
-import type { PhotoView } from "./VersionCard";
 
-export function SyncStatus({ Photo }: { Photo: PhotoView }): ReactNode {
+type Props = { onEdit(refused: NamedRecord): void; onHandOver(): void };
+
+export function SyncStatus({ onEdit, onHandOver }: Props): ReactNode {
   const queue = useSyncState((state) => state.queue);
   const records = useSyncState((state) => state.records);
   const rows = useMemo(() => syncRows(queue, records), [queue, records]);
   return (
-    <ListScreen
-      title="Sync"
+    <ListPane
       list={{
         data: rows,
-        ListHeaderComponent: Summary,
-        renderItem: ({ item }) => <RowCard row={item} Photo={Photo} />,
+        ListHeaderComponent: <Summary onHandOver={onHandOver} />,
+        renderItem: ({ item }) => <RowCard row={item} onEdit={onEdit} />,
       }}
     />
   );

@@ -1,0 +1,19 @@
+import type { ReactNode } from "react";
+import { Pane } from "../../../components/Pane";
+import { InstallCard } from "../../install";
+import { ScoutButton } from "../../matchScouting";
+import { NextMatchCard } from "../../schedule";
+import type { Opening } from "../places";
+import { HomeHeader } from "./HomeHeader";
+import { ToolGrid } from "./ToolGrid";
+
+export function Home({ onOpen }: Opening): ReactNode {
+  return (
+    <Pane width="main" footer={<ScoutButton onOpen={() => onOpen("scout")} />}>
+      <HomeHeader onOpen={onOpen} />
+      <InstallCard onHandOver={() => onOpen("handover")} />
+      <NextMatchCard />
+      <ToolGrid onOpen={onOpen} />
+    </Pane>
+  );
+}

@@ -2,6 +2,7 @@ import { cpSync, readFileSync, renameSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { expect, test } from "./support/fixtures";
 import { button, start, tap } from "./support/scouting";
+import { fillStorage } from "./support/storage";
 
 // The service worker would answer for the chunk that a test withholds.
 const uncached = test.extend({ serviceWorkers: "block" });
@@ -175,14 +176,10 @@ test("a save that finds the browser's storage full says so, and can be repeated"
 }) => {
   await captain.open("/competition");
   await page.getByLabel("Competition name").fill("League meet");
-  await page.evaluate(() => {
-    const { commit } = IDBTransaction.prototype;
-    IDBTransaction.prototype.commit = IDBTransaction.prototype.abort;
-    window.freeSpace = () => (IDBTransaction.prototype.commit = commit);
-  });
+  const freeSpace = await fillStorage(page);
   await tap(page, "Add and choose");
   await expect(page.getByRole("alert")).toHaveText(/Free some space/);
-  await page.evaluate(() => void window.freeSpace());
+  await freeSpace();
   await tap(page, "Add and choose");
   await expect.poll(() => captain.list("competitions")).toHaveLength(1);
 });

@@ -1,4 +1,4 @@
-import { launchOptions } from "./browser.mjs";
+import { launchOptions, whyNoWebKit } from "./browser.mjs";
 import { expoEnv, install, run } from "./shell.mjs";
 
 await install();
@@ -12,6 +12,8 @@ if (!launchOptions.executablePath) {
 
 run("npx vitest run");
 run("npx jest -c mobile/jest.config.js");
+const noWebKit = whyNoWebKit();
+if (noWebKit) console.log(noWebKit);
 run("npx playwright test");
 run("node scripts/checkPrebuild.mjs");
 run("npx expo export --platform ios --platform android --no-bytecode", {

@@ -1,7 +1,8 @@
 import { readFileSync } from "node:fs";
 import sharp from "sharp";
 
-async function choose(page, button, file) {
+/** Presses `button`, and picks `file`: a path, or a name with a type and bytes. */
+export async function choose(page, button, file) {
   const chooser = page.waitForEvent("filechooser");
   await page.getByRole("button", { name: button }).click();
   await (await chooser).setFiles(file);

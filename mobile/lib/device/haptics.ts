@@ -1,5 +1,4 @@
 import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
-import { usePreferences } from "../storage/preferences";
 
 const strengths = {
   light: ImpactFeedbackStyle.Light,
@@ -7,8 +6,13 @@ const strengths = {
   heavy: ImpactFeedbackStyle.Heavy,
 };
 
+let allowed = true;
+
+export function allowHaptics(on: boolean): void {
+  allowed = on;
+}
+
 export function haptic(strength: keyof typeof strengths = "light"): void {
   // A phone without a motor refuses; the tap itself has still counted.
-  if (usePreferences.getState().haptics)
-    impactAsync(strengths[strength]).catch(() => undefined);
+  if (allowed) impactAsync(strengths[strength]).catch(() => undefined);
 }

@@ -4,7 +4,7 @@ import { useEffect } from "react";
  * A browser drops the lock when the page is hidden, and Safari grants one only just after a tap,
  * so not after a reload. Each of these is a chance to ask again.
  */
-const chances = ["visibilitychange", "pointerup", "click", "keydown"];
+const chances = ["visibilitychange", "touchend", "click", "keydown"];
 
 /** Keeps the screen on. */
 export function useStayAwake(): void {

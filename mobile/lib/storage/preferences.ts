@@ -1,3 +1,4 @@
+import { allowHaptics } from "../device/haptics";
 import { persistedStore } from "./persistedStore";
 
 /** Choices that belong to this phone. */
@@ -5,3 +6,5 @@ export const usePreferences = persistedStore("preferences", {
   haptics: true,
   reminderLeadMinutes: 15,
 });
+
+usePreferences.subscribe(({ haptics }) => allowHaptics(haptics));

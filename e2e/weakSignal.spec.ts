@@ -1,7 +1,7 @@
-import { teamScoutId } from "@toolbox/rules/records";
+import { teamScoutId } from "../rules/src/records/ids";
 import { randomUUID } from "node:crypto";
 import sharp from "sharp";
-import { scoutedEntries } from "../rules/src/test/scoutedEntries";
+import { tsImport } from "tsx/esm/api";
 import { cacheApp } from "./support/caching";
 import { expect, test } from "./support/fixtures";
 import { addMember, openSignedIn } from "./support/members";
@@ -28,6 +28,10 @@ async function fillWorkspace(server, { token, workspace }) {
       token,
       body: { ...body, updatedAt: new Date().toISOString() },
     });
+  const { scoutedEntries } = await tsImport(
+    "../rules/src/test/scoutedEntries",
+    import.meta.url,
+  );
   for (const entry of scoutedEntries(1500))
     await put("match-scouts", entry.id, entry);
   const [id, body] = [randomUUID(), new FormData()];

@@ -57,3 +57,26 @@ test("a sheet has a column for each element", () => {
     },
   ]);
 });
+
+test("an entry from before a replay is marked, and left out of the average", () => {
+  const early = {
+    ...entries[0],
+    matchNumber: 90,
+    startedAt: "2027-01-09T10:00:00.000Z",
+  };
+  const { competitionId, level } = early;
+  const matches = [
+    {
+      competitionId,
+      level,
+      number: 90,
+      replayedAt: "2027-01-09T11:00:00.000Z",
+    },
+  ];
+  const replayed = { ...data, entries: [early, entries[1]], matches };
+  expect(read(entriesCsv(replayed)).map((row) => row["Left out"])).toEqual([
+    "",
+    "Replayed",
+  ]);
+  expect(read(averagesCsv(replayed))).toMatchObject([{ Matches: "1" }]);
+});

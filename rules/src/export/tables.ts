@@ -2,6 +2,7 @@ import {
   alliances,
   compareMatches,
   type Competition,
+  type MatchRecord,
   type MatchScout,
   type ScoreSheet,
   type TeamScout,
@@ -10,12 +11,12 @@ import { eventLabel } from "../scouting";
 import type { Season } from "../season";
 import {
   entryStats,
+  leftOutReasons,
   matchesByTeam,
   measuresOf,
   rankTeams,
   scoreMeasure,
   summarise,
-  whyLeftOut,
   type Measure,
 } from "../stats";
 import { toCsv, type CsvColumn } from "./csv";
@@ -25,6 +26,8 @@ export type ExportData = {
   season: Season;
   competitions: readonly Competition[];
   entries: readonly MatchScout[];
+  /** They say which entries are from before a replay. */
+  matches?: readonly MatchRecord[];
   pits: readonly TeamScout[];
   sheets: readonly ScoreSheet[];
 };
@@ -42,17 +45,22 @@ function matchColumns({
   return [
     ["Competition", ({ competitionId }) => names.get(competitionId ?? "")],
     ["Level", ({ level, matchNumber }) => matchNumber && level],
-    ["Match", ({ matchNumber }) => matchNumber],
+    [
+      "Match",
+      ({ matchNumber, play = 1 }) =>
+        play > 1 ? `${matchNumber}.${play}` : matchNumber,
+    ],
   ];
 }
 
 function entryColumns(data: ExportData): CsvColumn<MatchScout>[] {
+  const reasons = leftOutReasons(data.entries, data.matches);
   return [
     ...matchColumns(data),
     ["Team", ({ teamNumber }) => teamNumber],
     ["Alliance", ({ alliance }) => alliance],
     ["Scout", ({ scoutName }) => scoutName],
-    ["Left out", whyLeftOut],
+    ["Left out", (entry) => reasons.get(entry)],
     ["Entry id", ({ id }) => id],
   ];
 }
@@ -95,8 +103,9 @@ export function eventsCsv(data: ExportData): string {
   ]);
 }
 
-export function averagesCsv({ season, entries, pits }: ExportData): string {
-  const matches = matchesByTeam(entries);
+export function averagesCsv(data: ExportData): string {
+  const { season, pits } = data;
+  const matches = matchesByTeam(data.entries, data.matches);
   const teams = rankTeams(season, pits, matches, scoreMeasure);
   return toCsv(teams, [
     ["Team", ({ teamNumber }) => teamNumber],

@@ -1,5 +1,6 @@
+import { inPlayingOrder, matchRefOf } from "../lineup";
 import { sameValue } from "../merge/values";
-import { levels, limits, matchLabel, type Match } from "../records";
+import { limits, matchLabel, type Match } from "../records";
 import { matchSchema } from "../records/match";
 import { tooManyMatches, type LineupProblem } from "./input";
 import { labelSettler } from "./labels";
@@ -33,10 +34,6 @@ function matchOf(found: FoundMatch): Match | Fault {
   return twice ? { fault: `Team ${twice} is in this match twice.` } : data;
 }
 
-function nameOf({ level, number, play }: Match): string {
-  return matchLabel({ level, matchNumber: number }) + (play ? `.${play}` : "");
-}
-
 function differenceOf(a: Match, b: Match): string | undefined {
   if (!sameValue([a.red, a.blue], [b.red, b.blue])) return "other teams";
   if (a.result && b.result && !sameValue(a.result, b.result))
@@ -64,7 +61,7 @@ export function checkMatches(readings: readonly Reading[]): ParsedLineup {
       report(match.fault);
       continue;
     }
-    const name = nameOf(match);
+    const name = matchLabel(matchRefOf(match));
     const first = byName.get(name) ?? { line, match };
     const difference = differenceOf(first.match, match);
     if (difference)
@@ -79,13 +76,6 @@ export function checkMatches(readings: readonly Reading[]): ParsedLineup {
   }
   if (byName.size > limits.lineupMatches)
     return { matches: [], problems: [{ line: 1, reason: tooManyMatches }] };
-  const matches = [...byName.values()]
-    .map(({ match }) => match)
-    .sort(
-      (a, b) =>
-        levels.indexOf(a.level) - levels.indexOf(b.level) ||
-        a.number - b.number ||
-        (a.play ?? 1) - (b.play ?? 1),
-    );
-  return { matches, problems };
+  const matches = [...byName.values()].map(({ match }) => match);
+  return { matches: inPlayingOrder(matches), problems };
 }

@@ -1,1 +1,7 @@
-export { PracticeTimer as default } from "../lib/features/timer";
+import type { ReactNode } from "react";
+import { Screen } from "../lib/components/Screen";
+import { PracticeTimer } from "../lib/features/timer";
+
+export default function TimerRoute(): ReactNode {
+  return <Screen title="Timer" pane={<PracticeTimer />} />;
+}

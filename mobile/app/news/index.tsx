@@ -1,1 +1,13 @@
-export { NewsList as default } from "../../lib/features/news";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { Screen } from "../../lib/components/Screen";
+import { NewsList } from "../../lib/features/news";
+
+export default function NewsRoute(): ReactNode {
+  return (
+    <Screen
+      title="News"
+      pane={<NewsList onOpen={(id) => router.push(`/news/${id}`)} />}
+    />
+  );
+}

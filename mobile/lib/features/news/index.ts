@@ -1,2 +1,3 @@
+export { useArticle } from "./news";
 export { Article } from "./ui/Article";
 export { NewsList } from "./ui/NewsList";

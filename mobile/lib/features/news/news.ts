@@ -23,3 +23,15 @@ export async function refreshNews(): Promise<void> {
 
 /** A guid is often an address, which would not survive as part of a route. */
 export const articleIdOf = (guid: string): string => v5(guid, v5.URL);
+
+export type ArticleLink = { title: string; link: string };
+
+export function useArticle(id: string): {
+  loaded: boolean;
+  article?: ArticleLink;
+} {
+  const { items, loaded } = useNews();
+  const { title, link } =
+    items.find(({ guid }) => articleIdOf(guid) === id) ?? {};
+  return { loaded, article: title && link ? { title, link } : undefined };
+}

@@ -6,15 +6,15 @@ import {
   readTimer,
   startRun,
   timerCues,
+  timerSpan,
   type TimerCue,
   type TimerMode,
   type TimerReading,
   type TimerRun,
 } from "@toolbox/rules/timer";
-import { useEffect, useMemo, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
 import type { SoundBank } from "../../device/soundFiles";
 import { openSounds } from "../../device/sounds";
-import { localStore, useWorkspace } from "../../workspace/hooks";
 
 const TICK_MS = 50;
 
@@ -35,26 +35,11 @@ function useSecondOf(season: Season, run: TimerRun): number {
   return now;
 }
 
-type Timer = TimerReading & {
-  loaded: boolean;
-  mode: TimerMode;
-  cues: TimerCue[];
-  problem: string | undefined;
-  start(): void;
-  pause(): void;
-  reset(mode: TimerMode): void;
-};
-
-/** The practice timer. Its run is kept on the phone, so it outlives the screen and the app. */
-export function useTimer(season: Season): Timer {
-  const useStored = localStore(useWorkspace(), "timer", {
-    run: freshRun("full"),
-  });
-  const { run, loaded, writeFailed } = useStored();
-  const reading = readTimer(season, run, useSecondOf(season, run));
-  const { status, reached } = reading;
-  const cues = useMemo(() => timerCues(season, run.mode), [season, run.mode]);
-
+/** Plays each cue as the run reaches it. `reading` is unset until the stored run is known. */
+function useCueSounds(
+  cues: TimerCue[],
+  reading?: TimerReading,
+): { blocked: boolean; wake(): void; rewind(): void } {
   const bank = useRef<SoundBank>(undefined);
   useEffect(() => {
     const opened = openSounds();
@@ -62,42 +47,87 @@ export function useTimer(season: Season): Timer {
     return () => opened.release();
   }, []);
 
-  const [silent, setSilent] = useState(false);
-  /** How far the sounds have been played. Unset until the stored run is known. */
+  const [blocked, setBlocked] = useState(false);
+  /** How far the sounds have been played. */
   const heard = useRef<number>(undefined);
+  const { status, reached } = reading ?? {};
   useEffect(() => {
-    if (!loaded) return;
+    if (reached === undefined) return;
     const before = heard.current ?? reached;
     heard.current = status === "ready" ? -1 : Math.max(before, reached);
     const cue = status !== "ready" && cueDue(cues, before, reached);
     if (cue)
       bank.current?.play(cue.sound).then(
-        () => setSilent(false),
-        () => setSilent(true),
+        () => setBlocked(false),
+        () => setBlocked(true),
       );
-  }, [loaded, status, reached, cues]);
+  }, [status, reached, cues]);
+
+  return {
+    blocked,
+    wake: () => bank.current?.wake(),
+    rewind: () => void (heard.current = -1),
+  };
+}
+
+export type Timer = TimerReading & {
+  mode: TimerMode;
+  cues: TimerCue[];
+  /** The part of a match that this mode times, in elapsed seconds. */
+  span: { from: number; to: number };
+  soundBlocked: boolean;
+  /** The reading at this instant, for stamping a tap. The one above moves once a second. */
+  readNow(): TimerReading;
+  start(): void;
+  pause(): void;
+  reset(mode?: TimerMode): void;
+  /** Resets and starts in one step. */
+  restart(): void;
+};
+
+const unstarted = freshRun("full");
+
+/**
+ * A match's clock with its sounds. The caller stores the run, so that it outlives the screen and the
+ * app: `storedRun` is unset until it has been read, and `onChange` is handed each new one.
+ */
+export function useTimer(
+  season: Season,
+  storedRun: TimerRun | undefined,
+  onChange: (run: TimerRun) => void,
+): Timer {
+  const run = storedRun ?? unstarted;
+  const { mode } = run;
+  const reading = readTimer(season, run, useSecondOf(season, run));
+  const cues = useMemo(() => timerCues(season, mode), [season, mode]);
+  const sounds = useCueSounds(cues, storedRun && reading);
+
+  const pause = (): void => onChange(pauseRun(run, Date.now()));
+  function startFrom(from: TimerRun): void {
+    sounds.wake();
+    onChange(startRun(from, Date.now()));
+  }
 
   // Stops the ticking once time is up.
+  const overrun = reading.status === "finished" && run.startedAt !== null;
+  const stop = useEffectEvent(pause);
   useEffect(() => {
-    if (status === "finished" && run.startedAt !== null)
-      void useStored.keep({ run: pauseRun(run, Date.now()) });
-  }, [status, run, useStored]);
+    if (overrun) stop();
+  }, [overrun]);
 
   return {
     ...reading,
-    loaded,
-    mode: run.mode,
+    mode,
     cues,
-    problem: writeFailed
-      ? "The timer can’t be stored, so it won’t survive closing the app. Free some space."
-      : silent
-        ? "A sound couldn’t play. Pause and resume to turn sound on."
-        : undefined,
-    start() {
-      bank.current?.wake();
-      void useStored.keep({ run: startRun(run, Date.now()) });
+    span: timerSpan(season, mode),
+    soundBlocked: sounds.blocked,
+    readNow: () => readTimer(season, run, Date.now()),
+    start: () => startFrom(run),
+    pause,
+    reset: (next = mode) => onChange(freshRun(next)),
+    restart() {
+      sounds.rewind();
+      startFrom(freshRun(mode));
     },
-    pause: () => void useStored.keep({ run: pauseRun(run, Date.now()) }),
-    reset: (mode) => void useStored.keep({ run: freshRun(mode) }),
   };
 }

@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 import { Linking } from "react-native";
 import { Button } from "../../../components/Button";
 import { Empty } from "../../../components/Card";
-import { NotFound, Screen } from "../../../components/Screen";
+import { Pane } from "../../../components/Pane";
 import { InAppBrowser } from "../../../device/InAppBrowser";
 import { useConnected } from "../../../workspace/useSyncDriver";
-import { articleIdOf, useNews } from "../news";
+import type { ArticleLink } from "../news";
 import { isWebLink } from "../parseFeed";
 
 const offline = (
@@ -16,14 +16,10 @@ const offline = (
   />
 );
 
-export function Article({ id }: { id: string }): ReactNode {
-  const { items, loaded } = useNews();
+export function Article({ title, link }: ArticleLink): ReactNode {
   const connected = useConnected();
-  const { title, link } =
-    items.find(({ guid }) => articleIdOf(guid) === id) ?? {};
-  if (!title || !link) return loaded ? <NotFound what="article" /> : null;
   return (
-    <Screen title={title} scroll={!InAppBrowser}>
+    <Pane scroll={!InAppBrowser}>
       {InAppBrowser ? (
         <InAppBrowser url={link} allows={isWebLink} failure={offline} />
       ) : !connected ? (
@@ -37,6 +33,6 @@ export function Article({ id }: { id: string }): ReactNode {
           />
         </Empty>
       )}
-    </Screen>
+    </Pane>
   );
 }

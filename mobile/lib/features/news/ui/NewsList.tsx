@@ -1,12 +1,11 @@
 import { format } from "date-fns/format";
 import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { Linking, RefreshControl } from "react-native";
+import { Linking, RefreshControl, StyleSheet, View } from "react-native";
 import { colors } from "../../../colors";
 import { IconButton } from "../../../components/Button";
-import { Card, Empty, ListRow } from "../../../components/Card";
-import { ListScreen } from "../../../components/Screen";
+import { Card, Empty, ListRow, Row } from "../../../components/Card";
+import { ListPane } from "../../../components/Pane";
 import { ErrorText, Txt } from "../../../components/Txt";
 import { useNow } from "../../../components/useNow";
 import { InAppBrowser } from "../../../device/InAppBrowser";
@@ -14,6 +13,8 @@ import { useRefresh } from "../../../workspace/useRefresh";
 import { useConnected } from "../../../workspace/useSyncDriver";
 import { articleIdOf, refreshNews, useNews } from "../news";
 import type { NewsItem } from "../parseFeed";
+
+type Props = { onOpen(articleId: string): void };
 
 function Age({ since }: { since: number }): ReactNode {
   const now = useNow(30_000);
@@ -29,9 +30,8 @@ function Age({ since }: { since: number }): ReactNode {
 
 function Headline({
   item: { guid, title, link, published, summary },
-}: {
-  item: NewsItem;
-}): ReactNode {
+  onOpen,
+}: Props & { item: NewsItem }): ReactNode {
   const detail = [
     published && format(new Date(published), "d MMM yyyy"),
     summary,
@@ -47,30 +47,21 @@ function Headline({
     );
   const open = (): void =>
     InAppBrowser || !useConnected.getState()
-      ? router.push(`/news/${articleIdOf(guid)}`)
+      ? onOpen(articleIdOf(guid))
       : void Linking.openURL(link);
   return <ListRow title={title} detail={detail} onPress={open} />;
 }
 
-export function NewsList(): ReactNode {
+export function NewsList({ onOpen }: Props): ReactNode {
   const { items, fetchedAt } = useNews();
   const { refresh, busy, error } = useRefresh(refreshNews);
   const connected = useConnected();
   return (
-    <ListScreen
-      title="News"
-      right={
-        <IconButton
-          icon="refresh"
-          label="Refresh"
-          disabled={busy}
-          onPress={refresh}
-        />
-      }
+    <ListPane
       list={{
         data: items,
         keyExtractor: ({ guid }) => guid,
-        renderItem: ({ item }) => <Headline item={item} />,
+        renderItem: ({ item }) => <Headline item={item} onOpen={onOpen} />,
         refreshControl: (
           <RefreshControl
             refreshing={busy}
@@ -79,14 +70,22 @@ export function NewsList(): ReactNode {
           />
         ),
         ListHeaderComponent: (
-          <>
-            {fetchedAt !== undefined && <Age since={fetchedAt} />}
-            {connected ? (
-              <ErrorText>{error}</ErrorText>
-            ) : (
-              <Txt>You’re offline, so articles won’t open.</Txt>
-            )}
-          </>
+          <Row>
+            <View style={styles.status}>
+              {fetchedAt !== undefined && <Age since={fetchedAt} />}
+              {connected ? (
+                <ErrorText>{error}</ErrorText>
+              ) : (
+                <Txt>You’re offline, so articles won’t open.</Txt>
+              )}
+            </View>
+            <IconButton
+              icon="refresh"
+              label="Refresh"
+              disabled={busy}
+              onPress={refresh}
+            />
+          </Row>
         ),
         ListEmptyComponent: busy ? (
           <Empty icon="newspaper" title="Fetching the news…" />
@@ -101,3 +100,5 @@ export function NewsList(): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({ status: { flex: 1 } });

@@ -107,21 +107,23 @@ test("check 5: a newer version shows as an update, and the old copy stays until 
   await button(page, "Check updates").click();
   await expect(manual(page)).toContainText("Update available");
 
+  // One byte is wrong, so only the digest tells.
+  const body = Buffer.from(source.files.get("/manual")).fill(0, 1, 2);
   await page
     .context()
-    .route("**/documents/manual/file*", (route) => route.abort(), { times: 1 });
+    .route("**/documents/manual/file*", (route) => route.fulfill({ body }), {
+      times: 1,
+    });
   await button(page, "Update Competition Manual").click();
   await expect(manual(page)).toContainText("Download failed, try again");
   await manual(page).click();
   await expect(sheet(page)).toContainText("First edition");
-  await button(page, "Back").click();
-
-  await button(page, "Update Competition Manual").click();
-  await expect(manual(page)).toContainText("Downloaded");
-  await manual(page).click();
+  await expect(page.getByText("This copy is outdated.")).toBeVisible();
+  await button(page, "Update").click();
   await expect(sheet(page)).toContainText("Second edition");
   await button(page, "Back").click();
 
+  await expect(manual(page)).toContainText("Downloaded");
   const { x: left, y } = await manual(page).boundingBox();
   const finger = await page.context().newCDPSession(page);
   for (let x = 280; x >= 60; x -= 20)
@@ -166,6 +168,15 @@ test("news is empty at first, then opens its articles and stays readable offline
   const opened = page.context().waitForEvent("page");
   await page.getByRole("button", { name: /Kickoff & beyond/ }).click();
   await expect((await opened).getByText("The full article")).toBeVisible();
+
+  await page.route(
+    "**/news",
+    (route) => route.fulfill({ body: "<rss><channel/></rss>" }),
+    { times: 1 },
+  );
+  await button(page, "Refresh").click();
+  await expect(page.getByText("sent no items")).toBeVisible();
+  await expect(page.getByText("The season starts.")).toBeVisible();
 
   source.files.delete("/rss");
   await button(page, "Refresh").click();

@@ -2,6 +2,6 @@ module.exports = (api) => {
   api.cache(true);
   return {
     presets: ["babel-preset-expo"],
-    plugins: ["./inlineIcons.babel.js"],
+    plugins: ["./inlineIcons.babel.js", "./inlineScript.babel.js"],
   };
 };

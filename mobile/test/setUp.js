@@ -41,5 +41,6 @@ jest.mock("expo-camera", () => ({
 jest.mock("../../node_modules/expo-keep-awake/src/ExpoKeepAwake", () =>
   require("./keepAwake"),
 );
+jest.mock("react-native-blob-util", () => ({ fs: { hash: jest.fn() } }));
 jest.mock("react-native-pdf", () => "Pdf");
 jest.mock("react-native-webview", () => ({ WebView: "WebView" }));

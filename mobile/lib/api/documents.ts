@@ -5,7 +5,8 @@ import {
   type ListedDocument,
 } from "@toolbox/rules/api";
 import { z } from "zod";
-import { call } from "./client";
+import type { Transfer } from "../device/download.types";
+import { authHeaders, call, serverUrl } from "./client";
 
 export const listDocuments = (): Promise<ListedDocument[]> =>
   call(z.array(listedDocumentSchema), { url: "/documents" });
@@ -14,5 +15,10 @@ export const listDocuments = (): Promise<ListedDocument[]> =>
 export const getDocumentText = (id: string): Promise<DocumentText> =>
   call(documentTextSchema, { url: `/documents/${id}/text`, timeout: 60_000 });
 
-export const documentFilePath = ({ id, version }: ListedDocument): string =>
-  `/documents/${id}/file?version=${version}`;
+export const documentTransfer = ({
+  id,
+  version,
+}: ListedDocument): Transfer => ({
+  url: `${serverUrl()}/documents/${id}/file?version=${version}`,
+  headers: authHeaders(),
+});

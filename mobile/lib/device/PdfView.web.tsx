@@ -13,19 +13,53 @@ import type { PdfViewProps } from "./PdfView.types";
 
 const foundStyle = `::highlight(found) { background: ${colors.stale}80 }`;
 
-function fit(viewer: PDFViewer, zoom: number): void {
-  const { clientWidth } = viewer.container;
+/** A point on a page, in shares of its width and height, so that it holds at any zoom. */
+type Spot = { page: Element; x: number; y: number };
+
+function spotOf(range: Range, page: Element): Spot {
+  const text = range.getClientRects()[0] ?? range.getBoundingClientRect();
+  const { left, top, width, height } = page.getBoundingClientRect();
+  return { page, x: (text.left - left) / width, y: (text.top - top) / height };
+}
+
+/** How far the spot is from the top left of the view. */
+function offsetOf(
+  { page, x, y }: Spot,
+  view: Element,
+): { left: number; top: number } {
+  const { left, top, width, height } = page.getBoundingClientRect();
+  const frame = view.getBoundingClientRect();
+  return {
+    left: left + x * width - frame.left,
+    top: top + y * height - frame.top,
+  };
+}
+
+/** Sets the zoom. If what was found is in view, it stays so, with room to read on from it. */
+function fit(viewer: PDFViewer, zoom: number, found?: Spot): void {
+  const { container } = viewer;
+  const { clientWidth, clientHeight } = container;
   if (clientWidth === 0) return;
+  const topBefore = found ? offsetOf(found, container).top : NaN;
   const { width, scale } = viewer.getPageView(0);
   viewer.currentScale = (zoom * clientWidth * scale) / width;
+  if (found && topBefore >= 0 && topBefore < clientHeight) {
+    const { left, top } = offsetOf(found, container);
+    container.scrollBy(
+      left - clientWidth / 8,
+      top - Math.min(topBefore, clientHeight / 3),
+    );
+  }
 }
 
 /** Goes to the page. Once its text is drawn, marks what was found there and brings it into view. */
 function follow(
   viewer: PDFViewer,
   { page, found }: PdfViewProps["jump"],
+  onFound: (spot?: Spot) => void,
 ): (() => void) | undefined {
   if (viewer.currentPageNumber !== page) viewer.currentPageNumber = page;
+  onFound(undefined);
   if (!found) return;
   let shown = false;
   function mark(): void {
@@ -36,6 +70,7 @@ function follow(
     CSS.highlights?.set("found", new Highlight(...ranges));
     if (shown) return;
     shown = true;
+    onFound(spotOf(ranges[0], viewer.getPageView(page - 1).div));
     ranges[0].startContainer.parentElement?.scrollIntoView({
       block: "nearest",
     });
@@ -76,8 +111,15 @@ export function PdfView({
   }, [uri]);
 
   const ready = styled ? viewer : undefined;
-  useEffect(() => ready && fit(ready, zoom), [ready, zoom, width]);
-  useEffect(() => ready && follow(ready, jump), [ready, jump]);
+  const found = useRef<Spot>(undefined);
+  useEffect(
+    () => ready && fit(ready, zoom, found.current),
+    [ready, zoom, width],
+  );
+  useEffect(
+    () => ready && follow(ready, jump, (spot) => (found.current = spot)),
+    [ready, jump],
+  );
 
   return (
     <View

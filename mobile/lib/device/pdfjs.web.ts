@@ -1,20 +1,21 @@
+import type { PDFDocumentLoadingTask } from "pdfjs-dist";
 import type { PDFViewer } from "pdfjs-dist/web/pdf_viewer.mjs";
 
 // scripts/build.mjs copies pdf.js here, which keeps it out of the app's bundles.
-export const PDFJS = "/app/pdfjs/";
+export const PDFJS = `${process.env.EXPO_BASE_URL}/pdfjs/`;
 
 const part = <Module>(name: string): Promise<Module> =>
   import(/* @metro-ignore */ PDFJS + name);
 
-/** Shows the PDF in `container` with pdf.js's own viewer, until `signal` is aborted. */
-export async function openViewer(
-  container: HTMLDivElement,
-  url: string,
+const library = (): Promise<typeof import("pdfjs-dist")> => part("pdf.min.mjs");
+
+/** Starts to read a PDF, and closes it when `signal` is aborted. */
+export async function loadPdf(
+  data: ArrayBuffer,
   signal: AbortSignal,
-): Promise<PDFViewer> {
-  const pdfjs = await part<typeof import("pdfjs-dist")>("pdf.min.mjs");
+): Promise<PDFDocumentLoadingTask> {
+  const pdfjs = await library();
   pdfjs.GlobalWorkerOptions.workerSrc = `${PDFJS}pdf.worker.min.mjs`;
-  const data = await (await fetch(url)).arrayBuffer();
   signal.throwIfAborted();
   const loading = pdfjs.getDocument({
     data,
@@ -23,6 +24,17 @@ export async function openViewer(
     standardFontDataUrl: `${PDFJS}standard_fonts/`,
   });
   signal.addEventListener("abort", () => void loading.destroy());
+  return loading;
+}
+
+/** Shows the PDF in `container` with pdf.js's own viewer, until `signal` is aborted. */
+export async function openViewer(
+  container: HTMLDivElement,
+  url: string,
+  signal: AbortSignal,
+): Promise<PDFViewer> {
+  const pdfjs = await library();
+  const loading = await loadPdf(await (await fetch(url)).arrayBuffer(), signal);
   // The viewer takes pdf.js from a global, so it has to load second.
   const [parts, pdf] = await Promise.all([
     part<typeof import("pdfjs-dist/web/pdf_viewer.mjs")>("pdf_viewer.js"),
@@ -40,6 +52,8 @@ export async function openViewer(
     eventBus,
     linkService,
     removePageBorders: true,
+    // Older versions of Safari draw nothing on a larger canvas.
+    maxCanvasPixels: 4096 * 4096,
     annotationMode: pdfjs.AnnotationMode.ENABLE,
     annotationEditorMode: pdfjs.AnnotationEditorType.DISABLE,
     // Missing from the library's types.

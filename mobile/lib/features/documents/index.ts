@@ -1,2 +1,3 @@
+export { useStoredDocument } from "./storedDocument";
 export { DocumentLibrary } from "./ui/DocumentLibrary";
 export { DocumentViewer } from "./ui/DocumentViewer";

@@ -1,13 +1,14 @@
 import type { DocumentText, ListedDocument } from "@toolbox/rules/api";
 import { create } from "zustand";
 import {
-  documentFilePath,
+  documentTransfer,
   getDocumentText,
   listDocuments,
 } from "../../api/documents";
 import { ApiError } from "../../api/errors";
 import { documentFiles } from "../../device/documentFiles";
-import { keptStore } from "../../storage/keptStore";
+import { StorageError } from "../../device/storageError";
+import { persistedStore } from "../../storage/persistedStore";
 import { useConnected } from "../../workspace/useSyncDriver";
 
 const NEEDS_CONNECTION = "Needs a connection";
@@ -18,7 +19,7 @@ type Library = {
   /** The copies on this phone, each as it was listed when downloaded. */
   copies: ListedDocument[];
 };
-export const useLibrary = keptStore<Library>("documents", {
+export const useLibrary = persistedStore<Library>("documents", {
   index: [],
   copies: [],
 });
@@ -71,7 +72,7 @@ export function outcomeOf({ index, copies }: Library): string {
 
 export async function checkUpdates(): Promise<void> {
   if (!useConnected.getState()) return;
-  await useLibrary.keep({ index: await listDocuments() });
+  await useLibrary.update({ index: await listDocuments() });
   for (const [id, { problem }] of useActivity.getState())
     if (problem === NEEDS_CONNECTION) report(id, {});
 }
@@ -86,17 +87,23 @@ async function fetchCopy({
     setTimeout(() => stalled.abort(), STALLED_MS);
   let timer: ReturnType<typeof watch> | undefined = watch();
   try {
-    await documentFiles.save(fileNameOf(copy), pages, {
-      path: documentFilePath(copy),
-      sizeBytes: copy.sizeBytes,
-      signal: stalled.signal,
-      onBytes(received) {
-        if (timer === undefined) return; // A throttled report that came after the end.
-        clearTimeout(timer);
-        timer = watch();
-        report(id, { percent: Math.floor((100 * received) / copy.sizeBytes) });
+    await documentFiles.download(
+      fileNameOf(copy),
+      pages,
+      {
+        ...documentTransfer(copy),
+        signal: stalled.signal,
+        onBytes(received) {
+          if (timer === undefined) return; // A throttled report that came after the end.
+          clearTimeout(timer);
+          timer = watch();
+          report(id, {
+            percent: Math.floor((100 * received) / copy.sizeBytes),
+          });
+        },
       },
-    });
+      copy,
+    );
   } finally {
     clearTimeout(timer);
     timer = undefined;
@@ -112,12 +119,12 @@ async function replaceCopy(id: string, copy?: ListedDocument): Promise<void> {
     ...useLibrary.getState().copies.filter((other) => other.id !== id),
     ...(entry ? [entry] : []),
   ];
-  const stored = await useLibrary.keep({
+  const stored = await useLibrary.update({
     copies: put(copy),
     index: index.map((entry) => (entry.id === copy?.id ? copy : entry)),
   });
   if (!stored) {
-    await useLibrary.keep({ copies: put(old) });
+    await useLibrary.update({ copies: put(old) });
     throw new Error("The library could not be stored.");
   }
   // A file left behind costs only space.
@@ -142,9 +149,11 @@ export async function download(id: string): Promise<boolean> {
   } catch (error) {
     // A phone on a network that leads nowhere still calls itself connected.
     const offline = !text && error instanceof ApiError && error.status === 0;
-    report(id, {
-      problem: offline ? NEEDS_CONNECTION : "Download failed, try again",
-    });
+    const failure =
+      error instanceof StorageError && error.full
+        ? error.message
+        : "Download failed, try again";
+    report(id, { problem: offline ? NEEDS_CONNECTION : failure });
     return false;
   }
 }

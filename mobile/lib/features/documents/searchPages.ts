@@ -1,3 +1,5 @@
+import { escapeForPattern } from "@toolbox/rules/text";
+
 export interface PageMatch {
   page: number;
   before: string;
@@ -10,9 +12,7 @@ const CONTEXT = 50;
 /** Matches the phrase whatever its case, and whichever spaces, quotes and dashes were typed. */
 export function patternOf(query: string): RegExp {
   return new RegExp(
-    query
-      .trim()
-      .replace(/[.*+?^${}()|[\]\\]/g, "\\$&")
+    escapeForPattern(query.trim())
       .replace(/\s+/g, "\\s+")
       .replace(/['‘’]/g, "['‘’]")
       .replace(/["“”]/g, '["“”]')

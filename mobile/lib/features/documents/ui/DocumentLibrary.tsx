@@ -1,44 +1,82 @@
-import { router, useNavigation } from "expo-router";
 import type { ReactNode } from "react";
+import { colors } from "../../../colors";
 import { Button } from "../../../components/Button";
 import { Empty } from "../../../components/Card";
-import { ListScreen } from "../../../components/Screen";
+import { ListPane } from "../../../components/Pane";
 import { ErrorText, Txt } from "../../../components/Txt";
 import { useRefresh } from "../../../workspace/useRefresh";
 import { useOnline } from "../../../workspace/useSyncDriver";
+import {
+  removeAddedDocument,
+  useAddedDocuments,
+  type AddedDocument,
+} from "../addedDocuments";
 import { checkUpdates, outcomeOf, shelfOf, useLibrary } from "../library";
-import { DocumentRow } from "./DocumentRow";
+import { AddPdf } from "./AddPdf";
+import { dateAndSize, DocumentRow } from "./DocumentRow";
+import { OfficialRow } from "./OfficialRow";
 
-export function DocumentLibrary(): ReactNode {
+function AddedRow({
+  added,
+  onOpen,
+}: {
+  added: AddedDocument;
+  onOpen(): void;
+}): ReactNode {
+  return (
+    <DocumentRow
+      title={added.title}
+      detail={dateAndSize(added.addedAt, added.sizeBytes)}
+      onPress={onOpen}
+      removal={{
+        warning: "To read it again, you will need to add the file again.",
+        remove: () => removeAddedDocument(added.id),
+      }}
+    >
+      <Txt kind="label" color={colors.good}>
+        Added from this phone
+      </Txt>
+    </DocumentRow>
+  );
+}
+
+/** `onOpen` can come late, when a download ends. */
+export function DocumentLibrary({
+  onOpen,
+}: {
+  onOpen(id: string): void;
+}): ReactNode {
   const library = useLibrary();
-  const navigation = useNavigation();
+  const { added } = useAddedDocuments();
   const { refresh, busy, error } = useRefresh(checkUpdates);
   const online = useOnline();
-  const open = (id: string): void => {
-    // A download may end after the reader has moved on.
-    if (navigation.isFocused()) router.push(`/documents/${id}`);
-  };
   return (
-    <ListScreen
-      title="Documents"
+    <ListPane
       footer={
-        <Button
-          variant="accent"
-          icon="refresh"
-          label="Check updates"
-          disabled={busy}
-          onPress={refresh}
-        />
+        <>
+          <AddPdf onAdded={onOpen} />
+          <Button
+            variant="accent"
+            icon="refresh"
+            label="Check updates"
+            maxFontSizeMultiplier={1.5}
+            disabled={busy}
+            onPress={refresh}
+          />
+        </>
       }
       list={{
-        data: shelfOf(library),
+        data: [...shelfOf(library), ...added],
         keyExtractor: ({ id }) => id,
-        renderItem: ({ item }) => (
-          <DocumentRow listed={item} onOpen={() => open(item.id)} />
-        ),
+        renderItem: ({ item }) =>
+          "version" in item ? (
+            <OfficialRow listed={item} onOpen={() => onOpen(item.id)} />
+          ) : (
+            <AddedRow added={item} onOpen={() => onOpen(item.id)} />
+          ),
         ListHeaderComponent: !online ? (
           <Txt role="status">
-            You’re offline. Downloaded documents still open.
+            You’re offline. Documents on this phone still open.
           </Txt>
         ) : error ? (
           <ErrorText>{error}</ErrorText>
@@ -49,7 +87,7 @@ export function DocumentLibrary(): ReactNode {
           <Empty
             icon="description"
             title="No documents yet"
-            hint="Check updates with a connection to list the official manuals."
+            hint="Check updates with a connection to list the official manuals, or add a PDF from this phone."
           />
         ),
       }}

@@ -1,4 +1,3 @@
-import type { ListedDocument } from "@toolbox/rules/api";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 import {
@@ -15,15 +14,7 @@ import { IconButton } from "../../../components/Button";
 import { Confirm } from "../../../components/Dialog";
 import { Icon } from "../../../components/Icon";
 import { Touchable } from "../../../components/Touchable";
-import { ErrorText, Txt } from "../../../components/Txt";
-import {
-  download,
-  hasUpdate,
-  removeCopy,
-  useActivity,
-  useLibrary,
-  withId,
-} from "../library";
+import { Txt } from "../../../components/Txt";
 
 // The library's types leave out the two children that it requires.
 const Swipeable = SwipeRow as ComponentType<
@@ -31,51 +22,42 @@ const Swipeable = SwipeRow as ComponentType<
 >;
 const SWIPE_TO_REMOVE = 120;
 
-function detailOf({ version, publishedAt, sizeBytes }: ListedDocument): string {
-  if (!publishedAt) return "The server hasn't reached its source yet";
+export function dateAndSize(date: string, sizeBytes: number): string {
   const size =
     sizeBytes < 1e6
       ? `${Math.ceil(sizeBytes / 1e3)} kB`
       : `${(sizeBytes / 1e6).toFixed(1)} MB`;
-  return `${format(parseISO(publishedAt), "d MMM yyyy")} · ${size} · version ${version.slice(0, 6)}`;
+  return `${format(parseISO(date), "d MMM yyyy")} · ${size}`;
 }
 
-function statusOf(
-  listed: ListedDocument,
-  copy?: ListedDocument,
-  percent?: number,
-): [words: string, color: string] {
-  if (percent !== undefined)
-    return [`Downloading ${percent}%`, colors.accent.rest];
-  if (hasUpdate(listed, copy)) return ["Update available", colors.stale];
-  return copy
-    ? ["Downloaded", colors.good]
-    : ["Not downloaded", colors.text.body];
-}
+type Props = {
+  title: string;
+  detail: string;
+  onPress(): void;
+  /** Set when there is a copy on this phone to remove. */
+  removal?: { warning: string; remove(): Promise<void> };
+  /** A button at the right. */
+  action?: ReactNode;
+  /** Its status. */
+  children: ReactNode;
+};
 
 export function DocumentRow({
-  listed,
-  onOpen,
-}: {
-  listed: ListedDocument;
-  onOpen(): void;
-}): ReactNode {
-  const { id, title } = listed;
-  const copy = useLibrary(({ copies }) => withId(copies, id));
-  const { percent, problem } = useActivity((all) => all.get(id)) ?? {};
-  const [status, color] = statusOf(listed, copy, percent);
+  title,
+  detail,
+  onPress,
+  removal,
+  action,
+  children,
+}: Props): ReactNode {
   const [removing, setRemoving] = useState(false);
-  const removable = copy !== undefined && percent === undefined;
-  const open = async (): Promise<void> => {
-    if (copy || (await download(id))) onOpen();
-  };
   return (
     <>
       <Swipeable
         disableRightSwipe
         recalculateHiddenLayout
         closeOnRowPress={false}
-        disableLeftSwipe={!removable}
+        disableLeftSwipe={!removal}
         swipeGestureEnded={(_key, { translateX }) => {
           if (translateX < -SWIPE_TO_REMOVE) setRemoving(true);
         }}
@@ -84,24 +66,14 @@ export function DocumentRow({
           <Icon name="delete" color={colors.text.white} />
         </View>
         <View style={styles.card}>
-          <Touchable onPress={open} style={styles.words}>
+          <Touchable onPress={() => onPress()} style={styles.words}>
             <Txt kind="control">{title}</Txt>
-            <Txt>{detailOf(listed.version ? listed : (copy ?? listed))}</Txt>
-            <Txt kind="label" color={color}>
-              {status}
-            </Txt>
-            <ErrorText>{problem}</ErrorText>
+            <Txt>{detail}</Txt>
+            {children}
           </Touchable>
           <View>
-            {percent === undefined && (!copy || hasUpdate(listed, copy)) && (
-              <IconButton
-                icon="download"
-                label={`${copy ? "Update" : "Download"} ${title}`}
-                color={colors.accent.rest}
-                onPress={() => void download(id)}
-              />
-            )}
-            {removable && (
+            {action}
+            {removal && (
               <IconButton
                 icon="delete"
                 label={`Remove ${title}`}
@@ -111,12 +83,12 @@ export function DocumentRow({
           </View>
         </View>
       </Swipeable>
-      {removing && (
+      {removing && removal && (
         <Confirm
           title={`Remove ${title}?`}
-          message="Reading it again will need a connection."
+          message={removal.warning}
           action="Remove"
-          onConfirm={() => removeCopy(id)}
+          onConfirm={removal.remove}
           onClose={() => setRemoving(false)}
         />
       )}

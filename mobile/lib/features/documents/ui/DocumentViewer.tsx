@@ -1,25 +1,56 @@
 import { useEffect, useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { colors } from "../../../colors";
 import { Button } from "../../../components/Button";
-import { Empty } from "../../../components/Card";
-import { goBack, NotFound, Screen } from "../../../components/Screen";
+import { Empty, Row } from "../../../components/Card";
+import { Pane } from "../../../components/Pane";
+import { ErrorText, Txt } from "../../../components/Txt";
 import { documentFiles } from "../../../device/documentFiles";
-import { fileNameOf, removeCopy, useLibrary, withId } from "../library";
+import { useRefresh } from "../../../workspace/useRefresh";
+import { checkUpdates, download, useActivity } from "../library";
+import type { StoredDocument } from "../storedDocument";
 import { Reader } from "./Reader";
 
-function OpenCopy({
-  id,
-  title,
-  name,
-}: {
-  id: string;
-  title: string;
-  name: string;
-}): ReactNode {
+type Props = {
+  document: StoredDocument;
+  /** Shows the search over the pages. */
+  searching: boolean;
+  onSearchEnd(): void;
+  onRemoved(): void;
+};
+
+function OutdatedNotice({ id }: { id: string }): ReactNode {
+  const { percent, problem } = useActivity((all) => all.get(id)) ?? {};
+  return (
+    <Row>
+      <View style={styles.words}>
+        <Txt
+          kind="label"
+          role="status"
+          color={colors.stale}
+          maxFontSizeMultiplier={1.5}
+        >
+          This copy is outdated.
+        </Txt>
+        <ErrorText>{problem}</ErrorText>
+      </View>
+      <Button
+        label={percent === undefined ? "Update" : `${percent}%`}
+        working={percent !== undefined}
+        maxFontSizeMultiplier={1.5}
+        onPress={() => void download(id)}
+      />
+    </Row>
+  );
+}
+
+function OpenFile({ document, onRemoved, ...search }: Props): ReactNode {
+  const { id, fileName, outdated, remove } = document;
   const [content, setContent] = useState<{ uri: string; pages: string[] }>();
   const [failed, setFailed] = useState(false);
   useEffect(() => {
-    const opening = documentFiles.open(name);
-    Promise.all([opening, documentFiles.pages(name)]).then(
+    const opening = documentFiles.open(fileName);
+    Promise.all([opening, documentFiles.pages(fileName)]).then(
       ([{ uri }, pages]) => setContent({ uri, pages }),
       () => setFailed(true),
     );
@@ -28,34 +59,39 @@ function OpenCopy({
         (file) => file.release(),
         () => {},
       );
-  }, [name]);
+  }, [fileName]);
 
-  if (content && !failed)
+  if (failed)
     return (
-      <Reader title={title} {...content} onError={() => setFailed(true)} />
-    );
-  return (
-    <Screen title={title}>
-      {failed && (
+      <Pane>
         <Empty
           icon="error"
           title="This copy won't open"
-          hint="Go back and open it again. If it still fails, remove it and download it afresh."
+          hint="Go back and open it again. If it still fails, remove it and get it afresh."
         >
           <Button
             label="Remove this copy"
-            onPress={() => removeCopy(id).then(goBack)}
+            onPress={() => remove().then(onRemoved)}
           />
         </Empty>
-      )}
-    </Screen>
+      </Pane>
+    );
+  return (
+    content && (
+      <Reader
+        {...content}
+        {...search}
+        notice={outdated && <OutdatedNotice id={id} />}
+        onError={() => setFailed(true)}
+      />
+    )
   );
 }
 
-export function DocumentViewer({ id }: { id: string }): ReactNode {
-  const { loaded, copies } = useLibrary();
-  const copy = withId(copies, id);
-  if (!copy) return loaded ? <NotFound what="document" /> : null;
-  const name = fileNameOf(copy);
-  return <OpenCopy key={name} id={id} title={copy.title} name={name} />;
+export function DocumentViewer(props: Props): ReactNode {
+  // A failed check isn't shown: the copy reads as well without it.
+  useRefresh(checkUpdates);
+  return <OpenFile key={props.document.fileName} {...props} />;
 }
+
+const styles = StyleSheet.create({ words: { flex: 1 } });

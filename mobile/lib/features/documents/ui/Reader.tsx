@@ -2,7 +2,7 @@ import { useState, type ReactNode } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { IconButton } from "../../../components/Button";
 import { Field } from "../../../components/Field";
-import { Screen } from "../../../components/Screen";
+import { Pane } from "../../../components/Pane";
 import { Txt } from "../../../components/Txt";
 import { PdfView } from "../../../device/PdfView";
 import { MAX_ZOOM, type PdfViewProps } from "../../../device/PdfView.types";
@@ -13,25 +13,34 @@ const ZOOM_STEP = 0.5;
 /** A pasted chapter would make a pattern too large to run. */
 const MAX_QUERY_LENGTH = 200;
 
-type Props = { title: string; uri: string; pages: string[]; onError(): void };
+type Props = {
+  uri: string;
+  pages: string[];
+  /** Shown above the pages. */
+  notice: ReactNode;
+  searching: boolean;
+  onSearchEnd(): void;
+  onError(): void;
+};
 
-export function Reader({ title, uri, pages, onError }: Props): ReactNode {
+export function Reader({
+  uri,
+  pages,
+  notice,
+  searching,
+  onSearchEnd,
+  onError,
+}: Props): ReactNode {
   const [jump, setJump] = useState<PdfViewProps["jump"]>({ page: 1 });
   const [page, setPage] = useState(1);
   const [typedPage, setTypedPage] = useState<string>();
   const [zoom, setZoom] = useState(1);
   const [query, setQuery] = useState("");
-  const [searching, setSearching] = useState(false);
 
   function goTo(wanted: number, found?: RegExp): void {
     const target = Math.min(Math.max(wanted, 1), pages.length);
     setJump({ page: target, found });
     setPage(target);
-    setSearching(false);
-  }
-  function zoomBy(step: number): void {
-    setZoom(zoom + step);
-    setJump({ page }); // On any change, iOS's view returns to the last page that it was given.
   }
   // iOS's number pad has no return key, so the page follows each digit.
   function typePage(text: string): void {
@@ -46,13 +55,13 @@ export function Reader({ title, uri, pages, onError }: Props): ReactNode {
         icon="zoom_out"
         label="Zoom out"
         disabled={zoom <= 1}
-        onPress={() => zoomBy(-ZOOM_STEP)}
+        onPress={() => setZoom(zoom - ZOOM_STEP)}
       />
       <IconButton
         icon="zoom_in"
         label="Zoom in"
         disabled={zoom >= MAX_ZOOM}
-        onPress={() => zoomBy(ZOOM_STEP)}
+        onPress={() => setZoom(zoom + ZOOM_STEP)}
       />
       <Field
         hideLabel
@@ -83,18 +92,10 @@ export function Reader({ title, uri, pages, onError }: Props): ReactNode {
     </View>
   );
   return (
-    <Screen
-      title={title}
+    <Pane
       scroll={false}
-      right={
-        <IconButton
-          icon={searching ? "close" : "search"}
-          label={searching ? "Close search" : "Search"}
-          onPress={() => setSearching(!searching)}
-        />
-      }
-      below={
-        searching && (
+      top={
+        searching ? (
           <Field
             hideLabel
             autoFocus
@@ -106,6 +107,8 @@ export function Reader({ title, uri, pages, onError }: Props): ReactNode {
             value={query}
             onChangeText={setQuery}
           />
+        ) : (
+          notice
         )
       }
     >
@@ -127,10 +130,11 @@ export function Reader({ title, uri, pages, onError }: Props): ReactNode {
           onChoose={(chosen) => {
             Keyboard.dismiss();
             goTo(chosen, patternOf(query));
+            onSearchEnd();
           }}
         />
       )}
-    </Screen>
+    </Pane>
   );
 }
 

@@ -19,13 +19,21 @@ export function SearchResults({ pages, query, onChoose }: Props): ReactNode {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
         ListEmptyComponent={
-          <Empty
-            icon="search"
-            title={phrase ? "No page has that" : "Search every page"}
-            hint={
-              phrase ? "Try fewer words." : "It works without a connection."
-            }
-          />
+          !pages.some(Boolean) ? (
+            <Empty
+              icon="search"
+              title="There is no text to search"
+              hint="This PDF holds only pictures, as a scan does."
+            />
+          ) : (
+            <Empty
+              icon="search"
+              title={phrase ? "No page has that" : "Search every page"}
+              hint={
+                phrase ? "Try fewer words." : "It works without a connection."
+              }
+            />
+          )
         }
         renderItem={({ item }) => (
           <Touchable

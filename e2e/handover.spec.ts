@@ -146,7 +146,7 @@ test("four scouts hand a day's 136 entries to the captain's camera, offline", as
   expect(stored).toHaveLength(136);
 });
 
-test("field case 9: a removed member can still hand over unsent entries", async ({
+test("a removed member can still hand over unsent entries", async ({
   server,
   captain,
   joinAsMember,

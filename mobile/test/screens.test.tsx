@@ -1,5 +1,14 @@
-import { engine, launch, open, press, slowly, stored, type } from "./app";
-import { competitionId, teamScoutId } from "@toolbox/rules/records";
+import {
+  engine,
+  launch,
+  mount,
+  open,
+  press,
+  slowly,
+  stored,
+  type,
+} from "./app";
+import { competitionId, matchId, teamScoutId } from "@toolbox/rules/records";
 import { setStringAsync } from "expo-clipboard";
 import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
@@ -14,7 +23,11 @@ import { v4 } from "uuid";
 import { QrCode } from "../lib/components/QrCode";
 import { articleIdOf, useNews } from "../lib/features/news/news";
 import { usePreferences } from "../lib/storage/preferences";
-import { useSession } from "../lib/workspace/session";
+import {
+  acceptSignIn,
+  openWorkspace,
+  useSession,
+} from "../lib/workspace/session";
 
 jest.mock("expo-clipboard", () => ({
   setStringAsync: jest.fn(async () => true),
@@ -26,14 +39,18 @@ jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 async function launchWithData() {
   await launch();
   const { id, seasonId } = useSession.getState().open.workspace;
-  const competition = competitionId(id, seasonId, "Meet");
+  const competition = competitionId(seasonId, "Meet", "2027-01-09");
   await act(async () => {
     await engine().save("competitions", competition, {
       name: "Meet",
       chosenAt: new Date().toISOString(),
-      lineup: [
-        { level: "qualification", number: 1, red: [11, 22], blue: [33, 4321] },
-      ],
+    });
+    const first = { level: "qualification", number: 1 };
+    await engine().save("matches", matchId(competition, first), {
+      ...first,
+      competitionId: competition,
+      red: [11, 22],
+      blue: [33, 4321],
     });
     for (const teamNumber of [11, 22]) {
       await engine().save("team-scouts", teamScoutId(id, teamNumber), {
@@ -66,6 +83,7 @@ test("every route shows its screen, with data", async () => {
     await useNews.keep({ items: [{ guid: "1", title: "Kickoff", link }] });
   });
   const ids = {
+    competition: stored("competitions")[0].id,
     entries: stored("match-scouts")[0].id,
     news: articleIdOf("1"),
     plans: plan,
@@ -123,13 +141,13 @@ test("a line-up is typed, or opened from a file that isn't UTF-8", async () => {
   await open("/lineup/paste");
   await press("button", "Open a CSV file");
   await press("button", "Save 1 match");
-  expect(stored("competitions")[0].lineup.slice(1)).toMatchObject([
+  expect(stored("matches").slice(1)).toMatchObject([
     { number: 2, red: [5, 6], blue: [7, 8] },
     { number: 3, red: [11, 22], blue: [33, 44] },
   ]);
 });
 
-test("hand-over codes are shown and scanned, and a file is shared", async () => {
+test("a file is shared, and hand-over codes carry one member's work to another", async () => {
   await launchWithData();
   await open("/handover");
   await press("button", "Export Entries");
@@ -142,11 +160,24 @@ test("hand-over codes are shown and scanned, and a file is shared", async () => 
     codes.add(screen.UNSAFE_getByType(QrCode).props.text);
     act(() => jest.advanceTimersByTime(250));
   }
+  const sent = engine().store.getState().records;
+
+  // A teammate signs in, and has none of the sender's unsent work.
+  const { workspace } = useSession.getState().open;
+  screen.unmount();
+  await acceptSignIn({
+    token: "other",
+    user: { id: v4(), displayName: "Captain" },
+  });
+  await openWorkspace(workspace);
+  await mount();
   await open("/handover/receive");
+  expect(stored("match-scouts")).toEqual([]);
   const camera = screen.UNSAFE_getByType("CameraView");
   for (const raw of codes)
     await act(async () => camera.props.onBarcodeScanned({ data: "", raw }));
   await screen.findByText(/^Received .*2 entries/);
+  expect(engine().store.getState().records).toEqual(sent);
 });
 
 test("teams are shortlisted, and reordered by a drag", async () => {
@@ -160,7 +191,7 @@ test("teams are shortlisted, and reordered by a drag", async () => {
   await act(async () =>
     onDragEnd({ data: [...data].reverse(), from: 1, to: 0 }),
   );
-  expect(stored("team-scouts")).toMatchObject([
+  expect(stored("picks")).toMatchObject([
     { teamNumber: 11, shortlistRank: 1000 },
     { teamNumber: 22, shortlistRank: 500 },
   ]);

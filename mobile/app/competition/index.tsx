@@ -13,6 +13,7 @@ export default function CompetitionsRoute(): ReactNode {
       pane={
         <CompetitionList
           onAdd={() => router.push("/competition/new")}
+          onEdit={(id) => router.push(`/competition/${id}`)}
           onLineup={() => router.push("/lineup")}
         />
       }

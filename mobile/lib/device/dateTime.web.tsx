@@ -1,6 +1,11 @@
 import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
-import { useState, type CSSProperties, type ReactNode } from "react";
+import {
+  useLayoutEffect,
+  useRef,
+  type CSSProperties,
+  type ReactNode,
+} from "react";
 import { colors, fonts, radius, touchSize } from "../colors";
 import type { DateTimeProps } from "./dateTimeTypes";
 import { useTextScale } from "./textScale";
@@ -11,12 +16,14 @@ export function DateTimeInput({
   dayOnly,
   onChange,
 }: DateTimeProps): ReactNode {
-  // The box keeps its own text, so that a half-typed date isn't wiped.
-  const [first] = useState(() =>
-    Number.isFinite(value)
-      ? lightFormat(value, dayOnly ? "yyyy-MM-dd" : "yyyy-MM-dd'T'HH:mm")
-      : "",
-  );
+  const format = dayOnly ? "yyyy-MM-dd" : "yyyy-MM-dd'T'HH:mm";
+  const text = Number.isFinite(value) ? lightFormat(value, format) : "";
+  const input = useRef<HTMLInputElement>(null);
+  // While it has the focus the box keeps its own text, so that a half-typed date isn't wiped.
+  useLayoutEffect(() => {
+    if (input.current && text && input.current !== document.activeElement)
+      input.current.value = text;
+  }, [text]);
   // The box can't wrap, so its text grows only as far as the screen's width allows.
   const fontSize = `clamp(16px, 5.6vw, ${16 * useTextScale()}px)`;
   return (
@@ -24,7 +31,7 @@ export function DateTimeInput({
       type={dayOnly ? "date" : "datetime-local"}
       aria-label={dayOnly ? label : `${label} time`}
       max={dayOnly ? "9999-01-01" : "9999-01-01T00:00"}
-      defaultValue={first}
+      ref={input}
       onChange={({ target }) => onChange(parseISO(target.value).getTime())}
       style={{ ...box, fontSize }}
     />

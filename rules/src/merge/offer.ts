@@ -79,21 +79,20 @@ function envelopeFor(
   };
 }
 
-/**
- * A write is kept whole or not at all. A whole-record write may come from any program, with fields
- * of its own, so there only a retired field counts.
- */
+function checkNothingRetired(name: CollectionName, write: Write): void {
+  const { retired = {} } = collectionOf(name);
+  for (const [field, advice] of Object.entries(retired))
+    if (write.base ? field in write.base : holdsData(write[field]))
+      throw new Refused("update_needed", `${field}: ${advice}`, 426);
+}
+
+/** A write is kept whole or not at all. Only a whole-record write may carry fields of its sender's own. */
 function checkNothingDropped(
   name: CollectionName,
   write: Write,
   offered: AnyRecord,
 ): void {
   const { base, copy } = write;
-  for (const [field, advice] of Object.entries(
-    collectionOf(name).retired ?? {},
-  ))
-    if (base ? field in base : holdsData(write[field]))
-      throw new Refused("update_needed", `${field}: ${advice}`, 426);
   const meant = Object.keys(copy ? write : (base ?? {}))
     .map(fieldOf)
     .filter((field) => isWritten(name, field));
@@ -138,7 +137,8 @@ export function offerOf(
     ...envelopeFor(stored, write, context),
   };
   const offered = parseRecord(name, fields, context.keepUnknown);
-  checkNothingDropped(name, write, offered);
+  checkNothingRetired(name, write);
+  if (!context.keepUnknown) checkNothingDropped(name, write, offered);
   const season = context.findSeason(offered.seasonId);
   if (!season)
     throw new Refused(

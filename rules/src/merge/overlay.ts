@@ -1,7 +1,7 @@
 import type { CollectionName, Records } from "../records";
 import { contest } from "./contest";
 import { withStamps } from "./stamps";
-import { blanksOf } from "./units";
+import { outlineOf } from "./units";
 import { writeForCopy } from "./write";
 
 /** `record` with each unit that `other` wrote later, for showing two records of one thing as one. */
@@ -26,7 +26,7 @@ export function withLaterUnits<Name extends CollectionName>(
     conflicts,
     settled,
   })
-    .map(([field, value]) => [field, value ?? blanksOf(name).defaults[field]])
+    .map(([field, value]) => [field, value ?? outlineOf(name).defaults[field]])
     .filter(([, value]) => value !== undefined);
   return withStamps(name, Object.fromEntries(filled) as Records[Name], stamps);
 }

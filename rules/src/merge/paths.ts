@@ -7,13 +7,15 @@ import { isFields, type Fields } from "./values";
 //   a list's item    strokes#0003-1k9x2ab
 //   several of those red+blue+surrogates; the value is an object by member
 
+const separator = /[.#+]/;
+
 export function membersOf(unit: string): string[] {
   return unit.split("+");
 }
 
 /** The top-level field that a unit, or its first member, lies in. */
 export function fieldOf(unit: string): string {
-  return unit.split(/[.#+]/, 1)[0] ?? unit;
+  return unit.split(separator, 1)[0] ?? unit;
 }
 
 /** "a.b" and then "a", for "a.b.c". */
@@ -39,6 +41,7 @@ function child(value: unknown, key: string): unknown {
 }
 
 export function readUnit(fields: Fields, unit: string): unknown {
+  if (!separator.test(unit)) return child(fields, unit);
   if (unit.includes("+"))
     return Object.fromEntries(
       membersOf(unit)

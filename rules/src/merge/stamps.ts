@@ -1,7 +1,7 @@
 import type { CollectionName } from "../records";
 import { membersOf, parentsOf, readUnit } from "./paths";
 import { isBlank, isPath, pathsOf } from "./units";
-import { sameValue, type Fields } from "./values";
+import type { Fields } from "./values";
 
 /** When a value was written and, if that is known, by whom. */
 export type Stamp = { at: string; by?: string };
@@ -26,26 +26,23 @@ export function authorAt(record: Stamped, at: string): string | undefined {
   return at === record.createdAt ? record.createdBy : undefined;
 }
 
-function impliedTimes(
-  name: CollectionName,
-  record: Stamped,
-): Record<string, string> {
-  return Object.fromEntries(
-    pathsOf(name, record)
-      .filter((path) => !isBlank(name, path, readUnit(record, path)))
-      .map((path) => [path, record.updatedAt]),
+function filledPaths(name: CollectionName, record: Stamped): string[] {
+  return pathsOf(name, record).filter(
+    (path) => !isBlank(name, path, readUnit(record, path)),
   );
 }
 
 /** A field that nobody filled in has no stamp. */
 export function stampsOf(name: CollectionName, record: Stamped): Stamps {
+  const { fieldTimes, fieldAuthors, updatedAt } = record;
+  const paths = fieldTimes
+    ? Object.keys(fieldTimes).filter((path) => isPath(name, path))
+    : filledPaths(name, record);
   return new Map(
-    Object.entries(record.fieldTimes ?? impliedTimes(name, record))
-      .filter(([path]) => isPath(name, path))
-      .map(([path, at]) => [
-        path,
-        { at, by: record.fieldAuthors?.[path] ?? authorAt(record, at) },
-      ]),
+    paths.map((path) => {
+      const at = fieldTimes?.[path] ?? updatedAt;
+      return [path, { at, by: fieldAuthors?.[path] ?? authorAt(record, at) }];
+    }),
   );
 }
 
@@ -79,12 +76,16 @@ export function withStamps<Held extends Stamped>(
   const fieldTimes = Object.fromEntries(
     [...stamps].map(([path, { at }]) => [path, at]),
   );
+  const filled = filledPaths(name, record);
+  const implied =
+    filled.length === stamps.size &&
+    filled.every((path) => fieldTimes[path] === record.updatedAt);
   const authors = [...stamps]
     .filter(([, { at, by }]) => by && by !== authorAt(record, at))
     .map(([path, { by }]) => [path, by]);
   return {
     ...rest,
-    ...(!sameValue(fieldTimes, impliedTimes(name, record)) && { fieldTimes }),
+    ...(!implied && { fieldTimes }),
     ...(authors.length > 0 && { fieldAuthors: Object.fromEntries(authors) }),
   } as Held;
 }

@@ -51,15 +51,21 @@ export function pathsOf(
   fields: Fields,
   otherMaps?: ReadonlySet<string>,
 ): string[] {
-  const under = (prefix: string, map: unknown): string[] =>
-    Object.entries(isFields(map) ? map : {}).flatMap(([key, value]) => {
+  const { declared, maps } = outlineOf(name);
+  const paths: string[] = [];
+  function add(prefix: string, map: unknown): void {
+    if (!isFields(map)) return;
+    for (const key of Object.keys(map)) {
       const path = prefix + key;
-      if (value === undefined || !isPath(name, path)) return [];
-      return isMap(name, path) || otherMaps?.has(path)
-        ? under(`${path}.`, value)
-        : path;
-    });
-  return under("", fields);
+      if (map[key] === undefined || !(declared.get(path) ?? isPath(name, path)))
+        continue;
+      const opens = declared.has(path) ? maps.has(path) : isMap(name, path);
+      if (opens || otherMaps?.has(path)) add(`${path}.`, map[key]);
+      else paths.push(path);
+    }
+  }
+  add("", fields);
+  return paths;
 }
 
 /** The units that these paths belong to, each once. */
@@ -119,22 +125,36 @@ export function differ(
   );
 }
 
-type Blanks = { defaults: Fields; required: string[] };
-const blanks = new Map<CollectionName, Blanks>();
+type Outline = {
+  /** What each field holds until someone fills it in. */
+  defaults: Fields;
+  required: string[];
+  /** For each field of the schema, whether it competes. */
+  declared: Map<string, boolean>;
+  maps: Set<string>;
+};
+const outlines = new Map<object, Outline>();
 
-/** What each field holds until someone fills it in, and which fields must be filled in. */
-export function blanksOf(name: CollectionName): Blanks {
-  let found = blanks.get(name);
-  if (!found) {
-    found = { defaults: {}, required: [] };
-    for (const [field, schema] of Object.entries(collectionOf(name).fields)) {
-      const { success, data } = z.safeParse(schema, undefined);
-      if (success) found.defaults[field] = data;
-      else found.required.push(field);
-    }
-    blanks.set(name, found);
+/** What every merge asks of a collection, worked out once. */
+export function outlineOf(name: CollectionName): Outline {
+  const collection = collectionOf(name);
+  let outline = outlines.get(collection);
+  if (outline) return outline;
+  const { fields, derived, maps = {} } = collection;
+  const all = Object.keys({ ...envelopeShape, ...fields, ...derived });
+  outline = {
+    defaults: {},
+    required: [],
+    declared: new Map(all.map((field) => [field, isPath(name, field)])),
+    maps: new Set(Object.keys(maps)),
+  };
+  for (const [field, schema] of Object.entries(fields)) {
+    const { success, data } = z.safeParse(schema, undefined);
+    if (success) outline.defaults[field] = data;
+    else outline.required.push(field);
   }
-  return found;
+  outlines.set(collection, outline);
+  return outline;
 }
 
 export function isBlank(
@@ -145,6 +165,6 @@ export function isBlank(
   if (unit.includes("+") && isFields(value))
     return membersOf(unit).every((path) => isBlank(name, path, value[path]));
   return (
-    value == null || sameValue(value, readUnit(blanksOf(name).defaults, unit))
+    value == null || sameValue(value, readUnit(outlineOf(name).defaults, unit))
   );
 }

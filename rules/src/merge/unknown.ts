@@ -5,19 +5,19 @@ import { isFields, type Fields } from "./values";
 
 // A newer release may add fields and options. A phone keeps them whole; a server refuses them.
 
-/** `parsed` with the keys that its schema dropped from `sent` put back. */
-function withDroppedKeys(sent: unknown, parsed: unknown): unknown {
+/** Puts back into `parsed`, which a schema has just made, the keys that it dropped from `sent`. */
+function restoreDroppedKeys(sent: unknown, parsed: unknown): void {
+  if (sent === parsed) return;
   if (Array.isArray(sent) && Array.isArray(parsed))
-    return parsed.map((item, at) => withDroppedKeys(sent[at], item));
-  if (sent === parsed || !isFields(sent) || !isFields(parsed)) return parsed;
-  const whole = { ...parsed };
-  for (const [key, value] of Object.entries(sent)) {
-    if (Object.hasOwn(parsed, key)) {
-      if (typeof value === "object")
-        whole[key] = withDroppedKeys(value, parsed[key]);
-    } else if (value !== undefined && !(key in {})) whole[key] = value;
-  }
-  return whole;
+    for (let at = 0; at < parsed.length; at++)
+      restoreDroppedKeys(sent[at], parsed[at]);
+  else if (isFields(sent) && isFields(parsed))
+    for (const key in sent) {
+      if (Object.hasOwn(parsed, key))
+        restoreDroppedKeys(sent[key], parsed[key]);
+      else if (sent[key] !== undefined && !(key in parsed))
+        parsed[key] = sent[key];
+    }
 }
 
 export function holdsData(value: unknown): boolean {
@@ -72,7 +72,8 @@ export function parseKeepingUnknown<Parsed>(
     if (!result.success) return result;
     for (const [path, option] of options) swap(result.data, path, option);
   }
-  return { success: true, data: withDroppedKeys(sent, result.data) as Parsed };
+  restoreDroppedKeys(sent, result.data);
+  return result;
 }
 
 /** A write's fields without its instructions, and without those that are never stored. */

@@ -1,7 +1,7 @@
 import { collectionOf, type AnyRecord, type CollectionName } from "../records";
 import { inIdOrder, itemsIn, itemsMissingFrom, putBack } from "./items";
 import { fieldOf, readUnit, unitsAsFields, withUnits } from "./paths";
-import { blanksOf, differ, pathsOf } from "./units";
+import { outlineOf, differ, pathsOf } from "./units";
 import { definedFields, onlyFields, type Fields } from "./values";
 import { recordFormat, type Write } from "./writeSchema";
 
@@ -11,7 +11,7 @@ function identityOf(name: CollectionName, record: Fields): Fields {
     "seasonId",
     "createdAt",
     "createdBy",
-    ...blanksOf(name).required,
+    ...outlineOf(name).required,
     ...(collectionOf(name).naturalKey?.fields ?? []),
   ]);
 }

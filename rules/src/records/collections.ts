@@ -126,8 +126,8 @@ const fromNewerRelease = declareCollection({
 
 /** A collection by name. One that only a newer release knows has the envelope and no declared field. */
 export function collectionOf(name: string): AnyCollection {
-  const known = collectionNames.find((each) => each === name);
-  return (known
-    ? collections[known]
-    : fromNewerRelease) as unknown as AnyCollection;
+  const declared: unknown = Object.hasOwn(collections, name)
+    ? collections[name as CollectionName]
+    : fromNewerRelease;
+  return declared as AnyCollection;
 }

@@ -1,68 +1,34 @@
 import {
   findCompetition,
-  idForCompetition,
   mergeEdit,
   nextChoiceTime,
 } from "@toolbox/rules/competition";
-import { recordSchemas, type Competition } from "@toolbox/rules/records";
-import { z } from "zod";
+import type { Competition } from "@toolbox/rules/records";
 import { showToast } from "../../components/Toast";
 import { lookAt } from "../../workspace/competition";
 import type { Session } from "../../workspace/session";
-
-const { name, tier } = recordSchemas.competitions.shape;
-export const detailsSchema = z.object({
-  name,
-  date: z.iso.date("Choose the competition’s first day."),
-  tier: tier.unwrap(),
-});
-export type Details = z.infer<typeof detailsSchema>;
 
 export function phoneTimeZone(): string {
   return Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
 
-function choiceNow({ engine, workspace }: Session): string {
+/** The fields that move the whole team. Whoever first says so is at the venue, so their time zone is the venue's. */
+export function arrivalAt(
+  { engine, workspace }: Session,
+  competition: Competition | undefined,
+): Pick<Competition, "chosenAt" | "timeZone"> {
   const { competitions } = engine.store.getState().records;
-  return nextChoiceTime(competitions, workspace.seasonId, Date.now());
+  return {
+    chosenAt: nextChoiceTime(competitions, workspace.seasonId, Date.now()),
+    timeZone: competition?.timeZone ?? phoneTimeZone(),
+  };
 }
 
-/** One with the same name and day is opened instead, or brought back, with all that it holds. Resolves to its id. */
-export async function addCompetition(
-  session: Session,
-  details: Details,
-  weAreThere: boolean,
-): Promise<string> {
-  const { engine, workspace } = session;
-  const { competitions } = engine.store.getState().records;
-  const id = idForCompetition(competitions, {
-    ...details,
-    seasonId: workspace.seasonId,
-  });
-  const existing = competitions.get(id);
-  await engine.save("competitions", id, {
-    ...(!existing && details),
-    ...(weAreThere && {
-      chosenAt: choiceNow(session),
-      timeZone: existing?.timeZone ?? phoneTimeZone(),
-    }),
-  });
-  if (existing)
-    showToast(
-      `${existing.name} ${existing.deleted ? "is back" : "was already in the list"}`,
-    );
-  return id;
-}
-
-/** Moves the whole team. Whoever first says so is at the venue, so their time zone is the venue's. */
 export async function goTo(
   session: Session,
   competition: Competition,
 ): Promise<void> {
-  const change = {
-    chosenAt: choiceNow(session),
-    timeZone: competition.timeZone ?? phoneTimeZone(),
-  };
+  const change = arrivalAt(session, competition);
   const undo = await session.engine.saveBatch([
     { name: "competitions", id: competition.id, change },
   ]);

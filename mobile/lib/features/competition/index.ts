@@ -1,5 +1,5 @@
 export { goTo, mergeCompetitions } from "./actions";
 export { CompetitionList } from "./ui/CompetitionList";
-export { NewCompetition } from "./ui/NewCompetition";
+export { CompetitionForm } from "./ui/CompetitionForm";
 export { ViewingNotice } from "./ui/ViewingNotice";
 export { dayText } from "./words";

@@ -39,3 +39,8 @@ export function workText(work: LooseWork & { matches?: unknown[] }): string {
     .map((part) => counted(...part))
     .join(", ");
 }
+
+/** "New York", for America/New_York. */
+export function zoneText(timeZone: string): string {
+  return timeZone.replace(/.*\//, "").replace(/_/g, " ");
+}

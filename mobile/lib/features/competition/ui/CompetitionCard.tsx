@@ -7,6 +7,7 @@ import { Button, IconButton } from "../../../components/Button";
 import { Card, Row } from "../../../components/Card";
 import { Confirm } from "../../../components/Dialog";
 import { Txt } from "../../../components/Txt";
+import { ClashNotice } from "../../../editing/ClashNotice";
 import {
   useCompetition,
   useCompetitions,
@@ -14,25 +15,28 @@ import {
 import { useWorkspace } from "../../../workspace/hooks";
 import { deleteCompetition, goTo } from "../actions";
 import { dayText, workText } from "../words";
-import { EditDialog } from "./EditDialog";
 import { MergeDialog } from "./MergeDialog";
 import { TakeInQuestion, useLooseWork } from "./TakeIn";
 
-type Props = { competition: Competition; contents: Contents; onLineup(): void };
+type Props = {
+  competition: Competition;
+  contents: Contents;
+  onEdit(): void;
+  onLineup(): void;
+};
 
 /** The competition that this phone looks at, with all that can be done to it. */
 export function CompetitionCard({
   competition,
   contents,
+  onEdit,
   onLineup,
 }: Props): ReactNode {
   const session = useWorkspace();
   const weAreThere = useCompetition()?.id === competition.id;
   const canMerge = useCompetitions().length > 1;
   const loose = useLooseWork();
-  const [asking, setAsking] = useState<
-    "edit" | "merge" | "delete" | "takeIn"
-  >();
+  const [asking, setAsking] = useState<"merge" | "delete" | "takeIn">();
   const close = (): void => setAsking(undefined);
   const holds = workText({
     ...contents,
@@ -56,12 +60,9 @@ export function CompetitionCard({
           </Txt>
           <Txt>{[dayText(competition), holds].filter(Boolean).join(" · ")}</Txt>
         </View>
-        <IconButton
-          icon="edit"
-          label="Edit competition"
-          onPress={() => setAsking("edit")}
-        />
+        <IconButton icon="edit" label="Edit competition" onPress={onEdit} />
       </Row>
+      <ClashNotice name="competitions" record={competition} />
       {!weAreThere && (
         <Button
           variant="accent"
@@ -102,9 +103,6 @@ export function CompetitionCard({
             onPress={() => setAsking("takeIn")}
           />
         </Row>
-      )}
-      {asking === "edit" && (
-        <EditDialog competition={competition} onClose={close} />
       )}
       {asking === "merge" && (
         <MergeDialog competition={competition} onClose={close} />

@@ -16,9 +16,9 @@ import { useWorkspace } from "../../../workspace/hooks";
 import { dayText } from "../words";
 import { CompetitionCard } from "./CompetitionCard";
 
-type Props = { onAdd(): void; onLineup(): void };
+type Props = { onAdd(): void; onEdit(id: string): void; onLineup(): void };
 
-export function CompetitionList({ onAdd, onLineup }: Props): ReactNode {
+export function CompetitionList({ onAdd, onEdit, onLineup }: Props): ReactNode {
   const session = useWorkspace();
   const currentId = useCompetition()?.id;
   const contents = useContents();
@@ -44,6 +44,7 @@ export function CompetitionList({ onAdd, onLineup }: Props): ReactNode {
         <CompetitionCard
           competition={viewed}
           contents={contents}
+          onEdit={() => onEdit(viewed.id)}
           onLineup={onLineup}
         />
       )}

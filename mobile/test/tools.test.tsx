@@ -5,9 +5,8 @@ import {
   getByGestureTestId,
 } from "react-native-gesture-handler/jest-utils";
 import { v4 } from "uuid";
-import { disk } from "../lib/storage/disk";
 import { usePreferences } from "../lib/storage/preferences";
-import { engine, launch, open, press, stored, type } from "./app";
+import { engine, launch, press } from "./app";
 import { phone } from "./notifications";
 
 const MINUTE = 60_000;

@@ -1,4 +1,4 @@
-export { goTo, mergeCompetitions } from "./actions";
+export { goTo, mergeCompetitions, phoneTimeZone } from "./actions";
 export { CompetitionList } from "./ui/CompetitionList";
 export { CompetitionForm } from "./ui/CompetitionForm";
 export { ViewingNotice } from "./ui/ViewingNotice";

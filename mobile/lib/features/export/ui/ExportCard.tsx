@@ -42,6 +42,7 @@ export function ExportCard(): ReactNode {
       season,
       competitions: parts.flatMap((part) => part.competition ?? []),
       entries: parts.flatMap(({ entries }) => entries),
+      matches: parts.flatMap(({ matches }) => matches),
       sheets: parts.flatMap(({ sheets }) => sheets),
       pits: [...new Set(parts.flatMap(({ pits }) => pits))],
     });

@@ -26,7 +26,8 @@ import { showToast } from "../../../components/Toast";
 import { Txt } from "../../../components/Txt";
 import { pickText } from "../../../device/pickText";
 import { useMatches } from "../../../workspace/competition";
-import { useWorkspace } from "../../../workspace/hooks";
+import { useSeason, useWorkspace } from "../../../workspace/hooks";
+import { phoneTimeZone } from "../../competition";
 import { draftNotStored, useDraftStore } from "../draft";
 import { MatchRow } from "./MatchRow";
 
@@ -51,7 +52,13 @@ export function PasteLineup({ competition, onSaved }: Props): ReactNode {
   const { pasted: kept, loaded, writeFailed } = useStore(store);
   const [oversized, setOversized] = useState<string>();
   const pasted = oversized ?? kept;
-  const { matches, problems } = useMemo(() => parseLineup(pasted), [pasted]);
+  const season = useSeason(competition.seasonId);
+  const { timeZone } = competition;
+  const { matches, problems } = useMemo(
+    () =>
+      parseLineup(pasted, { season, timeZone: timeZone ?? phoneTimeZone() }),
+    [pasted, season, timeZone],
+  );
   const replaced = matches.filter((match) =>
     findLineupMatch(lineup, matchRefOf(match)),
   ).length;

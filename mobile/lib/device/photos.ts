@@ -28,7 +28,7 @@ async function shrink(uri: string): Promise<string> {
  */
 export async function pickPhoto(
   source: PhotoSource,
-  formKey = "",
+  formKey: string,
 ): Promise<string | undefined> {
   const camera = source === "camera";
   // The system's library picker hands over one photo without a permission of its own.

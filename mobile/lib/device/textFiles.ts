@@ -1,1 +1,0 @@
-export { shareFile as shareText } from "./files";

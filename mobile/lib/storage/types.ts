@@ -1,1 +1,0 @@
-export { pageSize, type KeyValue } from "../device/keyValue.types";

@@ -13,8 +13,6 @@ const layers = {
   workspace: ["sync", "storage", "api", "device", "components"],
   editing: ["workspace", "sync", "storage", "device", "components"],
 };
-// Until the browser's storage and downloads have moved out of device.
-layers.device = ["storage", "api"];
 const features = readdirSync(new URL("mobile/lib/features", import.meta.url));
 const doors = features.map((name) => `${name}/index.ts`);
 const throughDoors = (target, own) => ({
@@ -23,6 +21,8 @@ const throughDoors = (target, own) => ({
   except: [...own, ...doors],
   message: "Use a feature through its index.ts.",
 });
+const panesOnly =
+  "A route owns its Screen and navigation. A feature reports taps through props.";
 const zones = [
   ...Object.entries(layers).map(([folder, allowed]) => ({
     target: `mobile/lib/${folder}`,
@@ -35,6 +35,11 @@ const zones = [
     throughDoors(`mobile/lib/features/${name}`, [name]),
   ),
   throughDoors("mobile/app", []),
+  {
+    target: "mobile/lib/features",
+    from: ["mobile/lib/components/Screen.tsx", "mobile/lib/device/goBack.ts"],
+    message: panesOnly,
+  },
 ];
 const tests = ["**/*.test.{ts,tsx}", "**/test/**/*.{js,ts,tsx}"];
 const notInHermes = [
@@ -43,6 +48,17 @@ const notInHermes = [
   "fromAsync",
   "RelativeTimeFormat",
   "PluralRules",
+];
+
+const wholeIndexes = [
+  {
+    name: "date-fns",
+    message: "Import by function: the bundler keeps all of an index.",
+  },
+  {
+    name: "@toolbox/rules",
+    message: "Import by folder, so that a screen loads only what it uses.",
+  },
 ];
 
 export default defineConfig([
@@ -98,20 +114,18 @@ export default defineConfig([
           message: "Hermes lacks it.",
         })),
       ],
+      "no-restricted-imports": ["error", { paths: wholeIndexes }],
+    },
+  },
+  {
+    files: ["mobile/lib/features/**/*.{ts,tsx}"],
+    ignores: tests,
+    rules: {
       "no-restricted-imports": [
         "error",
         {
-          paths: [
-            {
-              name: "date-fns",
-              message: "Import by function: the bundler keeps all of an index.",
-            },
-            {
-              name: "@toolbox/rules",
-              message:
-                "Import by folder, so that a screen loads only what it uses.",
-            },
-          ],
+          paths: wholeIndexes,
+          patterns: [{ group: ["expo-router"], message: panesOnly }],
         },
       ],
     },

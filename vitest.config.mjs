@@ -1,10 +1,27 @@
-import { defineConfig } from "vitest/config";
+import { defaultExclude, defineConfig } from "vitest/config";
+
+/** These start a real server, so `npm run test:fast` leaves them out. */
+const withServer = [
+  "server/**/*.test.ts",
+  "mobile/lib/storage/migrations/records.test.ts",
+  "mobile/lib/sync/{contract,simulation}.test.ts",
+];
+
+const project = (name, options) => ({
+  test: { name, testTimeout: 60_000, hookTimeout: 60_000, ...options },
+});
 
 // `*.test.ts` runs here in plain Node. `*.test.tsx` needs React Native and runs under Jest.
 export default defineConfig({
   test: {
-    include: ["{rules,server,mobile,scripts}/**/*.test.ts"],
-    testTimeout: 60_000,
-    hookTimeout: 60_000,
+    projects: [
+      // Rules hold no state, so their test files share one load of the modules.
+      project("rules", { include: ["rules/**/*.test.ts"], isolate: false }),
+      project("app", {
+        include: ["{mobile,scripts}/**/*.test.ts"],
+        exclude: [...defaultExclude, ...withServer],
+      }),
+      project("server", { include: withServer }),
+    ],
   },
 });

@@ -129,6 +129,28 @@ test("a double tap takes one step through scouting, and starts the timer once", 
   await expect(button(page, "Pause")).toBeVisible();
 });
 
+test("a double tap restores one record, and leaves a team picked", async ({
+  captain,
+  page,
+}) => {
+  for (const name of ["A", "B", "C"])
+    await captain.put("plans", { name, deleted: true });
+  await captain.put(
+    "team-scouts",
+    { teamNumber: 22 },
+    v5("22", captain.workspace.id),
+  );
+  await captain.open("/sync");
+  await doubleTap(button(page, /^Restore/).first());
+  await button(page, "Undo: Restored").waitFor();
+  await expect(button(page, /^Restore/)).toHaveCount(2);
+
+  await captain.open("/alliance");
+  const picked = page.getByRole("radio", { name: "Picked" });
+  await doubleTap(picked);
+  await expect(picked).toBeChecked();
+});
+
 test("a dialog's buttons are whole on a small phone, upright or on its side, with 200% text", async ({
   captain,
   page,

@@ -73,7 +73,6 @@ test("check 10: a plan reopens with the stroke that wasn't undone, in its colour
   await expect(pad).toHaveAccessibleName("Field with 2 strokes");
   await expectUsable(page, "draw pad");
 
-  page.once("dialog", (question) => question.accept());
   await captain.open("/plans");
   await expectUsable(page, "no plans");
   await button(page, "Continue unsaved plan").click();
@@ -113,7 +112,6 @@ test("check 10: a plan reopens with the stroke that wasn't undone, in its colour
   expect(points.at(-1)[0]).toBeCloseTo(0.8, 1);
 
   await button(page, "Delete plan").click();
-  await button(page, "Delete").click();
   await expect(page.getByText("No plans yet")).toBeVisible();
 });
 
@@ -167,14 +165,13 @@ test("check 11: a reminder comes 15 minutes before, but not for a deleted match"
   await button(page, /Q6/).click();
   await button(page, "Delete match").click();
   await expectUsable(page, "delete a match");
-  await button(page, "Delete").click();
   await expect(button(page, "Add match")).toBeVisible();
   expect(await shown()).toEqual([]);
   await wait("10:45");
   await expect.poll(shown).toEqual(["Time to queue for Q5"]);
 });
 
-test("field case 12: running 25 minutes late moves the reminder and the countdown", async ({
+test("running 25 minutes late moves the reminder and the countdown", async ({
   captain,
   page,
 }) => {
@@ -233,9 +230,8 @@ test("refused notifications disable the switch, and a bad form says what is wron
   await expectUsable(page, "match form");
   await page.getByLabel("Match number").fill("100");
   await expect(page.getByRole("alert")).toHaveCount(0);
-  page.once("dialog", (question) => question.accept());
   await captain.open("/schedule");
-  await button(page, "Add match").click();
+  await button(page, "Continue unsaved match").click();
   await expect(page.getByLabel("Match number")).toHaveValue("100");
   await button(page, "Back").click();
   await button(page, "Discard").click();

@@ -1,4 +1,4 @@
-import { engine, launch, mount, open, press, slowly } from "./app";
+import { engine, launch, open, press, slowly, type } from "./app";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import NetInfo from "@react-native-community/netinfo";
 import { limits } from "@toolbox/rules/records";
@@ -11,6 +11,7 @@ import { v4 } from "uuid";
 import { recordsApi } from "../lib/api/records";
 import { persistedStore } from "../lib/storage/persistedStore";
 import { rememberWorkspace, useSession } from "../lib/workspace/session";
+import { restart } from "./teammate";
 
 const mends = [];
 function mend() {
@@ -26,12 +27,6 @@ function fail(module, method, keys, times = 1) {
       ? Promise.reject(new Error("database is locked"))
       : working(...args);
   mends.push(() => (module[method] = working));
-}
-
-function restart() {
-  screen.unmount();
-  useSession.setState({ started: false, open: undefined });
-  return mount();
 }
 
 test("with a keystore that can't be read the tools still open, until the server asks to sign in", async () => {
@@ -66,13 +61,15 @@ test("unsaved changes to several full plans stay within what Android reads from 
 test("records and drafts whose first read fails still open", async () => {
   await launch();
   await act(() => engine().save("plans", v4(), { name: "Defence" }));
+  await open("/teams/new");
+  await type("Team name", "Gears");
   fail(AsyncStorage, "multiGet", /queue/);
-  fail(AsyncStorage, "getItem", /drafts/);
+  fail(AsyncStorage, "getItem", /unsaved/);
   await restart();
   await open("/plans");
   await screen.findByText("Defence", {}, slowly);
   await open("/teams/new");
-  await screen.findByLabelText("Team name", {}, slowly);
+  await screen.findByDisplayValue("Gears", {}, slowly);
 });
 
 test("a store that could not be read for a while reads again, and overwrites nothing", async () => {

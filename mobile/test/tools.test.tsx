@@ -44,7 +44,6 @@ test("check 11: the phone holds one reminder, which follows edits and goes with 
 
   await press("button", /Q5/);
   await press("button", "Delete match");
-  await press("button", "Delete");
   await waitFor(() => expect(pending()).toEqual([]));
 });
 

@@ -38,7 +38,7 @@ const caption = {
 const oneDecimal = (value: number): string =>
   String(Math.round(value * 10) / 10);
 
-/** Bars from zero, with each series side by side. A crowded chart labels its ends and its highest bar. */
+/** For a `Card`: bars from zero, with each series side by side. A crowded chart labels its ends and its highest bar. */
 export function Chart({
   labels,
   series,
@@ -73,7 +73,7 @@ export function Chart({
           <>
             {(roomy || index * labels.length + place === highest) && (
               <View style={styles.figure}>
-                <Txt {...caption} center>
+                <Txt {...caption} style={styles.overLine}>
                   {format(value)}
                 </Txt>
               </View>
@@ -161,7 +161,8 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "flex-end",
   },
-  figure: { width: 56, height: captionHeight },
+  figure: { width: 56, height: captionHeight, alignItems: "center" },
+  overLine: { paddingHorizontal: 2, backgroundColor: colors.surface.rest },
   bar: { width: "100%", borderRadius: radius.badge },
   mean: { position: "absolute", left: 0, right: 0, height: 1, opacity: 0.6 },
 });

@@ -2,11 +2,11 @@ import { periodNames, periods, periodStarts } from "@toolbox/rules/clock";
 import type { MatchEvent } from "@toolbox/rules/records";
 import type { Season } from "@toolbox/rules/season";
 import { stopsOf, type Observed } from "@toolbox/rules/stats";
+import { counted } from "@toolbox/rules/text";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { colors } from "../colors";
-import { counted } from "./counted";
 import { Legend } from "./Legend";
 import { Txt } from "./Txt";
 

@@ -48,7 +48,7 @@ export function OldBesideNew<Name extends CollectionName>({
 }: Props<Name>): ReactNode {
   const wording = useWording(existing);
   const [chosen, setChosen] = useState<Record<string, Choice>>({});
-  const old: Fields = { ...existing, deleted: false };
+  const { deleted, ...old }: Fields = existing;
   const filledIn = (fields: Fields): Map<string, unknown> =>
     changedUnits(name, {}, fields, wording.season);
   const [before, after] = [filledIn(old), filledIn(added)];
@@ -83,13 +83,13 @@ export function OldBesideNew<Name extends CollectionName>({
 
   return (
     <Dialog
-      title={`${collectionOf(name).title(existing)} ${existing.deleted ? "was deleted" : "is already here"}`}
+      title={`${collectionOf(name).title(existing)} ${deleted ? "was deleted" : "is already here"}`}
       onClose={onClose}
       actions={
         <>
           <Button
             variant="accent"
-            label={existing.deleted ? "Bring back and save" : "Save together"}
+            label={deleted ? "Bring back and save" : "Save together"}
             onPress={save}
           />
           <Button label={cancel} onPress={onClose} />

@@ -63,25 +63,3 @@ export function isEmptySheet({ red, blue }: Columns): boolean {
     (value) => value === 0,
   );
 }
-
-/** A value and what it was before, oldest first. */
-export type Undoable<Value> = { now: Value; before: Value[] };
-
-const undoDepth = 200;
-
-export function withChange<Value>(
-  history: Undoable<Value>,
-  now: Value,
-): Undoable<Value> {
-  if (now === history.now) return history;
-  return { now, before: [...history.before.slice(1 - undoDepth), history.now] };
-}
-
-export function withoutLastChange<Value>(
-  history: Undoable<Value>,
-): Undoable<Value> {
-  const now = history.before[history.before.length - 1];
-  return now === undefined
-    ? history
-    : { now, before: history.before.slice(0, -1) };
-}

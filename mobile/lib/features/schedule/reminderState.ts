@@ -1,7 +1,7 @@
 import { create } from "zustand";
 import { askReminderPermission } from "../../device/reminders";
 import type { ReminderPermission } from "../../device/remindersTypes";
-import type { KeptStore } from "../../storage/keptStore";
+import type { PersistedStore } from "../../storage/persistedStore";
 import { localStore } from "../../workspace/hooks";
 import type { Session } from "../../workspace/session";
 
@@ -14,7 +14,7 @@ export const useReminderStatus = create<{
 /** The ids of the matches whose switch is on. They belong to this phone and never sync. */
 export function reminderSwitches(
   session: Session,
-): KeptStore<{ on: string[] }> {
+): PersistedStore<{ on: string[] }> {
   return localStore(session, "reminders", { on: [] as string[] });
 }
 
@@ -35,8 +35,8 @@ export async function switchReminder(
   const switches = reminderSwitches(session);
   await switches.ready;
   const others = switches.getState().on.filter((id) => id !== matchId);
-  if (!(await switches.keep({ on: wanted ? [...others, matchId] : others })))
+  if (!(await switches.update({ on: wanted ? [...others, matchId] : others })))
     throw new Error(
-      "The reminder couldn’t be stored. Free some space and try again.",
+      `The reminder wasn’t stored. ${switches.getState().writeError}`,
     );
 }

@@ -11,7 +11,7 @@ import type {
 } from "@toolbox/rules/records";
 import type { Season } from "@toolbox/rules/season";
 import { scopeOfMarks, type UpgradeContext } from "@toolbox/rules/upgrade";
-import { v4 } from "uuid";
+import { v5 } from "uuid";
 import type { KeyValue } from "../../device/keyValue.types";
 import { release1DraftKey, storageKeys, type Owner } from "../keys";
 import { parseStored } from "../parseStored";
@@ -166,6 +166,7 @@ function upgradeDraft(
   name: string,
   old: Fields,
   context: UpgradeContext,
+  newId: string,
 ): [string, StoredDraft] | undefined {
   const [area, part = "", slot = ""] = name.split("/");
   const place = {
@@ -184,7 +185,11 @@ function upgradeDraft(
       area === "sheet" ? part : isCurrent ? "new" : `new-${seasonId}`;
     return [
       `score-sheets/${target}`,
-      { id: seen?.id ?? v4(), ...(isCurrent ? place : { seasonId }), ...sheet },
+      {
+        id: seen?.id ?? newId,
+        ...(isCurrent ? place : { seasonId }),
+        ...sheet,
+      },
     ];
   }
   const { id, ...held } = (old.draft ?? {}) as Partial<OldForm & OldMatch>;
@@ -223,7 +228,9 @@ export async function upgradeDrafts(storage: KeyValue): Promise<void> {
     const context =
       contexts.get(owner) ?? (await upgradeContextOf(storage, owner));
     contexts.set(owner, context);
-    const [slot, upgraded] = upgradeDraft(name, old, context) ?? [];
+    // A sheet had no id until it was saved. Two tabs that upgrade it must give it the same one.
+    const newId = v5(owner + JSON.stringify(old.history) + name, v5.URL);
+    const [slot, upgraded] = upgradeDraft(name, old, context, newId) ?? [];
     if (!upgraded) continue;
 
     const entries: [string, string][] = [];

@@ -18,7 +18,7 @@ type Props = {
   onOpenSheet(id: string): void;
 };
 
-const inset = { marginHorizontal: 6, marginTop: 4 };
+const inset = { marginTop: 4 };
 
 export function Calculator({ id, onSaved, onOpenSheet }: Props): ReactNode {
   // Version 1 kept an unsaved sheet for each season. They come back one at a time.
@@ -38,9 +38,10 @@ export function Calculator({ id, onSaved, onOpenSheet }: Props): ReactNode {
       top={<Scoreboard draft={draft} onOpen={() => setDialog("breakdown")} />}
       footer={<SheetFooter draft={draft} onSave={() => setDialog("save")} />}
     >
-      <DraftNotice draft={draft} style={inset} />
-      <ClashNotice name="score-sheets" record={record} style={inset} />
-      <SheetGrid draft={draft} />
+      <SheetGrid draft={draft}>
+        <DraftNotice draft={draft} style={inset} />
+        <ClashNotice name="score-sheets" record={record} style={inset} />
+      </SheetGrid>
       {dialog === "breakdown" && <Breakdown draft={draft} onClose={close} />}
       {dialog === "save" && (
         <SaveDialog

@@ -1,7 +1,7 @@
 import { alliances, type Alliance } from "@toolbox/rules/records";
 import { allianceNames, worthOf, type SheetRow } from "@toolbox/rules/scoring";
 import type { ScoringElement } from "@toolbox/rules/season";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors } from "../../../colors";
 import { Touchable } from "../../../components/Touchable";
@@ -148,7 +148,7 @@ function Pair({ row, ...props }: ElementProps & { row: SheetRow }): ReactNode {
   return <Line {...props} label={row.label} side={side} />;
 }
 
-export function ElementRow({
+export const ElementRow = memo(function ElementRow({
   row,
   ...shared
 }: RowProps & { row: SheetRow }): ReactNode {
@@ -175,7 +175,7 @@ export function ElementRow({
       {lines}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: { flexDirection: "row", gap: 2 },

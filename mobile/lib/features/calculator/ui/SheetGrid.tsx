@@ -9,7 +9,7 @@ import {
 } from "@toolbox/rules/scoring";
 import type { ScoringElement, Section } from "@toolbox/rules/season";
 import { counted } from "@toolbox/rules/text";
-import { Fragment, memo, useMemo, useState, type ReactNode } from "react";
+import { Fragment, useMemo, useState, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, touchSize, widths } from "../../../colors";
@@ -110,10 +110,12 @@ function useRowHeight(rows: number): number {
 }
 
 /** Every element of the season, red at the left and blue at the right. */
-export const SheetGrid = memo(function SheetGrid({
+export function SheetGrid({
   draft,
+  children,
 }: {
-  draft: SheetDraft;
+  draft: SheetDraft; /** Notices, which scroll away with the first rows. */
+  children: ReactNode;
 }): ReactNode {
   const { season } = draft;
   const layout = useMemo(() => sheetLayout(season), [season]);
@@ -128,6 +130,7 @@ export const SheetGrid = memo(function SheetGrid({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.grid}
       >
+        {children}
         {layout.map(({ section, rows, drawers }) => (
           <Fragment key={section}>
             <View style={[styles.spread, styles.heading]}>
@@ -183,7 +186,7 @@ export const SheetGrid = memo(function SheetGrid({
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

@@ -12,7 +12,7 @@ export function Home({ onOpen }: Opening): ReactNode {
     <Pane width="main" footer={<ScoutButton onOpen={() => onOpen("scout")} />}>
       <HomeHeader onOpen={onOpen} />
       <InstallCard onHandOver={() => onOpen("handover")} />
-      <NextMatchCard />
+      <NextMatchCard onOpen={() => onOpen("schedule")} />
       <ToolGrid onOpen={onOpen} />
     </Pane>
   );

@@ -1,7 +1,6 @@
 import { matchLabel } from "@toolbox/rules/records";
 import { expectedStart, nextMatch } from "@toolbox/rules/schedule";
 import { allianceNames } from "@toolbox/rules/scoring";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Badge, ListRow } from "../../../components/Card";
 import { Icon } from "../../../components/Icon";
@@ -9,10 +8,9 @@ import { useNow } from "../../../components/useNow";
 import { useRecords } from "../../../workspace/hooks";
 import { countdown, timesOf } from "../words";
 
-export function NextMatchCard(): ReactNode {
+export function NextMatchCard({ onOpen }: { onOpen(): void }): ReactNode {
   const now = useNow(1000);
   const match = nextMatch(useRecords("scheduled-matches"), now);
-  const open = (): void => router.push("/schedule");
   return match ? (
     <ListRow
       left={
@@ -23,14 +21,14 @@ export function NextMatchCard(): ReactNode {
       }
       title={`Next: ${matchLabel(match)} in ${countdown(expectedStart(match) - now)}`}
       detail={timesOf(match, now).join("\n")}
-      onPress={open}
+      onPress={onOpen}
     />
   ) : (
     <ListRow
       left={<Icon name="flag" />}
       title="No matches coming up"
       detail="Add yours to get a countdown."
-      onPress={open}
+      onPress={onOpen}
     />
   );
 }

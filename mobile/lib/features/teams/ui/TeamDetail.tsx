@@ -10,7 +10,7 @@ import { Txt } from "../../../components/Txt";
 import { ClashNotice } from "../../../editing/ClashNotice";
 import { RobotPhoto } from "../../../editing/RobotPhoto";
 import { useUnsavedIds } from "../../../editing/useDraft";
-import { useSeason, useWorkspace } from "../../../workspace/hooks";
+import { useSeason, useSeasons, useWorkspace } from "../../../workspace/hooks";
 import { answerText, textFields } from "../pitForm";
 import { usePitRecords, useWorkInView } from "../useTeams";
 import { Averages, Headline } from "./Averages";
@@ -19,16 +19,19 @@ import { Trend } from "./Trend";
 import { ScopeSwitch } from "./ViewControls";
 
 function PitCard({ pit }: { pit: TeamScout }): ReactNode {
-  const { id: seasonId, pitQuestions } = useSeason();
+  const current = useSeason();
+  const others = useSeasons().filter(({ id }) => id !== current.id);
   const photoId = photoIdOf(pit.photoUrl);
   const facts = [
     ...textFields
       .filter(({ name }) => name !== "teamName")
       .map(({ name, label }) => [label, pit[name]]),
-    ...pitQuestions.map(({ key, label }) => [
-      label,
-      answerText(pit.answers[seasonId]?.[key]),
-    ]),
+    ...[current, ...others].flatMap(({ id, name, pitQuestions }) =>
+      pitQuestions.map(({ key, label }) => [
+        id === current.id ? label : `${name}: ${label}`,
+        answerText(pit.answers[id]?.[key]),
+      ]),
+    ),
   ].filter(([, text]) => text);
   return (
     <Card heading="From the pits">

@@ -35,7 +35,17 @@ export function MeasurePicker({ verb }: { verb: string }): ReactNode {
         onPress={() => setOpen(true)}
       />
       {open && (
-        <Dialog title={verb} onClose={() => setOpen(false)}>
+        <Dialog
+          title={verb}
+          onClose={() => setOpen(false)}
+          actions={
+            <Button
+              variant="plain"
+              label="Cancel"
+              onPress={() => setOpen(false)}
+            />
+          }
+        >
           {measures.map(({ key, label }) => (
             <CheckRow
               key={key}

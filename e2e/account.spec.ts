@@ -123,12 +123,13 @@ test("a restore that takes the account and workspace loses nothing; deleting the
   // The 401 returns to Sign in.
   restore();
   await page.reload();
+  await expect(page.getByRole("alert")).toHaveText(/restored from a backup/);
   await page.getByLabel("Email").fill(credentials.email);
   await press(page, "Create an account");
   await signUp(page, credentials.email);
   await page.getByRole("button", { name: /4321.*work is kept/ }).click();
   await press(page, "Access ended · 0 pending");
-  await expectUsable(page, "forgotten by the server");
+  await expectUsable(page, "lost by the server");
   await Promise.all([uploaded(), press(page, "Bring the workspace back")]);
   const { token } = await server.api("POST", "/auth/login", {
     body: credentials,
@@ -141,7 +142,11 @@ test("a restore that takes the account and workspace loses nothing; deleting the
   });
 
   await page.goto(`${server.url}/app/settings`);
+  await button(page, /^Your account/).click();
   await press(page, "Delete account");
+  await expect(
+    page.getByText(/4321 Test Team has no other member/),
+  ).toBeVisible();
   await expectUsable(page, "delete account");
   await press(page, "Delete my account");
   await expect(page.getByRole("heading", { name: "Sign in" })).toBeVisible();

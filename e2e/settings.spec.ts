@@ -22,11 +22,12 @@ test("settings keeps this phone's choices, and the captain can delete the worksp
   const { page, token } = captain;
   await button(page, "Settings").click();
   await page.getByRole("radio", { name: "30", exact: true }).click();
+  await button(page, /^Team, season/).click();
   await page.getByRole("radio", { name: /decode/i }).click();
   await button(page, "Switch season").click();
   await expect(page.getByRole("radio", { name: /decode/i })).toBeChecked();
   await doubleText(page);
-  await page.reload();
+  await captain.open("/settings");
   await expect(
     page.getByRole("radio", { name: "30", exact: true }),
   ).toBeChecked();
@@ -50,9 +51,12 @@ test("a captain copies the code, hands over the role and leaves, with 200% text"
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
     workspace.joinCode,
   );
-  await button(page, "Make Scout captain").waitFor();
+  await button(page, "Remove Scout").waitFor();
   await expectUsable(page, "settings");
-  await confirm(page, "Make Scout captain", "Make captain");
+  await button(page, /^Team, season/).click();
+  await page.getByRole("radio", { name: "Scout" }).click();
+  await expectUsable(page, "new captain");
+  await button(page, "Make captain").click();
   await confirm(page, "Leave workspace", "Leave now");
   await expect(page).toHaveURL(/workspaces/);
   await expect(page.getByText("4321 Test Team")).toHaveCount(0);
@@ -72,12 +76,16 @@ test("Cancel calls off a deletion that is still waiting on a slow network", asyn
   await page
     .context()
     .route("**/changes*", (route) => slow.then(() => route.continue()));
-  for (const [ask, action] of [
-    ["Delete workspace", "Delete for everyone"],
-    ["Delete account", "Delete my account"],
+  for (const name of [
+    "Delete workspace",
+    "Delete for everyone",
+    "Cancel",
+    /^Your account/,
+    "Delete account",
+    "Delete my account",
+    "Cancel",
   ])
-    for (const name of [ask, action, "Cancel"])
-      await button(page, name).click();
+    await button(page, name).click();
   release();
   // The held poll, the round that the deletions waited for, and the poll after that.
   for (let polls = 0; polls < 3; polls++)
@@ -104,12 +112,12 @@ test("work left unsent in another workspace is pointed out, and is sent from the
   await expect(button(page, /4321/)).toContainText("1 change not sent");
   await button(page, /8765/).click();
   await expect(page.getByText("Choose a competition")).toBeVisible();
-  for (const name of ["Settings", "Delete account"])
+  for (const name of ["Settings", /^Your account/, "Delete account"])
     await button(page, name).click();
   await expect(page.getByText(/1 change has not been sent/)).toBeVisible();
 
   await page.context().unrouteAll();
-  for (const name of ["Cancel", "Switch workspace", /4321/])
+  for (const name of ["Cancel", "Back", "Switch workspace", /4321/])
     await button(page, name).click();
   await expect.poll(() => captain.list("competitions")).toHaveLength(1);
 });

@@ -1,2 +1,10 @@
+export { typedTeamSchema } from "./forms";
+export { Account } from "./ui/Account";
+export { ConfirmAfterSending } from "./ui/ConfirmAfterSending";
 export { CredentialsForm } from "./ui/CredentialsForm";
+export { FormDialog } from "./ui/FormDialog";
+export { SignedInAs } from "./ui/SignedInAs";
+export { TeamFields } from "./ui/TeamFields";
 export { WorkspaceChoice } from "./ui/WorkspaceChoice";
+export { useServerForm } from "./useServerForm";
+export { useUnsentWarning } from "./useUnsentWarning";

@@ -1,1 +1,3 @@
+export { AllMembers } from "./ui/Members";
 export { Settings } from "./ui/Settings";
+export { TeamSettings } from "./ui/TeamSettings";

@@ -1,38 +1,40 @@
 import { signInSchema, signUpSchema } from "@toolbox/rules/api";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { z } from "zod";
 import { createStore } from "zustand";
 import { postCredentials } from "../../../api/auth";
 import { serverUrl } from "../../../api/client";
+import { colors } from "../../../colors";
 import { Button } from "../../../components/Button";
-import { Field } from "../../../components/Field";
-import { fieldErrors } from "../../../components/fieldErrors";
-import { Screen } from "../../../components/Screen";
+import { Card } from "../../../components/Card";
+import { FormField } from "../../../components/FormField";
+import { Pane } from "../../../components/Pane";
 import { ErrorText, Txt } from "../../../components/Txt";
-import { useAction } from "../../../components/useAction";
 import { canChangeServer } from "../../../device/serverAddress";
 import { useAccount } from "../../../storage/account";
 import { acceptSignIn } from "../../../workspace/session";
-import { useTypedForm } from "../useTypedForm";
+import { InstallCard } from "../../install";
+import { typedServerSchema } from "../forms";
+import { useServerForm } from "../useServerForm";
+import { currentPasswordField, nameField, newPasswordField } from "./fields";
 
 const modes = {
   login: {
     title: "Sign in",
-    schema: signInSchema,
+    schema: signInSchema.extend({
+      displayName: z.string().optional(),
+      server: typedServerSchema,
+    }),
     other: "Create an account",
-    otherRoute: "/sign-up",
-    password: "current-password",
-    hint: "Forgot it? Whoever runs your server can reset it.",
+    passwordField: currentPasswordField,
   },
   signup: {
     title: "Sign up",
-    schema: signUpSchema,
+    schema: signUpSchema.extend({ server: typedServerSchema }),
     other: "I have an account",
-    otherRoute: "/sign-in",
-    password: "new-password",
-    hint: "At least 8 characters.",
+    passwordField: newPasswordField,
   },
-} as const;
+};
 
 /** What one form hands to the other, so that only the password is typed again. */
 const carried = createStore<{
@@ -41,96 +43,95 @@ const carried = createStore<{
   server?: string;
 }>(() => ({}));
 
-export function CredentialsForm({
-  mode,
-}: {
-  mode: keyof typeof modes;
-}): ReactNode {
-  const { title, schema, other, otherRoute, password, hint } = modes[mode];
-  const { form, bind, setErrors } = useTypedForm({
-    email: "",
-    password: "",
-    displayName: "",
-    server: serverUrl(),
-    ...carried.getState(),
-  });
-  const { run, busy, error } = useAction();
-
-  function switchForm(): void {
-    const { email, displayName, server } = form;
-    carried.setState({ email, displayName, server });
-    router.replace(otherRoute);
-  }
-
-  const submit = (): void =>
-    run(async () => {
-      const parsed = schema.safeParse({
-        ...form,
-        displayName: form.displayName || undefined,
-      });
-      const address = form.server.trim().replace(/(\/app)?\/*$/, "");
-      setErrors({
-        ...fieldErrors(parsed.error),
-        server: address ? undefined : "Enter your team's server address.",
-      });
-      if (!parsed.success || !address) return;
-      if (address !== serverUrl())
-        await useAccount.keep({
-          server: /^https?:\/\//i.test(address)
-            ? address
-            : `https://${address}`,
-        });
-      await acceptSignIn(await postCredentials(mode, parsed.data));
-      carried.setState({}, true);
-    });
-
-  return (
-    <Screen>
-      <Txt kind="title" role="heading">
-        {title}
-      </Txt>
+function WhySignIn(): ReactNode {
+  const reason = useAccount((state) => state.signOutReason);
+  if (!reason)
+    return (
       <Txt>
         Robotics Toolbox needs a connection this once. After that it works with
         no signal.
       </Txt>
+    );
+  return (
+    <Card>
+      <Txt kind="control" color={colors.stale}>
+        You were signed out
+      </Txt>
+      <Txt role="alert">{reason}</Txt>
+    </Card>
+  );
+}
+
+type Props = {
+  mode: keyof typeof modes;
+  /** From Sign in to Sign up, or back. */
+  onSwitch(): void;
+};
+
+export function CredentialsForm({ mode, onSwitch }: Props): ReactNode {
+  const { title, schema, other, passwordField } = modes[mode];
+  const { control, getValues, submit, busy, error } = useServerForm({
+    schema,
+    values: {
+      email: "",
+      password: "",
+      server: serverUrl(),
+      ...carried.getState(),
+    },
+    refusals: { email_taken: "email" },
+    async send({ server, ...credentials }) {
+      if (server !== serverUrl()) await useAccount.update({ server });
+      await acceptSignIn(await postCredentials(mode, credentials));
+      carried.setState({}, true);
+    },
+  });
+
+  function switchForm(): void {
+    const { password, ...rest } = getValues();
+    carried.setState(rest);
+    onSwitch();
+  }
+
+  return (
+    <Pane>
+      <Txt kind="title" role="heading">
+        {title}
+      </Txt>
+      <InstallCard />
+      <WhySignIn />
       {mode === "signup" && (
-        <Field
-          label="Your name"
-          hint="Teammates see it on what you scout."
-          autoComplete="name"
-          {...bind("displayName")}
-        />
+        <FormField {...nameField} control={control} name="displayName" />
       )}
-      <Field
+      <FormField
+        control={control}
+        name="email"
         label="Email"
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"
         autoCorrect={false}
-        {...bind("email")}
       />
-      <Field
+      <FormField
+        {...passwordField}
+        control={control}
+        name="password"
         label="Password"
-        hint={hint}
-        secureTextEntry
-        autoComplete={password}
-        autoCapitalize="none"
         returnKeyType="go"
         onSubmitEditing={submit}
-        {...bind("password")}
       />
       {canChangeServer && (
-        <Field
+        <FormField
+          control={control}
+          name="server"
           label="Server address"
           inputMode="url"
           autoCapitalize="none"
           autoCorrect={false}
-          {...bind("server")}
         />
       )}
       <ErrorText>{error}</ErrorText>
       <Button variant="accent" label={title} working={busy} onPress={submit} />
       <Button variant="plain" label={other} onPress={switchForm} />
-    </Screen>
+    </Pane>
   );
 }

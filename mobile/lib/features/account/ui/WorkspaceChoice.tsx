@@ -1,41 +1,29 @@
-import {
-  joinSchema,
-  newWorkspaceSchema,
-  type Workspace,
-} from "@toolbox/rules/api";
-import { router } from "expo-router";
+import { joinSchema, type Workspace } from "@toolbox/rules/api";
+import { counted } from "@toolbox/rules/text";
 import { useState, type ReactNode } from "react";
-import { createWorkspace, joinWorkspace } from "../../../api/workspaces";
+import { v4 } from "uuid";
+import { joinWorkspace } from "../../../api/workspaces";
 import { Button } from "../../../components/Button";
 import { Card, ListRow } from "../../../components/Card";
-import { counted } from "../../../components/counted";
-import { Confirm } from "../../../components/Dialog";
-import { Field } from "../../../components/Field";
-import { fieldErrors } from "../../../components/fieldErrors";
-import { Screen } from "../../../components/Screen";
+import { FormField } from "../../../components/FormField";
+import { Pane } from "../../../components/Pane";
 import { ErrorText, Txt } from "../../../components/Txt";
-import { messageOf, useAction } from "../../../components/useAction";
+import { useAction } from "../../../components/useAction";
 import { useAccount } from "../../../storage/account";
 import { refreshWorkspaces } from "../../../workspace/endedAccess";
-import { openWorkspace, signOut } from "../../../workspace/session";
+import { openWorkspace } from "../../../workspace/session";
 import { useRefresh } from "../../../workspace/useRefresh";
 import { useUnsent } from "../../../workspace/useUnsent";
-import { useTypedForm } from "../useTypedForm";
+import { createOnce } from "../createOnce";
+import { typedTeamSchema } from "../forms";
+import { useServerForm } from "../useServerForm";
+import { SignedInAs } from "./SignedInAs";
+import { TeamFields } from "./TeamFields";
 
-async function enter(workspace: Workspace): Promise<void> {
-  await openWorkspace(workspace);
-  if (router.canDismiss()) router.dismissAll();
-  router.replace("/");
-}
+type Entering = { enter(workspace: Workspace): Promise<void> };
 
-export function WorkspaceChoice(): ReactNode {
+function OwnWorkspaces({ enter }: Entering): ReactNode {
   const { workspaces, user } = useAccount();
-  const { form, bind, setErrors } = useTypedForm({
-    joinCode: "",
-    teamNumber: "",
-    teamName: "",
-  });
-  const [leaving, setLeaving] = useState(false);
   const [ended, setEnded] = useState<string[]>([]);
   const list = useRefresh(async () => setEnded(await refreshWorkspaces()));
   const opening = useAction();
@@ -50,29 +38,8 @@ export function WorkspaceChoice(): ReactNode {
       : role;
   }
 
-  async function join(): Promise<void> {
-    const parsed = joinSchema.safeParse(form);
-    setErrors(fieldErrors(parsed.error));
-    if (parsed.success)
-      await joinWorkspace(parsed.data.joinCode).then(enter, (failure) =>
-        setErrors({ joinCode: messageOf(failure) }),
-      );
-  }
-
-  async function create(): Promise<void> {
-    const parsed = newWorkspaceSchema.safeParse({
-      ...form,
-      teamNumber: Number(form.teamNumber),
-    });
-    setErrors(fieldErrors(parsed.error));
-    if (parsed.success) await enter(await createWorkspace(parsed.data));
-  }
-
   return (
-    <Screen>
-      <Txt kind="title" role="heading">
-        Choose your team
-      </Txt>
+    <>
       <ErrorText>{opening.error}</ErrorText>
       {list.busy && workspaces.length === 0 && (
         <Txt>Looking for your teams…</Txt>
@@ -87,42 +54,73 @@ export function WorkspaceChoice(): ReactNode {
       ))}
       <ErrorText>{list.error}</ErrorText>
       {list.error ? <Button label="Try again" onPress={list.refresh} /> : null}
-      <Card heading="Join a workspace">
-        <Field
-          label="Join code"
-          hint="Your captain finds it in Settings."
-          autoCapitalize="characters"
-          autoCorrect={false}
-          returnKeyType="go"
-          onSubmitEditing={() => opening.run(join)}
-          {...bind("joinCode")}
-        />
-        <Button variant="accent" label="Join" onPress={join} />
-      </Card>
-      <Card heading="Start one as captain">
-        <Field
-          label="Team number"
-          inputMode="numeric"
-          {...bind("teamNumber")}
-        />
-        <Field label="Team name" {...bind("teamName")} />
-        <Button label="Create workspace" onPress={create} />
-      </Card>
-      <Txt center>{`Signed in as ${user?.email ?? ""}`}</Txt>
-      <Button
-        variant="plain"
-        label="Sign out"
-        onPress={() => setLeaving(true)}
+    </>
+  );
+}
+
+function Join({ enter }: Entering): ReactNode {
+  const { control, submit, busy, error } = useServerForm({
+    schema: joinSchema,
+    values: { joinCode: "" },
+    refusals: { wrong_code: "joinCode" },
+    send: ({ joinCode }) => joinWorkspace(joinCode).then(enter),
+  });
+  return (
+    <Card heading="Join a workspace">
+      <FormField
+        control={control}
+        name="joinCode"
+        label="Join code"
+        hint="Your captain finds it in Settings."
+        autoCapitalize="characters"
+        autoCorrect={false}
+        returnKeyType="go"
+        onSubmitEditing={submit}
       />
-      {leaving && (
-        <Confirm
-          title="Sign out?"
-          message="Signing in needs a connection."
-          action="Sign out now"
-          onConfirm={signOut}
-          onClose={() => setLeaving(false)}
-        />
-      )}
-    </Screen>
+      <ErrorText>{error}</ErrorText>
+      <Button variant="accent" label="Join" working={busy} onPress={submit} />
+    </Card>
+  );
+}
+
+function Create({ enter }: Entering): ReactNode {
+  const [id] = useState(() => v4());
+  const form = useServerForm({
+    schema: typedTeamSchema,
+    values: { teamNumber: "", teamName: "" },
+    send: (team) => createOnce(id, team).then(enter),
+  });
+  return (
+    <Card heading="Start one as captain">
+      <TeamFields form={form} />
+      <ErrorText>{form.error}</ErrorText>
+      <Button
+        label="Create workspace"
+        working={form.busy}
+        onPress={form.submit}
+      />
+    </Card>
+  );
+}
+
+export function WorkspaceChoice({
+  onOpened,
+  onAccount,
+}: {
+  onOpened(): void;
+  onAccount(): void;
+}): ReactNode {
+  const enter = (workspace: Workspace): Promise<void> =>
+    openWorkspace(workspace).then(onOpened);
+  return (
+    <Pane>
+      <Txt kind="title" role="heading">
+        Choose your team
+      </Txt>
+      <OwnWorkspaces enter={enter} />
+      <Join enter={enter} />
+      <Create enter={enter} />
+      <SignedInAs onAccount={onAccount} />
+    </Pane>
   );
 }

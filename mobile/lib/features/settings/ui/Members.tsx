@@ -1,105 +1,106 @@
 import type { Member } from "@toolbox/rules/api";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import {
-  listMembers,
-  patchWorkspace,
-  removeMember,
-} from "../../../api/workspaces";
-import { Button, IconButton } from "../../../components/Button";
-import { Badge, Card, Row } from "../../../components/Card";
+import { colors } from "../../../colors";
+import { IconButton } from "../../../components/Button";
+import { Badge, ListRow, Row } from "../../../components/Card";
 import { Confirm } from "../../../components/Dialog";
-import { ErrorText, Txt } from "../../../components/Txt";
+import { Pane } from "../../../components/Pane";
+import { RowsCard } from "../../../components/RowsCard";
+import { Txt } from "../../../components/Txt";
 import { useTextScale } from "../../../device/textScale";
 import { useWorkspace } from "../../../workspace/hooks";
-import { rememberWorkspace } from "../../../workspace/session";
-import { useRefresh } from "../../../workspace/useRefresh";
+import { useMembers } from "../useMembers";
 
-const nameOf = ({ displayName, email }: Member): string => displayName || email;
+const rowsInSettings = 4;
 
-export function Members(): ReactNode {
-  const { engine, user, workspace } = useWorkspace();
-  const [members, setMembers] = useState<Member[]>();
-  const [removing, setRemoving] = useState<Member>();
-  const [promoting, setPromoting] = useState<Member>();
-  const { refresh, error } = useRefresh(async () =>
-    setMembers(await listMembers(workspace.id)),
-  );
-  const isCaptain = workspace.ownerId === user.id;
-  // With large text the buttons drop below the name.
+/** Stands in for a list of members that hasn't arrived. */
+export function NoMembersYet({ error }: { error?: string }): ReactNode {
+  return <Txt style={styles.waiting}>{error ?? "Loading members…"}</Txt>;
+}
+
+function MemberRow({
+  member,
+  onRemove,
+}: {
+  member: Member;
+  onRemove(): void;
+}): ReactNode {
+  const { userId, displayName, email } = member;
+  const { user, workspace } = useWorkspace();
+  // With large text the badge or button drops below the name.
   const flexBasis = 140 * useTextScale();
-
-  async function remove({ userId }: Member): Promise<void> {
-    await removeMember(workspace.id, userId);
-    setMembers((all) => all?.filter((member) => member.userId !== userId));
-    // Brings the new join code.
-    await engine.sync();
-  }
-
   return (
-    <Card heading="Members">
-      {!members && !error && <Txt>Loading members…</Txt>}
-      {members?.map((member) => (
-        <Row key={member.userId} style={styles.member}>
-          <View style={[styles.words, { flexBasis }]}>
-            <Txt kind="control">
-              {member.userId === user.id
-                ? `${nameOf(member)} (you)`
-                : nameOf(member)}
-            </Txt>
-            <Txt numberOfLines={1}>{member.email}</Txt>
-          </View>
-          {member.userId === workspace.ownerId && <Badge label="Captain" />}
-          {isCaptain && member.userId !== user.id && (
-            <Row style={styles.actions}>
-              <IconButton
-                icon="star"
-                label={`Make ${nameOf(member)} captain`}
-                onPress={() => setPromoting(member)}
-              />
-              <IconButton
-                icon="delete"
-                label={`Remove ${nameOf(member)}`}
-                onPress={() => setRemoving(member)}
-              />
-            </Row>
-          )}
-        </Row>
-      ))}
-      {isCaptain && members && members.length > 1 && (
-        <Txt>The star hands over the captain’s role.</Txt>
+    <Row style={styles.member}>
+      <View style={[styles.words, { flexBasis }]}>
+        <Txt kind="control">
+          {userId === user.id ? `${displayName} (you)` : displayName}
+        </Txt>
+        <Txt numberOfLines={1}>{email}</Txt>
+      </View>
+      {userId === workspace.ownerId ? (
+        <Badge label="Captain" />
+      ) : (
+        user.id === workspace.ownerId && (
+          <IconButton
+            icon="person_remove"
+            color={colors.text.error}
+            label={`Remove ${displayName}`}
+            onPress={onRemove}
+          />
+        )
       )}
-      <ErrorText>{error}</ErrorText>
-      {error ? <Button label="Try again" onPress={refresh} /> : null}
+    </Row>
+  );
+}
+
+/** With `onAll`, a long list shows only its newest members, and a row that leads to the rest. */
+export function Members({ onAll }: { onAll?(): void }): ReactNode {
+  const { members, error, remove } = useMembers();
+  const [removing, setRemoving] = useState<Member>();
+  const shortened = onAll && members && members.length > rowsInSettings;
+  return (
+    <RowsCard heading={onAll && "Members"}>
+      {!members && <NoMembersYet error={error} />}
+      {members?.slice(shortened ? 1 - rowsInSettings : 0).map((member) => (
+        <MemberRow
+          key={member.userId}
+          member={member}
+          onRemove={() => setRemoving(member)}
+        />
+      ))}
+      {shortened && (
+        <ListRow title={`All ${members.length} members`} onPress={onAll} />
+      )}
       {removing && (
         <Confirm
-          title={`Remove ${nameOf(removing)}?`}
+          title={`Remove ${removing.displayName}?`}
           message="Their access ends at once and the join code changes. What they have already sent stays."
           action="Remove member"
-          onConfirm={() => remove(removing)}
+          onConfirm={() => remove(removing.userId)}
           onClose={() => setRemoving(undefined)}
         />
       )}
-      {promoting && (
-        <Confirm
-          title={`Make ${nameOf(promoting)} captain?`}
-          message="You stay a member. Only the captain can remove members, change the season or delete the workspace."
-          action="Make captain"
-          variant="accent"
-          onConfirm={async () =>
-            rememberWorkspace(
-              await patchWorkspace(workspace.id, { ownerId: promoting.userId }),
-            )
-          }
-          onClose={() => setPromoting(undefined)}
-        />
-      )}
-    </Card>
+    </RowsCard>
+  );
+}
+
+export function AllMembers(): ReactNode {
+  return (
+    <Pane width="main">
+      <Members />
+    </Pane>
   );
 }
 
 const styles = StyleSheet.create({
-  member: { flexWrap: "wrap", rowGap: 0 },
+  waiting: { paddingHorizontal: 14, paddingVertical: 10 },
+  member: {
+    flexWrap: "wrap",
+    rowGap: 0,
+    paddingLeft: 14,
+    paddingRight: 8,
+    paddingVertical: 6,
+  },
   words: { flexGrow: 1, flexShrink: 1 },
-  actions: { gap: 0 },
 });

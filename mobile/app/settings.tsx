@@ -1,1 +1,0 @@
-export { Settings as default } from "../lib/features/settings";

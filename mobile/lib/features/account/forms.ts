@@ -1,0 +1,23 @@
+import { teamSchema } from "@toolbox/rules/api";
+import { parseWholeNumber } from "@toolbox/rules/typed";
+import { z } from "zod";
+
+export const typedTeamSchema = z.object({
+  teamNumber: z
+    .string()
+    .transform(parseWholeNumber)
+    .pipe(teamSchema.shape.teamNumber),
+  teamName: teamSchema.shape.teamName,
+});
+export type TypedTeam = z.input<typeof typedTeamSchema>;
+export type Team = z.output<typeof typedTeamSchema>;
+
+/** People paste the web app's address, or type only the host. */
+export const typedServerSchema = z
+  .string()
+  .trim()
+  .min(1, "Enter your team's server address.")
+  .transform((typed) => typed.replace(/(\/app)?\/*$/, ""))
+  .transform((address) =>
+    /^https?:\/\//i.test(address) ? address : `https://${address}`,
+  );

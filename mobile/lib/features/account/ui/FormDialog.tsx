@@ -1,0 +1,40 @@
+import type { ReactNode } from "react";
+import { Button } from "../../../components/Button";
+import { Dialog } from "../../../components/Dialog";
+import { ErrorText } from "../../../components/Txt";
+import type { ServerForm } from "../useServerForm";
+
+type Props = {
+  title: string;
+  form: Pick<ServerForm<object, object>, "submit" | "busy" | "error">;
+  onClose(): void;
+  children: ReactNode;
+};
+
+export function FormDialog({
+  title,
+  form,
+  onClose,
+  children,
+}: Props): ReactNode {
+  return (
+    <Dialog
+      title={title}
+      onClose={onClose}
+      actions={
+        <>
+          <Button
+            variant="accent"
+            label="Save"
+            working={form.busy}
+            onPress={form.submit}
+          />
+          <Button label="Cancel" onPress={onClose} />
+        </>
+      }
+    >
+      {children}
+      <ErrorText>{form.error}</ErrorText>
+    </Dialog>
+  );
+}

@@ -9,7 +9,7 @@ export type PageMessage = { wants: number } | PdfProgress | PdfOutcome;
 
 declare const window: {
   ReactNativeWebView: { postMessage(text: string): void };
-  receivePiece(base64: string, fileSize: number): void;
+  receivePiece?: typeof receivePiece;
 };
 
 const post = (message: PageMessage): void =>
@@ -18,13 +18,17 @@ const post = (message: PageMessage): void =>
 let data: Uint8Array | undefined;
 let received = 0;
 
-window.receivePiece = (base64, fileSize) => {
+function receivePiece(base64: string, fileSize: number): void {
   data ??= new Uint8Array(fileSize);
   for (const character of atob(base64))
     data[received++] = character.charCodeAt(0);
   if (received < fileSize) return post({ wants: received });
   const task = getDocument({ data, isEvalSupported: false, verbosity: 0 });
   void readPdfText(task, post).then(post);
-};
+}
 
-post({ wants: 0 });
+// The script is injected each time the WebView reports a finished load, and only one may ask for the file.
+if (!window.receivePiece) {
+  window.receivePiece = receivePiece;
+  post({ wants: 0 });
+}

@@ -74,6 +74,7 @@ test("the sync screen restores, retries, edits and discards, with 200% text", as
   await button(page, "Edit Plan Edited").click();
   await button(page, "Save").click();
   await page.getByLabel("Plan name").fill("Mended");
+  await page.getByRole("radio", { name: "Rename Edited" }).click();
   await button(page, "Save plan").click();
   await expect
     .poll(async () =>

@@ -1,9 +1,9 @@
 import { engine, launch, mount, open, press, slowly } from "./app";
 import NetInfo from "@react-native-community/netinfo";
+import axios from "axios";
 import { act, screen } from "expo-router/testing-library";
 import { v4 } from "uuid";
 import { ApiError } from "../lib/api/errors";
-import { recordsApi } from "../lib/api/records";
 import { StorageError } from "../lib/device/storageError";
 import { disk } from "../lib/storage/disk";
 import { usePreferences } from "../lib/storage/preferences";
@@ -26,8 +26,15 @@ async function launchOnline() {
   server.workspace.id = workspace.id;
   server.admit(user.id);
   const api = server.client(user.id);
-  for (const method of ["put", "changes"])
-    spy(recordsApi, method).mockImplementation(api[method]);
+  axios.defaults.adapter = ({ url, params, data }) => {
+    const [, , workspaceId, name, id] = url.split("/");
+    if (name !== "changes" && !id) throw new Error("Not served");
+    const reply = id ? api.put(workspaceId, name, id, JSON.parse(data)) : api.changes(workspaceId, params.since);
+    return reply.then(
+      (body) => ({ status: 200, data: body }),
+      ({ status, code, message }) => status ? { status, data: { code, message } } : Promise.reject(new Error(message)),
+    );
+  };
   await see("Online · 0 pending");
   return { server, user, switches: api.switches };
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { expect, test } from "./support/fixtures";
 import { doubleText, expectUsable, smallPhone } from "./support/looks";
+import { fillStorage } from "./support/storage";
 
 const button = (page, name) =>
   page.getByRole("button", { name, exact: typeof name === "string" });
@@ -168,4 +169,32 @@ test("a second tab follows the first tab's unsent work, choices and sign-in", as
   await button(second, /4321/).click();
   await expect(second.getByText("Online · 0 pending")).toBeVisible();
   expect(await captain.list("competitions")).toHaveLength(1);
+});
+
+test("with storage full and a signal, a sheet is saved to the server, and the pill says so until there is room", async ({
+  captain,
+  page,
+}) => {
+  await expect(page.getByText("Online · 0 pending")).toBeVisible();
+  const freeSpace = await fillStorage(page);
+  for (const name of [
+    "Calculator",
+    "Red End game Park, robot 1",
+    "Save",
+    "Practice run",
+    "Save sheet",
+  ])
+    await page
+      .getByLabel(name, { exact: true })
+      .or(page.getByText(name, { exact: true }))
+      .last()
+      .click();
+  await expect
+    .poll(() => captain.list("score-sheets"))
+    .toMatchObject([{ redTotal: 5 }]);
+  await expect(button(page, "Save sheet")).toHaveCount(0);
+  await button(page, "Back").click();
+  await expect(page.getByText("Storage full · 0 pending")).toBeVisible();
+  await freeSpace();
+  await expect(page.getByText("Online · 0 pending")).toBeVisible();
 });

@@ -49,7 +49,10 @@ export async function launch(route?, overrides = {}) {
     seasonId: "biobuzz-2026",
   };
   await acceptSignIn({ token: "token", user });
-  await useAccount.keep({ workspaces: [workspace], workspaceId: workspace.id });
+  await useAccount.update({
+    workspaces: [workspace],
+    workspaceId: workspace.id,
+  });
   useSession.setState({ started: false, open: undefined });
   await mount(overrides);
   if (route) await open(route);

@@ -80,7 +80,7 @@ test("every route shows its screen, with data", async () => {
       startTime: new Date().toISOString(),
     });
     const link = "https://example.org/kickoff";
-    await useNews.keep({ items: [{ guid: "1", title: "Kickoff", link }] });
+    await useNews.update({ items: [{ guid: "1", title: "Kickoff", link }] });
   });
   const ids = {
     competition: stored("competitions")[0].id,

@@ -29,10 +29,15 @@ async function launchOnline() {
   axios.defaults.adapter = ({ url, params, data }) => {
     const [, , workspaceId, name, id] = url.split("/");
     if (name !== "changes" && !id) throw new Error("Not served");
-    const reply = id ? api.put(workspaceId, name, id, JSON.parse(data)) : api.changes(workspaceId, params.since);
+    const reply = id
+      ? api.put(workspaceId, name, id, JSON.parse(data))
+      : api.changes(workspaceId, params.since);
     return reply.then(
       (body) => ({ status: 200, data: body }),
-      ({ status, code, message }) => status ? { status, data: { code, message } } : Promise.reject(new Error(message)),
+      ({ status, code, message }) =>
+        status
+          ? { status, data: { code, message } }
+          : Promise.reject(new Error(message)),
     );
   };
   await see("Online · 0 pending");

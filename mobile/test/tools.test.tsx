@@ -39,7 +39,7 @@ test("check 11: the phone holds one reminder, which follows edits and goes with 
 
   await act(() => engine().patch("scheduled-matches", id, { lateMinutes: 25 }));
   await waitFor(() => expect(pending()).toEqual([start + 10 * MINUTE]));
-  await act(() => usePreferences.keep({ reminderLeadMinutes: 5 }));
+  await act(() => usePreferences.update({ reminderLeadMinutes: 5 }));
   await waitFor(() => expect(pending()).toEqual([start + 20 * MINUTE]));
 
   await press("button", /Q5/);

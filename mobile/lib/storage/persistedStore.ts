@@ -15,8 +15,6 @@ export type PersistedStore<Value> = UseBoundStore<StoreApi<Value & Status>> & {
   readonly ready: Promise<void>;
   /** Shows the change at once and stores it. Resolves to whether it was stored. */
   update(change: Partial<Value>): Promise<boolean>;
-  /** @deprecated Use `update`. */
-  keep(change: Partial<Value>): Promise<boolean>;
   /** Called after another browser tab's change has been taken in. */
   onOtherTab?(before: Value): void;
 };
@@ -67,7 +65,6 @@ export function persistedStore<Value extends object>(
   const persisted: PersistedStore<Value> = Object.assign(store, {
     ready: read(),
     update,
-    keep: update,
   });
   Object.defineProperty(persisted, "ready", { get: read });
 

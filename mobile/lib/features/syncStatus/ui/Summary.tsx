@@ -59,10 +59,7 @@ export function Summary({ onHandOver }: { onHandOver(): void }): ReactNode {
           "Everything is sent",
           notices.length === 0 && "Teammates' changes arrive by themselves.",
         ];
-  async function syncNow(): Promise<void> {
-    await engine.retry();
-    await engine.sync();
-  }
+  const syncNow = (): Promise<void> => engine.retry().finally(engine.sync);
   return (
     <Card>
       <Txt kind="heading">{title}</Txt>

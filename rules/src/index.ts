@@ -8,6 +8,7 @@ export * from "./lineup";
 export * from "./lineupText";
 export * from "./merge";
 export * from "./playoffs";
+export * from "./print";
 export * from "./rating";
 export * from "./records";
 export * from "./schedule";

@@ -22,6 +22,8 @@ function withMerged(kept: Competition, merged: Competition): Competition {
   return {
     ...kept,
     roster: { ...merged.roster, ...kept.roster },
+    postedOrder: kept.postedOrder ?? merged.postedOrder,
+    leagueMeets: kept.leagueMeets ?? merged.leagueMeets,
     alliances: kept.alliances ?? merged.alliances,
     chosenAt: (isLater(merged.chosenAt, kept.chosenAt) ? merged : kept)
       .chosenAt,

@@ -1,6 +1,13 @@
 import { z } from "zod";
 import { tiers } from "../season";
-import { idSchema, shortText, teamList, timeSchema } from "./fields";
+import {
+  idSchema,
+  matchNumberSchema,
+  shortText,
+  teamList,
+  teamNumberSchema,
+  timeSchema,
+} from "./fields";
 import { limits } from "./limits";
 
 const rosterTeamSchema = z.object({
@@ -35,6 +42,20 @@ export const competitionFields = {
       `A roster holds at most ${limits.rosterTeams} teams.`,
     )
     .default({}),
+  postedOrder: z
+    .object({
+      teams: z.array(teamNumberSchema).max(limits.rosterTeams),
+      after: matchNumberSchema
+        .optional()
+        .describe("The last qualification that it counts. Absent means all."),
+    })
+    .optional()
+    .describe("The event's own standings, or their first few teams."),
+  leagueMeets: z
+    .array(idSchema)
+    .max(50)
+    .optional()
+    .describe("At a league tournament, the competitions that were its meets."),
   alliances: z
     .array(teamList)
     .max(16)

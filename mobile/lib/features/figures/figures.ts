@@ -1,0 +1,198 @@
+import type { Contents } from "@toolbox/rules/competition";
+import { coverageOf } from "@toolbox/rules/lineup";
+import {
+  outlookOf,
+  rateTeams,
+  type Outlook,
+  type PastCompetition,
+  type RatingInput,
+  type Ratings,
+} from "@toolbox/rules/rating";
+import type {
+  MatchRecord,
+  MatchScout,
+  TeamScout,
+} from "@toolbox/rules/records";
+import type { Season, Tier } from "@toolbox/rules/season";
+import {
+  standings,
+  withResults,
+  type Standing,
+  type StandingsOptions,
+} from "@toolbox/rules/standings";
+import {
+  matchesByTeam,
+  teamProfile,
+  type PlayedMatch,
+  type TeamProfile,
+} from "@toolbox/rules/stats";
+import { weakMapMemoize } from "reselect";
+
+/** A match with the result that counts now, which may be a calculator sheet's. Never save it. */
+export type ShownMatch = MatchRecord & { standIn?: boolean; sheetId?: string };
+
+/** What one competition's records say. Each figure is worked out when first read, and then shared. */
+export type Figures = Readonly<{
+  season: Season;
+  contents: Contents;
+  /** In playing order. */
+  matches: ShownMatch[];
+  /** How many of `matches` lie behind us, going by results and entries. The next is the current match. */
+  playedCount: number;
+  /** The number of the last qualification among them, or 0. */
+  lastQualification: number;
+  /** For the functions of `rules/rating` and `rules/watching`. */
+  input: RatingInput<MatchScout>;
+  ratings: Ratings;
+  outlook: Outlook;
+  /** It has the posted order only while that is up to date. */
+  standingsOptions: StandingsOptions;
+  standings: Standing[];
+  playedByTeam: Map<number, PlayedMatch[]>;
+  profileOf(team: number): TeamProfile;
+  pitOf(team: number): TeamScout | undefined;
+  /** From its pit record or the roster. Empty if neither has one. */
+  nameOf(team: number): string;
+}>;
+
+// Each step is remembered for as long as its own arguments live, so a new pit record or pick leaves
+// the ratings as they are.
+const resultsOf = weakMapMemoize(withResults<MatchRecord>);
+const ratingsOf = weakMapMemoize(rateTeams);
+const sharedOutlookOf = weakMapMemoize(outlookOf);
+const standingsOf = weakMapMemoize(standings);
+const playedByTeamOf = weakMapMemoize(matchesByTeam<MatchScout>);
+const profileOf = weakMapMemoize(teamProfile<PlayedMatch>);
+const listOf = weakMapMemoize(<Item>(...items: Item[]) => items);
+const pitsByTeam = weakMapMemoize(
+  (pits: TeamScout[]) => new Map(pits.map((pit) => [pit.teamNumber, pit])),
+);
+const playedCountOf = weakMapMemoize(
+  (matches: ShownMatch[], entries: MatchScout[]) =>
+    coverageOf(matches, entries).filter(({ played }) => played).length,
+);
+const pastOf = weakMapMemoize(
+  (matches: ShownMatch[], entries: MatchScout[]): PastCompetition => ({
+    matches,
+    entries,
+  }),
+);
+const inputOf = weakMapMemoize(
+  (
+    season: Season,
+    matches: ShownMatch[],
+    entries: MatchScout[],
+    earlier: PastCompetition[],
+    tier: Tier | undefined,
+  ) => ({ season, matches, entries, earlier, tier }),
+);
+const optionsOf = weakMapMemoize(
+  (
+    leagueMeets: ShownMatch[][],
+    postedOrder?: number[],
+    teams?: number[],
+  ): StandingsOptions => ({
+    leagueMeets,
+    postedOrder,
+    teams,
+  }),
+);
+
+const noMatches: PlayedMatch[] = [];
+
+function matchesOf(
+  season: Season,
+  { matches, sheets, competition }: Contents,
+): ShownMatch[] {
+  return resultsOf(season, matches, sheets, competition?.tier);
+}
+
+const lazyFigures = weakMapMemoize(
+  (
+    season: Season,
+    contents: Contents,
+    earlier: Contents[],
+    meets: Contents[],
+  ): Figures => {
+    const { competition, entries } = contents;
+    const figures: Figures = {
+      season,
+      contents,
+      get matches() {
+        return matchesOf(season, contents);
+      },
+      get playedCount() {
+        return playedCountOf(figures.matches, entries);
+      },
+      get lastQualification() {
+        const played = figures.matches.slice(0, figures.playedCount);
+        return (
+          played.filter(({ level }) => level === "qualification").at(-1)
+            ?.number ?? 0
+        );
+      },
+      get input() {
+        const past = earlier.map((one) =>
+          pastOf(matchesOf(season, one), one.entries),
+        );
+        return inputOf(
+          season,
+          figures.matches,
+          entries,
+          listOf(...past),
+          competition?.tier,
+        );
+      },
+      get ratings() {
+        return ratingsOf(figures.input);
+      },
+      get outlook() {
+        return sharedOutlookOf(figures.input, figures.ratings);
+      },
+      get standingsOptions() {
+        const { teams: posted, after = Infinity } =
+          competition?.postedOrder ?? {};
+        const isOutdated = figures.matches.some(
+          ({ level, number, result }) =>
+            level === "qualification" && number > after && result,
+        );
+        // Once there is a line-up, a team that isn't in it has no rank and makes no extra alliance.
+        const isDrawn = contents.matches.some(
+          ({ level }) => level === "qualification",
+        );
+        return optionsOf(
+          listOf(...meets.map((meet) => matchesOf(season, meet))),
+          isOutdated ? undefined : posted,
+          isDrawn ? undefined : contents.teams,
+        );
+      },
+      get standings() {
+        return standingsOf(season, figures.matches, figures.standingsOptions);
+      },
+      get playedByTeam() {
+        return playedByTeamOf(entries, contents.matches);
+      },
+      profileOf: (team) =>
+        profileOf(
+          season,
+          figures.playedByTeam.get(team) ?? noMatches,
+          figures.pitOf(team)?.answers[season.id],
+        ),
+      pitOf: (team) => pitsByTeam(contents.pits).get(team),
+      nameOf: (team) =>
+        figures.pitOf(team)?.teamName ||
+        (competition?.roster[team]?.name ?? ""),
+    };
+    return figures;
+  },
+);
+
+/** `earlier` is the season's past competitions, and `meets` a league tournament's meets. */
+export function figuresOf(
+  season: Season,
+  contents: Contents,
+  earlier: Contents[] = [],
+  meets: Contents[] = [],
+): Figures {
+  return lazyFigures(season, contents, listOf(...earlier), listOf(...meets));
+}

@@ -1,0 +1,7 @@
+export { figuresOf, type Figures, type ShownMatch } from "./figures";
+export { ratingText } from "./ratingText";
+export { RatingBar } from "./ui/RatingBar";
+export { WinChance } from "./ui/WinChance";
+export { useFigures, useFiguresOf } from "./useFigures";
+export { useInIdleTime, type Job } from "./useInIdleTime";
+export { useProjectedRanks } from "./useProjectedRanks";

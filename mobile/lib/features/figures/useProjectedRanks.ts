@@ -1,0 +1,34 @@
+import {
+  projectRanks,
+  type RankProjection,
+  type RatingInput,
+  type Ratings,
+} from "@toolbox/rules/rating";
+import type { StandingsOptions } from "@toolbox/rules/standings";
+import { useState } from "react";
+import { weakMapMemoize } from "reselect";
+import type { Figures } from "./figures";
+import { useInIdleTime } from "./useInIdleTime";
+
+const jobOf = weakMapMemoize(
+  (input: RatingInput, ratings: Ratings, options: StandingsOptions) => () =>
+    projectRanks(input, ratings, options),
+);
+
+/**
+ * Each team's likely final rank: undefined at first, and empty without data. While a change is being
+ * worked in, the competition's last answer stays, so that a list doesn't blink with every entry.
+ */
+export function useProjectedRanks(
+  figures: Figures,
+): RankProjection[] | undefined {
+  const { competitionId } = figures.contents;
+  const ranks = useInIdleTime(
+    jobOf(figures.input, figures.ratings, figures.standingsOptions),
+  );
+  const [last, setLast] = useState({ competitionId, ranks });
+  if (ranks && ranks !== last.ranks) setLast({ competitionId, ranks });
+  return (
+    ranks ?? (last.competitionId === competitionId ? last.ranks : undefined)
+  );
+}

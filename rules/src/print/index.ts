@@ -1,0 +1,2 @@
+export { markup, type Markup, type Printable } from "./markup";
+export { printedPage, printedTable, shortened } from "./page";

@@ -1,5 +1,6 @@
 import { engine, launch, mount, open, press, slowly } from "./app";
 import NetInfo from "@react-native-community/netinfo";
+import { shippedSeasons } from "@toolbox/rules/season";
 import axios from "axios";
 import { act, screen } from "expo-router/testing-library";
 import { v4 } from "uuid";
@@ -27,6 +28,8 @@ async function launchOnline() {
   server.admit(user.id);
   const api = server.client(user.id);
   axios.defaults.adapter = ({ url, params, data }) => {
+    if (url === "/seasons")
+      return Promise.resolve({ status: 200, data: shippedSeasons() });
     const [, , workspaceId, name, id] = url.split("/");
     if (name !== "changes" && !id) throw new Error("Not served");
     const reply = id

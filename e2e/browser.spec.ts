@@ -52,6 +52,7 @@ uncached(
       }, state);
     const press = (name) => page.getByRole("button", { name }).click();
 
+    await page.route("**/js/web/timer-*", (route) => route.abort());
     await captain.open("/");
     await press("Scout a match");
     await page.getByLabel("Team number").fill("1234");
@@ -66,12 +67,11 @@ uncached(
     await press("Leave it running");
     await expect.poll(held).toBe(0);
 
-    await page.route("**/js/web/*", (route) => route.abort());
-    await press("News");
+    await press("Timer");
     await press("Go back");
-    await press("News");
+    await press("Timer");
+    await Promise.all([page.waitForEvent("load"), press("Reload the app")]);
     await page.unrouteAll();
-    await press("Reload the app");
     await press(/^Back$/);
     await press(/^Resume/);
     await expect(page.getByText("1 event")).toBeVisible();
@@ -135,10 +135,10 @@ onCopy(
     const read = (name) => readFileSync(web(name), "utf8");
     const renamed = (text) => text.replace(/(js\/web\/\w+)-/g, "$1Next-");
     const scripts = read("sw.js").match(/_expo[^"]+\.js/g);
-    for (const name of [...scripts, "index.html", "sw.js"]) {
+    for (const name of [...scripts, "index.html", "cached.html", "sw.js"]) {
       writeFileSync(
         web(name),
-        renamed(read(name)).replace('"index.html",revision:"', "$&next"),
+        renamed(read(name)).replace('"cached.html",revision:"', "$&next"),
       );
       renameSync(web(name), web(renamed(name)));
     }
@@ -176,10 +176,12 @@ test("a save that finds the browser's storage full says so, and can be repeated"
 }) => {
   await captain.open("/competition");
   await page.getByLabel("Competition name").fill("League meet");
+  await captain.goOffline();
   const freeSpace = await fillStorage(page);
   await tap(page, "Add and choose");
   await expect(page.getByRole("alert")).toHaveText(/Free some space/);
   await freeSpace();
+  await captain.goOnline();
   await tap(page, "Add and choose");
   await expect.poll(() => captain.list("competitions")).toHaveLength(1);
 });

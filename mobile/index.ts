@@ -1,2 +1,2 @@
 import "./lib/device/startUp";
-import "expo-router/entry";
+import "./entry/register";

@@ -1,5 +1,11 @@
 const { readFileSync } = require("node:fs");
 
+/** The icons are drawn on a grid of 960, so their decimals can't be seen, and are half of their size. */
+const rounded = (path) =>
+  path
+    .replace(/-?(\d*\.\d+|\d+)/g, (number) => ` ${Math.round(number)}`)
+    .replace(/(?<=[a-z ]) | +(?=-)/gi, "");
+
 /** Replaces `inlineIcons(["undo"])` with `{ undo: "<path data>" }`, so only the icons in use ship. */
 module.exports = ({ types }) => ({
   visitor: {
@@ -9,7 +15,10 @@ module.exports = ({ types }) => ({
         const file = require.resolve(
           `@material-symbols/svg-500/rounded/${name}.svg`,
         );
-        return [name, / d="([^"]+)"/.exec(readFileSync(file, "utf8"))[1]];
+        return [
+          name,
+          rounded(/ d="([^"]+)"/.exec(readFileSync(file, "utf8"))[1]),
+        ];
       });
       call.replaceWith(types.valueToNode(Object.fromEntries(paths)));
     },

@@ -34,10 +34,32 @@
       [data-held] {
         box-shadow: inset 0 0 0 50vmin #ffffff38;
       }
+      #first-visit {
+        margin: auto;
+        padding: 26px;
+        text-align: center;
+        font-family: system-ui, sans-serif;
+        color: #b8b8b8;
+      }
+      #first-visit h1 {
+        font-size: 1.25rem;
+        font-weight: 500;
+        color: #e0e0e0;
+      }
+      progress {
+        width: 240px;
+        accent-color: #b59aff;
+      }
     </style>
   </head>
   <body>
     <noscript>Robotics Toolbox needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <main id="first-visit">
+        <h1>Robotics Toolbox</h1>
+        <progress aria-label="Download"></progress>
+        <p>Downloading the app</p>
+      </main>
+    </div>
   </body>
 </html>

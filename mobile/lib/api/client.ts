@@ -1,7 +1,7 @@
 import { errorSchema } from "@toolbox/rules/api";
-// A named import runs when it is first used. The default one would run at launch.
-import { create, type AxiosRequestConfig } from "axios";
+import type { AxiosRequestConfig } from "axios";
 import type { z } from "zod";
+import { httpClient } from "../device/httpClient";
 import { builtInServer } from "../device/serverAddress";
 import { useAccount } from "../storage/account";
 import { noteCall } from "./connection";
@@ -37,10 +37,12 @@ export async function call<Reply>(
       "unreachable",
       "Can't reach the server. Check your connection and try again.",
     );
-  const client = create({
+  const client = await httpClient({
     baseURL: serverUrl(),
     validateStatus: null,
     headers: authHeaders(),
+  }).catch(() => {
+    throw unreachable();
   });
   const response = await whileProgressing(
     ({ signal, sent, received }) =>

@@ -1,5 +1,5 @@
-import { create } from "axios";
 import type { Transfer } from "./download.types";
+import { httpClient } from "./httpClient";
 
 export async function download({
   url,
@@ -7,7 +7,8 @@ export async function download({
   signal,
   onBytes,
 }: Transfer): Promise<Blob> {
-  const reply = await create({ headers }).get<Blob>(url, {
+  const client = await httpClient({ headers });
+  const reply = await client.get<Blob>(url, {
     responseType: "blob",
     signal,
     onDownloadProgress: ({ loaded }) => onBytes?.(loaded),

@@ -1,24 +1,19 @@
 // It has to listen before the router does.
 import "./browserBack";
+import { loadFonts } from "./fonts.web";
+import { loadSharedScript } from "./sharedScript.web";
 
 // The content policy forbids eval, which zod would otherwise try.
 Object.assign(globalThis, { __zod_globalConfig: { jitless: true } });
 
-const retryMs = 15_000;
+loadFonts();
 
-/** One lost request fails the whole download, and the browser doesn't try again by itself. */
-function cacheApp(): void {
-  const register = (): void =>
-    void navigator.serviceWorker.register("/app/sw.js").catch(console.warn);
-  register();
-  const retries = setInterval(register, retryMs);
-  void navigator.serviceWorker.ready.then(() => clearInterval(retries));
-}
+// A host of plain files may link to the page by its file's name, which is no screen's address.
+if (location.pathname === "/app/index.html")
+  history.replaceState(null, "", "/app/");
 
-window.addEventListener("load", () => {
-  // Both exist only on HTTPS and localhost.
-  if (!window.isSecureContext) return;
-  // Safari can lack either even there.
-  navigator.storage?.persist?.().catch(console.warn);
-  if (!__DEV__ && "serviceWorker" in navigator) cacheApp();
-});
+// Every screen but Home needs it, so a reload in mid-match fetches it while storage is being read.
+if (!"/app/".startsWith(location.pathname)) void loadSharedScript();
+
+// It exists only on HTTPS and localhost, and Safari can lack it even there.
+navigator.storage?.persist?.().catch(console.warn);

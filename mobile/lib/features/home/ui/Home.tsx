@@ -5,6 +5,7 @@ import { ScoutButton } from "../../matchScouting";
 import { NextMatchCard } from "../../schedule";
 import type { Opening } from "../places";
 import { HomeHeader } from "./HomeHeader";
+import { OfflineNote } from "./OfflineNote";
 import { ToolGrid } from "./ToolGrid";
 
 export function Home({ onOpen }: Opening): ReactNode {
@@ -14,6 +15,7 @@ export function Home({ onOpen }: Opening): ReactNode {
       <InstallCard onHandOver={() => onOpen("handover")} />
       <NextMatchCard onOpen={() => onOpen("schedule")} />
       <ToolGrid onOpen={onOpen} />
+      <OfflineNote />
     </Pane>
   );
 }

@@ -8,6 +8,7 @@ import { help } from "./commands/help";
 import { resetPasswordCommand } from "./commands/resetPassword";
 import { restore } from "./commands/restore";
 import { serve } from "./commands/serve";
+import { writeWebFolder } from "./commands/webFolder";
 import { PlainError, reasonOf } from "./plainError";
 import { readSettings } from "./settings";
 
@@ -42,12 +43,11 @@ async function run(): Promise<string | void> {
 
   const settings = readSettings(process.env);
   const given = positionals.length - 1;
-  if (command === "serve" && given < 1)
-    return serve({
-      ...settings,
-      webDir:
-        settings.webDir ?? fileURLToPath(new URL("../web", import.meta.url)),
-    });
+  const webDir =
+    settings.webDir ?? fileURLToPath(new URL("../web", import.meta.url));
+  if (command === "serve" && given < 1) return serve({ ...settings, webDir });
+  if (command === "web-folder" && first && given <= 2)
+    return writeWebFolder(webDir, first, second);
   if (command === "season" && first === "add" && second && given === 2)
     return addSeasonCommand(settings, second, {
       replace: values.replace,

@@ -9,6 +9,7 @@ Commands:
   restore FILE           Put records back as a backup has them, keeping newer accounts and members
   reset-password EMAIL   Give an account a new password, and print it
     --stdin              Read the new password from standard input instead
+  web-folder DIR [PATH]  Write the web app as plain files, to be hosted at PATH, such as /my-team/
   --help, --version
 
 Every command can run while the server does.

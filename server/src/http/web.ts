@@ -7,7 +7,8 @@ import { HttpError } from "./errors";
 
 const self = "'self'";
 const none = "'none'";
-const directives = {
+/** The web app's content security policy. */
+export const directives = {
   defaultSrc: [none],
   // The barcode reader is WebAssembly.
   scriptSrc: [self, "'wasm-unsafe-eval'"],

@@ -76,6 +76,8 @@ test("a competition is added, and its line-up pasted, typed on and cleared, with
   for (let step = 0; step < 3; step++) await press("Previous match");
   await page.reload();
   await shows("Typing four teams replaces this:");
+  // With a signal, a save that can't be stored goes straight to the server.
+  await page.context().setOffline(true);
   await page.evaluate(() => {
     const { put } = IDBObjectStore.prototype;
     IDBObjectStore.prototype.put = () => {
@@ -88,6 +90,7 @@ test("a competition is added, and its line-up pasted, typed on and cleared, with
   await page.evaluate(() => window.freeSpace());
   await press("Save again");
   await expect(page.getByText(/Not saved yet/)).toBeHidden();
+  await captain.goOnline();
 
   await lineup().toMatchObject([
     {},

@@ -2,7 +2,8 @@ import { v4 } from "uuid";
 import { describe, expect, test } from "vitest";
 import biobuzz from "../../seasons/biobuzz-2026.json";
 import { periodAt } from "../clock";
-import { collections, recordSchemas } from "../records";
+import { seasonRules } from "../merge";
+import { recordSchemas } from "../records";
 import { estimatedScore } from "../scouting/estimate";
 import { seasonSchema } from "../season";
 import {
@@ -49,7 +50,7 @@ const entry = (matchNumber: number, events: unknown[], more = {}) => {
     events,
     ...more,
   });
-  return { ...record, ...collections["match-scouts"].derive(record, season) };
+  return { ...record, ...seasonRules["match-scouts"].derive(record, season) };
 };
 
 describe("one entry", () => {

@@ -22,6 +22,3 @@ export function useDraftStore(competitionId: string): PersistedStore<Draft> {
     unsaved: [],
   });
 }
-
-export const draftNotStored =
-  "This phone couldn’t store what you typed, so closing the app loses it.";

@@ -13,7 +13,7 @@ import { messageOf } from "../../components/useAction";
 import { haptic } from "../../device/haptics";
 import { useMatches } from "../../workspace/competition";
 import { useWorkspace } from "../../workspace/hooks";
-import { draftNotStored, useDraftStore, type Draft } from "./draft";
+import { useDraftStore, type Draft } from "./draft";
 
 type Typing = Pad & { lineup: Match[] };
 type PadControls = Typing & {
@@ -102,7 +102,7 @@ export function usePad({ id, seasonId }: Competition): PadControls {
 
   return {
     ...typingOf(draft, id, matches),
-    problem: problem ?? (draft.writeFailed ? draftNotStored : undefined),
+    problem: problem ?? draft.writeError,
     saveError,
     press,
     moveTo: (at) => void store.update({ at }),

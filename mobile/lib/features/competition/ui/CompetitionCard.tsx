@@ -55,7 +55,7 @@ export function CompetitionCard({
           <Txt kind="label" color={weAreThere ? colors.good : colors.stale}>
             {weAreThere ? "The team is here" : "Shown on this phone only"}
           </Txt>
-          <Txt kind="heading" role="heading">
+          <Txt kind="heading" role="heading" maxFontSizeMultiplier={1.5}>
             {competition.name}
           </Txt>
           <Txt>{[dayText(competition), holds].filter(Boolean).join(" · ")}</Txt>

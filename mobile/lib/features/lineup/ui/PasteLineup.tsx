@@ -28,7 +28,7 @@ import { pickText } from "../../../device/pickText";
 import { useMatches } from "../../../workspace/competition";
 import { useSeason, useWorkspace } from "../../../workspace/hooks";
 import { phoneTimeZone } from "../../competition";
-import { draftNotStored, useDraftStore } from "../draft";
+import { useDraftStore } from "../draft";
 import { MatchRow } from "./MatchRow";
 
 const problemsShown = 20;
@@ -49,7 +49,7 @@ export function PasteLineup({ competition, onSaved }: Props): ReactNode {
   const store = useDraftStore(competition.id);
   const lineup = useMatches(competition.id);
   const [removesRest, setRemovesRest] = useState(false);
-  const { pasted: kept, loaded, writeFailed } = useStore(store);
+  const { pasted: kept, loaded, writeError } = useStore(store);
   const [oversized, setOversized] = useState<string>();
   const pasted = oversized ?? kept;
   const season = useSeason(competition.seasonId);
@@ -86,7 +86,7 @@ export function PasteLineup({ competition, onSaved }: Props): ReactNode {
       ...lineupEdits(records, competition.id, matches),
       ...matchRemovals(records, removed),
     ]);
-    showToast(`Line-up saved in ${competition.name}`, undo);
+    showToast("Line-up saved", undo);
     // Text with lines that weren't understood stays, to be mended.
     if (problems.length === 0) show("");
     onSaved();
@@ -124,7 +124,7 @@ export function PasteLineup({ competition, onSaved }: Props): ReactNode {
               editable={loaded}
               value={pasted}
               onChangeText={show}
-              error={writeFailed ? draftNotStored : undefined}
+              error={writeError}
             />
             <Button icon="upload" label="Open a CSV file" onPress={openFile} />
             {problems.length > 0 && (

@@ -85,6 +85,7 @@ test("every route shows its screen, with data", async () => {
   const ids = {
     competition: stored("competitions")[0].id,
     entries: stored("match-scouts")[0].id,
+    matches: stored("matches")[0].id,
     news: articleIdOf("1"),
     plans: plan,
     schedule: match,

@@ -6,6 +6,7 @@ export * from "./export";
 export * from "./handover";
 export * from "./lineup";
 export * from "./lineupText";
+export * from "./matches";
 export * from "./merge";
 export * from "./playoffs";
 export * from "./print";

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { itemIdSchema, shortText } from "./fields";
+import { idSchema, itemIdSchema, shortText } from "./fields";
 import { limits } from "./limits";
 
 const fraction = z.number().min(0).max(1);
@@ -26,6 +26,7 @@ function withinPointLimit(strokes: unknown, context: z.RefinementCtx): unknown {
 
 export const planFields = {
   name: shortText.min(1, "Give the plan a name."),
+  matchId: idSchema.optional().describe("The match that it is for."),
   strokes: z
     .preprocess(
       withinPointLimit,

@@ -1,5 +1,6 @@
 export { scoreWithoutFouls } from "./figures";
 export * from "./gaps";
+export * from "./postedOrder";
 export * from "./projector";
 export * from "./qualifications";
 export * from "./results";

@@ -37,9 +37,35 @@ export type PlainSheet = Columns &
 
 /** A match's result, unless it was written before a replay. */
 export function currentResult(match: HeldMatch): MatchResult | undefined {
+  const { result: written = "", replayedAt: marked } = match.fieldTimes ?? {};
+  // A phone whose clock runs fast must not void the results that are entered after its mark.
+  const followsMark = marked !== undefined && written > marked;
   const isVoid =
-    !match.standIn && isBeforeReplay(match, match.fieldTimes?.result);
+    !match.standIn && !followsMark && isBeforeReplay(match, written);
   return isVoid ? undefined : match.result;
+}
+
+export function sameTotals(a: MatchResult, b: MatchResult): boolean {
+  return alliances.every((alliance) => a[alliance].total === b[alliance].total);
+}
+
+/** `result`, with the details that it lacks taken from another account of the same totals. */
+export function fullerResult(
+  result: MatchResult,
+  other: MatchResult | undefined,
+): MatchResult {
+  if (!other || !sameTotals(result, other)) return result;
+  const side = (alliance: Alliance): Side => {
+    const [own, theirs] = [result[alliance], other[alliance]];
+    return {
+      ...theirs,
+      ...own,
+      ...(theirs.tiebreaks && {
+        tiebreaks: { ...theirs.tiebreaks, ...own.tiebreaks },
+      }),
+    };
+  };
+  return { ...other, ...result, red: side("red"), blue: side("blue") };
 }
 
 function tiebreakOf(
@@ -108,7 +134,8 @@ function canStandIn(sheet: PlainSheet, match: HeldMatch): boolean {
 
 /**
  * The matches with the results that count now. One from before a replay is taken out, and where none
- * is posted, the latest calculator sheet saved as that match stands in.
+ * is posted, the latest calculator sheet saved as that match stands in. A sheet that agrees with the
+ * posted totals supplies the details that nobody entered.
  */
 export function withResults<Held extends HeldMatch>(
   season: Season,
@@ -121,10 +148,15 @@ export function withResults<Held extends HeldMatch>(
     .filter((sheet) => isMatchSheet(season, sheet))
     .sort((a, b) => (age(a) < age(b) ? 1 : -1));
   return matches.map((match) => {
-    if (currentResult(match)) return match;
+    const posted = currentResult(match);
     const sheet = latestFirst.find((saved) => canStandIn(saved, match));
-    if (!sheet) return match.result ? { ...match, result: undefined } : match;
+    if (!sheet)
+      return posted === match.result ? match : { ...match, result: undefined };
     const result = resultOfSheet(season, sheet, tier);
+    if (posted)
+      return sameTotals(posted, result)
+        ? { ...match, result: fullerResult(posted, result) }
+        : match;
     return { ...match, result, standIn: true, sheetId: sheet.id };
   });
 }

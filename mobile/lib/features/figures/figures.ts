@@ -1,14 +1,17 @@
 import type { Contents } from "@toolbox/rules/competition";
-import { coverageOf } from "@toolbox/rules/lineup";
+import { coverageOf, lineupTeams } from "@toolbox/rules/lineup";
 import {
+  forecast,
   outlookOf,
   rateTeams,
+  type Forecast,
   type Outlook,
   type PastCompetition,
   type RatingInput,
   type Ratings,
 } from "@toolbox/rules/rating";
 import type {
+  Alliance,
   MatchRecord,
   MatchScout,
   TeamScout,
@@ -21,6 +24,7 @@ import {
   type StandingsOptions,
 } from "@toolbox/rules/standings";
 import {
+  countedEntries,
   matchesByTeam,
   teamProfile,
   type PlayedMatch,
@@ -45,6 +49,10 @@ export type Figures = Readonly<{
   input: RatingInput<MatchScout>;
   ratings: Ratings;
   outlook: Outlook;
+  /** Whether a result or an entry, here or earlier, says anything of the team. If not, its rating is a guess. */
+  isKnown(team: number): boolean;
+  /** None when a side is empty, or nothing is known of any of its teams. */
+  forecastOf(match: Record<Alliance, number[]>): Forecast | undefined;
   /** It has the posted order only while that is up to date. */
   standingsOptions: StandingsOptions;
   standings: Standing[];
@@ -70,6 +78,17 @@ const pitsByTeam = weakMapMemoize(
 const playedCountOf = weakMapMemoize(
   (matches: ShownMatch[], entries: MatchScout[]) =>
     coverageOf(matches, entries).filter(({ played }) => played).length,
+);
+const knownTeamsOf = weakMapMemoize(
+  ({ matches = [], entries = [] }: PastCompetition) => {
+    const decided = matches.filter(
+      ({ level, result }) => result && level !== "practice",
+    );
+    const watched = countedEntries(entries, matches).map(
+      ({ teamNumber }) => teamNumber,
+    );
+    return new Set([...lineupTeams(decided), ...watched]);
+  },
 );
 const pastOf = weakMapMemoize(
   (matches: ShownMatch[], entries: MatchScout[]): PastCompetition => ({
@@ -149,6 +168,18 @@ const lazyFigures = weakMapMemoize(
       get outlook() {
         return sharedOutlookOf(figures.input, figures.ratings);
       },
+      isKnown(team) {
+        const { input } = figures;
+        return [input, ...(input.earlier ?? [])].some((one) =>
+          knownTeamsOf(one).has(team),
+        );
+      },
+      forecastOf: ({ red, blue }) =>
+        red.length > 0 &&
+        blue.length > 0 &&
+        [...red, ...blue].some(figures.isKnown)
+          ? forecast(figures.ratings, { red, blue })
+          : undefined,
       get standingsOptions() {
         const { teams: posted, after = Infinity } =
           competition?.postedOrder ?? {};

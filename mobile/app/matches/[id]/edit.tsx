@@ -1,0 +1,17 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { NotFound, Screen } from "../../../lib/components/Screen";
+import { goBack } from "../../../lib/device/goBack";
+import { MatchCorrection, useMatch } from "../../../lib/features/matches";
+
+export default function CorrectMatchRoute(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const open = useMatch(id);
+  if (!open) return <NotFound what="match" />;
+  return (
+    <Screen
+      title={`Correct ${open.label}`}
+      pane={<MatchCorrection key={id} open={open} onSaved={goBack} />}
+    />
+  );
+}

@@ -1,0 +1,13 @@
+export { briefingTitle } from "./briefing";
+export type { MatchLinks } from "./links";
+export { Briefing, TitledBriefing } from "./ui/Briefing";
+export { LineupMenu } from "./ui/LineupMenu";
+export { MatchActions } from "./ui/MatchActions";
+export { MatchCorrection } from "./ui/MatchCorrection";
+export { MatchesBehind } from "./ui/MatchesBehind";
+export { MatchList } from "./ui/MatchList";
+export { MatchRow, matchRowText } from "./ui/MatchRow";
+export { ResultEntry } from "./ui/ResultEntry";
+export { ResultOffer } from "./ui/ResultOffer";
+export { useMatch, type OpenMatch } from "./useMatch";
+export { dotted, labelOf, startText } from "./words";

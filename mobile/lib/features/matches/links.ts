@@ -1,0 +1,11 @@
+/** Where a tap on a match's figures can lead. */
+export type MatchLinks = {
+  match(id: string): void;
+  result(matchId: string): void;
+  edit(matchId: string): void;
+  team(team: number): void;
+  entry(id: string): void;
+  sheet(id: string): void;
+  plan(id: string): void;
+  newPlan(matchId: string): void;
+};

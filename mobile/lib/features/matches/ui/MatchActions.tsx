@@ -1,0 +1,129 @@
+import {
+  matchEdit,
+  matchRemovals,
+  type FieldChanges,
+} from "@toolbox/rules/competition";
+import { latestPlayStart } from "@toolbox/rules/matches";
+import { isBeforeReplay, isOfMatch } from "@toolbox/rules/stats";
+import { useState, type ReactNode } from "react";
+import { IconButton } from "../../../components/Button";
+import { showToast } from "../../../components/Toast";
+import { messageOf } from "../../../components/useAction";
+import { printPage } from "../../../device/print";
+import { useWorkspace } from "../../../workspace/hooks";
+import { briefingPage } from "../briefingPage";
+import type { MatchLinks } from "../links";
+import type { OpenMatch } from "../useMatch";
+import { Menu } from "./Menu";
+
+type Props = { open: OpenMatch; links: MatchLinks; onDeleted?(): void };
+
+function Corrections({
+  open,
+  links,
+  onDeleted,
+  onClose,
+}: Props & { onClose(): void }): ReactNode {
+  const { engine } = useWorkspace();
+  const { figures, stored, label } = open;
+  const replayBegan = latestPlayStart(
+    figures.contents.entries.filter(
+      (entry) =>
+        isOfMatch(entry, stored) &&
+        !entry.training &&
+        !isBeforeReplay(stored, entry.startedAt ?? entry.createdAt),
+    ),
+  );
+
+  async function change(
+    message: string,
+    fields: FieldChanges<"matches">,
+  ): Promise<void> {
+    showToast(message, await engine.saveBatch([matchEdit(stored, fields)]));
+  }
+  async function remove(): Promise<void> {
+    const edits = matchRemovals(engine.store.getState().records, [stored]);
+    showToast(`${label} deleted`, await engine.saveBatch(edits));
+    onDeleted?.();
+  }
+
+  const replayed = `${label} marked as replayed`;
+  return (
+    <Menu
+      title={`Correct ${label}`}
+      onClose={onClose}
+      items={[
+        {
+          icon: "edit",
+          title: "Teams and time",
+          onPress: () => links.edit(stored.id),
+        },
+        stored.result !== undefined && {
+          icon: "remove",
+          title: "Remove the result",
+          onPress: () => change(`${label}’s result removed`, { result: null }),
+        },
+        {
+          icon: "restart_alt",
+          title: "Mark as replayed",
+          detail: "Its result and entries so far stop counting",
+          onPress: () =>
+            change(replayed, {
+              replayedAt: new Date().toISOString(),
+              result: null,
+            }),
+        },
+        replayBegan !== undefined && {
+          icon: "history",
+          title: "The replay is already scouted",
+          detail: "Only what came before its latest entries stops counting",
+          onPress() {
+            const mark = { replayedAt: replayBegan };
+            const isVoid = isBeforeReplay(mark, stored.fieldTimes?.result);
+            return change(replayed, {
+              ...mark,
+              ...(isVoid && { result: null }),
+            });
+          },
+        },
+        stored.replayedAt !== undefined && {
+          icon: "undo",
+          title: "It was not replayed",
+          detail: "All its entries count again",
+          onPress: () =>
+            change(`${label}’s replay mark removed`, { replayedAt: null }),
+        },
+        {
+          icon: "delete",
+          title: "Delete the match",
+          detail: "Its entries stay",
+          onPress: remove,
+        },
+      ]}
+    />
+  );
+}
+
+/** For a briefing's header: Print, and the corrections. */
+export function MatchActions(props: Props): ReactNode {
+  const { open } = props;
+  const { teamNumber } = useWorkspace().workspace;
+  const [correcting, setCorrecting] = useState(false);
+  const print = (): Promise<void> =>
+    printPage(briefingPage(open, teamNumber)).catch((error) =>
+      showToast(messageOf(error)),
+    );
+  return (
+    <>
+      <IconButton icon="print" label="Print the briefing" onPress={print} />
+      <IconButton
+        icon="edit"
+        label={`Correct ${open.label}`}
+        onPress={() => setCorrecting(true)}
+      />
+      {correcting && (
+        <Corrections {...props} onClose={() => setCorrecting(false)} />
+      )}
+    </>
+  );
+}

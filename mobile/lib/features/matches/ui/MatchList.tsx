@@ -1,0 +1,209 @@
+import { stationOf } from "@toolbox/rules/lineup";
+import { memo, useRef, useState, type ReactNode } from "react";
+import { FlatList, StyleSheet } from "react-native";
+import { colors, space, widths } from "../../../colors";
+import { Button } from "../../../components/Button";
+import { Empty, Row } from "../../../components/Card";
+import { Segments } from "../../../components/Choices";
+import { Pane } from "../../../components/Pane";
+import { Touchable } from "../../../components/Touchable";
+import { useBreakpoint } from "../../../components/useBreakpoint";
+import { useWorkspace } from "../../../workspace/hooks";
+import { ViewingNotice } from "../../competition";
+import type { Figures, ShownMatch } from "../../figures";
+import { MatchRow, matchRowHeight, matchRowText } from "./MatchRow";
+import { awaitedResult, ResultButton } from "./ResultOffer";
+
+const step = matchRowHeight + space.label;
+
+function statusOf(
+  figures: Figures,
+  match: ShownMatch,
+): { text: string; color: string } | undefined {
+  const ahead = figures.matches.indexOf(match) - figures.playedCount;
+  if (match.conflicts?.length) return { text: "Clash", color: colors.stale };
+  if (match.standIn) return { text: "Our sheet", color: colors.stale };
+  if (ahead < 0 && !match.result && match.level !== "practice")
+    return { text: "No result", color: colors.stale };
+  return ahead === 0 ? { text: "Now", color: colors.good } : undefined;
+}
+
+type RowProps = { figures: Figures; onOpen(id: string): void };
+
+const ListedMatch = memo(function ListedMatch({
+  figures,
+  match,
+  selected,
+  onOpen,
+}: RowProps & { match: ShownMatch; selected: boolean }): ReactNode {
+  const row = {
+    match,
+    ourTeam: useWorkspace().workspace.teamNumber,
+    forecast: match.result ? undefined : figures.forecastOf(match),
+    status: statusOf(figures, match),
+  };
+  return (
+    <Touchable
+      aria-label={matchRowText(row)}
+      shades={selected ? colors.neutral : colors.surface}
+      onPress={() => onOpen(match.id)}
+      style={[styles.row, selected && styles.selected]}
+    >
+      <MatchRow {...row} />
+    </Touchable>
+  );
+});
+
+/** It opens with the match that was played last at the top, and the current one under it. */
+function Rows({
+  matches,
+  selectedId,
+  ...row
+}: RowProps & { matches: ShownMatch[]; selectedId?: string }): ReactNode {
+  const { height } = useBreakpoint();
+  const [first] = useState(() => {
+    const played = row.figures.matches.slice(0, row.figures.playedCount);
+    return Math.max(
+      0,
+      played.filter((match) => matches.includes(match)).length - 1,
+    );
+  });
+  // A list draws the rows above its initial one only once it has scrolled, which a short one can't.
+  const [isLong] = useState(matches.length * step > height);
+  const list = useRef<FlatList<ShownMatch>>(null);
+  const placed = useRef(isLong);
+  function place(): void {
+    if (!placed.current)
+      list.current?.scrollToOffset({ offset: first * step, animated: false });
+    placed.current = true;
+  }
+  return (
+    <FlatList
+      ref={list}
+      data={matches}
+      initialScrollIndex={
+        isLong ? Math.min(first, matches.length - 1) : undefined
+      }
+      initialNumToRender={Math.ceil(height / step)}
+      windowSize={5}
+      onContentSizeChange={place}
+      getItemLayout={(_, index) => ({
+        index,
+        length: step,
+        offset: index * step,
+      })}
+      contentContainerStyle={styles.list}
+      renderItem={({ item }) => (
+        <ListedMatch {...row} match={item} selected={item.id === selectedId} />
+      )}
+    />
+  );
+}
+
+type Props = RowProps & {
+  /** The match whose briefing is beside the list. */
+  selectedId?: string;
+  onResult(id: string): void;
+  onStandings(): void;
+  onPaste(): void;
+  onType(): void;
+};
+
+const filters = [
+  { value: false, label: "All" },
+  { value: true, label: "Ours" },
+];
+
+export function MatchList({
+  onResult,
+  onStandings,
+  onPaste,
+  onType,
+  ...rows
+}: Props): ReactNode {
+  const { figures } = rows;
+  const { teamNumber } = useWorkspace().workspace;
+  const [onlyOurs, setOnlyOurs] = useState(false);
+  if (figures.matches.length === 0)
+    return (
+      <Pane>
+        <ViewingNotice />
+        <Empty
+          icon="table"
+          title="No line-up yet"
+          hint="Add the event’s list of matches once. Every match then has a briefing, and every scout’s team fills in by itself."
+        >
+          <Button
+            variant="accent"
+            icon="content_copy"
+            label="Paste or open a file"
+            onPress={onPaste}
+          />
+          <Button icon="edit" label="Type matches" onPress={onType} />
+        </Empty>
+      </Pane>
+    );
+  const matches = onlyOurs
+    ? figures.matches.filter((match) => stationOf(match, teamNumber))
+    : figures.matches;
+  const toEnter =
+    awaitedResult(figures) ?? figures.matches[figures.playedCount];
+  return (
+    <Pane
+      width="list"
+      scroll={false}
+      top={
+        <>
+          <ViewingNotice />
+          <Row style={styles.controls}>
+            <Segments
+              label="Matches shown"
+              hideLabel
+              options={filters}
+              value={onlyOurs}
+              onChange={setOnlyOurs}
+            />
+            <Button
+              icon="leaderboard"
+              label="Standings"
+              maxFontSizeMultiplier={1.4}
+              onPress={onStandings}
+            />
+          </Row>
+        </>
+      }
+      footer={
+        toEnter && (
+          <ResultButton match={toEnter} variant="accent" onOpen={onResult} />
+        )
+      }
+    >
+      {matches.length > 0 ? (
+        <Rows
+          key={`${figures.contents.competitionId} ${onlyOurs}`}
+          {...rows}
+          matches={matches}
+        />
+      ) : (
+        <Empty title={`${teamNumber} is in none of these matches`} />
+      )}
+    </Pane>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { justifyContent: "space-between" },
+  list: {
+    width: "100%",
+    maxWidth: widths.list,
+    alignSelf: "center",
+    paddingHorizontal: space.pageX,
+    paddingBottom: space.label,
+  },
+  row: { marginTop: space.label },
+  selected: {
+    outlineWidth: 2,
+    outlineStyle: "solid",
+    outlineColor: colors.accent.rest,
+  },
+});

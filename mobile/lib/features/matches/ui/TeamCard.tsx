@@ -1,0 +1,62 @@
+import type { Ratings } from "@toolbox/rules/rating";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { colors, space } from "../../../colors";
+import { Touchable } from "../../../components/Touchable";
+import { Txt } from "../../../components/Txt";
+import { useLargeText } from "../../../components/useLargeText";
+import { RobotPhoto } from "../../../editing/RobotPhoto";
+import { RatingBar } from "../../figures";
+import { nothingKnown, type TeamBrief } from "../briefing";
+import { dotted } from "../words";
+
+type Props = { brief: TeamBrief; ratings: Ratings; onPress(): void };
+
+export function TeamCard({ brief, ratings, onPress }: Props): ReactNode {
+  const { team, name, photoId, rank, known, habits, reliability, comments } =
+    brief;
+  const large = useLargeText();
+  return (
+    <Touchable shades={colors.surface} onPress={onPress} style={styles.card}>
+      <View style={large ? styles.stack : styles.row}>
+        {photoId && (
+          <View style={{ width: 72 }}>
+            <RobotPhoto key={photoId} id={photoId} />
+          </View>
+        )}
+        <View style={!large && styles.fill}>
+          <View style={!large && styles.row}>
+            <Txt numberOfLines={large ? 2 : 1} style={!large && styles.fill}>
+              <Txt kind="control">{team}</Txt> {dotted(rank, name)}
+            </Txt>
+            {known && (
+              <RatingBar
+                ratings={ratings}
+                team={team}
+                stacked={!large}
+                style={!large && styles.rating}
+              />
+            )}
+          </View>
+          {habits ? <Txt color={colors.text.strong}>{habits}</Txt> : null}
+          <Txt color={brief.unreliable ? colors.stale : undefined}>
+            {reliability ?? (known ? "Not scouted here" : nothingKnown)}
+          </Txt>
+        </View>
+      </View>
+      {comments.slice(0, 2).map((comment, index) => (
+        <Txt key={index} numberOfLines={large || comments.length === 1 ? 2 : 1}>
+          {comment}
+        </Txt>
+      ))}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: 10, paddingVertical: 6, borderRadius: 0 },
+  row: { flexDirection: "row", alignItems: "center", gap: space.buttons },
+  stack: { gap: space.label },
+  fill: { flex: 1 },
+  rating: { minWidth: 64, marginBottom: 3 },
+});

@@ -1,0 +1,20 @@
+import { matchRefOf } from "@toolbox/rules/lineup";
+import { matchLabel, type Match } from "@toolbox/rules/records";
+import { parseISO } from "date-fns/parseISO";
+import { timeOfDay } from "../../device/timeText";
+
+/** "Q12". */
+export function labelOf(match: Match): string {
+  return matchLabel(matchRefOf(match));
+}
+
+/** Its scheduled start, as the event's own list shows it. */
+export function startText({ time, startTime }: Match): string | undefined {
+  const start = startTime ?? (time && `2000-01-01T${time}`);
+  return start && timeOfDay(parseISO(start).getTime());
+}
+
+/** The parts that there are, with dots between them. */
+export function dotted(...parts: (string | false | undefined)[]): string {
+  return parts.filter(Boolean).join(" · ");
+}

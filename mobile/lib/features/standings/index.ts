@@ -1,0 +1,2 @@
+export { PostedOrder } from "./ui/PostedOrder";
+export { Standings } from "./ui/Standings";

@@ -108,12 +108,12 @@ function Bonuses({ open, pad: { values, draft } }: Props): ReactNode {
   const earnedBy = (alliance: Alliance): string[] =>
     values[`${alliance}Bonuses`] ?? [];
   // Whoever ticks one bonus is reading them all, so those left unticked are known to be unearned.
-  const tick = (alliance: Alliance, key: string, on: boolean): void =>
-    draft.edit({
-      redBonuses: earnedBy("red"),
-      blueBonuses: earnedBy("blue"),
-      [`${alliance}Bonuses`]: ticked(earnedBy(alliance), key, on),
-    });
+  function tick(alliance: Alliance, key: string, on: boolean): void {
+    const [redBonuses, blueBonuses] = alliances.map((side) =>
+      side === alliance ? ticked(earnedBy(side), key, on) : earnedBy(side),
+    );
+    draft.edit({ redBonuses, blueBonuses });
+  }
   return (
     <>
       {bonuses.map(({ key, label }) => (

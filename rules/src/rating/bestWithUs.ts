@@ -7,7 +7,7 @@ import {
 } from "../stats";
 import { counted } from "../text";
 import { ratingOf, scoreBelief } from "./forecast";
-import { tidy } from "./numbers";
+import { averageOf, tidy } from "./numbers";
 import { outlookOf } from "./outlook";
 import type { RatingInput, Ratings } from "./types";
 
@@ -22,8 +22,8 @@ export type Partnership = {
 };
 
 /**
- * The rating already holds the points lost in past stops. Playoffs have no backup robots and little
- * time for repairs, so this share of that loss counts again.
+ * The rating forgives a bad match in part, but playoffs have no backup robots and little time for
+ * repairs. So this share of what past stops cost is taken off.
  */
 const lastingDamage = 0.5;
 /** The share of the weaker auto that is lost when it has to start on its other side. */
@@ -46,6 +46,10 @@ export function bestWithUs(
     usualStart(season, played.get(team) ?? [], input.pitAnswers?.(team));
   const autoOf = (team: number): number => outlook.auto([team]) ?? 0;
   const [us, ourStart] = [ratingOf(ratings, ourTeam), startOf(ourTeam)];
+  const usualFouls = averageOf(
+    ratings.teams,
+    ({ team }) => outlook.fouls([team]) ?? 0,
+  );
 
   return ratings.teams
     .filter(({ team }) => team !== ourTeam)
@@ -69,7 +73,7 @@ export function bestWithUs(
       const reason = [
         `Adds about ${counted(Math.round(rating), "point")}`,
         side && `Both autos start ${side}`,
-        fouls > Math.max(1, rating / 20) && `Gives away ${fouls} in fouls`,
+        fouls > usualFouls + 2 && `Gives away about ${fouls} in fouls`,
         reliability ? reliabilityText(reliability) : "Not scouted",
       ];
       return {

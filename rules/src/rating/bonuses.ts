@@ -1,15 +1,16 @@
-import { measured } from "../scoring";
-import { countsFromEvents } from "../scouting";
-import { gameTiebreaks, type Season, type Tiebreak } from "../season";
 import { counted } from "../text";
+import {
+  fitMeasure,
+  leastScoreFor,
+  measureSame,
+  type Bonus,
+} from "./bonusMeasures";
+import type { Sliced } from "./endings";
 import { onField, type Outing } from "./evidence";
 import { bestTwo, ratingOf, scoreBelief } from "./forecast";
 import { chanceAbove, chanceText, sumOf, tidy } from "./numbers";
-import { fitPart, type Part } from "./parts";
+import type { Part } from "./parts";
 import type { RatingInput, Ratings } from "./types";
-
-export type Bonus = NonNullable<Season["ranking"]>["bonuses"][number];
-type Measure = Pick<Tiebreak, "measure" | "of" | "atLeast">;
 
 export type BonusChance = {
   key: string;
@@ -26,53 +27,16 @@ export type BonusChance = {
   text: string;
 };
 
-export function measureSame(a: Measure, b: Measure): boolean {
-  const text = ({ measure, of = [], atLeast = 1 }: Measure): string =>
-    [measure, atLeast, ...[...of].sort()].join();
-  return text(a) === text(b);
-}
-
-/** The fewest points with which an alliance can reach `amount` of a bonus's or tiebreak's measure. */
-export function leastScoreFor(
-  season: Season,
-  { measure, of = [] }: Measure,
-  amount: number,
-): number {
-  const worths = [...season.elements, ...season.combos]
-    .filter(({ key }) => of.includes(key))
-    .flatMap((source) => {
-      if ("awardedTo" in source && source.awardedTo === "opponent") return 0;
-      if (measure !== "count") return 1;
-      return typeof source.points === "number"
-        ? source.points
-        : (Object.values(source.points).slice(1) as number[]);
-    });
-  return worths.length > 0 ? amount * Math.min(...worths) : 0;
-}
-
-function fitMeasure(
-  season: Season,
-  ratings: Ratings,
-  outings: readonly Outing[],
-  bonus: Bonus,
-): Part | undefined {
-  const posted = gameTiebreaks(season).find((one) => measureSame(one, bonus));
-  const isUnlimited = season.elements.some(
-    ({ key, kind, max }) => bonus.of.includes(key) && kind === "count" && !max,
-  );
-  return fitPart(outings, {
-    ofResult: ({ side }) => posted && side?.tiebreaks?.[posted.key],
-    ofEntry({ entry: { events = [], noShow } }) {
-      const whole = events.map((tap) => ({ ...tap, count: tap.count ?? 1 }));
-      return noShow
-        ? 0
-        : measured(season, bonus, countsFromEvents(season, whole));
-    },
-    // What can be done only a few times sets good robots less far apart.
-    size: (team) => ratingOf(ratings, team).rating ** (isUnlimited ? 1.2 : 0.4),
-    firmness: 8,
-  });
-}
+type BonusFit = {
+  bonus: Bonus;
+  /** The season's first bonus that counts the same thing. */
+  first: Bonus;
+  part?: Part;
+  /** 0 while unannounced. */
+  threshold: number;
+  /** How many standard deviations above the threshold an alliance is likely to be. */
+  above?: (teams: readonly number[]) => number;
+};
 
 /**
  * Corrects a first opinion, in standard deviations above the threshold, by the posted bonuses: one
@@ -133,18 +97,19 @@ function bonusText({
 }
 
 /** Gives a function that says how likely an alliance is to earn each bonus in a qualification. */
-export function fitBonuses(
+export function* fitBonuses(
   { season, tier = "regular" }: RatingInput,
   ratings: Ratings,
   outings: readonly Outing[],
-): (teams: readonly number[]) => BonusChance[] {
+): Sliced<(teams: readonly number[]) => BonusChance[]> {
   const bonuses = season.ranking?.bonuses ?? [];
-  const parts = new Map<Bonus, Part | undefined>();
-  const fits = bonuses.map((bonus) => {
-    const first = bonuses.find((other) => measureSame(other, bonus)) ?? bonus;
-    if (!parts.has(first))
-      parts.set(first, fitMeasure(season, ratings, outings, first));
-    const part = parts.get(first);
+  const fits: BonusFit[] = [];
+  for (const bonus of bonuses) {
+    yield 0;
+    const twin = fits.find((fit) => measureSame(fit.bonus, bonus));
+    const first = twin?.bonus ?? bonus;
+    const part = twin ? twin.part : fitMeasure(season, ratings, outings, bonus);
+    yield 0;
     const threshold = bonus.thresholds[tier] ?? 0;
     function opinion(teams: readonly number[]): number {
       if (!part) {
@@ -158,8 +123,8 @@ export function fitBonuses(
     const above =
       correctedByResults(outings, bonus.key, opinion, part ? 0.5 : 1.5) ??
       (part && opinion);
-    return { bonus, first, part, threshold, above };
-  });
+    fits.push({ bonus, first, part, threshold, above });
+  }
 
   return (alliance) => {
     const robots = bestTwo(ratings, alliance);

@@ -1,4 +1,4 @@
-import { halfOf, type Half } from "../clock";
+import { halfOf, type Period } from "../clock";
 import { countsFromEvents } from "../scouting";
 import type { Season } from "../season";
 import { entryStats, type Entry, type PlainEvent } from "../stats";
@@ -22,7 +22,7 @@ function worthOf(season: Season, events: readonly PlainEvent[]): Worth {
 }
 
 /** What each of an action is worth, or null where that depends on the entry's other events. */
-function flatWorth(season: Season, key: string, period: Half): Worth | null {
+function flatWorth(season: Season, key: string, period: Period): Worth | null {
   const event = { t: 0, period, key, count: 1 };
   const one = worthOf(season, [event]);
   const many = worthOf(season, [{ ...event, count: 512 }]);
@@ -37,39 +37,52 @@ function flatWorth(season: Season, key: string, period: Half): Worth | null {
   return isFlat ? one : null;
 }
 
+/** A text that is the same for lists of events which differ only in their times. */
+export function eventsKey(events: readonly PlainEvent[]): string {
+  let text = "";
+  let inOrder = true;
+  events.forEach(({ t, period, key, count = 1 }, at) => {
+    text += `${halfOf(period)} ${key} ${count},`;
+    if (at > 0 && t < events[at - 1]!.t) inOrder = false;
+  });
+  // The later of two options stands, so events out of order need their times.
+  return inOrder ? text : text + events.map(({ t }) => t).join();
+}
+
 /**
  * Reads entries' contributions. It agrees with `entryStats`, but asks it only once for each action
  * and each set of limited actions, since asking for every entry takes most of a rating's time limit.
  */
 export function pointsReader(season: Season): (entry: Entry) => EntryPoints {
-  const flat: Record<Half, Map<string, Worth | null>> = {
+  const flat: Record<Period, Map<string, Worth | null>> = {
     auto: new Map(),
+    transition: new Map(),
     teleop: new Map(),
+    endgame: new Map(),
   };
   const sets = new Map<string, Worth>();
-  return (entry) => {
-    let [repeated, squares, auto, given] = [0, 0, 0, 0];
+  return ({ events = [], noShow }) => {
+    let repeated = 0;
+    let squares = 0;
+    let auto = 0;
+    let given = 0;
     const limited: PlainEvent[] = [];
-    let setKey = "";
-    for (const event of entry.noShow ? [] : (entry.events ?? [])) {
-      const { key, count = 1 } = event;
-      const half = halfOf(event.period);
-      let each = flat[half].get(key);
+    for (let at = 0; at < events.length && !noShow; at++) {
+      const { key, period, count = 1 } = events[at]!;
+      const known = flat[period] ?? flat.teleop;
+      let each = known.get(key);
       if (each === undefined)
-        flat[half].set(key, (each = flatWorth(season, key, half)));
-      if (each === null) {
-        limited.push(event);
-        setKey += `${half} ${key} ${count},`;
-      } else if (each.points > 0 || each.given > 0) {
-        repeated += count * each.points;
-        squares += count * each.points * each.points;
+        known.set(key, (each = flatWorth(season, key, period)));
+      if (each === null) limited.push(events[at]!);
+      else if (each.points > 0 || each.given > 0) {
+        const points = count * each.points;
+        repeated += points;
+        squares += points * each.points;
         auto += count * each.auto;
         given += count * each.given;
       }
     }
-    // The later of two options stands, so events out of time order are a set of their own.
-    if (limited.some((event, at) => event.t < (limited[at - 1]?.t ?? 0)))
-      setKey += limited.map(({ t }) => t).join();
+    const setKey = eventsKey(limited);
     let rest = sets.get(setKey);
     if (!rest) sets.set(setKey, (rest = worthOf(season, limited)));
     return {

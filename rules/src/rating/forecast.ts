@@ -4,10 +4,11 @@ import {
   fittedModel,
   matchVariance,
   uncreditedVariance,
+  upsets,
   type Belief,
   type Model,
 } from "./model";
-import { chanceAbove, chanceText, clamp, sumOf, tidy } from "./numbers";
+import { chanceAbove, chanceText, sumOf, tidy } from "./numbers";
 import type { Ratings, TeamRating } from "./types";
 
 export type Forecast = {
@@ -58,8 +59,14 @@ export function scoreBelief(
   model: Model = fittedModel,
 ): Belief {
   const { fitted } = ratings;
-  const form = fitted.form * (robots.length === 1 ? model.alone : 1);
-  const sum = sumOf(robots, ({ rating }) => rating);
+  const { form } = fitted;
+  let sum = sumOf(robots, ({ rating }) => rating);
+  // A lone robot gains from the room, though never as much as the weakest partner would add.
+  if (robots.length === 1)
+    sum += Math.min(
+      (model.alone - 1) * sum,
+      0.9 * (ratings.teams.at(-1)?.rating ?? 0),
+    );
   const variance = sumOf(
     robots,
     (robot) =>
@@ -86,7 +93,7 @@ export function forecastUnder(
   return {
     red: tidy(red.mean),
     blue: tidy(blue.mean),
-    redWins: tidy(clamp(redWins, 0.001, 0.999)),
+    redWins: tidy(upsets / 2 + (1 - upsets) * redWins),
   };
 }
 

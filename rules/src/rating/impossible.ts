@@ -1,7 +1,7 @@
 import type { Side } from "../records";
 import { gameTiebreaks, type Season, type Tier } from "../season";
 import { counted } from "../text";
-import { leastScoreFor, measureSame } from "./bonuses";
+import { leastScoreFor, measureSame } from "./bonusMeasures";
 
 /** Whether some number of the season's fouls adds up to these points. */
 function foulsCanMake(season: Season, points: number): boolean {

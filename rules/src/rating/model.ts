@@ -1,4 +1,4 @@
-/** The constants that were fitted to real results. `bench/ratingFit.ts` finds them again. */
+/** The constants that were fitted to real results. `bench/ratingFit.ts` searches for better ones. */
 export const fittedModel = {
   /** How much robots differ, as a share of the average rating. Each competition adjusts it. */
   variety: 0.55,
@@ -11,11 +11,16 @@ export const fittedModel = {
   /** What a robot scores with no partner on the field, as a multiple of its rating. */
   alone: 1.4,
   /** How much teams gain from one competition to the next, as a share. Each competition adjusts it. */
-  growth: 0.15,
+  growth: 0.25,
   /** How much one team's gain differs from the others', as a share of its rating. */
-  change: 0.4,
+  change: 0.3,
+  /** How much of a team's lead or lag it takes to its next competition. */
+  memory: 0.75,
 };
 export type Model = typeof fittedModel;
+
+/** The share of matches that a breakdown or a run of fouls turns into a coin toss. */
+export const upsets = 0.04;
 
 /** A quantity that is known only roughly. */
 export type Belief = { mean: number; variance: number };

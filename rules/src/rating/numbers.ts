@@ -3,7 +3,8 @@ export function sumOf<Item>(
   value: (item: Item) => number,
 ): number {
   let sum = 0;
-  for (const item of items) sum += value(item);
+  // Without a JIT, an index is several times as fast as an iterator.
+  for (let at = 0; at < items.length; at++) sum += value(items[at]!);
   return sum;
 }
 

@@ -1,4 +1,5 @@
 import { fitBonuses, type BonusChance } from "./bonuses";
+import { allSlices } from "./endings";
 import { outingsOf } from "./evidence";
 import { bestTwo, ratingOf } from "./forecast";
 import { sumOf, tidy } from "./numbers";
@@ -59,6 +60,6 @@ export function outlookOf(input: RatingInput, ratings: Ratings): Outlook {
       // In real results an alliance's fouls say little of its robots' next ones.
       resultWeight: 0.15,
     }),
-    bonuses: fittedOnUse(() => fitBonuses(input, ratings, outings)),
+    bonuses: fittedOnUse(() => allSlices(fitBonuses(input, ratings, outings))),
   };
 }

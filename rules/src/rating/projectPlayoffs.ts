@@ -10,6 +10,7 @@ import { seededRandom, type Random } from "../simulation/random";
 import type { HeldMatch } from "../standings";
 import { contenderOf, drawEnding, type Sliced } from "./endings";
 import { ratingOf } from "./forecast";
+import { upsets } from "./model";
 import { chanceText, tidy } from "./numbers";
 import type { Ratings } from "./types";
 
@@ -39,7 +40,9 @@ function playoffPlayer(
       return playOut((red, blue) => {
         const lead =
           score(sides[red - 1]!) - score(sides[blue - 1]!) + foulLead();
-        return lead === 0 ? random.chance(0.5) : lead > 0;
+        return lead === 0 || random.chance(upsets)
+          ? random.chance(0.5)
+          : lead > 0;
       });
     });
 }

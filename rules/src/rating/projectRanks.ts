@@ -8,13 +8,14 @@ import {
   standings,
   type StandingsOptions,
 } from "../standings";
-import type { BonusChance } from "./bonuses";
+import { fitBonuses, type BonusChance } from "./bonuses";
 import {
   contenderOf,
   drawEnding,
   type Contender,
   type Sliced,
 } from "./endings";
+import { outingsOf } from "./evidence";
 import { averageOf, chanceAbove, tidy } from "./numbers";
 import { outlookOf } from "./outlook";
 import type { RatingInput, Ratings } from "./types";
@@ -97,15 +98,13 @@ export function* projectRanks(
   );
   yield 0;
   const outlook = outlookOf(input, ratings);
-  for (const fit of [outlook.auto, outlook.bonuses]) {
-    yield 0;
-    fit([]);
-  }
+  yield 0;
+  const bonusesOf = yield* fitBonuses(input, ratings, outingsOf(input));
   function prospectOf(teams: readonly number[]): Prospect {
     const contender = contenderOf(ratings, teams);
     const auto = outlook.auto(teams);
     const autoShare = auto && auto / contender.mean;
-    return { ...contender, autoShare, bonuses: outlook.bonuses(teams) };
+    return { ...contender, autoShare, bonuses: bonusesOf(teams) };
   }
   const open: (Record<Alliance, Prospect> & Pick<Match, "result">)[] = [];
   for (const { red, blue, result } of all.filter(

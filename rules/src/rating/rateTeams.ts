@@ -5,16 +5,20 @@ import { averageOf, tidy } from "./numbers";
 import type { RatingInput, Ratings } from "./types";
 
 /** Each team's last rating this season. Each competition starts from those before it. */
-function earlierRatings(
+export function earlierRatings(
   model: Model,
   { season, earlier = [] }: RatingInput,
 ): Map<number, Belief> {
   const beliefs = new Map<number, Belief>();
   for (const { matches, entries } of earlier) {
     const outings = outingsOf({ season, matches, entries });
-    const { teams } = fitCompetition(model, outings, beliefs);
+    const { teams, typical } = fitCompetition(model, outings, beliefs);
     for (const { team, mean, variance, results, watched } of teams)
-      if (results + watched > 0) beliefs.set(team, { mean, variance });
+      if (results + watched > 0)
+        beliefs.set(team, {
+          mean: typical + model.memory * (mean - typical),
+          variance,
+        });
   }
   return beliefs;
 }
@@ -66,7 +70,6 @@ export function rateUnder(model: Model, input: RatingInput): Ratings {
     scouts: state.scouts.map((scout) => ({
       ...scout,
       factor: tidy(scout.factor),
-      spread: tidy(scout.spread),
     })),
     fitted: {
       typical: tidy(state.typical),

@@ -127,8 +127,7 @@ export function startingState(
   const scouts = new Map<string, ScoutFactor>();
   function scoutState(scout: string): ScoutFactor {
     let state = scouts.get(scout);
-    if (!state)
-      scouts.set(scout, (state = { scout, factor: 1, spread: 0, checked: 0 }));
+    if (!state) scouts.set(scout, (state = { scout, factor: 1, checked: 0 }));
     return state;
   }
 
@@ -160,11 +159,7 @@ export function startingState(
       };
     });
     const first = robots[0]?.counts[0]?.reading.entry;
-    const lacksPartner =
-      score !== undefined &&
-      robots.length === 1 &&
-      !!match &&
-      match.red.length + match.blue.length > 2;
+    const lacksPartner = score !== undefined && robots.length === 1;
     return {
       robots,
       score,

@@ -8,6 +8,8 @@ export type Pulls = Record<"noise" | "slack" | "rise", Pull>;
 /** Beyond this many standard deviations a figure may be a mistake, and counts less and less. */
 const suspect = 3;
 const suspectSquared = suspect * suspect;
+/** An entry this many standard deviations low starts to count less, as a low result does. */
+const lowEntry = 1.5;
 
 /**
  * Joins a team's starting guess with what its matches say. The guess is a gamma distribution, as
@@ -16,9 +18,11 @@ const suspectSquared = suspect * suspect;
 export function believe(state: FitState, team: TeamState): void {
   const shape = 1 / (team.doubt ?? state.variety * state.variety);
   const lean = shape / (team.base * team.group.level) - team.weighted;
-  const { weight } = team;
-  // Taking off the share that the matches have taught turns the peak into the mean.
-  const learnt = weight / (weight + shape / (team.mean * team.mean));
+  const { weight, results, watched } = team;
+  // This gives the mean, not the peak. An entry needs no correction: its noise grows with the rating.
+  const unwatched = results > watched ? 1 - watched / results : 0;
+  const learnt =
+    (unwatched * weight) / (weight + shape / (team.mean * team.mean));
   const held = learnt < shape / 2 ? shape - learnt : shape / 2;
   const root = Math.sqrt(lean * lean + 4 * weight * held);
   const mean =
@@ -68,7 +72,8 @@ function weighScore(
   let variance = 0;
   let unseen = 0;
   let unseenLuck = 0;
-  for (const robot of outing.robots) {
+  for (let at = 0; at < outing.robots.length; at++) {
+    const robot = outing.robots[at]!;
     likely += robot.likely;
     variance += robot.likelyVariance;
     if (robot.seen) continue;
@@ -117,7 +122,8 @@ function putBack(
     const squared = (miss * miss) / variance;
     pullVariance(pulls.noise, luck / variance, squared);
     pullRise(pulls.rise, robot.usual * outing.lateness, miss, variance);
-    if (squared > suspectSquared) luck *= Math.sqrt(squared) / suspect;
+    const limit = miss < 0 ? lowEntry : suspect;
+    if (squared > limit * limit) luck *= Math.sqrt(squared) / limit;
   }
   const kept = form / (1 + weight * luck);
   robot.weight = weight * kept * form;
@@ -136,11 +142,12 @@ export function sweep(model: Model, state: FitState): Pulls {
   for (const outing of state.outings) {
     const { robots, score } = outing;
     const form = outing.room * Math.exp(state.rise * outing.lateness);
-    for (const robot of robots) leaveOut(state, robot, form);
+    for (let at = 0; at < robots.length; at++)
+      leaveOut(state, robots[at]!, form);
     if (score !== undefined) weighScore(model, state, outing, score, pulls);
-    for (const robot of robots) {
-      putBack(outing, robot, form, pulls);
-      believe(state, robot.of);
+    for (let at = 0; at < robots.length; at++) {
+      putBack(outing, robots[at]!, form, pulls);
+      believe(state, robots[at]!.of);
     }
   }
   return pulls;

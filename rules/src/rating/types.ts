@@ -34,7 +34,6 @@ export type ScoutFactor = {
   scout: string;
   /** What the scout's counts are multiplied by to agree with the results. */
   factor: number;
-  spread: number;
   /** How many of the scout's entries have a result to be checked against. */
   checked: number;
 };

@@ -64,13 +64,17 @@ export function simulateCompetition({
   function playSide(match: Match, alliance: Alliance): Counts {
     const side = robots
       .filter(({ team }) => match[alliance].includes(team))
-      .map((robot) => ({
-        matchNumber: match.number,
-        teamNumber: robot.team,
-        alliance,
-        startPosition: startPositionOf(season, robot, alliance, random),
-        ...playRobot(season, moves, robot, random),
-      }));
+      .map((robot): SimulatedPlay => {
+        const events: MatchEvent[] = [];
+        return {
+          matchNumber: match.number,
+          teamNumber: robot.team,
+          alliance,
+          startPosition: startPositionOf(season, robot, alliance, random),
+          contribution: playRobot(season, moves, robot, random, events),
+          events,
+        };
+      });
     plays.push(...side);
     const events = side.map((play) => play.events);
     return scoreAlliance(season, moves, events, random);
@@ -107,7 +111,7 @@ function usualContribution(
   const plays = 500;
   let sum = 0;
   for (let play = 0; play < plays; play++)
-    sum += playRobot(season, moves, robot, random).contribution;
+    sum += playRobot(season, moves, robot, random);
   return sum / plays;
 }
 

@@ -31,7 +31,12 @@ export function drawLineup(
     queue.forEach((waiting, place) => {
       waiting.lot = random.between(0, 1) + (index > 0 && place < 4 ? 1 : 0);
     });
-    queue.sort((a, b) => roundOf(a) - roundOf(b) || a.lot - b.lot);
+    const turnOf = (waiting: (typeof queue)[number]): number => {
+      const needsEveryMatch =
+        rounds + waiting.extra - waiting.played === count - index;
+      return needsEveryMatch ? -1 : roundOf(waiting);
+    };
+    queue.sort((a, b) => turnOf(a) - turnOf(b) || a.lot - b.lot);
     const playing = queue.slice(0, 4);
     for (const waiting of playing) waiting.played++;
     const numbers = playing.map(({ team }) => team);

@@ -78,14 +78,14 @@ export function eventAt(
   return { t, period: periodAt(season, t), key, count };
 }
 
-/** What one robot truly does in a match, without the alliance's payouts. */
+/** Plays one match, without the alliance's payouts, and gives the robot's contribution. It adds what it does to `events`. */
 export function playRobot(
   season: Season,
   moves: readonly Move[],
   robot: SimulatedRobot,
   random: Random,
-): { events: MatchEvent[]; contribution: number } {
-  const events: MatchEvent[] = [];
+  events?: MatchEvent[],
+): number {
   let contribution = 0;
   const { end } = periodStarts(season);
   const stopsAt = random.chance(robot.breakdownChance)
@@ -95,9 +95,9 @@ export function playRobot(
   const isRunning = (time: number): boolean =>
     time < stopsAt || time > resumesAt;
   function note(time: number, role: ScoutingAction["role"], count = 1): void {
+    if (!events || count === 0 || time >= end) return;
     const key = season.actions.find((action) => action.role === role)?.key;
-    if (key && count > 0 && time < end)
-      events.push(eventAt(season, time, key, count));
+    if (key) events.push(eventAt(season, time, key, count));
   }
   note(stopsAt, "stopped");
   note(resumesAt, "resumed");
@@ -122,7 +122,7 @@ export function playRobot(
       const time = when.from + (when.to - when.from) * (0.1 + 0.8 * through);
       if (!isRunning(time)) continue;
       const made = random.successes(action.maxCount, accuracy);
-      if (made > 0) events.push(eventAt(season, time, action.key, made));
+      if (made > 0) events?.push(eventAt(season, time, action.key, made));
       note(time, "missed", action.maxCount - made);
       contribution += made * worth;
     }
@@ -134,7 +134,7 @@ export function playRobot(
     if (move.fills && (filledBy.get(move.fills) ?? move) !== move) return;
     const time = random.between(move.when.from, move.when.to);
     if (!random.chance(chance) || !isRunning(time)) return;
-    events.push(eventAt(season, time, move.action.key, move.count));
+    events?.push(eventAt(season, time, move.action.key, move.count));
     filledBy.set(move.fills, move);
     contribution += move.worth;
   }
@@ -153,7 +153,8 @@ export function playRobot(
       foulChance /= 5;
     }
   }
-  return { events: events.sort((a, b) => a.t - b.t), contribution };
+  events?.sort((a, b) => a.t - b.t);
+  return contribution;
 }
 
 /** Where a robot starts, against its wall, from the top left of the field drawing. */

@@ -28,9 +28,32 @@ export type Explanation<Report extends Entry> = {
 };
 
 /** How often each mistake is thought to happen. A wrong robot's or match's is for each one possible. */
-const odds = { missed: 0.5, robot: 0.04, swap: 0.02, match: 0.04, other: 0.1 };
-/** A scout who is on the wrong match is this close to the right one. */
-const nearbyMatches = 2;
+const odds = { missed: 0.5, robot: 0.04, swap: 0.02, match: 0.15, other: 0.1 };
+/** Scouts of one match start within this many milliseconds of each other. */
+const sameStart = 90_000;
+
+function stationAt({ outing, team }: Place<Entry>): string {
+  return `${outing.alliance} ${outing.robots.findIndex((one) => one.team === team)}`;
+}
+
+/** How much likelier an entry is to be of a match, by when it and that match's entries were started. */
+function timingOdds(
+  all: readonly Outing[],
+  entry: Entry,
+  order: number,
+): number {
+  const gaps = all
+    .filter((outing) => outing.order === order)
+    .flatMap(entriesOf)
+    .map(
+      ({ reading }) =>
+        Date.parse(reading.entry.startedAt ?? "") -
+        Date.parse(entry.startedAt ?? ""),
+    )
+    .filter(Number.isFinite);
+  if (gaps.length === 0) return 1;
+  return gaps.some((gap) => Math.abs(gap) < sameStart) ? 100 : 0.01;
+}
 
 function entriesOf<Report extends Entry>(
   outing: Outing<Report>,
@@ -113,11 +136,14 @@ export function likeliestCause<Report extends Entry>(
             const back = { reading, from: moved.to, to: held.from };
             consider("wrong robot", odds.swap, moved, back);
           }
-        } else if (other.order !== order && isSameTeam && !readings.length) {
-          const nearness = apart <= nearbyMatches ? 4 : nearbyMatches / apart;
+        } else if (other.order !== order && readings.length === 0) {
+          const isSameStation =
+            apart === 1 && stationAt(moved.to) === stationAt(held.from);
           // Only a result, or the line-up itself, can speak for a match.
-          if (other.score !== undefined || !outing.match)
-            consider("wrong match", odds.match * nearness, moved);
+          const isCheckable = other.score !== undefined || !outing.match;
+          if (!isCheckable || !(isSameTeam || isSameStation)) continue;
+          const timing = timingOdds(all, held.reading.entry, other.order);
+          consider("wrong match", (odds.match * timing) / (apart || 1), moved);
         }
       }
     }

@@ -92,8 +92,12 @@ function wordsFor(
       reason: `The entries for ${team} and ${first.to.team} look swapped.`,
       label: "Swap them",
     };
-  const home =
-    cause === "wrong match" ? labelOf(first.to.outing.match) : first.to.team;
+  const home = [
+    first.to.team !== team && first.to.team,
+    cause === "wrong match" && labelOf(first.to.outing.match),
+  ]
+    .filter(Boolean)
+    .join(" in ");
   return {
     reason: `The entry for ${team} fits ${home} better.`,
     label: `Move it to ${home}`,

@@ -1,8 +1,11 @@
-import { scoutKey } from "../rating/evidence";
-import { tidy } from "../rating/numbers";
-import { rateTeams } from "../rating/rateTeams";
-import type { RatingInput, Ratings, ScoutFactor } from "../rating/types";
+import { outingsOf, scoutKey } from "../rating/evidence";
+import { fitCompetition } from "../rating/fit";
+import { fittedModel } from "../rating/model";
+import { averageOf, tidy } from "../rating/numbers";
+import { earlierRatings } from "../rating/rateTeams";
+import type { RatingInput } from "../rating/types";
 import { counted } from "../text";
+import { drawFactors } from "./drawFactors";
 
 export type ScoutComparison = {
   /** As `scoutKey` gives it. */
@@ -21,36 +24,43 @@ export type ScoutComparison = {
 const fewestMatches = 3;
 /** Counts that are off by less than this share are as good as counts get. */
 const closeEnough = 0.1;
-/** In standard deviations: how sure we must be before telling a scout that they are off. */
-const sure = 2;
+/** How likely each verdict must be. Most scouts are close, so saying that takes more to mean anything. */
+const sure = { low: 0.5, high: 0.5, close: 0.8 };
 
-function verdictOf(
-  { factor, spread, checked }: ScoutFactor,
-  offBy: number,
-): ScoutComparison["verdict"] {
-  if (checked < fewestMatches) return "too early";
-  if (Math.abs(offBy) < closeEnough)
-    return spread < 1.5 * closeEnough ? "close" : "too early";
-  if (Math.abs(factor - 1) < sure * spread) return "too early";
-  return offBy < 0 ? "low" : "high";
+function judge(
+  factors: readonly number[],
+  matches: number,
+): Pick<ScoutComparison, "verdict" | "offBy"> {
+  const shares = factors.map((factor) => 1 / factor - 1);
+  const cases = {
+    low: shares.filter((share) => share <= -closeEnough),
+    high: shares.filter((share) => share >= closeEnough),
+    close: shares.filter((share) => Math.abs(share) < closeEnough),
+  };
+  const verdict = (["low", "high", "close"] as const).find(
+    (name) =>
+      matches >= fewestMatches &&
+      cases[name].length > sure[name] * shares.length,
+  );
+  const offBy = averageOf(verdict ? cases[verdict] : shares, (share) => share);
+  return { verdict: verdict ?? "too early", offBy: tidy(offBy) };
 }
 
 /** How each scout's counts compare with the results. They come by name, not best first. */
-export function compareScouts(
-  input: RatingInput,
-  ratings: Ratings = rateTeams(input),
-): ScoutComparison[] {
+export function compareScouts(input: RatingInput): ScoutComparison[] {
   const names = new Map<string, string>();
   for (const entry of input.entries ?? []) {
     const name = entry.scoutName?.trim() ?? "";
     const held = names.get(scoutKey(entry));
     if (!held || name < held) names.set(scoutKey(entry), name);
   }
-  return ratings.scouts
+  const earlier = earlierRatings(fittedModel, input);
+  const state = fitCompetition(fittedModel, outingsOf(input), earlier);
+  const draws = drawFactors(state);
+  return state.scouts
     .map((fitted): ScoutComparison => {
-      const { scout, factor, checked: matches } = fitted;
-      const offBy = matches > 0 ? tidy(1 / factor - 1) : 0;
-      const verdict = verdictOf(fitted, offBy);
+      const { scout, checked: matches } = fitted;
+      const { verdict, offBy } = judge(draws.get(fitted) ?? [], matches);
       const span = counted(matches, "match", "matches");
       const percent = 5 * Math.round(20 * Math.abs(offBy));
       let text = `about ${percent}% ${verdict} over ${span}`;

@@ -62,7 +62,8 @@ function weigh(
 
   if (team === ourTeam)
     return { reason: `our own robot, ${seen}`, worth: taught / 4 };
-  let why = watched > 0 ? "rating still unsure" : undefined;
+  const isUnsure = watched > 0 && rated.spread > 0.15 * ratings.fitted.typical;
+  let why = isUnsure ? "rating still unsure" : undefined;
   if (isLikelyPick) why = "a likely pick";
   if (meeting) why = `our ${role} in ${labelOf(meeting)}`;
   return {

@@ -1,5 +1,4 @@
 import { readFileSync } from "node:fs";
-import { competitionId } from "../rules/src/records/ids";
 import { expect, test } from "./support/fixtures";
 import {
   button,
@@ -25,12 +24,12 @@ const chooseCompetition = async (captain) => {
       blue: [1111, 16053],
     },
   ];
-  const { id, seasonId } = captain.workspace;
-  await captain.put(
-    "competitions",
-    { name: "Meet", chosenAt: new Date().toISOString(), lineup },
-    competitionId(id, seasonId, "Meet"),
-  );
+  const { id: competitionId } = await captain.put("competitions", {
+    name: "Meet",
+    chosenAt: new Date().toISOString(),
+  });
+  for (const match of lineup)
+    await captain.put("matches", { ...match, competitionId });
   await captain.open("/");
   await captain.page.getByText("Meet").waitFor();
 };

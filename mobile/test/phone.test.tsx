@@ -165,9 +165,11 @@ test.each([
   for (const Frame of [Screen, Dialog]) {
     render(
       <SafeAreaInsetsContext value={insets}>
-        <Frame title={Frame === Dialog ? "Question" : undefined}>
-          <TextInput aria-label="Inside" />
-        </Frame>
+        <DialogHost>
+          <Frame title={Frame === Dialog ? "Question" : undefined}>
+            <TextInput aria-label="Inside" />
+          </Frame>
+        </DialogHost>
       </SafeAreaInsetsContext>,
     );
     const inside = await screen.findByLabelText("Inside");

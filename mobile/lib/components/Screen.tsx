@@ -5,18 +5,10 @@ import { colors, touchSize } from "../colors";
 import { AboveKeyboard } from "../device/keyboard";
 import { IconButton } from "./Button";
 import { Empty } from "./Card";
-import {
-  headerLook,
-  ListPane,
-  Pane,
-  type ListPaneProps,
-  type PaneProps,
-} from "./Pane";
+import { headerLook, Pane, type PaneProps } from "./Pane";
 import { BackAction } from "./screenContext";
 import { Txt } from "./Txt";
 import { useBreakpoint } from "./useBreakpoint";
-
-export { goBack } from "../device/goBack";
 
 type HeaderProps = {
   /** Without a title there is no header. */
@@ -45,9 +37,8 @@ export function Screen({
   title,
   onBack,
   right,
-  below,
   ...body
-}: HeaderProps & { below?: ReactNode } & (Panes | PaneProps)): ReactNode {
+}: HeaderProps & (Panes | PaneProps)): ReactNode {
   const insets = useSafeAreaInsets();
   const back = use(BackAction);
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
@@ -84,28 +75,9 @@ export function Screen({
         </View>
       ) : null}
       <AboveKeyboard style={[styles.fill, sides]}>
-        {"pane" in body ? (
-          <SideBySide {...body} />
-        ) : (
-          <Pane top={below} {...body} />
-        )}
+        {"pane" in body ? <SideBySide {...body} /> : <Pane {...body} />}
       </AboveKeyboard>
     </View>
-  );
-}
-
-/** A screen whose body is one virtualised list of rows. */
-export function ListScreen<Item>({
-  list,
-  below,
-  footer,
-  ...header
-}: HeaderProps & { below?: ReactNode } & ListPaneProps<Item>): ReactNode {
-  return (
-    <Screen
-      {...header}
-      pane={<ListPane top={below} footer={footer} list={list} />}
-    />
   );
 }
 

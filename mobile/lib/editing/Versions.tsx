@@ -6,7 +6,7 @@ import { Row } from "../components/Card";
 import { Txt } from "../components/Txt";
 import { dayAndTime } from "../device/timeText";
 import { useRecords, useSeasons } from "../workspace/hooks";
-import { RobotPhoto } from "./RobotPhoto";
+import { RobotPhoto } from "../workspace/RobotPhoto";
 import { unitText, type Wording } from "./unitWords";
 
 const time = (at: number): string => dayAndTime(at, Date.now());

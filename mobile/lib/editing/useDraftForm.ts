@@ -111,6 +111,8 @@ export function useDraftForm<
         })();
       }),
     saving: busy,
-    problem: toFix ? `To fix: ${toFix}` : error,
+    // A lone field's own message is always in view.
+    problem:
+      toFix && Object.keys(labels).length !== 1 ? `To fix: ${toFix}` : error,
   };
 }

@@ -1,3 +1,4 @@
+import { parseWholeNumber } from "@toolbox/rules/typed";
 import { useState, type ReactNode } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { IconButton } from "../../../components/Button";
@@ -44,9 +45,9 @@ export function Reader({
   }
   // iOS's number pad has no return key, so the page follows each digit.
   function typePage(text: string): void {
-    const digits = text.replace(/\D/g, "");
-    setTypedPage(digits);
-    if (digits) goTo(Number(digits));
+    const wanted = parseWholeNumber(text);
+    setTypedPage(text);
+    if (wanted >= 0) goTo(wanted);
   }
 
   const controls = (

@@ -43,7 +43,7 @@ export function EntryList({
           : entries,
         query,
       ),
-    [entries, only, query],
+    [entries, competitions, only, query],
   );
   function placeOf(competitionId: string | undefined): string | false {
     const competition = findCompetition(competitions, competitionId);

@@ -5,7 +5,7 @@ import { colors, space } from "../../../colors";
 import { Touchable } from "../../../components/Touchable";
 import { Txt } from "../../../components/Txt";
 import { useLargeText } from "../../../components/useLargeText";
-import { RobotPhoto } from "../../../editing/RobotPhoto";
+import { RobotPhoto } from "../../../workspace/RobotPhoto";
 import { RatingBar } from "../../figures";
 import { nothingKnown, type TeamBrief } from "../briefing";
 import { dotted } from "../words";

@@ -14,7 +14,7 @@ import {
   type PhotoSource,
 } from "../../../device/photos";
 import { keepPhoto } from "../../../device/photoStore";
-import { RobotPhoto } from "../../../editing/RobotPhoto";
+import { RobotPhoto } from "../../../workspace/RobotPhoto";
 
 type Props = {
   /** Names the form, so that a photo finds it again if Android closes the app behind the camera. */

@@ -8,7 +8,7 @@ import { Card } from "../../../components/Card";
 import { Pane } from "../../../components/Pane";
 import { Txt } from "../../../components/Txt";
 import { ClashNotice } from "../../../editing/ClashNotice";
-import { RobotPhoto } from "../../../editing/RobotPhoto";
+import { RobotPhoto } from "../../../workspace/RobotPhoto";
 import { useUnsavedIds } from "../../../editing/useDraft";
 import { useSeason, useSeasons, useWorkspace } from "../../../workspace/hooks";
 import { answerText, textFields } from "../pitForm";

@@ -77,3 +77,16 @@ test.each(["not_member", "membership_lost"])(
     expect(other.get(pits, team).conflicts).toBeUndefined();
   },
 );
+
+test("a newer app's collection is passed on, unless its name is not a plain one", async () => {
+  const { server, phone, other } = await twoPhones({ newer: true });
+  const id = randomUUID();
+  await other.engine.save("awards", id, { prize: "Inspire" });
+  const awards = [other.get("awards", id)];
+  await expect(phone.engine.receive({ "../awards": awards })).rejects.toThrow(
+    "no kind",
+  );
+  expect(await phone.engine.receive({ awards })).toMatchObject({ added: 1 });
+  await phone.engine.sync();
+  expect(server.records().at(-1)).toMatchObject({ id, prize: "Inspire" });
+});

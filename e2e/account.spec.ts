@@ -60,7 +60,7 @@ test("a member joins by a lower-case code, and sees work that was saved offline 
   await captain.goOffline();
   await captain.open("/competition");
   await page.getByLabel("Competition name").fill("League meet");
-  await press(page, "Add and choose");
+  await press(page, "Add competition");
   await expect(page.getByText("Offline · 1 pending")).toBeVisible();
   await page.reload();
   await expect(page.getByText("League meet")).toBeVisible();
@@ -155,6 +155,7 @@ test("a restore that takes the account and workspace loses nothing; deleting the
   expect((await storedKeys(page, "toolbox")).sort()).toEqual([
     "v1/account",
     "v1/seasons",
+    "v1/version",
   ]);
   await expect(server.api("GET", "/workspaces", { token })).rejects.toThrow(
     "401",

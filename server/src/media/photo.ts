@@ -29,6 +29,7 @@ async function unpackedBytesPerPixel(
   file: string,
   {
     format,
+    width,
     channels,
     depth,
     hasAlpha,
@@ -37,8 +38,12 @@ async function unpackedBytesPerPixel(
   }: Metadata,
 ): Promise<number> {
   if (format === "webp") return !hasAlpha && (await isLossyWebp(file)) ? 0 : 4;
+  if (format === "png") {
+    // The wider a PNG, the more of its rows are held while it is scaled. Scaling adds a third.
+    const whole = isProgressive || width > 9500;
+    return whole ? channels * (depth === "ushort" ? 2 : 1) * (4 / 3) : 0;
+  }
   if (!isProgressive) return 0;
-  if (format === "png") return channels * (depth === "ushort" ? 2 : 1);
   return 2 * (chromaSubsampling === "4:2:0" ? 1.5 : channels);
 }
 

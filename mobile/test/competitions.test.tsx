@@ -100,7 +100,7 @@ test("an open paste stays with its competition when the team moves, and offers t
     [1, 2, 3].map((number) => q(number, 11)),
   );
   await open("/lineup/paste");
-  await type("Match schedule", "Q1 1111 2222 3333 4444");
+  await type("Matches or results", "Q1 1111 2222 3333 4444");
   const second = await goTo("Qualifier", [q(1, 21)]);
   await press("checkbox", "Remove the 2 matches that this leaves out");
   await press("button", "Save 1 match, remove 2");
@@ -114,7 +114,7 @@ test("a paste too large for Android to read back is refused, and not stored", as
   await launch();
   await goTo("Meet");
   await open("/lineup/paste");
-  await type("Match schedule", "x".repeat(2_100_000));
+  await type("Matches or results", "x".repeat(2_100_000));
   await screen.findByText("Not understood");
   const sizes = [];
   await disk.scan("v1/", ({ length }) => sizes.push(length));

@@ -140,7 +140,7 @@ test("a line-up is typed, or opened from a file that isn't UTF-8", async () => {
   file.write(Buffer.from("Montréal\nQ3,11,22,33,44\n", "latin1"));
   getDocumentAsync.mockResolvedValue({ assets: [{ uri: file.uri }] });
   await open("/lineup/paste");
-  await press("button", "Open a CSV file");
+  await press("button", "Open a file");
   await press("button", "Save 1 match");
   expect(stored("matches").slice(1)).toMatchObject([
     { number: 2, red: [5, 6], blue: [7, 8] },

@@ -14,7 +14,7 @@ export default function CompetitionsRoute(): ReactNode {
         <CompetitionList
           onAdd={() => router.push("/competition/new")}
           onEdit={(id) => router.push(`/competition/${id}`)}
-          onLineup={() => router.push("/lineup")}
+          onLineup={() => router.push("/matches")}
         />
       }
     />

@@ -1,11 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Screen } from "../../lib/components/Screen";
-import {
-  ClearLineup,
-  LineupGrid,
-  NoCompetition,
-} from "../../lib/features/lineup";
+import { LineupGrid, NoCompetition } from "../../lib/features/lineup";
 import { useContents } from "../../lib/workspace/competition";
 
 export default function LineupRoute(): ReactNode {
@@ -13,7 +9,6 @@ export default function LineupRoute(): ReactNode {
   return (
     <Screen
       title="Line-up"
-      right={<ClearLineup matches={contents.matches} />}
       pane={
         contents.competition ? (
           <LineupGrid

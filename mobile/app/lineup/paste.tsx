@@ -7,7 +7,7 @@ import { PasteLineup, WithCompetition } from "../../lib/features/lineup";
 export default function PasteRoute(): ReactNode {
   return (
     <Screen
-      title="Paste a line-up"
+      title="Paste or open a file"
       pane={
         <WithCompetition onChoose={() => router.push("/competition")}>
           {(competition) => (

@@ -6,7 +6,7 @@ import { TypeLineup, WithCompetition } from "../../lib/features/lineup";
 export default function TypeRoute(): ReactNode {
   return (
     <Screen
-      title="Type a line-up"
+      title="Type matches"
       pane={
         <WithCompetition onChoose={() => router.push("/competition")}>
           {(competition) => <TypeLineup competition={competition} />}

@@ -10,7 +10,7 @@ export default function ScheduleRoute(): ReactNode {
     <Screen
       title="Match schedule"
       pane={
-        <MatchSchedule onOpen={open} onLineup={() => router.push("/lineup")} />
+        <MatchSchedule onOpen={open} onLineup={() => router.push("/matches")} />
       }
     />
   );

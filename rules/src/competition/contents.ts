@@ -38,6 +38,22 @@ export type Contents = Scope & {
 type Placed = "matches" | "match-scouts" | "score-sheets" | "picks";
 type Holding<Name extends Placed> = Pick<HeldRecords, Name | "competitions">;
 
+/** One pass serves every competition, so a season of them costs no more than its records. */
+function byCompetitionId<Held extends { competitionId?: string }>(
+  records: ReadonlyMap<string, Held>,
+): Map<string, Held[]> {
+  return remembered(records, "byCompetitionId", () => {
+    const groups = new Map<string, Held[]>();
+    for (const record of records.values()) {
+      const id = record.competitionId ?? "";
+      const group = groups.get(id);
+      if (group) group.push(record);
+      else groups.set(id, [record]);
+    }
+    return groups;
+  });
+}
+
 /** The stored records of a scope, deleted ones included. Entries and sheets outlive a deleted competition, in none. */
 export function recordsAt<Name extends Placed>(
   held: Holding<Name>,
@@ -48,12 +64,13 @@ export function recordsAt<Name extends Placed>(
   const wanted = competitions.get(competitionId ?? "");
   const records = held[name] as ReadonlyMap<string, Records[Name]>;
   const outlives = name === "match-scouts" || name === "score-sheets";
-  return [...records.values()].filter(
-    (record) =>
-      competitions.get(record.competitionId ?? "") === wanted &&
-      (wanted ||
-        (record.seasonId === seasonId && (outlives || !record.competitionId))),
-  );
+  return [...byCompetitionId(records)]
+    .flatMap(([id, group]) => (competitions.get(id) === wanted ? group : []))
+    .filter(
+      (record) =>
+        wanted ||
+        (record.seasonId === seasonId && (outlives || !record.competitionId)),
+    );
 }
 
 function shownAt<Name extends Placed>(

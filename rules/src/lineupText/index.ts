@@ -1,4 +1,4 @@
-export { lineupTextLimit, type LineupProblem } from "./input";
+export { isJsonText, lineupTextLimit, type LineupProblem } from "./input";
 export * from "./parseLineup";
 export * from "./parseTeamList";
 export type { LineupOptions } from "./reading";

@@ -41,6 +41,11 @@ function openJson(text: string): Input {
   };
 }
 
+/** In JSON, a problem's `line` is its match's place in the list. */
+export function isJsonText(text: string): boolean {
+  return /^\s*(\{\s*["}]|\[\s*[{\]])/.test(text.slice(0, 1000));
+}
+
 /** Tells what kind of file the text is, or why it can't be read. */
 export function openInput(written: string): Input {
   // Chat apps put a fence around pasted code.
@@ -48,7 +53,7 @@ export function openInput(written: string): Input {
     ? written.replace(/^```\w*|```$/gm, "")
     : written;
   const start = text.slice(0, 1000).trimStart();
-  const isJson = /^(\{\s*["}]|\[\s*[{\]])/.test(start);
+  const isJson = isJsonText(text);
   const most = isJson ? lineupTextLimit : plainLimits.characters;
   if (text.length > most)
     return { fault: `Use at most ${most} characters. Copy only the table.` };

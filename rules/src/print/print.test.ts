@@ -6,10 +6,16 @@ test("users' text adds no tag or attribute anywhere on a page", () => {
     printedPage({
       title: text,
       subtitle: text,
-      body: [text, markup`<p title="${text}">${[text]}</p>`, printedTable([text], [[text]])],
+      body: [
+        text,
+        markup`<p title="${text}">${[text]}</p>`,
+        printedTable([text], [[text]]),
+      ],
     });
   const signs = (page) => page.replace(/[^<>"']/g, "");
-  expect(signs(pageWith(`</title><b class="x">Tom's`))).toBe(signs(pageWith("Tom")));
+  expect(signs(pageWith(`</title><b class="x">Tom's`))).toBe(
+    signs(pageWith("Tom")),
+  );
   expect(markup`${"R&amp;D"}`.source).toBe("R&#38;amp;D");
 });
 
@@ -18,5 +24,8 @@ test("0 is printed, and a missing part is not", () => {
 });
 
 test("a long text is cut between characters", () => {
-  expect([shortened(" a\n b ", 3), shortened("🤖🤖🤖🤖", 3)]).toEqual(["a b", "🤖🤖…"]);
+  expect([shortened(" a\n b ", 3), shortened("🤖🤖🤖🤖", 3)]).toEqual([
+    "a b",
+    "🤖🤖…",
+  ]);
 });

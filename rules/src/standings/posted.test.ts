@@ -13,7 +13,10 @@ test.each([
   "20245 Gears 3.80\n10104 Bolts 3.20\n724 Nuts 3",
   "２０２４５ 10104 724",
 ])("the posted order is read from %j", (text) => {
-  for (const teams of [known, []]) expect(readPostedOrder(text, teams)).toEqual({ teams: [20245, 10104, 724] });
+  for (const teams of [known, []])
+    expect(readPostedOrder(text, teams)).toEqual({
+      teams: [20245, 10104, 724],
+    });
 });
 
 test.each([
@@ -32,7 +35,11 @@ test("a sheet that agrees with the posted totals supplies their details, and sta
   const sheet = { matchNumber: 1, red: { autoTips: 4 }, blue: {} };
   const scored = resultOfSheet(season, sheet);
   const shown = (total) =>
-    withResults(season, [{ ...match, result: { red: { total }, blue: { total: 0 } } }], [sheet])[0];
+    withResults(
+      season,
+      [{ ...match, result: { red: { total }, blue: { total: 0 } } }],
+      [sheet],
+    )[0];
   expect(shown(scored.red.total)).toEqual({ ...match, result: scored });
   expect(shown(7).result.red).toEqual({ total: 7 });
 });
@@ -41,6 +48,11 @@ test("a result entered after a replay was marked counts, even if the marking pho
   const at = (time) => `2026-11-07T${time}:00.000Z`;
   const result = { red: { total: 1 }, blue: { total: 2 } };
   const written = (time) =>
-    currentResult({ ...match, result, replayedAt: at("17:00"), fieldTimes: { replayedAt: at("16:00"), result: at(time) } });
+    currentResult({
+      ...match,
+      result,
+      replayedAt: at("17:00"),
+      fieldTimes: { replayedAt: at("16:00"), result: at(time) },
+    });
   expect([written("15:55"), written("16:10")]).toEqual([undefined, result]);
 });

@@ -1,4 +1,3 @@
-export { ClearLineup } from "./ui/ClearLineup";
 export { LineupGrid } from "./ui/LineupGrid";
 export { PasteLineup } from "./ui/PasteLineup";
 export { TypeLineup } from "./ui/TypeLineup";

@@ -6,7 +6,7 @@ export { MatchActions } from "./ui/MatchActions";
 export { MatchCorrection } from "./ui/MatchCorrection";
 export { MatchesBehind } from "./ui/MatchesBehind";
 export { MatchList } from "./ui/MatchList";
-export { MatchRow, matchRowText } from "./ui/MatchRow";
+export { MatchCard, MatchRow, matchRowText } from "./ui/MatchRow";
 export { ResultEntry } from "./ui/ResultEntry";
 export { ResultOffer } from "./ui/ResultOffer";
 export { useMatch, type OpenMatch } from "./useMatch";

@@ -3,24 +3,23 @@ import {
   matchesLeftOut,
   matchRemovals,
 } from "@toolbox/rules/competition";
-import { coverageOf, findLineupMatch, matchRefOf } from "@toolbox/rules/lineup";
-import { lineupTextLimit, parseLineup } from "@toolbox/rules/lineupText";
 import {
-  byteLength,
-  limits,
-  matchLabel,
-  type Competition,
-  type Match,
-} from "@toolbox/rules/records";
+  isJsonText,
+  lineupTextLimit,
+  parseLineup,
+} from "@toolbox/rules/lineupText";
+import { lineupChanges, type MatchChange } from "@toolbox/rules/matches";
+import type { Competition } from "@toolbox/rules/records";
 import { counted } from "@toolbox/rules/text";
 import { useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
-import { colors, space } from "../../../colors";
-import { Button } from "../../../components/Button";
-import { Card } from "../../../components/Card";
+import { colors, radius, space } from "../../../colors";
+import { Button, IconButton } from "../../../components/Button";
+import { Row } from "../../../components/Card";
 import { CheckRow } from "../../../components/Choices";
 import { Field } from "../../../components/Field";
+import { Icon } from "../../../components/Icon";
 import { ListPane } from "../../../components/Pane";
 import { showToast } from "../../../components/Toast";
 import { Txt } from "../../../components/Txt";
@@ -28,18 +27,22 @@ import { pickText } from "../../../device/pickText";
 import { useMatches } from "../../../workspace/competition";
 import { useSeason, useWorkspace } from "../../../workspace/hooks";
 import { phoneTimeZone } from "../../competition";
+import { labelOf, MatchCard } from "../../matches";
+import { changeSummary, labelsOf, replacedText } from "../changeWords";
 import { useDraftStore } from "../draft";
-import { MatchRow } from "./MatchRow";
+import { PasteProblems } from "./PasteProblems";
 
-const problemsShown = 20;
+/** Nobody mends a longer text by hand, and a phone's text box would stall on it. */
+const longestEditable = 30_000;
 
-const labelsShown = 8;
-
-function labelsOf(matches: Match[]): string {
-  const labels = matches.map((match) => matchLabel(matchRefOf(match)));
-  return labels.length > labelsShown
-    ? `${labels.slice(0, labelsShown - 1).join(", ")} … ${labels[labels.length - 1]}`
-    : labels.join(", ");
+function ChangedMatch({ change }: { change: MatchChange }): ReactNode {
+  const replaced = replacedText(change);
+  return (
+    <View>
+      <MatchCard match={{ ...change.before, ...change.match }} />
+      {replaced ? <Txt color={colors.stale}>{replaced}</Txt> : null}
+    </View>
+  );
 }
 
 type Props = { competition: Competition; onSaved(): void };
@@ -49,46 +52,48 @@ export function PasteLineup({ competition, onSaved }: Props): ReactNode {
   const store = useDraftStore(competition.id);
   const lineup = useMatches(competition.id);
   const [removesRest, setRemovesRest] = useState(false);
-  const { pasted: kept, loaded, writeError } = useStore(store);
-  const [oversized, setOversized] = useState<string>();
-  const pasted = oversized ?? kept;
+  const { pasted, loaded, writeError } = useStore(store);
+  const [longText, setLongText] = useState<string>();
+  const text = longText ?? pasted;
   const season = useSeason(competition.seasonId);
   const { timeZone } = competition;
   const { matches, problems } = useMemo(
-    () =>
-      parseLineup(pasted, { season, timeZone: timeZone ?? phoneTimeZone() }),
-    [pasted, season, timeZone],
+    () => parseLineup(text, { season, timeZone: timeZone ?? phoneTimeZone() }),
+    [text, season, timeZone],
   );
-  const replaced = matches.filter((match) =>
-    findLineupMatch(lineup, matchRefOf(match)),
-  ).length;
-  const rest = matchesLeftOut(lineup, matches);
+  const changes = useMemo(
+    () => lineupChanges(lineup, matches),
+    [lineup, matches],
+  );
+  // A list of results leaves out every match that is still to be played, which is no reason to remove them.
+  const rest = matches.every(({ result }) => result)
+    ? []
+    : matchesLeftOut(lineup, matches);
   const removed = removesRest ? rest : [];
   const removing = removed.length > 0 ? `, remove ${removed.length}` : "";
-  const skipped = problems.length > 0 ? `, skip ${problems.length}` : "";
 
-  /** A draft too large for Android to read back would lock this screen and the number pad for good. */
-  function show(text: string): void {
-    const fits = byteLength(JSON.stringify(text)) <= limits.recordBytes;
-    setOversized(fits ? undefined : text);
-    if (fits) void store.update({ pasted: text });
+  function show(next: string): void {
+    const isLong = next.length > longestEditable;
+    setLongText(isLong ? next : undefined);
+    void store.update({ pasted: isLong ? "" : next });
   }
 
   async function openFile(): Promise<void> {
-    const text = await pickText(lineupTextLimit);
-    if (text?.trim() === "") throw new Error("That file is empty.");
-    if (text) show(text);
+    const opened = await pickText(lineupTextLimit);
+    if (opened?.trim() === "") throw new Error("That file is empty.");
+    if (opened) show(opened);
   }
 
   async function save(): Promise<void> {
     const { records } = engine.store.getState();
+    const changed = changes.map(({ match }) => match);
     const undo = await engine.saveBatch([
-      ...lineupEdits(records, competition.id, matches),
+      ...lineupEdits(records, competition.id, changed),
       ...matchRemovals(records, removed),
     ]);
-    showToast("Line-up saved", undo);
+    showToast(`Saved in ${competition.name}`, undo);
     // Text with lines that weren't understood stays, to be mended.
-    if (problems.length === 0) show("");
+    if (problems.length === 0 || isJsonText(text)) show("");
     onSaved();
   }
 
@@ -100,52 +105,69 @@ export function PasteLineup({ competition, onSaved }: Props): ReactNode {
         </Txt>
       }
       footer={
-        matches.length > 0 && (
+        changes.length + removed.length > 0 && (
           <Button
             variant="accent"
-            label={`Save ${counted(matches.length, "match", "matches")}${removing}${skipped}`}
+            label={`Save ${counted(changes.length, "match", "matches")}${removing}`}
             onPress={save}
           />
         )
       }
       list={{
-        data: coverageOf(matches, []),
-        keyExtractor: ({ match }) => matchLabel(matchRefOf(match)),
-        renderItem: ({ item }) => <MatchRow {...item} />,
+        data: changes,
+        keyExtractor: ({ match }) => labelOf(match),
+        renderItem: ({ item }) => <ChangedMatch change={item} />,
         ListHeaderComponent: (
           <View style={styles.head}>
-            <Field
-              label="Match schedule"
-              hint="Copy the table from the event's page or a spreadsheet, and paste it here."
-              placeholder="Q1 11:00 1111 2222 3333 4444"
-              multiline
-              numberOfLines={5}
-              autoCorrect={false}
-              editable={loaded}
-              value={pasted}
-              onChangeText={show}
-              error={writeError}
-            />
-            <Button icon="upload" label="Open a CSV file" onPress={openFile} />
-            {problems.length > 0 && (
-              <Card heading="Not understood">
-                {problems
-                  .slice(0, problemsShown)
-                  .map(({ line, reason }, index) => (
-                    <Txt key={index} color={colors.text.error}>
-                      Line {line}: {reason}
-                    </Txt>
-                  ))}
-                {problems.length > problemsShown && (
-                  <Txt>And {problems.length - problemsShown} more.</Txt>
-                )}
-              </Card>
+            {longText ? (
+              <Row style={styles.file}>
+                <Icon name="description" />
+                <Txt kind="label" style={styles.fill}>
+                  {counted(matches.length, "match", "matches")} read
+                </Txt>
+                <IconButton
+                  icon="close"
+                  label="Start again"
+                  onPress={() => show("")}
+                />
+              </Row>
+            ) : (
+              <Field
+                label="Matches or results"
+                hint="Paste the table from the event’s page or a spreadsheet. A file can be CSV, or JSON saved from FTC Events or FTCScout."
+                placeholder="Q1 11:00 1111 2222 3333 4444"
+                multiline
+                numberOfLines={5}
+                autoCorrect={false}
+                editable={loaded}
+                value={pasted}
+                onChangeText={show}
+                error={writeError}
+              />
             )}
+            <Button icon="upload" label="Open a file" onPress={openFile} />
+            <PasteProblems problems={problems} isJson={isJsonText(text)} />
             {matches.length > 0 && (
-              <Txt kind="heading">Check before saving</Txt>
-            )}
-            {replaced > 0 && (
-              <Txt>Saving replaces {replaced} already in the line-up.</Txt>
+              <View>
+                <Txt kind="heading" role="heading">
+                  {changes.length > 0 ? "What changes" : "Nothing new"}
+                </Txt>
+                {changeSummary(changes).map((line) => (
+                  <Txt key={line} color={colors.text.strong}>
+                    {line}
+                  </Txt>
+                ))}
+                {matches.length > changes.length && (
+                  <Txt>
+                    {counted(
+                      matches.length - changes.length,
+                      "match is",
+                      "matches are",
+                    )}{" "}
+                    already up to date.
+                  </Txt>
+                )}
+              </View>
             )}
             {rest.length > 0 && (
               <CheckRow
@@ -162,4 +184,12 @@ export function PasteLineup({ competition, onSaved }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ head: { gap: space.groups } });
+const styles = StyleSheet.create({
+  head: { gap: space.groups },
+  fill: { flex: 1 },
+  file: {
+    backgroundColor: colors.surface.rest,
+    borderRadius: radius.control,
+    paddingLeft: space.groups,
+  },
+});

@@ -1,5 +1,4 @@
 import {
-  coverageOf,
   findLineupMatch,
   firstFreeMatch,
   stationLabel,
@@ -17,11 +16,11 @@ import { colors, radius } from "../../../colors";
 import { Button, IconButton } from "../../../components/Button";
 import { Row } from "../../../components/Card";
 import { Segments } from "../../../components/Choices";
+import { NumberPad } from "../../../components/NumberPad";
 import { Pane } from "../../../components/Pane";
 import { ErrorText, Txt } from "../../../components/Txt";
+import { MatchCard } from "../../matches";
 import { usePad } from "../usePad";
-import { MatchRow } from "./MatchRow";
-import { NumberPad } from "./NumberPad";
 
 export function TypeLineup({
   competition,
@@ -101,8 +100,7 @@ export function TypeLineup({
               : "Saved:"
             : "Five digits move on by themselves. Tap Next after a shorter number."}
       </Txt>
-      {shown &&
-        coverageOf([shown], []).map((row) => <MatchRow key="shown" {...row} />)}
+      {shown && <MatchCard match={shown} />}
       <Segments
         label="Level"
         hideLabel

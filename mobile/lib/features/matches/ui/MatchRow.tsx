@@ -8,6 +8,7 @@ import { StyleSheet, View } from "react-native";
 import { colors, radius } from "../../../colors";
 import { Icon } from "../../../components/Icon";
 import { Txt } from "../../../components/Txt";
+import { useWorkspace } from "../../../workspace/hooks";
 import { labelOf, startText } from "../words";
 
 type Props = {
@@ -119,6 +120,21 @@ export function MatchRow(props: Props): ReactNode {
   );
 }
 
+/** A row that only shows a match, such as one that is about to be saved. */
+export function MatchCard({ match }: { match: Match }): ReactNode {
+  const row = { match, ourTeam: useWorkspace().workspace.teamNumber };
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={matchRowText(row)}
+      style={styles.card}
+    >
+      <MatchRow {...row} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
@@ -127,6 +143,7 @@ const styles = StyleSheet.create({
     overflow: "hidden",
   },
   name: { width: 74, paddingLeft: 10, justifyContent: "center" },
+  card: { backgroundColor: colors.surface.rest, borderRadius: radius.control },
   bands: { flex: 1 },
   band: {
     flex: 1,

@@ -10,6 +10,7 @@ import {
 import { chooseFile, download } from "./support/files";
 import { expect, test } from "./support/fixtures";
 import { doubleText, expectUsable, smallPhone } from "./support/looks";
+import { endEarly, start, tap } from "./support/scouting";
 
 // Playwright's own loader can't read the rules, which import JSON as bundlers do.
 const { parseLineup, toHandoverFile } = load(
@@ -146,14 +147,20 @@ test("four scouts hand a day's 136 entries to the captain's camera, offline", as
   expect(stored).toHaveLength(136);
 });
 
-test("a removed member can still hand over unsent entries", async ({
+test("a removed member can still hand over their unsent entry", async ({
   server,
   captain,
   joinAsMember,
 }) => {
   const scout = await joinAsMember();
   await scout.goOffline();
-  await give(scout, [{}, {}, {}]);
+  // Records from a file are the team's, and leave the phone with the membership.
+  await start(scout.page, "1", "1234");
+  await endEarly(scout.page);
+  await tap(scout.page, "Save");
+  await scout.page.waitForURL(/\/entries\//);
+  await scout.open("/handover");
+  await scout.page.getByRole("button", { name: "Receive" }).waitFor();
   await server.api(
     "DELETE",
     `/workspaces/${captain.workspace.id}/members/${scout.user.id}`,
@@ -165,12 +172,12 @@ test("a removed member can still hand over unsent entries", async ({
   ).toBeHidden();
   const codes = await showCodes(scout);
   await captain.open("/handover");
-  await scan(captain, codes, "Receive", "3 new, 0 updated");
+  await scan(captain, codes, "Receive", "1 new, 0 updated");
   await scan(
     captain,
     codes,
     "Scan another phone",
-    "0 new, 0 updated, 3 already here",
+    "0 new, 0 updated, 1 already here",
   );
 });
 

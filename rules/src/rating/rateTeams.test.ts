@@ -119,6 +119,15 @@ test("teams start from their earlier competitions, the latest most", () => {
   ).toBeGreaterThan(45);
 });
 
+test("a competition added to the same earlier list counts", () => {
+  const earlier = [{ entries }];
+  const input = { matches: [match(1, [1, 8], [2, 9])], earlier };
+  const before = rated(input, 9);
+  expect(rated(input, 9)).toEqual(before);
+  earlier.push({ entries: [entry(1, 9, 100), entry(2, 9, 100)] });
+  expect(rated(input, 9).rating).toBeGreaterThan(before.rating + 20);
+});
+
 test("what says nothing of the robots changes no rating", () => {
   const replayedAt = "2026-11-07T18:00:00Z";
   const before = "2026-11-07T17:00:00Z";

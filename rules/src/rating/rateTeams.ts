@@ -1,27 +1,9 @@
+import { earlierRatings } from "./earlier";
 import { outingsOf, type Outing } from "./evidence";
 import { fitCompetition, levelSpread } from "./fit";
 import { fittedModel, type Belief, type Model } from "./model";
 import { averageOf, tidy } from "./numbers";
 import type { RatingInput, Ratings } from "./types";
-
-/** Each team's last rating this season. Each competition starts from those before it. */
-export function earlierRatings(
-  model: Model,
-  { season, earlier = [] }: RatingInput,
-): Map<number, Belief> {
-  const beliefs = new Map<number, Belief>();
-  for (const { matches, entries } of earlier) {
-    const outings = outingsOf({ season, matches, entries });
-    const { teams, typical } = fitCompetition(model, outings, beliefs);
-    for (const { team, mean, variance, results, watched } of teams)
-      if (results + watched > 0)
-        beliefs.set(team, {
-          mean: typical + model.memory * (mean - typical),
-          variance,
-        });
-  }
-  return beliefs;
-}
 
 function foulVarianceOf(outings: readonly Outing[], typical: number): number {
   // The limit keeps one mistyped figure from making every match a coin toss.

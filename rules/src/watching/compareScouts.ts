@@ -1,8 +1,8 @@
+import { earlierRatings } from "../rating/earlier";
 import { outingsOf, scoutKey } from "../rating/evidence";
 import { fitCompetition } from "../rating/fit";
 import { fittedModel } from "../rating/model";
 import { averageOf, tidy } from "../rating/numbers";
-import { earlierRatings } from "../rating/rateTeams";
 import type { RatingInput } from "../rating/types";
 import { counted } from "../text";
 import { drawFactors } from "./drawFactors";

@@ -154,8 +154,8 @@ describe("comparing scouts", () => {
   });
 
   test("usually finds a scout who misses 30% in ten matches, and rarely a careful one", () => {
-    const [careless, ...careful] = scoutTrial(30, [0.3, 0, 0, 0], 10);
-    expect(careless).toBeGreaterThanOrEqual(0.7);
+    const [careless, ...careful] = scoutTrial(200, [0.3, 0, 0, 0], 10);
+    expect(careless).toBeGreaterThan(0.7);
     expect(careful.reduce((sum, share) => sum + share) / 3).toBeLessThan(0.1);
   });
 });

@@ -55,7 +55,10 @@ function Panel({ title, onClose, actions, children }: DialogProps): ReactNode {
         <View style={[styles.panel, flat && styles.flatPanel]}>
           <FormScroll
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[
+              styles.content,
+              !!actions && styles.aboveActions,
+            ]}
           >
             <Txt kind="heading" role="heading" maxFontSizeMultiplier={1.5}>
               {title}
@@ -101,18 +104,18 @@ const styles = StyleSheet.create({
     width: "90%",
     maxWidth: widths.main,
     maxHeight: "94%",
-    paddingBottom: padding - space.buttons,
     borderRadius: radius.card,
     borderWidth: 2,
     borderColor: colors.neutral.rest,
     backgroundColor: colors.page,
   },
   flatPanel: { maxWidth: widths.list },
-  content: { padding, paddingBottom: space.buttons, gap: space.buttons },
+  content: { padding, gap: space.buttons },
+  aboveActions: { paddingBottom: 4 },
   actions: {
     paddingHorizontal: padding,
-    paddingTop: 4,
-    paddingBottom: space.buttons,
+    paddingTop: space.buttons,
+    paddingBottom: padding,
     gap: space.buttons,
   },
   flatActions: {

@@ -76,6 +76,20 @@ test("storage outlasts a failed write, a closed connection and a silent one, wit
   await expect(page.locator("iframe")).toHaveCount(1);
 });
 
+test("a read is committed at once, so that a page that Safari keeps for Back blocks no other", async ({
+  page,
+}) => {
+  const committed = await page.evaluate(async () => {
+    const modes = [];
+    IDBTransaction.prototype.commit = function () {
+      modes.push(this.mode);
+    };
+    await Promise.all([device.keyValue.get("key"), device.photoFiles.list()]);
+    return modes;
+  });
+  expect(committed).toEqual(["readonly", "readonly"]);
+});
+
 test("only full storage asks for space, and storage that stays away says so until it is back", async ({
   page,
   server,

@@ -1,5 +1,7 @@
+import { writeFileSync } from "node:fs";
 import sharp from "sharp";
 import { whyNoWebKit } from "../scripts/browser.mjs";
+import { makeManual } from "../server/src/relay/test/source";
 import { expect, test as base } from "./support/fixtures";
 import { addMember } from "./support/members";
 import { shownPhotoSize, shrunkSize, uprightPhoto } from "./support/photos";
@@ -31,6 +33,30 @@ const credentials = {
   password: "a long password",
 };
 const storageComplaint = /storage|some space/i;
+
+/** How many taps of the running match are on disk. It runs in the page. */
+async function storedTaps() {
+  const result = (request) =>
+    new Promise(
+      (resolve) =>
+        (request.onsuccess = request.onerror = () => resolve(request.result)),
+    );
+  const frame = document.head.appendChild(document.createElement("iframe"));
+  const database = await result(frame.contentWindow.indexedDB.open("toolbox"));
+  const texts =
+    database &&
+    (await result(
+      database.transaction("entries").objectStore("entries").getAll(),
+    ));
+  frame.remove();
+  let most = 0;
+  for (const text of texts?.filter((one) => one.includes('"taps"')) ?? [])
+    JSON.parse(text, (key, value) => {
+      if (key === "taps") most = Math.max(most, value.length);
+      return value;
+    });
+  return most;
+}
 
 async function onServer(server, collection) {
   const { token } = await server.api("POST", "/auth/login", {
@@ -84,7 +110,7 @@ test("in WebKit no tap is lost when the storage connection goes in mid-match, wi
     await safari.tap(name);
   }
   await safari.shows(/3 events/);
-  await safari.tap("End or restart");
+  await safari.eventually(storedTaps).toBe(3);
   expect(await safari.text()).not.toMatch(storageComplaint);
 
   await safari.open(`${signal.url}/app/scout`);
@@ -116,7 +142,7 @@ for (const privateTab of [false, true])
     const where = privateTab
       ? "in a private tab"
       : "when the storage connection goes";
-    test(`in WebKit a photo is shrunk, stored and sent ${where}`, async ({
+    test(`in WebKit a photo and a PDF are stored, and the photo is sent, ${where}`, async ({
       safari,
       signal,
       server,
@@ -146,6 +172,22 @@ for (const privateTab of [false, true])
         .not.toBe("/app/teams/new");
       await safari.open(`${signal.url}/app/teams/1234`);
       await safari.eventually(shownPhotoSize).toEqual(shrunkSize);
+
+      const pdf = test.info().outputPath("Field notes.pdf");
+      writeFileSync(pdf, await makeManual("First", 2));
+      await safari.open(`${signal.url}/app/documents`);
+      await safari.shows(/Add a PDF/);
+      await safari.chooseFile("Add a PDF", pdf);
+      await safari.shows(/Field notes/);
+      await safari.open(`${signal.url}/app/documents`);
+      await safari.shows(/Field notes/);
+      await loseConnection();
+      await safari.tap(/^Field notes/);
+      // With that process the page lost its service worker, which holds the reader.
+      await safari.shows(/First edition|Reload the app/);
+      if (/Reload the app/.test(await safari.text()))
+        await safari.tap("Reload the app");
+      await safari.shows(/First edition/);
 
       signal.restore();
       await safari.open(`${signal.url}/app/`);

@@ -67,8 +67,14 @@ def click(x, y):
 
 
 def offer(path):
-    """Answers file choosers with this file."""
-    view.connect("run-file-chooser", lambda _view, request: request.select_files([path]) or True)
+    """Answers the next file chooser with this file."""
+
+    def on_chooser(_view, request):
+        view.disconnect(listener)
+        request.select_files([path])
+        return True
+
+    listener = view.connect("run-file-chooser", on_chooser)
     answer()
 
 

@@ -72,7 +72,8 @@ export function pageOf({ command }) {
     });
     await command("click", ...point);
     // On a busy computer the page takes the tap late, and the next pause must count from then.
-    await evaluate(() => window.lifted);
+    // A tap that reloads the page ends this wait with an error.
+    await evaluate(() => window.lifted).catch(() => undefined);
   }
   return {
     evaluate,
@@ -80,7 +81,8 @@ export function pageOf({ command }) {
     tap,
     fill: (name, typed) => withControl(name, typeInto, typed),
     open: (url) => command("load", url),
-    shows: (pattern) => expect.poll(text, patiently).toMatch(pattern),
+    shows: (pattern) =>
+      expect.poll(() => text().catch(String), patiently).toMatch(pattern),
     eventually: (work) => expect.poll(() => evaluate(work), patiently),
     async chooseFile(name, path) {
       await command("offer", path);

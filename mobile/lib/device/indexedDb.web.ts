@@ -49,13 +49,17 @@ function transact(
       reject((target as IDBRequest).error),
     );
     Promise.resolve(work(transaction.objectStore(table))).then(resolve, reject);
+    // Left open, it would be lost with a page that is killed right after a tap. And Safari keeps a
+    // page that was left for its Back button, where an open transaction blocks every later page.
+    transaction.commit();
   });
 }
 
 /**
  * A store for idb-keyval that outlasts its connection. After a failure it connects anew and repeats
  * every unfinished job in order, so an older write never lands after a newer one. A job must
- * therefore be safe to run twice. One that can't be done rejects with a StorageError.
+ * therefore be safe to run twice, and must make all its requests at once. One that can't be done
+ * rejects with a StorageError.
  *
  * Store bytes as an ArrayBuffer: a private tab in Safari refuses Blobs.
  */

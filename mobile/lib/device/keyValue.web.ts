@@ -37,8 +37,6 @@ export const keyValue: KeyValue = {
   async set(entries) {
     await store("readwrite", (table) => {
       for (const [key, value] of entries) table.put(value, key);
-      // Commit now, so that a page killed right after a tap has already handed it over.
-      table.transaction.commit();
       return promisifyRequest(table.transaction);
     });
     otherTabs.postMessage(entries.map(([key]) => key));

@@ -6,6 +6,7 @@ import { Empty, Row } from "../../../components/Card";
 import { Pane } from "../../../components/Pane";
 import { ErrorText, Txt } from "../../../components/Txt";
 import { documentFiles } from "../../../device/documentFiles";
+import { reloadPage } from "../../../device/unload";
 import { useRefresh } from "../../../workspace/useRefresh";
 import { checkUpdates, download, useActivity } from "../library";
 import type { StoredDocument } from "../storedDocument";
@@ -69,6 +70,14 @@ function OpenFile({ document, onRemoved, ...search }: Props): ReactNode {
           title="This copy won't open"
           hint="Go back and open it again. If it still fails, remove it and get it afresh."
         >
+          {/* Safari can lose touch with the app's offline copy, which holds the reader, until a reload. */}
+          {reloadPage && (
+            <Button
+              variant="accent"
+              label="Reload the app"
+              onPress={reloadPage}
+            />
+          )}
           <Button
             label="Remove this copy"
             onPress={() => remove().then(onRemoved)}

@@ -22,6 +22,7 @@ function withMerged(kept: Competition, merged: Competition): Competition {
   return {
     ...kept,
     roster: { ...merged.roster, ...kept.roster },
+    crew: kept.crew ? { ...merged.crew, ...kept.crew } : merged.crew,
     postedOrder: kept.postedOrder ?? merged.postedOrder,
     leagueMeets: kept.leagueMeets ?? merged.leagueMeets,
     alliances: kept.alliances ?? merged.alliances,

@@ -51,6 +51,8 @@ export const collections = {
     fields: planFields,
     title: ({ name }) => `Plan ${name}`,
     lists: ["strokes"],
+    maps: { robots: 2 },
+    quiet: ["robots"],
   }),
   "scheduled-matches": declareCollection({
     noun: ["scheduled match", "scheduled matches"],
@@ -64,8 +66,16 @@ export const collections = {
     noun: ["competition", "competitions"],
     fields: competitionFields,
     title: ({ name }) => `Competition ${name}`,
-    maps: { roster: 1 },
-    quiet: ["name", "chosenAt", "timeZone", "delay", "roster", "mergedInto"],
+    maps: { crew: 1, roster: 1 },
+    quiet: [
+      "name",
+      "chosenAt",
+      "timeZone",
+      "delay",
+      "roster",
+      "crew",
+      "mergedInto",
+    ],
     retired: {
       lineup:
         "a line-up is now one record a match. Update the app, or put each match to `matches`.",
@@ -76,10 +86,10 @@ export const collections = {
     fields: matchFields,
     title: (match) =>
       `${matchLabel({ ...match, matchNumber: match.number })} in the line-up`,
-    maps: { scouts: 1 },
+    maps: { scouts: 1, confirmed: 1 },
     together: () => [matchTeams],
     sentTogether: matchTeams,
-    quiet: ["scouts", "replayedAt"],
+    quiet: ["scouts", "confirmed", "replayedAt"],
     naturalKey: {
       fields: ["competitionId", "level", "number", "play"],
       id: (match) => matchId(match.competitionId, match),

@@ -16,6 +16,12 @@ const rosterTeamSchema = z.object({
 });
 export type RosterTeam = z.infer<typeof rosterTeamSchema>;
 
+const crewMemberSchema = z.object({
+  name: shortText.trim().min(1, "Give the scout a name."),
+  drives: z.boolean().optional().describe("They are on the drive team."),
+});
+export type CrewMember = z.infer<typeof crewMemberSchema>;
+
 export const competitionFields = {
   name: shortText.trim().min(1, "Give the competition a name."),
   tier: z.enum(tiers).default("regular"),
@@ -42,6 +48,13 @@ export const competitionFields = {
       `A roster holds at most ${limits.rosterTeams} teams.`,
     )
     .default({}),
+  crew: z
+    .record(
+      z.string().regex(/^[\w-]{1,60}$/, "Use letters and digits as a key."),
+      crewMemberSchema,
+    )
+    .optional()
+    .describe("The people who are here to scout."),
   postedOrder: z
     .object({
       teams: z.array(teamNumberSchema).max(limits.rosterTeams),

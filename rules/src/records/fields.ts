@@ -14,6 +14,9 @@ export const playSchema = wholeNumber("play", 9).describe(
 );
 export const allianceSchema = z.enum(alliances);
 export const levelSchema = z.enum(levels);
+export const stationKeySchema = z
+  .string()
+  .regex(/^(red|blue)[1-4]$/, "A station is red1 to blue4.");
 export const idSchema = z.guid("An id is a UUID.").toLowerCase();
 /** An item's place in its list, then a hash of its content. */
 export const itemIdPattern = /^[0-9a-z]{4}-[0-9a-z]{7}$/;

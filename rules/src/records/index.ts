@@ -16,7 +16,7 @@ export {
   collectionOf,
 } from "./collections";
 export type { Collection } from "./collection";
-export type { RosterTeam } from "./competition";
+export type { CrewMember, RosterTeam } from "./competition";
 export {
   versionIds,
   conflictSchema,
@@ -48,7 +48,7 @@ export * from "./matches";
 export * from "./names";
 export type { Match, MatchResult, Side } from "./match";
 export type { MatchEvent } from "./matchScout";
-export type { Stroke } from "./plan";
+export type { RobotMarker, Stroke } from "./plan";
 export {
   photoIdOf,
   photosOf,

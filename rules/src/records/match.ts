@@ -6,6 +6,7 @@ import {
   matchNumberSchema,
   playSchema,
   shortText,
+  stationKeySchema,
   teamList,
   teamNumberSchema,
   timeSchema,
@@ -34,10 +35,7 @@ const resultSchema = z.object({
 export type MatchResult = z.infer<typeof resultSchema>;
 
 const scoutsSchema = z
-  .record(
-    z.string().regex(/^(red|blue)[1-4]$/, "A station is red1 to blue4."),
-    shortText,
-  )
+  .record(stationKeySchema, shortText)
   .describe("The name of the scout who watches each station.");
 
 export const matchSchema = z.object({
@@ -63,6 +61,13 @@ export const matchSchema = z.object({
     .describe("Voids the entries and the result from before it."),
   result: resultSchema.optional(),
   scouts: scoutsSchema.optional(),
+  confirmed: z
+    .record(
+      z.string().regex(/^(red|blue|\d{1,5})$/, "Use an alliance or a team."),
+      shortText,
+    )
+    .optional()
+    .describe("Sums of entries that look wrong, but were found to be right."),
 });
 /** One match of a competition, without a record's envelope. */
 export type Match = z.infer<typeof matchSchema>;

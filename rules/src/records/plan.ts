@@ -1,8 +1,15 @@
 import { z } from "zod";
-import { idSchema, itemIdSchema, shortText } from "./fields";
+import {
+  idSchema,
+  itemIdSchema,
+  shortText,
+  stationKeySchema,
+  teamNumberSchema,
+} from "./fields";
 import { limits } from "./limits";
 
 const fraction = z.number().min(0).max(1);
+const pointSchema = z.tuple([fraction, fraction]);
 
 const strokeSchema = z.object({
   id: itemIdSchema
@@ -11,9 +18,16 @@ const strokeSchema = z.object({
     .describe("Leave it out of a new stroke. Strokes are drawn in its order."),
   color: z.string().regex(/^#[0-9a-fA-F]{6}$/, "A colour is written #rrggbb."),
   width: z.int().min(1).max(100),
-  points: z.array(z.tuple([fraction, fraction])),
+  points: z.array(pointSchema),
+  arrow: z.boolean().optional().describe("It ends in an arrowhead."),
 });
 export type Stroke = z.infer<typeof strokeSchema>;
+
+const markerSchema = z.object({
+  team: teamNumberSchema.optional(),
+  at: pointSchema.optional().describe("Absent means at its alliance's wall."),
+});
+export type RobotMarker = z.infer<typeof markerSchema>;
 
 /** Counts the points before any is checked, since checking a body full of them takes seconds. */
 function withinPointLimit(strokes: unknown, context: z.RefinementCtx): unknown {
@@ -27,6 +41,10 @@ function withinPointLimit(strokes: unknown, context: z.RefinementCtx): unknown {
 export const planFields = {
   name: shortText.min(1, "Give the plan a name."),
   matchId: idSchema.optional().describe("The match that it is for."),
+  robots: z
+    .record(stationKeySchema, markerSchema)
+    .optional()
+    .describe("The robot markers on the field, by station."),
   strokes: z
     .preprocess(
       withinPointLimit,

@@ -1,17 +1,10 @@
 import { signedInSchema, workspaceSchema } from "@toolbox/rules/api";
-import {
-  alliances,
-  competitionId,
-  matchId,
-  teamScoutId,
-  type CollectionName,
-} from "@toolbox/rules/records";
+import { demoRecords, demoTeam } from "@toolbox/rules/demo";
+import { writeForCopy } from "@toolbox/rules/merge";
 import { shippedSeasons } from "@toolbox/rules/season";
 import { spawn } from "node:child_process";
-import { randomUUID } from "node:crypto";
 import { existsSync } from "node:fs";
 import { fileURLToPath } from "node:url";
-import { lineup, simulateRobot, teams } from "./simulation";
 
 const inProject = (path: string): string =>
   fileURLToPath(new URL(`../${path}`, import.meta.url));
@@ -35,56 +28,27 @@ async function fill(url: string): Promise<void> {
     if (!reply.ok) throw new Error(`${method} ${path}: ${await reply.text()}`);
     return reply.json();
   }
-  const season = shippedSeasons().find(({ id }) => id === "biobuzz-2026")!;
-  ({ token } = signedInSchema.parse(
+  const signedIn = signedInSchema.parse(
     await send("POST", "/auth/signup", { ...credentials, displayName: "Demo" }),
-  ));
-  const workspace = workspaceSchema.parse(
-    await send("POST", "/workspaces", {
-      teamNumber: 90001,
-      teamName: "Simulated team",
-      seasonId: season.id,
-    }),
   );
-  const now = new Date().toISOString();
-  const put = (collection: CollectionName, id: string, fields: object) =>
-    send("PUT", `/workspaces/${workspace.id}/${collection}/${id}`, {
-      ...fields,
-      updatedAt: now,
-    });
-
-  const name = "Simulated competition";
-  const date = now.slice(0, 10);
-  const competition = competitionId(season.id, name, date);
-  await put("competitions", competition, { name, date, chosenAt: now });
-  for (const match of lineup)
-    await put("matches", matchId(competition, match), {
-      ...match,
-      competitionId: competition,
-    });
-  for (const [index, { number: teamNumber, skill }] of teams.entries()) {
-    await put("team-scouts", teamScoutId(workspace.id, teamNumber), {
-      teamNumber,
-      teamName: `Simulated ${String.fromCharCode(65 + index)}`,
-      drivetrain: index % 3 ? "Mecanum" : "Tank",
-      notes: "An invented team with simulated matches.",
-    });
-    // The last round is left for the visitor to scout.
-    for (const match of lineup.slice(0, -4)) {
-      const alliance = alliances.find((side) =>
-        match[side].includes(teamNumber),
+  ({ token } = signedIn);
+  const { id, seasonId } = workspaceSchema.parse(
+    await send("POST", "/workspaces", demoTeam),
+  );
+  const records = demoRecords({
+    season: shippedSeasons().find((season) => season.id === seasonId)!,
+    workspaceId: id,
+    userId: signedIn.user.id,
+    now: Date.now(),
+    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+  });
+  for (const [name, list] of Object.entries(records))
+    for (const record of list)
+      await send(
+        "PUT",
+        `/workspaces/${id}/${name}/${record.id}`,
+        writeForCopy(record),
       );
-      if (alliance)
-        await put("match-scouts", randomUUID(), {
-          teamNumber,
-          alliance,
-          matchNumber: match.number,
-          competitionId: competition,
-          scoutName: "Simulated",
-          events: simulateRobot(season, skill),
-        });
-    }
-  }
 }
 
 const dataDir = inProject("demo-data");

@@ -2,6 +2,7 @@
 export * from "./api";
 export * from "./clock";
 export * from "./competition";
+export * from "./demo";
 export * from "./export";
 export * from "./handover";
 export * from "./lineup";

@@ -21,6 +21,8 @@ function editorOf({ name, record }: NamedRecord): Href {
       return "/lineup";
     case "picks":
       return "/alliance";
+    case "pit-questions":
+      return "/teams";
   }
 }
 

@@ -1,5 +1,6 @@
 import {
   changedUnits,
+  fieldOf,
   sameValue,
   withUnits,
   type Fields,
@@ -73,6 +74,8 @@ export function OldBesideNew<Name extends CollectionName>({
       };
     })
     .sort((a, b) => Number(b.differs) - Number(a.differs));
+  const { quiet = [] } = collectionOf(name);
+  const shown = rows.filter(({ unit }) => !quiet.includes(fieldOf(unit)));
   const save = (): Promise<unknown> =>
     onSave(
       withUnits(
@@ -96,7 +99,7 @@ export function OldBesideNew<Name extends CollectionName>({
         </>
       }
     >
-      {rows.map(({ unit, values, isText, choice, differs }) => (
+      {shown.map(({ unit, values, isText, choice, differs }) => (
         <Card key={unit}>
           <Txt kind="control">{unitLabel(unit, wording)}</Txt>
           <Versions

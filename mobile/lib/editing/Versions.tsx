@@ -1,3 +1,4 @@
+import { pitQuestionsOf } from "@toolbox/rules/pits";
 import { photoIdOf, type AnyRecord } from "@toolbox/rules/records";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -5,7 +6,7 @@ import { colors } from "../colors";
 import { Row } from "../components/Card";
 import { Txt } from "../components/Txt";
 import { dayAndTime } from "../device/timeText";
-import { useRecords, useSeasons } from "../workspace/hooks";
+import { useRecords, useSeasons, useSyncState } from "../workspace/hooks";
 import { RobotPhoto } from "../workspace/RobotPhoto";
 import { unitText, type Wording } from "./unitWords";
 
@@ -13,10 +14,14 @@ const time = (at: number): string => dayAndTime(at, Date.now());
 
 export function useWording({ seasonId }: AnyRecord): Wording {
   const seasons = useSeasons();
+  const own = useSyncState(({ records }) => records["pit-questions"]);
   const competitions = useRecords("competitions");
   return {
     season: seasons.find(({ id }) => id === seasonId),
-    seasons,
+    seasons: seasons.map((season) => ({
+      ...season,
+      pitQuestions: pitQuestionsOf(season, own.values(), { withRemoved: true }),
+    })),
     competitions,
     time,
   };

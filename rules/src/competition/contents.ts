@@ -29,7 +29,7 @@ export type Contents = Scope & {
   entries: MatchScout[];
   sheets: ScoreSheet[];
   picks: TeamPick[];
-  /** In rising order, scouted or not. */
+  /** In rising order, scouted or not, without those taken off the roster. */
   teams: number[];
   /** Those of its teams, and any other that was written there. */
   pits: TeamScout[];
@@ -148,7 +148,7 @@ export function isMarked(pick: TeamPick): boolean {
   );
 }
 
-/** A pit record names no competition, so its times tell whether it was written while the team was at this one. */
+/** A pit record serves every competition, so its times tell whether it was written while the team was at this one. */
 function wasWrittenAt(
   { competitions }: Pick<HeldRecords, "competitions">,
   { seasonId, chosenAt }: Competition,
@@ -181,14 +181,22 @@ export function contentsOf(
   const visited = new Set(
     competition ? pits.filter(wasWrittenAt(held, competition)) : pits,
   );
+  const { roster = {} } = competition ?? {};
+  const isHere = (team: number): boolean => !roster[team]?.removed;
   const listed = [
-    ...Object.keys(competition?.roster ?? {}).map(Number),
+    ...Object.keys(roster).map(Number).filter(isHere),
     ...lineupTeams(matches),
   ];
+  const namesThisOne = ({ visits = {} }: TeamScout): boolean =>
+    Object.keys(visits).some(
+      (id) =>
+        visits[id] && findCompetition(held.competitions, id) === competition,
+    );
   // Until a roster or a line-up says who is here, the pits that were visited do.
   const met = [
     ...entries.filter(({ training }) => !training),
     ...picks.filter(isMarked),
+    ...pits.filter(namesThisOne),
     ...(listed.length > 0 ? [] : visited),
   ];
   const teams = new Set([
@@ -203,7 +211,7 @@ export function contentsOf(
     entries,
     sheets: shownAt(held, "score-sheets", scope),
     picks,
-    teams: [...teams].sort((a, b) => a - b),
+    teams: [...teams].filter(isHere).sort((a, b) => a - b),
     pits: pits.filter((pit) => teams.has(pit.teamNumber) || visited.has(pit)),
   };
 }

@@ -23,6 +23,7 @@ function withMerged(kept: Competition, merged: Competition): Competition {
     ...kept,
     roster: { ...merged.roster, ...kept.roster },
     crew: kept.crew ? { ...merged.crew, ...kept.crew } : merged.crew,
+    pitShares: kept.pitShares ?? merged.pitShares,
     postedOrder: kept.postedOrder ?? merged.postedOrder,
     leagueMeets: kept.leagueMeets ?? merged.leagueMeets,
     alliances: kept.alliances ?? merged.alliances,

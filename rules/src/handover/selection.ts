@@ -6,6 +6,7 @@ import {
   recordsAt,
 } from "../competition";
 import { readRecord, stampsOf, withLaterUnits, withStamps } from "../merge";
+import { ownQuestionsOf } from "../pits";
 import type {
   AnyRecord,
   CollectionName,
@@ -41,6 +42,7 @@ export function selectCompetition(
   const wanted = new Set<AnyRecord>([
     ...placed.flatMap((name): AnyRecord[] => recordsAt(held, name, scope)),
     ...pits,
+    ...ownQuestionsOf(seasonId, held["pit-questions"].values()),
     ...[...held["team-scouts"].values()].filter(
       ({ deleted, teamNumber }) => deleted && teams.includes(teamNumber),
     ),

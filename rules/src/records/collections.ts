@@ -7,6 +7,7 @@ import { matchLabel } from "./matches";
 import { matchScoutFields } from "./matchScout";
 import { collectionNames, type CollectionName } from "./names";
 import { pickFields } from "./pick";
+import { pitQuestionFields } from "./pitQuestion";
 import { planFields } from "./plan";
 import { scheduledMatchFields } from "./scheduledMatch";
 import { scoreSheetFields, sharedRows } from "./scoreSheet";
@@ -33,7 +34,8 @@ export const collections = {
     derived: teamScoutApiFields,
     title: ({ teamNumber, teamName }) =>
       `Team ${teamNumber} ${teamName}`.trim(),
-    maps: { answers: 2 },
+    maps: { answers: 2, visits: 1 },
+    quiet: ["visits"],
     clearedByOmission: ["photoUrl"],
     naturalKey: {
       fields: ["teamNumber"],
@@ -74,6 +76,7 @@ export const collections = {
       "delay",
       "roster",
       "crew",
+      "pitShares",
       "mergedInto",
     ],
     retired: {
@@ -102,6 +105,11 @@ export const collections = {
     quiet: ["status", "shortlistRank"],
     naturalKey: { fields: ["competitionId", "teamNumber"], id: pickId },
   }),
+  "pit-questions": declareCollection({
+    noun: ["pit question", "pit questions"],
+    fields: pitQuestionFields,
+    title: ({ label }) => `Pit question “${label}”`,
+  }),
 } satisfies Record<CollectionName, unknown>;
 
 export const recordSchemas = Object.fromEntries(
@@ -120,6 +128,7 @@ export type ScheduledMatch = Records["scheduled-matches"];
 export type Competition = Records["competitions"];
 export type MatchRecord = Records["matches"];
 export type TeamPick = Records["picks"];
+export type OwnQuestion = Records["pit-questions"];
 
 /** Records by collection and id, deleted ones included. */
 export type HeldRecords = {

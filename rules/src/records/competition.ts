@@ -13,6 +13,10 @@ import { limits } from "./limits";
 const rosterTeamSchema = z.object({
   name: shortText.default(""),
   city: shortText.default(""),
+  removed: z
+    .boolean()
+    .optional()
+    .describe("It was taken off, even if the line-up has it."),
 });
 export type RosterTeam = z.infer<typeof rosterTeamSchema>;
 
@@ -21,6 +25,12 @@ const crewMemberSchema = z.object({
   drives: z.boolean().optional().describe("They are on the drive team."),
 });
 export type CrewMember = z.infer<typeof crewMemberSchema>;
+
+const pitShareSchema = z.object({
+  scout: shortText,
+  from: teamNumberSchema.describe("Their teams run up to the next share's."),
+});
+export type PitShare = z.infer<typeof pitShareSchema>;
 
 export const competitionFields = {
   name: shortText.trim().min(1, "Give the competition a name."),
@@ -55,6 +65,11 @@ export const competitionFields = {
     )
     .optional()
     .describe("The people who are here to scout."),
+  pitShares: z
+    .array(pitShareSchema)
+    .max(limits.rosterTeams)
+    .optional()
+    .describe("Who visits which pits, in the order of the teams' numbers."),
   postedOrder: z
     .object({
       teams: z.array(teamNumberSchema).max(limits.rosterTeams),

@@ -12,11 +12,12 @@ export {
   type Competition,
   type MatchRecord,
   type TeamPick,
+  type OwnQuestion,
   type HeldRecords,
   collectionOf,
 } from "./collections";
 export type { Collection } from "./collection";
-export type { CrewMember, RosterTeam } from "./competition";
+export type { CrewMember, PitShare, RosterTeam } from "./competition";
 export {
   versionIds,
   conflictSchema,

@@ -8,6 +8,7 @@ export const collectionNames = [
   "competitions",
   "matches",
   "picks",
+  "pit-questions",
 ] as const;
 export const alliances = ["red", "blue"] as const;
 export const levels = ["practice", "qualification", "playoff"] as const;

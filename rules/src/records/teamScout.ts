@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { keySchema, seasonIdSchema } from "../season";
 import type { Conflict } from "./envelope";
-import { longText, shortText, teamNumberSchema } from "./fields";
+import { idSchema, longText, shortText, teamNumberSchema } from "./fields";
 import { limits } from "./limits";
 import { pickFields } from "./pick";
 
@@ -58,6 +58,10 @@ export const teamScoutFields = {
     .regex(photoAddress, "A photo's address is /media/<id>.")
     .optional(),
   notes: longText.default(""),
+  visits: z
+    .record(idSchema, z.boolean())
+    .optional()
+    .describe("The competitions at which it was filled in or checked."),
 };
 
 /** The server fills these in for API clients, as the current season's and competition's. The app uses `answers` and `picks`. */

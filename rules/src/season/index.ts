@@ -6,6 +6,7 @@ export {
   sections,
   tiers,
   sounds,
+  pitQuestionSchema,
   seasonIdSchema,
   seasonShape,
   type Season,

@@ -140,7 +140,7 @@ const actionSchema = z.strictObject({
   icon: z.string().max(40).optional(),
 });
 
-const pitQuestionSchema = z.strictObject({
+export const pitQuestionSchema = z.strictObject({
   key: keySchema,
   label,
   kind: z.enum(["toggle", "choice", "multi", "number", "text"]),

@@ -1,0 +1,1 @@
+export { ownQuestionKey, ownQuestionsOf, pitQuestionsOf } from "./questions";

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { NotFound, Screen } from "../../../lib/components/Screen";
 import { goBack } from "../../../lib/device/goBack";
 import {
@@ -12,11 +12,16 @@ import { matchLinks } from "../../../lib/matchLinks";
 
 export default function BriefingRoute(): ReactNode {
   const open = useMatch(useLocalSearchParams<{ id: string }>().id);
-  if (!open) return <NotFound what="match" />;
+  const [leaving, setLeaving] = useState(false);
+  if (!open) return leaving ? null : <NotFound what="match" />;
+  function leave(): void {
+    setLeaving(true);
+    goBack();
+  }
   return (
     <Screen
       title={briefingTitle(open)}
-      right={<MatchActions open={open} links={matchLinks} onDeleted={goBack} />}
+      right={<MatchActions open={open} links={matchLinks} onDeleted={leave} />}
       pane={<Briefing open={open} links={matchLinks} />}
     />
   );

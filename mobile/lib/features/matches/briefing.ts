@@ -21,8 +21,8 @@ export type TeamBrief = {
   rank?: string;
   /** Whether its rating rests on any result or entry. */
   known: boolean;
-  /** "Auto 12 · Starts left · No fouls". */
-  habits: string;
+  /** Such as "Auto 12", "Starts left" and "No fouls". */
+  habits: string[];
   reliability?: string;
   /** It has stopped, or not come. */
   unreliable: boolean;
@@ -60,16 +60,16 @@ function pointsText(
   return estimate === undefined ? undefined : `about ${Math.round(estimate)}`;
 }
 
-function habitsOf(figures: Figures, team: number): string {
+function habitsOf(figures: Figures, team: number): string[] {
   const { start, ...seen } = figures.profileOf(team);
   const outlook = figures.isKnown(team) ? figures.outlook : undefined;
   const auto = pointsText(seen.auto, outlook?.auto([team]));
   const fouls = pointsText(seen.fouls, outlook?.fouls([team]));
-  return dotted(
+  return [
     auto && `Auto ${auto}`,
     start && `Starts ${start.side ?? "either side"}`,
-    seen.fouls?.most === 0 ? "No fouls" : fouls && `Foul points ${fouls}`,
-  );
+    seen.fouls?.most === 0 ? "No fouls" : fouls && `Fouls cost ${fouls}`,
+  ].filter((habit) => habit !== undefined);
 }
 
 function teamBrief(figures: Figures, team: number): TeamBrief {

@@ -6,7 +6,12 @@ import {
   shortened,
   type Markup,
 } from "@toolbox/rules/print";
-import { forecastText, ratingOf, type Ratings } from "@toolbox/rules/rating";
+import {
+  chanceText,
+  forecastText,
+  ratingOf,
+  type Ratings,
+} from "@toolbox/rules/rating";
 import { ratingText } from "../figures";
 import {
   briefingTitle,
@@ -20,7 +25,7 @@ import type { OpenMatch } from "./useMatch";
 import { dotted, startText } from "./words";
 
 /** The comments that fit on the sheet, shared between its teams. */
-const commentRoom = 12;
+const commentRoom = 8;
 
 const lines = (texts: (string | undefined)[]): Markup[] =>
   texts.filter(Boolean).map((text) => markup`<p>${text}</p>`);
@@ -41,23 +46,42 @@ function headline(
   return dotted(forecastText(forecast, ours), `about ${scores.join(", ")}`);
 }
 
+function bonusTable({ forecast, sides }: MatchBrief): Markup | undefined {
+  const earning = sides.filter(({ bonuses }) => bonuses.length > 0);
+  const rows = earning[0]?.bonuses.map(({ label, needs }, index) => [
+    label,
+    needs ?? "Not announced",
+    dotted(
+      ...earning.map(({ alliance, bonuses }) => {
+        const chance = forecast && bonuses[index]?.chance;
+        return chance !== undefined && `${chanceText(chance)} for ${alliance}`;
+      }),
+    ),
+  ]);
+  return rows && printedTable(["Bonus", "Needs", "Chance"], rows);
+}
+
 function sidePart(
-  { heading, teams, bonuses }: SideBrief,
+  { heading, teams }: SideBrief,
   ratings: Ratings,
   commentsEach: number,
 ): Markup {
   const rows = teams.map(
     ({ team, name, rank, known, habits, reliability = "", comments }) => [
-      markup`<div style="width: 9em"><p><b>${team}</b></p>${lines([shortened(name, 40), rank && `Ranked ${rank}`])}</div>`,
-      markup`<p style="white-space: nowrap">${known && ratingText(ratingOf(ratings, team))}</p>`,
-      markup`<div style="width: 13em">${lines([known ? "" : nothingKnown, habits, shortened(reliability, 60)])}</div>`,
-      lines(
-        comments.slice(0, commentsEach).map((text) => shortened(text, 110)),
-      ),
+      [
+        markup`<p><b>${team}</b> ${shortened(name, 30)}</p>`,
+        lines([
+          known
+            ? `Rating ${ratingText(ratingOf(ratings, team))}`
+            : nothingKnown,
+          rank && `Ranked ${rank}`,
+        ]),
+      ],
+      lines([dotted(...habits), shortened(reliability, 44)]),
+      lines(comments.slice(0, commentsEach).map((text) => shortened(text, 90))),
     ],
   );
-  return markup`<h2>${heading}</h2>${lines(bonuses.map(({ text }) => text))}
-${rows.length > 0 && printedTable(["Team", "Rating", "In a usual match", "Latest comments"], rows)}`;
+  return markup`<h2>${heading}</h2>${printedTable(["Team", "In a usual match", "Latest comments"], rows)}`;
 }
 
 /** The briefing as one printed page. */
@@ -74,10 +98,11 @@ export function briefingPage(open: OpenMatch, ourTeam: number): string {
       startText(match),
     ),
     body: [
-      markup`<style>td:last-child { width: 100% }</style><h2>${headline(open, brief)}</h2>`,
+      markup`<style>table { table-layout: fixed } th:last-child { width: 46% }</style><h2>${headline(open, brief)}</h2>`,
       brief.warnings.map(
         (warning) => markup`<p><b>Watch out:</b> ${warning}</p>`,
       ),
+      bonusTable(brief),
       brief.sides.map((side) => sidePart(side, figures.ratings, commentsEach)),
     ],
   });

@@ -66,7 +66,10 @@ export type TeamMatch = {
 };
 
 const reportLines = (reports: Report[]): string[] =>
-  reports.map(({ entry, text }) => dotted(text, entry.comments));
+  reports.flatMap(({ entry, text }) => [
+    `Scouted: ${text}`,
+    ...(entry.comments ? [`“${entry.comments}”`] : []),
+  ]);
 
 /** The matches that a team's figures come from: each one here with a result or an entry. */
 export function teamMatches(figures: Figures, team: number): TeamMatch[] {
@@ -86,15 +89,21 @@ export function teamMatches(figures: Figures, team: number): TeamMatch[] {
       result?.disqualified?.includes(team) && "Disqualified",
       unranked.some((one) => one.id === id) && "Surrogate, not ranked",
       match.standIn && "From a calculator sheet",
-      ...(result ? resultDetails(figures.season, result[alliance]) : []),
     );
+    const together = result
+      ? dotted(...resultDetails(figures.season, result[alliance]))
+      : "";
     return {
       opens: "match",
       id,
       label: labelOf(match),
       alliance,
       title: `${result ? resultText(match, result, alliance) : "No result"}${partners && `, with ${partners}`}`,
-      details: [facts, ...reportLines(reports)].filter(Boolean),
+      details: [
+        facts,
+        together && `Alliance: ${together}`,
+        ...reportLines(reports),
+      ].filter(Boolean),
     };
   });
   const strays = (figures.playedByTeam.get(team) ?? []).flatMap((played) => {

@@ -6,7 +6,7 @@ import {
   type ResultValues,
 } from "@toolbox/rules/matches";
 import { resultQuestions } from "@toolbox/rules/rating";
-import type { MatchResult } from "@toolbox/rules/records";
+import type { Alliance, MatchResult } from "@toolbox/rules/records";
 import { currentResult, sameTotals } from "@toolbox/rules/standings";
 import { useMemo, useState } from "react";
 import { createStore, useStore } from "zustand";
@@ -25,7 +25,7 @@ type Cursor = {
   box: Box;
   /** The next digit replaces what the box holds. */
   fresh: boolean;
-  /** The user has tapped a box, and from then on the cursor stays where it is put. */
+  /** The cursor stays where it is put: the user has tapped a box, or is changing a saved result. */
   steered: boolean;
 };
 
@@ -34,6 +34,8 @@ export type Doubt = {
   result: MatchResult;
   reasons: string[];
   swapped: boolean;
+  /** Whose total is most likely mistyped. */
+  suspect?: Alliance;
 };
 
 export type ResultPad = {
@@ -73,7 +75,7 @@ export function useResultPad(
     createStore<Cursor>(() => ({
       box: "redTotal",
       fresh: true,
-      steered: false,
+      steered: posted !== undefined,
     })),
   );
   // Digits that were typed on an earlier visit were not typed over the result that is there now.
@@ -103,6 +105,7 @@ export function useResultPad(
       result,
       reasons,
       swapped: questions.some(({ kind }) => kind === "swapped"),
+      suspect: questions.find(({ kind }) => kind === "unlikely")?.alliance,
     });
   }
 
@@ -138,18 +141,23 @@ export function useResultPad(
     }
   }
 
+  const choose = (box: Box): void =>
+    cursor.setState({ box, fresh: true, steered: true });
   const at = useStore(cursor);
   return {
     draft,
     values,
     box: at.box,
-    choose: (box) => cursor.setState({ box, fresh: true, steered: true }),
+    choose,
     action:
       values.redTotal && values.blueTotal && !awaitsBlue(at) ? "Save" : "Next",
     press,
     error,
     doubt,
-    dropDoubt: () => setDoubt(undefined),
+    dropDoubt() {
+      if (doubt?.suspect) choose(`${doubt.suspect}Total`);
+      setDoubt(undefined);
+    },
     save,
   };
 }

@@ -10,11 +10,19 @@ type Props = {
   team: number;
   /** Puts the bar under the number, for a narrow column. */
   stacked?: boolean;
+  /** Says "Rating" too, where no heading does. */
+  named?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
 /** A team's rating, and its range on a scale that all the teams share. Nothing without data. */
-export function RatingBar({ ratings, team, stacked, style }: Props): ReactNode {
+export function RatingBar({
+  ratings,
+  team,
+  stacked,
+  named,
+  style,
+}: Props): ReactNode {
   if (!ratings.hasData) return null;
   const rated = ratingOf(ratings, team);
   const { rating, spread } = rated;
@@ -27,6 +35,15 @@ export function RatingBar({ ratings, team, stacked, style }: Props): ReactNode {
   return (
     <View style={[stacked ? styles.stacked : styles.beside, style]}>
       <Txt kind="label" center maxFontSizeMultiplier={1.3}>
+        {named && (
+          <Txt
+            kind="badge"
+            color={colors.text.body}
+            maxFontSizeMultiplier={1.3}
+          >
+            {"Rating "}
+          </Txt>
+        )}
         {ratingText(rated)}
       </Txt>
       <View style={[styles.track, !stacked && styles.fill]}>
@@ -39,13 +56,13 @@ export function RatingBar({ ratings, team, stacked, style }: Props): ReactNode {
             },
           ]}
         />
-        <View style={[styles.dot, { left: along(rating) }]} />
+        <View style={[styles.mark, { left: along(rating) }]} />
       </View>
     </View>
   );
 }
 
-const line = { height: 4, borderRadius: radius.pill };
+const line = { height: 6, borderRadius: radius.pill };
 
 const styles = StyleSheet.create({
   beside: { flexDirection: "row", alignItems: "center", gap: space.label },
@@ -53,12 +70,12 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   track: { ...line, minWidth: 44, backgroundColor: colors.neutral.pressed },
   range: { ...line, position: "absolute", backgroundColor: colors.accent.rest },
-  dot: {
+  mark: {
     position: "absolute",
     top: -2,
-    width: 8,
-    height: 8,
-    marginLeft: -4,
+    width: 2,
+    height: 10,
+    marginLeft: -1,
     borderRadius: radius.pill,
     backgroundColor: colors.text.white,
   },

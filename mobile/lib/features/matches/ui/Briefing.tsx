@@ -26,7 +26,8 @@ function Footer({ open: { figures, match }, links }: Props): ReactNode {
   const isPlayed = figures.matches.indexOf(match) < figures.playedCount;
   const half = { maxFontSizeMultiplier: 1.2, style: styles.fill };
   return (
-    <Row>
+    <Row style={styles.wider}>
+      {" "}
       <Button
         {...half}
         variant={isPlayed && !isPosted ? "accent" : "neutral"}
@@ -59,7 +60,7 @@ export function Briefing({
   const [explained, setExplained] = useState<number[]>();
   return (
     <Pane top={top} footer={<Footer open={open} links={links} />}>
-      <View style={styles.body}>
+      <View style={[styles.wider, styles.body]}>
         <ClashNotice name="matches" record={useRecord("matches", match.id)} />
         {match.replayedAt && (
           <Txt color={colors.stale}>Replayed: only the new play counts.</Txt>
@@ -144,9 +145,6 @@ export function TitledBriefing({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   // Narrower margins than other screens', so that a whole briefing fits on a phone.
-  body: {
-    gap: space.buttons,
-    marginHorizontal: space.groups - space.pageX,
-    marginVertical: -6,
-  },
+  wider: { marginHorizontal: space.groups - space.pageX },
+  body: { gap: space.buttons, marginVertical: -6 },
 });

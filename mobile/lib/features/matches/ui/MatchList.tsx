@@ -1,6 +1,6 @@
 import { stationOf } from "@toolbox/rules/lineup";
 import { memo, useRef, useState, type ReactNode } from "react";
-import { FlatList, StyleSheet } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 import { colors, space, widths } from "../../../colors";
 import { Button } from "../../../components/Button";
 import { Empty, Row } from "../../../components/Card";
@@ -155,14 +155,16 @@ export function MatchList({
       top={
         <>
           <ViewingNotice />
-          <Row style={styles.controls}>
-            <Segments
-              label="Matches shown"
-              hideLabel
-              options={filters}
-              value={onlyOurs}
-              onChange={setOnlyOurs}
-            />
+          <Row>
+            <View style={styles.filter}>
+              <Segments
+                label="Matches shown"
+                hideLabel
+                options={filters}
+                value={onlyOurs}
+                onChange={setOnlyOurs}
+              />
+            </View>
             <Button
               icon="leaderboard"
               label="Standings"
@@ -192,7 +194,7 @@ export function MatchList({
 }
 
 const styles = StyleSheet.create({
-  controls: { justifyContent: "space-between" },
+  filter: { flex: 1 },
   list: {
     width: "100%",
     maxWidth: widths.list,

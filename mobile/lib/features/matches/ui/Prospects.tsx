@@ -39,6 +39,15 @@ function Bonuses({ sides, forecast }: MatchBrief): ReactNode {
           </Txt>
         </View>
       ))}
+      {forecast &&
+        earning[0].bonuses.some(
+          ({ needs, chance }) => needs && chance === undefined,
+        ) && (
+          <Txt>
+            A bonus gets its chance from scouting, or from results with their
+            bonuses.
+          </Txt>
+        )}
     </View>
   );
 }

@@ -56,7 +56,7 @@ export function ResultEntry({
 }): ReactNode {
   const { result, standIn } = open.match;
   const pad = useResultPad(open, onSaved);
-  const [detailed, setDetailed] = useState(false);
+  const [detailed, setDetailed] = useState(Boolean(result && !standIn));
   const { landscape, short } = useBreakpoint();
   const sideways = landscape && short;
   const keys = (
@@ -83,10 +83,7 @@ export function ResultEntry({
               variant="plain"
               icon="keyboard_arrow_down"
               label="Details (optional)"
-              onPress={() => {
-                setDetailed(true);
-                if (pad.values.blueTotal) pad.choose("blueTotal");
-              }}
+              onPress={() => setDetailed(true)}
             />
           )}
         </View>

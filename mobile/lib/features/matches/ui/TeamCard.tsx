@@ -27,25 +27,29 @@ export function TeamCard({ brief, ratings, onPress }: Props): ReactNode {
         <View style={!large && styles.fill}>
           <View style={!large && styles.row}>
             <Txt numberOfLines={large ? 2 : 1} style={!large && styles.fill}>
-              <Txt kind="control">{team}</Txt> {dotted(rank, name)}
+              <Txt kind="control">{team}</Txt> {rank && `(${rank}) `}
+              {name}
             </Txt>
             {known && (
               <RatingBar
                 ratings={ratings}
                 team={team}
+                named
                 stacked={!large}
                 style={!large && styles.rating}
               />
             )}
           </View>
-          {habits ? <Txt color={colors.text.strong}>{habits}</Txt> : null}
+          {habits.length > 0 && (
+            <Txt color={colors.text.strong}>{dotted(...habits)}</Txt>
+          )}
           <Txt color={brief.unreliable ? colors.stale : undefined}>
             {reliability ?? (known ? "Not scouted here" : nothingKnown)}
           </Txt>
         </View>
       </View>
       {comments.slice(0, 2).map((comment, index) => (
-        <Txt key={index} numberOfLines={large || comments.length === 1 ? 2 : 1}>
+        <Txt key={index} numberOfLines={large || index === 0 ? 2 : 1}>
           {comment}
         </Txt>
       ))}
@@ -58,5 +62,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: space.buttons },
   stack: { gap: space.label },
   fill: { flex: 1 },
-  rating: { minWidth: 64, marginBottom: 3 },
+  rating: { minWidth: 84, marginBottom: 3 },
 });

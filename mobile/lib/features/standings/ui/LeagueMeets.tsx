@@ -38,19 +38,14 @@ export function LeagueMeets({ competition, onClose }: Props): ReactNode {
       onClose={onClose}
       actions={
         <>
-          {earlier.length > 0 && (
-            <Button variant="accent" label="Save" onPress={save} />
-          )}
+          <Button variant="accent" label="Save" onPress={save} />
           <Button label="Cancel" onPress={onClose} />
         </>
       }
     >
       <Txt>
         A league tournament also counts each team’s ten best matches from its
-        league’s meets.{" "}
-        {earlier.length > 0
-          ? "Tick those meets."
-          : "Add each meet as a competition, with its date and results, and it shows here."}
+        league’s meets. Tick those meets.
       </Txt>
       {earlier.map(
         ({ competition: meet, matches }) =>

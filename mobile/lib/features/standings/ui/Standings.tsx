@@ -111,11 +111,13 @@ export function Standings({
       <ListPane
         footer={
           <Row>
-            <Button
-              {...half}
-              label="League meets"
-              onPress={() => setChoosingMeets(true)}
-            />
+            {Boolean(figures.input.earlier?.length) && (
+              <Button
+                {...half}
+                label="League meets"
+                onPress={() => setChoosingMeets(true)}
+              />
+            )}
             <Button {...half} label="Posted order" onPress={onPostedOrder} />
           </Row>
         }

@@ -2,7 +2,7 @@ import { limits } from "@toolbox/rules/records";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { disk } from "../storage/disk";
 import { noteStore } from "../storage/failedStores";
-import { ownerOf, storageKeys } from "../storage/keys";
+import { storageKeys } from "../storage/keys";
 import { parseStored } from "../storage/parseStored";
 import type { StoredDraft } from "../storage/storedDraft";
 import type { Engine } from "../sync/types";
@@ -87,10 +87,8 @@ function openDraftStore(prefix: string): DraftStore {
 
 const stores = new WeakMap<Engine, DraftStore>();
 
-export function draftStoreOf({ engine, user, workspace }: Session): DraftStore {
-  const store =
-    stores.get(engine) ??
-    openDraftStore(storageKeys.drafts(ownerOf(user.id, workspace.id)));
+export function draftStoreOf({ engine, owner }: Session): DraftStore {
+  const store = stores.get(engine) ?? openDraftStore(storageKeys.drafts(owner));
   stores.set(engine, store);
   return store;
 }

@@ -5,6 +5,8 @@ type Account = {
   /** Set when the address from the build was changed on Sign in. */
   server?: string;
   user?: User;
+  /** On a shared tablet, who is scouting in place of the account's owner. */
+  scoutingAs?: string;
   /** Why the last user was signed out, if they did not ask to be. */
   signOutReason?: string;
   workspaces: Workspace[];

@@ -2,7 +2,7 @@
 
 const root = "v1/";
 
-/** A user's id, or `user/workspace`. */
+/** A user's id, or `user/workspace`. A workspace with no link has a random id in the user's place. */
 export type Owner = string;
 
 export const ownerOf = (userId: string, workspaceId: string): Owner =>
@@ -13,7 +13,7 @@ export const storageKeys = {
   all: root,
   /** How far `migrations/` has brought what is stored. */
   version: `${root}version`,
-  /** A `persistedStore`: account, seasons, preferences, documents, news, or a `localStoreName`. */
+  /** A `persistedStore`: account, phone, seasons, preferences, documents, news, or a `localStoreName`. */
   store: (name: string): string => root + name,
   /** What was noted about each user who has signed out. */
   formerUsers: `${root}former/`,

@@ -48,13 +48,13 @@ export async function openEngine(deps: EngineDeps): Promise<Engine> {
   const link = createLink(replica, deps, load);
 
   async function commit<Result>(
-    plan: (batch: Batch) => Result,
+    plan: (batch: Batch) => Result | Promise<Result>,
   ): Promise<Result> {
     const { result, sendInstead } = await replica.inTurn(async () => {
       await load();
       const batch = new Batch(replica);
       return {
-        result: plan(batch),
+        result: await plan(batch),
         sendInstead: await batch.store().then(
           () => undefined,
           (error: unknown) => holdUntilSent(batch, link, error),

@@ -30,6 +30,8 @@ export type PhotoFiles = {
 export type ReplicaDeps = {
   userId: string;
   workspaceId: string;
+  /** Where it is stored, if not under the user and the workspace. */
+  owner?: string;
   storage: KeyValue;
   now(): number;
   newId(): string;
@@ -90,7 +92,12 @@ type Queued = {
   /** Why the server refused it. Such an item waits for the user. */
   problem?: string;
 };
-export type WriteItem = Queued & { kind: "write"; write: Write };
+export type WriteItem = Queued & {
+  kind: "write";
+  write: Write;
+  /** The write is a whole record that was checked as it arrived. */
+  checked?: true;
+};
 export type PhotoItem = Queued & {
   kind: "photo";
   photoId: string;
@@ -103,6 +110,12 @@ export type RecordLists = Partial<{
   [Name in CollectionName]: Records[Name][];
 }>;
 export type Received = { added: number; updated: number; unchanged: number };
+export type ReceiveOptions = {
+  /** Photos on this phone that came with the records, to upload after them. */
+  photoIds?: ReadonlySet<string>;
+  /** Called now and then with the share that is checked. The work waits for it, so a screen can redraw. */
+  onProgress?(share: number): unknown;
+};
 /** `membership_lost`: a restore may have undone the membership, so the team's records are hidden but kept. */
 export type Ended = "not_member" | "workspace_deleted" | "membership_lost";
 
@@ -161,7 +174,7 @@ export type Actions = {
   remove(name: CollectionName, id: string): Promise<Undo>;
   restore(name: CollectionName, id: string): Promise<Undo>;
   /** Takes in records from a hand-over or a backup: all of them or none. */
-  receive(bundle: RecordLists): Promise<Received>;
+  receive(bundle: RecordLists, options?: ReceiveOptions): Promise<Received>;
   resolveClash(
     name: CollectionName,
     id: string,

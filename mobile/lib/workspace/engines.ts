@@ -2,14 +2,23 @@ import { v4 } from "uuid";
 import { recordsApi } from "../api/records";
 import { photoFiles } from "../device/photoStore";
 import { disk } from "../storage/disk";
+import { usePhone, type PhoneWorkspace } from "../storage/phone";
 import { findSeason } from "../storage/seasons";
 import { openEngine } from "../sync/engine";
+import { openLocalEngine } from "../sync/localEngine";
 import { prunePhotos } from "../sync/photoFiles";
 import type { Engine, EngineDeps } from "../sync/types";
 
+const thisDevice = {
+  storage: disk,
+  now: () => Date.now(),
+  newId: () => v4(),
+  findSeason,
+};
+
 let running = new Set<Engine>();
 
-/** Closes every engine, those still opening included, before the user or the workspace changes. */
+/** Closes every linked engine, those still opening included, before the user or the workspace changes. */
 export function closeEngines(): void {
   for (const engine of running) engine.close();
   running = new Set();
@@ -18,6 +27,19 @@ export function closeEngines(): void {
 /** A failure leaves the files for the next time. */
 export function dropUnusedPhotos(pauseMs = 0): Promise<void> {
   return prunePhotos(disk, photoFiles, pauseMs).catch(() => undefined);
+}
+
+export function startLocalEngine(
+  { owner, userId, workspace }: PhoneWorkspace,
+  onChange?: () => void,
+): Promise<Engine> {
+  const seasonId = (): string =>
+    usePhone.getState().workspaces.find((one) => one.owner === owner)?.workspace
+      .seasonId ?? workspace.seasonId;
+  return openLocalEngine(
+    { ...thisDevice, owner, userId, workspaceId: workspace.id, seasonId },
+    onChange,
+  );
 }
 
 /** An engine on this device's storage and network, unless it was closed while it opened. */
@@ -31,12 +53,9 @@ export async function startEngine(
   let pruning: Promise<void> | undefined;
   const engine = await openEngine({
     ...own,
+    ...thisDevice,
     api: recordsApi,
-    storage: disk,
     photos: photoFiles,
-    now: () => Date.now(),
-    newId: () => v4(),
-    findSeason,
     onChanges(changes) {
       own.onChanges(changes);
       if (!changes.more) pruning ??= dropUnusedPhotos(5000);

@@ -1,9 +1,10 @@
 import { type CollectionName, type Records } from "@toolbox/rules/records";
-import { shippedSeasons, type Season } from "@toolbox/rules/season";
+import type { Season } from "@toolbox/rules/season";
 import { createContext, useContext, useMemo } from "react";
 import { useStore } from "zustand";
-import { localStoreName, ownerOf } from "../storage/keys";
+import { localStoreName, type Owner } from "../storage/keys";
 import { persistedStore, type PersistedStore } from "../storage/persistedStore";
+import { usePhone, type PhoneWorkspace } from "../storage/phone";
 import { useServerSeasons } from "../storage/seasons";
 import type { EngineState } from "../sync/types";
 import type { Session } from "./session";
@@ -15,6 +16,14 @@ export function useWorkspace(): Session {
   const session = useContext(SessionContext);
   if (!session) throw new Error("No workspace is open.");
   return session;
+}
+
+/** The open workspace's place on this phone. A linked one has none. */
+export function usePhoneWorkspace(): PhoneWorkspace | undefined {
+  const { owner } = useWorkspace();
+  return usePhone(({ workspaces }) =>
+    workspaces.find((one) => one.owner === owner),
+  );
 }
 
 export function useSyncState<Slice>(
@@ -46,8 +55,17 @@ export function useRecord<Name extends CollectionName>(
   );
 }
 
+/** A linked workspace has its server's seasons. Any other has all that are on this phone. */
 export function useSeasons(): Season[] {
-  return useServerSeasons((state) => state.seasons) ?? shippedSeasons();
+  const linked = useContext(SessionContext)?.linked !== false;
+  const fetched = useServerSeasons((state) => state.seasons);
+  const received = usePhone((state) => state.seasons);
+  return useMemo(() => {
+    if (linked) return fetched ?? shippedSeasons();
+    return [...(fetched ?? []), ...shippedSeasons(), ...received].filter(
+      (season, at, all) => all.findIndex(({ id }) => id === season.id) === at,
+    );
+  }, [linked, fetched, received]);
 }
 
 /** A record's season, or with no id the workspace's. */
@@ -63,17 +81,23 @@ export function useSeason(id?: string): Season {
   return season;
 }
 
-const drafts = new Map<string, unknown>();
+const localStores = new Map<string, unknown>();
+
+/** For data that was changed in storage itself: its stores are read afresh when next used. */
+export function dropLocalStores(owner: Owner): void {
+  for (const key of [...localStores.keys()])
+    if (key.startsWith(localStoreName(owner, ""))) localStores.delete(key);
+}
 
 /** This user's phone-only state for this workspace, such as a match in progress. Wait for its `loaded`. */
 export function localStore<Value extends object>(
-  { user, workspace }: Session,
+  { owner }: Pick<Session, "owner">,
   name: string,
   initial: Value,
 ): PersistedStore<Value> {
-  const key = localStoreName(ownerOf(user.id, workspace.id), name);
-  if (!drafts.has(key)) drafts.set(key, persistedStore(key, initial));
-  const store = drafts.get(key) as PersistedStore<Value>;
+  const key = localStoreName(owner, name);
+  if (!localStores.has(key)) localStores.set(key, persistedStore(key, initial));
+  const store = localStores.get(key) as PersistedStore<Value>;
   // Reads again if the last read failed, or its screen would stay blank until a restart.
   void store.ready;
   return store;

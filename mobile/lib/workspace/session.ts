@@ -3,27 +3,32 @@ import { sameValue } from "@toolbox/rules/merge";
 import { defaultSeasonId, seasonRevision } from "@toolbox/rules/season";
 import { create } from "zustand";
 import { postLogout } from "../api/auth";
-import { setBearer } from "../api/client";
+import { serverUrl, setBearer } from "../api/client";
 import { listSeasons } from "../api/seasons";
 import { readToken, writeToken } from "../device/keystore";
 import { useAccount } from "../storage/account";
 import { disk } from "../storage/disk";
 import { retried } from "../storage/guarded";
+import { ownerOf, type Owner } from "../storage/keys";
 import { migrateStorage } from "../storage/migrations";
+import { usePhone, type PhoneWorkspace } from "../storage/phone";
 import { usePreferences } from "../storage/preferences";
 import { useServerSeasons } from "../storage/seasons";
 import type { Engine } from "../sync/types";
-import { closeEngines, startEngine } from "./engines";
-import {
-  dropFormerUser,
-  noteFormerUser,
-  takeOverFormerUser,
-} from "./formerUsers";
+import { closeEngines, startEngine, startLocalEngine } from "./engines";
+import { dropFormerUser, formerUsers, noteFormerUser } from "./formerUsers";
+import { noteWork } from "./lastCopy";
 
 export type Session = {
   engine: Engine;
+  /** Its `displayName` is that of whoever is scouting, and may be empty. */
   user: SignedIn["user"];
+  /** Its `teamNumber` is 0 until someone gives one. */
   workspace: Workspace;
+  /** Whether it syncs with a server. Otherwise it lives on this phone. */
+  linked: boolean;
+  /** Where its data is stored. */
+  owner: Owner;
 };
 
 /** `open` is the workspace in use. */
@@ -33,6 +38,9 @@ export const useSession = create<{
   open?: Session;
 }>(() => ({ started: false }));
 
+/** Counts the changes of workspace, so that a slow opening can tell that it was overtaken. */
+let openings = 0;
+
 /** Loads what the first screen needs. It never waits for a network. */
 export async function startSession(): Promise<void> {
   try {
@@ -40,40 +48,61 @@ export async function startSession(): Promise<void> {
       // A keystore that fails must not lock the app at a venue. Its first call will ask to sign in.
       retried(readToken).catch(() => "unreadable"),
       useAccount.ready,
+      usePhone.ready,
       useServerSeasons.ready,
       usePreferences.ready,
       migrateStorage(disk),
     ]);
     const { user, workspaces, workspaceId } = useAccount.getState();
     const workspace = workspaces.find(({ id }) => id === workspaceId);
+    const onPhone = usePhone.getState();
+    const unlinked = onPhone.workspaces.find(
+      ({ owner }) => owner === onPhone.open,
+    );
     if (token && user) {
       setBearer({ token, onRefused: signOutHere });
       if (workspace) await openWorkspace(workspace);
     } else if (user)
       await signOutHere("This phone no longer has your sign-in.");
+    if (unlinked) await openOnPhone(unlinked);
     useSession.setState({ started: true });
   } catch (failure) {
     useSession.setState({ failure });
   }
 }
 
-// Tabs share one token, so each follows the others' sign-in and sign-out.
-useAccount.onOtherTab = (before) => {
-  if (before.user?.id === useAccount.getState().user?.id) return;
-  setBearer(undefined);
+function leaveSession(): void {
+  openings += 1;
   closeEngines();
+  useSession.getState().open?.engine.close();
+}
+
+/** Tabs share one token and one list of workspaces, so each follows what the others do to them. */
+function followOtherTab(userChanged: boolean): void {
+  const { open } = useSession.getState();
+  const isListed = open?.linked
+    ? useAccount
+        .getState()
+        .workspaces.some(({ id }) => id === open.workspace.id)
+    : usePhone.getState().workspaces.some(({ owner }) => owner === open?.owner);
+  if (!userChanged && (isListed || !open)) return showUser();
+  setBearer(undefined);
+  leaveSession();
   useSession.setState({ open: undefined, started: false });
   void startSession();
-};
+}
+useAccount.onOtherTab = (before) =>
+  followOtherTab(before.user?.id !== useAccount.getState().user?.id);
+usePhone.onOtherTab = () => followOtherTab(false);
 
-export async function acceptSignIn(signedIn: SignedIn): Promise<void> {
-  const { token, user } = signedIn;
-  const former = await takeOverFormerUser(signedIn);
+export async function acceptSignIn({ token, user }: SignedIn): Promise<void> {
+  const former = (await formerUsers()).get(user.id);
   await writeToken(token);
   setBearer({ token, onRefused: signOutHere });
   const workspaces = former?.workspaces ?? [];
   const stored = await useAccount.update({
     user,
+    scoutingAs: undefined,
     signOutReason: undefined,
     workspaces,
     workspaceId: undefined,
@@ -85,9 +114,16 @@ export async function acceptSignIn(signedIn: SignedIn): Promise<void> {
 export async function signOutHere(reason?: string): Promise<void> {
   const { user, workspaces } = useAccount.getState();
   setBearer(undefined);
+  closeEngines();
   await Promise.all([
-    user && noteFormerUser(user, workspaces),
-    closeWorkspace(),
+    user &&
+      noteFormerUser({
+        server: serverUrl(),
+        user,
+        workspaces,
+        byChoice: !reason,
+      }),
+    useSession.getState().open?.linked !== false && closeWorkspace(),
     useAccount.update({
       user: undefined,
       workspaces: [],
@@ -103,12 +139,35 @@ export async function signOut(): Promise<void> {
   await signOutHere();
 }
 
+function accountUser(user: Session["user"]): Session["user"] {
+  const { scoutingAs } = useAccount.getState();
+  return scoutingAs ? { ...user, displayName: scoutingAs } : user;
+}
+
+function profileUser(id: string): Session["user"] {
+  return {
+    id,
+    email: "",
+    displayName: usePhone.getState().profile?.name ?? "",
+  };
+}
+
+/** Shows the open workspace the name that is stored now. */
+export function showUser(): void {
+  const { open } = useSession.getState();
+  if (!open) return;
+  const user = open.linked
+    ? accountUser(useAccount.getState().user ?? open.user)
+    : profileUser(open.user.id);
+  if (!sameValue(user, open.user))
+    useSession.setState({ open: { ...open, user } });
+}
+
 /** Stores the signed-in user as the server now has them. */
 export async function rememberUser(user: Session["user"]): Promise<void> {
   if (useAccount.getState().user?.id !== user.id) return;
-  const { open } = useSession.getState();
-  if (open) useSession.setState({ open: { ...open, user } });
   await useAccount.update({ user });
+  showUser();
 }
 
 /** Stores a workspace as the server now has it. */
@@ -116,7 +175,11 @@ export async function rememberWorkspace(workspace: Workspace): Promise<void> {
   const { workspaces } = useAccount.getState();
   const { open } = useSession.getState();
   const isSame = (known: Workspace): boolean => sameValue(known, workspace);
-  if (open?.workspace.id === workspace.id && !isSame(open.workspace))
+  if (
+    open?.linked &&
+    open.workspace.id === workspace.id &&
+    !isSame(open.workspace)
+  )
     useSession.setState({ open: { ...open, workspace } });
   if (workspaces.some(isSame)) return;
   await useAccount.update({
@@ -127,23 +190,55 @@ export async function rememberWorkspace(workspace: Workspace): Promise<void> {
   });
 }
 
-export async function openWorkspace(workspace: Workspace): Promise<void> {
-  const { user, workspaceId } = useAccount.getState();
-  if (!user) return;
-  closeEngines();
-  const engine = await engineFor(user.id, workspace.id);
-  if (!engine) return;
-  useSession.setState({ open: { engine, user, workspace } });
-  await rememberWorkspace(workspace);
-  if (workspaceId !== workspace.id)
-    await useAccount.update({ workspaceId: workspace.id });
+/** Notes which workspace the next launch opens. */
+function noteOpen(workspaceId?: string, open?: Owner): Promise<unknown> {
+  return Promise.all([
+    useAccount.getState().workspaceId !== workspaceId &&
+      useAccount.update({ workspaceId }),
+    usePhone.getState().open !== open && usePhone.update({ open }),
+  ]);
 }
 
-/** Back to Workspace choice. */
+export async function openWorkspace(workspace: Workspace): Promise<void> {
+  const { user } = useAccount.getState();
+  if (!user) return;
+  leaveSession();
+  const engine = await engineFor(user.id, workspace.id);
+  if (!engine) return;
+  const owner = ownerOf(user.id, workspace.id);
+  useSession.setState({
+    open: { engine, user: accountUser(user), workspace, linked: true, owner },
+  });
+  await rememberWorkspace(workspace);
+  await noteOpen(workspace.id);
+}
+
+export async function openOnPhone(unlinked: PhoneWorkspace): Promise<void> {
+  const { owner, userId, workspace } = unlinked;
+  leaveSession();
+  const opening = openings;
+  const engine = await startLocalEngine(unlinked, () => {
+    // The next change tries again.
+    noteWork(unlinked).catch(() => undefined);
+  });
+  if (opening !== openings) return engine.close();
+  useSession.setState({
+    open: {
+      engine,
+      user: profileUser(userId),
+      workspace,
+      linked: false,
+      owner,
+    },
+  });
+  await noteOpen(undefined, owner);
+}
+
+/** Back to Workspace choice or, with no account, the first screen. */
 export async function closeWorkspace(): Promise<void> {
-  closeEngines();
+  leaveSession();
   useSession.setState({ open: undefined });
-  await useAccount.update({ workspaceId: undefined });
+  await noteOpen();
 }
 
 export function engineFor(
@@ -177,6 +272,7 @@ async function followServer({
   if (version !== current) {
     if (!(await fetchSeasons(current))) return;
   } else if (writeFailed) await useServerSeasons.update({});
-  if (useSession.getState().open?.workspace.id === workspace.id)
+  const { open } = useSession.getState();
+  if (open?.linked && open.workspace.id === workspace.id)
     await rememberWorkspace(workspace);
 }

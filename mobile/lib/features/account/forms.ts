@@ -12,6 +12,13 @@ export const typedTeamSchema = z.object({
 export type TypedTeam = z.input<typeof typedTeamSchema>;
 export type Team = z.output<typeof typedTeamSchema>;
 
+export function typedTeamOf(team?: Team): TypedTeam {
+  return {
+    teamNumber: team?.teamNumber ? String(team.teamNumber) : "",
+    teamName: team?.teamName ?? "",
+  };
+}
+
 /** People paste the web app's address, or type only the host. */
 export const typedServerSchema = z
   .string()

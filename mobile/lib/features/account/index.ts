@@ -1,10 +1,11 @@
-export { typedTeamSchema } from "./forms";
+export { typedTeamOf, typedTeamSchema } from "./forms";
 export { Account } from "./ui/Account";
 export { ConfirmAfterSending } from "./ui/ConfirmAfterSending";
 export { CredentialsForm } from "./ui/CredentialsForm";
+export { nameField } from "./ui/fields";
 export { FormDialog } from "./ui/FormDialog";
 export { SignedInAs } from "./ui/SignedInAs";
 export { TeamFields } from "./ui/TeamFields";
 export { WorkspaceChoice } from "./ui/WorkspaceChoice";
-export { useServerForm } from "./useServerForm";
+export { useSimpleForm } from "./useSimpleForm";
 export { useUnsentWarning } from "./useUnsentWarning";

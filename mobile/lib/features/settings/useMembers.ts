@@ -4,6 +4,7 @@ import { AppState } from "react-native";
 import { listMembers, removeMember } from "../../api/workspaces";
 import { InFront } from "../../components/screenContext";
 import { messageOf } from "../../components/useAction";
+import { useAccount } from "../../storage/account";
 import { useWorkspace } from "../../workspace/hooks";
 import { rememberUser } from "../../workspace/session";
 
@@ -18,7 +19,8 @@ type Members = {
 
 /** The workspace's members, kept up to date while the screen is in front. */
 export function useMembers(): Members {
-  const { engine, user, workspace } = useWorkspace();
+  const { engine, workspace } = useWorkspace();
+  const user = useAccount((state) => state.user);
   const inFront = use(InFront);
   const [members, setMembers] = useState<Member[]>();
   const [error, setError] = useState<string>();
@@ -32,9 +34,9 @@ export function useMembers(): Members {
       setMembers(fetched);
       // The user may have changed their name on another phone.
       const displayName = fetched.find(
-        ({ userId }) => userId === user.id,
+        ({ userId }) => userId === user?.id,
       )?.displayName;
-      if (displayName && displayName !== user.displayName)
+      if (user && displayName && displayName !== user.displayName)
         void rememberUser({ ...user, displayName });
     }
     async function poll(): Promise<void> {

@@ -9,7 +9,7 @@ import { addRetry } from "./refused";
 
 /** Has `plan` fill a batch, and resolves with its result once the batch is safe. */
 export type Commit = <Result>(
-  plan: (batch: Batch) => Result,
+  plan: (batch: Batch) => Result | Promise<Result>,
 ) => Promise<Result>;
 
 function existing(batch: Batch, name: CollectionName, id: string): AnyRecord {
@@ -48,7 +48,8 @@ export function createActions(commit: Commit): Actions {
     patch: saveOne(),
     remove: setDeleted(true),
     restore: setDeleted(false),
-    receive: (bundle) => commit((batch) => addReceived(batch, bundle)),
+    receive: (bundle, options) =>
+      commit((batch) => addReceived(batch, bundle, options)),
     resolveClash: (name, id, clashId, choice) =>
       edit((batch) => [
         editForClash(name, existing(batch, name, id), clashId, choice),

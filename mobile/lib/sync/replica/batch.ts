@@ -34,9 +34,14 @@ export class Batch {
     return this.replica.view(name, id, this.writesOf(name, id));
   }
 
-  addWrite(name: CollectionName, id: string, write: Write): void {
+  addWrite(
+    name: CollectionName,
+    id: string,
+    write: Write,
+    checked?: true,
+  ): void {
     const key = this.replica.newKey();
-    this.added.add({ kind: "write", key, name, id, write });
+    this.added.add({ kind: "write", key, name, id, write, checked });
   }
 
   /** Stores the whole batch and shows it, or rejects and changes nothing. */
@@ -45,6 +50,25 @@ export class Batch {
       enqueue: this.added.inOrder(),
       dequeue: this.removed.inOrder(),
     });
+    this.replica.publish();
+  }
+
+  /** For a replica with no link: stores the records as the batch and the queue leave them, and queues nothing. */
+  async storeAsRecords(): Promise<void> {
+    const dequeue = this.replica.queue
+      .inOrder()
+      .filter(({ name, id }) => this.view(name, id));
+    const touched = new Map(
+      [...dequeue, ...this.added.inOrder()].map((item) => [
+        `${item.name}/${item.id}`,
+        item,
+      ]),
+    );
+    const copies = [...touched.values()].flatMap(({ name, id }) => {
+      const record = this.view(name, id);
+      return record ? { name, record } : [];
+    });
+    await this.replica.storeOwn({ dequeue }, copies);
     this.replica.publish();
   }
 

@@ -46,6 +46,10 @@ export class Copies {
     this.add(name, record, readRecord(name, sampleOf(record)) !== undefined);
   }
 
+  addChecked({ name, record }: Copy): void {
+    this.add(name, record, true);
+  }
+
   delete(name: CollectionName, id: string): void {
     this.unreadable.delete(this.raw(name, id));
     this.byName.get(name)?.delete(id);

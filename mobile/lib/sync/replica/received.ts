@@ -1,6 +1,11 @@
 import { isTooFarAhead, writeForCopy } from "@toolbox/rules/merge";
-import { collectionNames, type CollectionName } from "@toolbox/rules/records";
-import type { Received, RecordLists } from "../types";
+import {
+  collectionNames,
+  photosOf,
+  type AnyRecord,
+  type CollectionName,
+} from "@toolbox/rules/records";
+import type { Received, ReceiveOptions, RecordLists } from "../types";
 import type { Batch } from "./batch";
 
 /** A newer app's collections pass through too. A name goes into a storage key and an address, so it must be a plain one. */
@@ -11,21 +16,63 @@ function collectionsIn(bundle: RecordLists): CollectionName[] {
   return names as CollectionName[];
 }
 
+const recordsPerStep = 500;
+
+function addRecord(
+  batch: Batch,
+  name: CollectionName,
+  offered: AnyRecord,
+): keyof Received {
+  const { id } = offered;
+  const current = batch.view(name, id);
+  const write = writeForCopy(offered);
+  const { record, changed } = batch.check(name, id, current, write);
+  if (!changed) return "unchanged";
+  if (isTooFarAhead(record, batch.replica.serverNow()))
+    throw new Error(
+      "A record is dated many years ahead. Check the date on both devices.",
+    );
+  if (current) batch.addWrite(name, id, write);
+  else batch.addWrite(name, id, writeForCopy(record), true);
+  return current ? "updated" : "added";
+}
+
+function addUploads(
+  batch: Batch,
+  pits: AnyRecord[],
+  photoIds: ReadonlySet<string>,
+): void {
+  const left = new Set(photoIds);
+  for (const item of batch.replica.queue.inOrder())
+    if (item.kind === "photo") left.delete(item.photoId);
+  const name = "team-scouts";
+  for (const { id } of pits)
+    for (const photoId of photosOf(batch.view(name, id) ?? {}))
+      if (left.delete(photoId))
+        batch.added.add({
+          kind: "photo",
+          key: batch.replica.newKey(),
+          name,
+          id,
+          photoId,
+        });
+}
+
 /** Adds each record of a hand-over or a backup that has something new for this phone. */
-export function addReceived(batch: Batch, bundle: RecordLists): Received {
+export async function addReceived(
+  batch: Batch,
+  bundle: RecordLists,
+  { photoIds, onProgress }: ReceiveOptions = {},
+): Promise<Received> {
   const counts = { added: 0, updated: 0, unchanged: 0 };
-  for (const name of collectionsIn(bundle))
-    for (const offered of bundle[name] ?? []) {
-      const { id } = offered;
-      const current = batch.view(name, id);
-      const write = writeForCopy(offered);
-      const { record, changed } = batch.check(name, id, current, write);
-      if (changed && isTooFarAhead(record, batch.replica.serverNow()))
-        throw new Error(
-          "A record is dated many years ahead. Check the date on both devices.",
-        );
-      counts[!changed ? "unchanged" : current ? "updated" : "added"] += 1;
-      if (changed) batch.addWrite(name, id, write);
-    }
+  const all = collectionsIn(bundle).flatMap((name) =>
+    (bundle[name] ?? []).map((record) => ({ name, record })),
+  );
+  for (const [done, { name, record }] of all.entries()) {
+    if (done > 0 && done % recordsPerStep === 0)
+      await onProgress?.(done / all.length);
+    counts[addRecord(batch, name, record)] += 1;
+  }
+  if (photoIds) addUploads(batch, bundle["team-scouts"] ?? [], photoIds);
   return counts;
 }

@@ -59,7 +59,7 @@ export class Replica {
 
   constructor(deps: ReplicaDeps) {
     this.deps = deps;
-    this.owner = ownerOf(deps.userId, deps.workspaceId);
+    this.owner = deps.owner ?? ownerOf(deps.userId, deps.workspaceId);
     this.writer = new Writer(deps.storage, (writeFailure) =>
       this.show({ writeFailure }),
     );
@@ -119,17 +119,28 @@ export class Replica {
     copy: AnyRecord | undefined,
     writes: WriteItem[],
   ): AnyRecord | undefined {
-    return writes.reduce((record, { name, id, write }) => {
+    return writes.reduce((record, { name, id, write, checked }) => {
+      // Checking a large backup again at each launch would take seconds.
+      if (checked && !record) {
+        const { copy, recordFormat, ...whole } = write;
+        return whole as AnyRecord;
+      }
       const result = this.apply(name, id, record, write, true);
       return "changed" in result && result.changed ? result.record : record;
     }, copy);
   }
 
   /** Stores the user's own change before it takes effect, and rejects if it can't. */
-  async storeOwn(change: QueueChange): Promise<void> {
+  async storeOwn(change: QueueChange, records: Copy[] = []): Promise<void> {
     const step = this.stepFor(change);
+    for (const copy of records)
+      step.set(this.recordKey(copy), JSON.stringify(copy.record));
     await this.writer.now(step);
     this.changeQueue(change, step);
+    for (const copy of records) {
+      this.copies.addChecked(copy);
+      this.noteRecord(copy.name, copy.record.id);
+    }
   }
 
   /** Takes effect at once, and is stored when there is room. So a full phone goes on syncing. */
@@ -141,12 +152,13 @@ export class Replica {
     // Another tab may have stored newer copies and a later cursor. Ours goes back with our copies.
     if (position || copies.length > 0)
       step.set(storageKeys.position(this.owner), JSON.stringify(this.position));
-    const keyOf = ({ name, record }: Copy): string =>
-      `${storageKeys.records(this.owner)}${name}/${record.id}`;
     for (const copy of copies)
-      step.set(keyOf(copy), JSON.stringify(this.copies.addServed(copy)));
+      step.set(
+        this.recordKey(copy),
+        JSON.stringify(this.copies.addServed(copy)),
+      );
     for (const copy of dropCopies) {
-      step.set(keyOf(copy), null);
+      step.set(this.recordKey(copy), null);
       this.copies.delete(copy.name, copy.record.id);
     }
     for (const { name, record } of [...copies, ...dropCopies])
@@ -218,6 +230,10 @@ export class Replica {
     const fields = Object.keys(change) as (keyof EngineState)[];
     if (fields.some((field) => change[field] !== state[field]))
       this.store.setState(change);
+  }
+
+  private recordKey({ name, record }: Copy): string {
+    return `${storageKeys.records(this.owner)}${name}/${record.id}`;
   }
 
   private itemKey({ key }: QueueItem): string {

@@ -9,7 +9,7 @@ import { showToast } from "../../../components/Toast";
 import { Txt } from "../../../components/Txt";
 import { useAccount } from "../../../storage/account";
 import { rememberUser } from "../../../workspace/session";
-import { useServerForm } from "../useServerForm";
+import { useSimpleForm } from "../useSimpleForm";
 import { DeleteAccount } from "./DeleteAccount";
 import { currentPasswordField, nameField, newPasswordField } from "./fields";
 import { FormDialog } from "./FormDialog";
@@ -21,7 +21,7 @@ function NameDialog({
   displayName: string;
   onClose(): void;
 }): ReactNode {
-  const form = useServerForm({
+  const form = useSimpleForm({
     schema: nameChangeSchema,
     values: { displayName },
     send: (name) => patchAccount(name).then(rememberUser).then(onClose),
@@ -39,7 +39,7 @@ function NameDialog({
 }
 
 function PasswordDialog({ onClose }: { onClose(): void }): ReactNode {
-  const form = useServerForm({
+  const form = useSimpleForm({
     schema: passwordChangeSchema,
     values: { currentPassword: "", newPassword: "" },
     refusals: { wrong_password: "currentPassword" },

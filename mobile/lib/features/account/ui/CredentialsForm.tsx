@@ -15,7 +15,7 @@ import { useAccount } from "../../../storage/account";
 import { acceptSignIn } from "../../../workspace/session";
 import { InstallCard } from "../../install";
 import { typedServerSchema } from "../forms";
-import { useServerForm } from "../useServerForm";
+import { useSimpleForm } from "../useSimpleForm";
 import { currentPasswordField, nameField, newPasswordField } from "./fields";
 
 const modes = {
@@ -70,7 +70,7 @@ type Props = {
 
 export function CredentialsForm({ mode, onSwitch }: Props): ReactNode {
   const { title, schema, other, passwordField } = modes[mode];
-  const { control, getValues, submit, busy, error } = useServerForm({
+  const { control, getValues, submit, busy, error } = useSimpleForm({
     schema,
     values: {
       email: "",

@@ -2,11 +2,11 @@ import type { ReactNode } from "react";
 import { Button } from "../../../components/Button";
 import { Dialog } from "../../../components/Dialog";
 import { ErrorText } from "../../../components/Txt";
-import type { ServerForm } from "../useServerForm";
+import type { SimpleForm } from "../useSimpleForm";
 
 type Props = {
   title: string;
-  form: Pick<ServerForm<object, object>, "submit" | "busy" | "error">;
+  form: Pick<SimpleForm<object, object>, "submit" | "busy" | "error">;
   onClose(): void;
   children: ReactNode;
 };

@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { FormField } from "../../../components/FormField";
 import type { Team, TypedTeam } from "../forms";
-import type { ServerForm } from "../useServerForm";
+import type { SimpleForm } from "../useSimpleForm";
 
 export function TeamFields({
   form: { control, submit },
 }: {
-  form: ServerForm<TypedTeam, Team>;
+  form: SimpleForm<TypedTeam, Team>;
 }): ReactNode {
   return (
     <>

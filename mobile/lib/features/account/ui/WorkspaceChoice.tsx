@@ -16,7 +16,7 @@ import { useRefresh } from "../../../workspace/useRefresh";
 import { useUnsent } from "../../../workspace/useUnsent";
 import { createOnce } from "../createOnce";
 import { typedTeamSchema } from "../forms";
-import { useServerForm } from "../useServerForm";
+import { useSimpleForm } from "../useSimpleForm";
 import { SignedInAs } from "./SignedInAs";
 import { TeamFields } from "./TeamFields";
 
@@ -59,7 +59,7 @@ function OwnWorkspaces({ enter }: Entering): ReactNode {
 }
 
 function Join({ enter }: Entering): ReactNode {
-  const { control, submit, busy, error } = useServerForm({
+  const { control, submit, busy, error } = useSimpleForm({
     schema: joinSchema,
     values: { joinCode: "" },
     refusals: { wrong_code: "joinCode" },
@@ -85,7 +85,7 @@ function Join({ enter }: Entering): ReactNode {
 
 function Create({ enter }: Entering): ReactNode {
   const [id] = useState(() => v4());
-  const form = useServerForm({
+  const form = useSimpleForm({
     schema: typedTeamSchema,
     values: { teamNumber: "", teamName: "" },
     send: (team) => createOnce(id, team).then(enter),

@@ -1,19 +1,14 @@
 import type { WorkspacePatch } from "@toolbox/rules/api";
 import { useState, type ReactNode } from "react";
-import { patchWorkspace } from "../../../api/workspaces";
 import { Empty, ListRow } from "../../../components/Card";
 import { CheckRow } from "../../../components/Choices";
 import { Confirm } from "../../../components/Dialog";
 import { Pane } from "../../../components/Pane";
 import { RowsCard } from "../../../components/RowsCard";
 import { useSeasons, useWorkspace } from "../../../workspace/hooks";
-import { rememberWorkspace } from "../../../workspace/session";
-import {
-  FormDialog,
-  TeamFields,
-  typedTeamSchema,
-  useServerForm,
-} from "../../account";
+import { isCaptain, workspaceTitle } from "../../../workspace/identity";
+import { changeWorkspace } from "../../../workspace/phoneWorkspaces";
+import { TeamDialog } from "../../profile";
 import { useMembers } from "../useMembers";
 import { NoMembersYet } from "./Members";
 
@@ -25,25 +20,8 @@ type Question = {
 };
 type Asking = { ask(question: Question): void };
 
-const change = (workspaceId: string, patch: WorkspacePatch): Promise<void> =>
-  patchWorkspace(workspaceId, patch).then(rememberWorkspace);
-
-function TeamDialog({ onClose }: { onClose(): void }): ReactNode {
-  const { id, teamNumber, teamName } = useWorkspace().workspace;
-  const form = useServerForm({
-    schema: typedTeamSchema,
-    values: { teamNumber: String(teamNumber), teamName },
-    send: (team) => change(id, team).then(onClose),
-  });
-  return (
-    <FormDialog title="Number and name" form={form} onClose={onClose}>
-      <TeamFields form={form} />
-    </FormDialog>
-  );
-}
-
 function SeasonChoice({ ask }: Asking): ReactNode {
-  const { seasonId } = useWorkspace().workspace;
+  const { workspace, linked } = useWorkspace();
   return (
     <RowsCard heading="Season">
       {useSeasons().map(({ id, name }) => (
@@ -51,13 +29,12 @@ function SeasonChoice({ ask }: Asking): ReactNode {
           key={id}
           role="radio"
           label={name}
-          checked={id === seasonId}
+          checked={id === workspace.seasonId}
           onChange={(chosen) =>
             chosen &&
             ask({
               title: `Switch to ${name}?`,
-              message:
-                "This changes the game for the whole team. Saved records keep their own season.",
+              message: `This changes the game ${linked ? "for the whole team" : "on this phone"}. Saved records keep their own season.`,
               action: "Switch season",
               patch: { seasonId: id },
             })
@@ -97,30 +74,30 @@ function CaptainChoice({ ask }: Asking): ReactNode {
   );
 }
 
-/** What only the captain can change. */
+/** On a server, only the captain can change these. */
 export function TeamSettings({
   onNewCaptain,
 }: {
   onNewCaptain(): void;
 }): ReactNode {
-  const { user, workspace } = useWorkspace();
+  const session = useWorkspace();
   const [renaming, setRenaming] = useState(false);
   const [asked, setAsked] = useState<Question>();
   async function confirm({ patch }: Question): Promise<void> {
-    await change(workspace.id, patch);
+    await changeWorkspace(session, patch);
     if (patch.ownerId) onNewCaptain();
   }
   return (
     <Pane width="main">
-      {workspace.ownerId === user.id ? (
+      {isCaptain(session) || !session.linked ? (
         <>
           <ListRow
             title="Number and name"
-            detail={`${workspace.teamNumber} ${workspace.teamName}`}
+            detail={workspaceTitle(session.workspace)}
             onPress={() => setRenaming(true)}
           />
           <SeasonChoice ask={setAsked} />
-          <CaptainChoice ask={setAsked} />
+          {session.linked && <CaptainChoice ask={setAsked} />}
         </>
       ) : (
         <Empty

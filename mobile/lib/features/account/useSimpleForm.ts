@@ -10,7 +10,7 @@ import type { z } from "zod";
 import { ApiError } from "../../api/errors";
 import { useAction } from "../../components/useAction";
 
-export type ServerForm<Typed extends FieldValues, Parsed> = Pick<
+export type SimpleForm<Typed extends FieldValues, Parsed> = Pick<
   UseFormReturn<Typed, unknown, Parsed>,
   "control" | "getValues"
 > & { submit(): void; busy: boolean; error: string | undefined };
@@ -23,13 +23,13 @@ type Options<Typed extends FieldValues, Parsed> = {
   refusals?: Record<string, FieldPath<NoInfer<Typed>>>;
 };
 
-/** A form that goes straight to the server. It holds no record, so it has no draft. */
-export function useServerForm<Typed extends FieldValues, Parsed>({
+/** A form that holds no record, and so has no draft. */
+export function useSimpleForm<Typed extends FieldValues, Parsed>({
   schema,
   values,
   send,
   refusals = {},
-}: Options<Typed, Parsed>): ServerForm<Typed, Parsed> {
+}: Options<Typed, Parsed>): SimpleForm<Typed, Parsed> {
   const { control, getValues, handleSubmit, setError } = useForm<
     Typed,
     unknown,

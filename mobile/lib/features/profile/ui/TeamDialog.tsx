@@ -1,0 +1,24 @@
+import type { ReactNode } from "react";
+import { useWorkspace } from "../../../workspace/hooks";
+import { changeWorkspace } from "../../../workspace/phoneWorkspaces";
+import {
+  FormDialog,
+  TeamFields,
+  typedTeamOf,
+  typedTeamSchema,
+  useSimpleForm,
+} from "../../account";
+
+export function TeamDialog({ onClose }: { onClose(): void }): ReactNode {
+  const session = useWorkspace();
+  const form = useSimpleForm({
+    schema: typedTeamSchema,
+    values: typedTeamOf(session.workspace),
+    send: (team) => changeWorkspace(session, team).then(onClose),
+  });
+  return (
+    <FormDialog title="Number and name" form={form} onClose={onClose}>
+      <TeamFields form={form} />
+    </FormDialog>
+  );
+}

@@ -13,6 +13,7 @@ export * from "./playoffs";
 export * from "./print";
 export * from "./rating";
 export * from "./records";
+export * from "./rota";
 export * from "./schedule";
 export * from "./scoring";
 export * from "./scouting";

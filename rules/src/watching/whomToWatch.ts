@@ -5,7 +5,7 @@ import { labelOf, orderOf } from "../rating/evidence";
 import { ownVariance, ratingOf } from "../rating/forecast";
 import { matchVariance } from "../rating/model";
 import { rateTeams } from "../rating/rateTeams";
-import type { RatingInput, Ratings } from "../rating/types";
+import type { RatingInput, Ratings, TeamRating } from "../rating/types";
 import { currentResult } from "../standings";
 import { counted } from "../text";
 import { worthInReach, type Unseen } from "./plan";
@@ -14,6 +14,8 @@ export type WatchInput = RatingInput & {
   ourTeam?: number;
   /** The ratings of the same input, where the caller has them already. */
   ratings?: Ratings;
+  /** Those of `matches` in which no scout will be on duty. */
+  unstaffed?: ReadonlySet<Match>;
 };
 
 export type WatchSuggestion = {
@@ -30,6 +32,34 @@ function sideOf(match: Match, team = 0): Alliance | undefined {
   return stationOf(match, team)?.alliance;
 }
 
+/** How much one more entry would take off the variance of a rating. */
+function taughtByLook(ratings: Ratings, rated: TeamRating): number {
+  const variance = ownVariance(ratings, rated);
+  return (
+    variance ** 2 / (variance + matchVariance(ratings.fitted, rated.rating))
+  );
+}
+
+/** The ratings as sure as they will be once these teams have been watched again, for planning ahead. */
+export function afterWatching(
+  ratings: Ratings,
+  teams: readonly number[],
+): Ratings {
+  const watch = (rated: TeamRating): TeamRating => ({
+    ...rated,
+    watched: rated.watched + 1,
+    spread: Math.sqrt(
+      Math.max(0, rated.spread ** 2 - taughtByLook(ratings, rated)),
+    ),
+  });
+  return {
+    ...ratings,
+    teams: ratings.teams.map((one) =>
+      teams.includes(one.team) ? watch(one) : one,
+    ),
+  };
+}
+
 /** One robot's reason, and how much watching it would teach us. */
 function weigh(
   ratings: Ratings,
@@ -43,9 +73,10 @@ function weigh(
     watched === 0
       ? "not seen yet"
       : `seen in ${counted(watched, "match", "matches")}`;
-  const variance = ownVariance(ratings, rated);
-  const taught =
-    variance ** 2 / (variance + matchVariance(ratings.fitted, rating));
+  // Before the first match no rating has a spread, and a planned look counts all the same.
+  const taught = ratings.hasData
+    ? taughtByLook(ratings, rated)
+    : 1 / (1 + watched) ** 2;
   const role =
     meeting &&
     (sideOf(meeting, team) === sideOf(meeting, ourTeam)
@@ -103,7 +134,7 @@ export function watchSuggestions(
     for (const team of [...later.red, ...later.blue]) {
       const held = teamOf(team);
       if (index === 0) continue;
-      held.matches.push(index);
+      if (!input.unstaffed?.has(later)) held.matches.push(index);
       if (team !== ourTeam && sideOf(later, ourTeam)) held.meetsUs ??= index;
     }
 

@@ -1,0 +1,1 @@
+export { useMyJob } from "./useMyJob";

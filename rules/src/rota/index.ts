@@ -1,0 +1,11 @@
+export {
+  crewKey,
+  crewOf,
+  drivingMatches,
+  isSameName,
+  scoutNamesIn,
+} from "./crew";
+export { jobOf, stationKey, stationOfScout, type Job } from "./job";
+export { planRota, type RotaInput } from "./planRota";
+export { rotaProblems, withScoutAt, type Scouts } from "./cells";
+export { longestShift, shortestBreak } from "./shifts";

@@ -1,5 +1,5 @@
 import { type CollectionName, type Records } from "@toolbox/rules/records";
-import type { Season } from "@toolbox/rules/season";
+import { shippedSeasons, type Season } from "@toolbox/rules/season";
 import { createContext, useContext, useMemo } from "react";
 import { useStore } from "zustand";
 import { localStoreName, type Owner } from "../storage/keys";

@@ -32,6 +32,19 @@ const pitShareSchema = z.object({
 });
 export type PitShare = z.infer<typeof pitShareSchema>;
 
+const allianceCountSchema = z.int().min(2).max(8).multipleOf(2);
+
+const recordedStepSchema = z.object({
+  type: z.enum(["lead", "accept", "decline", "absent"]),
+  team: teamNumberSchema,
+  turn: z.int().min(0).max(16).describe("How many teams had accepted before."),
+  place: z.int().min(0).max(2000).describe("How many steps came before."),
+  lead: teamNumberSchema.optional().describe("Whose invitation was accepted."),
+  allianceCount: allianceCountSchema,
+});
+/** One tap on the selection board. */
+export type RecordedStep = z.infer<typeof recordedStepSchema>;
+
 export const competitionFields = {
   name: shortText.trim().min(1, "Give the competition a name."),
   tier: z.enum(tiers).default("regular"),
@@ -89,6 +102,13 @@ export const competitionFields = {
     .max(16)
     .optional()
     .describe("The playoff alliances in order, each with its lead first."),
+  selectionSteps: z
+    .record(z.string().regex(/^[a-z]{1,12}-\d{1,5}$/), recordedStepSchema)
+    .optional()
+    .describe("While there are any, the app sets `alliances` from them."),
+  allianceCount: allianceCountSchema
+    .optional()
+    .describe("Absent, it follows from the number of teams."),
   mergedInto: idSchema
     .optional()
     .describe("Its records count as that competition's, whenever they arrive."),

@@ -17,7 +17,12 @@ export {
   collectionOf,
 } from "./collections";
 export type { Collection } from "./collection";
-export type { CrewMember, PitShare, RosterTeam } from "./competition";
+export type {
+  CrewMember,
+  PitShare,
+  RecordedStep,
+  RosterTeam,
+} from "./competition";
 export {
   versionIds,
   conflictSchema,

@@ -60,6 +60,16 @@ export const matchSchema = z.object({
     .optional()
     .describe("Voids the entries and the result from before it."),
   result: resultSchema.optional(),
+  drawn: z
+    .array(teamNumberSchema)
+    .max(8)
+    .optional()
+    .describe("The teams that the bracket put in. Empty once it took it out."),
+  setAside: z
+    .array(z.object({ red: teamList, blue: teamList, result: resultSchema }))
+    .max(4)
+    .optional()
+    .describe("Results from before the bracket changed its teams."),
   scouts: scoutsSchema.optional(),
   confirmed: z
     .record(

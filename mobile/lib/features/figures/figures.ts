@@ -189,7 +189,7 @@ const lazyFigures = weakMapMemoize(
         );
         // Once there is a line-up, a team that isn't in it has no rank and makes no extra alliance.
         const isDrawn = contents.matches.some(
-          ({ level }) => level === "qualification",
+          ({ level, red }) => level === "qualification" && red.length > 0,
         );
         return optionsOf(
           listOf(...meets.map((meet) => matchesOf(season, meet))),

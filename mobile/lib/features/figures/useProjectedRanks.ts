@@ -11,8 +11,14 @@ import type { Figures } from "./figures";
 import { useInIdleTime } from "./useInIdleTime";
 
 const jobOf = weakMapMemoize(
-  (input: RatingInput, ratings: Ratings, options: StandingsOptions) => () =>
-    projectRanks(input, ratings, options),
+  (
+    input: RatingInput,
+    ratings: Ratings,
+    options: StandingsOptions,
+    allianceCount?: number,
+  ) =>
+    () =>
+      projectRanks(input, ratings, { ...options, allianceCount }),
 );
 
 /**
@@ -22,9 +28,14 @@ const jobOf = weakMapMemoize(
 export function useProjectedRanks(
   figures: Figures,
 ): RankProjection[] | undefined {
-  const { competitionId } = figures.contents;
+  const { competitionId, competition } = figures.contents;
   const ranks = useInIdleTime(
-    jobOf(figures.input, figures.ratings, figures.standingsOptions),
+    jobOf(
+      figures.input,
+      figures.ratings,
+      figures.standingsOptions,
+      competition?.allianceCount,
+    ),
   );
   const [last, setLast] = useState({ competitionId, ranks });
   if (ranks && ranks !== last.ranks) setLast({ competitionId, ranks });

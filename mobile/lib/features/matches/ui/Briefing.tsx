@@ -95,6 +95,7 @@ export function Briefing({
                     key={one.team}
                     brief={one}
                     ratings={figures.ratings}
+                    roomy={ours !== undefined}
                     onPress={() => setExplained([one.team])}
                   />
                 ))}

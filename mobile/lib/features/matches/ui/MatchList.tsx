@@ -1,6 +1,13 @@
 import { stationOf } from "@toolbox/rules/lineup";
-import { memo, useRef, useState, type ReactNode } from "react";
+import {
+  memo,
+  useRef,
+  useState,
+  type ComponentProps,
+  type ReactNode,
+} from "react";
 import { FlatList, StyleSheet, View } from "react-native";
+import { shallow } from "zustand/shallow";
 import { colors, space, widths } from "../../../colors";
 import { Button } from "../../../components/Button";
 import { Empty, Row } from "../../../components/Card";
@@ -11,6 +18,7 @@ import { useBreakpoint } from "../../../components/useBreakpoint";
 import { useWorkspace } from "../../../workspace/hooks";
 import { ViewingNotice } from "../../competition";
 import type { Figures, ShownMatch } from "../../figures";
+import { AskForTeam } from "../../profile";
 import { MatchRow, matchRowHeight, matchRowText } from "./MatchRow";
 import { awaitedResult, ResultButton } from "./ResultOffer";
 
@@ -30,39 +38,47 @@ function statusOf(
 
 type RowProps = { figures: Figures; onOpen(id: string): void };
 
-const ListedMatch = memo(function ListedMatch({
-  figures,
-  match,
-  selected,
-  onOpen,
-}: RowProps & { match: ShownMatch; selected: boolean }): ReactNode {
-  const row = {
-    match,
-    ourTeam: useWorkspace().workspace.teamNumber,
-    forecast: match.result ? undefined : figures.forecastOf(match),
-    status: statusOf(figures, match),
-  };
-  return (
-    <Touchable
-      aria-label={matchRowText(row)}
-      shades={selected ? colors.neutral : colors.surface}
-      onPress={() => onOpen(match.id)}
-      style={[styles.row, selected && styles.selected]}
-    >
-      <MatchRow {...row} />
-    </Touchable>
-  );
-});
+type ListedProps = Pick<
+  ComponentProps<typeof MatchRow>,
+  "forecast" | "status"
+> & {
+  match: ShownMatch;
+  selected: boolean;
+  onOpen(id: string): void;
+};
+
+/** A new result or entry redraws only the rows whose forecast or status it changes. */
+const ListedMatch = memo(
+  function ListedMatch({ selected, onOpen, ...shown }: ListedProps): ReactNode {
+    const row = { ...shown, ourTeam: useWorkspace().workspace.teamNumber };
+    return (
+      <Touchable
+        aria-label={matchRowText(row)}
+        shades={selected ? colors.neutral : colors.surface}
+        onPress={() => onOpen(row.match.id)}
+        style={[styles.row, selected && styles.selected]}
+      >
+        <MatchRow {...row} />
+      </Touchable>
+    );
+  },
+  (before, now) =>
+    before.onOpen === now.onOpen &&
+    (["match", "selected", "forecast", "status"] as const).every((prop) =>
+      shallow(before[prop], now[prop]),
+    ),
+);
 
 /** It opens with the match that was played last at the top, and the current one under it. */
 function Rows({
   matches,
   selectedId,
-  ...row
+  figures,
+  onOpen,
 }: RowProps & { matches: ShownMatch[]; selectedId?: string }): ReactNode {
   const { height } = useBreakpoint();
   const [first] = useState(() => {
-    const played = row.figures.matches.slice(0, row.figures.playedCount);
+    const played = figures.matches.slice(0, figures.playedCount);
     return Math.max(
       0,
       played.filter((match) => matches.includes(match)).length - 1,
@@ -85,7 +101,7 @@ function Rows({
         isLong ? Math.min(first, matches.length - 1) : undefined
       }
       initialNumToRender={Math.ceil(height / step)}
-      windowSize={5}
+      windowSize={3}
       onContentSizeChange={place}
       getItemLayout={(_, index) => ({
         index,
@@ -94,7 +110,13 @@ function Rows({
       })}
       contentContainerStyle={styles.list}
       renderItem={({ item }) => (
-        <ListedMatch {...row} match={item} selected={item.id === selectedId} />
+        <ListedMatch
+          match={item}
+          forecast={item.result ? undefined : figures.forecastOf(item)}
+          status={statusOf(figures, item)}
+          onOpen={onOpen}
+          selected={item.id === selectedId}
+        />
       )}
     />
   );
@@ -172,6 +194,7 @@ export function MatchList({
               onPress={onStandings}
             />
           </Row>
+          {onlyOurs && <AskForTeam why="to see your own matches" />}
         </>
       }
       footer={
@@ -187,7 +210,7 @@ export function MatchList({
           matches={matches}
         />
       ) : (
-        <Empty title={`${teamNumber} is in none of these matches`} />
+        <Empty title="None of these matches is ours" />
       )}
     </Pane>
   );

@@ -1,4 +1,6 @@
+import { stationOf } from "@toolbox/rules/lineup";
 import { resultText, resultDetails } from "@toolbox/rules/matches";
+import type { Alliance } from "@toolbox/rules/records";
 import { isOfMatch } from "@toolbox/rules/stats";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -34,6 +36,7 @@ function Robot({
       <Txt kind="control">{team}</Txt>{" "}
       {dotted(
         match.result?.disqualified?.includes(team) && "Disqualified",
+        !stationOf(match, team) && "Not in the line-up",
         figures.nameOf(team),
       )}
     </Txt>
@@ -75,6 +78,18 @@ export function Played({
     (entry) => isOfMatch(entry, match) && !entry.training,
   );
   if (!result && entries.length === 0) return null;
+  function teamsOf(alliance: Alliance): number[] {
+    const unlisted = entries.filter(
+      (entry) =>
+        entry.alliance === alliance && !stationOf(match, entry.teamNumber),
+    );
+    return [
+      ...new Set([
+        ...match[alliance],
+        ...unlisted.map(({ teamNumber }) => teamNumber),
+      ]),
+    ];
+  }
   return (
     <>
       <Txt kind={result ? "title" : "heading"} role="heading">
@@ -104,7 +119,7 @@ export function Played({
                 {details}
               </Txt>
             ) : null}
-            {match[alliance].map((team) => (
+            {teamsOf(alliance).map((team) => (
               <Robot key={team} {...props} team={team} />
             ))}
           </AllianceCard>

@@ -10,20 +10,22 @@ import { RatingBar } from "../../figures";
 import { nothingKnown, type TeamBrief } from "../briefing";
 import { dotted } from "../words";
 
-type Props = { brief: TeamBrief; ratings: Ratings; onPress(): void };
+type Props = {
+  brief: TeamBrief;
+  ratings: Ratings;
+  /** There is room for a second line of its latest comment. */
+  roomy: boolean;
+  onPress(): void;
+};
 
-export function TeamCard({ brief, ratings, onPress }: Props): ReactNode {
+export function TeamCard({ brief, ratings, roomy, onPress }: Props): ReactNode {
   const { team, name, photoId, rank, known, habits, reliability, comments } =
     brief;
   const large = useLargeText();
   return (
     <Touchable shades={colors.surface} onPress={onPress} style={styles.card}>
       <View style={large ? styles.stack : styles.row}>
-        {photoId && (
-          <View style={{ width: 72 }}>
-            <RobotPhoto key={photoId} id={photoId} />
-          </View>
-        )}
+        {photoId && <RobotPhoto key={photoId} id={photoId} thumbnail />}
         <View style={!large && styles.fill}>
           <View style={!large && styles.row}>
             <Txt numberOfLines={large ? 2 : 1} style={!large && styles.fill}>
@@ -49,7 +51,10 @@ export function TeamCard({ brief, ratings, onPress }: Props): ReactNode {
         </View>
       </View>
       {comments.slice(0, 2).map((comment, index) => (
-        <Txt key={index} numberOfLines={large || index === 0 ? 2 : 1}>
+        <Txt
+          key={index}
+          numberOfLines={large || (roomy && index === 0) ? 2 : 1}
+        >
           {comment}
         </Txt>
       ))}

@@ -34,7 +34,9 @@ export function PostedOrder({ competition, onSaved }: Props): ReactNode {
   const offered = [...figures.standings]
     .sort((a, b) => a.rankByResults - b.rankByResults)
     .map(({ team }) => team);
-  const known = qualifications.length > 0 ? figures.contents.teams : [];
+  const known = qualifications.some(({ red }) => red.length > 0)
+    ? figures.contents.teams
+    : [];
 
   const { draft, finish } = usePartDraft<"competitions", Values>(
     "competitions",

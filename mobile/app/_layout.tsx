@@ -20,7 +20,7 @@ import { GestureRoot } from "../lib/device/GestureRoot";
 import { goBack } from "../lib/device/goBack";
 import { KeyboardProvider } from "../lib/device/keyboard";
 import { DraftsGate } from "../lib/editing/DraftsGate";
-import { useReminders } from "../lib/features/schedule";
+import { Reminders } from "../lib/features/schedule";
 import { useAccount } from "../lib/storage/account";
 import { SessionContext } from "../lib/workspace/hooks";
 import { RouteGate } from "../lib/workspace/RouteGate";
@@ -105,7 +105,6 @@ export default function RootLayout(): ReactNode {
     if (ready) void SplashScreen.hideAsync();
   }, [ready]);
   useSyncDriver(open?.engine);
-  useReminders(started, open);
 
   if (!ready) return null;
   if (!started)
@@ -117,6 +116,7 @@ export default function RootLayout(): ReactNode {
       <ThemeProvider value={theme}>
         <KeyboardProvider>
           <StatusBar style="light" />
+          <Reminders />
           <Hosts>
             <Stack
               // Since iOS 26 a swipe to the right anywhere goes back, unless it is kept to the edge.

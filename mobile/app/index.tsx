@@ -1,10 +1,10 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Screen } from "../lib/components/Screen";
-import { Home } from "../lib/features/home";
+import { Home, type Place } from "../lib/features/home";
+
+const open = (place: Place): void => router.push(`/${place}`);
 
 export default function HomeRoute(): ReactNode {
-  return (
-    <Screen pane={<Home onOpen={(place) => router.push(`/${place}`)} />} />
-  );
+  return <Screen pane={<Home onOpen={open} />} />;
 }

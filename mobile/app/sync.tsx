@@ -18,7 +18,7 @@ function editorOf({ name, record }: NamedRecord): Href {
     case "competitions":
       return "/competition";
     case "matches":
-      return "/lineup";
+      return `/matches/${record.id}`;
     case "picks":
       return "/alliance";
     case "pit-questions":

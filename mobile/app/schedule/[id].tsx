@@ -1,16 +1,37 @@
 import { matchLabel } from "@toolbox/rules/records";
-import { useLocalSearchParams } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { NotFound, Screen } from "../../lib/components/Screen";
 import { goBack } from "../../lib/device/goBack";
 import { DeleteButton } from "../../lib/editing/buttons";
 import { NEW } from "../../lib/editing/types";
-import { MatchEditor } from "../../lib/features/schedule";
+import { useMatch } from "../../lib/features/matches";
+import {
+  DeleteListedMatch,
+  ListedMatchEditor,
+  MatchEditor,
+} from "../../lib/features/schedule";
 import { useRecord } from "../../lib/workspace/hooks";
 
 export default function ScheduledMatchRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const match = useRecord("scheduled-matches", id);
+  const listed = useMatch(id);
+  if (listed)
+    return (
+      <Screen
+        title={`Edit ${listed.label}`}
+        right={<DeleteListedMatch open={listed} onDeleted={goBack} />}
+        pane={
+          <ListedMatchEditor
+            key={id}
+            open={listed}
+            onTeams={() => router.push(`/matches/${id}/edit`)}
+            onSaved={goBack}
+          />
+        }
+      />
+    );
   if (!match && id !== NEW) return <NotFound what="match" />;
   return (
     <Screen

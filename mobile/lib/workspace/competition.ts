@@ -85,7 +85,7 @@ type Latest = Map<string, { records: Records; contents: Contents }>;
 const latestByEngine = new WeakMap<Session["engine"], Latest>();
 
 /** Every screen shares one result. It, and each list in it, keeps its identity until its records change. */
-function sharedContents(
+export function sharedContents(
   { engine, workspace: { seasonId } }: Session,
   records: Records,
   competitionId: string | undefined,

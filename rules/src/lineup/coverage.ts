@@ -1,11 +1,7 @@
-import {
-  compareMatches,
-  matchLabel,
-  type Match,
-  type MatchScout,
-} from "../records";
+import { matchLabel, type Match, type MatchScout } from "../records";
 import { leftOutReasons, whyLeftOut } from "../stats";
 import { inPlayingOrder, matchRefOf, type MatchRef } from "./lookups";
+import { playedCount } from "./played";
 import { stations, teamAt, type Station } from "./stations";
 
 export type CoveredMatch = {
@@ -14,10 +10,7 @@ export type CoveredMatch = {
   robots: { station: Station; teamNumber?: number; entries: number }[];
 };
 
-/**
- * How many entries each robot of a competition has. A match counts as played once it, or a later
- * one, has an entry or a result, or is in `scored`.
- */
+/** How many entries each robot of a competition has, and which matches lie behind us. */
 export function coverageOf(
   lineup: readonly Match[],
   entries: readonly MatchScout[],
@@ -33,18 +26,13 @@ export function coverageOf(
     const key = `${matchLabel(entry)}/${entry.teamNumber}`;
     counts.set(key, (counts.get(key) ?? 0) + 1);
   }
-  // A mistyped match number that the line-up lacks must not mark the whole day as played.
-  const listed = new Set(lineup.map((match) => matchLabel(matchRefOf(match))));
-  const decided = lineup.filter(({ result }) => result).map(matchRefOf);
-  const latest = [...counted, ...scored, ...decided]
-    .filter((match) => listed.has(matchLabel(match)))
-    .sort(compareMatches)
-    .pop();
-  return inPlayingOrder(lineup).map((match) => {
+  const ordered = inPlayingOrder(lineup);
+  const behindUs = playedCount(ordered, entries, scored);
+  return ordered.map((match, index) => {
     const ref = matchRefOf(match);
     return {
       match,
-      played: !!latest && compareMatches(ref, latest) <= 0,
+      played: index < behindUs,
       robots: stations.map((station) => {
         const teamNumber = teamAt(match, station);
         return {

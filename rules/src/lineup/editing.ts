@@ -1,16 +1,10 @@
-import {
-  compareMatches,
-  matchLabel,
-  type Match,
-  type ScheduledMatch,
-} from "../records";
+import { compareMatches, matchLabel, type Match } from "../records";
 import {
   findLineupMatch,
   inPlayingOrder,
   matchRefOf,
   type MatchRef,
 } from "./lookups";
-import { stationOf } from "./stations";
 
 /** The line-up with `added` in it. A match that was there keeps its time unless the new one has its own. */
 export function withMatches(
@@ -30,16 +24,6 @@ export function withMatches(
   return inPlayingOrder([...matches.values()]);
 }
 
-export type OwnMatch<Played> = {
-  match: Played;
-  /** A local date and time such as 2026-11-07T11:00. Absent when the line-up gives no time. */
-  startsAt?: string;
-  fields: Pick<
-    ScheduledMatch,
-    "level" | "matchNumber" | "alliance" | "partners" | "opponents"
-  >;
-};
-
 const dayAt = (time: number): string =>
   new Date(time).toISOString().slice(0, 10);
 
@@ -54,7 +38,7 @@ function followsNight(match: Match, earlier: readonly Match[]): boolean {
 }
 
 /** The line-up in playing order. Times without a date start on `firstDay` and move on a day at each night. */
-function dated<Played extends Match>(
+export function withDates<Played extends Match>(
   lineup: readonly Played[],
   firstDay: string,
 ): Played[] {
@@ -81,30 +65,7 @@ export function firstDayOf(
     .sort(compareMatches);
   if (!first) return undefined;
   const { date = first.day } =
-    findLineupMatch(dated(lineup, first.day), first) ?? {};
+    findLineupMatch(withDates(lineup, first.day), first) ?? {};
   const nights = Date.parse(date) - Date.parse(first.day);
   return dayAt(Date.parse(first.day) - nights);
-}
-
-/** A team's matches for the Match schedule. Times without a date start on `firstDay`. */
-export function ownMatches<Played extends Match>(
-  lineup: readonly Played[],
-  teamNumber: number,
-  firstDay: string,
-): OwnMatch<Played>[] {
-  return dated(lineup, firstDay).flatMap((match) => {
-    const alliance = stationOf(match, teamNumber)?.alliance;
-    if (!alliance) return [];
-    const ref = matchRefOf(match);
-    return {
-      match,
-      startsAt: match.time && `${match.date}T${match.time}`,
-      fields: {
-        ...ref,
-        alliance,
-        partners: match[alliance].filter((team) => team !== teamNumber),
-        opponents: match[alliance === "red" ? "blue" : "red"],
-      },
-    };
-  });
 }

@@ -60,7 +60,7 @@ export const collections = {
     noun: ["scheduled match", "scheduled matches"],
     fields: scheduledMatchFields,
     title: (match) => `${matchLabel(match)} in the schedule`,
-    quiet: ["lateMinutes"],
+    quiet: ["lateMinutes", "doneAt"],
     clearedByOmission: ["queueTime"],
     deviceFields: ["remind", "notificationId"],
   }),
@@ -95,7 +95,7 @@ export const collections = {
     maps: { scouts: 1, confirmed: 1 },
     together: () => [matchTeams],
     sentTogether: matchTeams,
-    quiet: ["scouts", "drawn", "setAside", "confirmed", "replayedAt"],
+    quiet: ["scouts", "drawn", "setAside", "confirmed", "doneAt", "replayedAt"],
     naturalKey: {
       fields: ["competitionId", "level", "number", "play"],
       id: (match) => matchId(match.competitionId, match),

@@ -56,6 +56,9 @@ export const matchSchema = z.object({
   queueTime: timeSchema
     .optional()
     .describe("When our team queues for this match."),
+  doneAt: timeSchema
+    .optional()
+    .describe("When someone said that it had been played."),
   replayedAt: timeSchema
     .optional()
     .describe("Voids the entries and the result from before it."),

@@ -19,4 +19,7 @@ export const scheduledMatchFields = {
   startTime: timeSchema,
   queueTime: timeSchema.optional(),
   lateMinutes: z.int().min(-600).max(600).default(0),
+  doneAt: timeSchema
+    .optional()
+    .describe("When someone said that it had been played."),
 };

@@ -7,9 +7,10 @@ import {
   teamNumberSchema,
 } from "../records/fields";
 import { parseWholeNumber } from "../typed";
-import { OVERNIGHT } from "./times";
+import { HOUR } from "./venueClock";
 
 const MOST_TEAMS = 4;
+const LONGEST_QUEUE = 8 * HOUR;
 
 /** Full-width digits become plain ones. The length comes first, since normalising can take quadratic time. */
 const typedText = shortText.transform((text) => text.normalize("NFKC").trim());
@@ -38,15 +39,9 @@ const typedTeams = typedText
 const moment = (message: string) =>
   z.number(message).transform((time) => new Date(time).toISOString());
 
-/** The schedule's form as it is typed and picked, to a scheduled match's fields. */
-export const matchFormSchema = z
+/** A start and a queue time as they are picked. */
+export const timesFormSchema = z
   .object({
-    eventName: shortText.trim(),
-    level: levelSchema,
-    matchNumber: z.string().transform(parseWholeNumber).pipe(matchNumberSchema),
-    alliance: allianceSchema,
-    partners: typedTeams,
-    opponents: typedTeams,
     startTime: moment("Choose the day and time of the match."),
     queueTime: moment("Choose a queue time, or turn it off.").optional(),
   })
@@ -57,12 +52,24 @@ export const matchFormSchema = z
   .refine(
     ({ startTime, queueTime }) =>
       !queueTime ||
-      !(Date.parse(startTime) - Date.parse(queueTime) > OVERNIGHT),
+      !(Date.parse(startTime) - Date.parse(queueTime) > LONGEST_QUEUE),
     {
       path: ["queueTime"],
       error: "The queue time is many hours before the start. Check its day.",
     },
-  )
+  );
+export type TimesForm = z.input<typeof timesFormSchema>;
+
+/** The schedule's form as it is typed and picked, to a scheduled match's fields. */
+export const matchFormSchema = timesFormSchema
+  .safeExtend({
+    eventName: shortText.trim(),
+    level: levelSchema,
+    matchNumber: z.string().transform(parseWholeNumber).pipe(matchNumberSchema),
+    alliance: allianceSchema,
+    partners: typedTeams,
+    opponents: typedTeams,
+  })
   .refine(
     ({ partners, opponents }) =>
       !opponents.some((team) => partners.includes(team)),

@@ -1,3 +1,8 @@
-export { matchFormSchema, type MatchForm } from "./form";
+export { isUnderWay } from "./days";
+export * from "./edits";
+export * from "./form";
+export * from "./ourMatches";
+export * from "./questions";
 export * from "./reminders";
-export * from "./times";
+export * from "./timetable";
+export * from "./venueClock";

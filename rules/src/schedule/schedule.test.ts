@@ -1,79 +1,477 @@
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import {
-  inheritedDelay,
+  delayEdits,
+  doneEdits,
   inScheduleOrder,
+  isTimeToQueue,
+  isUnderWay,
   matchesToDelay,
   nextMatch,
+  onFieldEdits,
+  ourMatches,
+  queueEdits,
   remindersDue,
+  scheduleQuestions,
+  startChange,
+  timetableOf,
 } from ".";
+import { playedCount } from "../lineup";
+import { matchLabel } from "../records";
+import { shippedSeasons } from "../season";
+import { testOnEvents } from "../test/officialEvents";
+import { startErrors } from "./test/startErrors";
 
-const at = (time, day = "09") => Date.parse(`2027-01-${day}T${time}:00Z`);
+const [season] = shippedSeasons();
+const at = (time, day = "09") => Date.parse(`2027-01-${day}T${time}:00-05:00`);
 const iso = (time, day?) => new Date(at(time, day)).toISOString();
-const match = (time, more = {}) => ({
-  startTime: iso(time),
-  lateMinutes: 0,
-  deleted: false,
+const made = { createdAt: iso("08:00"), updatedAt: iso("08:00") };
+const meet = {
+  ...made,
+  id: "meet",
+  name: "Meet",
+  date: "2027-01-09",
+  timeZone: "America/Detroit",
+  chosenAt: iso("08:00"),
+};
+const match = (number, time, more = {}) => ({
+  ...made,
+  id: `q${number}`,
+  level: "qualification",
+  number,
+  time,
+  red: [1, 2],
+  blue: [3, number % 3 === 0 ? 4321 : 4],
   ...more,
 });
-const times = (matches, now, lead = 15) =>
-  remindersDue(matches, lead, at(now)).map((due) => due.at);
-
-test("a reminder is at the queue time, or else the lead time before the start", () => {
-  const matches = [match("12:00", { queueTime: iso("11:52") }), match("11:00")];
-  expect(times(matches, "10:00")).toEqual([at("10:45"), at("11:52")]);
-  expect(times(matches, "10:00", 5)).toEqual([at("10:55"), at("11:52")]);
-});
-
-test("a past time or a deleted match gets no reminder", () => {
-  expect(
-    times([match("11:00"), match("12:00", { deleted: true })], "10:50"),
-  ).toEqual([]);
-});
-
-test("only the soonest 64 reminders are kept", () => {
-  const many = Array.from({ length: 70 }, (_, index) =>
-    match("11:00", { lateMinutes: 69 - index }),
+/** Q1 at 11:00 and one every 10 minutes. We play Q3 and Q6. */
+const lineup = (changes = {}) =>
+  [0, 1, 2, 3, 4, 5].map((tens) =>
+    match(tens + 1, `11:${tens}0`, changes[tens + 1]),
   );
-  const kept = times(many, "10:00");
-  expect([kept.length, kept[0], kept[63]]).toEqual([
-    64,
-    at("10:45"),
-    at("11:48"),
+const untimed = (matches) =>
+  matches.map((one) => ({ ...one, time: undefined }));
+const entry = (matchNumber, time, more = {}) => ({
+  level: "qualification",
+  matchNumber,
+  teamNumber: 1,
+  startedAt: iso(time),
+  ...more,
+});
+const typed = (matchNumber, time, more = {}) => ({
+  ...made,
+  id: `typed${matchNumber}`,
+  eventName: "",
+  level: "qualification",
+  matchNumber,
+  alliance: "red",
+  partners: [],
+  opponents: [],
+  startTime: iso(time),
+  lateMinutes: 0,
+  ...more,
+});
+
+const tableOf = ({
+  competition = meet,
+  matches = lineup(),
+  entries = [],
+  sheets = [],
+} = {}) => timetableOf(season, competition, { matches, entries, sheets });
+const scheduleOf = (day = {}) =>
+  ourMatches({
+    teamNumber: 4321,
+    currentId: "meet",
+    timetables: [tableOf(day)],
+    added: [],
+    entries: [],
+    sheets: [],
+    ...day,
+  });
+const nextAt = (day, ...time) => {
+  const next = nextMatch(scheduleOf(day), at(...time));
+  return next && matchLabel(next);
+};
+const delayOf = (day) => tableOf(day).delays.get("2027-01-09");
+const lateBy = (minutes, time = "10:00") => ({
+  ...meet,
+  delay: { minutes, setAt: iso(time) },
+});
+
+/** The day once `edits` are saved. */
+function saved(
+  { competition = meet, matches = lineup(), added = [], ...day },
+  edits,
+) {
+  const edited = (record) =>
+    Object.fromEntries(
+      Object.entries(
+        Object.assign(
+          {},
+          record,
+          ...edits
+            .filter(({ id }) => id === record.id)
+            .map(({ change }) => change),
+        ),
+      ).filter(([, value]) => value !== null),
+    );
+  return {
+    ...day,
+    competition: edited(competition),
+    matches: matches.map(edited),
+    added: added.map(edited),
+  };
+}
+function onField(day, number, time) {
+  const table = tableOf(day);
+  return saved(day, onFieldEdits(table, table.slots[number - 1], at(time)));
+}
+
+describe("our matches", () => {
+  test("come from the line-up on the venue's clock, playoffs included, beside those added by hand", () => {
+    const playoff = match(1, undefined, {
+      level: "playoff",
+      red: [7, 4321, 8],
+    });
+    const added = [typed(9, "09:00", { eventName: "Scrimmage" })];
+    expect(
+      scheduleOf({ matches: [...lineup(), playoff], added }),
+    ).toMatchObject([
+      { id: "typed9", eventName: "Scrimmage" },
+      {
+        id: "q3",
+        start: at("11:20"),
+        alliance: "blue",
+        partners: [3],
+        opponents: [1, 2],
+      },
+      { id: "q6", start: at("11:50") },
+      { level: "playoff", start: undefined, partners: [7, 8] },
+    ]);
+    expect(scheduleOf({ teamNumber: 0 })).toEqual([]);
+  });
+
+  test("keep their times over the night on which the clocks go forward", () => {
+    const starts = scheduleOf({
+      competition: { ...meet, date: "2027-03-13" },
+      matches: [match(3, "19:30"), match(6, "05:00")],
+    }).map(({ start }) => start);
+    expect(starts).toEqual(
+      ["2027-03-13T19:30-05:00", "2027-03-14T05:00-04:00"].map(Date.parse),
+    );
+  });
+
+  test("use the phone's clock in a zone that it doesn't know", () => {
+    const [first] = scheduleOf({
+      competition: { ...meet, timeZone: "Mars/Base" },
+    });
+    expect(first.start).toBe(Date.parse("2027-01-09T11:20"));
+  });
+
+  test("show one that is also typed by hand once, with its typed time and the line-up's teams", () => {
+    const day = { matches: untimed(lineup()), added: [typed(6, "12:00")] };
+    expect(scheduleOf(day)).toMatchObject([
+      { id: "q3" },
+      {
+        id: "typed6",
+        start: at("12:00"),
+        alliance: "blue",
+        listed: { id: "q6" },
+      },
+    ]);
+  });
+
+  test("of two meets in one day stay apart", () => {
+    const second = { ...meet, id: "second", name: "Meet 2" };
+    const timetables = [
+      tableOf({ competition: lateBy(20) }),
+      tableOf({ competition: second, matches: [match(3, "14:00")] }),
+    ];
+    const added = [typed(3, "17:00", { eventName: "Meet 3" })];
+    const entries = [entry(6, "11:50")];
+    expect(scheduleOf({ timetables, added, entries }).slice(1)).toMatchObject([
+      { eventName: "Meet", start: at("12:10") },
+      { eventName: "Meet 2", start: at("14:00"), played: false },
+      { eventName: "Meet 3", start: at("17:00"), played: false },
+    ]);
+  });
+
+  test("without times count the matches before them, also when only ours were typed", () => {
+    const matches = untimed([match(3), match(12)]);
+    expect(scheduleOf({ matches, entries: [entry(3, "11:00")] })).toMatchObject(
+      [{ played: true }, { ahead: 8 }],
+    );
+  });
+});
+
+describe("our match stays next", () => {
+  const result = { red: { total: 1 }, blue: { total: 2 } };
+  const sheet = {
+    mode: "match",
+    matchNumber: 3,
+    red: { [season.elements[0].key]: 1 },
+    blue: {},
+  };
+  test.each([
+    ["its result", { matches: lineup({ 3: { result } }) }],
+    ["its entry", { entries: [entry(3, "11:20", { unfinished: true })] }],
+    ["its score sheet", { sheets: [sheet] }],
+    ["a later result", { matches: lineup({ 4: { result } }) }],
+    ["a later entry", { entries: [entry(5, "11:24")] }],
+    ["Done", saved({}, doneEdits(scheduleOf()[0], at("11:24")))],
+  ])("until %s", (_, day) => expect(nextAt(day, "11:25")).toBe("Q6"));
+
+  test("until it is an hour overdue, and the delay reaches it until then", () => {
+    expect([nextAt({}, "12:19"), nextAt({}, "12:20")]).toEqual(["Q3", "Q6"]);
+    expect(matchesToDelay(scheduleOf(), at("12:19"))).toHaveLength(2);
+    expect(inScheduleOrder(scheduleOf(), at("12:20")).map(matchLabel)).toEqual([
+      "Q6",
+      "Q3",
+    ]);
+  });
+
+  test.each([
+    ["a training run", { entries: [entry(3, "11:20", { training: true })] }],
+    ["a void entry", { entries: [entry(4, "11:20", { voided: true })] }],
+    ["a number that the line-up lacks", { entries: [entry(34, "11:20")] }],
+    [
+      "a play that was abandoned",
+      {
+        entries: [entry(3, "11:20")],
+        matches: lineup({
+          3: { doneAt: iso("11:23"), replayedAt: iso("11:24") },
+        }),
+      },
+    ],
+    [
+      "later results, once it is put off",
+      { matches: lineup({ 3: { time: "11:45" }, 4: { result } }) },
+    ],
+  ])("through %s", (_, day) => expect(nextAt(day, "11:35")).toBe("Q3"));
+
+  test("with no times, until the day after its competition or the team's next one", () => {
+    const day = { matches: untimed(lineup()) };
+    expect(nextAt(day, "09:00", "10")).toBe("Q3");
+    expect(nextAt(day, "09:00", "11")).toBeUndefined();
+    expect(nextAt({ ...day, currentId: "other" }, "12:00")).toBeUndefined();
+  });
+
+  test("when added by hand, until an entry from around its time or Done", () => {
+    const day = { timetables: [], added: [typed(5, "08:30")] };
+    expect(
+      nextAt(
+        { ...day, entries: [entry(5, "07:55"), entry(4, "08:25")] },
+        "08:40",
+      ),
+    ).toBe("Q5");
+    expect(
+      nextAt({ ...day, entries: [entry(6, "08:38")] }, "08:40"),
+    ).toBeUndefined();
+    expect(
+      nextAt(saved(day, doneEdits(scheduleOf(day)[0], at("08:35"))), "08:40"),
+    ).toBeUndefined();
+  });
+});
+
+describe("the delay", () => {
+  const steady = [entry(1, "11:12"), entry(2, "11:22"), entry(3, "11:32")];
+
+  test("is set by one tap, early or late, and a second tap corrects a wrong one", () => {
+    const wrong = onField({}, 5, "11:25");
+    expect([delayOf(wrong), nextAt(wrong, "11:25")]).toEqual([-15, "Q6"]);
+    const right = onField(wrong, 2, "11:25");
+    expect([delayOf(right), nextAt(right, "11:25")]).toEqual([15, "Q3"]);
+    expect([
+      playedCount(right.matches, []),
+      tableOf(right).playedCount,
+    ]).toEqual([1, 1]);
+  });
+
+  test("follows scouted starts from the second, even four hours off", () => {
+    expect(delayOf({ entries: steady.slice(0, 1) })).toBe(0);
+    expect(delayOf({ entries: steady.slice(0, 2) })).toBe(12);
+    expect(delayOf({ entries: [entry(1, "15:00"), entry(2, "15:11")] })).toBe(
+      240,
+    );
+  });
+
+  test("takes a tap over earlier starts, and later starts over the tap", () => {
+    const tapped = onField({ entries: steady }, 4, "12:00");
+    expect(delayOf(tapped)).toBe(30);
+    const entries = [...steady, entry(5, "12:05"), entry(6, "12:14")];
+    expect(delayOf({ ...tapped, entries })).toBe(25);
+  });
+
+  test.each([
+    ["one entry far off", [entry(4, "13:00")]],
+    ["one entry a match off", [entry(5, "11:43")]],
+    ["two odd entries that disagree", [entry(4, "13:00"), entry(5, "15:00")]],
+    [
+      "training runs",
+      [
+        entry(4, "12:30", { training: true }),
+        entry(5, "12:40", { training: true }),
+      ],
+    ],
+    [
+      "robots that aren't in the match",
+      [
+        entry(4, "12:30", { teamNumber: 9 }),
+        entry(5, "12:40", { teamNumber: 9 }),
+      ],
+    ],
+    ["replays that nobody marked", [entry(1, "14:00"), entry(2, "14:10")]],
+    [
+      "scouting from video the next day",
+      [4, 5].map((number) =>
+        entry(number, "11:00", { startedAt: iso(`11:${number}0`, "10") }),
+      ),
+    ],
+  ])("is not moved by %s", (_, odd) =>
+    expect(delayOf({ entries: [...steady, ...odd] })).toBe(12),
+  );
+
+  test("is not moved by marked replays, scouted or tapped", () => {
+    const replayed = { replayedAt: iso("13:00") };
+    const day = {
+      matches: lineup({ 4: replayed, 5: replayed }),
+      entries: [...steady, entry(4, "14:00"), entry(5, "14:10")],
+    };
+    expect(delayOf(onField(day, 5, "14:10"))).toBe(12);
+  });
+
+  test("stays out of tomorrow", () => {
+    const matches = [...lineup(), match(9, "08:00")];
+    const starts = scheduleOf({
+      competition: lateBy(12),
+      entries: steady,
+      matches,
+    }).map(({ start }) => start);
+    expect(starts.slice(1)).toEqual([at("12:02"), at("08:00", "10")]);
+  });
+
+  test("moves a match added by hand with its competition, or else by itself", () => {
+    for (const timetables of [undefined, []]) {
+      const day = {
+        added: [typed(20, "11:15")],
+        ...(timetables && { timetables }),
+      };
+      const edits = delayEdits(
+        matchesToDelay(scheduleOf(day), at("11:05")),
+        25,
+        at("11:05"),
+      );
+      expect(edits.map(({ name }) => name)).toEqual([
+        timetables ? "scheduled-matches" : "competitions",
+      ]);
+      expect(scheduleOf(saved(day, edits))[0].start).toBe(at("11:40"));
+    }
+  });
+
+  testOnEvents(
+    "is off by under 4 minutes two matches ahead at Belding, where the printed times are by 10",
+    (events) => {
+      const { expected, printed } = startErrors(
+        events.find(({ code }) => code === "USMIBEQ"),
+      );
+      expect(expected.mean).toBeLessThan(4);
+      expect(printed.mean).toBeGreaterThan(10);
+    },
+  );
+});
+
+describe("reminders", () => {
+  const queued = lineup({ 6: { queueTime: iso("11:42") } });
+  const due = (day, now, lead = 15, rung?) =>
+    remindersDue(scheduleOf(day), lead, at(now), rung);
+  const times = (...given) => due(...given).map((one) => one.at);
+
+  test("are at the queue time, or else the lead time before the start, with the delay", () => {
+    expect(times({ matches: queued }, "10:00")).toEqual([
+      at("11:05"),
+      at("11:42"),
+    ]);
+    expect(
+      times({ matches: queued, competition: lateBy(10) }, "10:00", 5),
+    ).toEqual([at("11:25"), at("11:52")]);
+  });
+
+  test("that a change puts in the past give way to Queue now", () => {
+    const early = { competition: lateBy(-10) };
+    expect(times(early, "11:00")).toEqual([at("11:25")]);
+    expect(
+      [{}, early].map((day) =>
+        isTimeToQueue(scheduleOf(day)[0], 15, at("11:00")),
+      ),
+    ).toEqual([false, true]);
+  });
+
+  test("leave out a match that was played early, or has no time", () => {
+    expect(times({ entries: [entry(3, "10:50")] }, "11:00")).toEqual([
+      at("11:35"),
+    ]);
+    expect(times({ matches: untimed(queued) }, "10:00")).toEqual([]);
+  });
+
+  test("ring once through a drifting delay, and again after an edit or a long delay", () => {
+    const rung = due({}, "11:00").slice(0, 1);
+    const first = (day) => times(day, "11:06", 15, rung)[0];
+    expect(first({ competition: lateBy(3) })).toBe(at("11:38"));
+    expect(first({ competition: lateBy(20) })).toBe(at("11:25"));
+    expect(first({ matches: lineup({ 3: { time: "11:23" } }) })).toBe(
+      at("11:08"),
+    );
+  });
+
+  test("are only the soonest 64", () => {
+    const added = Array.from({ length: 70 }, (_, index) =>
+      typed(index + 1, "11:00", { lateMinutes: 69 - index }),
+    );
+    const kept = times({ timetables: [], added }, "10:00");
+    expect([kept.length, kept[0], kept[63]]).toEqual([
+      64,
+      at("10:45"),
+      at("11:48"),
+    ]);
+  });
+
+  test("at a queue time move with the start, the first day and the time zone", () => {
+    const slot = tableOf({ matches: queued }).slots[5];
+    expect(startChange(meet, slot, at("12:30"))).toEqual({
+      date: "2027-01-09",
+      time: "12:30",
+      startTime: null,
+      queueTime: iso("12:22"),
+    });
+    const moved = { ...meet, date: "2027-01-10", timeZone: "America/Chicago" };
+    expect(queueEdits(meet, moved, queued)).toMatchObject([
+      { id: "q6", change: { queueTime: iso("12:42", "10") } },
+    ]);
+  });
+});
+
+test("a competition is under way on the days of its matches", () => {
+  const onDays = (matches) =>
+    ["08", "09", "10", "11"].filter((day) =>
+      isUnderWay(meet, matches, at("22:00", day)),
+    );
+  expect(onDays([])).toEqual(["09"]);
+  expect(onDays(lineup({ 1: { updatedAt: iso("18:00", "11") } }))).toEqual([
+    "09",
   ]);
+  expect(onDays([...lineup(), match(7, "08:00")])).toEqual(["09", "10"]);
 });
 
-test("field case 12: 25 minutes late gives one reminder at 11:10, and the match is still next at 11:05", () => {
-  const late = matchesToDelay([match("11:00")], at("10:30")).map((one) => ({
-    ...one,
-    lateMinutes: 25,
-  }));
-  expect(times(late, "10:30")).toEqual([at("11:10")]);
-  expect(nextMatch(late, at("11:05"))).toBe(late[0]);
-  expect(nextMatch(late, at("11:25"))).toBeUndefined();
-});
-
-test("a delay moves an overdue match, but not played ones or tomorrow's", () => {
-  const [played, overdue, later] = [
-    match("09:00"),
-    match("11:00"),
-    match("15:00"),
-  ];
-  const tomorrow = match("09:00", { startTime: iso("09:00", "10") });
-  const all = [tomorrow, later, played, overdue];
-  expect(matchesToDelay(all, at("11:04"))).toEqual([overdue, later]);
-  expect(matchesToDelay(all, at("15:12"))).toEqual([]);
-  expect(matchesToDelay(all, at("07:00", "10"))).toEqual([tomorrow]);
-  expect(inScheduleOrder(all, at("11:04"))).toEqual([
-    later,
-    tomorrow,
-    overdue,
-    played,
+test("the form questions a match entered twice that day, and our own team as an opponent", () => {
+  const asked = (one, day) => scheduleQuestions(one, scheduleOf(day), 4321);
+  const day = { timetables: [], added: [typed(3, "11:00")] };
+  const again = typed(3, "11:10", { id: "new" });
+  expect(asked(again, day)).toEqual([
+    "Q3 is already in the schedule for that day.",
   ]);
-});
-
-test("a match added to a late day is late too", () => {
-  const late = [match("11:00", { lateMinutes: 25 })];
-  expect(inheritedDelay(late, iso("12:00"), at("10:30"))).toBe(25);
-  expect(inheritedDelay(late, iso("12:00", "10"), at("10:30"))).toBe(0);
-  expect(inheritedDelay([], iso("12:00"), at("10:30"))).toBe(0);
+  expect(asked(again, {})).toHaveLength(1);
+  expect(asked(again, { matches: untimed(lineup()) })).toEqual([]);
+  expect(asked({ ...again, startTime: iso("11:00", "16") }, day)).toEqual([]);
+  expect(asked(typed(3, "11:10", { opponents: [4321] }), day)).toEqual([
+    "4321 is our own team, but is listed as an opponent.",
+  ]);
 });

@@ -1,5 +1,8 @@
 export { goTo, mergeCompetitions, phoneTimeZone } from "./actions";
-export { CompetitionList } from "./ui/CompetitionList";
+export { delayText, expectedText, venueTimeText } from "./timeWords";
+export { sharedTimetable } from "./timetable";
 export { CompetitionForm } from "./ui/CompetitionForm";
+export { CompetitionList } from "./ui/CompetitionList";
+export { ExpectedStart, OnFieldButton } from "./ui/OnField";
 export { ViewingNotice } from "./ui/ViewingNotice";
-export { dayText } from "./words";
+export { dateText, dayText } from "./words";

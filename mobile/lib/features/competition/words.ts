@@ -17,7 +17,12 @@ export const tierOptions = tiers.map((value) => ({
 }));
 
 export function dayText(competition: Competition): string {
-  const day = parseISO(dayOf(competition));
+  return dateText(dayOf(competition));
+}
+
+/** "Sat, Nov 7", for 2026-11-07. */
+export function dateText(date: string): string {
+  const day = parseISO(date);
   return day.toLocaleDateString(undefined, {
     weekday: "short",
     month: "short",

@@ -1,5 +1,5 @@
 import type { Contents } from "@toolbox/rules/competition";
-import { coverageOf, lineupTeams } from "@toolbox/rules/lineup";
+import { lineupTeams, playedCount } from "@toolbox/rules/lineup";
 import {
   forecast,
   outlookOf,
@@ -75,10 +75,7 @@ const listOf = weakMapMemoize(<Item>(...items: Item[]) => items);
 const pitsByTeam = weakMapMemoize(
   (pits: TeamScout[]) => new Map(pits.map((pit) => [pit.teamNumber, pit])),
 );
-const playedCountOf = weakMapMemoize(
-  (matches: ShownMatch[], entries: MatchScout[]) =>
-    coverageOf(matches, entries).filter(({ played }) => played).length,
-);
+const playedCountOf = weakMapMemoize(playedCount);
 const knownTeamsOf = weakMapMemoize(
   ({ matches = [], entries = [] }: PastCompetition) => {
     const decided = matches.filter(

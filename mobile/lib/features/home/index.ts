@@ -1,1 +1,2 @@
+export type { Place } from "./tools";
 export { Home } from "./ui/Home";

@@ -1,2 +1,2 @@
-export { InstallCard } from "./ui/InstallCard";
+export { InstallCard, InstallNotice } from "./ui/InstallCard";
 export { InstallRow } from "./ui/InstallRow";

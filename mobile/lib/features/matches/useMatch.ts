@@ -11,7 +11,9 @@ import {
   type MatchRecord,
   type StrategyPlan,
 } from "@toolbox/rules/records";
+import type { Slot, Timetable } from "@toolbox/rules/schedule";
 import { useRecord, useSyncState, useWorkspace } from "../../workspace/hooks";
+import { sharedTimetable } from "../competition";
 import { useFiguresOf, type Figures, type ShownMatch } from "../figures";
 import { labelOf } from "./words";
 
@@ -22,6 +24,9 @@ export type OpenMatch = {
   /** As it is saved, without anything from a calculator sheet. Edits start from this. */
   stored: MatchRecord;
   label: string;
+  timetable: Timetable;
+  /** Its place in the timetable. */
+  slot: Slot;
   /** Our alliance, if we play in it. */
   ours: Alliance | undefined;
 };
@@ -53,9 +58,19 @@ export function useMatch(id: string): OpenMatch | undefined {
     find(figures.matches),
     find(figures.contents.matches),
   ];
-  if (!match || !stored) return undefined;
+  const timetable = sharedTimetable(figures.season, figures.contents);
+  const slot = timetable?.slots.find((one) => one.match === stored);
+  if (!match || !stored || !timetable || !slot) return undefined;
   const ours = stationOf(match, teamNumber)?.alliance;
-  return { figures, match, stored, label: labelOf(match), ours };
+  return {
+    figures,
+    match,
+    stored,
+    label: labelOf(match),
+    timetable,
+    slot,
+    ours,
+  };
 }
 
 /** The id under which a match shows now. It changes when its competition is merged into another. */

@@ -1,4 +1,7 @@
+export { Reminders } from "./Reminders";
+export { useSchedule } from "./schedule";
+export { DeleteListedMatch, ListedMatchEditor } from "./ui/ListedMatchEditor";
 export { MatchEditor } from "./ui/MatchEditor";
 export { MatchSchedule } from "./ui/MatchSchedule";
 export { NextMatchCard } from "./ui/NextMatchCard";
-export { useReminders } from "./useReminders";
+export { ReminderOffer } from "./ui/ReminderOffer";

@@ -1,6 +1,8 @@
+import type { OurMatch } from "@toolbox/rules/schedule";
 import { create } from "zustand";
 import { askReminderPermission } from "../../device/reminders";
 import type { ReminderPermission } from "../../device/remindersTypes";
+import { ticked } from "../../editing/ticked";
 import type { PersistedStore } from "../../storage/persistedStore";
 import { localStore } from "../../workspace/hooks";
 import type { Session } from "../../workspace/session";
@@ -11,11 +13,20 @@ export const useReminderStatus = create<{
   failed: boolean;
 }>(() => ({ failed: false }));
 
-/** The ids of the matches whose switch is on. They belong to this phone and never sync. */
-export function reminderSwitches(
-  session: Session,
-): PersistedStore<{ on: string[] }> {
-  return localStore(session, "reminders", { on: [] as string[] });
+/** The ids of the matches whose switch was turned on or off. They belong to this phone and never sync. */
+type Switches = { on: string[]; off: string[]; offerDeclined?: boolean };
+
+export function reminderSwitches(session: Session): PersistedStore<Switches> {
+  return localStore<Switches>(session, "reminders", { on: [], off: [] });
+}
+
+/** Until its switch is touched, a match of the line-up reminds and one added by hand doesn't. */
+export function isSwitchedOn(
+  { on, off }: Switches,
+  { id, listed }: Pick<OurMatch, "id" | "listed">,
+): boolean {
+  if (on.includes(id)) return true;
+  return listed !== undefined && !off.includes(id) && !off.includes(listed.id);
 }
 
 /** Asks for permission if it is still open. Resolves to whether reminders can be shown. */
@@ -34,8 +45,12 @@ export async function switchReminder(
   if (wanted && !(await allowReminders())) return;
   const switches = reminderSwitches(session);
   await switches.ready;
-  const others = switches.getState().on.filter((id) => id !== matchId);
-  if (!(await switches.update({ on: wanted ? [...others, matchId] : others })))
+  const { on, off } = switches.getState();
+  const stored = await switches.update({
+    on: ticked(on, matchId, wanted),
+    off: ticked(off, matchId, !wanted),
+  });
+  if (!stored)
     throw new Error(
       `The reminder wasn’t stored. ${switches.getState().writeError}`,
     );

@@ -1,21 +1,101 @@
 import type { ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { colors, radius, space } from "../../../colors";
 import { Pane } from "../../../components/Pane";
-import { InstallCard } from "../../install";
+import { useBreakpoint } from "../../../components/useBreakpoint";
+import { useLargeText } from "../../../components/useLargeText";
 import { ScoutButton } from "../../matchScouting";
-import { NextMatchCard } from "../../schedule";
-import type { Opening } from "../places";
-import { HomeHeader } from "./HomeHeader";
+import { afterLoading } from "../afterLoading";
+import type { Opening } from "../tools";
+import { useIsMatchDay } from "../useIsMatchDay";
+import { Title, TopBar } from "./HomeHeader";
 import { OfflineNote } from "./OfflineNote";
 import { ToolGrid } from "./ToolGrid";
 
+const NextMatch = afterLoading((parts) => parts.NextMatch);
+const Notices = afterLoading((parts) => parts.Notices, OfflineNote);
+
+/** The height of all that shares a column with the two rows of tiles, a notice included. */
+const besideTiles = { upright: 500, sideways: 200 };
+
+/** What arrives after the first drawing has its room kept, so nothing moves under a finger. */
 export function Home({ onOpen }: Opening): ReactNode {
+  const { wide, landscape, height } = useBreakpoint();
+  const { top, bottom } = useSafeAreaInsets();
+  const isMatchDay = useIsMatchDay();
+  const room = height - top - bottom;
+  const twoColumns = wide || landscape;
+  const forTiles = room - besideTiles[twoColumns ? "sideways" : "upright"];
+  const tileHeight = Math.min(forTiles / 2, wide ? 160 : 124);
+  const minHeight = useLargeText() || room >= 780 ? 104 : 84;
+
+  const now = (
+    <View style={styles.now}>
+      <Title isMatchDay={isMatchDay} onOpen={onOpen} />
+      <View style={[styles.card, { minHeight }]}>
+        <NextMatch onOpen={onOpen} />
+      </View>
+    </View>
+  );
+  const grid = <ToolGrid tileHeight={tileHeight} onOpen={onOpen} />;
+  const notice = <Notices onOpen={onOpen} />;
+  const mainAction = <ScoutButton onOpen={() => onOpen("scout")} />;
+
+  if (!twoColumns)
+    return (
+      <Pane width="main" footer={mainAction}>
+        <TopBar onOpen={onOpen} />
+        {now}
+        {grid}
+        <View style={styles.foot}>{notice}</View>
+      </Pane>
+    );
   return (
-    <Pane width="main" footer={<ScoutButton onOpen={() => onOpen("scout")} />}>
-      <HomeHeader onOpen={onOpen} />
-      <InstallCard onHandOver={() => onOpen("handover")} />
-      <NextMatchCard onOpen={() => onOpen("schedule")} />
-      <ToolGrid onOpen={onOpen} />
-      <OfflineNote />
-    </Pane>
+    <ScrollView contentContainerStyle={styles.page}>
+      <TopBar onOpen={onOpen} />
+      <View style={[styles.columns, wide ? styles.centred : styles.filling]}>
+        <View style={styles.left}>
+          {now}
+          <View style={styles.now}>{mainAction}</View>
+        </View>
+        <View style={styles.right}>
+          {grid}
+          {!wide && notice}
+        </View>
+      </View>
+      {wide && <View style={styles.wideFoot}>{notice}</View>}
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  now: { gap: space.buttons },
+  card: {
+    justifyContent: "center",
+    borderRadius: radius.card,
+    backgroundColor: colors.surface.rest,
+    overflow: "hidden",
+  },
+  foot: { flexGrow: 1, justifyContent: "flex-end", marginVertical: -10 },
+  page: {
+    flexGrow: 1,
+    width: "100%",
+    maxWidth: 1060,
+    alignSelf: "center",
+    paddingHorizontal: space.pageX,
+    paddingVertical: space.pageY,
+    gap: space.groups,
+  },
+  columns: { flexDirection: "row", gap: space.pageX },
+  centred: { marginVertical: "auto" },
+  filling: { flexGrow: 1 },
+  left: { flex: 4, justifyContent: "space-between", gap: space.buttons },
+  right: { flex: 5, justifyContent: "space-between", gap: 4 },
+  wideFoot: {
+    minHeight: 90,
+    width: 450,
+    alignSelf: "center",
+    justifyContent: "flex-end",
+  },
+});

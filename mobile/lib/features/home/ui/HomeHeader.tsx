@@ -1,5 +1,5 @@
 import { LinearGradient } from "expo-linear-gradient";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { colors } from "../../../colors";
 import { IconButton } from "../../../components/Button";
@@ -10,12 +10,14 @@ import { Txt } from "../../../components/Txt";
 import { useBreakpoint } from "../../../components/useBreakpoint";
 import { useCompetition } from "../../../workspace/competition";
 import { useWorkspace } from "../../../workspace/hooks";
+import { workspaceTitle } from "../../../workspace/identity";
 import { StatusPill } from "../../syncStatus";
-import type { Opening } from "../places";
+import { afterLoading } from "../afterLoading";
+import type { Opening } from "../tools";
 
-export function HomeHeader({ onOpen }: Opening): ReactNode {
-  const { workspace } = useWorkspace();
-  const competition = useCompetition();
+const OurRank = afterLoading((parts) => parts.OurRank);
+
+export const TopBar = memo(function TopBar({ onOpen }: Opening): ReactNode {
   const { width } = useBreakpoint();
   return (
     <>
@@ -36,19 +38,64 @@ export function HomeHeader({ onOpen }: Opening): ReactNode {
           onPress={() => onOpen("settings")}
         />
       </Row>
-      <Touchable onPress={() => onOpen("competition")}>
-        <Txt
-          kind="title"
-          numberOfLines={2}
-        >{`${workspace.teamNumber} ${workspace.teamName}`}</Txt>
-        <Row style={styles.competition}>
-          <Txt kind="label" color={colors.accent.rest} style={styles.name}>
-            {competition?.name ?? "Choose a competition"}
-          </Txt>
-          <Icon name="chevron_right" size={20} color={colors.accent.rest} />
-        </Row>
-      </Touchable>
     </>
+  );
+});
+
+/** At a competition its name comes first, and on other days the team's. */
+export function Title({
+  isMatchDay,
+  onOpen,
+}: Opening & { isMatchDay: boolean }): ReactNode {
+  const team = workspaceTitle(useWorkspace().workspace);
+  const competition = useCompetition();
+  const { short, wide } = useBreakpoint();
+  const here = isMatchDay ? competition : undefined;
+  const title = here?.name ?? team;
+  const line = {
+    numberOfLines: 1,
+    maxFontSizeMultiplier: 1.4,
+    style: styles.name,
+  };
+  const chevron = (
+    <Icon name="chevron_right" size={20} color={colors.accent.rest} />
+  );
+  return (
+    <Row style={styles.title}>
+      <Touchable onPress={() => onOpen("competition")} style={styles.names}>
+        <Row style={styles.line}>
+          <Txt
+            kind={
+              short || title.length > (wide ? 22 : 15) ? "heading" : "title"
+            }
+            {...line}
+          >
+            {title}
+          </Txt>
+          {here && chevron}
+        </Row>
+        {here ? (
+          <Row style={styles.line}>
+            <Txt {...line}>{team}</Txt>
+            <OurRank key={here.id} competitionId={here.id} />
+          </Row>
+        ) : (
+          <Row style={styles.line}>
+            <Txt kind="label" color={colors.accent.rest} {...line}>
+              {competition?.name ?? "Choose a competition"}
+            </Txt>
+            {chevron}
+          </Row>
+        )}
+      </Touchable>
+      {!wide && (
+        <IconButton
+          icon="qr_code"
+          label="Hand over"
+          onPress={() => onOpen("handover")}
+        />
+      )}
+    </Row>
   );
 }
 
@@ -60,7 +107,14 @@ const styles = StyleSheet.create({
     height: 260,
     pointerEvents: "none",
   },
-  bar: { justifyContent: "space-between" },
-  competition: { gap: 0 },
+  // The icons line up with the page's edges, and their touch areas reach past them.
+  bar: {
+    justifyContent: "space-between",
+    marginHorizontal: -10,
+    marginVertical: -6,
+  },
+  title: { gap: 0, marginRight: -10 },
+  names: { flex: 1 },
+  line: { gap: 0 },
   name: { flexShrink: 1 },
 });

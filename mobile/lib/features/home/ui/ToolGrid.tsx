@@ -1,55 +1,93 @@
-import type { ReactNode } from "react";
+import { memo, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, radius, space } from "../../../colors";
 import { Icon, type IconName } from "../../../components/Icon";
+import { later } from "../../../components/later";
 import { Touchable } from "../../../components/Touchable";
 import { Txt } from "../../../components/Txt";
 import { useBreakpoint } from "../../../components/useBreakpoint";
 import { useLargeText } from "../../../components/useLargeText";
-import type { Opening, Place } from "../places";
+import { mainTools, moreTools, sideTools, tools, type Opening } from "../tools";
 
-const tools: [label: string, icon: IconName, place: Place][] = [
-  ["Calculator", "calculate", "calculator"],
-  ["Teams", "groups", "teams"],
-  ["Alliance", "trophy", "alliance"],
-  ["Timer", "timer", "timer"],
-  ["Draw pad", "draw", "plans"],
-  ["Schedule", "calendar_month", "schedule"],
-  ["Hand over", "qr_code", "handover"],
-  ["Documents", "description", "documents"],
-  ["News", "newspaper", "news"],
-];
+const MoreTools = later(async () => (await import("./MoreTools")).MoreTools);
 
-export function ToolGrid({ onOpen }: Opening): ReactNode {
-  const flexBasis = useLargeText() ? "45%" : "30%";
-  // On a tall screen the tiles grow, which also brings them nearer the thumb.
-  const minHeight = Math.min(useBreakpoint().height / 7.2, 140);
+type Link = { label: string; icon: IconName; onPress(): void };
+
+function SmallLink({ label, icon, onPress }: Link): ReactNode {
+  const flexBasis = useLargeText() ? "50%" : "25%";
   return (
-    <View style={styles.grid}>
-      {tools.map(([label, icon, place]) => (
-        <Touchable
-          key={place}
-          shades={colors.surface}
-          onPress={() => onOpen(place)}
-          style={[styles.tool, { flexBasis, minHeight }]}
-        >
-          <Icon name={icon} size={30} color={colors.accent.rest} />
-          <Txt kind="label" center>
-            {label}
-          </Txt>
-        </Touchable>
-      ))}
-    </View>
+    <Touchable onPress={onPress} style={[styles.link, { flexBasis }]}>
+      <Icon name={icon} size={22} color={colors.text.body} />
+      <Txt kind="badge" center color={colors.text.body}>
+        {label}
+      </Txt>
+    </Touchable>
   );
 }
 
+export const ToolGrid = memo(function ToolGrid({
+  tileHeight,
+  onOpen,
+}: Opening & { tileHeight: number }): ReactNode {
+  const { wide } = useBreakpoint();
+  const flexBasis = useLargeText() ? "45%" : "30%";
+  const [showingMore, setShowingMore] = useState(false);
+  return (
+    <View style={{ gap: wide ? space.groups : 4 }}>
+      <View style={styles.grid}>
+        {mainTools.map((tool) => (
+          <Touchable
+            key={tool}
+            aria-label={tools[tool].label}
+            shades={colors.surface}
+            onPress={() => onOpen(tool)}
+            style={[styles.tile, { flexBasis, minHeight: tileHeight }]}
+          >
+            <Icon
+              name={tools[tool].icon}
+              size={30}
+              color={colors.accent.rest}
+            />
+            <Txt kind={wide ? "control" : "label"} center>
+              {tools[tool].label}
+            </Txt>
+            {wide && (
+              <Txt center style={styles.about}>
+                {tools[tool].about}
+              </Txt>
+            )}
+          </Touchable>
+        ))}
+      </View>
+      <View style={styles.links}>
+        {(wide ? [...sideTools, ...moreTools] : sideTools).map((tool) => (
+          <SmallLink key={tool} {...tools[tool]} onPress={() => onOpen(tool)} />
+        ))}
+        {!wide && (
+          <SmallLink
+            label="More"
+            icon="more_horiz"
+            onPress={() => setShowingMore(true)}
+          />
+        )}
+      </View>
+      {showingMore && (
+        <MoreTools onOpen={onOpen} onClose={() => setShowingMore(false)} />
+      )}
+    </View>
+  );
+});
+
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: space.buttons },
-  tool: {
+  tile: {
     flexGrow: 1,
     alignItems: "center",
-    gap: 4,
-    paddingVertical: 16,
+    gap: 2,
+    paddingVertical: 6,
     borderRadius: radius.card,
   },
+  about: { minHeight: 42, paddingHorizontal: space.groups },
+  links: { flexDirection: "row", flexWrap: "wrap" },
+  link: { alignItems: "center", gap: 2, paddingVertical: space.label },
 });

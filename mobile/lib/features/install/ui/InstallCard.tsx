@@ -2,6 +2,7 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/Button";
 import { Card, Row } from "../../../components/Card";
+import { Notice } from "../../../components/Notice";
 import { Txt } from "../../../components/Txt";
 import { inIphoneTab } from "../../../device/homeScreen";
 import { persistedStore } from "../../../storage/persistedStore";
@@ -14,13 +15,39 @@ import {
 
 const useInstall = persistedStore("install", { skipped: false });
 
+const skip = (): void => void useInstall.update({ skipped: true });
+
+function useIsOffered(): boolean {
+  return useInstall(({ loaded, skipped }) => inIphoneTab && loaded && !skipped);
+}
+
+/** The card in one row, for Home. With nothing to offer it draws its children. */
+export function InstallNotice({
+  children,
+  ...steps
+}: InstallProps & { children: ReactNode }): ReactNode {
+  const [explaining, setExplaining] = useState(false);
+  if (!useIsOffered()) return children;
+  return (
+    <>
+      <Notice
+        icon="ios_share"
+        title={installTitle}
+        detail="A browser tab can lose unsent work."
+        onPress={() => setExplaining(true)}
+        onDismiss={skip}
+      />
+      {explaining && (
+        <InstallSteps {...steps} onClose={() => setExplaining(false)} />
+      )}
+    </>
+  );
+}
+
 /** Leads from an iPhone's browser tab to the home screen, until it is skipped. Elsewhere it shows nothing. */
 export function InstallCard({ onHandOver }: InstallProps): ReactNode {
-  const offered = useInstall(
-    ({ loaded, skipped }) => inIphoneTab && loaded && !skipped,
-  );
   const [explaining, setExplaining] = useState(false);
-  if (!offered) return null;
+  if (!useIsOffered()) return null;
   return (
     <Card>
       <View>
@@ -36,11 +63,7 @@ export function InstallCard({ onHandOver }: InstallProps): ReactNode {
           onPress={() => setExplaining(true)}
           style={styles.grow}
         />
-        <Button
-          variant="plain"
-          label="Not now"
-          onPress={() => void useInstall.update({ skipped: true })}
-        />
+        <Button variant="plain" label="Not now" onPress={skip} />
       </Row>
       {explaining && (
         <InstallSteps

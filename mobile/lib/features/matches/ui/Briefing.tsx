@@ -8,6 +8,7 @@ import { Pane } from "../../../components/Pane";
 import { Txt } from "../../../components/Txt";
 import { ClashNotice } from "../../../editing/ClashNotice";
 import { useRecord, useWorkspace } from "../../../workspace/hooks";
+import { ExpectedStart, OnFieldButton } from "../../competition";
 import { briefingTitle, briefOf } from "../briefing";
 import type { MatchLinks } from "../links";
 import { useMatch, usePlanOf, type OpenMatch } from "../useMatch";
@@ -67,6 +68,7 @@ export function Briefing({
         )}
         {!match.result && (
           <>
+            <ExpectedStart timetable={open.timetable} matchId={match.id} />
             <Prospects
               brief={brief}
               ours={ours}
@@ -101,6 +103,7 @@ export function Briefing({
                 ))}
               </AllianceCard>
             ))}
+            <OnFieldButton timetable={open.timetable} matchId={match.id} />
           </>
         )}
         <Played

@@ -1,21 +1,15 @@
-import {
-  dayOf,
-  lineupEdits,
-  matchEdit,
-  type RecordEdit,
-} from "@toolbox/rules/competition";
-import { ownMatches } from "@toolbox/rules/lineup";
+import { matchEdit } from "@toolbox/rules/competition";
 import {
   stationFields,
   teamsFormSchema,
   teamsValuesOf,
 } from "@toolbox/rules/matches";
+import { alliances } from "@toolbox/rules/records";
 import {
-  alliances,
-  type HeldRecords,
-  type MatchRecord,
-} from "@toolbox/rules/records";
-import { lightFormat } from "date-fns/lightFormat";
+  fromVenueClock,
+  onVenueClock,
+  startChange,
+} from "@toolbox/rules/schedule";
 import { parseISO } from "date-fns/parseISO";
 import { useMemo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
@@ -32,7 +26,6 @@ import { DraftNotice } from "../../../editing/DraftNotice";
 import { ticked } from "../../../editing/ticked";
 import { useDraftForm } from "../../../editing/useDraftForm";
 import { usePartDraft } from "../../../editing/usePartDraft";
-import { useWorkspace } from "../../../workspace/hooks";
 import type { OpenMatch } from "../useMatch";
 
 const schema = teamsFormSchema.and(
@@ -45,52 +38,6 @@ const labels = {
   start: "Start time",
 };
 
-/** The picker works on this phone's clock, so the venue's day and time are read as if they were local. */
-function startOf({ figures: { contents }, stored }: OpenMatch): {
-  start?: number;
-  firstDay: string;
-} {
-  const firstDay = contents.competition
-    ? dayOf(contents.competition)
-    : stored.createdAt.slice(0, 10);
-  const listed = ownMatches(
-    contents.matches,
-    stored.red[0] ?? stored.blue[0] ?? 0,
-    firstDay,
-  );
-  const start =
-    stored.startTime ??
-    listed.find(({ match }) => match.id === stored.id)?.startsAt;
-  return { start: start ? parseISO(start).getTime() : undefined, firstDay };
-}
-
-function timeEdits(
-  records: HeldRecords,
-  stored: MatchRecord,
-  start: number | undefined,
-): RecordEdit[] {
-  if (start === undefined)
-    return [
-      matchEdit(stored, {
-        date: null,
-        time: null,
-        startTime: null,
-        queueTime: null,
-      }),
-    ];
-  const { competitionId, level, number, play, red, blue } = stored;
-  const [date, time] = [
-    lightFormat(start, "yyyy-MM-dd"),
-    lightFormat(start, "HH:mm"),
-  ];
-  return [
-    ...lineupEdits(records, competitionId, [
-      { level, number, play, red, blue, date, time },
-    ]),
-    matchEdit(stored, { startTime: null }),
-  ];
-}
-
 /** Corrects a match's teams, surrogates and time. */
 export function MatchCorrection({
   open,
@@ -99,9 +46,10 @@ export function MatchCorrection({
   open: OpenMatch;
   onSaved(): void;
 }): ReactNode {
-  const { engine } = useWorkspace();
-  const { stored, label } = open;
-  const { start, firstDay } = startOf(open);
+  const { stored, label, slot } = open;
+  const { competition } = open.timetable;
+  const { timeZone } = competition;
+  const start = slot.printed && onVenueClock(slot.printed, timeZone);
   const { draft, finish } = usePartDraft(
     "matches",
     `${stored.id}-teams`,
@@ -122,12 +70,14 @@ export function MatchCorrection({
         red,
         blue,
         surrogates: surrogates.length > 0 ? surrogates : null,
+        ...(chosen !== start &&
+          startChange(
+            competition,
+            slot,
+            chosen && fromVenueClock(chosen, timeZone),
+          )),
       });
-      const retimed =
-        chosen === start
-          ? []
-          : timeEdits(engine.store.getState().records, stored, chosen);
-      await finish([edit, ...retimed], `${label} corrected`);
+      await finish([edit], `${label} corrected`);
       onSaved();
     },
   });
@@ -164,7 +114,7 @@ export function MatchCorrection({
         onChange={(on) =>
           draft.edit({
             start: on
-              ? (start ?? parseISO(`${firstDay}T12:00`).getTime())
+              ? (start ?? parseISO(`${slot.day}T12:00`).getTime())
               : undefined,
           })
         }

@@ -16,7 +16,12 @@ import { Pane } from "../../../components/Pane";
 import { Touchable } from "../../../components/Touchable";
 import { useBreakpoint } from "../../../components/useBreakpoint";
 import { useWorkspace } from "../../../workspace/hooks";
-import { ViewingNotice } from "../../competition";
+import {
+  OnFieldButton,
+  sharedTimetable,
+  venueTimeText,
+  ViewingNotice,
+} from "../../competition";
 import type { Figures, ShownMatch } from "../../figures";
 import { AskForTeam } from "../../profile";
 import { MatchRow, matchRowHeight, matchRowText } from "./MatchRow";
@@ -33,7 +38,15 @@ function statusOf(
   if (match.standIn) return { text: "Our sheet", color: colors.stale };
   if (ahead < 0 && !match.result && match.level !== "practice")
     return { text: "No result", color: colors.stale };
-  return ahead === 0 ? { text: "Now", color: colors.good } : undefined;
+  if (ahead === 0) return { text: "Now", color: colors.good };
+  const timetable = sharedTimetable(figures.season, figures.contents);
+  const start = timetable?.slots[figures.playedCount + ahead]?.expected;
+  return start
+    ? {
+        text: venueTimeText(start, timetable.competition.timeZone),
+        color: colors.text.body,
+      }
+    : undefined;
 }
 
 type RowProps = { figures: Figures; onOpen(id: string): void };
@@ -199,7 +212,13 @@ export function MatchList({
       }
       footer={
         toEnter && (
-          <ResultButton match={toEnter} variant="accent" onOpen={onResult} />
+          <>
+            <OnFieldButton
+              timetable={sharedTimetable(figures.season, figures.contents)}
+              matchId={figures.matches[figures.playedCount]?.id}
+            />
+            <ResultButton match={toEnter} variant="accent" onOpen={onResult} />
+          </>
         )
       }
     >

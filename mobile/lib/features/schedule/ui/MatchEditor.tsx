@@ -1,17 +1,13 @@
 import { alliances, levelOptions } from "@toolbox/rules/records";
-import { MINUTE } from "@toolbox/rules/schedule";
 import { allianceNames } from "@toolbox/rules/scoring";
 import type { ReactNode } from "react";
-import { View } from "react-native";
-import { space } from "../../../colors";
-import { CheckRow, Segments } from "../../../components/Choices";
+import { Segments } from "../../../components/Choices";
+import { Confirm } from "../../../components/Dialog";
 import { FormField } from "../../../components/FormField";
 import { Pane } from "../../../components/Pane";
 import { ErrorText, Txt } from "../../../components/Txt";
 import { useAction } from "../../../components/useAction";
 import { useNow } from "../../../components/useNow";
-import { DateTimeInput } from "../../../device/dateTime";
-import type { DateTimeProps } from "../../../device/dateTimeTypes";
 import { SaveButton } from "../../../editing/buttons";
 import { ClashNotice } from "../../../editing/ClashNotice";
 import { DraftNotice } from "../../../editing/DraftNotice";
@@ -19,24 +15,12 @@ import { useRecord } from "../../../workspace/hooks";
 import { allowReminders } from "../reminderState";
 import { labels, useMatchForm } from "../useMatchForm";
 import { ReminderNote, ReminderSwitch } from "./ReminderSwitch";
+import { TimeFields } from "./TimeFields";
 
 const allianceOptions = alliances.map((value) => ({
   value,
   label: allianceNames[value],
 }));
-
-function TimeField({
-  error,
-  ...input
-}: DateTimeProps & { error?: string }): ReactNode {
-  return (
-    <View style={{ gap: space.label }}>
-      <Txt kind="label">{`${input.label} time`}</Txt>
-      <DateTimeInput {...input} />
-      <ErrorText>{error}</ErrorText>
-    </View>
-  );
-}
 
 export function MatchEditor({
   id,
@@ -47,7 +31,11 @@ export function MatchEditor({
 }): ReactNode {
   const now = useNow(5000);
   const record = useRecord("scheduled-matches", id);
-  const { draft, form, times, remind } = useMatchForm(id, now, onSaved);
+  const { draft, form, times, remind, isListed, question } = useMatchForm(
+    id,
+    now,
+    onSaved,
+  );
   const { control, values } = form;
   const asking = useAction();
   const typed = (
@@ -65,48 +53,33 @@ export function MatchEditor({
         onChange={(level) => draft.edit({ level })}
       />
       <FormField inputMode="numeric" {...typed("matchNumber")} />
-      <Segments
-        label="Alliance"
-        options={allianceOptions}
-        value={values.alliance}
-        onChange={(alliance) => draft.edit({ alliance })}
-      />
-      <FormField
-        keyboardType="numbers-and-punctuation"
-        placeholder="Team number"
-        {...typed("partners")}
-      />
-      <FormField
-        keyboardType="numbers-and-punctuation"
-        placeholder="Team numbers"
-        {...typed("opponents")}
-      />
-      <TimeField
-        label="Start"
-        value={values.startTime}
-        error={form.errorOf("startTime")}
-        onChange={(startTime) => draft.edit({ startTime })}
-      />
-      {times?.lateMinutes ? (
-        <Txt>{`Enter times as scheduled. The event’s delay of ${times.lateMinutes} min is added to them.`}</Txt>
-      ) : null}
-      <CheckRow
-        label="Set a time to queue"
-        checked={values.queueTime !== undefined}
-        onChange={(on) =>
-          draft.edit({
-            queueTime: on ? values.startTime - 10 * MINUTE : undefined,
-          })
-        }
-      />
-      {values.queueTime !== undefined && (
-        <TimeField
-          label="Queue"
-          value={values.queueTime}
-          error={form.errorOf("queueTime")}
-          onChange={(queueTime) => draft.edit({ queueTime })}
-        />
+      {isListed ? (
+        <Txt>Its colour and teams come from the line-up.</Txt>
+      ) : (
+        <>
+          <Segments
+            label="Alliance"
+            options={allianceOptions}
+            value={values.alliance}
+            onChange={(alliance) => draft.edit({ alliance })}
+          />
+          <FormField
+            keyboardType="numbers-and-punctuation"
+            placeholder="Team number"
+            {...typed("partners")}
+          />
+          <FormField
+            keyboardType="numbers-and-punctuation"
+            placeholder="Team numbers"
+            {...typed("opponents")}
+          />
+        </>
       )}
+      <TimeFields
+        form={form}
+        lateMinutes={times?.lateMinutes ?? 0}
+        onChange={draft.edit}
+      />
       <ReminderSwitch
         label="Remind me"
         match={times}
@@ -120,6 +93,17 @@ export function MatchEditor({
       />
       <ErrorText>{asking.error}</ErrorText>
       <ReminderNote />
+      {question && (
+        <Confirm
+          title="Is this right?"
+          message={question.text}
+          action="Save anyway"
+          cancel="Keep editing"
+          variant="accent"
+          onConfirm={question.save}
+          onClose={question.close}
+        />
+      )}
     </Pane>
   );
 }

@@ -1,5 +1,10 @@
-import { matchLabel, type ScheduledMatch } from "@toolbox/rules/records";
-import { inScheduleOrder, isPast, MINUTE } from "@toolbox/rules/schedule";
+import { matchLabel } from "@toolbox/rules/records";
+import {
+  inScheduleOrder,
+  isPast,
+  MINUTE,
+  type OurMatch,
+} from "@toolbox/rules/schedule";
 import { allianceNames } from "@toolbox/rules/scoring";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -14,8 +19,15 @@ import { useNow } from "../../../components/useNow";
 import { NEW } from "../../../editing/types";
 import { useEditedList } from "../../../editing/useDraft";
 import { useWorkspace } from "../../../workspace/hooks";
-import { reminderSwitches, switchReminder } from "../reminderState";
-import { joined, teamsOf, timesOf } from "../words";
+import { dotted } from "../../matches";
+import {
+  isSwitchedOn,
+  reminderSwitches,
+  switchReminder,
+} from "../reminderState";
+import { useSchedule } from "../schedule";
+import { teamsOf, timesOf } from "../words";
+import { ReminderOffer } from "./ReminderOffer";
 import { ReminderNote, ReminderSwitch } from "./ReminderSwitch";
 import { RunningLate } from "./RunningLate";
 
@@ -25,7 +37,7 @@ const MatchRow = memo(function MatchRow({
   onOpen,
   ...marks
 }: {
-  match: ScheduledMatch;
+  match: OurMatch;
   now: number;
   unsent: boolean;
   warning?: string;
@@ -33,7 +45,7 @@ const MatchRow = memo(function MatchRow({
 }): ReactNode {
   const session = useWorkspace();
   const on = useStore(reminderSwitches(session), (state) =>
-    state.on.includes(match.id),
+    isSwitchedOn(state, match),
   );
   const { run, error } = useAction();
   const past = isPast(match, now);
@@ -43,11 +55,11 @@ const MatchRow = memo(function MatchRow({
   return (
     <View style={[styles.row, { borderLeftColor }]}>
       <ListRow
-        title={joined([
+        title={dotted(
           matchLabel(match),
           allianceNames[match.alliance],
           past && "Past",
-        ])}
+        )}
         detail={[...timesOf(match, now), ...teamsOf(match)].join("\n")}
         dim={past}
         {...marks}
@@ -80,7 +92,7 @@ export function MatchSchedule({
     useEditedList("scheduled-matches");
   // To the minute, as the times are, so that the rows aren't drawn again at each tick.
   const now = Math.floor(useNow(5000) / MINUTE) * MINUTE;
-  const matches = inScheduleOrder(records, now);
+  const matches = inScheduleOrder(useSchedule(records), now);
   return (
     <ListPane
       footer={
@@ -113,18 +125,20 @@ export function MatchSchedule({
           matches.length > 0 ? (
             <View style={styles.header}>
               <RunningLate matches={matches} now={now} />
-              <ReminderNote />
+              <ReminderOffer>
+                <ReminderNote />
+              </ReminderOffer>
             </View>
           ) : null,
         ListEmptyComponent: (
           <Empty
             icon="calendar_month"
             title="No matches yet"
-            hint="Add your team’s matches to get a countdown on Home and a reminder to queue."
+            hint="Our matches in the line-up appear here by themselves, each with a countdown on Home and a reminder to queue."
           >
             <Button
               variant="plain"
-              label="Add them from the line-up"
+              label="Open the line-up"
               onPress={onLineup}
             />
           </Empty>

@@ -1,34 +1,93 @@
 import { matchLabel } from "@toolbox/rules/records";
-import { expectedStart, nextMatch } from "@toolbox/rules/schedule";
-import { allianceNames } from "@toolbox/rules/scoring";
+import { doneEdits, venueDay, type OurMatch } from "@toolbox/rules/schedule";
 import type { ReactNode } from "react";
-import { Badge, ListRow } from "../../../components/Card";
+import { StyleSheet, View } from "react-native";
+import { colors, space } from "../../../colors";
 import { Icon } from "../../../components/Icon";
-import { useNow } from "../../../components/useNow";
-import { useRecords } from "../../../workspace/hooks";
-import { countdown, timesOf } from "../words";
+import { showToast } from "../../../components/Toast";
+import { Touchable } from "../../../components/Touchable";
+import { Txt } from "../../../components/Txt";
+import { messageOf } from "../../../components/useAction";
+import { usePreferences } from "../../../storage/preferences";
+import { useWorkspace } from "../../../workspace/hooks";
+import { nextMatchWords, sideText } from "../words";
 
-export function NextMatchCard({ onOpen }: { onOpen(): void }): ReactNode {
-  const now = useNow(1000);
-  const match = nextMatch(useRecords("scheduled-matches"), now);
-  return match ? (
-    <ListRow
-      left={
-        <Badge
-          label={allianceNames[match.alliance]}
-          alliance={match.alliance}
-        />
-      }
-      title={`Next: ${matchLabel(match)} in ${countdown(expectedStart(match) - now)}`}
-      detail={timesOf(match, now).join("\n")}
-      onPress={onOpen}
-    />
-  ) : (
-    <ListRow
-      left={<Icon name="flag" />}
-      title="No matches coming up"
-      detail="Add yours to get a countdown."
-      onPress={onOpen}
-    />
+type Props = {
+  match: OurMatch;
+  now: number;
+  /** Drawn at the end of the last line. */
+  aside?: ReactNode;
+  onOpen(): void;
+};
+
+const mostGrowth = 1.4;
+
+/** Our next match in its alliance's colour. It fills the frame that it is put in. */
+export function NextMatchCard({ match, now, aside, onOpen }: Props): ReactNode {
+  const { engine } = useWorkspace();
+  const lead = usePreferences((state) => state.reminderLeadMinutes);
+  const { over, title, urgent } = nextMatchWords(match, lead, now);
+  const mayBeOver =
+    urgent || (!match.start && match.day <= venueDay(now, match.timeZone));
+  const done = `${matchLabel(match)} is done`;
+  const markDone = (): void =>
+    void engine.saveBatch(doneEdits(match, Date.now())).then(
+      (undo) => showToast(done, undo),
+      (error) => showToast(messageOf(error)),
+    );
+  const shades = { ...colors.neutral, rest: colors[match.alliance].deep };
+  return (
+    <View style={styles.card}>
+      <Touchable shades={shades} onPress={() => onOpen()} style={styles.main}>
+        <Txt
+          kind="label"
+          color={urgent ? colors.stale : undefined}
+          maxFontSizeMultiplier={mostGrowth}
+          numberOfLines={1}
+        >
+          {over}
+        </Txt>
+        <Txt
+          kind="heading"
+          color={colors.text.white}
+          maxFontSizeMultiplier={1.2}
+          numberOfLines={1}
+        >
+          {title}
+        </Txt>
+        <View style={styles.last}>
+          <Txt
+            color={colors.text.strong}
+            maxFontSizeMultiplier={mostGrowth}
+            numberOfLines={1}
+            style={styles.side}
+          >
+            {sideText(match)}
+          </Txt>
+          {aside}
+        </View>
+      </Touchable>
+      {mayBeOver && (
+        <Touchable
+          aria-label={done}
+          shades={shades}
+          onPress={markDone}
+          style={styles.done}
+        >
+          <Icon name="check" />
+          <Txt kind="badge" maxFontSizeMultiplier={mostGrowth}>
+            Done
+          </Txt>
+        </Touchable>
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flex: 1, flexDirection: "row", gap: 2 },
+  main: { flex: 1, borderRadius: 0, paddingHorizontal: space.groups },
+  last: { flexDirection: "row", alignItems: "baseline", gap: space.label },
+  side: { flex: 1 },
+  done: { width: 52, alignItems: "center", borderRadius: 0 },
+});

@@ -1,18 +1,16 @@
-import type { ScheduledMatch } from "@toolbox/rules/records";
-import { reminderTime } from "@toolbox/rules/schedule";
+import { reminderTime, type OurMatch } from "@toolbox/rules/schedule";
 import type { ReactNode } from "react";
 import { CheckRow } from "../../../components/Choices";
 import { ErrorText, Txt } from "../../../components/Txt";
 import { refusalHelp, reminderCaveat } from "../../../device/reminders";
-import { dayAndTime } from "../../../device/timeText";
 import { usePreferences } from "../../../storage/preferences";
+import { venueTimeText } from "../../competition";
 import { useReminderStatus } from "../reminderState";
 
 type Props = {
   label: string;
   /** Missing while a form's times aren't valid. */
-  match:
-    Pick<ScheduledMatch, "startTime" | "queueTime" | "lateMinutes"> | undefined;
+  match: Pick<OurMatch, "start" | "queue" | "timeZone"> | undefined;
   now: number;
   on: boolean;
   onChange(on: boolean): void;
@@ -30,9 +28,9 @@ export function ReminderSwitch({
   const at = match && reminderTime(match, lead);
   const when =
     at === undefined
-      ? undefined
+      ? match && "Once it has a time"
       : at > now
-        ? `At ${dayAndTime(at, now)}`
+        ? `At ${venueTimeText(at, match?.timeZone, now)}`
         : "Its reminder time has passed";
   return (
     <CheckRow

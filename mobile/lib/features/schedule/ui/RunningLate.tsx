@@ -1,5 +1,8 @@
-import type { ScheduledMatch } from "@toolbox/rules/records";
-import { matchesToDelay } from "@toolbox/rules/schedule";
+import {
+  delayEdits,
+  matchesToDelay,
+  type OurMatch,
+} from "@toolbox/rules/schedule";
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { IconButton } from "../../../components/Button";
@@ -7,6 +10,7 @@ import { Card, Row } from "../../../components/Card";
 import { ErrorText, Txt } from "../../../components/Txt";
 import { useFailure } from "../../../components/useAction";
 import { useWorkspace } from "../../../workspace/hooks";
+import { delayText } from "../../competition";
 
 const STEP_MINUTES = 5;
 
@@ -14,7 +18,7 @@ export function RunningLate({
   matches,
   now,
 }: {
-  matches: ScheduledMatch[];
+  matches: OurMatch[];
   now: number;
 }): ReactNode {
   const { engine } = useWorkspace();
@@ -27,27 +31,23 @@ export function RunningLate({
   function set(lateMinutes: number): void {
     setAsked(lateMinutes);
     report(
-      Promise.all(
-        day.map(({ id }) =>
-          engine.patch("scheduled-matches", id, { lateMinutes }),
+      engine
+        .saveBatch(delayEdits(day, lateMinutes, Date.now()))
+        .finally(() =>
+          setAsked((last) => (last === lateMinutes ? undefined : last)),
         ),
-      ).finally(() =>
-        setAsked((last) => (last === lateMinutes ? undefined : last)),
-      ),
     );
   }
   return (
     <Card style={styles.card}>
       <Row>
-        <Txt
-          kind="control"
-          style={styles.words}
-        >{`Running late by ${late} min`}</Txt>
+        <Txt kind="control" style={styles.words}>
+          {`Running ${late === 0 ? "on time" : delayText(late)}`}
+        </Txt>
         <IconButton
           icon="remove"
-          label={`${STEP_MINUTES} minutes less late`}
-          disabled={late <= 0}
-          onPress={() => set(Math.max(0, late - STEP_MINUTES))}
+          label={`${STEP_MINUTES} minutes earlier`}
+          onPress={() => set(late - STEP_MINUTES)}
         />
         <IconButton
           icon="add"
@@ -55,7 +55,7 @@ export function RunningLate({
           onPress={() => set(late + STEP_MINUTES)}
         />
       </Row>
-      <Txt>Moves the day’s remaining matches.</Txt>
+      <Txt>Moves today’s matches for the whole team.</Txt>
       <ErrorText>{error}</ErrorText>
     </Card>
   );

@@ -1,23 +1,10 @@
-import { remindersDue } from "@toolbox/rules/schedule";
 import { useEffect } from "react";
 import { AppState } from "react-native";
 import { holdReminders, reminderPermission } from "../../device/reminders";
-import type { Reminder } from "../../device/remindersTypes";
 import { usePreferences } from "../../storage/preferences";
-import type { Session } from "../../workspace/session";
+import { useSession, type Session } from "../../workspace/session";
 import { reminderSwitches, useReminderStatus } from "./reminderState";
-import { reminderWords } from "./words";
-
-async function wantedReminders(session: Session): Promise<Reminder[]> {
-  const switches = reminderSwitches(session);
-  await switches.ready;
-  const matches = session.engine.store.getState().records["scheduled-matches"];
-  return remindersDue(
-    switches.getState().on.flatMap((id) => matches.get(id) ?? []),
-    usePreferences.getState().reminderLeadMinutes,
-    Date.now(),
-  ).map(({ match, at }) => ({ id: match.id, at, ...reminderWords(match, at) }));
-}
+import { wantedReminders } from "./wantedReminders";
 
 let turn = Promise.resolve();
 
@@ -40,12 +27,9 @@ function reconcile(session: Session | undefined): void {
 }
 
 /** Keeps the phone's reminders in step with the schedule, whoever edits it. Signing out cancels them. */
-export function useReminders(
-  started: boolean,
-  session: Session | undefined,
-): void {
+export function ReminderKeeper(): null {
+  const session = useSession((state) => state.open);
   useEffect(() => {
-    if (!started) return;
     const again = (): void => reconcile(session);
     again();
     if (!session) return;
@@ -55,12 +39,14 @@ export function useReminders(
       usePreferences.subscribe(again),
       reminderSwitches(session).subscribe(again),
       session.engine.store.subscribe(({ records }, before) => {
-        if (
-          records["scheduled-matches"] !== before.records["scheduled-matches"]
-        )
+        if (records !== before.records) again();
+      }),
+      useReminderStatus.subscribe(({ permission }, before) => {
+        if (permission === "granted" && before.permission !== "granted")
           again();
       }),
     ];
     return () => stops.forEach((stop) => stop());
-  }, [started, session]);
+  }, [session]);
+  return null;
 }

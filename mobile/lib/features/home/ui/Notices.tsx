@@ -1,0 +1,16 @@
+import type { ReactNode } from "react";
+import { InstallNotice } from "../../install";
+import { ReminderOffer } from "../../schedule";
+import type { Opening } from "../tools";
+import { OfflineNote } from "./OfflineNote";
+
+/** One notice at a time: each draws the next only when it has nothing to say itself. */
+export function Notices({ onOpen }: Opening): ReactNode {
+  return (
+    <InstallNotice onHandOver={() => onOpen("handover")}>
+      <ReminderOffer dismissable>
+        <OfflineNote />
+      </ReminderOffer>
+    </InstallNotice>
+  );
+}

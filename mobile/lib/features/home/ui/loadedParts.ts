@@ -1,0 +1,4 @@
+// One file, so that the web app fetches them as one script.
+export { NextMatch } from "./NextMatch";
+export { Notices } from "./Notices";
+export { OurRank } from "./OurFigures";

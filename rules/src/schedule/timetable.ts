@@ -1,0 +1,111 @@
+import type { Contents } from "../competition";
+import { entriesByMatch, signsOfPlay } from "../lineup";
+import type { Competition, MatchRecord } from "../records";
+import type { Season } from "../season";
+import { withResults } from "../standings";
+import { competitionDays, matchDays, printedStart } from "./days";
+import { delayOfDay, scoutedLateness } from "./delay";
+import { MINUTE, venueDay } from "./venueClock";
+
+/** One match's place in time. */
+export type Slot = {
+  match: MatchRecord;
+  /** At the venue. */
+  day: string;
+  /** Its start in the line-up, which may give none. */
+  printed: number | undefined;
+  /** The printed start with the day's delay. */
+  expected: number | undefined;
+  /** The day's delay, or 0 once it is played. Below 0 is early. */
+  lateMinutes: number;
+  played: boolean;
+  /** How many matches of its level come before it is on. */
+  ahead: number;
+};
+
+export type Timetable = {
+  competition: Competition;
+  /** The days on which it is on, in order. */
+  days: string[];
+  /** In playing order. */
+  slots: Slot[];
+  /** As `playedCount` gives it, so `slots[playedCount]` is the match that is on now. */
+  playedCount: number;
+  /** In minutes, for each day on which a delay was set or a match has a time. */
+  delays: Map<string, number>;
+};
+
+type Printed = Pick<Slot, "match" | "day" | "printed">;
+
+function delaysByDay(
+  { delay, timeZone }: Competition,
+  lineup: readonly Printed[],
+  entries: Contents["entries"],
+): Map<string, number> {
+  const entriesOf = entriesByMatch(entries);
+  const set = delay && { at: Date.parse(delay.setAt), minutes: delay.minutes };
+  const setOn = set && venueDay(set.at, timeZone);
+  const timed = lineup.filter(({ printed }) => printed !== undefined);
+  const days = new Set([timed.map(({ day }) => day), setOn ?? []].flat());
+  return new Map(
+    [...days].map((day) => {
+      const scouted = timed
+        .filter((slot) => slot.day === day)
+        .flatMap(
+          ({ match, printed = 0 }) =>
+            scoutedLateness(match, printed, entriesOf(match)) ?? [],
+        );
+      return [day, delayOfDay(scouted, day === setOn ? set : undefined)];
+    }),
+  );
+}
+
+/** How far a competition has got, and when each of its matches is expected. */
+export function timetableOf(
+  season: Season,
+  competition: Competition,
+  {
+    matches,
+    entries,
+    sheets,
+  }: Pick<Contents, "matches" | "entries" | "sheets">,
+): Timetable {
+  const days = matchDays(competition, matches);
+  const lineup = matches.map((match, index): Printed => {
+    const day = days[index] ?? "";
+    return { match, day, printed: printedStart(competition, match, day) };
+  });
+  const delays = delaysByDay(competition, lineup, entries);
+  const signs = signsOfPlay(
+    withResults(season, matches, sheets, competition.tier),
+    entries,
+  );
+  const lastIndex = signs.lastIndexOf(true);
+  const last = lineup[lastIndex];
+
+  const slots = lineup.map(({ match, day, printed }, index): Slot => {
+    // A match that was given a later time is still to come, though others have overtaken it.
+    const putOff = (printed ?? -Infinity) > (last?.printed ?? Infinity);
+    const played = signs[index] || (index < lastIndex && !putOff);
+    const lateMinutes = played ? 0 : (delays.get(day) ?? 0);
+    // Counted by number, since the line-up may hold only some of the matches.
+    const lastNumber =
+      last?.match.level === match.level ? last.match.number : 0;
+    return {
+      match,
+      day,
+      printed,
+      expected: printed && printed + lateMinutes * MINUTE,
+      lateMinutes,
+      played,
+      ahead: Math.max(0, match.number - lastNumber - 1),
+    };
+  });
+  return {
+    competition,
+    days: competitionDays(competition, matches),
+    slots,
+    playedCount: lastIndex + 1,
+    delays,
+  };
+}

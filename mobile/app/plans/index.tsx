@@ -7,7 +7,12 @@ export default function PlansRoute(): ReactNode {
   return (
     <Screen
       title="Draw pad"
-      pane={<PlanList onOpen={(id) => router.push(`/plans/${id}`)} />}
+      pane={
+        <PlanList
+          onOpen={(id) => router.push(`/plans/${id}`)}
+          onNewFor={(matchId) => router.push(`/plans/new?match=${matchId}`)}
+        />
+      }
     />
   );
 }

@@ -3,7 +3,7 @@ import { memo, type ReactNode } from "react";
 import Svg, { G, Path, Rect } from "react-native-svg";
 import { colors } from "../colors";
 
-const inks = {
+export const fieldInks = {
   red: colors.red.light,
   blue: colors.blue.light,
   neutral: colors.text.placeholder,
@@ -54,9 +54,9 @@ export const FieldDrawing = memo(function FieldDrawing({
             width={Math.abs(x[1] - x[0])}
             height={Math.abs(y[1] - y[0])}
             rx={kind === "round" ? Math.abs(x[1] - x[0]) / 2 : 0}
-            fill={inks[color]}
+            fill={fieldInks[color]}
             fillOpacity={0.2}
-            stroke={inks[color]}
+            stroke={fieldInks[color]}
             strokeWidth={line}
           />
         ))}

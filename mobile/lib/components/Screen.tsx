@@ -32,6 +32,34 @@ function SideBySide({ pane, beside }: Panes): ReactNode {
   );
 }
 
+/** Back, the title and an action. A `Screen` with a title draws it by itself. */
+export function TitleBar({ title, onBack, right }: HeaderProps): ReactNode {
+  const back = use(BackAction);
+  return (
+    <View style={styles.bar}>
+      <View style={styles.side}>
+        <IconButton
+          icon="arrow_back_ios_new"
+          label="Back"
+          size={20}
+          onPress={onBack ?? back}
+        />
+      </View>
+      <Txt
+        kind="heading"
+        role="heading"
+        center
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
+        style={styles.title}
+      >
+        {title}
+      </Txt>
+      <View style={[styles.side, styles.right]}>{right}</View>
+    </View>
+  );
+}
+
 /** A route's frame. Give it a feature's `pane`, or children and whatever else a `Pane` takes. */
 export function Screen({
   title,
@@ -40,7 +68,6 @@ export function Screen({
   ...body
 }: HeaderProps & (Panes | PaneProps)): ReactNode {
   const insets = useSafeAreaInsets();
-  const back = use(BackAction);
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
   return (
     <View
@@ -51,27 +78,7 @@ export function Screen({
     >
       {title ? (
         <View style={[headerLook, sides, { paddingTop: insets.top }]}>
-          <View style={styles.bar}>
-            <View style={styles.side}>
-              <IconButton
-                icon="arrow_back_ios_new"
-                label="Back"
-                size={20}
-                onPress={onBack ?? back}
-              />
-            </View>
-            <Txt
-              kind="heading"
-              role="heading"
-              center
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.4}
-              style={styles.title}
-            >
-              {title}
-            </Txt>
-            <View style={[styles.side, styles.right]}>{right}</View>
-          </View>
+          <TitleBar title={title} onBack={onBack} right={right} />
         </View>
       ) : null}
       <AboveKeyboard style={[styles.fill, sides]}>

@@ -19,6 +19,7 @@ export {
   type LooseWork,
   type RecordEdit,
 } from "./edits";
+export { findMatch } from "./findMatch";
 export {
   lineupEdits,
   matchEdit,

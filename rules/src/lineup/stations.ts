@@ -15,6 +15,11 @@ export function stationLabel({ alliance, position }: Station): string {
   return `${alliance === "red" ? "Red" : "Blue"} ${position}`;
 }
 
+/** "red1", as records name a station. */
+export function stationKey({ alliance, position }: Station): string {
+  return alliance + position;
+}
+
 export function teamAt(
   match: Match,
   { alliance, position }: Station,

@@ -1,7 +1,6 @@
-import { stations, type Station } from "../lineup";
+import { stationKey, stations, type Station } from "../lineup";
 import type { CrewMember, Match } from "../records";
 import { drivingMatches, isSameName } from "./crew";
-import { stationKey } from "./job";
 
 /** A scout's name by station, as a match holds them. */
 export type Scouts = Record<string, string>;

@@ -5,7 +5,7 @@ export {
   isSameName,
   scoutNamesIn,
 } from "./crew";
-export { jobOf, stationKey, stationOfScout, type Job } from "./job";
+export { jobOf, stationOfScout, type Job } from "./job";
 export { planRota, type RotaInput } from "./planRota";
 export { rotaProblems, withScoutAt, type Scouts } from "./cells";
 export { longestShift, shortestBreak } from "./shifts";

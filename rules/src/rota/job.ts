@@ -1,4 +1,10 @@
-import { matchRefOf, stations, teamAt, type Station } from "../lineup";
+import {
+  matchRefOf,
+  stationKey,
+  stations,
+  teamAt,
+  type Station,
+} from "../lineup";
 import { matchLabel, type Match } from "../records";
 import { isSameName } from "./crew";
 
@@ -10,11 +16,6 @@ export type Job<Listed extends Match = Match> = {
   /** Whether `next` is the match that is on now. */
   isNow: boolean;
 };
-
-/** "red1", as records name a station. */
-export function stationKey({ alliance, position }: Station): string {
-  return alliance + position;
-}
 
 /** Where the rota puts a scout in a match, if a robot is there. */
 export function stationOfScout(

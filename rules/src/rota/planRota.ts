@@ -1,4 +1,10 @@
-import { inPlayingOrder, stations, teamAt, type Station } from "../lineup";
+import {
+  inPlayingOrder,
+  stationKey,
+  stations,
+  teamAt,
+  type Station,
+} from "../lineup";
 import { orderOf } from "../rating/evidence";
 import { rateTeams } from "../rating/rateTeams";
 import type { CrewMember, Match } from "../records";
@@ -9,7 +15,6 @@ import {
 } from "../watching/whomToWatch";
 import type { Scouts } from "./cells";
 import { drivingMatches } from "./crew";
-import { stationKey } from "./job";
 import { createSeating } from "./seating";
 import { planShifts } from "./shifts";
 

@@ -1,8 +1,7 @@
-import type { Station } from "../lineup";
+import { stationKey, type Station } from "../lineup";
 import { sumOf } from "../rating/numbers";
 import { alliances } from "../records";
 import type { Scouts } from "./cells";
-import { stationKey } from "./job";
 
 type Seating = {
   /** Shares out the first stations among these scouts. Any who are left over sit out. */

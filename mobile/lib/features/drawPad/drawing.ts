@@ -2,8 +2,9 @@ import { limits, type Stroke } from "@toolbox/rules/records";
 
 export type Point = Stroke["points"][number];
 
-/** Strokes are drawn on a square of this many units, whatever the size of the screen. */
-export const PAD_UNITS = 360;
+export type Pen = Pick<Stroke, "color" | "width"> & {
+  tool: "line" | "arrow" | "eraser";
+};
 
 export const inks = [
   { name: "Red", color: "#ff5c5c" },
@@ -44,14 +45,6 @@ export function extended(trail: Trail, point: Point): Trail {
 
 export function pointsOf(trail: Trail): Point[] {
   return trail.flatMap((piece, index) => piece.slice(index === 0 ? 0 : 1));
-}
-
-/** An SVG path. Its first point is repeated, so that a tap shows as a dot. */
-export function pathOf(points: Point[]): string {
-  const pairs = points.map(
-    ([x, y]) => `${(x * PAD_UNITS).toFixed(1)} ${(y * PAD_UNITS).toFixed(1)}`,
-  );
-  return pairs.length === 0 ? "" : `M${pairs[0]}L${pairs.join(" ")}`;
 }
 
 export function hasRoom(strokes: Stroke[], stroke: Stroke): boolean {

@@ -1,2 +1,4 @@
 export { PlanEditor } from "./ui/PlanEditor";
 export { PlanList } from "./ui/PlanList";
+export { PlanThumbnail } from "./ui/PlanThumbnail";
+export { usePlanOf } from "./usePlanOf";

@@ -1,153 +1,153 @@
 import type { Stroke } from "@toolbox/rules/records";
 import type { Season } from "@toolbox/rules/season";
 import { counted } from "@toolbox/rules/text";
-import { memo, useMemo, useState, type ReactNode } from "react";
+import { useEffect, useMemo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import {
-  Gesture,
-  GestureDetector,
-  type PanGesture,
-} from "react-native-gesture-handler";
-import Svg, { Path } from "react-native-svg";
-import { createStore, useStore, type StoreApi } from "zustand";
-import { FieldDrawing } from "../../../components/FieldDrawing";
+import { useStore } from "zustand";
+import { touchSize } from "../../../colors";
 import { noteTouch, tapCounts } from "../../../components/secondTap";
+import { Fingers } from "../../../device/Fingers";
+import { pointsOf, type Pen, type Point } from "../drawing";
+import { strokeMet } from "../erasing";
 import {
-  extended,
-  PAD_UNITS,
-  pathOf,
-  pointsOf,
-  toPoint,
-  type Point,
-  type Trail,
-} from "../drawing";
+  markersOf,
+  markerUnder,
+  movedBy,
+  ROBOT_SHARE,
+  type Marker,
+  type Robots,
+} from "../markers";
+import { traceOn, type Trace, type TraceStore } from "../tracing";
+import { FieldLayer, InkLayer, paintedApart } from "./layers";
+import { MovableRobot } from "./Robot";
 
-export type Pen = Omit<Stroke, "points">;
+/** In points. */
+const eraserReach = 16;
+const eraserInk = { color: "#ffffff30", width: 18 };
+/** The latest strokes have a layer of their own, so that a new one seldom redraws them all. */
+const recentStrokes = 50;
 
-const Line = memo(function Line({ points, color, width }: Stroke): ReactNode {
-  return (
-    <Path
-      d={pathOf(points)}
-      stroke={color}
-      strokeWidth={width}
-      strokeLinecap="round"
-      strokeLinejoin="round"
-      fill="none"
-    />
-  );
-});
-
-const Layer = memo(function Layer({
-  strokes,
-}: {
-  strokes: Stroke[];
-}): ReactNode {
-  return (
-    <View style={styles.layer}>
-      <Svg width="100%" height="100%" viewBox={`0 0 ${PAD_UNITS} ${PAD_UNITS}`}>
-        {strokes.map((stroke, index) => (
-          <Line key={index} {...stroke} />
-        ))}
-      </Svg>
-    </View>
-  );
-});
-
-/** The stroke under the finger. Only its last piece is drawn again on a move. */
-function LiveLayer({
-  live,
-  pen,
-}: {
-  live: StoreApi<Trail>;
-  pen: Pen;
-}): ReactNode {
-  const trail = useStore(live);
-  return <Layer strokes={trail.map((points) => ({ ...pen, points }))} />;
+/** The second half of a double tap on whatever opened the pad must leave no dot. */
+function traceFirstTaps(side: number): ReturnType<typeof traceOn> {
+  const tracer = traceOn(side);
+  return {
+    ...tracer,
+    down(finger, onScreen) {
+      if (onScreen) noteTouch(onScreen);
+      if (tapCounts()) tracer.down(finger);
+    },
+  };
 }
 
-/** Follows one finger from touch to lift. A tap is a stroke of one point. */
-function tracing(
-  side: number,
-  show: (trail: Trail) => void,
-  finish: (points: Point[]) => void,
-): PanGesture {
-  let trail: Trail = [];
-  const reach = ({ x, y }: { x: number; y: number }): void => {
-    trail = extended(trail, toPoint(x, y, side));
-    show(trail);
-  };
-  // Callbacks chained straight onto Gesture.Pan() are compiled to worklets, each with its own copy of `trail`.
-  const pan = Gesture.Pan();
-  return pan
-    .withTestId("pen")
-    .runOnJS(true)
-    .minDistance(0)
-    .maxPointers(1)
-    .onBegin((touch) => {
-      noteTouch({ x: touch.absoluteX, y: touch.absoluteY });
-      if (tapCounts()) reach(touch);
-    })
-    .onUpdate(reach)
-    .onFinalize(() => {
-      if (trail.length > 0) finish(pointsOf(trail));
-      trail = [];
-      show(trail);
-    });
+type Live = { store: TraceStore; heldBy(trace: Trace): Marker | undefined };
+
+/** The stroke under the finger. */
+function LiveInk({ store, heldBy, pen }: Live & { pen: Pen }): ReactNode {
+  const trail = useStore(store, ({ live }) =>
+    live && !heldBy(live) ? live.trail : undefined,
+  );
+  const { color, width } = pen.tool === "eraser" ? eraserInk : pen;
+  return (
+    <InkLayer
+      style={paintedApart}
+      strokes={trail?.map((points) => ({ color, width, points })) ?? []}
+    />
+  );
+}
+
+function DraggedRobot({
+  store,
+  heldBy,
+  marker,
+  ...robot
+}: Live & Parameters<typeof MovableRobot>[0]): ReactNode {
+  const drag = useStore(store, ({ live }) =>
+    live && heldBy(live) === marker ? live : undefined,
+  );
+  const at = drag ? movedBy(marker.at, drag) : marker.at;
+  return <MovableRobot {...robot} marker={{ ...marker, at }} />;
 }
 
 type Props = {
   field: Season["fieldImage"];
+  /** In points. */
+  side: number;
   strokes: Stroke[];
+  robots: Robots | undefined;
   pen: Pen;
-  /** Must keep its identity while a finger is down. */
   onStroke(stroke: Stroke): void;
+  onErase(stroke: Stroke): void;
+  onMove(station: string, at: Point): void;
 };
 
-export function Pad({ field, strokes, pen, onStroke }: Props): ReactNode {
-  const [side, setSide] = useState(0);
-  const [live] = useState(() => createStore<Trail>(() => []));
-  const gesture = useMemo(
-    () =>
-      tracing(
-        side,
-        (trail) => live.setState(trail, true),
-        (points) => onStroke({ ...pen, points }),
-      ),
-    [side, live, pen, onStroke],
+export function Pad({
+  field,
+  side,
+  strokes,
+  robots,
+  pen,
+  onStroke,
+  onErase,
+  onMove,
+}: Props): ReactNode {
+  const tracer = useMemo(() => traceFirstTaps(side), [side]);
+  const { tool, color, width } = pen;
+  const markers = markersOf(robots);
+  const size = Math.max(touchSize, ROBOT_SHARE * side);
+  const live: Live = {
+    store: tracer.store,
+    // The eraser reaches strokes that lie under a robot.
+    heldBy: ({ from }) =>
+      tool === "eraser" ? undefined : markerUnder(markers, from, size / side),
+  };
+
+  function finish(trace: Trace): void {
+    const [held, points] = [live.heldBy(trace), pointsOf(trace.trail)];
+    if (tool === "eraser") {
+      const met = strokeMet(strokes, points, eraserReach / side);
+      if (met) onErase(met);
+    } else if (!held)
+      onStroke({
+        color,
+        width,
+        points,
+        ...(tool === "arrow" && { arrow: true }),
+      });
+    else if (points.length > 1) onMove(held.key, movedBy(held.at, trace));
+  }
+  useEffect(() =>
+    tracer.store.subscribe(({ finished }, before) => {
+      if (finished && finished !== before.finished) finish(finished);
+    }),
   );
+
+  const settled = strokes.length - (strokes.length % recentStrokes);
   return (
-    <View style={styles.fill}>
+    <Fingers
+      listener={tracer}
+      style={{ position: "absolute", width: side, height: side }}
+    >
       <View
-        testID="room"
-        style={styles.room}
-        onLayout={({ nativeEvent: { layout } }) =>
-          setSide(Math.min(layout.width, layout.height))
-        }
+        accessible
+        role="img"
+        aria-label={`Field with ${counted(strokes.length, "stroke")}`}
+        style={StyleSheet.absoluteFill}
       >
-        {side > 0 && (
-          <GestureDetector gesture={gesture}>
-            <View
-              accessible
-              collapsable={false}
-              role="img"
-              aria-label={`Field with ${counted(strokes.length, "stroke")}`}
-              style={{ position: "absolute", width: side, height: side }}
-            >
-              <View style={styles.layer}>
-                <FieldDrawing field={field} />
-              </View>
-              <Layer strokes={strokes} />
-              <LiveLayer live={live} pen={pen} />
-            </View>
-          </GestureDetector>
-        )}
+        <FieldLayer field={field} side={side} />
+        <InkLayer strokes={strokes.slice(0, settled)} />
+        <InkLayer style={paintedApart} strokes={strokes.slice(settled)} />
+        <LiveInk {...live} pen={pen} />
       </View>
-    </View>
+      {markers.map((marker) => (
+        <DraggedRobot
+          key={marker.key}
+          {...live}
+          marker={marker}
+          side={side}
+          size={size}
+          onMove={(at) => onMove(marker.key, at)}
+        />
+      ))}
+    </Fingers>
   );
 }
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  room: { flex: 1, margin: 10, alignItems: "center", justifyContent: "center" },
-  layer: { position: "absolute", inset: 0, pointerEvents: "none" },
-});

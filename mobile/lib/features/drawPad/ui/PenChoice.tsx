@@ -1,13 +1,43 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, radius } from "../../../colors";
-import { Segments } from "../../../components/Choices";
+import { Row } from "../../../components/Card";
 import { Icon } from "../../../components/Icon";
 import { Touchable } from "../../../components/Touchable";
-import { inks, nibs } from "../drawing";
-import type { Pen } from "./Pad";
+import { inks, nibs, type Pen } from "../drawing";
 
-const widths = nibs.map(({ name, width }) => ({ label: name, value: width }));
+const tools = [
+  { name: "Line", tool: "line", icon: "draw" },
+  { name: "Arrow", tool: "arrow", icon: "north_east" },
+  { name: "Eraser", tool: "eraser", icon: "ink_eraser" },
+] as const;
+
+type SegmentProps = {
+  name: string;
+  chosen: boolean;
+  onPress(): void;
+  picture(color: string): ReactNode;
+};
+
+function PictureSegment({
+  name,
+  chosen,
+  onPress,
+  picture,
+}: SegmentProps): ReactNode {
+  return (
+    <Touchable
+      role="radio"
+      aria-label={name}
+      aria-checked={chosen}
+      shades={chosen ? colors.accent : colors.neutral}
+      onPress={onPress}
+      style={styles.segment}
+    >
+      {picture(chosen ? colors.page : colors.text.strong)}
+    </Touchable>
+  );
+}
 
 export function PenChoice({
   pen,
@@ -16,8 +46,38 @@ export function PenChoice({
   pen: Pen;
   onChange(pen: Pen): void;
 }): ReactNode {
+  // Whoever picks a colour or a width means to draw next.
+  const drawing: Pen = pen.tool === "eraser" ? { ...pen, tool: "line" } : pen;
   return (
     <>
+      <Row>
+        <View role="radiogroup" aria-label="Tool" style={styles.segments}>
+          {tools.map(({ name, tool, icon }) => (
+            <PictureSegment
+              key={name}
+              name={name}
+              chosen={tool === pen.tool}
+              onPress={() => onChange({ ...pen, tool })}
+              picture={(color) => <Icon name={icon} color={color} />}
+            />
+          ))}
+        </View>
+        <View role="radiogroup" aria-label="Width" style={styles.segments}>
+          {nibs.map(({ name, width }) => (
+            <PictureSegment
+              key={name}
+              name={name}
+              chosen={width === pen.width}
+              onPress={() => onChange({ ...drawing, width })}
+              picture={(backgroundColor) => (
+                <View
+                  style={[styles.nib, { height: width, backgroundColor }]}
+                />
+              )}
+            />
+          ))}
+        </View>
+      </Row>
       <View role="radiogroup" aria-label="Colour" style={styles.inks}>
         {inks.map(({ name, color }) => (
           <Touchable
@@ -25,7 +85,7 @@ export function PenChoice({
             role="radio"
             aria-label={name}
             aria-checked={color === pen.color}
-            onPress={() => onChange({ ...pen, color })}
+            onPress={() => onChange({ ...drawing, color })}
             style={styles.ink}
           >
             <View style={[styles.swatch, { backgroundColor: color }]}>
@@ -34,18 +94,20 @@ export function PenChoice({
           </Touchable>
         ))}
       </View>
-      <Segments<number>
-        label="Width"
-        hideLabel
-        options={widths}
-        value={pen.width}
-        onChange={(width) => onChange({ ...pen, width })}
-      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  segments: {
+    flex: 1,
+    flexDirection: "row",
+    gap: 2,
+    borderRadius: radius.control,
+    overflow: "hidden",
+  },
+  segment: { flex: 1, alignItems: "center", borderRadius: 0 },
+  nib: { width: 24, borderRadius: radius.pill },
   inks: { flexDirection: "row" },
   ink: { flex: 1, alignItems: "center" },
   swatch: {

@@ -27,8 +27,9 @@ export function SavePlan({ draft, onSaved, onClose }: Props): ReactNode {
     schema,
     labels,
     async onSave({ name }) {
+      const { matchId, robots, strokes } = draft.read().values;
       await draft.save(
-        { name, strokes: draft.read().values.strokes },
+        { name, matchId, robots, strokes },
         { as: oldName && copy ? v4() : undefined },
       );
       onClose();

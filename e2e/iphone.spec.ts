@@ -29,13 +29,14 @@ test("the offer can be skipped for good, and Settings then says how to bring the
   captain,
   page,
 }) => {
-  await expect(offer(page)).toBeVisible();
+  const notice = button(page, /^Add to Home Screen/);
+  await expect(notice).toBeVisible();
   await expectUsable(page, "Home with the offer");
   await tap(page, "Not now");
-  await expect(offer(page)).toBeHidden();
+  await expect(notice).toBeHidden();
   await captain.open("/");
   await expect(page.getByText(/pending/)).toBeVisible();
-  await expect(offer(page)).toBeHidden();
+  await expect(notice).toBeHidden();
 
   await tap(page, "Settings");
   await tap(page, /^Add to Home Screen/);

@@ -15,7 +15,7 @@ export function phoneTimeZone(): string {
 /** The fields that move the whole team. Whoever first says so is at the venue, so their time zone is the venue's. */
 export function arrivalAt(
   { engine, workspace }: Session,
-  competition: Competition | undefined,
+  competition: Pick<Competition, "timeZone"> | undefined,
 ): Pick<Competition, "chosenAt" | "timeZone"> {
   const { competitions } = engine.store.getState().records;
   return {

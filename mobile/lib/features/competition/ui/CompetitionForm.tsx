@@ -1,4 +1,5 @@
 import { idForCompetition } from "@toolbox/rules/competition";
+import { queueEdits } from "@toolbox/rules/schedule";
 import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
 import { useState, type ReactNode } from "react";
@@ -15,12 +16,17 @@ import { DraftNotice } from "../../../editing/DraftNotice";
 import { NEW } from "../../../editing/types";
 import { useDraft, useDraftState } from "../../../editing/useDraft";
 import { useDraftForm } from "../../../editing/useDraftForm";
-import { useCompetition } from "../../../workspace/competition";
+import {
+  useCompetition,
+  useCompetitionOf,
+  useMatches,
+} from "../../../workspace/competition";
 import { useWorkspace } from "../../../workspace/hooks";
-import { arrivalAt, phoneTimeZone } from "../actions";
+import { arrivalAt } from "../actions";
 import { competitionDraft, detailsSchema, type Details } from "../form";
-import { tierOptions, zoneText } from "../words";
+import { tierOptions } from "../words";
 import { TakeInQuestion, useLooseWork } from "./TakeIn";
+import { TimeZoneField } from "./TimeZoneField";
 
 const labels = { name: "Competition name", date: "First day" };
 const dayAt = (time: number): string =>
@@ -33,10 +39,10 @@ export function CompetitionForm({ id, onDone }: Props): ReactNode {
   const current = useCompetition();
   const loose = useLooseWork();
   const [today] = useState(() => dayAt(Date.now()));
-  const [ownZone] = useState(phoneTimeZone);
+  const saved = useCompetitionOf(id);
+  const matches = useMatches(id);
   const [takingInto, setTakingInto] = useState<string>();
   const draft = useDraft(competitionDraft, id, () => ({ date: today }));
-  const savedZone = useDraftState(draft, ({ record }) => record?.timeZone);
   const weAreThere = useDraftState(
     draft,
     ({ values }) => values.weAreThere ?? (values.date === today || !current),
@@ -53,7 +59,7 @@ export function CompetitionForm({ id, onDone }: Props): ReactNode {
     await draft.save(
       {
         ...(!existing && details),
-        ...(weAreThere && arrivalAt(session, existing)),
+        ...(weAreThere && arrivalAt(session, existing ?? details)),
       },
       { as },
     );
@@ -65,10 +71,16 @@ export function CompetitionForm({ id, onDone }: Props): ReactNode {
     else onDone();
   }
 
+  async function change(details: Details): Promise<void> {
+    const also = saved && queueEdits(saved, { ...saved, ...details }, matches);
+    await draft.save(details, { also });
+    onDone();
+  }
+
   const form = useDraftForm(draft, {
     schema: detailsSchema,
     labels,
-    onSave: id === NEW ? add : (details) => draft.save(details).then(onDone),
+    onSave: id === NEW ? add : change,
   });
   const { date, tier, timeZone } = form.values;
   if (takingInto)
@@ -105,17 +117,10 @@ export function CompetitionForm({ id, onDone }: Props): ReactNode {
           onChange={(checked) => draft.edit({ weAreThere: checked })}
         />
       )}
-      {savedZone && savedZone !== ownZone && (
-        <Segments
-          label="The venue’s time zone"
-          options={[savedZone, ownZone].map((value) => ({
-            value,
-            label: zoneText(value),
-          }))}
-          value={timeZone}
-          onChange={(chosen) => draft.edit({ timeZone: chosen })}
-        />
-      )}
+      <TimeZoneField
+        value={timeZone}
+        onChange={(chosen) => draft.edit({ timeZone: chosen })}
+      />
     </Pane>
   );
 }

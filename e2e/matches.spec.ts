@@ -41,12 +41,21 @@ test("with no signal, a result takes eight taps, and briefings and standings fol
   await expect(sheet.getByText(/Rating \d+ ±\d+/)).toHaveCount(3);
   expect(String(await sheet.pdf()).match(/\/Type \/Page\b/g)).toHaveLength(1);
   await sheet.close();
+  await button("Correct Q22").click();
+  await button("Teams and time").click();
+  await page.getByRole("checkbox", { name: "It has a start time" }).click();
+  await page.getByLabel("Start time", { exact: true }).fill("2027-01-09T14:35");
+  await button("Save").click();
+  await button("New plan").click();
+  await expect(page.getByText("3333").last()).toBeVisible();
+  await button("Back").click();
   await button("Back").click();
 
   await page.setViewportSize({ width: 1280, height: 800 });
   await expect(
     page.getByRole("heading", { name: "Q22 · our match" }),
   ).toBeVisible();
+  await expect(button(/^Q22, our match, 2:35/)).toBeVisible();
   await button("Enter result").click();
   await button("Erase").waitFor();
   await page.keyboard.type("99\n120\n");

@@ -66,7 +66,36 @@ const scout = (competitionId, teamNumber, more = {}) =>
     ...more,
   });
 
-beforeEach(() => launch());
+beforeEach(() => launch(undefined, { offer: Offer }));
+
+function Offer() {
+  const { ResultOffer } = require("../lib/features/matches");
+  return <ResultOffer onOpen={(id) => router.push(`/matches/${id}/result`)} />;
+}
+
+test("the offer comes with a match's first entry, and goes with its result", async () => {
+  const [id] = await arrive([q(1), q(2)]);
+  await open("/offer");
+  expect(screen.queryByText(/^Enter/)).toBeNull();
+  await scout(id, 11);
+  await tap("Enter Q1’s result", 2, 0, "Next", 1, 5, "Save");
+  await button("Undo: Q1: red 20, blue 15");
+  expect(screen.queryByText(/^Enter/)).toBeNull();
+});
+
+test("a replay that is marked after it was scouted keeps the new play's entry", async () => {
+  const [id, first] = await arrive([q(1)]);
+  const ago = (minutes) => ({
+    startedAt: new Date(Date.now() - minutes * 60_000).toISOString(),
+  });
+  await scout(id, 11, ago(60));
+  await scout(id, 11, ago(5));
+  await open(`/matches/${first}`);
+  await tap("Correct Q1");
+  await press("button", /^The replay is already scouted/);
+  await sees("Replayed, not counted");
+  await sees("No stops in 1 match");
+});
 
 test("a far-off total gets a question, and an impossible detail another", async () => {
   const played = [1, 2, 3].map((number) =>

@@ -2,16 +2,17 @@ import { useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, space } from "../../../colors";
 import { Button } from "../../../components/Button";
-import { Row } from "../../../components/Card";
+import { ListRow, Row } from "../../../components/Card";
 import { Icon } from "../../../components/Icon";
 import { Pane } from "../../../components/Pane";
 import { Txt } from "../../../components/Txt";
 import { ClashNotice } from "../../../editing/ClashNotice";
 import { useRecord, useWorkspace } from "../../../workspace/hooks";
 import { ExpectedStart, OnFieldButton } from "../../competition";
+import { PlanThumbnail, usePlanOf } from "../../drawPad";
 import { briefingTitle, briefOf } from "../briefing";
 import type { MatchLinks } from "../links";
-import { useMatch, usePlanOf, type OpenMatch } from "../useMatch";
+import { useMatch, type OpenMatch } from "../useMatch";
 import { AllianceCard } from "./AllianceCard";
 import { MatchActions } from "./MatchActions";
 import { MatchesBehind } from "./MatchesBehind";
@@ -28,7 +29,6 @@ function Footer({ open: { figures, match }, links }: Props): ReactNode {
   const half = { maxFontSizeMultiplier: 1.2, style: styles.fill };
   return (
     <Row style={styles.wider}>
-      {" "}
       <Button
         {...half}
         variant={isPlayed && !isPosted ? "accent" : "neutral"}
@@ -58,6 +58,7 @@ export function Briefing({
     () => briefOf({ figures, match, ours }, teamNumber),
     [figures, match, ours, teamNumber],
   );
+  const plan = usePlanOf(match);
   const [explained, setExplained] = useState<number[]>();
   return (
     <Pane top={top} footer={<Footer open={open} links={links} />}>
@@ -103,6 +104,13 @@ export function Briefing({
                 ))}
               </AllianceCard>
             ))}
+            {plan && (
+              <ListRow
+                left={<PlanThumbnail plan={plan} size={64} />}
+                title={plan.name}
+                onPress={() => links.plan(plan.id)}
+              />
+            )}
             <OnFieldButton timetable={open.timetable} matchId={match.id} />
           </>
         )}

@@ -26,6 +26,7 @@ const table = {
   "GET /health": anyone,
   "POST /auth/signup": anyone,
   "POST /auth/login": anyone,
+  "GET /auth/accounts/{userId}": anyone,
   "GET /auth/account": users,
   "PATCH /auth/account": users,
   "POST /auth/password": users,

@@ -1,8 +1,10 @@
 import {
+  accountFateSchema,
   accountSchema,
   signedInSchema,
   userSchema,
   type Account,
+  type AccountFate,
   type PasswordChange,
   type SignedIn,
   type User,
@@ -25,6 +27,8 @@ export const postLogout = (): Promise<void> =>
   call(z.void(), { method: "POST", url: "/auth/logout", data: {} });
 export const getAccount = (): Promise<Account> =>
   call(accountSchema, { url: "/auth/account" });
+export const getAccountFate = (userId: string): Promise<AccountFate> =>
+  call(accountFateSchema, { url: `/auth/accounts/${userId}` });
 export const patchAccount = (data: Pick<User, "displayName">): Promise<User> =>
   call(userSchema, { method: "PATCH", url: "/auth/account", data });
 export const postPassword = (data: PasswordChange): Promise<void> =>

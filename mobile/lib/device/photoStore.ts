@@ -22,6 +22,10 @@ export const photoFiles = {
     Paths.document
       .list()
       .flatMap(({ name }) => /^photo-(.+)\.jpg$/.exec(name)?.[1] ?? []),
+  async read(id: string): Promise<Uint8Array<ArrayBuffer> | undefined> {
+    const file = fileOf(id);
+    return file.exists ? file.bytes() : undefined;
+  },
   /** Stores the whole photo or none of it. */
   async write(id: string, bytes: ArrayBuffer): Promise<void> {
     const partial = new File(Paths.cache, `photo-${id}`);

@@ -33,6 +33,10 @@ export async function localPhotoUri(id: string): Promise<string | undefined> {
 
 export const photoFiles = {
   list: (): Promise<string[]> => keys<string>(photos),
+  async read(id: string): Promise<Uint8Array<ArrayBuffer> | undefined> {
+    const blob = await photoPart(id);
+    return blob && new Uint8Array(await blob.arrayBuffer());
+  },
   write: (id: string, bytes: ArrayBuffer): Promise<void> =>
     set(id, bytes, photos),
   async remove(ids: string[]): Promise<void> {

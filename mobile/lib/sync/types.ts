@@ -113,6 +113,8 @@ export type Received = { added: number; updated: number; unchanged: number };
 export type ReceiveOptions = {
   /** Photos on this phone that came with the records, to upload after them. */
   photoIds?: ReadonlySet<string>;
+  /** The records fitted their seasons when they were saved, so a correction since must not keep them out. */
+  asSaved?: boolean;
   /** Called now and then with the share that is checked. The work waits for it, so a screen can redraw. */
   onProgress?(share: number): unknown;
 };

@@ -59,6 +59,15 @@ export const signedInSchema = z.object({
     .optional()
     .describe("Changes with each restore from a backup."),
 });
+export const accountFateSchema = z.object({
+  lost: z
+    .boolean()
+    .describe(
+      "The server neither has the account nor knows that it was deleted.",
+    ),
+  epoch: z.string(),
+});
+export type AccountFate = z.infer<typeof accountFateSchema>;
 export type User = z.infer<typeof userSchema>;
 export type SignedIn = z.infer<typeof signedInSchema>;
 
@@ -81,9 +90,7 @@ export const newWorkspaceSchema = teamSchema.extend({
     .uuid("An id is a UUID.")
     .toLowerCase()
     .optional()
-    .describe(
-      "Made by the client, so that the call can be repeated. It also brings back a workspace that the server has lost.",
-    ),
+    .describe("Made by the client, so that the call can be repeated."),
 });
 export const workspacePatchSchema = teamSchema.partial().extend({
   ownerId: idSchema

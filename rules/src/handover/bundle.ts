@@ -6,6 +6,7 @@ import {
   type OldCompetition,
   type UpgradeContext,
 } from "../upgrade";
+import { readAbout, type About } from "./about";
 import { ByteReader, pushVarint } from "./bytes";
 import { HandoverError, handoverLimits } from "./errors";
 import { pack } from "./pack";
@@ -15,6 +16,20 @@ import { vocabularyOf } from "./vocabulary";
 /** Records by collection. They travel exactly as given; whoever stores them checks their fields. */
 export type Bundle = { [Name in CollectionName]?: Records[Name][] };
 
+/** All that a set of codes or a file holds. Only a file has photos. */
+export type Handover = About & {
+  records: Bundle;
+  photos?: ReadonlyMap<string, Uint8Array<ArrayBuffer>>;
+};
+
+export function listRecords(
+  bundle: Bundle,
+): { name: CollectionName; record: AnyRecord }[] {
+  return Object.entries(bundle).flatMap(([name, list]) =>
+    list.map((record) => ({ name: name as CollectionName, record })),
+  );
+}
+
 export function recordCount(bundle: Bundle): number {
   return Object.values(bundle).reduce(
     (sum, records) => sum + records.length,
@@ -22,8 +37,9 @@ export function recordCount(bundle: Bundle): number {
   );
 }
 
-export function compress(bundle: Bundle): number[] {
-  const packed = pack(bundle);
+export function compress(bundle: Bundle, about?: About): number[] {
+  // No collection's name has a capital.
+  const packed = pack({ ...bundle, About: about });
   const size: number[] = [];
   pushVarint(size, packed.length);
   const deflated = [...size, ...deflateSync(packed, { level: 9 })];
@@ -58,10 +74,11 @@ export function expand(
   bytes: Uint8Array,
   version: number,
   workspaceId?: string,
-): Bundle {
+): Handover {
   const data = unpack(inflate(bytes), vocabularyOf(version));
   if (!isFields(data)) throw new HandoverError("damaged");
-  for (const [name, records] of Object.entries(data)) {
+  const { About: about, ...lists } = data;
+  for (const [name, records] of Object.entries(lists)) {
     if (
       !/^[a-z][a-z-]{0,39}$/.test(name) ||
       name in {} ||
@@ -75,15 +92,12 @@ export function expand(
     )
       throw new HandoverError("workspace");
   }
-  return data;
+  return { ...readAbout(about), records: lists };
 }
 
 /** The records of an RCT1 hand-over as today's. */
 export function upgradeBundle(old: Bundle, receiver: UpgradeContext): Bundle {
   const bundle: Record<string, AnyRecord[]> = {};
-  const records = Object.entries(old).flatMap(([name, list]) =>
-    list.map((record) => ({ name: name as CollectionName, record })),
-  );
   const sent = (old.competitions ?? []).map((one) => [one.id, one] as const);
   // Marks belong to the competition that the sender was at, if the hand-over says which that was.
   const known = [...receiver.competitions].map(
@@ -95,7 +109,7 @@ export function upgradeBundle(old: Bundle, receiver: UpgradeContext): Bundle {
     competitions: new Map<string, OldCompetition>([...known, ...sent]),
   };
   try {
-    for (const { name, record } of upgradeRecords(records, context))
+    for (const { name, record } of upgradeRecords(listRecords(old), context))
       (bundle[name] ??= []).push(record);
   } catch {
     // Nothing has checked these records yet, so they may have any shape.

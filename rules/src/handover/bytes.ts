@@ -33,11 +33,40 @@ const crcTable = Array.from({ length: 256 }, (_, entry) => {
 });
 
 /** CRC-32 as four bytes. fflate keeps its own private, and does not check it when inflating. */
-export function checksum(bytes: Iterable<number>): number[] {
+export function checksum(bytes: ArrayLike<number>): number[] {
   let crc = -1;
-  for (const byte of bytes)
-    crc = (crc >>> 8) ^ (crcTable[(crc ^ byte) & 255] ?? 0);
+  for (let at = 0; at < bytes.length; at++)
+    crc = (crc >>> 8) ^ (crcTable[(crc ^ (bytes[at] ?? 0)) & 255] ?? 0);
   return [24, 16, 8, 0].map((shift) => (~crc >>> shift) & 255);
+}
+
+/** What follows a checksum, or an error if the two don't agree. */
+export function afterChecksum(bytes: Uint8Array): Uint8Array<ArrayBuffer> {
+  const body = bytes.slice(4);
+  if (checksum(body).join() !== bytes.subarray(0, 4).join())
+    throw new HandoverError("damaged");
+  return body;
+}
+
+/** A checksum and the bytes, in base64url. */
+export function toSealedText(bytes: Uint8Array): string {
+  const parts = [String.fromCharCode(...checksum(bytes))];
+  for (let at = 0; at < bytes.length; at += 4096)
+    parts.push(String.fromCharCode(...bytes.subarray(at, at + 4096)));
+  return btoa(parts.join(""))
+    .replace(/\+/g, "-")
+    .replace(/\//g, "_")
+    .replace(/=/g, "");
+}
+
+export function fromSealedText(text: string): Uint8Array<ArrayBuffer> {
+  if (/[^\w-]/.test(text) || text.length % 4 === 1)
+    throw new HandoverError("damaged");
+  const padded = text.padEnd(4 * Math.ceil(text.length / 4), "=");
+  const chars = atob(padded.replace(/-/g, "+").replace(/_/g, "/"));
+  const bytes = new Uint8Array(chars.length);
+  for (let at = 0; at < chars.length; at++) bytes[at] = chars.charCodeAt(at);
+  return afterChecksum(bytes);
 }
 
 // RFC 9285. The base45 package decodes only with Node's Buffer, and accepts any text.

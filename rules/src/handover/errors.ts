@@ -5,17 +5,22 @@ export const handoverLimits = {
   weight: 100_000_000,
   values: 8_000_000,
   nesting: 16,
-  fileBytes: 50_000_000,
+  fileBytes: 200_000_000,
+  /** As text they grow by a third, which leaves a file room for its records. */
+  photoBytes: 110_000_000,
 } as const;
 
 const messages = {
-  foreign: "This isn't a hand-over from this app.",
-  damaged: "This hand-over is damaged. Ask for it again.",
+  foreign: "This isn't a hand-over or a backup from this app.",
+  damaged:
+    "This hand-over or backup is damaged or cut short. Ask for it again.",
   newer:
     "This hand-over comes from a newer version of the app. Update this one first.",
   oversized: "This hand-over is too large. Pass on one competition at a time.",
-  incomplete: "Some of this hand-over's codes are missing.",
+  incomplete: "Part of this hand-over or backup is missing.",
   mixed: "These codes belong to different hand-overs.",
+  encoding:
+    "This file was saved again as UTF-16. Use the original, or save it as UTF-8.",
   workspace: "This hand-over comes from another workspace.",
 };
 

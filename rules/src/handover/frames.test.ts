@@ -168,5 +168,5 @@ test("the camera's reader keeps its progress through a glimpse of another hand-o
   expect(
     read(toQrFrames({ "match-scouts": scoutedEntries(9, 7) })[0]!).open,
   ).toBeUndefined();
-  expect(read(frames[0]!).open?.()).toEqual(day);
+  expect(read(frames[0]!).open?.().records).toEqual(day);
 });

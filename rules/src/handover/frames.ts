@@ -1,6 +1,14 @@
 import type { UpgradeContext } from "../upgrade";
-import { compress, expand, upgradeBundle, type Bundle } from "./bundle";
+import type { About } from "./about";
 import {
+  compress,
+  expand,
+  upgradeBundle,
+  type Bundle,
+  type Handover,
+} from "./bundle";
+import {
+  afterChecksum,
   ByteReader,
   checksum,
   fromBase45,
@@ -10,10 +18,10 @@ import {
 import { HandoverError, handoverLimits } from "./errors";
 
 const version = 2;
-const framePrefix = /^RCT([1-9]\d{0,3}):/;
+export const framePrefix = /^RCT([1-9]\d{0,3}):/;
 /** With its header, a frame of this many bytes fills a version 17 code at level M. */
 const qrPieceBytes = 474;
-const filePieceBytes = 32_000;
+export const filePieceBytes = 32_000;
 
 type Frame = {
   version: number;
@@ -48,10 +56,7 @@ function readFrame(text: string): Frame {
   if (!prefix) throw new HandoverError("foreign");
   if (Number(prefix[1]) > version) throw new HandoverError("newer");
   if (text.length > 2 * filePieceBytes) throw new HandoverError("oversized");
-  const bytes = fromBase45(text.slice(prefix[0].length));
-  if (checksum(bytes.subarray(4)).join() !== bytes.subarray(0, 4).join())
-    throw new HandoverError("damaged");
-  const body = bytes.subarray(4);
+  const body = afterChecksum(fromBase45(text.slice(prefix[0].length)));
   const reader = new ByteReader(body);
   const total = reader.varint();
   if (total > handoverLimits.frames) throw new HandoverError("oversized");
@@ -69,7 +74,7 @@ function assemble(
   frames: readonly Frame[],
   workspaceId?: string,
   receiver?: UpgradeContext,
-): Bundle {
+): Handover {
   const [first] = frames;
   if (frames.some(({ set }) => set !== first?.set))
     throw new HandoverError("mixed");
@@ -87,14 +92,22 @@ function assemble(
     filled += piece.length;
   }
   if (checksum(bytes).join() !== first.set) throw new HandoverError("damaged");
-  const bundle = expand(bytes, first.version, workspaceId);
+  const handover = expand(bytes, first.version, workspaceId);
   return first.version === 1 && receiver
-    ? upgradeBundle(bundle, receiver)
-    : bundle;
+    ? { records: upgradeBundle(handover.records, receiver) }
+    : handover;
 }
 
-export function toQrFrames(bundle: Bundle): string[] {
-  return framesOf(compress(bundle));
+export function readFrames(
+  frames: readonly string[],
+  workspaceId?: string,
+  receiver?: UpgradeContext,
+): Handover {
+  return assemble(frames.map(readFrame), workspaceId, receiver);
+}
+
+export function toQrFrames(bundle: Bundle, about?: About): string[] {
+  return framesOf(compress(bundle, about));
 }
 
 /**
@@ -106,42 +119,20 @@ export function fromQrFrames(
   workspaceId?: string,
   receiver?: UpgradeContext,
 ): Bundle {
-  return assemble(frames.map(readFrame), workspaceId, receiver);
-}
-
-export function toHandoverFile(bundle: Bundle): string {
-  return `${framesOf(compress(bundle), filePieceBytes).join("\n")}\n`;
-}
-
-export function fromHandoverFile(
-  text: string,
-  workspaceId?: string,
-  receiver?: UpgradeContext,
-): Bundle {
-  if (text.length > handoverLimits.fileBytes)
-    throw new HandoverError("oversized");
-  // A file that has been through mail or an editor may have other lines around its frames.
-  const frames = text
-    .split(/[\r\n]+/)
-    .map((line) => line.trim())
-    .filter((line) => framePrefix.test(line));
-  if (frames.length === 0) throw new HandoverError("foreign");
-  return fromQrFrames(frames, workspaceId, receiver);
+  return readFrames(frames, workspaceId, receiver).records;
 }
 
 /** `seen` has a flag for each frame of the hand-over in view. `open` comes with the last one, and may refuse. */
 export type FrameProgress = {
   seen: boolean[];
-  open?(receiver?: UpgradeContext): Bundle;
+  open?(receiver?: UpgradeContext): Handover;
 };
 
 /**
  * Collects codes as a camera sees them. A glimpse of a neighbour's screen loses no progress, since
  * the last few hand-overs are collected side by side.
  */
-export function createFrameReader(
-  workspaceId?: string,
-): (text: string) => FrameProgress {
+export function createFrameReader(): (text: string) => FrameProgress {
   const sets = new Map<string, Map<number, Frame>>();
   return (text) => {
     const frame = readFrame(text);
@@ -156,8 +147,7 @@ export function createFrameReader(
     if (frames.size >= frame.total)
       return {
         seen,
-        open: (receiver) =>
-          assemble([...frames.values()], workspaceId, receiver),
+        open: (receiver) => assemble([...frames.values()], undefined, receiver),
       };
     sets.set(frame.set, frames);
     for (const stale of [...sets.keys()].slice(0, -8)) sets.delete(stale);

@@ -1,11 +1,19 @@
-export { type Bundle, recordCount } from "./bundle";
+export { senderOf, type About, type Sender } from "./about";
+export { checkArrival, type Arrival } from "./arrival";
+export { listRecords, recordCount, type Bundle, type Handover } from "./bundle";
 export * from "./errors";
+export { fromHandoverFile, readHandoverFile, toHandoverFile } from "./file";
 export {
   createFrameReader,
-  fromHandoverFile,
   fromQrFrames,
-  toHandoverFile,
   toQrFrames,
   type FrameProgress,
 } from "./frames";
-export * from "./selection";
+export {
+  intoWorkspace,
+  olderVersions,
+  onlyAdditions,
+  type OlderVersion,
+} from "./importing";
+export { invitationLink, readInvitation, type Invitation } from "./invitation";
+export { selectCompetition, selectOwnWork, selectRecords } from "./selection";

@@ -94,19 +94,29 @@ export function unpack(bytes: Uint8Array, vocabulary = latestWords): unknown {
   };
 
   const readObjects = (count: number, depth: number): unknown[] => {
-    const shapes = repeat(reader.varint(), readKeys);
-    const places = readPlaces(shapes.length, count);
-    const keyLists = places.map((place) => present(shapes[place]));
-    if (keyLists.reduce((sum, keys) => sum + keys.length, 0) > left.values)
-      throw new HandoverError("oversized");
-    const values = deal(keyLists.flat(), (key, size) => {
-      spend("weight", key.length * size);
-      return readColumn(size, depth + 1);
-    });
-    let at = 0;
-    return keyLists.map((keys) =>
-      Object.fromEntries(keys.map((key) => [key, values[at++]])),
+    const shapes = repeat(reader.varint(), readKeys).map((keys) => ({
+      keys,
+      // Copying one object is far quicker than building each from its keys.
+      blank: Object.fromEntries<unknown>(keys.map((key) => [key, null])),
+      uses: 0,
+    }));
+    const used = readPlaces(shapes.length, count).map((place) =>
+      present(shapes[place]),
     );
+    for (const shape of used) shape.uses += 1;
+    const sizes = new Map<string, number>();
+    for (const { keys, uses } of shapes)
+      for (const key of keys) sizes.set(key, (sizes.get(key) ?? 0) + uses);
+    const columns = new Map<string, unknown[]>();
+    for (const [key, size] of sizes) {
+      spend("weight", key.length * size);
+      columns.set(key, readColumn(size, depth + 1).reverse());
+    }
+    return used.map(({ keys, blank }) => {
+      const object = { ...blank };
+      for (const key of keys) object[key] = columns.get(key)?.pop();
+      return object;
+    });
   };
 
   const readRun = (each: number, count: number, depth: number): unknown[] => {

@@ -18,7 +18,10 @@ const firstWords = [
 export const vocabulary: readonly string[] = [
   ...firstWords,
   ...`startedAt play didNothingMore matches picks fieldAuthors by answers scouts result total
-  foulPoints status timeZone roster city`.split(/\s+/),
+  foulPoints status timeZone roster city About sender ownerId server joinCode competition
+  biobuzz-2026`.split(
+    /\s+/,
+  ),
 ];
 
 export function vocabularyOf(version: number): readonly string[] {

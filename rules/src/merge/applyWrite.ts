@@ -1,7 +1,9 @@
 import {
   byteLength,
   collectionOf,
+  hasMoreKeysThan,
   limits,
+  nestsDeeperThan,
   type AnyRecord,
   type CollectionName,
   type Records,
@@ -14,6 +16,7 @@ import { offerOf, parseRecord, type WriteContext } from "./offer";
 import { Refused, type Refusal } from "./refusal";
 import { seasonRules } from "./seasonRules";
 import { withStamps } from "./stamps";
+import { readRecord, storedFieldsOf } from "./unknown";
 import { sameValue } from "./values";
 import { readWrite, tooManyKeys } from "./writeSchema";
 
@@ -107,6 +110,34 @@ export function applyWrite<Name extends CollectionName>(
     const { status, code, message } = error;
     return { outcome: "refused", status, code, message };
   }
+}
+
+/**
+ * A whole record from elsewhere, as it is stored where there is none to merge it with. It makes the
+ * checks of `applyWrite` more quickly, and gives nothing for a record that needs that function.
+ */
+export function checkWholeRecord(
+  name: CollectionName,
+  { syncedAt, ...sent }: AnyRecord,
+  context: Pick<WriteContext, "workspaceId" | "findSeason" | "queued">,
+): AnyRecord | undefined {
+  const { lists, retired, naturalKey } = collectionOf(name);
+  if (lists || retired || naturalKey) return undefined;
+  if (
+    nestsDeeperThan(sent, limits.nesting) ||
+    hasMoreKeysThan(sent, limits.keysPerObject)
+  )
+    return undefined;
+  const record = readRecord(name, storedFieldsOf(name, sent));
+  const season = record && context.findSeason(record.seasonId);
+  const fits =
+    season &&
+    record.id === sent.id &&
+    record.workspaceId === context.workspaceId &&
+    (context.queued || !seasonRules[name]?.problems(record, season).length) &&
+    // No character takes more than three bytes.
+    3 * JSON.stringify(record).length <= limits.recordBytes;
+  return fits ? withTotals(name, record, season) : undefined;
 }
 
 /** Whether a write claims a time that no wrong clock explains, and would win for ever. */

@@ -1,4 +1,9 @@
-export { applyWrite, isTooFarAhead, type WriteResult } from "./applyWrite";
+export {
+  applyWrite,
+  checkWholeRecord,
+  isTooFarAhead,
+  type WriteResult,
+} from "./applyWrite";
 export { otherVersion } from "./contest";
 export { withItemIds } from "./items";
 export type { WriteContext } from "./offer";

@@ -45,6 +45,9 @@ export function scoutedEntries(count: number, seed = 1): MatchScout[] {
       alliance: "red",
       events,
       estimatedScore: estimatedScore(season, { events }),
+      startedAt: new Date(
+        Date.parse(at) - 170_000 - ((index * 7919) % 30_000),
+      ).toISOString(),
       scoutName: "Scout 1",
       driverRating: 1 + random(5),
       comments: index % 3 ? "" : "Fast cycles, weak on defence",

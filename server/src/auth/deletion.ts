@@ -1,4 +1,5 @@
-import type { Account, Member } from "@toolbox/rules/api";
+import type { Account, AccountFate, Member } from "@toolbox/rules/api";
+import { readEpoch } from "../db/epoch";
 import type { Db, WorkspaceRow } from "../db/tables";
 import { inTurn } from "../db/turns";
 import { lockWorkspace } from "../workspaces/access";
@@ -29,6 +30,22 @@ export async function listCaptaincies(
         nextCaptain: await nextCaptainOf(db, workspace),
       });
   return captainOf;
+}
+
+/** For a phone whose user can no longer sign in. An id is random and tells nothing of its person, so anyone may ask. */
+export async function fateOfAccount(
+  db: Db,
+  userId: string,
+): Promise<AccountFate> {
+  const known = await db
+    .selectFrom("users")
+    .select("id")
+    .where("id", "=", userId)
+    .unionAll(
+      db.selectFrom("deletedUsers").select("id").where("id", "=", userId),
+    )
+    .executeTakeFirst();
+  return { lost: !known, epoch: await readEpoch(db) };
 }
 
 /** The team keeps what the user recorded. A workspace is deleted only if nobody else is in it. */

@@ -1,5 +1,6 @@
 import { setImmediate } from "node:timers/promises";
 import {
+  accountFateSchema,
   accountSchema,
   nameChangeSchema,
   passwordChangeSchema,
@@ -8,12 +9,14 @@ import {
   signUpSchema,
   userSchema,
 } from "@toolbox/rules/api";
+import { idSchema } from "@toolbox/rules/records";
 import pLimit from "p-limit";
+import { z } from "zod";
 import { noContent } from "../http/json";
 import { limitFailures, spend, type Bucket } from "../http/rateLimit";
 import type { App } from "../http/types";
 import { changePassword, readUser, rename, signIn, signUp } from "./accounts";
-import { deleteAccount, listCaptaincies } from "./deletion";
+import { deleteAccount, fateOfAccount, listCaptaincies } from "./deletion";
 import { endSessions } from "./sessions";
 
 const twoAtATime = pLimit(2);
@@ -59,6 +62,19 @@ export async function authRoutes(app: App): Promise<void> {
         limitFailures(db, buckets, () => signIn(db, body)),
       );
     },
+  );
+
+  app.get(
+    "/auth/accounts/:userId",
+    {
+      config,
+      schema: {
+        summary: "Whether the server has lost an account",
+        params: z.object({ userId: idSchema }),
+        response: { 200: accountFateSchema },
+      },
+    },
+    ({ params }) => fateOfAccount(db, params.userId),
   );
 
   app.post(

@@ -2,7 +2,6 @@ import { createFrameReader } from "@toolbox/rules/handover";
 import { useCallback, useRef, useState, type ReactNode } from "react";
 import { messageOf } from "../../components/useAction";
 import { haptic } from "../../device/haptics";
-import { useWorkspace } from "../../workspace/hooks";
 import { useIntake, type Taken } from "./useIntake";
 
 type Progress = {
@@ -18,9 +17,8 @@ export function useReceiver(): Progress & {
   again(): void;
   question: ReactNode;
 } {
-  const { workspace } = useWorkspace();
   const { take, question } = useIntake();
-  const [read] = useState(() => createFrameReader(workspace.id));
+  const [read] = useState(() => createFrameReader());
   const [progress, setProgress] = useState<Progress>({ seen: [] });
   const complete = useRef(false);
   const last = useRef<string>(undefined);
@@ -34,7 +32,7 @@ export function useReceiver(): Progress & {
         setProgress({ seen });
         if (!open) return;
         complete.current = true;
-        const result = await take(open);
+        const result = await take((receiver) => open(receiver).records);
         haptic("heavy");
         setProgress({ seen, result });
       } catch (error) {

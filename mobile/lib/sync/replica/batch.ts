@@ -78,8 +78,9 @@ export class Batch {
     id: string,
     onto: AnyRecord | undefined,
     write: Write,
+    asSaved = false,
   ): { record: AnyRecord; changed: boolean } {
-    const result = this.replica.apply(name, id, onto, write);
+    const result = this.replica.apply(name, id, onto, write, asSaved);
     if (result.outcome === "refused") throw new Error(result.message);
     if (result.outcome === "wrongId")
       throw new Error("That number or name belongs to another record.");

@@ -1,4 +1,8 @@
-import { isTooFarAhead, writeForCopy } from "@toolbox/rules/merge";
+import {
+  checkWholeRecord,
+  isTooFarAhead,
+  writeForCopy,
+} from "@toolbox/rules/merge";
 import {
   collectionNames,
   photosOf,
@@ -22,11 +26,28 @@ function addRecord(
   batch: Batch,
   name: CollectionName,
   offered: AnyRecord,
+  asSaved?: boolean,
 ): keyof Received {
   const { id } = offered;
   const current = batch.view(name, id);
   const write = writeForCopy(offered);
-  const { record, changed } = batch.check(name, id, current, write);
+  // Most of a backup is on the phone already, and a merge is slow to find that out.
+  if (
+    current &&
+    JSON.stringify(writeForCopy(current)) === JSON.stringify(write)
+  )
+    return "unchanged";
+  const { workspaceId, findSeason } = batch.replica.deps;
+  const whole =
+    !current &&
+    checkWholeRecord(name, offered, {
+      workspaceId,
+      findSeason,
+      queued: asSaved,
+    });
+  const { record, changed } = whole
+    ? { record: whole, changed: true }
+    : batch.check(name, id, current, write, asSaved);
   if (!changed) return "unchanged";
   if (isTooFarAhead(record, batch.replica.serverNow()))
     throw new Error(
@@ -62,7 +83,7 @@ function addUploads(
 export async function addReceived(
   batch: Batch,
   bundle: RecordLists,
-  { photoIds, onProgress }: ReceiveOptions = {},
+  { photoIds, asSaved, onProgress }: ReceiveOptions = {},
 ): Promise<Received> {
   const counts = { added: 0, updated: 0, unchanged: 0 };
   const all = collectionsIn(bundle).flatMap((name) =>
@@ -71,7 +92,7 @@ export async function addReceived(
   for (const [done, { name, record }] of all.entries()) {
     if (done > 0 && done % recordsPerStep === 0)
       await onProgress?.(done / all.length);
-    counts[addRecord(batch, name, record)] += 1;
+    counts[addRecord(batch, name, record, asSaved)] += 1;
   }
   if (photoIds) addUploads(batch, bundle["team-scouts"] ?? [], photoIds);
   return counts;

@@ -10,6 +10,7 @@ export * from "./lineupText";
 export * from "./matches";
 export * from "./merge";
 export * from "./playoffs";
+export * from "./practice";
 export * from "./print";
 export * from "./rating";
 export * from "./records";

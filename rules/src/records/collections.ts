@@ -26,6 +26,7 @@ export const collections = {
     maps: { red: 1, blue: 1 },
     together: sharedRows,
     sentTogether: ["red", "blue"],
+    quiet: ["stations"],
     clearedByOmission: ["matchNumber"],
   }),
   "team-scouts": declareCollection({

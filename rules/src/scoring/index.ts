@@ -1,5 +1,6 @@
 export * from "./edits";
 export * from "./layout";
+export * from "./ourSide";
 export * from "./practice";
 export * from "./ranking";
 export * from "./score";

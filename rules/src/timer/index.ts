@@ -8,7 +8,18 @@ import {
 } from "../clock";
 import type { Season, Sound } from "../season";
 
-export type TimerMode = "full" | "auto" | "teleop";
+const timerModes = ["full", "auto", "teleop"] as const;
+export type TimerMode = (typeof timerModes)[number];
+export const timerModeNames: Record<TimerMode, string> = {
+  full: "Full match",
+  auto: "Autonomous only",
+  teleop: "Tele-op only",
+};
+export const timerModeOptions = timerModes.map((value) => ({
+  value,
+  label: timerModeNames[value],
+}));
+
 type TimedSeason = Timing & Pick<Season, "cues">;
 
 /** A run holds wall-clock times and never counts ticks, so a lock or a restart can't make it drift. */

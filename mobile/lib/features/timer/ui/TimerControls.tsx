@@ -1,14 +1,9 @@
+import { timerModeOptions } from "@toolbox/rules/timer";
 import type { ReactNode } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 import { Button } from "../../../components/Button";
 import { Segments } from "../../../components/Choices";
 import type { Timer } from "../useTimer";
-
-const modes = [
-  { value: "full", label: "Full match" },
-  { value: "auto", label: "Autonomous only" },
-  { value: "teleop", label: "Tele-op only" },
-] as const;
 
 /** Choosing a mode resets the timer, so this shows nothing during a run. */
 export function TimerModes({ timer }: { timer: Timer }): ReactNode {
@@ -17,7 +12,7 @@ export function TimerModes({ timer }: { timer: Timer }): ReactNode {
     <Segments
       label="Mode"
       hideLabel
-      options={modes}
+      options={timerModeOptions}
       value={timer.mode}
       onChange={(chosen) => chosen !== timer.mode && timer.reset(chosen)}
     />

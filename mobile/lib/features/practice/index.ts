@@ -1,0 +1,1 @@
+export { usePracticeSummary } from "./usePracticeSummary";

@@ -61,10 +61,12 @@ export function nextMatchWords(
       urgent,
     };
   return {
-    over: dotted(
-      urgent ? "Queue now" : "Next",
-      expectedText(start, match, now),
-    ),
+    over: urgent
+      ? dotted(
+          "Queue now",
+          `${start > now ? "starts" : "was due"} ${venueTimeText(start, match.timeZone)}`,
+        )
+      : dotted("Next", expectedText(start, match, now)),
     title:
       start > now ? `${label} in ${countdown(start - now)}` : `${label} is due`,
     urgent,

@@ -14,7 +14,7 @@ import {
 } from "../../../workspace/competition";
 import { useWorkspace } from "../../../workspace/hooks";
 import { deleteCompetition, goTo } from "../actions";
-import { dayText, workText } from "../words";
+import { dayText, workText, zoneText } from "../words";
 import { MergeDialog } from "./MergeDialog";
 import { TakeInQuestion, useLooseWork } from "./TakeIn";
 
@@ -59,6 +59,9 @@ export function CompetitionCard({
             {competition.name}
           </Txt>
           <Txt>{[dayText(competition), holds].filter(Boolean).join(" · ")}</Txt>
+          {competition.timeZone ? (
+            <Txt>{`${zoneText(competition.timeZone)} time`}</Txt>
+          ) : null}
         </View>
         <IconButton icon="edit" label="Edit competition" onPress={onEdit} />
       </Row>

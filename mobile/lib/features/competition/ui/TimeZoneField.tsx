@@ -18,8 +18,14 @@ const MOST_SHOWN = 12;
 type Choice = { zone: string; place: string };
 
 function zonesLike(query: string): Choice[] {
-  if (!query.trim()) return [{ zone: phoneTimeZone(), place: "This phone’s" }];
-  return search(zones, query, (zone) => [
+  const own = phoneTimeZone();
+  if (!query.trim()) return [{ zone: own, place: "This phone’s" }];
+  const home = zones.find(({ group }) => group.includes(own))?.countryCode;
+  const ownCountryFirst = [
+    ...zones.filter(({ countryCode }) => countryCode === home),
+    ...zones.filter(({ countryCode }) => countryCode !== home),
+  ];
+  return search(ownCountryFirst, query, (zone) => [
     zone.alternativeName,
     zone.countryName,
     zone.abbreviation,

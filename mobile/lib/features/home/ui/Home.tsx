@@ -14,35 +14,45 @@ import { OfflineNote } from "./OfflineNote";
 import { ToolGrid } from "./ToolGrid";
 
 const NextMatch = afterLoading((parts) => parts.NextMatch);
+const OnTheField = afterLoading((parts) => parts.OnTheField);
 const Notices = afterLoading((parts) => parts.Notices, OfflineNote);
 
-/** The height of all that shares a column with the two rows of tiles, a notice included. */
-const besideTiles = { upright: 500, sideways: 200 };
+const between = (least: number, value: number, most: number): number =>
+  Math.round(Math.max(least, Math.min(value, most)));
+
+/** The heights of the card and a tile. They are least on the smallest phone, and share what a taller screen adds. */
+function useHeights(): { card: number; tile: number } {
+  const { wide, landscape, height } = useBreakpoint();
+  const { top, bottom } = useSafeAreaInsets();
+  const leastCard = useLargeText() ? 104 : 84;
+  const spare = height - top - bottom - (landscape && !wide ? 336 : 610);
+  if (wide) return { card: 128, tile: between(120, 110 + spare / 3, 164) };
+  if (landscape) return { card: 104, tile: between(64, 64 + spare / 2, 124) };
+  return {
+    card: between(leastCard, 84 + spare / 5, 132),
+    tile: between(64, 64 + spare / 3, 136),
+  };
+}
 
 /** What arrives after the first drawing has its room kept, so nothing moves under a finger. */
 export function Home({ onOpen }: Opening): ReactNode {
-  const { wide, landscape, height } = useBreakpoint();
-  const { top, bottom } = useSafeAreaInsets();
+  const { wide, landscape } = useBreakpoint();
+  const heights = useHeights();
   const isMatchDay = useIsMatchDay();
-  const room = height - top - bottom;
-  const twoColumns = wide || landscape;
-  const forTiles = room - besideTiles[twoColumns ? "sideways" : "upright"];
-  const tileHeight = Math.min(forTiles / 2, wide ? 160 : 124);
-  const minHeight = useLargeText() || room >= 780 ? 104 : 84;
 
   const now = (
     <View style={styles.now}>
       <Title isMatchDay={isMatchDay} onOpen={onOpen} />
-      <View style={[styles.card, { minHeight }]}>
-        <NextMatch onOpen={onOpen} />
+      <View style={[styles.card, { minHeight: heights.card }]}>
+        <NextMatch tall={heights.card > 110} onOpen={onOpen} />
       </View>
     </View>
   );
-  const grid = <ToolGrid tileHeight={tileHeight} onOpen={onOpen} />;
+  const grid = <ToolGrid tileHeight={heights.tile} onOpen={onOpen} />;
   const notice = <Notices onOpen={onOpen} />;
   const mainAction = <ScoutButton onOpen={() => onOpen("scout")} />;
 
-  if (!twoColumns)
+  if (!wide && !landscape)
     return (
       <Pane width="main" footer={mainAction}>
         <TopBar onOpen={onOpen} />
@@ -57,6 +67,11 @@ export function Home({ onOpen }: Opening): ReactNode {
       <View style={[styles.columns, wide ? styles.centred : styles.filling]}>
         <View style={styles.left}>
           {now}
+          {wide && isMatchDay && (
+            <View style={styles.filling}>
+              <OnTheField onOpen={onOpen} />
+            </View>
+          )}
           <View style={styles.now}>{mainAction}</View>
         </View>
         <View style={styles.right}>

@@ -11,7 +11,10 @@ import type { Opening } from "../tools";
 import { OurChance } from "./OurFigures";
 
 /** Our next match or, without one, the step that would bring it. */
-export function NextMatch({ onOpen }: Opening): ReactNode {
+export function NextMatch({
+  tall,
+  onOpen,
+}: Opening & { tall: boolean }): ReactNode {
   const now = useNow(5000);
   const match = nextMatch(useSchedule(), now);
   const competition = useCompetition();
@@ -25,6 +28,7 @@ export function NextMatch({ onOpen }: Opening): ReactNode {
       <NextMatchCard
         match={match}
         now={now}
+        tall={tall}
         aside={
           listed && (
             <OurChance

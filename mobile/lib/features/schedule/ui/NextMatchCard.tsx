@@ -15,6 +15,8 @@ import { nextMatchWords, sideText } from "../words";
 type Props = {
   match: OurMatch;
   now: number;
+  /** Its frame has room for a larger title. */
+  tall: boolean;
   /** Drawn at the end of the last line. */
   aside?: ReactNode;
   onOpen(): void;
@@ -23,7 +25,13 @@ type Props = {
 const mostGrowth = 1.4;
 
 /** Our next match in its alliance's colour. It fills the frame that it is put in. */
-export function NextMatchCard({ match, now, aside, onOpen }: Props): ReactNode {
+export function NextMatchCard({
+  match,
+  now,
+  tall,
+  aside,
+  onOpen,
+}: Props): ReactNode {
   const { engine } = useWorkspace();
   const lead = usePreferences((state) => state.reminderLeadMinutes);
   const { over, title, urgent } = nextMatchWords(match, lead, now);
@@ -50,8 +58,8 @@ export function NextMatchCard({ match, now, aside, onOpen }: Props): ReactNode {
         <Txt
           kind="heading"
           color={colors.text.white}
-          maxFontSizeMultiplier={1.2}
-          numberOfLines={1}
+          maxFontSizeMultiplier={tall ? 1 : 1.2}
+          style={tall && styles.large}
         >
           {title}
         </Txt>
@@ -87,6 +95,7 @@ export function NextMatchCard({ match, now, aside, onOpen }: Props): ReactNode {
 const styles = StyleSheet.create({
   card: { flex: 1, flexDirection: "row", gap: 2 },
   main: { flex: 1, borderRadius: 0, paddingHorizontal: space.groups },
+  large: { fontSize: 26 },
   last: { flexDirection: "row", alignItems: "baseline", gap: space.label },
   side: { flex: 1 },
   done: { width: 52, alignItems: "center", borderRadius: 0 },

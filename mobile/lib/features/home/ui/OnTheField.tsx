@@ -1,0 +1,52 @@
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import { colors, space } from "../../../colors";
+import { Touchable } from "../../../components/Touchable";
+import { Txt } from "../../../components/Txt";
+import { useCompetition, useContentsOf } from "../../../workspace/competition";
+import { useSeason, useWorkspace } from "../../../workspace/hooks";
+import { sharedTimetable, venueTimeText } from "../../competition";
+import { MatchRow, matchRowText } from "../../matches";
+import type { Opening } from "../tools";
+
+/** The match that is on now and the two after it. It takes the room that it is given, and asks for none. */
+export function OnTheField({ onOpen }: Opening): ReactNode {
+  const ourTeam = useWorkspace().workspace.teamNumber;
+  const timetable = sharedTimetable(
+    useSeason(),
+    useContentsOf(useCompetition()?.id),
+  );
+  const coming = timetable?.slots.slice(timetable.playedCount).slice(0, 3);
+  if (!timetable || !coming?.length) return null;
+  const { timeZone } = timetable.competition;
+  return (
+    <ScrollView
+      style={StyleSheet.absoluteFill}
+      contentContainerStyle={{ gap: space.label }}
+    >
+      <Txt kind="label" role="heading">
+        On the field
+      </Txt>
+      {coming.map(({ match, expected }, index) => {
+        const status =
+          index === 0
+            ? { text: "Now", color: colors.good }
+            : {
+                text: expected ? venueTimeText(expected, timeZone) : "",
+                color: colors.text.body,
+              };
+        const row = { match, ourTeam, status };
+        return (
+          <Touchable
+            key={match.id}
+            aria-label={matchRowText(row)}
+            shades={colors.surface}
+            onPress={() => onOpen(`matches/${match.id}`)}
+          >
+            <MatchRow {...row} />
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+}

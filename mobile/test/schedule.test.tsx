@@ -69,11 +69,11 @@ test("release 1's copies of the line-up keep their queue times, delay and switch
   const local = Object.keys(release1)
     .find((key) => key.includes("/calculator/"))
     .split("calculator/")[0];
+  // Without its entries and sheets, so that the matches are still to come.
   await AsyncStorage.multiSet(
-    Object.entries({
-      ...release1,
-      [`${local}reminders`]: { on: [second.id] },
-    }).map(([key, value]) => [key, JSON.stringify(value)]),
+    Object.entries({ ...release1, [`${local}reminders`]: { on: [second.id] } })
+      .map(([key, value]) => [key, JSON.stringify(value)])
+      .filter((entry) => !/match-scouts|score-sheets/.test(entry.join())),
   );
   await acceptSignIn({ token: "token", user: release1["v1/account"].user });
   await useAccount.update(release1["v1/account"]);
@@ -178,6 +178,17 @@ test("Schedule questions a match entered twice, and our own team as an opponent"
   expect(stored("scheduled-matches")).toHaveLength(1);
   await open("/schedule");
   expect(await screen.findAllByText(/^Q3 ·/)).toHaveLength(1);
+});
+
+test("Practice is Home's main button once the competition's day is over", async () => {
+  await arrive();
+  await see("Q3 in 50 min");
+  expect(screen.queryByRole("button", { name: "Practice" })).toBeNull();
+  jest.setSystemTime(at("10:30") + 48 * 3_600_000);
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+  await see("No matches coming up");
+  await press("button", "Practice");
+  expect(screen).toHavePathname("/practice");
 });
 
 test("every tool opens from Home", async () => {

@@ -31,6 +31,7 @@ const paths = inlineIcons([
   "draw",
   "edit",
   "error",
+  "exercise",
   "flag",
   "grass",
   "groups",

@@ -91,7 +91,7 @@ const nextAt = (day, ...time) => {
   const next = nextMatch(scheduleOf(day), at(...time));
   return next && matchLabel(next);
 };
-const delayOf = (day) => tableOf(day).delays.get("2027-01-09");
+const delayOf = (day) => tableOf(day).delays.get("2027-01-09") ?? 0;
 const lateBy = (minutes, time = "10:00") => ({
   ...meet,
   delay: { minutes, setAt: iso(time) },
@@ -365,6 +365,13 @@ describe("the delay", () => {
       ]);
       expect(scheduleOf(saved(day, edits))[0].start).toBe(at("11:40"));
     }
+  });
+
+  test("of a match added by hand holds until its competition has one", () => {
+    const added = [typed(20, "09:00", { lateMinutes: 25 })];
+    const lateness = (competition) =>
+      scheduleOf({ added, competition })[0].lateMinutes;
+    expect([meet, lateBy(0)].map(lateness)).toEqual([25, 0]);
   });
 
   testOnEvents(

@@ -31,7 +31,7 @@ export type Timetable = {
   slots: Slot[];
   /** As `playedCount` gives it, so `slots[playedCount]` is the match that is on now. */
   playedCount: number;
-  /** In minutes, for each day on which a delay was set or a match has a time. */
+  /** In minutes, for each day on which a delay was set, or scouted starts show one. */
   delays: Map<string, number>;
 };
 
@@ -48,14 +48,15 @@ function delaysByDay(
   const timed = lineup.filter(({ printed }) => printed !== undefined);
   const days = new Set([timed.map(({ day }) => day), setOn ?? []].flat());
   return new Map(
-    [...days].map((day) => {
+    [...days].flatMap((day): [string, number][] => {
       const scouted = timed
         .filter((slot) => slot.day === day)
         .flatMap(
           ({ match, printed = 0 }) =>
             scoutedLateness(match, printed, entriesOf(match)) ?? [],
         );
-      return [day, delayOfDay(scouted, day === setOn ? set : undefined)];
+      const minutes = delayOfDay(scouted, day === setOn ? set : undefined);
+      return minutes !== 0 || day === setOn ? [[day, minutes]] : [];
     }),
   );
 }

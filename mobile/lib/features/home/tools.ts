@@ -51,6 +51,11 @@ export const tools = {
     icon: "leaderboard",
     about: "Ranks now, and where they may end",
   },
+  practice: {
+    label: "Practice",
+    icon: "exercise",
+    about: "Timed runs and our progress",
+  },
   sheets: {
     label: "Score sheets",
     icon: "scoreboard",
@@ -81,6 +86,7 @@ export type Place =
   | "competition"
   | "entries"
   | `matches/${string}`
+  | "practice/progress"
   | "scout"
   | "settings"
   | "sync";

@@ -2,13 +2,14 @@ import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radius, space } from "../../../colors";
+import { Button } from "../../../components/Button";
 import { Pane } from "../../../components/Pane";
 import { useBreakpoint } from "../../../components/useBreakpoint";
 import { useLargeText } from "../../../components/useLargeText";
 import { ScoutButton } from "../../matchScouting";
 import { afterLoading } from "../afterLoading";
 import type { Opening } from "../tools";
-import { useIsMatchDay } from "../useIsMatchDay";
+import { useToday } from "../useToday";
 import { Title, TopBar } from "./HomeHeader";
 import { OfflineNote } from "./OfflineNote";
 import { ToolGrid } from "./ToolGrid";
@@ -38,19 +39,37 @@ function useHeights(): { card: number; tile: number } {
 export function Home({ onOpen }: Opening): ReactNode {
   const { wide, landscape } = useBreakpoint();
   const heights = useHeights();
-  const isMatchDay = useIsMatchDay();
+  const { atCompetition, isPracticeDay } = useToday();
 
   const now = (
     <View style={styles.now}>
-      <Title isMatchDay={isMatchDay} onOpen={onOpen} />
+      <Title atCompetition={atCompetition} onOpen={onOpen} />
       <View style={[styles.card, { minHeight: heights.card }]}>
         <NextMatch tall={heights.card > 110} onOpen={onOpen} />
       </View>
     </View>
   );
-  const grid = <ToolGrid tileHeight={heights.tile} onOpen={onOpen} />;
+  const grid = (
+    <ToolGrid
+      tileHeight={heights.tile}
+      without={isPracticeDay ? "practice" : undefined}
+      onOpen={onOpen}
+    />
+  );
   const notice = <Notices onOpen={onOpen} />;
-  const mainAction = <ScoutButton onOpen={() => onOpen("scout")} />;
+  const mainAction = (
+    <>
+      <ScoutButton onOpen={() => onOpen("scout")} />
+      {isPracticeDay && (
+        <Button
+          variant="accent"
+          icon="exercise"
+          label="Practice"
+          onPress={() => onOpen("practice")}
+        />
+      )}
+    </>
+  );
 
   if (!wide && !landscape)
     return (
@@ -67,7 +86,7 @@ export function Home({ onOpen }: Opening): ReactNode {
       <View style={[styles.columns, wide ? styles.centred : styles.filling]}>
         <View style={styles.left}>
           {now}
-          {wide && isMatchDay && (
+          {wide && atCompetition && (
             <View style={styles.filling}>
               <OnTheField onOpen={onOpen} />
             </View>

@@ -44,13 +44,13 @@ export const TopBar = memo(function TopBar({ onOpen }: Opening): ReactNode {
 
 /** At a competition its name comes first, and on other days the team's. */
 export function Title({
-  isMatchDay,
+  atCompetition,
   onOpen,
-}: Opening & { isMatchDay: boolean }): ReactNode {
+}: Opening & { atCompetition: boolean }): ReactNode {
   const team = workspaceTitle(useWorkspace().workspace);
   const competition = useCompetition();
   const { short, wide } = useBreakpoint();
-  const here = isMatchDay ? competition : undefined;
+  const here = atCompetition ? competition : undefined;
   const title = here?.name ?? team;
   const line = {
     numberOfLines: 1,

@@ -7,7 +7,14 @@ import { Touchable } from "../../../components/Touchable";
 import { Txt } from "../../../components/Txt";
 import { useBreakpoint } from "../../../components/useBreakpoint";
 import { useLargeText } from "../../../components/useLargeText";
-import { mainTools, moreTools, sideTools, tools, type Opening } from "../tools";
+import {
+  mainTools,
+  moreTools,
+  sideTools,
+  tools,
+  type Opening,
+  type Tool,
+} from "../tools";
 
 const MoreTools = later(async () => (await import("./MoreTools")).MoreTools);
 
@@ -27,11 +34,19 @@ function SmallLink({ label, icon, onPress }: Link): ReactNode {
 
 export const ToolGrid = memo(function ToolGrid({
   tileHeight,
+  without,
   onOpen,
-}: Opening & { tileHeight: number }): ReactNode {
+}: Opening & {
+  tileHeight: number;
+  /** The tool that the main button opens. */
+  without?: Tool;
+}): ReactNode {
   const { wide } = useBreakpoint();
   const flexBasis = useLargeText() ? "45%" : "30%";
   const [showingMore, setShowingMore] = useState(false);
+  const links = [...sideTools, ...(wide ? moreTools : [])].filter(
+    (tool) => tool !== without,
+  );
   return (
     <View style={{ gap: wide ? space.groups : 4 }}>
       <View style={styles.grid}>
@@ -60,7 +75,7 @@ export const ToolGrid = memo(function ToolGrid({
         ))}
       </View>
       <View style={styles.links}>
-        {(wide ? [...sideTools, ...moreTools] : sideTools).map((tool) => (
+        {links.map((tool) => (
           <SmallLink key={tool} {...tools[tool]} onPress={() => onOpen(tool)} />
         ))}
         {!wide && (

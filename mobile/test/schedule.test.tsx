@@ -153,6 +153,11 @@ test("a tap sets the delay, Home says to queue when that passes a reminder, and 
     );
   await see("Q6 in 28 min");
   await expectReminders("11:44");
+  await open(
+    `/matches/${stored("matches").find(({ number }) => number === 2).id}`,
+  );
+  await screen.findByRole("button", { name: "Enter result" });
+  expect(screen.queryByText("Q2 is on the field now")).toBeNull();
 });
 
 test("with no times Home counts matches, and Done moves on", async () => {

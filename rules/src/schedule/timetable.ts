@@ -1,5 +1,5 @@
 import type { Contents } from "../competition";
-import { entriesByMatch, signsOfPlay } from "../lineup";
+import { entriesByMatch, playedCount, signsOfPlay } from "../lineup";
 import type { Competition, MatchRecord } from "../records";
 import type { Season } from "../season";
 import { withResults } from "../standings";
@@ -19,6 +19,8 @@ export type Slot = {
   /** The day's delay, or 0 once it is played. Below 0 is early. */
   lateMinutes: number;
   played: boolean;
+  /** A result or an entry shows it to be played, and not only someone's tap. */
+  isRecorded: boolean;
   /** How many matches of its level come before it is on. */
   ahead: number;
 };
@@ -77,8 +79,10 @@ export function timetableOf(
     return { match, day, printed: printedStart(competition, match, day) };
   });
   const delays = delaysByDay(competition, lineup, entries);
-  const signs = signsOfPlay(
-    withResults(season, matches, sheets, competition.tier),
+  const decided = withResults(season, matches, sheets, competition.tier);
+  const signs = signsOfPlay(decided, entries);
+  const recordedCount = playedCount(
+    decided.map((match) => ({ ...match, doneAt: undefined })),
     entries,
   );
   const lastIndex = signs.lastIndexOf(true);
@@ -99,6 +103,7 @@ export function timetableOf(
       expected: printed && printed + lateMinutes * MINUTE,
       lateMinutes,
       played,
+      isRecorded: played && index < recordedCount,
       ahead: Math.max(0, match.number - lastNumber - 1),
     };
   });

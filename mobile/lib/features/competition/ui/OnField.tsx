@@ -20,7 +20,8 @@ export function OnFieldButton({ timetable, matchId }: Props): ReactNode {
   const { engine } = useWorkspace();
   const now = useNow(60_000);
   const slot = timetable?.slots.find(({ match }) => match.id === matchId);
-  if (!timetable || !slot) return null;
+  // A recorded match can be on the field only as a replay, which says nothing of the delay.
+  if (!timetable || !slot || slot.isRecorded) return null;
   if (!timetable.days.includes(venueDay(now, timetable.competition.timeZone)))
     return null;
   const words = `${matchLabel(matchRefOf(slot.match))} is on the field`;

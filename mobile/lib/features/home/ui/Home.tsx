@@ -27,7 +27,11 @@ function useHeights(): { card: number; tile: number } {
   const { top, bottom } = useSafeAreaInsets();
   const leastCard = useLargeText() ? 104 : 84;
   const spare = height - top - bottom - (landscape && !wide ? 336 : 610);
-  if (wide) return { card: 128, tile: between(120, 110 + spare / 3, 164) };
+  if (wide)
+    return {
+      card: 128,
+      tile: between(120, 110 + spare / 3, landscape ? 176 : 140),
+    };
   if (landscape) return { card: 104, tile: between(64, 64 + spare / 2, 124) };
   return {
     card: between(leastCard, 84 + spare / 5, 132),
@@ -81,19 +85,30 @@ export function Home({ onOpen }: Opening): ReactNode {
       </Pane>
     );
   return (
-    <ScrollView contentContainerStyle={styles.page}>
+    <ScrollView
+      contentContainerStyle={[
+        styles.page,
+        { maxWidth: landscape ? 1060 : 680 },
+      ]}
+    >
       <TopBar onOpen={onOpen} />
-      <View style={[styles.columns, wide ? styles.centred : styles.filling]}>
-        <View style={styles.left}>
+      <View
+        style={[
+          styles.halves,
+          landscape && styles.sideBySide,
+          wide ? styles.centred : styles.filling,
+        ]}
+      >
+        <View style={[styles.left, landscape && { flex: 4 }]}>
           {now}
           {wide && atCompetition && (
-            <View style={styles.filling}>
+            <View style={styles.field}>
               <OnTheField onOpen={onOpen} />
             </View>
           )}
           <View style={styles.now}>{mainAction}</View>
         </View>
-        <View style={styles.right}>
+        <View style={[styles.right, landscape && { flex: 5 }]}>
           {grid}
           {!wide && notice}
         </View>
@@ -115,17 +130,18 @@ const styles = StyleSheet.create({
   page: {
     flexGrow: 1,
     width: "100%",
-    maxWidth: 1060,
     alignSelf: "center",
     paddingHorizontal: space.pageX,
     paddingVertical: space.pageY,
     gap: space.groups,
   },
-  columns: { flexDirection: "row", gap: space.pageX },
+  halves: { gap: space.pageX },
+  sideBySide: { flexDirection: "row" },
+  field: { minHeight: 220 },
   centred: { marginVertical: "auto" },
   filling: { flexGrow: 1 },
-  left: { flex: 4, justifyContent: "space-between", gap: space.buttons },
-  right: { flex: 5, justifyContent: "space-between", gap: 4 },
+  left: { justifyContent: "space-between", gap: space.buttons },
+  right: { justifyContent: "space-between", gap: 4 },
   wideFoot: {
     minHeight: 90,
     width: 450,

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { View } from "react-native";
 import { colors, space } from "../../../colors";
 import { Touchable } from "../../../components/Touchable";
 import { Txt } from "../../../components/Txt";
@@ -9,7 +9,7 @@ import { sharedTimetable, venueTimeText } from "../../competition";
 import { MatchRow, matchRowText } from "../../matches";
 import type { Opening } from "../tools";
 
-/** The match that is on now and the two after it. It takes the room that it is given, and asks for none. */
+/** The match that is on now and the two after it. */
 export function OnTheField({ onOpen }: Opening): ReactNode {
   const ourTeam = useWorkspace().workspace.teamNumber;
   const timetable = sharedTimetable(
@@ -20,10 +20,7 @@ export function OnTheField({ onOpen }: Opening): ReactNode {
   if (!timetable || !coming?.length) return null;
   const { timeZone } = timetable.competition;
   return (
-    <ScrollView
-      style={StyleSheet.absoluteFill}
-      contentContainerStyle={{ gap: space.label }}
-    >
+    <View style={{ gap: space.label }}>
       <Txt kind="label" role="heading">
         On the field
       </Txt>
@@ -47,6 +44,6 @@ export function OnTheField({ onOpen }: Opening): ReactNode {
           </Touchable>
         );
       })}
-    </ScrollView>
+    </View>
   );
 }

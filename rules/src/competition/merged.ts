@@ -26,6 +26,10 @@ function withMerged(kept: Competition, merged: Competition): Competition {
     pitShares: kept.pitShares ?? merged.pitShares,
     postedOrder: kept.postedOrder ?? merged.postedOrder,
     leagueMeets: kept.leagueMeets ?? merged.leagueMeets,
+    selectionSteps: kept.selectionSteps
+      ? { ...merged.selectionSteps, ...kept.selectionSteps }
+      : merged.selectionSteps,
+    allianceCount: kept.allianceCount ?? merged.allianceCount,
     alliances: kept.alliances ?? merged.alliances,
     chosenAt: (isLater(merged.chosenAt, kept.chosenAt) ? merged : kept)
       .chosenAt,

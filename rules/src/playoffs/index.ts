@@ -16,3 +16,17 @@ export {
   type PlayoffPlay,
 } from "./plays";
 export * from "./selection";
+export { alliancesInLineup } from "./alliancesInLineup";
+export { bracketMends, type BracketMend } from "./mends";
+export {
+  addStepEdits,
+  clearSelectionEdits,
+  finalAlliances,
+  hasSelectionSteps,
+  recordedMarks,
+  recordedSelection,
+  undoStepEdits,
+  type RecordedSelection,
+  type SelectionEdit,
+} from "./recordedSelection";
+export { inShortlistOrder } from "./shortlistOrder";

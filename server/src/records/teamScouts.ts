@@ -7,8 +7,10 @@ import {
   type Scope,
 } from "@toolbox/rules/competition";
 import { sameValue, type Write } from "@toolbox/rules/merge";
+import { recordedMarks } from "@toolbox/rules/playoffs";
 import {
   type HeldRecords,
+  type PickStatus,
   type TeamPick,
   type TeamScout,
 } from "@toolbox/rules/records";
@@ -25,7 +27,11 @@ import {
 // This file keeps them in step with the current season's answers and the current competition's picks.
 
 /** Where the team is, and its picks there by team number. */
-export type CurrentPicks = { scope: Scope; picks: Map<number, TeamPick> };
+export type CurrentPicks = {
+  scope: Scope;
+  picks: Map<number, TeamPick>;
+  boardMarks: Map<number, PickStatus>;
+};
 
 export async function readCurrentPicks(
   trx: Db,
@@ -35,23 +41,23 @@ export async function readCurrentPicks(
     competitions: await readCollection(trx, id, "competitions", seasonId),
     picks: await readCollection(trx, id, "picks", seasonId),
   };
-  const competitionId = currentCompetition(held.competitions, seasonId)?.id;
-  const scope = { seasonId, competitionId };
+  const competition = currentCompetition(held.competitions, seasonId);
+  const scope = { seasonId, competitionId: competition?.id };
   const picks = picksAt(held, scope);
   return {
     scope,
     picks: new Map(picks.map((pick) => [pick.teamNumber, pick])),
+    boardMarks: recordedMarks(competition ?? {}),
   };
 }
 
 export function withSpecFields(
   team: TeamScout,
-  { scope, picks }: CurrentPicks,
+  { scope, picks, boardMarks }: CurrentPicks,
 ): TeamScout {
-  return {
-    ...team,
-    ...specFieldsOf(team, scope.seasonId, picks.get(team.teamNumber)),
-  };
+  const fields = specFieldsOf(team, scope.seasonId, picks.get(team.teamNumber));
+  const pickStatus = boardMarks.get(team.teamNumber) ?? fields.pickStatus;
+  return { ...team, ...fields, pickStatus };
 }
 
 /**

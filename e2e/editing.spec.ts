@@ -146,6 +146,7 @@ test("a double tap restores one record, and leaves a team picked", async ({
   await expect(button(page, /^Restore/)).toHaveCount(2);
 
   await captain.open("/alliance");
+  await button(page, /^22/).click();
   const picked = page.getByRole("radio", { name: "Picked" });
   await doubleTap(picked);
   await expect(picked).toBeChecked();

@@ -15,6 +15,7 @@ const routes = [
   "/teams",
   "/teams/1234",
   "/alliance",
+  "/playoffs",
   "/timer",
   "/plans",
   "/schedule",

@@ -20,6 +20,7 @@ import { GestureRoot } from "../lib/device/GestureRoot";
 import { goBack } from "../lib/device/goBack";
 import { KeyboardProvider } from "../lib/device/keyboard";
 import { DraftsGate } from "../lib/editing/DraftsGate";
+import { BracketKeeper } from "../lib/features/playoffs";
 import { Reminders } from "../lib/features/schedule";
 import { useAccount } from "../lib/storage/account";
 import { SessionContext } from "../lib/workspace/hooks";
@@ -91,6 +92,7 @@ function Hosts({ children }: { children: ReactNode }): ReactNode {
         <DialogHost>
           {children}
           <ToastHost />
+          {open && <BracketKeeper />}
         </DialogHost>
       </SessionContext>
     </TouchWatcher>

@@ -1,3 +1,4 @@
+export { answerText } from "./answerText";
 export * from "./counted";
 export * from "./search";
 export * from "./pdfPages";

@@ -1,87 +1,97 @@
-import type { ReactNode } from "react";
+import { startTransition, useOptimistic, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import DraggableFlatList from "react-native-draggable-flatlist";
-import { space, widths } from "../../../colors";
+import { colors, space, widths } from "../../../colors";
 import { IconButton } from "../../../components/Button";
-import { Empty, Row } from "../../../components/Card";
-import { Icon } from "../../../components/Icon";
-import { Touchable } from "../../../components/Touchable";
-import type { Candidate } from "../usePicks";
+import { Empty } from "../../../components/Card";
+import { Pane } from "../../../components/Pane";
+import { Txt } from "../../../components/Txt";
+import { useLargeText } from "../../../components/useLargeText";
+import type { Candidate } from "../candidates";
+import { columnKeys } from "../columns";
+import { showFailure } from "../showFailure";
+import type { PickListState } from "../usePickList";
+import { DragList } from "./DragList";
+import { cellsOf, PickRow, rowCard } from "./PickRow";
 
 type Props = {
-  teams: Candidate[];
-  card(team: Candidate, index: number, controls: ReactNode): ReactNode;
-  onMove(team: Candidate, to: number): void;
+  list: PickListState;
+  onOpen(team: number): void;
+  onMove(team: number, to: number): Promise<unknown>;
 };
 
-/** Ordered by dragging, or by arrows, which screen readers and touch browsers need. */
-export function Shortlist({ teams, card, onMove }: Props): ReactNode {
+/** Ordered by dragging, or by arrows, which screen readers and keyboards need. */
+export function Shortlist({ list, onOpen, onMove }: Props): ReactNode {
+  // A dropped row stays where it is while the move is stored.
+  const [teams, showTeams] = useOptimistic(list.shortlist);
+  const large = useLargeText();
+  const columns = list.columns.filter(
+    ({ key }) => !large && key === columnKeys.rating,
+  );
   if (teams.length === 0)
     return (
-      <Empty
-        icon="star"
-        title="No shortlist yet"
-        hint="Tap a team’s star in the ranking to add it."
-      />
+      <Pane>
+        <Empty
+          icon="star"
+          title="No shortlist yet"
+          hint="Tap a team’s star in the ranking, or fill it from that order."
+        />
+      </Pane>
     );
+
+  function move(moved: Candidate, to: number): void {
+    const others = teams.filter(({ team }) => team !== moved.team);
+    startTransition(async () => {
+      showTeams([...others.slice(0, to), moved, ...others.slice(to)]);
+      await onMove(moved.team, to).catch(showFailure);
+    });
+  }
+
   return (
-    <DraggableFlatList
-      data={teams}
-      keyExtractor={({ teamNumber }) => String(teamNumber)}
-      onDragEnd={({ data, from, to }) => {
-        const team = data[to];
-        if (team && from !== to) onMove(team, to);
-      }}
-      activationDistance={10}
-      containerStyle={styles.fill}
-      contentContainerStyle={styles.list}
-      renderItem={({ item, drag }) => {
-        const index = teams.findIndex(
-          ({ teamNumber }) => teamNumber === item.teamNumber,
-        );
-        return (
-          <View style={styles.item}>
-            {card(
-              item,
-              index,
-              <Row>
-                <IconButton
-                  icon="arrow_upward"
-                  label={`Move ${item.teamNumber} up`}
-                  disabled={index === 0}
-                  onPress={() => onMove(item, index - 1)}
-                />
-                <Touchable
-                  aria-label={`Drag ${item.teamNumber}`}
-                  onPressIn={drag}
-                  style={styles.handle}
-                >
-                  <Icon name="drag_indicator" />
-                </Touchable>
-                <IconButton
-                  icon="arrow_downward"
-                  label={`Move ${item.teamNumber} down`}
-                  disabled={index === teams.length - 1}
-                  onPress={() => onMove(item, index + 1)}
-                />
-              </Row>,
-            )}
-          </View>
-        );
-      }}
+    <DragList
+      items={teams}
+      nameOf={({ team }) => String(team)}
+      onMove={move}
+      style={styles.list}
+      renderRow={(candidate, index, handle) => (
+        <View style={rowCard}>
+          {handle}
+          <Txt
+            kind="label"
+            color={colors.text.body}
+            maxFontSizeMultiplier={1.2}
+            style={styles.place}
+          >
+            {index + 1}
+          </Txt>
+          <PickRow
+            shown={{ candidate, cells: cellsOf(columns, candidate.team, 1) }}
+            ratings={list.ratings}
+            onOpen={onOpen}
+          />
+          <IconButton
+            icon="keyboard_arrow_up"
+            label={`Move ${candidate.team} up`}
+            disabled={index === 0}
+            onPress={() => move(candidate, index - 1)}
+          />
+          <IconButton
+            icon="keyboard_arrow_down"
+            label={`Move ${candidate.team} down`}
+            disabled={index === teams.length - 1}
+            onPress={() => move(candidate, index + 1)}
+          />
+        </View>
+      )}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   list: {
     width: "100%",
     maxWidth: widths.list,
     alignSelf: "center",
-    paddingHorizontal: space.pageX,
-    paddingVertical: space.pageY,
+    padding: space.label,
   },
-  item: { paddingBottom: space.label },
-  handle: { flex: 1, alignItems: "center" },
+  place: { width: 24 },
 });

@@ -1,0 +1,114 @@
+import {
+  pickEdit,
+  picksAt,
+  type FieldChanges,
+  type Scope,
+} from "@toolbox/rules/competition";
+import { inShortlistOrder } from "@toolbox/rules/playoffs";
+import type { TeamPick } from "@toolbox/rules/records";
+import { ranksAfterMove, shortlistGap } from "@toolbox/rules/stats";
+import { useMemo } from "react";
+import type { Edit, Engine, Undo } from "../../sync/types";
+import { useWorkspace } from "../../workspace/hooks";
+import type { Candidate } from "./candidates";
+
+type Listed = Pick<Candidate, "team" | "shortlistRank">;
+
+export type PickActions = {
+  /** `replaced` holds the values that the user saw, so that a teammate's newer one is kept as a clash. */
+  change(
+    team: number,
+    change: FieldChanges<"picks">,
+    replaced?: Edit["replaced"],
+  ): Promise<Undo>;
+  /** Words why a team is ruled out. It does nothing once the team no longer is. */
+  giveReason(team: number, reason: string, seen: string): Promise<Undo>;
+  setListed(team: number, listed: boolean): Promise<Undo>;
+  move(team: number, to: number): Promise<Undo>;
+  /** Puts these teams at the top of the shortlist. Those that it already held follow them. */
+  fill(teams: number[]): Promise<Undo>;
+  clear(): Promise<Undo>;
+};
+
+function pickActions(
+  engine: Engine,
+  scope: Scope,
+  ourTeam: number,
+): PickActions {
+  const editOf = (team: number, change: FieldChanges<"picks">): Edit =>
+    pickEdit(engine.store.getState().records, scope, team, change);
+  const picks = (): TeamPick[] =>
+    picksAt(engine.store.getState().records, scope);
+  const shortlist = (): Listed[] =>
+    inShortlistOrder(
+      picks().map(({ teamNumber: team, shortlistRank }) => ({
+        team,
+        shortlistRank,
+      })),
+    ).filter(({ team }) => team !== ourTeam);
+
+  let lastSave: Promise<unknown> = Promise.resolve();
+  /** Each change starts from what the one before it left, however quickly they are tapped. */
+  function inTurn(edits: () => Edit[]): Promise<Undo> {
+    const saved = lastSave.then(() => engine.saveBatch(edits()));
+    lastSave = saved.catch(() => undefined);
+    return saved;
+  }
+
+  return {
+    change: (team, change, replaced) =>
+      inTurn(() => [{ ...editOf(team, change), replaced }]),
+    giveReason: (team, doNotPick, seen) =>
+      inTurn(() =>
+        picks().some(
+          (pick) => pick.teamNumber === team && pick.doNotPick !== undefined,
+        )
+          ? [{ ...editOf(team, { doNotPick }), replaced: { doNotPick: seen } }]
+          : [],
+      ),
+    setListed: (team, listed) =>
+      inTurn(() => {
+        const last = shortlist().at(-1)?.shortlistRank ?? 0;
+        const shortlistRank = listed ? last + shortlistGap : null;
+        return [editOf(team, { shortlistRank })];
+      }),
+    move: (team, to) =>
+      inTurn(() =>
+        ranksAfterMove<Listed>(
+          shortlist().filter((other) => other.team !== team),
+          { team },
+          to,
+        ).map(([moved, shortlistRank]) =>
+          editOf(moved.team, { shortlistRank }),
+        ),
+      ),
+    fill: (teams) =>
+      inTurn(() => {
+        const before = new Map(
+          shortlist().map(({ team, shortlistRank }) => [team, shortlistRank]),
+        );
+        return [...new Set([...teams, ...before.keys()])].map((team, index) => {
+          const rank = (index + 1) * shortlistGap;
+          // A rank that stayed the same would not be sent, and another phone's earlier order would mix in.
+          const shortlistRank = before.get(team) === rank ? rank + 1 : rank;
+          return editOf(team, { shortlistRank });
+        });
+      }),
+    clear: () =>
+      inTurn(() =>
+        shortlist().map(({ team }) => editOf(team, { shortlistRank: null })),
+      ),
+  };
+}
+
+export function usePickActions({
+  seasonId,
+  competitionId,
+}: Scope): PickActions {
+  const { engine, workspace } = useWorkspace();
+  return useMemo(
+    () =>
+      pickActions(engine, { seasonId, competitionId }, workspace.teamNumber),
+    [engine, seasonId, competitionId, workspace.teamNumber],
+  );
+}

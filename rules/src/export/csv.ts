@@ -15,6 +15,9 @@ const asText = (cell: Cell): Cell =>
     ? cell.replace(formulaAtStart, "'").replace(formulaInside, "$&'")
     : cell;
 
+export const rounded = (value: number | undefined): number | undefined =>
+  value && Math.round(value * 1000) / 1000;
+
 const batchRows = 1000;
 
 /** Joining makes one string of what papaparse adds up cell by cell, which frees the pieces. */

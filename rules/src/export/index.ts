@@ -1,1 +1,2 @@
+export * from "./competitionTables";
 export * from "./tables";

@@ -19,7 +19,7 @@ import {
   summarise,
   type Measure,
 } from "../stats";
-import { toCsv, type CsvColumn } from "./csv";
+import { rounded, toCsv, type CsvColumn } from "./csv";
 
 /** One season's records, without the deleted ones. */
 export type ExportData = {
@@ -31,9 +31,6 @@ export type ExportData = {
   pits: readonly TeamScout[];
   sheets: readonly ScoreSheet[];
 };
-
-const rounded = (value: number | undefined): number | undefined =>
-  value && Math.round(value * 1000) / 1000;
 
 const measureHeading = ({ label, unit }: Measure): string =>
   label + { number: "", share: " (0 to 1)", seconds: " (s)" }[unit];
@@ -65,9 +62,25 @@ function entryColumns(data: ExportData): CsvColumn<MatchScout>[] {
   ];
 }
 
-function inOrder({ entries }: ExportData): MatchScout[] {
-  return [...entries].sort(
-    (a, b) => compareMatches(a, b) || a.teamNumber - b.teamNumber,
+type Placed = { competitionId?: string };
+
+/** Sorts records as their competitions are listed, and those of none last. */
+function competitionOrder({
+  competitions,
+}: ExportData): (a: Placed, b: Placed) => number {
+  const places = new Map(competitions.map(({ id }, index) => [id, index]));
+  const placeOf = ({ competitionId = "" }: Placed): number =>
+    places.get(competitionId) ?? places.size;
+  return (a, b) => placeOf(a) - placeOf(b);
+}
+
+function inOrder(data: ExportData): MatchScout[] {
+  const byCompetition = competitionOrder(data);
+  return [...data.entries].sort(
+    (a, b) =>
+      byCompetition(a, b) ||
+      compareMatches(a, b) ||
+      a.teamNumber - b.teamNumber,
   );
 }
 
@@ -103,27 +116,52 @@ export function eventsCsv(data: ExportData): string {
   ]);
 }
 
+/** Several competitions get their own rows in turn, and then the whole season does. */
 export function averagesCsv(data: ExportData): string {
-  const { season, pits } = data;
-  const matches = matchesByTeam(data.entries, data.matches);
-  const teams = rankTeams(season, pits, matches, scoreMeasure);
-  return toCsv(teams, [
+  const { season, pits, competitions } = data;
+  const isSeveral =
+    competitions.length > 1 ||
+    data.entries.some(
+      ({ competitionId }) => competitionId !== competitions[0]?.id,
+    );
+  const groups = [
+    ...(isSeveral ? competitions : []).map(({ id, name }) => ({
+      name,
+      entries: data.entries.filter(({ competitionId }) => competitionId === id),
+    })),
+    {
+      name: isSeveral ? "Whole season" : competitions[0]?.name,
+      entries: data.entries,
+    },
+  ];
+  const rows = groups.flatMap(({ name, entries }) => {
+    const matches = matchesByTeam(entries, data.matches);
+    // Only the last group lists the teams that have nothing but a pit record.
+    const teams = entries === data.entries ? undefined : [...matches.keys()];
+    return rankTeams(season, pits, matches, scoreMeasure, teams).map(
+      (team) => ({
+        ...team,
+        name,
+        played: matches.get(team.teamNumber) ?? [],
+      }),
+    );
+  });
+  return toCsv(rows, [
     ["Team", ({ teamNumber }) => teamNumber],
     ["Name", ({ pit }) => pit?.teamName],
     ["Matches", ({ summary }) => summary?.matches ?? 0],
-    ...measuresOf(season).map((measure): CsvColumn<(typeof teams)[number]> => [
+    ...measuresOf(season).map((measure): CsvColumn<(typeof rows)[number]> => [
       measureHeading(measure),
-      ({ teamNumber }) =>
-        rounded(
-          summarise(season, matches.get(teamNumber) ?? [], measure)?.mean,
-        ),
+      ({ played }) => rounded(summarise(season, played, measure)?.mean),
     ]),
+    ["Competition", ({ name }) => name],
   ]);
 }
 
 export function sheetsCsv(data: ExportData): string {
-  const sheets = [...data.sheets].sort((a, b) =>
-    a.createdAt < b.createdAt ? -1 : 1,
+  const byCompetition = competitionOrder(data);
+  const sheets = [...data.sheets].sort(
+    (a, b) => byCompetition(a, b) || (a.createdAt < b.createdAt ? -1 : 1),
   );
   return toCsv(sheets, [
     ...matchColumns(data),

@@ -17,6 +17,7 @@ const routes = [
   "/alliance",
   "/playoffs",
   "/timer",
+  "/crew",
   "/plans",
   "/schedule",
   "/competition",

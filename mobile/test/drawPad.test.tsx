@@ -131,7 +131,7 @@ test("a match's unsaved plan has its four robots, and is kept apart from another
   await restart();
   await openPad(`/plans/new?match=${match.id}`);
   screen.getByLabelText("Field with 0 strokes");
-  await swipe([380, 230], [280, 330]);
+  await swipe([360, 230], [260, 330]);
   await act(async () =>
     fireEvent(screen.getByLabelText(/Red 1 robot 11/), "accessibilityAction", {
       nativeEvent: { actionName: "ArrowUp" },
@@ -148,10 +148,10 @@ test("a match's unsaved plan has its four robots, and is kept apart from another
       matchId: match.id,
       strokes: [],
       robots: {
-        red1: { team: 11, at: [0.068, 0.383] },
+        red1: { team: 11, at: [0.125, 0.383] },
         red2: { team: 12 },
         blue1: { team: 9476 },
-        blue2: { team: 4321, at: [0.683, 0.825] },
+        blue2: { team: 4321, at: [0.625, 0.825] },
       },
     },
   ]);
@@ -163,7 +163,7 @@ test("two people's changes to the robots merge, even to one robot", async () => 
   await save("Plan A");
   const [seen] = stored("plans");
   await openPad(`/plans/${seen.id}`);
-  await swipe([27, 170], [200, 200]);
+  await swipe([50, 170], [200, 200]);
   await save();
   const { red1, red2 } = seen.robots;
   const theirs = {

@@ -32,6 +32,7 @@ const paths = inlineIcons([
   "edit",
   "error",
   "exercise",
+  "fact_check",
   "flag",
   "grass",
   "groups",

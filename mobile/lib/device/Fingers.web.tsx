@@ -27,6 +27,11 @@ function followEach(
   on("pointermove", (event) => listener.move(fingerOf(event)));
   on("pointerup", (event) => listener.up(fingerOf(event)));
   on("pointercancel", (event) => listener.cancel(event.pointerId));
+  // Safari would otherwise go back on a stroke from the screen's edge, and magnify under a resting finger.
+  surface.addEventListener("touchstart", (event) => event.preventDefault(), {
+    passive: false,
+    signal: following.signal,
+  });
   return () => following.abort();
 }
 

@@ -23,7 +23,7 @@ export function withScoutAt(
   return name ? { ...others, [stationKey(station)]: name } : others;
 }
 
-type Problem = "not here" | "driving" | "twice";
+export type RotaProblem = "not here" | "driving" | "twice";
 
 /**
  * The coming cells whose scout can't be there, by match and station. They arise when the line-up or
@@ -34,10 +34,10 @@ export function rotaProblems(
   played: number,
   crew: readonly CrewMember[],
   ourTeam?: number,
-): Map<Match, Record<string, Problem>> {
+): Map<Match, Record<string, RotaProblem>> {
   const driving = drivingMatches(matches, ourTeam);
-  const problems = new Map<Match, Record<string, Problem>>();
-  function problemOf(match: Match, name: string): Problem | undefined {
+  const problems = new Map<Match, Record<string, RotaProblem>>();
+  function problemOf(match: Match, name: string): RotaProblem | undefined {
     const member = crew.find((one) => isSameName(one.name, name));
     if (!member && crew.length > 0) return "not here";
     if (member?.drives && driving.has(match)) return "driving";

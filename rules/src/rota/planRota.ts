@@ -37,7 +37,10 @@ export function planRota<Listed extends Match>(
   from?: Match,
 ): Map<Listed, Scouts> {
   const all = inPlayingOrder(input.matches);
-  const matches = all.filter(({ level }) => level !== "practice");
+  const matches = all.filter(
+    ({ level, red, blue }) =>
+      level !== "practice" && red.length + blue.length > 0,
+  );
   const kept = matches.filter(
     (match) => from && orderOf(match) < orderOf(from),
   );

@@ -29,6 +29,8 @@ export type Explanation<Report extends Entry> = {
 
 /** How often each mistake is thought to happen. A wrong robot's or match's is for each one possible. */
 const odds = { missed: 0.5, robot: 0.04, swap: 0.02, match: 0.15, other: 0.1 };
+/** A cause is clear when it is this many times as likely as the next. */
+const clearLead = 3;
 /** Scouts of one match start within this many milliseconds of each other. */
 const sameStart = 90_000;
 
@@ -95,7 +97,7 @@ export function likeliestCause<Report extends Entry>(
   ratings: Ratings,
   all: readonly Outing<Report>[],
   outing: Outing<Report>,
-): Explanation<Report> {
+): Explanation<Report> & { isClear: boolean } {
   const { score, order } = outing;
   const scouted = scoutedScore(ratings, outing);
   // With no explanation, the result could have been any of a wide range.
@@ -108,12 +110,14 @@ export function likeliestCause<Report extends Entry>(
         ? -Infinity
         : Math.log(odds.other / range) - logDensity(scouted, score),
   };
+  let runnerUp = -Infinity;
   function consider(
     cause: MismatchCause,
     chance: number,
     ...transfers: Transfer<Report>[]
   ): void {
     const support = Math.log(chance) + gainOf(ratings, transfers);
+    runnerUp = Math.max(runnerUp, Math.min(support, best.support));
     if (support > best.support) best = { cause, transfers, support };
   }
 
@@ -148,5 +152,5 @@ export function likeliestCause<Report extends Entry>(
       }
     }
   }
-  return best;
+  return { ...best, isClear: best.support - runnerUp > Math.log(clearLead) };
 }

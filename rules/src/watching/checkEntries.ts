@@ -1,3 +1,4 @@
+import { stations } from "../lineup";
 import { deviations, scoutedScore } from "../rating/agreement";
 import {
   isWatched,
@@ -38,8 +39,10 @@ export type Mismatch<Report extends Entry = Entry> = {
   cause: MismatchCause;
   /** "Some attempts of 9476 were probably missed." */
   reason: string;
-  /** A button's label, and the edits that it makes. Absent when the cause is unknown. */
+  /** A button's label, and the edits that it makes. Absent unless one cause stands out. */
   mend?: { label: string; edits: { entry: Report; change: EntryChange }[] };
+  /** Added to the match's `confirmed`, this ends the flag for as long as both sums stay as they are. */
+  confirmation: Record<string, string>;
 };
 
 const farOff = 3;
@@ -118,6 +121,9 @@ export function checkEntries<Report extends Entry>(
     const { alliance, robots, score } = outing;
     const match = lineup.get(outing.order);
     if (!match || (alliance && addsUp(ratings, outing))) return [];
+    // A match whose teams are not all known may well have this one.
+    if (!alliance && match.red.length + match.blue.length < stations.length)
+      return [];
     const entries = robots.flatMap(({ readings }) =>
       readings.map(({ entry }) => entry),
     );
@@ -136,6 +142,11 @@ export function checkEntries<Report extends Entry>(
         averageOf(readings, ({ points }) => points),
       ),
     );
+    const [subject, sums] = [
+      alliance ?? String(robots[0]?.team),
+      `${scouted}/${posted ?? ""}`,
+    ];
+    if (match.confirmed?.[subject] === sums) return [];
     return {
       match,
       alliance,
@@ -147,7 +158,8 @@ export function checkEntries<Report extends Entry>(
         : `${robots[0]?.team} is not in ${labelOf(match)}.`,
       cause: explanation.cause,
       reason,
-      mend: label ? { label, edits } : undefined,
+      mend: label && explanation.isClear ? { label, edits } : undefined,
+      confirmation: { [subject]: sums },
     };
   });
 }

@@ -24,13 +24,18 @@ export type ScoutComparison = {
 const fewestMatches = 3;
 /** Counts that are off by less than this share are as good as counts get. */
 const closeEnough = 0.1;
-/** How likely each verdict must be. Most scouts are close, so saying that takes more to mean anything. */
-const sure = { low: 0.5, high: 0.5, close: 0.8 };
+const plentyOfMatches = 15;
 
 function judge(
   factors: readonly number[],
   matches: number,
 ): Pick<ScoutComparison, "verdict" | "offBy"> {
+  // How likely each verdict must be. Most scouts are close, so early on that takes more to mean anything.
+  const sure = {
+    low: 0.5,
+    high: 0.5,
+    close: matches < plentyOfMatches ? 0.8 : 0.45,
+  };
   const shares = factors.map((factor) => 1 / factor - 1);
   const cases = {
     low: shares.filter((share) => share <= -closeEnough),

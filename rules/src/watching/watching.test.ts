@@ -8,7 +8,7 @@ import {
   steadyMatches,
 } from "../rating/test/small";
 import type { Entry } from "../stats";
-import { scoutTrial, watchingTrial } from "./test/trials";
+import { rotatingCrew, scoutTrial, watchingTrial } from "./test/trials";
 
 describe("whom to watch", () => {
   const matches = [
@@ -38,10 +38,10 @@ describe("whom to watch", () => {
     expect(whomToWatch(input, matches[2]!, 4).at(-1)).toBe(9);
   });
 
-  test("one scout sees every team, and nearly all that play before we meet them", () => {
+  test("one scout sees every team, and as many before we meet them as the line-up allows", () => {
     const { station, suggested } = watchingTrial(25);
     expect(suggested.teamsSeen).toBe(28);
-    expect(suggested.ofThoseThatHadPlayed).toBeGreaterThan(0.9);
+    expect(suggested.seenBeforeWeMeet).toBeCloseTo(suggested.mostPossible);
     expect(suggested.ratingError).toBeLessThan(station.ratingError);
   });
 });
@@ -110,6 +110,27 @@ describe("checking entries", () => {
     });
   });
 
+  test("offers no mend when two causes are about as likely", () => {
+    // 65 points fit team 6 as well as team 7.
+    const [found] = check([...without(13, 1, 6, 7, 8), entry(13, 5, 65)]);
+    expect(found).toMatchObject({ cause: "wrong robot", mend: undefined });
+  });
+
+  test("drops a flag that was confirmed, until its sums change", () => {
+    const short = (points) => [...without(13, 8), entry(13, 8, points)];
+    const [{ confirmation }] = check(short(30));
+    const matches = steadyMatches.map((one) =>
+      one.number === 13 ? { ...one, confirmed: confirmation } : one,
+    );
+    expect(check(short(30), matches)).toEqual([]);
+    expect(check(short(20), matches)).toHaveLength(1);
+  });
+
+  test("flags no entry of a match whose teams aren't known", () => {
+    const matches = [...steadyMatches, match(15, [], [])];
+    expect(check([...steadyEntries, entry(15, 7, 70)], matches)).toEqual([]);
+  });
+
   test("blames no entry for a mistyped result", () => {
     const matches = [
       ...steadyMatches.slice(0, 13),
@@ -151,6 +172,17 @@ describe("comparing scouts", () => {
       })[3]!.text;
     expect(after(0)).toBe("no results to compare with yet");
     expect(after(2)).toBe("too early to tell after 2 matches");
+  });
+
+  test("with the rota's changing pairs, finds nearly every such scout and blames no alliance-mate", () => {
+    const [careless, ...careful] = scoutTrial(
+      200,
+      [0.3, 0, 0, 0],
+      10,
+      rotatingCrew,
+    );
+    expect(careless).toBeGreaterThan(0.85);
+    expect(Math.max(...careful)).toBeLessThan(0.05);
   });
 
   test("usually finds a scout who misses 30% in ten matches, and rarely a careful one", () => {

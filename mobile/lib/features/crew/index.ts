@@ -1,1 +1,4 @@
-export { useMyJob } from "./useMyJob";
+export type { CrewLinks } from "./links";
+export { Checks } from "./ui/Checks";
+export { Crew } from "./ui/Crew";
+export { RotaForm } from "./ui/RotaForm";

@@ -4,7 +4,8 @@ import type { Point } from "./drawing";
 type Field = Season["fieldImage"];
 export type FieldLabel = {
   text: string;
-  color: Field["shapes"][number]["color"];
+  /** Absent on top of a shape, where its own colour would be hard to read. */
+  color?: Field["shapes"][number]["color"];
   /** Its middle. */
   at: Point;
 };
@@ -29,16 +30,21 @@ export function fieldLabels(
         (x[0] + x[1]) / 2 / size,
         -(y[0] + y[1]) / 2 / size,
       ];
-      if (needs[0] > has[0] || needs[1] > has[1]) {
+      const isBeside = needs[0] > has[0] || needs[1] > has[1];
+      if (isBeside) {
         const axis = Math.abs(offMiddle[0]) > Math.abs(offMiddle[1]) ? 0 : 1;
         const clear = (has[axis] + needs[axis]) / 2 + 0.3 * height;
         offMiddle[axis] -= offMiddle[axis] < 0 ? -clear : clear;
       }
-      const inside = (axis: 0 | 1): number => {
+      const onField = (axis: 0 | 1): number => {
         const most = 0.49 - needs[axis] / 2;
         return 0.5 + Math.min(most, Math.max(-most, offMiddle[axis]));
       };
-      return { text, color, at: [inside(0), inside(1)] };
+      return {
+        text,
+        color: isBeside ? color : undefined,
+        at: [onField(0), onField(1)],
+      };
     },
   );
   return [

@@ -19,8 +19,9 @@ export type Marker = {
 /** A robot's width, as a share of the field's. */
 export const ROBOT_SHARE = 1 / 8;
 
-function atItsWall({ alliance, position }: Station): Point {
-  const fromWall = ROBOT_SHARE / 2 + 0.005;
+function byItsWall({ alliance, position }: Station): Point {
+  // A drag from the very edge of a phone's screen would be taken for Back.
+  const fromWall = ROBOT_SHARE;
   return [
     alliance === "red" ? fromWall : 1 - fromWall,
     position === 1 ? 0.425 : 0.575,
@@ -32,7 +33,7 @@ export function markersOf(robots: Robots = {}): Marker[] {
     const key = stationKey(station);
     const robot = robots[key];
     return robot
-      ? { key, station, team: robot.team, at: robot.at ?? atItsWall(station) }
+      ? { key, station, team: robot.team, at: robot.at ?? byItsWall(station) }
       : [];
   });
 }
@@ -45,7 +46,7 @@ export function withTeams(
   return Object.fromEntries(
     stations.map((station) => {
       const [key, team] = [stationKey(station), teamOf(station)];
-      const at = robots?.[key]?.at ?? atItsWall(station);
+      const at = robots?.[key]?.at ?? byItsWall(station);
       return [key, team ? { team, at } : { at }];
     }),
   );

@@ -1,4 +1,3 @@
-export { LineupGrid } from "./ui/LineupGrid";
 export { PasteLineup } from "./ui/PasteLineup";
 export { TypeLineup } from "./ui/TypeLineup";
 export { NoCompetition, WithCompetition } from "./ui/WithCompetition";

@@ -3,7 +3,7 @@ import type { Season } from "@toolbox/rules/season";
 import { memo, type ReactNode } from "react";
 import { Platform, StyleSheet, View, type ViewStyle } from "react-native";
 import Svg, { Path, Text } from "react-native-svg";
-import { fonts } from "../../../colors";
+import { colors, fonts } from "../../../colors";
 import { FieldDrawing, fieldInks } from "../../../components/FieldDrawing";
 import { fieldLabels } from "../fieldLabels";
 import { PAD_UNITS, pathsOf } from "../paths";
@@ -50,7 +50,7 @@ export const FieldLayer = memo(function FieldLayer({
               textAnchor="middle"
               fontFamily={fonts.regular}
               fontSize={height * PAD_UNITS}
-              fill={fieldInks[color]}
+              fill={color ? fieldInks[color] : colors.text.strong}
             >
               {text}
             </Text>

@@ -10,6 +10,7 @@ import { shallow } from "zustand/shallow";
 import type { Step, StoredDraft } from "../storage/storedDraft";
 import type { Edit, Engine } from "../sync/types";
 import { afterStep, stepFor, unitsToSave, withChanges } from "./changes";
+import { undoDepth } from "./draftStorage";
 import type { DraftStore } from "./draftStore";
 import {
   NEW,
@@ -18,8 +19,6 @@ import {
   type DraftState,
   type Place,
 } from "./types";
-
-const undoDepth = 200;
 
 export type DraftDeps = {
   store: DraftStore;

@@ -1,12 +1,11 @@
-import { limits } from "@toolbox/rules/records";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { disk } from "../storage/disk";
 import { noteStore } from "../storage/failedStores";
-import { storageKeys } from "../storage/keys";
-import { parseStored } from "../storage/parseStored";
+import { storageKeys, type Owner } from "../storage/keys";
 import type { StoredDraft } from "../storage/storedDraft";
 import type { Engine } from "../sync/types";
 import type { Session } from "../workspace/session";
+import { draftStorage } from "./draftStorage";
 
 type State = {
   loaded: boolean;
@@ -23,15 +22,9 @@ export type DraftStore = StoreApi<State> & {
   put(key: string, draft: StoredDraft | undefined): Promise<void>;
 };
 
-/** Redo lasts until the app closes. So does Undo when it would outgrow what Android reads back. */
-function textOf({ redo, ...draft }: StoredDraft): string {
-  const text = JSON.stringify(draft);
-  return text.length < limits.recordBytes
-    ? text
-    : JSON.stringify({ ...draft, undo: undefined });
-}
-
-function openDraftStore(prefix: string): DraftStore {
+function openDraftStore(owner: Owner): DraftStore {
+  const prefix = storageKeys.drafts(owner);
+  const storage = draftStorage(disk, owner);
   const store = createStore<State>(() => ({
     loaded: false,
     drafts: {},
@@ -42,18 +35,12 @@ function openDraftStore(prefix: string): DraftStore {
 
   async function read(storageKey: string): Promise<void> {
     const key = storageKey.slice(prefix.length);
-    const before = store.getState().drafts[key];
-    const text = await disk.get(storageKey);
-    // A change made meanwhile is newer than what was read.
-    if (store.getState().drafts[key] === before)
-      show(key, parseStored<StoredDraft>(text));
+    const found = await storage.read(key);
+    if (found) show(key, found.draft);
   }
 
   async function write(key: string): Promise<void> {
-    const draft = store.getState().drafts[key];
-    const writing = draft
-      ? disk.set([[prefix + key, textOf(draft)]])
-      : disk.remove([prefix + key]);
+    const writing = storage.write(key, () => store.getState().drafts[key]);
     const error = await writing.then(
       () => undefined,
       (failure: Error) => failure,
@@ -88,7 +75,7 @@ function openDraftStore(prefix: string): DraftStore {
 const stores = new WeakMap<Engine, DraftStore>();
 
 export function draftStoreOf({ engine, owner }: Session): DraftStore {
-  const store = stores.get(engine) ?? openDraftStore(storageKeys.drafts(owner));
+  const store = stores.get(engine) ?? openDraftStore(owner);
   stores.set(engine, store);
   return store;
 }

@@ -21,6 +21,8 @@ export const storageKeys = {
   local: (owner: Owner): string => root + localStoreName(owner, ""),
   /** Followed by `collection/id`. */
   drafts: (owner: Owner): string => root + localStoreName(owner, "unsaved/"),
+  /** Followed by a draft's `collection/id` and a step's number. */
+  undoSteps: (owner: Owner): string => root + localStoreName(owner, "undo/"),
   /** The position, the queue and the records. */
   replica: (owner: Owner): string => `${root}${owner}/`,
   position: (owner: Owner): string => `${root}${owner}/position/2`,

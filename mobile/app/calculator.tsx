@@ -2,12 +2,19 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { IconButton } from "../lib/components/Button";
 import { Screen } from "../lib/components/Screen";
-import { Calculator } from "../lib/features/calculator";
+import {
+  BreakdownPane,
+  Calculator,
+  useSheetCaption,
+  useSheetDraft,
+} from "../lib/features/calculator";
 
 export default function CalculatorRoute(): ReactNode {
+  const draft = useSheetDraft();
   return (
     <Screen
       title="Calculator"
+      subtitle={useSheetCaption(draft)}
       right={
         <IconButton
           icon="history"
@@ -15,7 +22,13 @@ export default function CalculatorRoute(): ReactNode {
           onPress={() => router.push("/sheets")}
         />
       }
-      pane={<Calculator onOpenSheet={(id) => router.push(`/sheets/${id}`)} />}
+      pane={
+        <Calculator
+          draft={draft}
+          onOpenSheet={(id) => router.push(`/sheets/${id}`)}
+        />
+      }
+      beside={<BreakdownPane draft={draft} />}
     />
   );
 }

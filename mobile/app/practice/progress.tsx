@@ -1,12 +1,18 @@
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Screen } from "../../lib/components/Screen";
-import { Txt } from "../../lib/components/Txt";
-import { usePracticeSummary } from "../../lib/features/practice";
+import { Progress } from "../../lib/features/practice";
 
 export default function ProgressRoute(): ReactNode {
   return (
-    <Screen title="Progress">
-      <Txt>{usePracticeSummary() ?? "No runs yet"}</Txt>
-    </Screen>
+    <Screen
+      title="Progress"
+      pane={
+        <Progress
+          onOpenRun={(id) => router.push(`/sheets/${id}?from=practice`)}
+          onPractise={() => router.dismissTo("/practice")}
+        />
+      }
+    />
   );
 }

@@ -13,6 +13,7 @@ import { useBreakpoint } from "./useBreakpoint";
 type HeaderProps = {
   /** Without a title there is no header. */
   title?: string;
+  subtitle?: string;
   onBack?(): void;
   right?: ReactNode;
 };
@@ -32,8 +33,15 @@ function SideBySide({ pane, beside }: Panes): ReactNode {
   );
 }
 
+const oneLine = { center: true, numberOfLines: 1, maxFontSizeMultiplier: 1.4 };
+
 /** Back, the title and an action. A `Screen` with a title draws it by itself. */
-export function TitleBar({ title, onBack, right }: HeaderProps): ReactNode {
+export function TitleBar({
+  title,
+  subtitle,
+  onBack,
+  right,
+}: HeaderProps): ReactNode {
   const back = use(BackAction);
   return (
     <View style={styles.bar}>
@@ -45,16 +53,21 @@ export function TitleBar({ title, onBack, right }: HeaderProps): ReactNode {
           onPress={onBack ?? back}
         />
       </View>
-      <Txt
-        kind="heading"
-        role="heading"
-        center
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
-        style={styles.title}
-      >
-        {title}
-      </Txt>
+      <View style={styles.title}>
+        <Txt
+          {...oneLine}
+          kind="heading"
+          role="heading"
+          style={!!subtitle && styles.overSubtitle}
+        >
+          {title}
+        </Txt>
+        {subtitle ? (
+          <Txt {...oneLine} kind="badge" color={colors.text.body}>
+            {subtitle}
+          </Txt>
+        ) : null}
+      </View>
       <View style={[styles.side, styles.right]}>{right}</View>
     </View>
   );
@@ -63,6 +76,7 @@ export function TitleBar({ title, onBack, right }: HeaderProps): ReactNode {
 /** A route's frame. Give it a feature's `pane`, or children and whatever else a `Pane` takes. */
 export function Screen({
   title,
+  subtitle,
   onBack,
   right,
   ...body
@@ -78,7 +92,12 @@ export function Screen({
     >
       {title ? (
         <View style={[headerLook, sides, { paddingTop: insets.top }]}>
-          <TitleBar title={title} onBack={onBack} right={right} />
+          <TitleBar
+            title={title}
+            subtitle={subtitle}
+            onBack={onBack}
+            right={right}
+          />
         </View>
       ) : null}
       <AboveKeyboard style={[styles.fill, sides]}>
@@ -115,4 +134,5 @@ const styles = StyleSheet.create({
   },
   right: { justifyContent: "flex-end" },
   title: { flexShrink: 1 },
+  overSubtitle: { lineHeight: 25 },
 });

@@ -1,1 +1,27 @@
-export * from "./runs";
+// The app runs a module that is listed by name only when one of those names is used.
+export { cycleTimes } from "./cycles";
+export { runFigures, type RunFigures } from "./figures";
+export { practiceKeys, type KeyGroup, type PracticeKeys } from "./keys";
+export { noiseBetween, sampleOf, type Sample } from "./noise";
+export {
+  bestScore,
+  byNight,
+  latestNight,
+  nightOf,
+  practiceRuns,
+  scoresOf,
+  type Night,
+  type PracticeRun,
+  type PracticeRuns,
+} from "./runs";
+export {
+  runsByTag,
+  sameTag,
+  tagFields,
+  tagLabels,
+  tagSchema,
+  type NamedRuns,
+  type TagField,
+} from "./tags";
+export { countsAfter, tapFor, type PracticeTap } from "./taps";
+export { differenceText } from "./verdict";

@@ -78,3 +78,7 @@ export function latestNight(runs: readonly PracticeRun[]): Night | undefined {
 export function bestScore(runs: readonly PracticeRun[]): number {
   return runs.reduce((best, { points }) => Math.max(best, points.own), 0);
 }
+
+export function scoresOf(runs: readonly PracticeRun[]): number[] {
+  return runs.map(({ points }) => points.own);
+}

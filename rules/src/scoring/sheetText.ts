@@ -1,4 +1,4 @@
-import type { Level } from "../records";
+import type { ScoreSheet } from "../records";
 import { matchLabel } from "../records/matches";
 import type { Season } from "../season";
 import { allianceNames } from "./edits";
@@ -6,12 +6,14 @@ import { sectionNames } from "./layout";
 import { outcomeOf, outcomeText } from "./ranking";
 import { scoreMatch, type Columns } from "./score";
 
-type Named = { mode: "practice" | "match"; level: Level; matchNumber?: number };
+type Named = Pick<ScoreSheet, "mode" | "level" | "matchNumber" | "play">;
 export type BreakdownLine = { label: string; red: number; blue: number };
 
-export function sheetTitle({ mode, level, matchNumber }: Named): string {
+export function sheetTitle({ mode, level, matchNumber, play }: Named): string {
   if (mode === "practice") return "Practice run";
-  return matchNumber ? `Match ${matchLabel({ level, matchNumber })}` : "Match";
+  return matchNumber
+    ? `Match ${matchLabel({ level, matchNumber, play })}`
+    : "Match";
 }
 
 export function breakdownOf(season: Season, columns: Columns): BreakdownLine[] {

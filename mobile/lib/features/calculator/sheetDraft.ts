@@ -5,6 +5,7 @@ import {
 } from "@toolbox/rules/records";
 import {
   fitToSeason,
+  isEmptySheet,
   rankingPoints,
   scoreMatch,
   setCounts,
@@ -12,7 +13,7 @@ import {
   type Counts,
   type RankingPoints,
 } from "@toolbox/rules/scoring";
-import type { Season } from "@toolbox/rules/season";
+import type { Season, Tier } from "@toolbox/rules/season";
 import { haptic } from "../../device/haptics";
 import type { Draft, DraftState } from "../../editing/types";
 import type { SheetValues } from "./sheetForm";
@@ -23,6 +24,8 @@ export type Sheet = Plain & {
   /** The counts as today's Season record reads them. `values` also has those that it lacks. */
   columns: Columns;
   score: ReturnType<typeof scoreMatch>;
+  /** Whose thresholds its bonuses have. */
+  tier: Tier | undefined;
   /** Absent in a match that gives no ranking points. */
   ranking: Record<Alliance, RankingPoints> | undefined;
 };
@@ -41,14 +44,24 @@ function scored(plain: Plain, { season, competition }: Rules): Sheet {
   const { mode, level } = plain.values;
   const columns = fitToSeason(season, plain.values);
   const ranked = mode === "practice" || level === "qualification";
+  const isSavedRun = mode === "practice" && plain.record?.mode === "practice";
+  const tier = isSavedRun ? plain.record?.tier : competition?.tier;
   return {
     ...plain,
     columns,
+    tier,
     score: scoreMatch(season, columns),
-    ranking: ranked
-      ? rankingPoints(season, columns, competition?.tier)
-      : undefined,
+    ranking: ranked ? rankingPoints(season, columns, tier) : undefined,
   };
+}
+
+export function canReset({ columns, values, record }: Sheet): boolean {
+  const { note, redTeams, blueTeams, level } = values;
+  return (
+    !isEmptySheet(columns) ||
+    [note, ...redTeams, ...blueTeams].some(Boolean) ||
+    (!record && level !== "qualification")
+  );
 }
 
 export function withScoring(
@@ -81,12 +94,23 @@ export function withScoring(
       const zeros = Object.fromEntries(
         season.elements.map(({ key }) => [key, 0]),
       );
-      draft.edit(
-        alliances.reduce(
+      const { record, values } = draft.read();
+      draft.edit({
+        ...alliances.reduce(
           (left, alliance) => setCounts(season, left, alliance, zeros),
           counts(),
         ),
-      );
+        note: "",
+        redTeams: [],
+        blueTeams: [],
+        ourAlliance: undefined,
+        ...(!record &&
+          values.level !== "qualification" && {
+            level: "qualification",
+            matchNumber: "",
+            play: undefined,
+          }),
+      });
     },
   };
 }

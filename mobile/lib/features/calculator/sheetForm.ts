@@ -1,4 +1,5 @@
 import { findLineupMatch } from "@toolbox/rules/lineup";
+import { tagSchema } from "@toolbox/rules/practice";
 import {
   alliances,
   longText,
@@ -7,21 +8,33 @@ import {
   type Match,
   type ScoreSheet,
 } from "@toolbox/rules/records";
+import { sheetTeams, teamsByStation } from "@toolbox/rules/scoring";
 import { parseWholeNumber } from "@toolbox/rules/typed";
 import { z } from "zod";
 import type { DraftKind } from "../../editing/types";
 
 type TypedTeams = { redTeams: string[]; blueTeams: string[] };
 /** A sheet as it is tapped and typed. Until someone types a team, there are none and they follow the line-up. */
-export type SheetValues = Pick<
-  ScoreSheet,
-  "mode" | "level" | "note" | "red" | "blue"
-> &
+export type SheetValues = Omit<SheetDetails, keyof TypedTeams | "matchNumber"> &
+  Pick<ScoreSheet, "red" | "blue" | "ourAlliance"> &
   TypedTeams & { matchNumber: string };
 export type SheetDetails = Pick<
   ScoreSheet,
-  "mode" | "level" | "matchNumber" | "redTeams" | "blueTeams" | "note"
+  | "mode"
+  | "level"
+  | "matchNumber"
+  | "play"
+  | "redTeams"
+  | "blueTeams"
+  | "stations"
+  | "note"
+  | "timerMode"
+  | "drivers"
+  | "robotVersion"
 >;
+
+const asTyped = (value: number | string | undefined): string =>
+  String(value ?? "");
 
 export const sheetKind: DraftKind<"score-sheets", SheetValues> = {
   name: "score-sheets",
@@ -30,6 +43,8 @@ export const sheetKind: DraftKind<"score-sheets", SheetValues> = {
     level: "qualification",
     matchNumber: "",
     note: "",
+    drivers: "",
+    robotVersion: "",
     red: {},
     blue: {},
     redTeams: [],
@@ -37,37 +52,48 @@ export const sheetKind: DraftKind<"score-sheets", SheetValues> = {
   },
   valuesOf: (sheet) => ({
     ...sheet,
-    matchNumber: String(sheet.matchNumber ?? ""),
-    redTeams: sheet.redTeams.map(String),
-    blueTeams: sheet.blueTeams.map(String),
+    matchNumber: asTyped(sheet.matchNumber),
+    drivers: asTyped(sheet.drivers),
+    robotVersion: asTyped(sheet.robotVersion),
+    redTeams: teamsByStation(sheet, "red").map(asTyped),
+    blueTeams: teamsByStation(sheet, "blue").map(asTyped),
   }),
   undoable: ["red", "blue"],
 };
 
-/** The sheet after this one is of the same kind, and of the next match. */
-export function nextSheet({
-  mode,
-  level,
-  matchNumber,
-}: SheetDetails): Partial<SheetValues> {
-  const next = matchNumberSchema.safeParse(matchNumber && matchNumber + 1);
-  return { mode, level, matchNumber: String(next.data ?? "") };
+/**
+ * What the sheet after this one starts with: a run's tags, or the next qualification's number. Another
+ * level is not passed on, since it would take the ranking points off every sheet that follows.
+ */
+export function nextSheet(saved: SheetDetails): Partial<SheetValues> {
+  const {
+    mode,
+    level,
+    matchNumber = 0,
+    drivers = "",
+    robotVersion = "",
+  } = saved;
+  if (mode === "practice") return { drivers, robotVersion };
+  if (level !== "qualification") return { mode };
+  const next = matchNumberSchema.safeParse(matchNumber + 1).data;
+  return { mode, level, matchNumber: asTyped(next) };
 }
 
 function teamFields(teams: (number | string)[] = []): string[] {
   return Array.from({ length: Math.max(2, teams.length) }, (_, index) =>
-    String(teams[index] ?? ""),
+    asTyped(teams[index]),
   );
 }
 
 export function teamsOf(
-  { mode, level, matchNumber, redTeams, blueTeams }: SheetValues,
+  { mode, level, matchNumber, play, redTeams, blueTeams }: SheetValues,
   lineup: readonly Match[],
 ): TypedTeams {
   const match =
     mode === "match" && redTeams.length + blueTeams.length === 0
       ? findLineupMatch(lineup, {
           level,
+          play,
           matchNumber: parseWholeNumber(matchNumber),
         })
       : undefined;
@@ -83,8 +109,6 @@ const typedTeams = z.array(
     .transform((text) => (text.trim() ? parseWholeNumber(text) : undefined))
     .pipe(teamNumberSchema.optional()),
 );
-const named = (teams: (number | undefined)[]): number[] =>
-  teams.filter((team) => team !== undefined);
 
 const detailsSchema = z
   .object({
@@ -95,9 +119,13 @@ const detailsSchema = z
       .transform(parseWholeNumber)
       .pipe(matchNumberSchema)
       .optional(),
+    play: z.number().optional(),
     redTeams: typedTeams,
     blueTeams: typedTeams,
     note: longText,
+    timerMode: z.custom<ScoreSheet["timerMode"]>().optional(),
+    drivers: tagSchema.optional(),
+    robotVersion: tagSchema.optional(),
   })
   .superRefine((sheet, context) => {
     const seen = new Set<number | undefined>();
@@ -114,11 +142,10 @@ const detailsSchema = z
   })
   .transform((sheet) => ({
     ...sheet,
-    redTeams: named(sheet.redTeams),
-    blueTeams: named(sheet.blueTeams),
+    ...sheetTeams({ red: sheet.redTeams, blue: sheet.blueTeams }),
   }));
 
-/** Checks the Save form. A practice run has no match number, whatever was typed before. */
+/** Checks the Save form. A run has no match number, and a match no tags, whatever was typed before. */
 export function sheetFormSchema(
   lineup: readonly Match[],
 ): z.ZodType<SheetDetails> {
@@ -126,7 +153,9 @@ export function sheetFormSchema(
     (values: SheetValues) => ({
       ...values,
       ...teamsOf(values, lineup),
-      matchNumber: values.mode === "match" ? values.matchNumber : undefined,
+      ...(values.mode === "match"
+        ? { timerMode: undefined, drivers: undefined, robotVersion: undefined }
+        : { matchNumber: undefined, play: undefined }),
     }),
     detailsSchema,
   );

@@ -1,30 +1,30 @@
-import { stationLabel } from "@toolbox/rules/lineup";
-import { alliances, levelOptions } from "@toolbox/rules/records";
-import { sheetNotes, sheetTitle } from "@toolbox/rules/scoring";
+import { alliances, type Alliance } from "@toolbox/rules/records";
+import {
+  allianceNames,
+  isEmptySheet,
+  ourPossibleSides,
+  sheetNotes,
+  sheetTitle,
+} from "@toolbox/rules/scoring";
+import { isOfMatch } from "@toolbox/rules/stats";
 import { parseWholeNumber } from "@toolbox/rules/typed";
-import { useState, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import type { ReactNode } from "react";
 import { colors } from "../../../colors";
 import { Button } from "../../../components/Button";
-import { Card, Row } from "../../../components/Card";
+import { Card } from "../../../components/Card";
 import { Segments } from "../../../components/Choices";
 import { Dialog } from "../../../components/Dialog";
-import { Field } from "../../../components/Field";
-import { FormField } from "../../../components/FormField";
 import { showToast } from "../../../components/Toast";
 import { Txt } from "../../../components/Txt";
 import { SaveButton } from "../../../editing/buttons";
 import { useDraftState } from "../../../editing/useDraft";
 import { useDraftForm } from "../../../editing/useDraftForm";
 import { useContentsOf } from "../../../workspace/competition";
+import { useWorkspace } from "../../../workspace/hooks";
 import type { SheetDraft } from "../sheetDraft";
-import {
-  nextSheet,
-  sheetFormSchema,
-  teamsOf,
-  type SheetDetails,
-} from "../sheetForm";
-import { totalsText } from "../totalsText";
+import { nextSheet, sheetFormSchema, type SheetDetails } from "../sheetForm";
+import { totalsText } from "../words";
+import { labels, MatchFields, OptionalFields } from "./saveFields";
 
 type Props = {
   draft: SheetDraft;
@@ -37,12 +37,23 @@ const modes = [
   { value: "practice", label: "Practice run" },
   { value: "match", label: "Match" },
 ] as const;
-const labels = {
-  matchNumber: "Match number",
-  redTeams: "Red teams",
-  blueTeams: "Blue teams",
-  note: "Note",
-};
+
+/** The side that the form offers as ours. It offers none when the run's teams or scores show which it is. */
+function chosenSide(
+  draft: SheetDraft,
+  teamNumber: number,
+): Alliance | undefined {
+  const { values, columns } = draft.read();
+  const sheet = {
+    ...columns,
+    redTeams: values.redTeams.map(parseWholeNumber).filter(Boolean),
+    blueTeams: values.blueTeams.map(parseWholeNumber).filter(Boolean),
+  };
+  const isNamed = [...sheet.redTeams, ...sheet.blueTeams].includes(teamNumber);
+  if (values.mode === "match" || isNamed) return undefined;
+  const isOpen = ourPossibleSides(draft.season, sheet, teamNumber).length > 1;
+  return values.ourAlliance ?? (isOpen ? "red" : undefined);
+}
 
 export function SaveDialog({
   draft,
@@ -51,18 +62,25 @@ export function SaveDialog({
   onClose,
 }: Props): ReactNode {
   const { season, competition, edit } = draft;
-  const { record, values, columns } = useDraftState(draft, (sheet) => sheet);
+  const { record, values, columns, score, tier } = useDraftState(
+    draft,
+    (sheet) => sheet,
+  );
   const { matches: lineup, sheets } = useContentsOf(competition?.id);
+  const ourAlliance = chosenSide(draft, useWorkspace().workspace.teamNumber);
 
   async function onSave(details: SheetDetails): Promise<void> {
     // A saved sheet keeps the counts that today's Season record lacks. A new one would be refused for them.
     const { red, blue } = record ? draft.read().values : draft.read().columns;
-    const competitionId =
+    const place =
       details.mode === "match"
-        ? (record?.competitionId ?? competition?.id)
-        : undefined;
+        ? {
+            competitionId: record?.competitionId ?? competition?.id,
+            tier: undefined,
+          }
+        : { competitionId: undefined, tier };
     await draft.save(
-      { ...details, red, blue, competitionId },
+      { ...details, ...place, red, blue, ourAlliance },
       { carry: record ? undefined : nextSheet(details) },
     );
     showToast(`${sheetTitle(details)} saved, ${totalsText(season, columns)}`);
@@ -74,39 +92,35 @@ export function SaveDialog({
     labels,
     onSave,
   });
+  const fields = { draft, form, lineup };
 
-  const [unfolded, setUnfolded] = useState(
-    values.note !== "" || values.redTeams.length + values.blueTeams.length > 0,
-  );
-  const teams = teamsOf(values, lineup);
-  const summary = Object.values(teams)
-    .map((side) => side.join(" ").trim())
-    .filter(Boolean)
-    .join(" v ");
+  const { level, play } = values;
+  const number = parseWholeNumber(values.matchNumber);
   const twin = sheets.find(
     (sheet) =>
       values.mode === "match" &&
       sheet.mode === "match" &&
       sheet.id !== record?.id &&
       sheet.seasonId === season.id &&
-      sheet.level === values.level &&
-      sheet.matchNumber === parseWholeNumber(values.matchNumber),
+      isOfMatch(sheet, { level, number, play }),
   );
+  const blank = isEmptySheet(columns);
+  const action = twin && !record ? "Save a second sheet" : "Save sheet";
 
   return (
     <Dialog
-      title={`Save ${totalsText(season, columns)}`}
+      title={
+        blank ? "Save a blank sheet?" : `Save ${totalsText(season, columns)}`
+      }
       onClose={onClose}
       actions={
         <>
-          <SaveButton
-            form={form}
-            label={twin && !record ? "Save a second sheet" : "Save sheet"}
-          />
+          <SaveButton form={form} label={blank ? "Save it blank" : action} />
           <Button variant="plain" label="Keep scoring" onPress={onClose} />
         </>
       }
     >
+      {blank && <Txt color={colors.stale}>Nothing has been scored on it.</Txt>}
       <Segments
         label="Save as"
         hideLabel
@@ -114,24 +128,7 @@ export function SaveDialog({
         value={values.mode}
         onChange={(mode) => edit({ mode })}
       />
-      {values.mode === "match" && (
-        <>
-          <Segments
-            label="Level"
-            options={levelOptions}
-            value={values.level}
-            onChange={(level) => edit({ level })}
-          />
-          <FormField
-            control={form.control}
-            name="matchNumber"
-            label={labels.matchNumber}
-            inputMode="numeric"
-            selectTextOnFocus
-            hint={competition?.name}
-          />
-        </>
-      )}
+      {values.mode === "match" && <MatchFields {...fields} />}
       {twin && (
         <Card>
           <Txt color={colors.stale}>
@@ -146,56 +143,21 @@ export function SaveDialog({
           />
         </Card>
       )}
-      {unfolded ? (
-        <>
-          {alliances.map((alliance) => {
-            const side = `${alliance}Teams` as const;
-            return (
-              <Row key={alliance} style={styles.teams}>
-                {teams[side].map((text, index) => (
-                  <Field
-                    key={index}
-                    label={stationLabel({ alliance, position: index + 1 })}
-                    placeholder="Optional"
-                    inputMode="numeric"
-                    value={text}
-                    error={form.errorOf(`${side}.${index}`)}
-                    onChangeText={(typed) =>
-                      edit({
-                        ...teams,
-                        [side]: teams[side].map((old, at) =>
-                          at === index ? typed : old,
-                        ),
-                      })
-                    }
-                    style={styles.team}
-                  />
-                ))}
-              </Row>
-            );
-          })}
-          <FormField
-            control={form.control}
-            name="note"
-            label={labels.note}
-            placeholder="Optional"
-          />
-        </>
-      ) : (
-        <Button
-          icon="edit"
-          label={summary || "Add teams or a note"}
-          onPress={() => setUnfolded(true)}
+      {ourAlliance && (
+        <Segments
+          label="Our side"
+          options={alliances.map((value) => ({
+            value,
+            label: `${allianceNames[value]} ${score[value].total}`,
+          }))}
+          value={ourAlliance}
+          onChange={(side) => edit({ ourAlliance: side })}
         />
       )}
+      <OptionalFields {...fields} />
       {sheetNotes(season, columns).map((note) => (
         <Txt key={note}>{note}</Txt>
       ))}
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({
-  teams: { alignItems: "flex-start" },
-  team: { flex: 1 },
-});

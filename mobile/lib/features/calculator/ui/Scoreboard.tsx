@@ -1,9 +1,8 @@
 import type { Alliance } from "@toolbox/rules/records";
 import {
   allianceNames,
+  isEmptySheet,
   nearestBonus,
-  outcomeOf,
-  outcomeText,
 } from "@toolbox/rules/scoring";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -11,8 +10,9 @@ import { colors, radius } from "../../../colors";
 import { Touchable } from "../../../components/Touchable";
 import { Txt } from "../../../components/Txt";
 import { useLargeText } from "../../../components/useLargeText";
-import type { SheetDraft } from "../sheetDraft";
 import { useDraftState } from "../../../editing/useDraft";
+import type { SheetDraft } from "../sheetDraft";
+import { resultOf } from "../words";
 
 const capped = { maxFontSizeMultiplier: 1.2 };
 
@@ -25,9 +25,8 @@ const Side = memo(function Side({
 }): ReactNode {
   const roomy = !useLargeText();
   const total = useDraftState(draft, ({ score }) => score[alliance].total);
-  const points = useDraftState(
-    draft,
-    ({ ranking }) => ranking?.[alliance].total,
+  const points = useDraftState(draft, ({ ranking, columns }) =>
+    isEmptySheet(columns) ? undefined : ranking?.[alliance].total,
   );
   const hint = useDraftState(draft, ({ ranking }) =>
     ranking?.[alliance].bonuses.length
@@ -71,28 +70,41 @@ export function Scoreboard({
   onOpen,
 }: {
   draft: SheetDraft;
-  onOpen(): void;
+  /** Absent while the breakdown stands beside it. */
+  onOpen?(): void;
 }): ReactNode {
   const score = useDraftState(draft, (sheet) => sheet.score);
-  const result = outcomeText(outcomeOf(score));
-  return (
-    <Touchable
-      aria-label={`Red ${score.red.total}, Blue ${score.blue.total}. ${result}. Show the breakdown`}
-      aria-live="polite"
-      onPress={onOpen}
-      style={styles.board}
-    >
+  const result = useDraftState(draft, resultOf);
+  const spoken = `Red ${score.red.total}, Blue ${score.blue.total}. ${result}`;
+  const board = (
+    <>
       <Side draft={draft} alliance="red" />
       <View style={styles.middle}>
         <Txt {...capped} kind="badge" center>
           {result}
         </Txt>
-        <Txt {...capped} kind="badge" center color={colors.accent.rest}>
-          Details
-        </Txt>
+        {onOpen && (
+          <Txt {...capped} kind="badge" center color={colors.accent.rest}>
+            Details
+          </Txt>
+        )}
       </View>
       <Side draft={draft} alliance="blue" />
+    </>
+  );
+  return onOpen ? (
+    <Touchable
+      aria-label={`${spoken}. Show the breakdown`}
+      aria-live="polite"
+      onPress={onOpen}
+      style={styles.board}
+    >
+      {board}
     </Touchable>
+  ) : (
+    <View accessible role="status" aria-label={spoken} style={styles.board}>
+      {board}
+    </View>
   );
 }
 

@@ -1,17 +1,17 @@
-import { isEmptySheet, sheetNotes } from "@toolbox/rules/scoring";
+import { sheetNotes } from "@toolbox/rules/scoring";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Button, IconButton } from "../../../components/Button";
 import { Row } from "../../../components/Card";
 import { Txt } from "../../../components/Txt";
-import type { SheetDraft } from "../sheetDraft";
+import { canReset, type SheetDraft } from "../sheetDraft";
 import { useDraftState } from "../../../editing/useDraft";
 
 type Props = { draft: SheetDraft; onSave(): void };
 
 export function SheetFooter({ draft, onSave }: Props): ReactNode {
   const canUndo = useDraftState(draft, (sheet) => sheet.canUndo);
-  const empty = useDraftState(draft, ({ columns }) => isEmptySheet(columns));
+  const resettable = useDraftState(draft, canReset);
   const note = useDraftState(draft, ({ columns }) => {
     const [first, ...more] = sheetNotes(draft.season, columns);
     return more.length > 0 ? `${first} (+${more.length} more)` : first;
@@ -26,7 +26,7 @@ export function SheetFooter({ draft, onSave }: Props): ReactNode {
           disabled={!canUndo}
           onPress={draft.undo}
         />
-        <Button label="Reset" disabled={empty} onPress={draft.reset} />
+        <Button label="Reset" disabled={!resettable} onPress={draft.reset} />
         <Button
           variant="accent"
           label="Save"

@@ -114,7 +114,8 @@ export function SheetGrid({
   draft,
   children,
 }: {
-  draft: SheetDraft; /** Notices, which scroll away with the first rows. */
+  draft: SheetDraft;
+  /** Notices, which scroll away with the first rows. */
   children: ReactNode;
 }): ReactNode {
   const { season } = draft;

@@ -1,61 +1,16 @@
 import { alliances, type ScoreSheet } from "@toolbox/rules/records";
-import {
-  allianceNames,
-  practiceTrend,
-  scoreMatch,
-  sheetTitle,
-  type PracticeTrend,
-} from "@toolbox/rules/scoring";
-import { counted } from "@toolbox/rules/text";
-import { useMemo, type ReactNode } from "react";
+import { allianceNames, scoreMatch, sheetTitle } from "@toolbox/rules/scoring";
+import { timerModeNames } from "@toolbox/rules/timer";
+import { useMemo, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/Button";
-import { Badge, Card, Empty, ListRow } from "../../../components/Card";
-import { Chart } from "../../../components/Chart";
+import { Badge, Empty, ListRow } from "../../../components/Card";
 import { ListPane } from "../../../components/Pane";
-import { Txt } from "../../../components/Txt";
 import { useNow } from "../../../components/useNow";
 import { dayAndTime } from "../../../device/timeText";
 import { useEditedList } from "../../../editing/useDraft";
 import { useCompetitionOf } from "../../../workspace/competition";
-import { useSeason, useSeasons, useWorkspace } from "../../../workspace/hooks";
-
-const shownRuns = 30;
-
-function PracticeCard({
-  trend: { scores, times, best, average },
-}: {
-  trend: PracticeTrend;
-}): ReactNode {
-  const day = new Intl.DateTimeFormat(undefined, {
-    month: "short",
-    day: "numeric",
-  });
-  return (
-    <Card>
-      <Txt kind="control">
-        Practice: best {best} · average {Math.round(average * 10) / 10}
-      </Txt>
-      <Chart
-        labels={times
-          .slice(-shownRuns)
-          .map((time) => day.format(Date.parse(time)))}
-        series={[
-          {
-            name: "Practice scores",
-            values: scores.slice(-shownRuns),
-            mean: average,
-          },
-        ]}
-      />
-      <Txt>
-        {scores.length > shownRuns ? `Latest ${shownRuns} of ` : ""}
-        {counted(scores.length, "run")}, without foul points. The line is the
-        average.
-      </Txt>
-    </Card>
-  );
-}
+import { useSeasons, useWorkspace } from "../../../workspace/hooks";
 
 function SheetRow({
   sheet,
@@ -79,6 +34,9 @@ function SheetRow({
     [sheet.redTeams.join(" "), sheet.blueTeams.join(" ")]
       .filter(Boolean)
       .join(" v "),
+    sheet.timerMode && timerModeNames[sheet.timerMode],
+    sheet.drivers,
+    sheet.robotVersion,
     sheet.note.slice(0, 80),
   ];
   return (
@@ -104,31 +62,19 @@ function SheetRow({
 }
 
 export function SheetList({
+  header,
   onOpen,
   onNew,
 }: {
+  header: ReactElement;
   onOpen(id: string): void;
   onNew(): void;
 }): ReactNode {
-  const season = useSeason();
   const now = useNow(60_000);
   const { records: sheets, marksOf } = useEditedList("score-sheets");
   const newestFirst = useMemo(
-    () =>
-      [...sheets].sort(
-        (a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt),
-      ),
+    () => [...sheets].sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1)),
     [sheets],
-  );
-  const trend = useMemo(
-    () =>
-      practiceTrend(
-        season,
-        sheets.filter(
-          ({ mode, seasonId }) => mode === "practice" && seasonId === season.id,
-        ),
-      ),
-    [season, sheets],
   );
   return (
     <ListPane
@@ -151,7 +97,7 @@ export function SheetList({
             onPress={() => onOpen(item.id)}
           />
         ),
-        ListHeaderComponent: trend && <PracticeCard trend={trend} />,
+        ListHeaderComponent: header,
         ListEmptyComponent: (
           <Empty
             icon="calculate"

@@ -1,10 +1,11 @@
 import type { Alliance } from "@toolbox/rules/records";
-import { memo, type ReactNode } from "react";
+import { memo, useRef, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, radius, touchSize, type Shades } from "../../../colors";
 import { Icon } from "../../../components/Icon";
 import { TwoThumbKey } from "../../../components/TwoThumbKey";
 import { Txt } from "../../../components/Txt";
+import { keyPresses } from "../../../device/keyPresses";
 
 const cellWidth = 3 * touchSize + 4;
 
@@ -16,12 +17,21 @@ function shadesOf(alliance: Alliance | undefined, filled: boolean): Shades {
 /** Keys joined into one control. */
 export function Cell({
   narrow,
+  onKey,
   children,
 }: {
   narrow?: boolean;
+  onKey?(key: string): boolean;
   children: ReactNode;
 }): ReactNode {
-  return <View style={[styles.cell, narrow && styles.narrow]}>{children}</View>;
+  return (
+    <View
+      {...(onKey && keyPresses(onKey))}
+      style={[styles.cell, narrow && styles.narrow]}
+    >
+      {children}
+    </View>
+  );
 }
 
 type KeyProps = {
@@ -71,6 +81,7 @@ type CounterProps = {
   value: number;
   max: number;
   onStep(by: 1 | -1): void;
+  onTyped(value: number): void;
   onEnter(): void;
 };
 
@@ -102,15 +113,36 @@ const Step = memo(function Step({
   );
 });
 
+const stepKeys: Record<string, 1 | -1> = {
+  ArrowUp: 1,
+  "+": 1,
+  ArrowDown: -1,
+  "-": -1,
+};
+/** Digits that are typed this close together make one number. */
+const oneNumberMs = 1000;
+
 export function Counter({
   value,
   max,
+  onTyped,
   onEnter,
   ...step
 }: CounterProps): ReactNode {
   const { alliance, spoken } = step;
+  const lastDigitAt = useRef(0);
+  function onKey(key: string): boolean {
+    const [by, isDigit] = [stepKeys[key], /^\d$/.test(key)];
+    const tens = Date.now() - lastDigitAt.current < oneNumberMs ? value : 0;
+    lastDigitAt.current = isDigit ? Date.now() : 0;
+    if (by) step.onStep(by);
+    else if (isDigit) onTyped(10 * tens + Number(key));
+    else if (key === "Backspace") onTyped(0);
+    else return false;
+    return true;
+  }
   return (
-    <Cell>
+    <Cell onKey={onKey}>
       <Step {...step} by={-1} allowed={value > 0} />
       <TwoThumbKey
         aria-label={`${spoken}: ${value}, enter a number`}
@@ -143,5 +175,6 @@ const styles = StyleSheet.create({
     overflow: "hidden",
   },
   narrow: { flexBasis: 2 * touchSize },
-  key: { flex: 1, alignItems: "center", borderRadius: 0 },
+  // The cell would clip a focus ring that lay outside its key.
+  key: { flex: 1, alignItems: "center", borderRadius: 0, outlineOffset: -3 },
 });

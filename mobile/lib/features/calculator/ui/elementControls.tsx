@@ -59,6 +59,7 @@ export function ElementCounter({
       value={value}
       max={maxOf(element)}
       onStep={step}
+      onTyped={(typed) => alliance && draft.set(alliance, { [key]: typed })}
       onEnter={() => alliance && onEnter({ alliance, element })}
     />
   );

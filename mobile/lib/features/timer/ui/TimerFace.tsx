@@ -25,6 +25,11 @@ export function TimerFace({ timer, size }: Props): ReactNode {
   const { from, to } = timer.span;
   const share = (at: number): `${number}%` =>
     `${(100 * (at - from)) / (to - from || 1)}%`;
+  // The large face has a line beneath it that says when it is paused.
+  const stopped: Partial<Record<Timer["status"], string>> = {
+    finished: "Time is up",
+    paused: size ? undefined : "Paused",
+  };
   const color = periodColors[timer.period];
   return (
     <View style={{ gap: size ? space.groups : 0 }}>
@@ -36,9 +41,7 @@ export function TimerFace({ timer, size }: Props): ReactNode {
           maxFontSizeMultiplier={1.4}
           color={color}
         >
-          {timer.status === "finished"
-            ? "Time is up"
-            : periodNames[timer.period]}
+          {stopped[timer.status] ?? periodNames[timer.period]}
         </Txt>
         <Txt
           kind="count"

@@ -4,6 +4,7 @@ import { defaultExclude, defineConfig } from "vitest/config";
 const withServer = [
   "server/**/*.test.ts",
   "mobile/lib/storage/migrations/records.test.ts",
+  "mobile/lib/workspace/{connect,unlink}.test.ts",
   "mobile/lib/sync/{contract,simulation}.test.ts",
 ];
 

@@ -124,13 +124,11 @@ test("a restore that takes the account and workspace loses nothing; deleting the
   restore();
   await page.reload();
   await expect(page.getByRole("alert")).toHaveText(/restored from a backup/);
-  await page.getByLabel("Email").fill(credentials.email);
-  await press(page, "Create an account");
-  await signUp(page, credentials.email);
   await page.getByRole("button", { name: /4321.*work is kept/ }).click();
-  await press(page, "Access ended · 0 pending");
-  await expectUsable(page, "lost by the server");
-  await Promise.all([uploaded(), press(page, "Bring the workspace back")]);
+  await button(page, /^Connect again/).click();
+  await signUp(page, credentials.email);
+  await Promise.all([uploaded(), press(page, "Create workspace")]);
+  await expect(page.getByText("Online · 0 pending")).toBeVisible();
   const { token } = await server.api("POST", "/auth/login", {
     body: credentials,
   });
@@ -154,6 +152,7 @@ test("a restore that takes the account and workspace loses nothing; deleting the
   await expect.poll(() => storedKeys(page, "toolbox-photos-v1")).toEqual([]);
   expect((await storedKeys(page, "toolbox")).sort()).toEqual([
     "v1/account",
+    "v1/phone",
     "v1/seasons",
     "v1/version",
   ]);

@@ -149,7 +149,7 @@ onCopy(
     await expect.poll(hasWorker(page, "waiting")).toBe(true);
     await server.stop();
     await tap(page, "Hand over");
-    await expect(page.getByText("Everything not yet sent")).toBeVisible();
+    await expect(page.getByText("My work")).toBeVisible();
 
     await expect(async () => {
       await page.goto("about:blank");
@@ -160,7 +160,7 @@ onCopy(
     await expect(button(page, /^Resume/)).toBeVisible();
     for (const [route, text] of [
       ["/scout", "1 event"],
-      ["/handover", "Everything not yet sent"],
+      ["/handover", "My work"],
       ["/news", "No news yet"],
       ["/plans/new", "New plan"],
     ]) {

@@ -17,8 +17,11 @@ export const withFakeCamera = {
 };
 
 /** Each code that `page` draws in one loop, as SVG. */
-export async function watchCodes(page): Promise<string[]> {
-  const code = page.getByRole("img", { name: "Hand-over code" });
+export async function watchCodes(
+  page,
+  name = "Hand-over code",
+): Promise<string[]> {
+  const code = page.getByRole("img", { name });
   await code.waitFor();
   const [label = "1"] = await page.getByText(/codes in turn/).allTextContents();
   return code.evaluate(async (element, total) => {
@@ -33,11 +36,11 @@ export async function watchCodes(page): Promise<string[]> {
   }, parseInt(label));
 }
 
-/** Puts codes before the camera, at 4 a second. */
+/** Puts codes before the camera, at the 8 a second that the app shows them. */
 export async function filmCodes(drawn: string[]): Promise<void> {
   const [width, height, side] = [1280, 720, 520];
   const film = [
-    Buffer.from(`YUV4MPEG2 W${width} H${height} F4:1 Ip A1:1 C420jpeg\n`),
+    Buffer.from(`YUV4MPEG2 W${width} H${height} F8:1 Ip A1:1 C420jpeg\n`),
   ];
   for (const svg of drawn) {
     // As a hand holds a phone: a little askew and out of focus, against the app's dark page.
@@ -60,4 +63,11 @@ export async function filmCodes(drawn: string[]): Promise<void> {
     );
   }
   writeFileSync(filmPath, Buffer.concat(film));
+}
+
+/** Puts codes before the camera, and presses the button that starts it. */
+export async function scanCodes(page, codes, name) {
+  await filmCodes(codes);
+  await page.context().grantPermissions(["camera"]);
+  await page.getByRole("button", { name, exact: true }).click();
 }

@@ -47,14 +47,15 @@ function Access({
   const open = useSession((state) => state.open !== undefined);
   if (route === "sign-in" || route === "sign-up")
     return signedIn ? <Redirect href="/workspaces" /> : children;
-  if (!signedIn) return <Redirect href="/sign-in" />;
-  if (route === "workspaces" || route.startsWith("account/")) return children;
+  if (route === "join") return children;
+  if (route === "workspaces" || route.startsWith("account/"))
+    return signedIn ? children : <Redirect href="/sign-in" />;
   return open ? (
     <RouteGate route={route}>
       <DraftsGate>{children}</DraftsGate>
     </RouteGate>
   ) : (
-    <Redirect href="/workspaces" />
+    <Redirect href={signedIn ? "/workspaces" : "/sign-in"} />
   );
 }
 

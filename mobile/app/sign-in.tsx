@@ -1,15 +1,17 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Screen } from "../lib/components/Screen";
-import { CredentialsForm } from "../lib/features/account";
+import { Welcome } from "../lib/features/account";
+import { startAtHome } from "../lib/startAtHome";
 
-export default function SignIn(): ReactNode {
+export default function SignInRoute(): ReactNode {
   return (
     <Screen
       pane={
-        <CredentialsForm
-          mode="login"
-          onSwitch={() => router.replace("/sign-up")}
+        <Welcome
+          onOpened={startAtHome}
+          onInvitation={() => router.push("/join")}
+          onSignUp={() => router.replace("/sign-up")}
         />
       }
     />

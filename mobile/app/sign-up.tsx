@@ -1,17 +1,10 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Screen } from "../lib/components/Screen";
-import { CredentialsForm } from "../lib/features/account";
+import { SignUp } from "../lib/features/account";
 
-export default function SignUp(): ReactNode {
+export default function SignUpRoute(): ReactNode {
   return (
-    <Screen
-      pane={
-        <CredentialsForm
-          mode="signup"
-          onSwitch={() => router.replace("/sign-in")}
-        />
-      }
-    />
+    <Screen pane={<SignUp onSignIn={() => router.replace("/sign-in")} />} />
   );
 }

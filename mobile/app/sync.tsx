@@ -33,6 +33,7 @@ export default function SyncRoute(): ReactNode {
       pane={
         <SyncStatus
           onEdit={(refused) => router.push(editorOf(refused))}
+          onConnect={() => router.push("/connect")}
           onHandOver={() => router.push("/handover")}
         />
       }

@@ -2,12 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Screen } from "../lib/components/Screen";
 import { WorkspaceChoice } from "../lib/features/account";
-
-/** Back must not lead into the screens of the workspace that was open before. */
-function startAtHome(): void {
-  if (router.canDismiss()) router.dismissAll();
-  router.replace("/");
-}
+import { startAtHome } from "../lib/startAtHome";
 
 export default function Workspaces(): ReactNode {
   return (
@@ -15,6 +10,7 @@ export default function Workspaces(): ReactNode {
       pane={
         <WorkspaceChoice
           onOpened={startAtHome}
+          onInvitation={() => router.push("/join")}
           onAccount={() => router.push("/account")}
         />
       }

@@ -7,7 +7,6 @@ import { scriptsOf } from "./pages.mjs";
 const limitKb = 400;
 const heavyLibraries = [
   "axios",
-  "barcode-detector",
   "entities",
   "fast-xml-parser",
   "fflate",
@@ -19,6 +18,7 @@ const heavyLibraries = [
   "react-native-reanimated",
   // The whole of it. The part that we use is bundled under another name.
   "zod",
+  "zxing-wasm",
 ];
 
 /** The gzip size of what a built app must run before its first screen. */

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Screen } from "../../lib/components/Screen";
 import { HandoverHub } from "../../lib/features/handover";
+import { startAtHome } from "../../lib/startAtHome";
 
 export default function HandoverRoute(): ReactNode {
   return (
@@ -10,10 +11,8 @@ export default function HandoverRoute(): ReactNode {
       pane={
         <HandoverHub
           onReceive={() => router.push("/handover/receive")}
-          onSendUnsent={() => router.push("/handover/send")}
-          onSendCompetition={() =>
-            router.push("/handover/send?scope=competition")
-          }
+          onSend={(scope) => router.push(`/handover/send?scope=${scope}`)}
+          onNewWorkspace={startAtHome}
         />
       }
     />

@@ -7,13 +7,18 @@ import { useOpenedCompetition } from "../../lib/workspace/competition";
 
 export default function SendRoute(): ReactNode {
   const { scope } = useLocalSearchParams<{ scope?: string }>();
-  const opened = useOpenedCompetition();
-  const competition = scope === "competition" ? opened.competition : undefined;
+  const { loaded, competition } = useOpenedCompetition();
   return (
     <Screen
       title="Show codes"
       pane={
-        opened.loaded && <SendCodes competition={competition} onDone={goBack} />
+        loaded && (
+          <SendCodes
+            scope={scope === "competition" ? scope : "mine"}
+            competition={competition}
+            onDone={goBack}
+          />
+        )
       }
     />
   );

@@ -10,6 +10,8 @@ export default function SettingsRoute(): ReactNode {
       pane={
         <Settings
           onTeam={() => router.push("/settings/team")}
+          onInvite={() => router.push("/settings/invite")}
+          onConnect={() => router.push("/connect")}
           onMembers={() => router.push("/settings/members")}
           onAccount={() => router.push("/account")}
           onHandOver={() => router.push("/handover")}

@@ -10,7 +10,11 @@ const quiet = 4;
 type Drawing = { path: string; side: number };
 
 function draw(text: string): Drawing {
-  const { size, data } = create(text, { errorCorrectionLevel: "M" }).modules;
+  // Packed data looks random under any mask, and trying all eight takes most of a code's turn.
+  const { size, data } = create(text, {
+    errorCorrectionLevel: "M",
+    maskPattern: 2,
+  }).modules;
   let path = "";
   for (let y = 0; y < size; y++) {
     const row = data.subarray(y * size, (y + 1) * size).join("");
@@ -37,7 +41,7 @@ export function QrCode({
   text: string;
   label: string;
 }): ReactNode {
-  // Codes come round again, and a slow phone takes most of a code's turn to work one out.
+  // Codes come round again, and working one out is slow.
   const [drawOnce] = useState(rememberDrawings);
   const { path, side } = drawOnce(text);
   return (

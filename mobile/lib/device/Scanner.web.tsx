@@ -1,40 +1,56 @@
-import type { BarcodeDetector } from "barcode-detector/ponyfill";
 import { useEffect, useRef, type ReactNode } from "react";
+import type { ReaderOptions } from "zxing-wasm/reader";
+import { loadLater } from "./loadLater";
 import type { ScannerProps } from "./Scanner.types";
 
-// In a browser expo-camera looks only every 300 ms, which misses codes that change every 250 ms.
-const restMs = 30;
+// In a browser expo-camera looks only every 300 ms, which misses codes that change several times in that.
+const restMs = 15;
 const fill = { width: "100%", height: "100%", objectFit: "cover" } as const;
 
 /** Left alone, the reader fetches its WebAssembly from a CDN. The build ships a copy. */
 const overrides = { locateFile: (name: string) => `/app/${name}` };
 
-async function openReader(): Promise<BarcodeDetector> {
-  const { BarcodeDetector, prepareZXingModule } =
-    await import("barcode-detector/ponyfill");
-  await prepareZXingModule({ overrides, fireImmediately: true });
-  return new BarcodeDetector({ formats: ["qr_code"] });
+/** Our codes are black on white and come one at a time. Looking for anything else would cost the next one. */
+const options: ReaderOptions = {
+  formats: ["QRCode"],
+  textMode: "Plain",
+  maxNumberOfSymbols: 1,
+  tryHarder: false,
+  tryInvert: false,
+  tryRotate: false,
+};
+
+/** Gives the codes in the square that the user sees. */
+type Reader = (video: HTMLVideoElement) => Promise<string[]>;
+
+async function openReader(): Promise<Reader> {
+  const zxing = await loadLater(() => import("zxing-wasm/reader"));
+  if (!zxing) throw new Error("The code reader couldn't be loaded.");
+  await zxing
+    .prepareZXingModule({ overrides, fireImmediately: true })
+    .catch((error: unknown) => {
+      // Otherwise it remembers the failure.
+      zxing.purgeZXingModule();
+      throw error;
+    });
+  const canvas = document.createElement("canvas");
+  const context = canvas.getContext("2d", { willReadFrequently: true })!;
+  return async (video) => {
+    const { videoWidth: width, videoHeight: height } = video;
+    const side = Math.min(width, height);
+    if (canvas.width !== side) canvas.width = canvas.height = side;
+    context.drawImage(video, (side - width) / 2, (side - height) / 2);
+    const found = await zxing.readBarcodes(
+      context.getImageData(0, 0, side, side),
+      options,
+    );
+    return found.map(({ text }) => text);
+  };
 }
 
-/** The codes in the square that the user sees. */
-async function codesIn(
-  video: HTMLVideoElement,
-  reader: BarcodeDetector,
-): Promise<string[]> {
-  const { videoWidth: width, videoHeight: height } = video;
-  const side = Math.min(width, height);
-  const picture = await createImageBitmap(
-    video,
-    (width - side) / 2,
-    (height - side) / 2,
-    side,
-    side,
-  );
-  try {
-    return (await reader.detect(picture)).map(({ rawValue }) => rawValue);
-  } finally {
-    picture.close();
-  }
+/** Loads the reader ahead of the tap on Receive. A failure shows then. */
+export function prepareScanner(): void {
+  openReader().catch(() => undefined);
 }
 
 async function scan(
@@ -52,7 +68,7 @@ async function scan(
     while (!signal.aborted) {
       if (!stream.active) throw new Error("The camera stopped.");
       // There is no picture while the camera starts, or while the page is hidden.
-      const codes = await codesIn(video, reader).catch(() => []);
+      const codes = await reader(video).catch(() => []);
       if (!signal.aborted) codes.forEach((code) => onCode(code));
       await new Promise((resolve) => setTimeout(resolve, restMs));
     }

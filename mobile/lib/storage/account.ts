@@ -9,6 +9,8 @@ type Account = {
   scoutingAs?: string;
   /** Why the last user was signed out, if they did not ask to be. */
   signOutReason?: string;
+  /** From an invitation, until its workspace is joined. */
+  invitation?: { server?: string; joinCode?: string };
   workspaces: Workspace[];
   workspaceId?: string;
 };

@@ -1,3 +1,4 @@
+import { pageSize } from "../device/keyValue.types";
 import { disk } from "./disk";
 import { abandonFailedStores } from "./failedStores";
 import { storageKeys, type Owner } from "./keys";
@@ -13,11 +14,15 @@ async function keysOf(owner: Owner): Promise<string[]> {
   return (await Promise.all(areasOf(owner).map(disk.keys))).flat();
 }
 
-/** Whether a match or a form was left unsaved. Their stores call it `draft`. */
+/** Whether stored text is a match or a form that was left unsaved. Their stores call it `draft`. */
+export function isDraft(text: string | undefined): boolean {
+  return "draft" in (parseStored(text) ?? {});
+}
+
 export async function holdsDraft(owner: Owner): Promise<boolean> {
   let found = false;
   await disk.scan(storageKeys.local(owner), (text) => {
-    found ||= "draft" in (parseStored(text) ?? {});
+    found ||= isDraft(text);
   });
   return found;
 }
@@ -27,14 +32,24 @@ export async function eraseData(owner: Owner): Promise<void> {
   await disk.remove(await keysOf(owner));
 }
 
-/** Nothing is removed until all is copied, so a move that was cut short can be repeated. */
-export async function moveData(from: string, to: string): Promise<void> {
-  const keys = await keysOf(from);
+export async function entriesUnder(
+  prefix: string,
+): Promise<[string, string][]> {
+  const keys = await disk.keys(prefix);
   const entries: [string, string][] = [];
-  for (const key of keys) {
-    const text = await disk.get(key);
-    if (text !== null) entries.push([key.replace(from, to), text]);
-  }
-  await disk.set(entries);
-  await disk.remove(keys);
+  for (let from = 0; from < keys.length; from += pageSize)
+    await Promise.all(
+      keys.slice(from, from + pageSize).map(async (key) => {
+        const text = await disk.get(key);
+        if (text !== null) entries.push([key, text]);
+      }),
+    );
+  return entries;
+}
+
+/** Copies all of it or none. False if there was nothing to copy. */
+export async function copyData(from: Owner, to: Owner): Promise<boolean> {
+  const entries = (await Promise.all(areasOf(from).map(entriesUnder))).flat();
+  await disk.set(entries.map(([key, text]) => [key.replace(from, to), text]));
+  return entries.length > 0;
 }

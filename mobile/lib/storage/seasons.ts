@@ -8,6 +8,12 @@ export const useServerSeasons = persistedStore<{
   seasons?: Season[];
 }>("seasons", {});
 
+export function serverSeasons(
+  fetched = useServerSeasons.getState().seasons,
+): Season[] {
+  return fetched ?? shippedSeasons();
+}
+
 /** The server's version of a season comes before the shipped one, and that before a received one. */
 export function findSeason(id: string): Season | undefined {
   const match = (season: Season): boolean => season.id === id;

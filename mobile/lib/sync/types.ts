@@ -128,6 +128,8 @@ export type Position = {
   /** Server time less device time, in milliseconds. */
   offset: number;
   ended?: Ended;
+  /** Release 1.0.0 let this phone put the lost workspace back under its old id, so connecting still may. */
+  reclaimable?: true;
   /** How many damaged records were stored when everything was last fetched again. */
   damaged?: number;
 };

@@ -13,7 +13,7 @@ import { useSyncState } from "./hooks";
 const reasons: Record<Ended, string> = {
   not_member: "You were removed from the team.",
   workspace_deleted: "The team's workspace is gone.",
-  membership_lost: "The server has lost your membership.",
+  membership_lost: "The server no longer lists you in this team.",
 };
 
 /** Puts a line under a screen once the user's access has ended, so that nobody scouts on unaware. */

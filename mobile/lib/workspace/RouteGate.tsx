@@ -1,8 +1,10 @@
-import { useState, type ReactNode } from "react";
+import { use, useState, type ReactNode } from "react";
 import { Button } from "../components/Button";
 import { Empty } from "../components/Card";
+import { later } from "../components/later";
 import { Loading } from "../components/Loading";
 import { Screen } from "../components/Screen";
+import { InFront } from "../components/screenContext";
 import { messageOf } from "../components/useAction";
 import { EndedNotice } from "./EndedNotice";
 import { SessionContext, useSyncState, useWorkspace } from "./hooks";
@@ -27,6 +29,14 @@ function AfterLoading({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
+const UnlinkNow = later(async () => (await import("./UnlinkNow")).UnlinkNow);
+
+function UnlinkIfLost(): ReactNode {
+  const { linked } = useWorkspace();
+  const lost = useSyncState(({ ended }) => ended === "membership_lost");
+  return use(InFront) && linked && lost && <UnlinkNow />;
+}
+
 /** These need no stored entry or sheet to begin, so a match resumes as fast whatever the phone holds. */
 const shownAtOnce = ["index", "calculator", "scout", "timer"];
 
@@ -44,7 +54,8 @@ export function RouteGate({
   if (!open || (engine && engine !== open.engine && route !== "index"))
     return null;
   return (
-    <SessionContext key={open.workspace.id} value={open}>
+    <SessionContext key={open.owner} value={open}>
+      {route === "index" && <UnlinkIfLost />}
       <EndedNotice>
         {shownAtOnce.includes(route) ? (
           children

@@ -10,9 +10,11 @@ import {
   engineFor,
   fetchSeasons,
   signOutHere,
+  unlistWorkspace,
   useSession,
   type Session,
 } from "./session";
+import { unlink } from "./unlink";
 
 /** Removes all that this phone holds for a user whose account is deleted. */
 export async function eraseUser(userId: string): Promise<void> {
@@ -24,24 +26,18 @@ export async function eraseUser(userId: string): Promise<void> {
 
 /** Removes all that this phone holds of a workspace to which the user's access has ended. */
 export async function eraseWorkspace({
-  user,
+  owner,
   workspace,
 }: Session): Promise<void> {
-  await Promise.all([closeWorkspace(), unlist(workspace.id)]);
-  await eraseData(ownerOf(user.id, workspace.id));
+  await Promise.all([closeWorkspace(), unlistWorkspace(workspace.id)]);
+  await eraseData(owner);
   await dropUnusedPhotos();
-}
-
-function unlist(workspaceId: string): Promise<unknown> {
-  const { workspaces } = useAccount.getState();
-  return useAccount.update({
-    workspaces: workspaces.filter(({ id }) => id !== workspaceId),
-  });
 }
 
 /**
  * A workspace that the server no longer lists is synced once, which ends access to it. It stays in
- * the list while this phone holds work for it. Resolves to the ids of those.
+ * the list while this phone holds work for it, unless the server has lost it.
+ * Resolves to the ids of those.
  */
 export async function refreshWorkspaces(): Promise<string[]> {
   const { user } = useAccount.getState();
@@ -57,8 +53,9 @@ export async function refreshWorkspaces(): Promise<string[]> {
   await useAccount.update({ workspaces: [...listed, ...gone] });
   const mayVisit = (id: string): boolean =>
     useAccount.getState().user?.id === user.id &&
-    useSession.getState().open?.workspace.id !== id;
-  for (const { id } of gone) {
+    useSession.getState().open?.owner !== ownerOf(user.id, id);
+  for (const workspace of gone) {
+    const { id } = workspace;
     const engine = mayVisit(id) && (await engineFor(user.id, id));
     if (!engine) continue;
     if (mayVisit(id)) await engine.sync();
@@ -66,8 +63,9 @@ export async function refreshWorkspaces(): Promise<string[]> {
     const { ended, queue } = engine.store.getState();
     const hasWork =
       queue.length > 0 || (await holdsDraft(ownerOf(user.id, id)));
-    if (ended && ended !== "membership_lost" && !hasWork && mayVisit(id))
-      await unlist(id);
+    if (!ended || !mayVisit(id)) continue;
+    if (ended === "membership_lost") await unlink(user, workspace);
+    else if (!hasWork) await unlistWorkspace(id);
   }
   return gone.map(({ id }) => id);
 }

@@ -5,9 +5,8 @@ import { disk } from "../storage/disk";
 import { usePhone, type PhoneWorkspace } from "../storage/phone";
 import { findSeason } from "../storage/seasons";
 import { openEngine } from "../sync/engine";
-import { openLocalEngine } from "../sync/localEngine";
 import { prunePhotos } from "../sync/photoFiles";
-import type { Engine, EngineDeps } from "../sync/types";
+import type { Engine, EngineDeps, ReplicaDeps } from "../sync/types";
 
 const thisDevice = {
   storage: disk,
@@ -29,17 +28,15 @@ export function dropUnusedPhotos(pauseMs = 0): Promise<void> {
   return prunePhotos(disk, photoFiles, pauseMs).catch(() => undefined);
 }
 
-export function startLocalEngine(
-  { owner, userId, workspace }: PhoneWorkspace,
-  onChange?: () => void,
-): Promise<Engine> {
+export function localDeps({
+  owner,
+  userId,
+  workspace,
+}: PhoneWorkspace): ReplicaDeps {
   const seasonId = (): string =>
     usePhone.getState().workspaces.find((one) => one.owner === owner)?.workspace
       .seasonId ?? workspace.seasonId;
-  return openLocalEngine(
-    { ...thisDevice, owner, userId, workspaceId: workspace.id, seasonId },
-    onChange,
-  );
+  return { ...thisDevice, owner, userId, workspaceId: workspace.id, seasonId };
 }
 
 /** An engine on this device's storage and network, unless it was closed while it opened. */

@@ -5,7 +5,7 @@ import { useStore } from "zustand";
 import { localStoreName, type Owner } from "../storage/keys";
 import { persistedStore, type PersistedStore } from "../storage/persistedStore";
 import { usePhone, type PhoneWorkspace } from "../storage/phone";
-import { useServerSeasons } from "../storage/seasons";
+import { serverSeasons, useServerSeasons } from "../storage/seasons";
 import type { EngineState } from "../sync/types";
 import type { Session } from "./session";
 
@@ -61,7 +61,7 @@ export function useSeasons(): Season[] {
   const fetched = useServerSeasons((state) => state.seasons);
   const received = usePhone((state) => state.seasons);
   return useMemo(() => {
-    if (linked) return fetched ?? shippedSeasons();
+    if (linked) return serverSeasons(fetched);
     return [...(fetched ?? []), ...shippedSeasons(), ...received].filter(
       (season, at, all) => all.findIndex(({ id }) => id === season.id) === at,
     );

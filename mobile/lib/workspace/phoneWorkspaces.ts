@@ -6,8 +6,9 @@ import { useAccount } from "../storage/account";
 import { ownerOf, type Owner } from "../storage/keys";
 import { eraseData } from "../storage/ownedData";
 import { usePhone, type PhoneWorkspace } from "../storage/phone";
+import { openLocalEngine } from "../sync/localEngine";
 import type { Engine } from "../sync/types";
-import { dropUnusedPhotos, startLocalEngine } from "./engines";
+import { dropUnusedPhotos, localDeps } from "./engines";
 import {
   closeWorkspace,
   openOnPhone,
@@ -62,7 +63,7 @@ export async function startOnPhone(
   const owner = ownerOf(v4(), workspace.id);
   const made = { ...source, owner, userId, workspace };
   if (fill) {
-    const engine = await startLocalEngine(made);
+    const engine = await openLocalEngine(localDeps(made));
     await fill({ engine, workspace }).finally(engine.close);
   }
   await changePhoneList((list) => [made, ...list]);

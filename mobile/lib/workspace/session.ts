@@ -14,8 +14,9 @@ import { migrateStorage } from "../storage/migrations";
 import { usePhone, type PhoneWorkspace } from "../storage/phone";
 import { usePreferences } from "../storage/preferences";
 import { useServerSeasons } from "../storage/seasons";
+import { openLocalEngine } from "../sync/localEngine";
 import type { Engine } from "../sync/types";
-import { closeEngines, startEngine, startLocalEngine } from "./engines";
+import { closeEngines, localDeps, startEngine } from "./engines";
 import { dropFormerUser, formerUsers, noteFormerUser } from "./formerUsers";
 import { noteWork } from "./lastCopy";
 
@@ -190,6 +191,13 @@ export async function rememberWorkspace(workspace: Workspace): Promise<void> {
   });
 }
 
+export function unlistWorkspace(workspaceId: string): Promise<unknown> {
+  const { workspaces } = useAccount.getState();
+  return useAccount.update({
+    workspaces: workspaces.filter(({ id }) => id !== workspaceId),
+  });
+}
+
 /** Notes which workspace the next launch opens. */
 function noteOpen(workspaceId?: string, open?: Owner): Promise<unknown> {
   return Promise.all([
@@ -217,7 +225,7 @@ export async function openOnPhone(unlinked: PhoneWorkspace): Promise<void> {
   const { owner, userId, workspace } = unlinked;
   leaveSession();
   const opening = openings;
-  const engine = await startLocalEngine(unlinked, () => {
+  const engine = await openLocalEngine(localDeps(unlinked), () => {
     // The next change tries again.
     noteWork(unlinked).catch(() => undefined);
   });

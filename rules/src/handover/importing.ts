@@ -86,7 +86,9 @@ function withGapsFilled(
 ): AnyRecord | undefined {
   const gaps = [...unitsOf(name, theirs)].filter(
     ([unit, value]) =>
-      !isBlank(name, unit, value) && !lastWrite(name, ours, unit),
+      unit !== "deleted" &&
+      !isBlank(name, unit, value) &&
+      !lastWrite(name, ours, unit),
   );
   if (gaps.length === 0) return undefined;
   const filled = oldestStamps(gaps.flatMap(([unit]) => membersOf(unit)));

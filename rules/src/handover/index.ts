@@ -15,5 +15,10 @@ export {
   onlyAdditions,
   type OlderVersion,
 } from "./importing";
-export { invitationLink, readInvitation, type Invitation } from "./invitation";
+export {
+  invitationCodeIn,
+  invitationLink,
+  readInvitation,
+  type Invitation,
+} from "./invitation";
 export { selectCompetition, selectOwnWork, selectRecords } from "./selection";

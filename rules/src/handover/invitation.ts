@@ -44,11 +44,15 @@ export function invitationLink(
   return `${start}${version}-${toSealedText(packed)}`;
 }
 
-/** The invitation in a link, or in a message around one. Nothing if there is none; throws if it can't be read. */
-export function readInvitation(text: string): Invitation | undefined {
+/** The invitation's code in a link, or in a message around one. */
+export function invitationCodeIn(text: string): string | undefined {
+  return /join\/?(?:#|\?i=)([\w-]+)/.exec(text.slice(0, longestLink))?.[1];
+}
+
+/** Throws an error with a message for the user if the code can't be read. */
+export function readInvitation(code: string): Invitation {
   const [, sent, sealed = ""] =
-    /join\/?(?:#|\?i=)(\d+)-([\w-]*)/.exec(text.slice(0, longestLink)) ?? [];
-  if (!sent) return undefined;
+    /^(\d{1,4})-([\w-]*)/.exec(code.slice(0, longestLink)) ?? [];
   if (Number(sent) > version)
     throw new Error(
       "This invitation comes from a newer version of the app. Update this one first.",

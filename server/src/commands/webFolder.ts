@@ -73,6 +73,8 @@ function movedFiles(
     ["index.html", read("index.html")],
     // Many hosts answer an unknown path with this page, so a link to a screen works on a first visit.
     ["404.html", read("index.html")],
+    // An invitation is often a first visit, on any host.
+    ["join/index.html", read("index.html")],
     // Without it, GitHub Pages leaves out folders whose names begin with an underscore.
     [".nojekyll", ""],
     ...names.map((name) => [name, read(name)] as const),

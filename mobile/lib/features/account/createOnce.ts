@@ -1,14 +1,16 @@
-import type { Workspace } from "@toolbox/rules/api";
+import type { NewWorkspace, Workspace } from "@toolbox/rules/api";
 import {
   createWorkspace,
   listWorkspaces,
   patchWorkspace,
 } from "../../api/workspaces";
 import { useAccount } from "../../storage/account";
-import type { Team } from "./forms";
 
 /** Creates the team's workspace, unless an earlier try did so and its reply was lost. Each try passes the same `id`. */
-export async function createOnce(id: string, team: Team): Promise<Workspace> {
+export async function createOnce(
+  id: string,
+  team: Omit<NewWorkspace, "id">,
+): Promise<Workspace> {
   const isThisTeam = ({ ownerId, teamNumber, teamName }: Workspace): boolean =>
     ownerId === useAccount.getState().user?.id &&
     teamNumber === team.teamNumber &&

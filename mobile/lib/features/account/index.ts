@@ -1,11 +1,12 @@
 export { typedTeamOf, typedTeamSchema } from "./forms";
 export { Account } from "./ui/Account";
 export { ConfirmAfterSending } from "./ui/ConfirmAfterSending";
-export { CredentialsForm } from "./ui/CredentialsForm";
+export { Connect } from "./ui/Connect";
 export { nameField } from "./ui/fields";
 export { FormDialog } from "./ui/FormDialog";
 export { SignedInAs } from "./ui/SignedInAs";
 export { TeamFields } from "./ui/TeamFields";
+export { SignUp, Welcome } from "./ui/Welcome";
 export { WorkspaceChoice } from "./ui/WorkspaceChoice";
 export { useSimpleForm } from "./useSimpleForm";
 export { useUnsentWarning } from "./useUnsentWarning";

@@ -4,7 +4,9 @@ import { useUnsent } from "../../workspace/useUnsent";
 
 /** A sentence for a question, about the changes that wait in one workspace or in all. Empty if none do. */
 export function useUnsentWarning(where: "here" | "anywhere"): string {
-  const open = useSession((state) => state.open);
+  const open = useSession((state) =>
+    state.open?.linked ? state.open : undefined,
+  );
   // The open workspace's own count includes changes that a full phone couldn't store.
   const here = open?.engine.store.getState().queue.length ?? 0;
   const elsewhere = useUnsent().filter(

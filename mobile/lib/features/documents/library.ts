@@ -8,10 +8,12 @@ import {
 import { ApiError } from "../../api/errors";
 import { documentFiles } from "../../device/documentFiles";
 import { StorageError } from "../../device/storageError";
+import { useAccount } from "../../storage/account";
 import { persistedStore } from "../../storage/persistedStore";
 import { useConnected } from "../../workspace/useSyncDriver";
 
 const NEEDS_CONNECTION = "Needs a connection";
+const NEEDS_SERVER = "Needs a server";
 const STALLED_MS = 30_000;
 
 type Library = {
@@ -71,10 +73,11 @@ export function outcomeOf({ index, copies }: Library): string {
 }
 
 export async function checkUpdates(): Promise<void> {
-  if (!useConnected.getState()) return;
+  if (!useConnected.getState() || !useAccount.getState().user) return;
   await useLibrary.update({ index: await listDocuments() });
   for (const [id, { problem }] of useActivity.getState())
-    if (problem === NEEDS_CONNECTION) report(id, {});
+    if (problem === NEEDS_CONNECTION || problem === NEEDS_SERVER)
+      report(id, {});
 }
 
 async function fetchCopy({
@@ -135,8 +138,9 @@ async function replaceCopy(id: string, copy?: ListedDocument): Promise<void> {
 /** Resolves to whether the newest version is now on this phone. A failure shows on its row. */
 export async function download(id: string): Promise<boolean> {
   if (useActivity.getState().get(id)?.percent !== undefined) return false;
-  if (!useConnected.getState()) {
-    report(id, { problem: NEEDS_CONNECTION });
+  const { user } = useAccount.getState();
+  if (!user || !useConnected.getState()) {
+    report(id, { problem: user ? NEEDS_CONNECTION : NEEDS_SERVER });
     return false;
   }
   report(id, { percent: 0 });

@@ -1,3 +1,4 @@
 export { HandoverHub } from "./ui/HandoverHub";
 export { ReceiveCodes } from "./ui/ReceiveCodes";
+export { ScanToStart } from "./ui/ScanToStart";
 export { SendCodes } from "./ui/SendCodes";

@@ -84,6 +84,7 @@ export const moreTools = (Object.keys(tools) as Tool[]).filter(
 export type Place =
   | Tool
   | "competition"
+  | "connect"
   | "entries"
   | `matches/${string}`
   | "practice/progress"

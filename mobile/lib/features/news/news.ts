@@ -1,5 +1,6 @@
 import { v5 } from "uuid";
 import { getFeed } from "../../api/news";
+import { useAccount } from "../../storage/account";
 import { persistedStore } from "../../storage/persistedStore";
 import { parseFeed, type NewsItem } from "./parseFeed";
 
@@ -10,6 +11,7 @@ export const useNews = persistedStore<{
 
 /** A failure, or a feed that has come empty, leaves the cached items as they were. */
 export async function refreshNews(): Promise<void> {
+  if (!useAccount.getState().user) return;
   const { xml, ageMs, stale, origin } = await getFeed();
   const items = parseFeed(xml, origin);
   if (items.length === 0)

@@ -10,7 +10,14 @@ export type Facts = Pick<
   | "receiving"
   | "writeFailure"
   | "readFailure"
-> & { connected: boolean; pending: number; refused: number; clashes: number };
+> & {
+  connected: boolean;
+  pending: number;
+  refused: number;
+  clashes: number;
+  /** For a workspace with no link: where its work is, and when a copy last left the phone. */
+  onPhone?: { place: string; lastCopy: string; backupDue: boolean };
+};
 
 /** `word` fits on the pill, and `sentence` explains it on the Sync screen. */
 export type Notice = {
@@ -97,7 +104,10 @@ function decisionNotice({ refused, clashes }: Facts): Notice | undefined {
 
 /** All that keeps the status from being green, the worst first. */
 export function noticesOf(facts: Facts): Notice[] {
-  const link = facts.ended || facts.readFailure ? undefined : linkNotice(facts);
+  const link =
+    facts.onPhone || facts.ended || facts.readFailure
+      ? undefined
+      : linkNotice(facts);
   return [storageNotice(facts), link, decisionNotice(facts)].filter(
     (notice) => notice !== undefined,
   );
@@ -120,6 +130,14 @@ export function pillOf(facts: Facts): {
       : [];
   const [first = "Online", ...rest] = [...lead, ...others];
   const isBad = facts.ended || notices.some(({ tone }) => tone === "bad");
+  if (facts.onPhone) {
+    const { place, lastCopy, backupDue } = facts.onPhone;
+    return {
+      line: place,
+      also: others.join(" · ") || lastCopy,
+      tone: isBad ? "bad" : backupDue || others.length > 0 ? "waiting" : "good",
+    };
+  }
   return {
     line: `${first} · ${facts.pending}\u00a0pending`,
     also: rest.join(" · "),

@@ -3,6 +3,7 @@ import { useShallow } from "zustand/react/shallow";
 import { useStoreWriteError } from "../../storage/failedStores";
 import { useSyncState } from "../../workspace/hooks";
 import { useConnected } from "../../workspace/useSyncDriver";
+import { useOnPhone } from "./useOnPhone";
 import { clashRows } from "./rows";
 import type { Facts } from "./status";
 
@@ -18,6 +19,7 @@ export function useFacts(): Facts {
   return {
     ...state,
     writeFailure: writeFailure ?? draftFailure,
+    onPhone: useOnPhone(),
     connected: useConnected(),
     clashes: useMemo(() => clashRows(records).length, [records]),
   };

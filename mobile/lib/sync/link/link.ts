@@ -25,7 +25,7 @@ function endedBy(error: unknown, { epoch }: Position): Ended | undefined {
     (status === 403 && code === "not_member") ||
     (status === 410 && code === "workspace_deleted")
   )
-    // Anyone who knows a lost workspace's id can bring it back and delete it, so that proves nothing either.
+    // Anyone who knows a lost workspace's id can make one with that id and delete it, so that proves nothing either.
     return epoch && error.epoch && epoch !== error.epoch
       ? "membership_lost"
       : code;

@@ -48,7 +48,7 @@ export function parsePosition(text: string | null): Position {
   const position = { offset: 0, ...parseStored<Partial<Position>>(text) };
   // The name under which the first release stored it.
   return (position.ended as string) === "forgotten"
-    ? { ...position, ended: "membership_lost" }
+    ? { ...position, ended: "membership_lost", reclaimable: true }
     : position;
 }
 

@@ -4,16 +4,13 @@ import { z } from "zod";
 import { createStore } from "zustand";
 import { postCredentials } from "../../../api/auth";
 import { serverUrl } from "../../../api/client";
-import { colors } from "../../../colors";
 import { Button } from "../../../components/Button";
-import { Card } from "../../../components/Card";
 import { FormField } from "../../../components/FormField";
-import { Pane } from "../../../components/Pane";
-import { ErrorText, Txt } from "../../../components/Txt";
+import { ErrorText } from "../../../components/Txt";
 import { canChangeServer } from "../../../device/serverAddress";
 import { useAccount } from "../../../storage/account";
+import { usePhone } from "../../../storage/phone";
 import { acceptSignIn } from "../../../workspace/session";
-import { InstallCard } from "../../install";
 import { typedServerSchema } from "../forms";
 import { useSimpleForm } from "../useSimpleForm";
 import { currentPasswordField, nameField, newPasswordField } from "./fields";
@@ -43,39 +40,27 @@ const carried = createStore<{
   server?: string;
 }>(() => ({}));
 
-function WhySignIn(): ReactNode {
-  const reason = useAccount((state) => state.signOutReason);
-  if (!reason)
-    return (
-      <Txt>
-        Robotics Toolbox needs a connection this once. After that it works with
-        no signal.
-      </Txt>
-    );
-  return (
-    <Card>
-      <Txt kind="control" color={colors.stale}>
-        You were signed out
-      </Txt>
-      <Txt role="alert">{reason}</Txt>
-    </Card>
-  );
-}
-
 type Props = {
   mode: keyof typeof modes;
+  /** The address to offer, if not the last one used. */
+  server?: string;
   /** From Sign in to Sign up, or back. */
   onSwitch(): void;
 };
 
-export function CredentialsForm({ mode, onSwitch }: Props): ReactNode {
+export function CredentialsForm({
+  mode,
+  server: offered = useAccount.getState().invitation?.server,
+  onSwitch,
+}: Props): ReactNode {
   const { title, schema, other, passwordField } = modes[mode];
   const { control, getValues, submit, busy, error } = useSimpleForm({
     schema,
     values: {
       email: "",
       password: "",
-      server: serverUrl(),
+      displayName: usePhone.getState().profile?.name || undefined,
+      server: (canChangeServer && offered) || serverUrl(),
       ...carried.getState(),
     },
     refusals: { email_taken: "email" },
@@ -93,12 +78,7 @@ export function CredentialsForm({ mode, onSwitch }: Props): ReactNode {
   }
 
   return (
-    <Pane>
-      <Txt kind="title" role="heading">
-        {title}
-      </Txt>
-      <InstallCard />
-      <WhySignIn />
+    <>
       {mode === "signup" && (
         <FormField {...nameField} control={control} name="displayName" />
       )}
@@ -132,6 +112,6 @@ export function CredentialsForm({ mode, onSwitch }: Props): ReactNode {
       <ErrorText>{error}</ErrorText>
       <Button variant="accent" label={title} working={busy} onPress={submit} />
       <Button variant="plain" label={other} onPress={switchForm} />
-    </Pane>
+    </>
   );
 }

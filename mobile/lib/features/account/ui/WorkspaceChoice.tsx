@@ -1,126 +1,78 @@
-import { joinSchema, type Workspace } from "@toolbox/rules/api";
-import { counted } from "@toolbox/rules/text";
+import type { Workspace } from "@toolbox/rules/api";
 import { useState, type ReactNode } from "react";
-import { v4 } from "uuid";
-import { joinWorkspace } from "../../../api/workspaces";
 import { Button } from "../../../components/Button";
-import { Card, ListRow } from "../../../components/Card";
-import { FormField } from "../../../components/FormField";
+import { Dialog } from "../../../components/Dialog";
 import { Pane } from "../../../components/Pane";
-import { ErrorText, Txt } from "../../../components/Txt";
-import { useAction } from "../../../components/useAction";
+import { Txt } from "../../../components/Txt";
+import { ApiError } from "../../../api/errors";
 import { useAccount } from "../../../storage/account";
-import { refreshWorkspaces } from "../../../workspace/endedAccess";
+import { usePhone, type PhoneWorkspace } from "../../../storage/phone";
+import { workOnPhoneFor } from "../../../workspace/connect";
+import { workspaceTitle } from "../../../workspace/identity";
 import { openWorkspace } from "../../../workspace/session";
-import { useRefresh } from "../../../workspace/useRefresh";
-import { useUnsent } from "../../../workspace/useUnsent";
-import { createOnce } from "../createOnce";
-import { typedTeamSchema } from "../forms";
-import { useSimpleForm } from "../useSimpleForm";
+import { connectAndSay } from "../connectAndSay";
+import { PhoneWorkspaces } from "./PhoneWorkspaces";
+import { Create, Join, OwnWorkspaces } from "./ServerWorkspaces";
 import { SignedInAs } from "./SignedInAs";
-import { TeamFields } from "./TeamFields";
-
-type Entering = { enter(workspace: Workspace): Promise<void> };
-
-function OwnWorkspaces({ enter }: Entering): ReactNode {
-  const { workspaces, user } = useAccount();
-  const [ended, setEnded] = useState<string[]>([]);
-  const list = useRefresh(async () => setEnded(await refreshWorkspaces()));
-  const opening = useAction();
-  const unsent = useUnsent();
-
-  function roleIn({ id, ownerId }: Workspace): string {
-    if (ended.includes(id)) return "Access ended · work is kept on this phone";
-    const role = ownerId === user?.id ? "Captain" : "Member";
-    const pending = unsent.filter((other) => other === id).length;
-    return pending > 0
-      ? `${role} · ${counted(pending, "change")} not sent`
-      : role;
-  }
-
-  return (
-    <>
-      <ErrorText>{opening.error}</ErrorText>
-      {list.busy && workspaces.length === 0 && (
-        <Txt>Looking for your teams…</Txt>
-      )}
-      {workspaces.map((workspace) => (
-        <ListRow
-          key={workspace.id}
-          title={`${workspace.teamNumber} ${workspace.teamName}`}
-          detail={roleIn(workspace)}
-          onPress={() => opening.run(() => enter(workspace))}
-        />
-      ))}
-      <ErrorText>{list.error}</ErrorText>
-      {list.error ? <Button label="Try again" onPress={list.refresh} /> : null}
-    </>
-  );
-}
-
-function Join({ enter }: Entering): ReactNode {
-  const { control, submit, busy, error } = useSimpleForm({
-    schema: joinSchema,
-    values: { joinCode: "" },
-    refusals: { wrong_code: "joinCode" },
-    send: ({ joinCode }) => joinWorkspace(joinCode).then(enter),
-  });
-  return (
-    <Card heading="Join a workspace">
-      <FormField
-        control={control}
-        name="joinCode"
-        label="Join code"
-        hint="Your captain finds it in Settings."
-        autoCapitalize="characters"
-        autoCorrect={false}
-        returnKeyType="go"
-        onSubmitEditing={submit}
-      />
-      <ErrorText>{error}</ErrorText>
-      <Button variant="accent" label="Join" working={busy} onPress={submit} />
-    </Card>
-  );
-}
-
-function Create({ enter }: Entering): ReactNode {
-  const [id] = useState(() => v4());
-  const form = useSimpleForm({
-    schema: typedTeamSchema,
-    values: { teamNumber: "", teamName: "" },
-    send: (team) => createOnce(id, team).then(enter),
-  });
-  return (
-    <Card heading="Start one as captain">
-      <TeamFields form={form} />
-      <ErrorText>{form.error}</ErrorText>
-      <Button
-        label="Create workspace"
-        working={form.busy}
-        onPress={form.submit}
-      />
-    </Card>
-  );
-}
+import { WaysIn, type WaysInProps } from "./WaysIn";
 
 export function WorkspaceChoice({
-  onOpened,
   onAccount,
-}: {
-  onOpened(): void;
-  onAccount(): void;
-}): ReactNode {
-  const enter = (workspace: Workspace): Promise<void> =>
-    openWorkspace(workspace).then(onOpened);
+  ...ways
+}: WaysInProps & { onAccount(): void }): ReactNode {
+  const { onOpened } = ways;
+  const [asking, setAsking] = useState<[PhoneWorkspace, Workspace]>();
+  const invitedWith = useAccount(({ invitation }) => invitation?.joinCode);
+  const joinedWith = usePhone(({ workspaces }) =>
+    workspaces.map(({ workspace }) => workspace.joinCode).find(Boolean),
+  );
+
+  async function enter(workspace: Workspace, isNew = true): Promise<void> {
+    const found = workOnPhoneFor(workspace);
+    if (found && !found.surely && isNew)
+      return setAsking([found.unlinked, workspace]);
+    if (!found?.surely) await openWorkspace(workspace);
+    else
+      await connectAndSay(found.unlinked, workspace).catch((error: unknown) => {
+        // With no signal, the work comes along the next time.
+        if (error instanceof ApiError) return openWorkspace(workspace);
+        throw error;
+      });
+    onOpened();
+  }
+
   return (
     <Pane>
       <Txt kind="title" role="heading">
         Choose your team
       </Txt>
-      <OwnWorkspaces enter={enter} />
-      <Join enter={enter} />
+      <OwnWorkspaces enter={(workspace) => enter(workspace, false)} />
+      <PhoneWorkspaces onOpened={onOpened} />
+      <Join enter={enter} joinCode={invitedWith ?? joinedWith} />
       <Create enter={enter} />
       <SignedInAs onAccount={onAccount} />
+      <WaysIn {...ways} start="Start one on this phone only" />
+      {asking && (
+        <Dialog
+          title="Bring this phone’s work?"
+          onClose={() => setAsking(undefined)}
+          actions={
+            <>
+              <Button
+                variant="accent"
+                label="Bring it along"
+                onPress={() => connectAndSay(...asking).then(onOpened)}
+              />
+              <Button
+                label="Keep it apart"
+                onPress={() => openWorkspace(asking[1]).then(onOpened)}
+              />
+            </>
+          }
+        >
+          <Txt>{`${workspaceTitle(asking[0].workspace)} is also on this phone. Its records can go to the whole team.`}</Txt>
+        </Dialog>
+      )}
     </Pane>
   );
 }

@@ -4,6 +4,7 @@ import { Button } from "../../../components/Button";
 import { Empty } from "../../../components/Card";
 import { ListPane } from "../../../components/Pane";
 import { ErrorText, Txt } from "../../../components/Txt";
+import { useAccount } from "../../../storage/account";
 import { useRefresh } from "../../../workspace/useRefresh";
 import { useOnline } from "../../../workspace/useSyncDriver";
 import {
@@ -50,19 +51,22 @@ export function DocumentLibrary({
   const { added } = useAddedDocuments();
   const { refresh, busy, error } = useRefresh(checkUpdates);
   const online = useOnline();
+  const signedIn = useAccount(({ user }) => user !== undefined);
   return (
     <ListPane
       footer={
         <>
           <AddPdf onAdded={onOpen} />
-          <Button
-            variant="accent"
-            icon="refresh"
-            label="Check updates"
-            maxFontSizeMultiplier={1.5}
-            disabled={busy}
-            onPress={refresh}
-          />
+          {signedIn && (
+            <Button
+              variant="accent"
+              icon="refresh"
+              label="Check updates"
+              maxFontSizeMultiplier={1.5}
+              disabled={busy}
+              onPress={refresh}
+            />
+          )}
         </>
       }
       list={{
@@ -74,7 +78,12 @@ export function DocumentLibrary({
           ) : (
             <AddedRow added={item} onOpen={() => onOpen(item.id)} />
           ),
-        ListHeaderComponent: !online ? (
+        ListHeaderComponent: !signedIn ? (
+          <Txt role="status">
+            The list of official manuals comes through a team’s server. Connect
+            to one in Settings.
+          </Txt>
+        ) : !online ? (
           <Txt role="status">
             You’re offline. Documents on this phone still open.
           </Txt>
@@ -87,7 +96,11 @@ export function DocumentLibrary({
           <Empty
             icon="description"
             title="No documents yet"
-            hint="Check updates with a connection to list the official manuals, or add a PDF from this phone."
+            hint={
+              signedIn
+                ? "Check updates with a connection to list the official manuals, or add a PDF from this phone."
+                : "Download a manual in your browser, and add its PDF here."
+            }
           />
         ),
       }}

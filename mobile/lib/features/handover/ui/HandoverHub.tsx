@@ -1,11 +1,4 @@
-import {
-  fromHandoverFile,
-  handoverLimits,
-  selectRecords,
-  toHandoverFile,
-} from "@toolbox/rules/handover";
-import { lightFormat } from "date-fns/lightFormat";
-import { useMemo, useState, type ReactNode } from "react";
+import { useEffect, useMemo, useState, type ReactNode } from "react";
 import { colors } from "../../../colors";
 import { Button } from "../../../components/Button";
 import { Card, ListRow } from "../../../components/Card";
@@ -13,111 +6,127 @@ import { Icon } from "../../../components/Icon";
 import { Pane } from "../../../components/Pane";
 import { Txt } from "../../../components/Txt";
 import { painted } from "../../../components/useAction";
-import { shareFile } from "../../../device/files";
-import { pickText } from "../../../device/pickText";
+import { prepareScanner } from "../../../device/Scanner";
 import { useViewedCompetition } from "../../../workspace/competition";
 import {
+  usePhoneWorkspace,
   useSeasons,
   useSyncState,
   useWorkspace,
 } from "../../../workspace/hooks";
+import { isCaptain } from "../../../workspace/identity";
 import { ExportCard } from "../../export";
+import { pickBackup, saveBackup } from "../backup";
+import { recordsToSend, type Scope } from "../outgoing";
 import { useIntake } from "../useIntake";
 import { describeBundle } from "../words";
+import { IntakeSteps } from "./IntakeSteps";
 
 type Props = {
   onReceive(): void;
-  onSendUnsent(): void;
-  onSendCompetition(): void;
+  onSend(scope: Scope): void;
+  onNewWorkspace(): void;
 };
+
+/** A captain mostly passes the competition on, and a scout their own work. That one comes first. */
+function ShowCodes({ onSend }: Pick<Props, "onSend">): ReactNode {
+  const session = useWorkspace();
+  const records = useSyncState((state) => state.records);
+  const ownUnsent = useSyncState((state) => state.ownUnsent);
+  const competition = useViewedCompetition();
+  const mine = useMemo(
+    () =>
+      describeBundle(
+        recordsToSend(session, { records, ownUnsent }, "mine", competition),
+      ),
+    [session, records, ownUnsent, competition],
+  );
+  const rows = {
+    mine: { title: "My work", detail: mine || "Nothing yet" },
+    competition: {
+      title: `All of ${competition?.name ?? "this season"}`,
+      detail: "Matches, results, rota, scouting, picks, plans and schedule",
+    },
+  };
+  const order: Scope[] = isCaptain(session)
+    ? ["competition", "mine"]
+    : ["mine", "competition"];
+  return order.map((scope, place) => (
+    <ListRow
+      key={scope}
+      {...rows[scope]}
+      left={
+        <Icon
+          name="qr_code"
+          color={place === 0 ? colors.accent.rest : undefined}
+        />
+      }
+      onPress={() => onSend(scope)}
+    />
+  ));
+}
 
 export function HandoverHub({
   onReceive,
-  onSendUnsent,
-  onSendCompetition,
+  onSend,
+  onNewWorkspace,
 }: Props): ReactNode {
-  const { workspace } = useWorkspace();
-  const { take, question } = useIntake();
+  const session = useWorkspace();
+  const intake = useIntake(session, onNewWorkspace);
   // Only the export needs the season's rules.
-  const hasSeason = useSeasons().some(({ id }) => id === workspace.seasonId);
-  const records = useSyncState((state) => state.records);
-  const unsent = useSyncState((state) => state.unsent);
-  const ended = useSyncState((state) => state.ended);
-  const competition = useViewedCompetition();
-  const [opened, setOpened] = useState<string>();
-  const waiting = useMemo(
-    () => describeBundle(selectRecords(records, ({ id }) => unsent.has(id))),
-    [records, unsent],
+  const hasSeason = useSeasons().some(
+    ({ id }) => id === session.workspace.seasonId,
   );
-
-  async function saveFile(): Promise<void> {
-    await painted();
-    const name = `team-${workspace.teamNumber}-backup-${lightFormat(new Date(), "yyyy-MM-dd")}.txt`;
-    return shareFile(
-      name,
-      "text/plain",
-      toHandoverFile(selectRecords(records, () => true)),
-    );
-  }
-
-  async function openFile(): Promise<void> {
-    setOpened(undefined);
-    const text = await pickText(handoverLimits.fileBytes);
-    if (text === undefined) return;
-    const { counts } = await take((receiver) =>
-      fromHandoverFile(text, workspace.id, receiver),
-    );
-    setOpened(counts);
-  }
+  const ended = useSyncState((state) => state.ended);
+  // Leaving the demo erases it, so real records stay out of it.
+  const takesIn = usePhoneWorkspace()?.origin !== "demo" && !ended;
+  const [leftOut, setLeftOut] = useState<string>();
+  useEffect(prepareScanner, []);
 
   return (
-    <Pane
-      footer={
-        !ended && (
-          <Button
-            variant="accent"
-            icon="qr_code_scanner"
-            label="Receive"
-            onPress={onReceive}
-          />
-        )
-      }
-    >
-      <Txt kind="heading" role="heading">
-        Show codes
-      </Txt>
-      <Txt>No signal needed: a teammate taps Receive and scans them.</Txt>
-      <ListRow
-        left={<Icon name="qr_code" color={colors.accent.rest} />}
-        title="Everything not yet sent"
-        detail={waiting || "Nothing is waiting"}
-        onPress={onSendUnsent}
-      />
-      {competition && (
-        <ListRow
-          left={<Icon name="qr_code" color={colors.accent.rest} />}
-          title={`All of ${competition.name}`}
-          detail="Line-up, entries, score sheets, pit records and picks"
-          onPress={onSendCompetition}
-        />
-      )}
-      <Card heading="File">
-        <Txt>
-          Everything on this phone but photos. It is also a backup of the
-          workspace.
+    <IntakeSteps intake={intake} onDone={intake.reset}>
+      <Pane
+        footer={
+          takesIn && (
+            <Button
+              variant="accent"
+              icon="qr_code_scanner"
+              label="Receive"
+              onPress={onReceive}
+            />
+          )
+        }
+      >
+        <Txt kind="heading" role="heading">
+          Show codes to a teammate
         </Txt>
-        <Button icon="save" label="Save a file" onPress={saveFile} />
-        {!ended && (
-          <Button icon="upload" label="Open a file" onPress={openFile} />
-        )}
-        {opened && (
-          <Txt role="status" color={colors.good}>
-            {opened}
+        <ShowCodes onSend={onSend} />
+        <Card heading="Backup">
+          <Txt>
+            One file with every record and photo. It opens on any phone.
           </Txt>
-        )}
-      </Card>
-      {hasSeason && <ExportCard />}
-      {question}
-    </Pane>
+          <Button
+            icon="save"
+            label="Save a file"
+            onPress={async () =>
+              setLeftOut(await painted().then(() => saveBackup(session)))
+            }
+          />
+          {leftOut ? (
+            <Txt role="status" color={colors.stale}>
+              {leftOut}
+            </Txt>
+          ) : null}
+          {takesIn && (
+            <Button
+              icon="upload"
+              label="Open a file"
+              onPress={() => pickBackup().then(intake.takeFile)}
+            />
+          )}
+        </Card>
+        {hasSeason && <ExportCard />}
+      </Pane>
+    </IntakeSteps>
   );
 }

@@ -1,9 +1,4 @@
-import {
-  recordCount,
-  selectCompetition,
-  selectRecords,
-  toQrFrames,
-} from "@toolbox/rules/handover";
+import { recordCount } from "@toolbox/rules/handover";
 import type { Competition } from "@toolbox/rules/records";
 import { useEffect, useState, type ReactNode } from "react";
 import { Button } from "../../../components/Button";
@@ -14,12 +9,16 @@ import { QrCode } from "../../../components/QrCode";
 import { Txt } from "../../../components/Txt";
 import { messageOf } from "../../../components/useAction";
 import { useWorkspace } from "../../../workspace/hooks";
+import { lastCopyStore } from "../../../workspace/lastCopy";
+import { codesFor, recordsToSend, type Scope } from "../outgoing";
 import { describeBundle } from "../words";
 import { KeepAwake } from "./KeepAwake";
 
+/** A camera at 30 pictures a second gets three of each code. */
+const fastMs = 125;
 const speeds = [
-  { value: 250, label: "Fast" },
-  { value: 700, label: "Slow" },
+  { value: fastMs, label: "Fast" },
+  { value: 500, label: "Slow" },
 ];
 
 function CodeLoop({
@@ -29,7 +28,7 @@ function CodeLoop({
   frames: string[];
   what?: string;
 }): ReactNode {
-  const [pause, setPause] = useState(250);
+  const [pause, setPause] = useState(fastMs);
   const [step, setStep] = useState(0);
   const total = frames.length;
   // In a fixed order, one loop shows every code from wherever the other phone joins.
@@ -61,30 +60,40 @@ function CodeLoop({
 }
 
 type Props = {
-  /** All of it is sent. With none, the work that has not reached the server is. */
+  scope: Scope;
   competition?: Competition;
   onDone(): void;
 };
 
-export function SendCodes({ competition, onDone }: Props): ReactNode {
-  const { engine } = useWorkspace();
+export function SendCodes({ scope, competition, onDone }: Props): ReactNode {
+  const session = useWorkspace();
   // Taken once: a sync in the background must not restart the other phone's scan.
   const [{ what, frames, problem }] = useState(() => {
-    const { records, unsent } = engine.store.getState();
-    const bundle = competition
-      ? selectCompetition(records, competition)
-      : selectRecords(records, ({ id }) => unsent.has(id));
+    const bundle = recordsToSend(
+      session,
+      session.engine.store.getState(),
+      scope,
+      competition,
+    );
     try {
       return {
         what: describeBundle(bundle),
-        frames: recordCount(bundle) > 0 ? toQrFrames(bundle) : undefined,
+        frames:
+          recordCount(bundle) > 0
+            ? codesFor(session.workspace, bundle, scope)
+            : undefined,
       };
     } catch (error) {
       return { problem: messageOf(error) };
     }
   });
+  function finish(): void {
+    if (frames)
+      void lastCopyStore(session).update({ handedOverAt: Date.now() });
+    onDone();
+  }
   return (
-    <Pane width="main" footer={<Button label="Done" onPress={onDone} />}>
+    <Pane width="main" footer={<Button label="Done" onPress={finish} />}>
       {frames ? (
         <>
           <CodeLoop frames={frames} what={what} />
@@ -96,8 +105,10 @@ export function SendCodes({ competition, onDone }: Props): ReactNode {
       ) : (
         <Empty
           icon={problem ? "error" : "check"}
-          title={problem ? "Save this as a file instead" : "Nothing is waiting"}
-          hint={problem ?? "Everything on this phone has reached the server."}
+          title={
+            problem ? "Save this as a file instead" : "Nothing to show yet"
+          }
+          hint={problem ?? "Scout a match or a pit first."}
         />
       )}
     </Pane>

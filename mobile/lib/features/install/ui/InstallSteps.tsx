@@ -20,7 +20,7 @@ const steps: [IconName, string][] = [
   ["add_box", "Scroll down and tap Add to Home Screen."],
   [
     "check",
-    "Open Toolbox from the Home Screen while you have a signal, and sign in there.",
+    "Open Toolbox from the Home Screen while you have a signal, and carry on there.",
   ],
 ];
 

@@ -9,12 +9,16 @@ import { ListPane } from "../../../components/Pane";
 import { ErrorText, Txt } from "../../../components/Txt";
 import { useNow } from "../../../components/useNow";
 import { InAppBrowser } from "../../../device/InAppBrowser";
+import { useAccount } from "../../../storage/account";
 import { useRefresh } from "../../../workspace/useRefresh";
 import { useConnected } from "../../../workspace/useSyncDriver";
 import { articleIdOf, refreshNews, useNews } from "../news";
 import type { NewsItem } from "../parseFeed";
 
 type Props = { onOpen(articleId: string): void };
+
+const needsServer =
+  "News comes through a team’s server. Connect to one in Settings.";
 
 function Age({ since }: { since: number }): ReactNode {
   const now = useNow(30_000);
@@ -56,6 +60,7 @@ export function NewsList({ onOpen }: Props): ReactNode {
   const { items, fetchedAt } = useNews();
   const { refresh, busy, error } = useRefresh(refreshNews);
   const connected = useConnected();
+  const signedIn = useAccount(({ user }) => user !== undefined);
   return (
     <ListPane
       list={{
@@ -69,31 +74,36 @@ export function NewsList({ onOpen }: Props): ReactNode {
             tintColor={colors.accent.rest}
           />
         ),
-        ListHeaderComponent: (
-          <Row>
-            <View style={styles.status}>
-              {fetchedAt !== undefined && <Age since={fetchedAt} />}
-              {connected ? (
-                <ErrorText>{error}</ErrorText>
-              ) : (
-                <Txt>You’re offline, so articles won’t open.</Txt>
-              )}
-            </View>
-            <IconButton
-              icon="refresh"
-              label="Refresh"
-              disabled={busy}
-              onPress={refresh}
-            />
-          </Row>
-        ),
+        ListHeaderComponent:
+          !signedIn && items.length === 0 ? null : (
+            <Row>
+              <View style={styles.status}>
+                {fetchedAt !== undefined && <Age since={fetchedAt} />}
+                {!signedIn ? (
+                  <Txt>{needsServer}</Txt>
+                ) : connected ? (
+                  <ErrorText>{error}</ErrorText>
+                ) : (
+                  <Txt>You’re offline, so articles won’t open.</Txt>
+                )}
+              </View>
+              <IconButton
+                icon="refresh"
+                label="Refresh"
+                disabled={busy || !signedIn}
+                onPress={refresh}
+              />
+            </Row>
+          ),
         ListEmptyComponent: busy ? (
           <Empty icon="newspaper" title="Fetching the news…" />
         ) : (
           <Empty
             icon="newspaper"
             title="No news yet"
-            hint="Refresh when you have a connection."
+            hint={
+              signedIn ? "Refresh when you have a connection." : needsServer
+            }
           />
         ),
       }}

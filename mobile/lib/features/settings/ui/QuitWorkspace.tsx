@@ -1,8 +1,15 @@
 import { useState, type ReactNode } from "react";
 import { deleteWorkspace, removeMember } from "../../../api/workspaces";
 import { ListRow } from "../../../components/Card";
+import { Icon } from "../../../components/Icon";
 import { eraseWorkspace } from "../../../workspace/endedAccess";
-import { useSyncState, useWorkspace } from "../../../workspace/hooks";
+import {
+  usePhoneWorkspace,
+  useSyncState,
+  useWorkspace,
+} from "../../../workspace/hooks";
+import { workspaceTitle } from "../../../workspace/identity";
+import { removeFromPhone } from "../../../workspace/phoneWorkspaces";
 import {
   closeWorkspace,
   useSession,
@@ -29,14 +36,17 @@ function wayOut(session: Session, ended: boolean): WayOut {
     await engine.sync();
     if (useSession.getState().open?.engine === engine) await closeWorkspace();
   }
-  if (ended)
+  if (ended || !session.linked)
     return {
       row: "Remove from this phone",
-      title: `Remove ${teamName} from this phone?`,
+      title: `Remove ${workspaceTitle(session.workspace)} from this phone?`,
       message:
-        "What this phone still holds for it may be the only copy, and can't be brought back.",
+        "What this phone holds for it may be the only copy, and can't be brought back.",
       action: "Remove for good",
-      onConfirm: () => eraseWorkspace(session),
+      onConfirm: () =>
+        session.linked
+          ? eraseWorkspace(session)
+          : removeFromPhone(session.owner),
     };
   if (ownerId === user.id)
     return {
@@ -76,6 +86,15 @@ export function QuitWorkspace(): ReactNode {
   );
   // Held as it was asked, so that Leave can't turn into Delete when the user is made captain meanwhile.
   const [asked, setAsked] = useState<WayOut>();
+  const unlinked = usePhoneWorkspace();
+  if (unlinked?.origin === "demo")
+    return (
+      <ListRow
+        left={<Icon name="logout" />}
+        title="Leave the demo"
+        onPress={() => void removeFromPhone(unlinked.owner)}
+      />
+    );
   return (
     <>
       <ListRow destructive title={way.row} onPress={() => setAsked(way)} />

@@ -6,21 +6,27 @@ import { Icon } from "../../../components/Icon";
 import { Pane } from "../../../components/Pane";
 import { RowsCard } from "../../../components/RowsCard";
 import { ErrorText, Txt } from "../../../components/Txt";
+import { useAccount } from "../../../storage/account";
 import { usePreferences } from "../../../storage/preferences";
 import {
+  usePhoneWorkspace,
   useSeasons,
   useSyncState,
   useWorkspace,
 } from "../../../workspace/hooks";
+import { isCaptain, workspaceTitle } from "../../../workspace/identity";
 import { closeWorkspace } from "../../../workspace/session";
 import { SignedInAs } from "../../account";
 import { InstallRow } from "../../install";
+import { ScoutingAs } from "../../profile";
 import { JoinCode } from "./JoinCode";
 import { Members } from "./Members";
 import { QuitWorkspace } from "./QuitWorkspace";
 
 type Props = {
   onTeam(): void;
+  onInvite(): void;
+  onConnect(): void;
   onMembers(): void;
   onAccount(): void;
   onHandOver(): void;
@@ -31,15 +37,34 @@ const leadTimes = [5, 10, 15, 20, 30, 45].map((value) => ({
   label: String(value),
 }));
 
-function Team({ onTeam }: Pick<Props, "onTeam">): ReactNode {
-  const { user, workspace } = useWorkspace();
+function Team({ onTeam, onInvite, onConnect }: Props): ReactNode {
+  const session = useWorkspace();
+  const { workspace, linked } = session;
+  const isDemo = usePhoneWorkspace()?.origin === "demo";
   const season = useSeasons().find(({ id }) => id === workspace.seasonId);
   return (
-    <RowsCard heading={`${workspace.teamNumber} ${workspace.teamName}`}>
-      <JoinCode />
-      {workspace.ownerId === user.id ? (
+    <RowsCard heading={workspaceTitle(workspace)}>
+      {linked && <JoinCode />}
+      {!isDemo && (
         <ListRow
-          title="Team, season and captain"
+          left={<Icon name="qr_code" />}
+          title="Invitation"
+          detail="A code or a link for a teammate"
+          onPress={onInvite}
+        />
+      )}
+      {!linked && !isDemo && (
+        <ListRow
+          left={<Icon name="cloud_upload" />}
+          title="Connect to a server"
+          detail="Keeps the team’s phones in step"
+          onPress={onConnect}
+        />
+      )}
+      {isCaptain(session) || !linked ? (
+        <ListRow
+          left={<Icon name="groups" />}
+          title={linked ? "Team, season and captain" : "Team and season"}
           detail={season?.name}
           onPress={onTeam}
         />
@@ -56,6 +81,7 @@ function ThisPhone({ onHandOver }: Pick<Props, "onHandOver">): ReactNode {
   const { haptics, reminderLeadMinutes, writeError } = usePreferences();
   return (
     <RowsCard heading="This phone">
+      <ScoutingAs />
       <View style={styles.padded}>
         <Segments
           label="Reminder lead time, in minutes"
@@ -79,25 +105,27 @@ function ThisPhone({ onHandOver }: Pick<Props, "onHandOver">): ReactNode {
   );
 }
 
-export function Settings({
-  onTeam,
-  onMembers,
-  onAccount,
-  onHandOver,
-}: Props): ReactNode {
+export function Settings(links: Props): ReactNode {
+  const { linked } = useWorkspace();
   const ended = useSyncState((state) => state.ended);
+  const signedIn = useAccount(({ user }) => user !== undefined);
+  const switchRow = (
+    <ListRow
+      left={<Icon name="swap_horiz" />}
+      title="Switch workspace"
+      onPress={() => void closeWorkspace()}
+    />
+  );
   return (
     <Pane width="main">
-      {!ended && <Team onTeam={onTeam} />}
-      {!ended && <Members onAll={onMembers} />}
-      <ThisPhone onHandOver={onHandOver} />
-      <SignedInAs onAccount={onAccount}>
-        <ListRow
-          left={<Icon name="swap_horiz" />}
-          title="Switch workspace"
-          onPress={() => void closeWorkspace()}
-        />
-      </SignedInAs>
+      {!ended && <Team {...links} />}
+      {!ended && linked && <Members onAll={links.onMembers} />}
+      <ThisPhone onHandOver={links.onHandOver} />
+      {signedIn ? (
+        <SignedInAs onAccount={links.onAccount}>{switchRow}</SignedInAs>
+      ) : (
+        switchRow
+      )}
       <QuitWorkspace />
     </Pane>
   );

@@ -22,7 +22,11 @@ export function StatusPill({ onPress }: { onPress(): void }): ReactNode {
           {line}
         </Txt>
         {also ? (
-          <Txt kind="badge" color={dots[tone]} maxFontSizeMultiplier={1.5}>
+          <Txt
+            kind="badge"
+            color={tone === "good" ? colors.text.body : dots[tone]}
+            maxFontSizeMultiplier={1.5}
+          >
             {also}
           </Txt>
         ) : null}

@@ -3,11 +3,11 @@ import { ListPane } from "../../../components/Pane";
 import { useSyncState } from "../../../workspace/hooks";
 import { syncRows, type NamedRecord } from "../rows";
 import { RowCard } from "./RowCard";
-import { Summary } from "./Summary";
+import { Summary, type SummaryLinks } from "./Summary";
 
-type Props = { onEdit(refused: NamedRecord): void; onHandOver(): void };
+type Props = SummaryLinks & { onEdit(refused: NamedRecord): void };
 
-export function SyncStatus({ onEdit, onHandOver }: Props): ReactNode {
+export function SyncStatus({ onEdit, ...links }: Props): ReactNode {
   const queue = useSyncState((state) => state.queue);
   const records = useSyncState((state) => state.records);
   const rows = useMemo(() => syncRows(queue, records), [queue, records]);
@@ -15,7 +15,7 @@ export function SyncStatus({ onEdit, onHandOver }: Props): ReactNode {
     <ListPane
       list={{
         data: rows,
-        ListHeaderComponent: <Summary onHandOver={onHandOver} />,
+        ListHeaderComponent: <Summary {...links} />,
         renderItem: ({ item }) => <RowCard row={item} onEdit={onEdit} />,
       }}
     />

@@ -1,0 +1,57 @@
+import type { Workspace } from "@toolbox/rules/api";
+import { useState, type ReactNode } from "react";
+import { Empty } from "../../../components/Card";
+import { Pane } from "../../../components/Pane";
+import { Txt } from "../../../components/Txt";
+import { useAccount } from "../../../storage/account";
+import { usePhoneWorkspace, useWorkspace } from "../../../workspace/hooks";
+import { isCaptain } from "../../../workspace/identity";
+import { connectAndSay } from "../connectAndSay";
+import { CredentialsForm } from "./CredentialsForm";
+import { Create, Join, OwnWorkspaces } from "./ServerWorkspaces";
+
+/** Leads from a workspace on this phone, through an account, to a new or an existing one on a server. */
+export function Connect({ onConnected }: { onConnected(): void }): ReactNode {
+  const captain = isCaptain(useWorkspace());
+  const unlinked = usePhoneWorkspace();
+  const email = useAccount(({ user }) => user?.email);
+  const [hasAccount, setHasAccount] = useState(false);
+  if (!unlinked || unlinked.origin === "demo")
+    return (
+      <Pane>
+        <Empty
+          title={
+            unlinked
+              ? "The demo stays on this phone"
+              : "This workspace is connected"
+          }
+        />
+      </Pane>
+    );
+  if (email === undefined)
+    return (
+      <Pane width="main">
+        <Txt>
+          {`Your team’s own server keeps everyone’s phones in step. ${hasAccount ? "Sign in to it" : "Make an account on it"}, and this phone’s work comes along.`}
+        </Txt>
+        <CredentialsForm
+          key={String(hasAccount)}
+          mode={hasAccount ? "login" : "signup"}
+          server={unlinked.server}
+          onSwitch={() => setHasAccount(!hasAccount)}
+        />
+      </Pane>
+    );
+  const enter = (workspace: Workspace): Promise<void> =>
+    connectAndSay(unlinked, workspace).then(onConnected);
+  const create = <Create enter={enter} from={unlinked} />;
+  return (
+    <Pane width="main">
+      <Txt>{`Signed in as ${email}. Choose where this phone’s work goes.`}</Txt>
+      <OwnWorkspaces enter={enter} />
+      {captain && create}
+      <Join enter={enter} joinCode={unlinked.workspace.joinCode} />
+      {!captain && create}
+    </Pane>
+  );
+}

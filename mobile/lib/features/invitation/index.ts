@@ -1,0 +1,2 @@
+export { AcceptInvitation } from "./ui/AcceptInvitation";
+export { Invite } from "./ui/Invite";

@@ -50,6 +50,7 @@ export default function MatchesRoute(): ReactNode {
           selectedId={wide ? shown?.id : undefined}
           onOpen={wide ? setChosenId : matchLinks.match}
           onResult={matchLinks.result}
+          onPlayoffs={() => router.push("/playoffs")}
           onStandings={() => router.push("/standings")}
         />
       }

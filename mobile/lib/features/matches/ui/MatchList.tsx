@@ -140,6 +140,7 @@ type Props = RowProps & {
   selectedId?: string;
   onResult(id: string): void;
   onStandings(): void;
+  onPlayoffs(): void;
   onPaste(): void;
   onType(): void;
 };
@@ -152,6 +153,7 @@ const filters = [
 export function MatchList({
   onResult,
   onStandings,
+  onPlayoffs,
   onPaste,
   onType,
   ...rows
@@ -181,6 +183,7 @@ export function MatchList({
   const matches = onlyOurs
     ? figures.matches.filter((match) => stationOf(match, teamNumber))
     : figures.matches;
+  const hasPlayoffs = Boolean(figures.contents.competition?.alliances?.length);
   const toEnter =
     awaitedResult(figures) ?? figures.matches[figures.playedCount];
   return (
@@ -190,7 +193,7 @@ export function MatchList({
       top={
         <>
           <ViewingNotice />
-          <Row>
+          <Row style={styles.controls}>
             <View style={styles.filter}>
               <Segments
                 label="Matches shown"
@@ -201,11 +204,18 @@ export function MatchList({
               />
             </View>
             <Button
-              icon="leaderboard"
+              icon={hasPlayoffs ? undefined : "leaderboard"}
               label="Standings"
               maxFontSizeMultiplier={1.4}
               onPress={onStandings}
             />
+            {hasPlayoffs && (
+              <Button
+                label="Playoffs"
+                maxFontSizeMultiplier={1.4}
+                onPress={onPlayoffs}
+              />
+            )}
           </Row>
           {onlyOurs && <AskForTeam why="to see your own matches" />}
         </>
@@ -236,7 +246,8 @@ export function MatchList({
 }
 
 const styles = StyleSheet.create({
-  filter: { flex: 1 },
+  controls: { flexWrap: "wrap" },
+  filter: { flexGrow: 1 },
   list: {
     width: "100%",
     maxWidth: widths.list,

@@ -56,3 +56,14 @@ test("at a competition, Home shows our rank and next match, fits with one notice
   await next.click();
   await expect(button(page, "Q25 is on the field now")).toBeVisible();
 });
+
+test("on a day with no competition, Practice is the main button, and Home fits with a notice", async ({
+  captain,
+  page,
+}) => {
+  await expect(button(page, /^Add to Home Screen/)).toBeVisible();
+  await expect(page.getByText("No matches coming up")).toBeVisible();
+  expect(await page.evaluate(scrolls)).toBe(false);
+  await button(page, "Practice").click();
+  await expect(page).toHaveURL(/practice$/);
+});

@@ -39,7 +39,8 @@ test("after signing in at a typed address, the routes work with no network, in a
     index: require("../app/index"),
     "sign-in": require("../app/sign-in"),
     workspaces: require("../app/workspaces"),
-    competition: require("../app/competition"),
+    "competition/index": require("../app/competition"),
+    "competition/[id]": require("../app/competition/[id]"),
   });
 
   fireEvent.changeText(

@@ -167,6 +167,10 @@ test("with no times Home counts matches, and Done moves on", async () => {
   await see("Q6, in 2 matches");
   await press("button", "Undo: Q3 is done");
   await see("Q3, in 2 matches");
+  await press("button", "Q3 is done");
+  await press("button", "Q6 is done");
+  await press("button", /^Qualifications are over/);
+  expect(screen).toHavePathname("/alliance/board");
 });
 
 test("Schedule questions a match entered twice, and our own team as an opponent", async () => {

@@ -2,6 +2,8 @@ import type { Contents } from "@toolbox/rules/competition";
 import { timetableOf, type Timetable } from "@toolbox/rules/schedule";
 import type { Season } from "@toolbox/rules/season";
 import { weakMapMemoize } from "reselect";
+import { useCompetition, useContentsOf } from "../../workspace/competition";
+import { useSeason } from "../../workspace/hooks";
 
 /** Which match is on now and when each is expected, shared by every screen. None without a competition. */
 export const sharedTimetable: (
@@ -11,3 +13,8 @@ export const sharedTimetable: (
   (season: Season, contents: Contents) =>
     contents.competition && timetableOf(season, contents.competition, contents),
 );
+
+/** The timetable of the competition that the team is at. */
+export function useTimetable(): Timetable | undefined {
+  return sharedTimetable(useSeason(), useContentsOf(useCompetition()?.id));
+}

@@ -46,10 +46,16 @@ export const tools = {
     icon: "qr_code",
     about: "Share work with no signal",
   },
+  crew: { label: "Crew", icon: "assignment", about: "Who scouts which robot" },
   standings: {
     label: "Standings",
     icon: "leaderboard",
-    about: "Ranks now, and where they may end",
+    about: "Ranks now and at the end",
+  },
+  playoffs: {
+    label: "Playoffs",
+    icon: "flag",
+    about: "The bracket, and our chances",
   },
   practice: {
     label: "Practice",
@@ -83,6 +89,7 @@ export const moreTools = (Object.keys(tools) as Tool[]).filter(
 /** Where a tap on Home can lead. */
 export type Place =
   | Tool
+  | "alliance/board"
   | "competition"
   | "connect"
   | "entries"

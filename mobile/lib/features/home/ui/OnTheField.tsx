@@ -3,19 +3,15 @@ import { View } from "react-native";
 import { colors, space } from "../../../colors";
 import { Touchable } from "../../../components/Touchable";
 import { Txt } from "../../../components/Txt";
-import { useCompetition, useContentsOf } from "../../../workspace/competition";
-import { useSeason, useWorkspace } from "../../../workspace/hooks";
-import { sharedTimetable, venueTimeText } from "../../competition";
+import { useWorkspace } from "../../../workspace/hooks";
+import { useTimetable, venueTimeText } from "../../competition";
 import { MatchRow, matchRowText } from "../../matches";
 import type { Opening } from "../tools";
 
 /** The match that is on now and the two after it. */
 export function OnTheField({ onOpen }: Opening): ReactNode {
   const ourTeam = useWorkspace().workspace.teamNumber;
-  const timetable = sharedTimetable(
-    useSeason(),
-    useContentsOf(useCompetition()?.id),
-  );
+  const timetable = useTimetable();
   const coming = timetable?.slots.slice(timetable.playedCount).slice(0, 3);
   if (!timetable || !coming?.length) return null;
   const { timeZone } = timetable.competition;

@@ -70,8 +70,8 @@ test("a rota is made from ticked and typed names, changed cell by cell, redone a
   await tap("Redo the rota from Q3");
   await press("checkbox", "Ben");
   await tap("Redo rota from Q3");
-  expect([2, 3].map(scoutsOf)).toEqual([["Ana", "Ben", "Scout"], ["Scout"]]);
   await sees("2 robots have a scout who can’t be there.");
+  expect([2, 3].map(scoutsOf)).toEqual([["Ana", "Ben", "Scout"], ["Scout"]]);
   await tap("Undo: Rota made");
   expect(scoutsOf(3)).toEqual(["Ben", "Scout"]);
 });

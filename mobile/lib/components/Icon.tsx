@@ -32,7 +32,6 @@ const paths = inlineIcons([
   "edit",
   "error",
   "exercise",
-  "fact_check",
   "flag",
   "grass",
   "groups",

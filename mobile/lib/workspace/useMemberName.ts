@@ -26,27 +26,17 @@ function nameOnEntries(
   return names.get(userId);
 }
 
-/** "You", or a teammate's name. Names are kept on the phone once fetched, also of those who have left. */
-export function useMemberName(userId: string | undefined): string {
+type Names = Record<string, string>;
+
+/** Names by user id. They are kept on the phone once fetched, also of those who have left. */
+function useStoredNames(needsMore: (names: Names) => boolean): Names {
   const session = useWorkspace();
   const workspaceId = session.workspace.id;
-  const store = localStore(session, "member-names", {
-    names: {} as Record<string, string>,
-  });
-  const stored = useStore(store, ({ names }) => names[userId ?? ""]);
-  const isOwn = usePhone(
-    ({ profile }) =>
-      userId === session.user.id || userId === (profile?.id ?? ""),
-  );
+  const store = localStore(session, "member-names", { names: {} as Names });
+  const { names, loaded } = useStore(store);
   const ended = useSyncState((state) => state.ended);
-  const name = isOwn ? "You" : ended ? undefined : stored;
-  const scoutName = useSyncState(
-    ({ records }) => name ?? nameOnEntries(records["match-scouts"], userId),
-  );
-  const loaded = useStore(store, (state) => state.loaded);
   const reachable = useSyncState((state) => state.reachable);
-  const wanted =
-    loaded && reachable && !ended && userId !== undefined && name === undefined;
+  const wanted = loaded && reachable && !ended && needsMore(names);
   useEffect(() => {
     if (!wanted || fetching.has(workspaceId)) return;
     fetching.add(workspaceId);
@@ -64,5 +54,27 @@ export function useMemberName(userId: string | undefined): string {
       .catch(() => undefined)
       .finally(() => fetching.delete(workspaceId));
   }, [wanted, workspaceId, store]);
+  return ended ? {} : names;
+}
+
+/** "You", or a teammate's name. */
+export function useMemberName(userId: string | undefined): string {
+  const session = useWorkspace();
+  const isOwn = usePhone(
+    ({ profile }) =>
+      userId === session.user.id || userId === (profile?.id ?? ""),
+  );
+  const names = useStoredNames(
+    (known) => userId !== undefined && !isOwn && !(userId in known),
+  );
+  const name = isOwn ? "You" : names[userId ?? ""];
+  const scoutName = useSyncState(
+    ({ records }) => name ?? nameOnEntries(records["match-scouts"], userId),
+  );
   return scoutName ?? "A teammate";
+}
+
+/** Every member's name, brought up to date where there is a signal. */
+export function useMemberNames(): string[] {
+  return Object.values(useStoredNames(() => true));
 }

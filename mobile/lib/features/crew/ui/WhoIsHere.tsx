@@ -15,6 +15,7 @@ import { Touchable } from "../../../components/Touchable";
 import { ErrorText, Txt } from "../../../components/Txt";
 import { useFailure } from "../../../components/useAction";
 import { useWorkspace } from "../../../workspace/hooks";
+import { useMemberNames } from "../../../workspace/useMemberName";
 import { joinEdit, leaveEdits } from "../edits";
 
 function DriveTeamSwitch({
@@ -57,6 +58,7 @@ export function WhoIsHere({ competition, seen }: Props): ReactNode {
   const crew = crewOf(competition);
   const heardOf = [
     ...seen.flatMap(({ entries }) => scoutNamesIn(entries)),
+    ...useMemberNames(),
     user.displayName,
   ].map((name): CrewMember => ({ name }));
   const known = [

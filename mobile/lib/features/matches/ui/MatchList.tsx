@@ -1,11 +1,5 @@
 import { stationOf } from "@toolbox/rules/lineup";
-import {
-  memo,
-  useRef,
-  useState,
-  type ComponentProps,
-  type ReactNode,
-} from "react";
+import { memo, useState, type ComponentProps, type ReactNode } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { shallow } from "zustand/shallow";
 import { colors, space, widths } from "../../../colors";
@@ -14,7 +8,7 @@ import { Empty, Row } from "../../../components/Card";
 import { Segments } from "../../../components/Choices";
 import { Pane } from "../../../components/Pane";
 import { Touchable } from "../../../components/Touchable";
-import { useBreakpoint } from "../../../components/useBreakpoint";
+import { useOpenedAtRow } from "../../../components/useOpenedAtRow";
 import { useWorkspace } from "../../../workspace/hooks";
 import {
   OnFieldButton,
@@ -89,38 +83,13 @@ function Rows({
   figures,
   onOpen,
 }: RowProps & { matches: ShownMatch[]; selectedId?: string }): ReactNode {
-  const { height } = useBreakpoint();
-  const [first] = useState(() => {
-    const played = figures.matches.slice(0, figures.playedCount);
-    return Math.max(
-      0,
-      played.filter((match) => matches.includes(match)).length - 1,
-    );
-  });
-  // A list draws the rows above its initial one only once it has scrolled, which a short one can't.
-  const [isLong] = useState(matches.length * step > height);
-  const list = useRef<FlatList<ShownMatch>>(null);
-  const placed = useRef(isLong);
-  function place(): void {
-    if (!placed.current)
-      list.current?.scrollToOffset({ offset: first * step, animated: false });
-    placed.current = true;
-  }
+  const played = figures.matches
+    .slice(0, figures.playedCount)
+    .filter((match) => matches.includes(match));
   return (
     <FlatList
-      ref={list}
+      {...useOpenedAtRow<ShownMatch>(played.length - 1, matches.length, step)}
       data={matches}
-      initialScrollIndex={
-        isLong ? Math.min(first, matches.length - 1) : undefined
-      }
-      initialNumToRender={Math.ceil(height / step)}
-      windowSize={3}
-      onContentSizeChange={place}
-      getItemLayout={(_, index) => ({
-        index,
-        length: step,
-        offset: index * step,
-      })}
       contentContainerStyle={styles.list}
       renderItem={({ item }) => (
         <ListedMatch

@@ -114,7 +114,7 @@ test("a double tap takes one step through scouting, and starts the timer once", 
   await doubleTap(button(page, /^Scout a match/));
   await page.getByLabel("Team number").fill("1234");
   await doubleTap(button(page, "Scout this match"));
-  await expect(page.getByText(/^Ready · /)).toBeVisible();
+  await expect(page.getByText("Ready", { exact: true })).toBeVisible();
   await doubleTap(button(page, "Start match"));
   await expect(page.getByText("Tap what the robot does")).toBeVisible();
   await doubleTap(button(page, "Made 2"));

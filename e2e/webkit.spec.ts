@@ -49,13 +49,12 @@ async function storedTaps() {
       database.transaction("entries").objectStore("entries").getAll(),
     ));
   frame.remove();
-  let most = 0;
-  for (const text of texts?.filter((one) => one.includes('"taps"')) ?? [])
-    JSON.parse(text, (key, value) => {
-      if (key === "taps") most = Math.max(most, value.length);
-      return value;
-    });
-  return most;
+  const values = (texts ?? [])
+    .filter((text) => text.includes('"tap'))
+    .map((text) => JSON.parse(text));
+  const draft = values.find((one) => one.draft?.tapPage)?.draft;
+  const logged = values.filter(({ page }) => page === draft?.tapPage.value.id);
+  return draft ? draft.run.value.taps.length + logged.length : 0;
 }
 
 async function onServer(server, collection) {

@@ -18,7 +18,8 @@ export async function holdClock(page) {
 }
 
 export async function start(page, match, team) {
-  await tap(page, /^Scout (a|the next) match/);
+  await tap(page, /^(Scout a match|Change match or team)$/);
+  await tap(page, "More options");
   await page.getByLabel("Match number").fill(match);
   await page.getByLabel("Team number").fill(team);
   await tap(page, "Scout this match");

@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { Screen } from "../lib/components/Screen";
 import { goBack } from "../lib/device/goBack";
@@ -7,17 +7,48 @@ import {
   Live,
   Review,
   SetUp,
+  SetUpFromLink,
   useScoutingStep,
 } from "../lib/features/matchScouting";
+import { matchLinks } from "../lib/matchLinks";
+
+const title = "Match scouting";
 
 export default function ScoutRoute(): ReactNode {
+  const { match, team } = useLocalSearchParams<{
+    match?: string;
+    team?: string;
+  }>();
   const step = useScoutingStep();
-  const [firstStep] = useState(step);
+  const [opensOnReview, setOpensOnReview] = useState(step === "review");
+  if (opensOnReview && step !== "review") setOpensOnReview(false);
+
+  if (match)
+    return (
+      <Screen
+        title={title}
+        pane={
+          <SetUpFromLink
+            matchId={match}
+            team={team}
+            // A reload must not put the link back over what the scout has changed since.
+            onDone={() =>
+              router.setParams({ match: undefined, team: undefined })
+            }
+          />
+        }
+      />
+    );
   if (step === "setup")
     return (
       <Screen
-        title="Match scouting"
-        pane={<SetUp onChooseCompetition={() => router.push("/competition")} />}
+        title={title}
+        pane={
+          <SetUp
+            onChooseCompetition={() => router.push("/competition")}
+            onEnterResult={matchLinks.result}
+          />
+        }
       />
     );
   if (step === "live") return <Screen pane={<Live onLeave={goBack} />} />;
@@ -27,7 +58,7 @@ export default function ScoutRoute(): ReactNode {
       right={<DiscardMatchButton />}
       pane={
         <Review
-          continued={firstStep !== "review"}
+          continued={!opensOnReview}
           onSaved={(id) => router.replace(`/entries/${id}`)}
         />
       }

@@ -20,7 +20,7 @@ export const colors = {
   blue: { light: "#a2a7d0", deep: "#364077" },
   zone: {
     green: "#3ee679",
-    yellow: "#c1c337",
+    yellow: "#ffc94d",
     blue: "#1da3f6",
     purple: "#b59aff",
     red: "#f08a8a",

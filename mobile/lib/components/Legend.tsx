@@ -3,17 +3,17 @@ import { StyleSheet, View } from "react-native";
 import { colors, radius } from "../colors";
 import { Txt } from "./Txt";
 
-/** Names the colours of a chart or a timeline. */
+/** Names the colours of a chart or a timeline. An item shows a dot, unless it has its own `mark`. */
 export function Legend({
   items,
 }: {
-  items: { label: string; color: string }[];
+  items: { label: string; color: string; mark?: ReactNode }[];
 }): ReactNode {
   return (
     <View aria-hidden style={styles.legend}>
-      {items.map(({ label, color }, index) => (
+      {items.map(({ label, color, mark }, index) => (
         <View key={index} style={styles.item}>
-          <View style={[styles.dot, { backgroundColor: color }]} />
+          {mark ?? <View style={[styles.dot, { backgroundColor: color }]} />}
           <Txt kind="badge" color={colors.text.body}>
             {label}
           </Txt>

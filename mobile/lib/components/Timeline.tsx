@@ -1,5 +1,6 @@
 import { periodNames, periods, periodStarts } from "@toolbox/rules/clock";
 import type { MatchEvent } from "@toolbox/rules/records";
+import { recordables } from "@toolbox/rules/scouting";
 import type { Season } from "@toolbox/rules/season";
 import { stopsOf, type Observed } from "@toolbox/rules/stats";
 import { counted } from "@toolbox/rules/text";
@@ -12,9 +13,25 @@ import { Txt } from "./Txt";
 
 /** Room at each end, in percent, so that a mark at the buzzer is drawn whole. */
 const margin = 1;
-const markWidth = 0.9;
+const markWidth = 1.1;
+/** The gap in a broken mark, as a share of one of its pieces. */
+const gapShare = 0.7;
 
 const Shape = memo(Path);
+
+type Look = { label: string; color: string; maxCount: number; pieces: number };
+
+/** Each action's mark, by its key. The first of a colour is whole, the second is in two pieces, and so on. */
+function looksOf(season: Season): Map<string, Look> {
+  const used = new Map<string, number>();
+  return new Map(
+    recordables(season).map(({ key, label, color, maxCount }) => {
+      const pieces = (used.get(color) ?? 0) + 1;
+      used.set(color, pieces);
+      return [key, { label, color: colors.zone[color], maxCount, pieces }];
+    }),
+  );
+}
 
 type Props = {
   season: Season;
@@ -40,24 +57,26 @@ export function Timeline({
     ((100 - 2 * margin) * Math.min(Math.max(t, 0), starts.end)) / starts.end;
   const band = (from: number, to: number): string =>
     `M${across(from)} 0H${across(to)}V${height}H${across(from)}Z`;
-  const upright = (
-    t: number,
-    width: number,
-    top: number,
-    bottom: number,
-  ): string => `M${across(t) - width / 2} ${top}h${width}V${bottom}h${-width}Z`;
+  function mark(t: number, fullness: number, pieces: number): string {
+    const length = (height - 3) * 0.9 * fullness;
+    const piece = length / (pieces + (pieces - 1) * gapShare);
+    return Array.from({ length: pieces }, (_, index) => {
+      const foot = height - 3 - index * piece * (1 + gapShare);
+      return `M${across(t) - markWidth / 2} ${foot}h${markWidth}v${-piece}h${-markWidth}Z`;
+    }).join("");
+  }
   const events = entry.noShow ? [] : entry.events;
+  const looks = looksOf(season);
   // One path a colour: a view for each event would make every tap cost more than the last.
   const marks = new Map<string, string>();
   for (const { t, key, count } of events) {
-    const action = season.actions.find((known) => known.key === key);
-    const fullness = Math.min(1, count / (action?.maxCount ?? 1));
-    const color = colors.zone[action?.color ?? "purple"];
-    const top = (height - 3) * (1 - 0.9 * fullness);
-    marks.set(
-      color,
-      (marks.get(color) ?? "") + upright(t, markWidth, top, height - 3),
-    );
+    const {
+      color = colors.zone.purple,
+      maxCount = 1,
+      pieces = 1,
+    } = looks.get(key) ?? {};
+    const fullness = Math.min(1, count / maxCount);
+    marks.set(color, (marks.get(color) ?? "") + mark(t, fullness, pieces));
   }
   const stops = stopsOf(season, entry).map(({ from, to }) => band(from, to));
   return (
@@ -95,7 +114,7 @@ export function Timeline({
           ))}
           {cursor !== undefined && (
             <Shape
-              d={upright(cursor, 0.6, 0, height)}
+              d={`M${across(cursor) - 0.3} 0h0.6V${height}h-0.6Z`}
               fill={colors.text.white}
             />
           )}
@@ -134,7 +153,17 @@ export function TimelineAxis({ season }: { season: Season }): ReactNode {
   );
 }
 
-/** Names the colours of the actions that occur in `events`. */
+function Swatch({ color, pieces }: Look): ReactNode {
+  return (
+    <View style={[styles.swatch, { gap: 8 / pieces }]}>
+      {Array.from({ length: pieces }, (_, index) => (
+        <View key={index} style={{ flex: 1, backgroundColor: color }} />
+      ))}
+    </View>
+  );
+}
+
+/** Names the marks of the actions that occur in `events`. */
 export function TimelineKey({
   season,
   events,
@@ -145,14 +174,15 @@ export function TimelineKey({
   const keys = new Set(events.map(({ key }) => key));
   return (
     <Legend
-      items={season.actions
-        .filter(({ key }) => keys.has(key))
-        .map(({ label, color }) => ({ label, color: colors.zone[color] }))}
+      items={[...looksOf(season)]
+        .filter(([key]) => keys.has(key))
+        .map(([, look]) => ({ ...look, mark: <Swatch {...look} /> }))}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  swatch: { width: 4, height: 16 },
   axis: { flexDirection: "row", paddingTop: 2 },
   period: { flexBasis: 0, fontSize: 10 },
 });

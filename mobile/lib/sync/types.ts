@@ -150,6 +150,8 @@ export type EngineState = {
   unsent: ReadonlySet<string>;
   /** Those of them that were changed on this phone, and not only received from another. */
   ownUnsent: ReadonlySet<string>;
+  /** What to add to this phone's time to get the server's, in milliseconds. */
+  clockOffset: number;
   /** Whether the server answers. Unknown until the first call ends. */
   reachable?: boolean;
   /** Why the last pull or send failed. Status 0 means no reply. */

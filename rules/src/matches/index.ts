@@ -1,6 +1,6 @@
 export { lineupChanges, type MatchChange } from "./lineupChanges";
 export { opposite, resultText, resultDetails, winnerOf } from "./outcome";
-export { latestPlayStart } from "./replay";
+export { latestPlayStart, replayEdits, type Play } from "./replay";
 export {
   resultFigures,
   resultOfValues,

@@ -9,19 +9,22 @@ import { replacedEvents } from "./replaced";
 export type EventInput = Omit<MatchEvent, "period">;
 export type EventEdit = { events: MatchEvent[] } | { problem: string };
 
+/** Rounding down keeps a tap at 29.99 s in auto; the 1e-6 absorbs binary fractions. */
+export function wholeTenths(seconds: number): number {
+  return Math.floor(Math.max(0, seconds) * 10 + 1e-6) / 10;
+}
+
 /** An event inside the match, at a tenth of a second, in the period that its time gives. */
 export function stampEvent(
   timing: Timing,
   { t, key, count }: EventInput,
 ): MatchEvent {
-  // Rounding down keeps a tap at 29.99 s in auto; the 1e-6 absorbs binary fractions.
-  const tenths = Math.floor(Math.max(0, t) * 10 + 1e-6) / 10;
-  const inside = Math.min(tenths, periodStarts(timing).end);
+  const inside = Math.min(wholeTenths(t), periodStarts(timing).end);
   return { t: inside, period: periodAt(timing, inside), key, count };
 }
 
 /** The events that fit their action's limit. The earliest keep their place. */
-export function withinLimits(
+function withinLimits(
   season: Season,
   events: readonly MatchEvent[],
 ): MatchEvent[] {
@@ -42,6 +45,42 @@ export function withinLimits(
     used.set(scope, total);
     return true;
   });
+}
+
+const inTimeOrder = (events: readonly MatchEvent[]): MatchEvent[] =>
+  [...events].sort((a, b) => a.t - b.t);
+
+/** The event at the instant of the other half that lies nearest to it. */
+export function inOtherHalf(timing: Timing, event: MatchEvent): MatchEvent {
+  const { teleop } = periodStarts(timing);
+  const t = halfOf(event.period) === "auto" ? teleop : teleop - 0.1;
+  return stampEvent(timing, { ...event, t });
+}
+
+/**
+ * Every one of these as an event, in time order. Where a clock correction has crowded one half past an
+ * action's limit, the event nearest to the other half stays there, at its edge.
+ */
+export function stampAll(
+  season: Season,
+  inputs: readonly EventInput[],
+): MatchEvent[] {
+  let events = inTimeOrder(inputs.map((input) => stampEvent(season, input)));
+  const fitting = new Set(withinLimits(season, events));
+  for (const extra of events.filter((event) => !fitting.has(event))) {
+    const half = halfOf(extra.period);
+    const nearest = events
+      .filter(({ key, period }) => key === extra.key && halfOf(period) === half)
+      .at(half === "auto" ? -1 : 0);
+    const eased = inTimeOrder(
+      events.map((one) => (one === nearest ? inOtherHalf(season, one) : one)),
+    );
+    if (
+      withinLimits(season, eased).length > withinLimits(season, events).length
+    )
+      events = eased;
+  }
+  return events;
 }
 
 function limitSentence({ label, limit }: Recordable): string {
@@ -111,7 +150,7 @@ export function placeEvent(
   if (problem) return { problem };
   // Among events of one instant, such as "stopped" and "moving again", a changed one keeps its place.
   others.splice(replacing < 0 ? others.length : replacing, 0, event);
-  return { events: others.sort((a, b) => a.t - b.t) };
+  return { events: inTimeOrder(others) };
 }
 
 /** Typed seconds, with a point or a comma. NaN for anything else. */

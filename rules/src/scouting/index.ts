@@ -1,4 +1,6 @@
 export * from "./actions";
 export * from "./estimate";
 export * from "./events";
+export * from "./phoneClock";
+export * from "./review";
 export * from "./run";

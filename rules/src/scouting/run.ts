@@ -1,43 +1,55 @@
-import { z } from "zod";
-import { periodStarts, type Timing } from "../clock";
+import { halfOf, periodStarts, type Timing } from "../clock";
 import type { MatchEvent } from "../records";
 import type { Season } from "../season";
 import { findRecordable } from "./actions";
-import { refusalOf, stampEvent, withinLimits } from "./events";
+import { inOtherHalf, refusalOf, stampAll, stampEvent } from "./events";
+
+export type Tap = { at: number; key: string; count: number };
+
+/** How far something moved the start, and how many taps came before that. */
+export type ClockMove = { movedMs: number; afterTaps: number };
 
 /**
  * A match being scouted. Its times are wall-clock milliseconds, so it survives a restart, and
  * moving `startedAt` moves every event's time and period with it.
  */
-export const runSchema = z.object({
-  startedAt: z.number().optional(),
-  taps: z.array(z.object({ at: z.number(), key: z.string(), count: z.int() })),
-  /** For Undo: how far each correction moved the start, and how many taps came before it. */
-  corrections: z
-    .array(z.object({ movedMs: z.number(), afterTaps: z.int() }))
-    .optional(),
-});
-export type Run = z.infer<typeof runSchema>;
+export type Run = {
+  startedAt?: number;
+  taps: Tap[];
+  /** For Undo. One that mended a `jump` holds it. */
+  corrections?: (ClockMove & { jump?: ClockMove })[];
+  /** The phone's clock went far ahead while nobody looked. Only the scout knows whether that time really passed. */
+  jump?: ClockMove;
+};
+type StartedRun = Run & { startedAt: number };
 
 export type RunStep =
-  | { type: "start" | "undo" | "restart" | "teleopNow" }
+  | { type: "start" | "undo" | "restart" | "teleopNow" | "stillPlaying" }
   | { type: "tap"; key: string; count: number }
   | { type: "nudge"; seconds: number };
 
 export const unstartedRun: Run = { taps: [] };
+
+export function hasStarted(run: Run | undefined): run is StartedRun {
+  return run?.startedAt !== undefined;
+}
 
 /** Seconds since the start. It goes on counting after the buzzer. */
 export function runElapsed({ startedAt }: Run, now: number): number {
   return startedAt === undefined ? 0 : Math.max(0, now - startedAt) / 1000;
 }
 
-/** The same run by a wall clock that was set back `milliseconds`. */
-export function setRunBack(run: Run, milliseconds: number): Run {
-  if (run.startedAt === undefined) return run;
+/** The same match by a phone clock that was moved. The taps since then are on that clock already. */
+export function onMovedClock(
+  run: StartedRun,
+  { movedMs, afterTaps }: ClockMove,
+): StartedRun {
   return {
     ...run,
-    startedAt: run.startedAt - milliseconds,
-    taps: run.taps.map((tap) => ({ ...tap, at: tap.at - milliseconds })),
+    startedAt: run.startedAt + movedMs,
+    taps: run.taps.map((tap, index) =>
+      index < afterTaps ? { ...tap, at: tap.at + movedMs } : tap,
+    ),
   };
 }
 
@@ -45,15 +57,27 @@ export function isRunOver(timing: Timing, run: Run, now: number): boolean {
   return runElapsed(run, now) >= periodStarts(timing).end;
 }
 
-/** A tap that a clock correction pushed over a limit is left out, and returns if that is reversed. */
+/** One event for each tap, whatever corrections followed it. */
 export function runEvents(season: Season, run: Run): MatchEvent[] {
-  const events = run.taps.map(({ at, key, count }) =>
-    stampEvent(season, { t: runElapsed(run, at), key, count }),
-  );
-  return withinLimits(
+  return stampAll(
     season,
-    events.sort((a, b) => a.t - b.t),
+    run.taps.map((tap) => ({ ...tap, t: runElapsed(run, tap.at) })),
   );
+}
+
+/** The run's events, each in the half that the clock showed when it was tapped. */
+function eventsAsTapped(season: Season, run: Run): MatchEvent[] {
+  return run.taps.map((tap, index) => {
+    const movedSince = (run.corrections ?? [])
+      .filter(({ afterTaps }) => afterTaps > index)
+      .reduce((sum, { movedMs }) => sum + movedMs, 0);
+    const stamp = (at: number): MatchEvent =>
+      stampEvent(season, { ...tap, t: runElapsed(run, at) });
+    const [then, event] = [stamp(tap.at + movedSince), stamp(tap.at)];
+    return halfOf(then.period) === halfOf(event.period)
+      ? event
+      : inOtherHalf(season, event);
+  });
 }
 
 /** Why a tap would record nothing, if so. `events` are the run's own. */
@@ -64,38 +88,56 @@ export function tapRefusal(
   now: number,
   events: readonly MatchEvent[] = runEvents(season, run),
 ): string | undefined {
-  if (run.startedAt === undefined) return "Start the match first.";
-  if (isRunOver(season, run, now) && !findRecordable(season, key)?.afterBuzzer)
+  if (!hasStarted(run)) return "Start the match first.";
+  const isOver = isRunOver(season, run, now) && !run.jump;
+  if (isOver && !findRecordable(season, key)?.afterBuzzer)
     return "The match is over. Add this in the review.";
-  const t = runElapsed(run, now);
-  return refusalOf(season, events, stampEvent(season, { t, key, count }));
+  const event = stampEvent(season, { t: runElapsed(run, now), key, count });
+  const refusal = refusalOf(season, events, event);
+  // A tap that was meant for auto must not use up tele-op's.
+  return refusal && run.corrections?.length && halfOf(event.period) !== "auto"
+    ? refusalOf(season, eventsAsTapped(season, run), event)
+    : refusal;
 }
 
 export function canUndoRun({ taps, corrections = [] }: Run): boolean {
   return taps.length + corrections.length > 0;
 }
 
-function corrected(run: Run, from: number, startedAt: number): Run {
-  if (startedAt === from) return run;
-  const correction = { movedMs: startedAt - from, afterTaps: run.taps.length };
+/** Takes a jump as no real time. The start then moves to what `startOf` makes of it. */
+function corrected(run: StartedRun, startOf: (start: number) => number): Run {
+  const { jump, corrections = [] } = run;
+  const { startedAt, taps } = jump ? onMovedClock(run, jump) : run;
+  const movedMs = startOf(startedAt) - startedAt;
+  if (movedMs === 0 && !jump) return run;
   return {
-    ...run,
-    startedAt,
-    corrections: [...(run.corrections ?? []), correction],
+    startedAt: startedAt + movedMs,
+    taps,
+    corrections: [...corrections, { movedMs, afterTaps: taps.length, jump }],
   };
 }
 
 /** Takes back the last tap or clock correction, whichever came later. */
-function undone(run: Run, startedAt: number): Run {
-  const { taps, corrections = [] } = run;
+function undone(run: StartedRun): Run {
+  const { startedAt, taps, jump, corrections = [] } = run;
   const last = corrections.at(-1);
-  if (last?.afterTaps === taps.length)
-    return {
-      taps,
+  if (last?.afterTaps === taps.length) {
+    const before = {
+      ...run,
       startedAt: startedAt - last.movedMs,
       corrections: corrections.slice(0, -1),
     };
-  return taps.length > 0 ? { ...run, taps: taps.slice(0, -1) } : run;
+    if (!last.jump) return before;
+    const back = { ...last.jump, movedMs: -last.jump.movedMs };
+    return { ...onMovedClock(before, back), jump: last.jump };
+  }
+  const left = taps.length - 1;
+  if (left < 0) return run;
+  return {
+    ...run,
+    taps: taps.slice(0, left),
+    jump: jump && { ...jump, afterTaps: Math.min(jump.afterTaps, left) },
+  };
 }
 
 /** The run after one step at the time `now`. A step that changes nothing returns the same object. */
@@ -105,7 +147,7 @@ export function advanceRun(
   step: RunStep,
   now: number,
 ): Run {
-  if (run.startedAt === undefined)
+  if (!hasStarted(run))
     return step.type === "start" ? { ...run, startedAt: now } : run;
   switch (step.type) {
     case "start":
@@ -113,18 +155,14 @@ export function advanceRun(
     case "restart":
       return unstartedRun;
     case "undo":
-      return undone(run, run.startedAt);
+      return undone(run);
+    case "stillPlaying":
+      return corrected(run, (start) => start);
     case "teleopNow":
-      return corrected(
-        run,
-        run.startedAt,
-        now - periodStarts(season).teleop * 1000,
-      );
+      return corrected(run, () => now - periodStarts(season).teleop * 1000);
     case "nudge":
-      return corrected(
-        run,
-        run.startedAt,
-        Math.min(now, run.startedAt - step.seconds * 1000),
+      return corrected(run, (start) =>
+        Math.min(now, start - step.seconds * 1000),
       );
     case "tap": {
       const tap = { at: now, key: step.key, count: step.count };
@@ -133,18 +171,4 @@ export function advanceRun(
         : { ...run, taps: [...run.taps, tap] };
     }
   }
-}
-
-/** What the run gives its entry. `endedAt` is set only when it ends before the buzzer. */
-export function finishRun(
-  season: Season,
-  run: Run,
-  now: number,
-): { events: MatchEvent[]; endedAt?: number } {
-  return {
-    events: runEvents(season, run),
-    endedAt: isRunOver(season, run, now)
-      ? undefined
-      : Math.floor(runElapsed(run, now) * 10) / 10,
-  };
 }

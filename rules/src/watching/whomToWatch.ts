@@ -16,6 +16,8 @@ export type WatchInput = RatingInput & {
   ratings?: Ratings;
   /** Those of `matches` in which no scout will be on duty. */
   unstaffed?: ReadonlySet<Match>;
+  /** A factor on the worth of a first look at a team. */
+  favour?(team: number): number;
 };
 
 export type WatchSuggestion = {
@@ -144,7 +146,9 @@ export function watchSuggestions(
   let left = alliances.flatMap((alliance) =>
     match[alliance].map((team) => {
       const meeting = coming[(teamOf(team).meetsUs ?? 0) - 1];
-      return { team, alliance, ...weigh(ratings, team, ourTeam, meeting) };
+      const { reason, worth } = weigh(ratings, team, ourTeam, meeting);
+      const favour = ratingOf(ratings, team).watched ? 1 : input.favour?.(team);
+      return { team, alliance, reason, worth: worth * (favour ?? 1) };
     }),
   );
   const order: WatchSuggestion[] = [];

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { IconButton } from "../../../lib/components/Button";
 import { NotFound, Screen } from "../../../lib/components/Screen";
 import { Summary } from "../../../lib/features/matchScouting";
+import { matchLinks } from "../../../lib/matchLinks";
 import { useRecord } from "../../../lib/workspace/hooks";
 
 export default function SummaryRoute(): ReactNode {
@@ -27,6 +28,7 @@ export default function SummaryRoute(): ReactNode {
           onReplay={() => router.push(`/entries/${id}/replay`)}
           onOpenTeam={() => router.push(`/teams/${entry.teamNumber}`)}
           onHandOver={() => router.push("/handover")}
+          onEnterResult={matchLinks.result}
           onScout={() => router.replace("/scout")}
         />
       }

@@ -20,8 +20,12 @@ export type ScoutingStep = "setup" | "live" | "review";
 /** The draft of a new entry is the match in progress, so it also holds how far that has come. */
 export type EntryValues = EntryForm & {
   step?: ScoutingStep;
+  /** What was next when this set-up was typed. It is dropped once its own match has gone by. */
+  nextThen?: MatchRef & { competitionId?: string };
   run?: Run;
-  /** Saving voids the earlier reports of this robot in this match. */
+  /** The page of the tap log that continues `run`, and the time when it was begun. */
+  tapPage?: { id: string; since: number };
+  /** This entry is of a replay, so saving it voids the play before. */
   replayed?: boolean;
 };
 export type EntryDraft = Draft<"match-scouts", EntryValues>;
@@ -53,7 +57,12 @@ export const entryKind: DraftKind<"match-scouts", EntryValues> = {
 
 export function beginMatch(draft: EntryDraft, form: EntryForm): void {
   draft.discard();
-  draft.edit({ ...form, step: form.noShow ? "review" : "live" });
+  draft.edit({
+    ...form,
+    step: form.noShow ? "review" : "live",
+    // A no-show has no clock to start, and any other match replaces this.
+    startedAt: new Date().toISOString(),
+  });
 }
 
 export function typedMatch({ level, matchNumber, play }: EntryForm): MatchRef {

@@ -19,6 +19,7 @@ export const formSchema = recordSchemas["match-scouts"]
     defenseRating: true,
     startedAt: true,
     endedAt: true,
+    didNothingMore: true,
     unfinished: true,
     noShow: true,
     training: true,

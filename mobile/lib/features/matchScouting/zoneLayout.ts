@@ -1,32 +1,43 @@
 import { recordables, type Recordable } from "@toolbox/rules/scouting";
 import type { Season } from "@toolbox/rules/season";
 
+/** For a right hand, from the top and from the left. A left hand's is its mirror image. */
 export type ZoneLayout = {
-  /** The most frequent actions, the first of them nearest to the right thumb. */
-  thumb: Recordable[];
-  /** The rest from top to bottom, the easiest to reach last. */
-  rows: Recordable[][];
+  /** Low rows of the rare actions. */
+  far: Recordable[][];
+  near: Recordable[][];
+  /** The most frequent actions, in a column at each side. The first of them is at the right. */
+  thumbs: [Recordable[], Recordable[]];
 };
 
-/** How many buttons wide a zone is. */
-function widthOf(action: Recordable): number {
-  return action.maxCount;
-}
-
 function intoRows(actions: Recordable[], most: number): Recordable[][] {
-  const total = actions.reduce((sum, action) => sum + widthOf(action), 0);
+  const total = actions.reduce((sum, { maxCount }) => sum + maxCount, 0);
   const even = Math.ceil(total / Math.ceil(total / most));
   const rows: Recordable[][] = [];
   let used = Infinity;
   for (const action of actions) {
-    if (used + widthOf(action) > even) {
+    if (used + action.maxCount > even) {
       rows.push([]);
       used = 0;
     }
     rows.at(-1)?.push(action);
-    used += widthOf(action);
+    used += action.maxCount;
   }
   return rows;
+}
+
+/** A zone's share of its row: more for what is tapped often, and among rare actions for a long name. */
+export function widthOf({
+  zone,
+  role,
+  limit,
+  label,
+  maxCount,
+}: Recordable): number {
+  if (zone === "far")
+    return maxCount * Math.min(Math.max(label.length, 10), 15);
+  if (zone === "near") return maxCount * (limit ? 2 : 3);
+  return role === "missed" ? 2 : 3;
 }
 
 /** It depends on the season and the orientation alone, so no zone moves during a match. */
@@ -39,9 +50,13 @@ export function zoneLayout(season: Season, landscape: boolean): ZoneLayout {
   const inZone = (zone: Recordable["zone"]): Recordable[] =>
     shown.filter((action) => action.zone === zone);
   const thumb = inZone("thumb");
-  const most = landscape && thumb.length === 0 ? 8 : 4;
+  const column = (side: number): Recordable[] =>
+    thumb.filter((_, index) => index % 2 === side).reverse();
+  const across = landscape ? 8 : 4;
+  const between = landscape && thumb.length > 0 ? 2 : across;
   return {
-    thumb,
-    rows: [...intoRows(inZone("far"), most), ...intoRows(inZone("near"), most)],
+    far: intoRows(inZone("far"), across),
+    near: intoRows(inZone("near").reverse(), between),
+    thumbs: [column(1), column(0)],
   };
 }

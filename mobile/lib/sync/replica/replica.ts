@@ -35,6 +35,7 @@ export class Replica {
   readonly owner: Owner;
   readonly store = createStore<EngineState>(() => ({
     loaded: false,
+    clockOffset: 0,
     records: Object.fromEntries(
       collectionNames.map((name) => [name, new Map()]),
     ) as Record<CollectionName, Map<string, never>>,
@@ -220,6 +221,7 @@ export class Replica {
       unsent,
       ownUnsent,
       ended,
+      clockOffset: this.position.offset,
       ...status,
     });
   }

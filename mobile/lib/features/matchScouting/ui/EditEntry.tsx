@@ -7,6 +7,7 @@ import { DraftNotice } from "../../../editing/DraftNotice";
 import { useDraft } from "../../../editing/useDraft";
 import { entryKind } from "../form";
 import { useEntryForm } from "../useEntryForm";
+import { DoubleWarning } from "./DoubleWarning";
 import { EntryEditor } from "./EntryEditor";
 
 export function EditEntry({
@@ -21,7 +22,14 @@ export function EditEntry({
     draft.save(fields).then(() => onSaved()),
   );
   return (
-    <Pane footer={<SaveButton form={form} />}>
+    <Pane
+      footer={
+        <>
+          <DoubleWarning form={form.values} own={entry.id} />
+          <SaveButton form={form} />
+        </>
+      }
+    >
       <DraftNotice draft={draft} />
       <ClashNotice name="match-scouts" record={entry} />
       <EntryEditor draft={draft} form={form} />

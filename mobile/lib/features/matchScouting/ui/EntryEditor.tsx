@@ -1,19 +1,22 @@
 import { useState, type ReactNode } from "react";
+import { View } from "react-native";
 import { BelowTheFold } from "../../../components/BelowTheFold";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { CheckRow, Segments } from "../../../components/Choices";
 import { FormField } from "../../../components/FormField";
-import { Timeline } from "../../../components/Timeline";
+import { Timeline, TimelineKey } from "../../../components/Timeline";
 import { Txt } from "../../../components/Txt";
 import { useDraftState } from "../../../editing/useDraft";
 import type { DraftForm } from "../../../editing/useDraftForm";
 import { useRecords, useSeason } from "../../../workspace/hooks";
 import type { EntryDraft, EntryValues } from "../form";
+import { ClockCorrection } from "./ClockCorrection";
+import { EndedEarly } from "./EndedEarly";
 import { EventDialog } from "./EventDialog";
 import { EventList } from "./EventList";
 import { Marks } from "./Marks";
-import { MatchFields } from "./MatchFields";
+import { LevelFields, MatchFields, RobotChoice } from "./MatchFields";
 import { StartPosition } from "./StartPosition";
 
 const ratings = [
@@ -25,19 +28,34 @@ const ratings = [
 export function EntryEditor({
   draft,
   form: { control, values, errorOf },
+  moreMarks,
 }: {
   draft: EntryDraft;
   form: DraftForm<EntryValues>;
+  moreMarks?: ReactNode;
 }): ReactNode {
   const season = useSeason(useDraftState(draft, (state) => state.seasonId));
   const onChange = draft.edit;
   const [picked, setPicked] = useState<number>();
+  const [correcting, setCorrecting] = useState(false);
   const competitions = useRecords("competitions").filter(
     ({ seasonId }) => seasonId === season.id,
   );
   return (
     <>
-      <Timeline season={season} entry={values} />
+      <EndedEarly season={season} form={values} onChange={onChange} />
+      {!values.noShow && (
+        <View>
+          <Timeline season={season} entry={values} />
+          <TimelineKey season={season} events={values.events} />
+          <Button
+            variant="plain"
+            icon="timer"
+            label="Correct the clock"
+            onPress={() => setCorrecting(true)}
+          />
+        </View>
+      )}
       <Segments
         label="Driver rating (5 is best)"
         options={ratings}
@@ -68,6 +86,8 @@ export function EntryEditor({
           Match and team
         </Txt>
         <MatchFields form={values} onChange={onChange} errorOf={errorOf} />
+        <RobotChoice form={values} onChange={onChange} />
+        <LevelFields form={values} onChange={onChange} />
         {competitions.length > 0 && (
           <Segments
             label="Competition"
@@ -83,6 +103,7 @@ export function EntryEditor({
           />
         )}
         <Marks form={values} onChange={onChange} />
+        {moreMarks}
         <CheckRow
           label="Unfinished"
           detail="I missed part of the match. It is left out of averages."
@@ -96,6 +117,14 @@ export function EntryEditor({
           onChange={(startPosition) => onChange({ startPosition })}
         />
       </BelowTheFold>
+      {correcting && (
+        <ClockCorrection
+          season={season}
+          entry={values}
+          onChange={onChange}
+          onClose={() => setCorrecting(false)}
+        />
+      )}
       {picked !== undefined && (
         <EventDialog
           season={season}

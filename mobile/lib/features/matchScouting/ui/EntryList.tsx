@@ -11,7 +11,7 @@ import { useEditedList } from "../../../editing/useDraft";
 import { useViewedCompetition } from "../../../workspace/competition";
 import { useSyncState } from "../../../workspace/hooks";
 import { ViewingNotice } from "../../competition";
-import { entryMark, searchEntries } from "../entryLists";
+import { entryMark, leftOutReason, searchEntries } from "../entryLists";
 
 const scopes = [
   { value: false, label: "This competition" },
@@ -26,7 +26,8 @@ export function EntryList({
   onScout(): void;
 }): ReactNode {
   const { records: entries, marksOf } = useEditedList("match-scouts");
-  const competitions = useSyncState(({ records }) => records.competitions);
+  const held = useSyncState(({ records }) => records);
+  const { competitions } = held;
   const current = useViewedCompetition();
   const [query, setQuery] = useState("");
   const [all, setAll] = useState(false);
@@ -34,6 +35,7 @@ export function EntryList({
   const shown = useMemo(
     () =>
       searchEntries(
+        held,
         only
           ? entries.filter(
               ({ competitionId }) =>
@@ -43,7 +45,7 @@ export function EntryList({
           : entries,
         query,
       ),
-    [entries, competitions, only, query],
+    [held, entries, competitions, only, query],
   );
   function placeOf(competitionId: string | undefined): string | false {
     const competition = findCompetition(competitions, competitionId);
@@ -82,7 +84,7 @@ export function EntryList({
             left={<Badge label={matchLabel(item)} alliance={item.alliance} />}
             title={`Team ${item.teamNumber}`}
             detail={[
-              entryMark(item),
+              entryMark(held, item),
               counted(item.estimatedScore, "point"),
               item.scoutName,
               current && placeOf(item.competitionId),
@@ -90,7 +92,7 @@ export function EntryList({
               .filter(Boolean)
               .join(" · ")}
             {...marksOf(item.id)}
-            dim={item.voided}
+            dim={leftOutReason(held, item) !== undefined}
             onPress={() => onOpen(item.id)}
           />
         ),

@@ -1,5 +1,5 @@
 import type { MatchScout } from "@toolbox/rules/records";
-import type { Season } from "@toolbox/rules/season";
+import { seasonDetails, type Season } from "@toolbox/rules/season";
 import { entryStats } from "@toolbox/rules/stats";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -41,7 +41,10 @@ export function Figures({
         ? "–"
         : `${Math.round(accuracy * 100)}% (${made} of ${made + missed})`,
     ],
-    ["Time between volleys", seconds(stats.secondsBetweenVolleys)],
+    [
+      `Time between ${seasonDetails(season).words.volley.many}`,
+      seconds(stats.secondsBetweenVolleys),
+    ],
     ["Time stopped", seconds(stats.secondsStopped)],
     ["Points given away", stats.pointsGivenAway],
     ["Driver rating", entry.driverRating && `${entry.driverRating} of 5`],

@@ -1,42 +1,53 @@
+import { hasStarted } from "@toolbox/rules/scouting";
 import { useEffect, useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
-import { colors, radius, space, widths } from "../../../colors";
-import { Button } from "../../../components/Button";
-import { hideToast } from "../../../components/Toast";
-import { Txt } from "../../../components/Txt";
 import { useBreakpoint } from "../../../components/useBreakpoint";
 import { haptic } from "../../../device/haptics";
 import { useHoldScreen } from "../../../device/holdScreen";
 import { useStayAwake } from "../../../device/stayAwake";
 import { useDraft, useDraftState } from "../../../editing/useDraft";
-import { useSeason } from "../../../workspace/hooks";
-import { entryKind } from "../form";
+import { useSeason, useWorkspace } from "../../../workspace/hooks";
+import { entryKind, type EntryDraft } from "../form";
 import { openLiveRun } from "../liveRun";
 import { useScoutSettings } from "../scoutSettings";
-import { LiveBar, phaseName } from "./LiveBar";
+import { tapLogOf, type TapLog } from "../tapLog";
+import { LiveBar } from "./LiveBar";
+import { phaseName } from "./LiveClock";
 import { LiveDialogs, type LiveDialog } from "./LiveDialogs";
 import { LiveStrip } from "./LiveStrip";
+import { Ready } from "./Ready";
 import { Zones } from "./Zones";
 
-export function Live({ onLeave }: { onLeave(): void }): ReactNode {
-  useStayAwake();
-  const draft = useDraft(entryKind);
+type Props = { onLeave(): void };
+
+function LiveMatch({
+  draft,
+  log,
+  onLeave,
+}: Props & { draft: EntryDraft; log: TapLog }): ReactNode {
   const season = useSeason(useDraftState(draft, (state) => state.seasonId));
-  const turn = useStore(useScoutSettings(), (state) => state.turn);
-  const live = useMemo(() => openLiveRun(draft, season), [draft, season]);
+  const leftHanded = useStore(
+    useScoutSettings(),
+    (state) => !!state.leftHanded,
+  );
+  const live = useMemo(
+    () => openLiveRun(draft, log, season),
+    [draft, log, season],
+  );
   useEffect(() => live.follow(), [live]);
   const [dialog, setDialog] = useState<LiveDialog>();
   const { landscape } = useBreakpoint();
-  const started = useStore(
-    live.moment,
-    ({ run }) => run.startedAt !== undefined,
-  );
+  const started = useStore(live.moment, ({ run }) => hasStarted(run));
   useHoldScreen(started, () => setDialog("stop"));
-  const phase = useStore(live.moment, (at) => phaseName(season, at));
-  useEffect(() => {
-    if (started) haptic("heavy");
-  }, [phase, started]);
+  useEffect(
+    () =>
+      live.moment.subscribe((now, before) => {
+        if (phaseName(season, now) !== phaseName(season, before))
+          haptic("heavy");
+      }),
+    [live, season],
+  );
 
   const strip = <LiveStrip live={live} />;
   return (
@@ -55,32 +66,8 @@ export function Live({ onLeave }: { onLeave(): void }): ReactNode {
       </LiveBar>
       {!landscape && strip}
       <View style={styles.fill}>
-        <Zones live={live} landscape={landscape} turn={turn} />
-        {!started && (
-          <View style={styles.cover}>
-            <View style={styles.start}>
-              <Txt center>
-                Start when the field clock does. One tap on a number records a
-                whole volley.
-              </Txt>
-              <Button
-                variant="plain"
-                label="Change match or team"
-                onPress={() => draft.edit({ step: "setup" })}
-              />
-              <Button
-                variant="accent"
-                icon="play_arrow"
-                label="Start match"
-                onPress={() => {
-                  // A toast would hide the clock.
-                  hideToast();
-                  live.step({ type: "start" });
-                }}
-              />
-            </View>
-          </View>
-        )}
+        <Zones live={live} landscape={landscape} leftHanded={leftHanded} />
+        {!started && <Ready live={live} />}
       </View>
       <LiveDialogs
         open={dialog}
@@ -92,21 +79,17 @@ export function Live({ onLeave }: { onLeave(): void }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  cover: {
-    ...StyleSheet.absoluteFill,
-    alignItems: "center",
-    justifyContent: "flex-end",
-    padding: space.pageY,
-    backgroundColor: "#00000060",
-  },
-  start: {
-    width: "100%",
-    maxWidth: widths.main,
-    gap: space.label,
-    padding: space.groups,
-    borderRadius: radius.card,
-    backgroundColor: colors.page,
-  },
-});
+export function Live({ onLeave }: Props): ReactNode {
+  useStayAwake();
+  const draft = useDraft(entryKind);
+  const session = useWorkspace();
+  const [log] = useState(() => tapLogOf(session));
+  // Only a match that is under way has taps to read back.
+  const [isResumed] = useState(() => hasStarted(draft.read().values.run));
+  const isWaiting = useStore(log, ({ loaded }) => isResumed && !loaded);
+  const failure = useStore(log, (state) => state.failure);
+  if (isWaiting && failure) throw failure;
+  return !isWaiting && <LiveMatch draft={draft} log={log} onLeave={onLeave} />;
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,46 +1,17 @@
-import {
-  fieldClockAt,
-  formatClock,
-  periodAt,
-  periodNames,
-} from "@toolbox/rules/clock";
-import { canUndoRun, isRunOver, runElapsed } from "@toolbox/rules/scouting";
-import type { Season } from "@toolbox/rules/season";
+import { matchLabel } from "@toolbox/rules/records";
+import { allianceNames } from "@toolbox/rules/scoring";
+import { canUndoRun } from "@toolbox/rules/scouting";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
-import { colors } from "../../../colors";
+import { colors, radius } from "../../../colors";
 import { IconButton } from "../../../components/Button";
-import { Badge } from "../../../components/Card";
 import { Touchable } from "../../../components/Touchable";
 import { Txt } from "../../../components/Txt";
 import { useDraftState } from "../../../editing/useDraft";
-import { formTitle } from "../form";
-import type { LiveRun, Moment } from "../liveRun";
-
-export function phaseName(season: Season, { run, now }: Moment): string {
-  if (run.startedAt === undefined) return "Ready";
-  return isRunOver(season, run, now)
-    ? "Match over"
-    : periodNames[periodAt(season, runElapsed(run, now))];
-}
-
-export function LiveClock({
-  live: { season, moment },
-}: {
-  live: LiveRun;
-}): ReactNode {
-  const text = useStore(
-    moment,
-    (at) =>
-      `${phaseName(season, at)} · ${formatClock(fieldClockAt(season, runElapsed(at.run, at.now)))}`,
-  );
-  return (
-    <Txt kind="control" maxFontSizeMultiplier={1.3}>
-      {text}
-    </Txt>
-  );
-}
+import { typedMatch } from "../form";
+import type { LiveRun } from "../liveRun";
+import { LargeDigits, LiveClock } from "./LiveClock";
 
 type Props = {
   live: LiveRun;
@@ -51,6 +22,34 @@ type Props = {
   children?: ReactNode;
 };
 
+function UndoButton({ live }: { live: LiveRun }): ReactNode {
+  const canUndo = useStore(live.moment, ({ run }) => canUndoRun(run));
+  return (
+    <IconButton
+      icon="undo"
+      label="Undo"
+      size={32}
+      disabled={!canUndo}
+      onPress={() => live.step({ type: "undo" })}
+    />
+  );
+}
+
+function TeamBadge({ live }: { live: LiveRun }): ReactNode {
+  const form = useDraftState(live.draft, ({ values }) => values);
+  const side = form.training ? "Training" : allianceNames[form.alliance];
+  return (
+    <View
+      style={[styles.team, { backgroundColor: colors[form.alliance].deep }]}
+    >
+      <Txt kind="label" center numberOfLines={1} maxFontSizeMultiplier={1.1}>
+        {`${matchLabel(typedMatch(form))} · ${side}`}
+      </Txt>
+      <LargeDigits>{form.teamNumber.trim()}</LargeDigits>
+    </View>
+  );
+}
+
 export function LiveBar({
   live,
   started,
@@ -59,22 +58,10 @@ export function LiveBar({
   onStop,
   children,
 }: Props): ReactNode {
-  const canUndo = useStore(live.moment, ({ run }) => canUndoRun(run));
-  const alliance = useDraftState(live.draft, ({ values }) => values.alliance);
-  const title = useDraftState(
-    live.draft,
-    ({ values }) => formTitle(values) + (values.training ? " · Training" : ""),
-  );
   return (
     <View style={styles.bar}>
       {started ? (
-        <IconButton
-          icon="undo"
-          label="Undo"
-          size={28}
-          disabled={!canUndo}
-          onPress={() => live.step({ type: "undo" })}
-        />
+        <UndoButton live={live} />
       ) : (
         <IconButton
           icon="arrow_back_ios_new"
@@ -83,6 +70,7 @@ export function LiveBar({
           onPress={onLeave}
         />
       )}
+      <TeamBadge live={live} />
       <View style={styles.fill}>{children}</View>
       <Touchable
         aria-label="Correct the clock"
@@ -90,13 +78,12 @@ export function LiveBar({
         onPress={onClock}
         style={styles.clock}
       >
-        <Badge label={title} alliance={alliance} />
         <LiveClock live={live} />
       </Touchable>
       <IconButton
         icon="stop"
         label="End or restart"
-        size={30}
+        size={32}
         disabled={!started}
         onPress={onStop}
       />
@@ -109,10 +96,10 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: 4,
-    paddingHorizontal: 6,
-    paddingVertical: 4,
+    padding: 4,
     backgroundColor: colors.surface.rest,
   },
   fill: { flex: 1 },
-  clock: { alignItems: "flex-end", paddingHorizontal: 6, flexShrink: 1 },
+  team: { flexShrink: 1, paddingHorizontal: 10, borderRadius: radius.control },
+  clock: { width: 94 },
 });

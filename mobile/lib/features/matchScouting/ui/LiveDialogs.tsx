@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { Button } from "../../../components/Button";
-import { Row } from "../../../components/Card";
 import { Dialog } from "../../../components/Dialog";
 import { showToast } from "../../../components/Toast";
-import { Txt } from "../../../components/Txt";
-import type { LiveRun } from "../liveRun";
-import { LiveClock } from "./LiveBar";
+import { liveValues, type LiveRun } from "../liveRun";
+import { ClockNudges } from "./ClockNudges";
+import { LiveClock } from "./LiveClock";
 
 export type LiveDialog = "clock" | "stop";
 type Props = {
@@ -15,9 +15,6 @@ type Props = {
   onLeave(): void;
 };
 
-const fill = { flexGrow: 1 };
-const wrap = { flexWrap: "wrap", gap: 4 } as const;
-
 export function LiveDialogs({ open, live, onOpen, onLeave }: Props): ReactNode {
   const close = (): void => onOpen(undefined);
   const closing = (task: () => void) => (): void => {
@@ -25,9 +22,9 @@ export function LiveDialogs({ open, live, onOpen, onLeave }: Props): ReactNode {
     task();
   };
   function restart(): void {
-    const { run } = live.draft.read().values;
+    const { run } = live.moment.getState();
     live.step({ type: "restart" });
-    showToast("Match restarted", () => live.draft.edit({ run, step: "live" }));
+    showToast("Match restarted", () => live.draft.edit(liveValues(run)));
   }
   if (open === "stop")
     return (
@@ -63,18 +60,12 @@ export function LiveDialogs({ open, live, onOpen, onLeave }: Props): ReactNode {
           </>
         }
       >
-        <LiveClock live={live} />
-        <Txt>Started late? Add seconds. Every event moves with the clock.</Txt>
-        <Row style={wrap}>
-          {[-5, -1, 1, 5].map((seconds) => (
-            <Button
-              key={seconds}
-              label={`${seconds > 0 ? "+" : "−"}${Math.abs(seconds)} s`}
-              onPress={() => live.step({ type: "nudge", seconds })}
-              style={fill}
-            />
-          ))}
-        </Row>
+        <View>
+          <LiveClock live={live} />
+        </View>
+        <ClockNudges
+          onNudge={(seconds) => live.step({ type: "nudge", seconds })}
+        />
       </Dialog>
     )
   );

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { CheckRow } from "../../../components/Choices";
-import type { FormProps } from "../form";
+import type { EntryValues, FormProps } from "../form";
 
 export function Marks({ form, onChange }: FormProps): ReactNode {
   return (
@@ -18,5 +18,22 @@ export function Marks({ form, onChange }: FormProps): ReactNode {
         onChange={(training) => onChange({ training })}
       />
     </>
+  );
+}
+
+export function ReplayMark({
+  form,
+  onChange,
+}: {
+  form: EntryValues;
+  onChange(change: Partial<EntryValues>): void;
+}): ReactNode {
+  return (
+    <CheckRow
+      label="This is a replay"
+      detail="The earlier play's result and entries stop counting, for every robot."
+      checked={form.replayed ?? false}
+      onChange={(replayed) => onChange({ replayed })}
+    />
   );
 }

@@ -3,10 +3,9 @@ import {
   nearestTeam,
   stationLabel,
   stationOf,
-  stations,
-  teamAt,
 } from "@toolbox/rules/lineup";
-import { levelOptions } from "@toolbox/rules/records";
+import { alliances, levelOptions } from "@toolbox/rules/records";
+import { allianceNames } from "@toolbox/rules/scoring";
 import { parseWholeNumber } from "@toolbox/rules/typed";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
@@ -17,47 +16,96 @@ import { Segments } from "../../../components/Choices";
 import { Field } from "../../../components/Field";
 import { Txt } from "../../../components/Txt";
 import { useMatches } from "../../../workspace/competition";
-import { typedMatch, type EntryForm, type FormProps } from "../form";
+import { typedMatch, type FormProps } from "../form";
 
-const allianceOptions = [
-  { value: "red", label: "Red" },
-  { value: "blue", label: "Blue" },
-] as const;
+const allianceOptions = alliances.map((value) => ({
+  value,
+  label: allianceNames[value],
+}));
+const plays = [
+  { value: 1, label: "First play" },
+  { value: 2, label: "After a tie" },
+  { value: 3, label: "After two" },
+];
 
-/** Which robot in which match, checked against the competition's line-up if it has one. */
-export function MatchFields({
-  form,
-  onChange,
-  errorOf,
-}: FormProps & { errorOf(field: string): string | undefined }): ReactNode {
+/** An `onChange` under which the alliance follows the line-up, whichever of the match and the team is given last. */
+function useRobotChange({ form, onChange }: FormProps): FormProps["onChange"] {
   const lineup = useMatches(form.competitionId);
-  const ref = typedMatch(form);
-  const match = findLineupMatch(lineup, ref);
-  const team = parseWholeNumber(form.teamNumber);
-  const meant = team > 0 ? nearestTeam(lineup, team, ref) : undefined;
-  const robots = stations.flatMap((station) => {
-    const value = match && teamAt(match, station);
-    return value
-      ? [{ value, label: `${stationLabel(station)}\n${value}` }]
-      : [];
-  });
-  /** The alliance follows the line-up, whichever of the match and the team is given last. */
-  function setRobot(change: Partial<EntryForm>): void {
+  return (change) => {
     const next = { ...form, ...change };
-    const played = findLineupMatch(lineup, typedMatch(next));
+    const match = findLineupMatch(lineup, typedMatch(next));
     const station =
-      played && stationOf(played, parseWholeNumber(next.teamNumber));
+      match && stationOf(match, parseWholeNumber(next.teamNumber));
     onChange({ ...change, ...(station && { alliance: station.alliance }) });
-  }
-  const setTeam = (teamNumber: string): void => setRobot({ teamNumber });
+  };
+}
+
+export function LevelFields(props: FormProps): ReactNode {
+  const { level, play = 1 } = props.form;
+  const change = useRobotChange(props);
   return (
     <>
       <Segments
         label="Level"
         options={levelOptions}
-        value={form.level}
-        onChange={(level) => setRobot({ level, play: undefined })}
+        value={level}
+        onChange={(value) => change({ level: value, play: undefined })}
       />
+      {level === "playoff" && (
+        <Segments
+          label="Play"
+          options={plays}
+          value={play}
+          onChange={(value) => change({ play: value > 1 ? value : undefined })}
+        />
+      )}
+    </>
+  );
+}
+
+/** The robots that the line-up has in the form's match, if it has that match. */
+export function RobotChoice(props: FormProps): ReactNode {
+  const { form } = props;
+  const change = useRobotChange(props);
+  const match = findLineupMatch(
+    useMatches(form.competitionId),
+    typedMatch(form),
+  );
+  const robots = alliances.flatMap((alliance) =>
+    (match?.[alliance] ?? []).map((value, index) => ({
+      value,
+      label: `${stationLabel({ alliance, position: index + 1 })}\n${value}`,
+    })),
+  );
+  return (
+    robots.length > 0 && (
+      <Segments
+        label="Robot"
+        hideLabel
+        options={robots}
+        value={parseWholeNumber(form.teamNumber)}
+        onChange={(team) => change({ teamNumber: String(team) })}
+      />
+    )
+  );
+}
+
+/** Which robot in which match, checked against the competition's line-up if it has one. */
+export function MatchFields({
+  errorOf,
+  ...props
+}: FormProps & { errorOf(field: string): string | undefined }): ReactNode {
+  const { form, onChange } = props;
+  const change = useRobotChange(props);
+  const lineup = useMatches(form.competitionId);
+  const ref = typedMatch(form);
+  const match = findLineupMatch(lineup, ref);
+  const team = parseWholeNumber(form.teamNumber);
+  const station = match && stationOf(match, team);
+  const meant = team > 0 ? nearestTeam(lineup, team, ref) : undefined;
+  const isElsewhere = team > 0 && !station && Boolean(match?.red.length);
+  return (
+    <>
       <Row style={styles.top}>
         <Field
           label="Match number"
@@ -65,7 +113,7 @@ export function MatchFields({
           value={form.matchNumber}
           error={errorOf("matchNumber")}
           onChangeText={(matchNumber) =>
-            setRobot({ matchNumber, play: undefined })
+            change({ matchNumber, play: undefined })
           }
           style={styles.fill}
         />
@@ -74,7 +122,7 @@ export function MatchFields({
           inputMode="numeric"
           value={form.teamNumber}
           error={errorOf("teamNumber")}
-          onChangeText={setTeam}
+          onChangeText={(teamNumber) => change({ teamNumber })}
           style={styles.fill}
         />
       </Row>
@@ -86,32 +134,25 @@ export function MatchFields({
           >{`${team} isn't in the line-up. Did you mean ${meant}?`}</Txt>
           <Button
             label={`Use ${meant}`}
-            onPress={() => setTeam(String(meant))}
+            onPress={() => change({ teamNumber: String(meant) })}
           />
         </Row>
       ) : (
-        match &&
-        team > 0 &&
-        !stationOf(match, team) && (
+        isElsewhere && (
           <Txt
             color={colors.stale}
           >{`The line-up doesn't have ${team} in this match.`}</Txt>
         )
       )}
-      {robots.length > 0 && (
+      {station?.alliance !== form.alliance && (
         <Segments
-          label="I watch"
-          options={robots}
-          value={team}
-          onChange={(value) => setTeam(String(value))}
+          label="Alliance"
+          hideLabel
+          options={allianceOptions}
+          value={form.alliance}
+          onChange={(alliance) => onChange({ alliance })}
         />
       )}
-      <Segments
-        label="Alliance"
-        options={allianceOptions}
-        value={form.alliance}
-        onChange={(alliance) => onChange({ alliance })}
-      />
     </>
   );
 }

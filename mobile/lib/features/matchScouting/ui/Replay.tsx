@@ -10,7 +10,7 @@ import { estimatedScore, eventLabel } from "@toolbox/rules/scouting";
 import { counted } from "@toolbox/rules/text";
 import { useMemo, useState, type ReactNode } from "react";
 import { Button, IconButton } from "../../../components/Button";
-import { Card, Row } from "../../../components/Card";
+import { Card, Empty, Row } from "../../../components/Card";
 import { Pane } from "../../../components/Pane";
 import { Timeline } from "../../../components/Timeline";
 import { Txt } from "../../../components/Txt";
@@ -57,6 +57,16 @@ export function Replay({ entry }: { entry: MatchScout }): ReactNode {
       playing
         ? { t, passed }
         : { t: t < end ? t : 0, passed, since: Date.now() },
+    );
+  if (entry.noShow)
+    return (
+      <Pane>
+        <Empty
+          icon="block"
+          title="No-show"
+          hint="The robot wasn't on the field, so it scored nothing."
+        />
+      </Pane>
     );
   return (
     <Pane

@@ -1,21 +1,24 @@
-import { limits, type MatchScout } from "@toolbox/rules/records";
+import { replayEdits } from "@toolbox/rules/matches";
+import { limits } from "@toolbox/rules/records";
+import { hasStarted, movedTime } from "@toolbox/rules/scouting";
+import { parseWholeNumber } from "@toolbox/rules/typed";
 import type { ReactNode } from "react";
-import { IconButton } from "../../../components/Button";
-import { CheckRow } from "../../../components/Choices";
+import { Button, IconButton } from "../../../components/Button";
 import { Pane } from "../../../components/Pane";
+import { hideToast } from "../../../components/Toast";
 import { Txt } from "../../../components/Txt";
 import { SaveButton } from "../../../editing/buttons";
 import { discardWithUndo } from "../../../editing/discard";
 import { DraftNotice } from "../../../editing/DraftNotice";
 import { useDraft, useDraftState } from "../../../editing/useDraft";
-import { useContentsOf } from "../../../workspace/competition";
-import { useWorkspace } from "../../../workspace/hooks";
-import { sameRobotReports } from "../entryLists";
+import { useSeason, useWorkspace } from "../../../workspace/hooks";
 import { entryKind, formTitle } from "../form";
-import { formSchema, type EntryFields } from "../formSchema";
-import { useScoutSettings } from "../scoutSettings";
+import { returnToMatch } from "../liveRun";
 import { useEntryForm } from "../useEntryForm";
+import { useOtherEntries } from "../useOtherEntries";
+import { DoubleWarning } from "./DoubleWarning";
 import { EntryEditor } from "./EntryEditor";
+import { ReplayMark } from "./Marks";
 
 export function DiscardMatchButton(): ReactNode {
   const draft = useDraft(entryKind);
@@ -35,53 +38,65 @@ type Props = {
 };
 
 export function Review({ continued, onSaved }: Props): ReactNode {
-  const { user } = useWorkspace();
+  const { user, engine } = useWorkspace();
   const draft = useDraft(entryKind);
-  const settings = useScoutSettings();
-  const { entries } = useContentsOf(
-    useDraftState(draft, ({ values }) => values.competitionId),
-  );
-  const earlierThan = (fields: EntryFields | undefined): MatchScout[] =>
-    fields && !fields.training
-      ? sameRobotReports(entries, fields).filter(
-          ({ seasonId }) => seasonId === draft.read().seasonId,
-        )
-      : [];
+  const season = useSeason(useDraftState(draft, (state) => state.seasonId));
 
   const form = useEntryForm(draft, async (fields) => {
-    const voided = draft.read().values.replayed ? earlierThan(fields) : [];
-    const saved = await draft.save(
-      { ...fields, scoutName: user.displayName.slice(0, limits.shortText) },
-      {
-        also: voided.map(({ id }) => ({
-          name: "match-scouts",
-          id,
-          change: { voided: true },
-        })),
-      },
-    );
-    const { level, competitionId, matchNumber, play, training } = fields;
-    if (!training)
-      void settings.update({
-        previous: { level, competitionId, matchNumber, play },
-      });
-    onSaved(saved.id);
+    const { records, clockOffset } = engine.store.getState();
+    const entry = {
+      ...fields,
+      // Starts are compared between phones, so they are kept on the server's clock.
+      startedAt: movedTime(fields.startedAt, clockOffset),
+      scoutName: user.displayName.slice(0, limits.shortText),
+    };
+    const createdAt = new Date(Date.now() + clockOffset).toISOString();
+    const also =
+      draft.read().values.replayed && !entry.training
+        ? replayEdits(
+            records,
+            { ...entry, seasonId: season.id, createdAt },
+            "replay",
+          )
+        : [];
+    onSaved((await draft.save(entry, { also })).id);
   });
   const { values } = form;
+  const mayBeReplay = useOtherEntries(values).some(
+    ({ teamNumber, createdAt, noShow }) =>
+      teamNumber === parseWholeNumber(values.teamNumber) ||
+      (!noShow && createdAt < (values.startedAt ?? "")),
+  );
+  const replayMark = <ReplayMark form={values} onChange={draft.edit} />;
 
   return (
-    <Pane footer={<SaveButton form={form} />}>
+    <Pane
+      footer={
+        <>
+          <DoubleWarning form={values} />
+          <SaveButton form={form} />
+        </>
+      }
+    >
       <DraftNotice draft={draft} continued={continued} />
       <Txt kind="heading">{formTitle(values)}</Txt>
-      {earlierThan(formSchema.safeParse(values).data).length > 0 && (
-        <CheckRow
-          label="This match was replayed"
-          checked={values.replayed ?? false}
-          onChange={(replayed) => draft.edit({ replayed })}
-          detail="This robot was already scouted in this match. Tick to void the earlier reports; otherwise they are averaged with yours."
+      {hasStarted(values.run) && (
+        <Button
+          icon="play_arrow"
+          label="Return to the match"
+          onPress={() => {
+            // An Undo from the review would change what the match has since replaced.
+            hideToast();
+            returnToMatch(draft, season);
+          }}
         />
       )}
-      <EntryEditor draft={draft} form={form} />
+      {mayBeReplay && replayMark}
+      <EntryEditor
+        draft={draft}
+        form={form}
+        moreMarks={!mayBeReplay && replayMark}
+      />
     </Pane>
   );
 }

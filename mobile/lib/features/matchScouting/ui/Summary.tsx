@@ -1,6 +1,9 @@
 import type { MatchScout } from "@toolbox/rules/records";
-import { whyLeftOut } from "@toolbox/rules/stats";
+import { allianceNames } from "@toolbox/rules/scoring";
+import { leftOutSentences } from "@toolbox/rules/stats";
+import { counted } from "@toolbox/rules/text";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { colors } from "../../../colors";
 import { BelowTheFold } from "../../../components/BelowTheFold";
 import { Button } from "../../../components/Button";
@@ -16,14 +19,16 @@ import {
   useSyncState,
   useWorkspace,
 } from "../../../workspace/hooks";
-import { entryMark } from "../entryLists";
+import { dotted, ResultOffer } from "../../matches";
+import { leftOutReason } from "../entryLists";
+import { EntryActions } from "./EntryActions";
 import { EntryCode } from "./EntryCode";
 import { EventList } from "./EventList";
 import { Figures } from "./Figures";
 import { ScoutButton } from "./ScoutButton";
 import { StartPosition } from "./StartPosition";
 
-const wrap = { flexWrap: "wrap" } as const;
+const wrap = { flexWrap: "wrap", justifyContent: "center", rowGap: 0 } as const;
 
 type Props = {
   entry: MatchScout;
@@ -32,7 +37,23 @@ type Props = {
   onOpenTeam(): void;
   onHandOver(): void;
   onScout(): void;
+  onEnterResult(matchId: string): void;
 };
+
+/** Whether the entry still needs its code to reach the team. */
+function Delivery({ id }: { id: string }): ReactNode {
+  const { linked } = useWorkspace();
+  const unsent = useSyncState((state) => state.unsent.has(id));
+  const sending = unsent ? "Saved here, not yet sent" : "Sent";
+  return (
+    <View>
+      <Txt center color={unsent ? colors.stale : colors.good}>
+        {linked ? sending : "Saved on this phone"}
+      </Txt>
+      <Txt center>A teammate can scan this in Hand over.</Txt>
+    </View>
+  );
+}
 
 export function Summary({
   entry,
@@ -41,12 +62,14 @@ export function Summary({
   onOpenTeam,
   onHandOver,
   onScout,
+  onEnterResult,
 }: Props): ReactNode {
   const { id, teamNumber, alliance } = entry;
+  const events = entry.noShow ? [] : entry.events;
   const { engine } = useWorkspace();
   const season = useSeason(entry.seasonId);
   const competition = useCompetitionOf(entry.competitionId);
-  const unsent = useSyncState((state) => state.unsent.has(id));
+  const leftOut = useSyncState(({ records }) => leftOutReason(records, entry));
   const unsaved = useUnsavedIds("match-scouts").includes(id) && (
     <ListRow
       title="Continue editing"
@@ -54,7 +77,6 @@ export function Summary({
       onPress={onEdit}
     />
   );
-  const mark = entryMark(entry);
   if (entry.deleted)
     return (
       <Pane>
@@ -71,27 +93,27 @@ export function Summary({
     );
   return (
     <Pane footer={<ScoutButton onOpen={onScout} />}>
+      <EntryCode entry={entry} onHandOver={onHandOver} />
+      <Delivery id={id} />
+      <Row style={wrap}>
+        <Badge label={allianceNames[alliance]} alliance={alliance} />
+        <Txt kind="heading">
+          {entry.noShow ? "No-show" : counted(entry.estimatedScore, "point")}
+        </Txt>
+        <Txt>{dotted(competition?.name, entry.scoutName)}</Txt>
+      </Row>
+      {leftOut && (
+        <Txt center color={colors.stale}>
+          {`Left out of averages. ${leftOutSentences[leftOut]}`}
+        </Txt>
+      )}
       {unsaved}
       <ClashNotice name="match-scouts" record={entry} />
-      <Row style={wrap}>
-        <Badge
-          label={alliance === "red" ? "Red" : "Blue"}
-          alliance={alliance}
-        />
-        {mark && (
-          <Badge
-            label={whyLeftOut(entry) ? `${mark}: left out of averages` : mark}
-          />
-        )}
-        <Txt>
-          {[competition?.name, entry.scoutName].filter(Boolean).join(" · ")}
-        </Txt>
-        <Txt color={unsent ? colors.stale : colors.good}>
-          {unsent ? "Saved here, not yet sent" : "Sent"}
-        </Txt>
-      </Row>
+      {!entry.training && leftOut !== "Replayed" && (
+        <ResultOffer played={entry} onOpen={onEnterResult} />
+      )}
       <Timeline season={season} entry={entry} />
-      <TimelineKey season={season} events={entry.events} />
+      <TimelineKey season={season} events={events} />
       <Figures season={season} entry={entry} />
       {entry.comments ? (
         <Card heading="Comments">
@@ -104,10 +126,9 @@ export function Summary({
         onPress={onOpenTeam}
       />
       <BelowTheFold>
-        <EntryCode entry={entry} onHandOver={onHandOver} />
         <Card heading="Events">
-          <EventList season={season} events={entry.events} />
-          {entry.events.length > 0 && (
+          <EventList season={season} events={events} />
+          {events.length > 0 && (
             <Button icon="play_arrow" label="Step through" onPress={onReplay} />
           )}
         </Card>
@@ -116,21 +137,7 @@ export function Summary({
             <StartPosition season={season} value={entry.startPosition} />
           </Card>
         )}
-        <Button
-          icon="block"
-          label={
-            entry.voided ? "Count this entry again" : "Void after a replay"
-          }
-          onPress={() =>
-            engine.patch("match-scouts", id, { voided: !entry.voided })
-          }
-        />
-        <Button
-          variant="danger"
-          icon="delete"
-          label="Delete entry"
-          onPress={() => engine.remove("match-scouts", id)}
-        />
+        <EntryActions entry={entry} />
       </BelowTheFold>
     </Pane>
   );

@@ -1,4 +1,8 @@
-import { tapRefusal, type Recordable } from "@toolbox/rules/scouting";
+import {
+  hasStarted,
+  tapRefusal,
+  type Recordable,
+} from "@toolbox/rules/scouting";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
@@ -8,12 +12,7 @@ import { Txt } from "../../../components/Txt";
 import type { LiveRun } from "../liveRun";
 import { Instant } from "./Instant";
 
-type Props = {
-  live: LiveRun;
-  action: Recordable;
-  /** Stacks a volley's buttons two by two. */
-  square?: boolean;
-};
+type Props = { live: LiveRun; action: Recordable };
 type PadProps = Props & {
   /** A tap would be refused. It still answers, with the reason. */
   closed: boolean;
@@ -21,6 +20,12 @@ type PadProps = Props & {
 
 // Zones can't scroll, so their words grow only this far with the system's text size.
 const words = { center: true, maxFontSizeMultiplier: 1.2, numberOfLines: 2 };
+
+const sizes = {
+  thumb: { icon: 48, total: "count", name: "heading" },
+  near: { icon: 28, total: "heading", name: "control" },
+  far: { icon: 20, total: "label", name: "badge" },
+} as const;
 
 const inkOf = (closed: boolean): string =>
   closed ? colors.text.body : colors.text.white;
@@ -31,14 +36,10 @@ function useTotal({ live, action }: Props): number {
   );
 }
 
-function iconOf({ icon, zone, color }: Recordable): ReactNode {
+function iconOf({ icon, color }: Recordable, size: number): ReactNode {
   return (
     isIconName(icon) && (
-      <Icon
-        name={icon}
-        size={zone === "far" ? 22 : 28}
-        color={colors.zone[color]}
-      />
+      <Icon name={icon} size={size} color={colors.zone[color]} />
     )
   );
 }
@@ -55,15 +56,27 @@ function Pad({
   label: string;
   children: ReactNode;
 }): ReactNode {
-  const fill = (alpha: string): string =>
-    colors.zone[action.color] + (closed ? "14" : alpha);
+  const color = colors.zone[action.color];
+  const isRare = action.zone === "far";
+  // Thin yellow over a dark page is olive, so yellow is an outline.
+  const isOutlined = action.color === "yellow" && !isRare;
+  const [tint, open, shut] =
+    isRare || isOutlined
+      ? [colors.text.white, "14", "08"]
+      : [color, "4d", "14"];
   return (
     <Instant
       label={label}
       hint={action.help}
       onTap={() => live.step({ type: "tap", key: action.key, count })}
-      shades={{ rest: fill("4d"), pressed: fill("99") }}
-      style={styles.pad}
+      shades={{ rest: tint + (closed ? shut : open), pressed: `${tint}80` }}
+      style={[
+        styles.pad,
+        isOutlined && {
+          borderWidth: 2,
+          borderColor: closed ? colors.neutral.rest : color,
+        },
+      ]}
     >
       {children}
     </Instant>
@@ -73,23 +86,20 @@ function Pad({
 function OnePad(props: PadProps): ReactNode {
   const { action } = props;
   const total = useTotal(props);
+  const size = sizes[action.zone];
   const ink = inkOf(props.closed);
-  const icon = iconOf(action);
+  const icon = iconOf(action, size.icon);
   return (
     <Pad {...props} count={1} label={`${action.label}, ${total} so far`}>
       <View style={styles.caption}>
         {icon}
-        {(total > 0 || !icon) && (
-          <Txt {...words} kind="heading" color={ink}>
+        {total > 0 && (
+          <Txt {...words} kind={size.total} color={ink}>
             {total}
           </Txt>
         )}
       </View>
-      <Txt
-        {...words}
-        kind={action.zone === "far" ? "badge" : "control"}
-        color={ink}
-      >
+      <Txt {...words} kind={size.name} color={ink}>
         {action.label}
       </Txt>
     </Pad>
@@ -97,13 +107,13 @@ function OnePad(props: PadProps): ReactNode {
 }
 
 function Caption(props: Props): ReactNode {
-  const { label, options } = props.action;
+  const { label, options, zone } = props.action;
   const total = useTotal(props);
   return (
     <Txt
       {...words}
       numberOfLines={1}
-      kind={options ? "badge" : "control"}
+      kind={zone === "thumb" ? "control" : "badge"}
       style={styles.shrink}
     >
       {`${label} · ${options ? (options[total - 1] ?? "–") : total}`}
@@ -112,11 +122,11 @@ function Caption(props: Props): ReactNode {
 }
 
 export const Zone = memo(function Zone(props: Props): ReactNode {
-  const { live, action, square } = props;
+  const { live, action } = props;
   const closed = useStore(
     live.moment,
     ({ run, now, events }) =>
-      run.startedAt !== undefined &&
+      hasStarted(run) &&
       tapRefusal(
         live.season,
         run,
@@ -140,7 +150,7 @@ export const Zone = memo(function Zone(props: Props): ReactNode {
       >
         <Txt
           {...words}
-          kind={action.options ? "badge" : "count"}
+          kind={action.options ? "badge" : sizes[action.zone].total}
           color={inkOf(closed)}
         >
           {name}
@@ -148,20 +158,14 @@ export const Zone = memo(function Zone(props: Props): ReactNode {
       </Pad>
     );
   });
+  // A thumb finds the corners of a square without the eyes.
+  const isSquare = action.zone === "thumb" && pads.length > 2;
   const half = Math.ceil(pads.length / 2);
-  const rows =
-    square && pads.length > 2
-      ? [pads.slice(0, half), pads.slice(half)]
-      : [pads];
+  const rows = isSquare ? [pads.slice(0, half), pads.slice(half)] : [pads];
   return (
-    <View
-      style={[
-        styles.group,
-        action.zone !== "thumb" && { flex: action.maxCount },
-      ]}
-    >
-      <View style={styles.caption}>
-        {iconOf(action)}
+    <View style={styles.group}>
+      <View style={[styles.caption, isSquare && styles.roomy]}>
+        {iconOf(action, isSquare ? 22 : 16)}
         <Caption {...props} />
       </View>
       {rows.map((row, index) => (
@@ -190,5 +194,6 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: 4,
   },
+  roomy: { paddingTop: 4 },
   shrink: { flexShrink: 1 },
 });

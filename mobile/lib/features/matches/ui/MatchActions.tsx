@@ -69,7 +69,9 @@ function Corrections({
           detail: "Its result and entries so far stop counting",
           onPress: () =>
             change(replayed, {
-              replayedAt: new Date().toISOString(),
+              replayedAt: new Date(
+                Date.now() + engine.store.getState().clockOffset,
+              ).toISOString(),
               result: null,
             }),
         },

@@ -1,0 +1,87 @@
+import { matchEdit } from "@toolbox/rules/competition";
+import { findLineupMatch } from "@toolbox/rules/lineup";
+import { replayEdits, type Play } from "@toolbox/rules/matches";
+import { matchLabel, type MatchScout } from "@toolbox/rules/records";
+import { useState, type ReactNode } from "react";
+import { Button } from "../../../components/Button";
+import { showToast } from "../../../components/Toast";
+import { useMatches } from "../../../workspace/competition";
+import { useWorkspace } from "../../../workspace/hooks";
+import { Menu } from "../../matches";
+
+type Props = { entry: MatchScout };
+
+function ReplayMenu({
+  entry,
+  onClose,
+}: Props & { onClose(): void }): ReactNode {
+  const { engine } = useWorkspace();
+  const match = findLineupMatch(useMatches(entry.competitionId), entry);
+  const label = matchLabel(entry);
+  async function mark(play: Play): Promise<void> {
+    const edits = replayEdits(engine.store.getState().records, entry, play);
+    showToast(`${label} marked as replayed`, await engine.saveBatch(edits));
+  }
+  return (
+    <Menu
+      title={`Which play of ${label} is this?`}
+      onClose={onClose}
+      items={[
+        {
+          icon: "block",
+          title: "The abandoned play",
+          detail: "Its result and entries stop counting, this one too",
+          onPress: () => mark("abandoned"),
+        },
+        {
+          icon: "restart_alt",
+          title: "The replay",
+          detail: "The earlier play's result and entries stop counting",
+          onPress: () => mark("replay"),
+        },
+        match?.replayedAt !== undefined && {
+          icon: "undo",
+          title: "It was not replayed",
+          detail: "All its entries count again",
+          async onPress() {
+            const edit = matchEdit(match, { replayedAt: null });
+            showToast(
+              `${label}’s replay mark removed`,
+              await engine.saveBatch([edit]),
+            );
+          },
+        },
+      ]}
+    />
+  );
+}
+
+/** The ways to take an entry out of the figures, and to bring it back. */
+export function EntryActions({ entry }: Props): ReactNode {
+  const { engine } = useWorkspace();
+  const { id, voided } = entry;
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      {!entry.training && (
+        <Button
+          icon="restart_alt"
+          label="The match was replayed"
+          onPress={() => setAsking(true)}
+        />
+      )}
+      <Button
+        icon="block"
+        label={voided ? "Count this entry again" : "Void this entry"}
+        onPress={() => engine.patch("match-scouts", id, { voided: !voided })}
+      />
+      <Button
+        variant="danger"
+        icon="delete"
+        label="Delete entry"
+        onPress={() => engine.remove("match-scouts", id)}
+      />
+      {asking && <ReplayMenu entry={entry} onClose={() => setAsking(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import { hasStarted } from "@toolbox/rules/scouting";
+import { parseWholeNumber } from "@toolbox/rules/typed";
+import { useEffect, useEffectEvent, type ReactNode } from "react";
+import { Loading } from "../../../components/Loading";
+import { showToast } from "../../../components/Toast";
+import { useMatch } from "../../matches";
+import { formTitle } from "../form";
+import { useCanSetUp, useSetUp } from "../useSetUp";
+
+type Props = {
+  matchId: string;
+  /** Without one, the scout gets the robot that is suggested. */
+  team?: string;
+  onDone(): void;
+};
+
+function Follow({ matchId, team, onDone }: Props): ReactNode {
+  const { draft, startOver } = useSetUp({ inUse: false });
+  const open = useMatch(matchId);
+  const follow = useEffectEvent(() => {
+    const { values } = draft.read();
+    if (values.step === "review" || hasStarted(values.run))
+      showToast(`Finish ${formTitle(values)} first`);
+    else if (open) startOver(open, parseWholeNumber(team ?? ""));
+    else showToast("That match isn't on this phone");
+    onDone();
+  });
+  useEffect(() => follow(), [matchId, team]);
+  return null;
+}
+
+/** Sets up the match that a link names, unless another is under way. */
+export function SetUpFromLink(props: Props): ReactNode {
+  return useCanSetUp() ? <Follow {...props} /> : <Loading />;
+}

@@ -1,0 +1,3 @@
+export { nextToScout } from "./nextToScout";
+export { robotsToWatch, type RobotToWatch } from "./robotsToWatch";
+export type { Scout, Watched } from "./scout";

@@ -192,7 +192,7 @@ test("a match of a merged competition is corrected, replayed, and deleted with U
   await save("competitions", merged, { mergedInto: kept });
   jest.setSystemTime(Date.now() + 60_000);
   await open("/matches");
-  await press("button", /^Q1/);
+  await press("button", /^Q1,/);
   await tap("Correct Q1", "Teams and time");
   await type("Red 2", "33");
   await tap("Save");
@@ -295,7 +295,7 @@ test("screens share one rating, which waits while they are covered and ignores w
   await open("/matches");
   await button(/^Q2.*%/);
   rateTeams.mockClear();
-  await press("button", /^Q2/);
+  await press("button", /^Q2,/);
   await save("team-scouts", teamScoutId(workspace().id, 11), {
     teamNumber: 11,
   });

@@ -8,6 +8,7 @@ import { Empty, Row } from "../../../components/Card";
 import { Segments } from "../../../components/Choices";
 import { Pane } from "../../../components/Pane";
 import { Touchable } from "../../../components/Touchable";
+import { useBreakpoint } from "../../../components/useBreakpoint";
 import { useOpenedAtRow } from "../../../components/useOpenedAtRow";
 import { useWorkspace } from "../../../workspace/hooks";
 import {
@@ -129,6 +130,7 @@ export function MatchList({
 }: Props): ReactNode {
   const { figures } = rows;
   const { teamNumber } = useWorkspace().workspace;
+  const { landscape, short } = useBreakpoint();
   const [onlyOurs, setOnlyOurs] = useState(false);
   if (figures.matches.length === 0)
     return (
@@ -191,13 +193,15 @@ export function MatchList({
       }
       footer={
         toEnter && (
-          <>
+          <View
+            style={[styles.footer, landscape && short && styles.flatFooter]}
+          >
             <OnFieldButton
               timetable={sharedTimetable(figures.season, figures.contents)}
               matchId={figures.matches[figures.playedCount]?.id}
             />
             <ResultButton match={toEnter} variant="accent" onOpen={onResult} />
-          </>
+          </View>
         )
       }
     >
@@ -217,6 +221,12 @@ export function MatchList({
 const styles = StyleSheet.create({
   controls: { flexWrap: "wrap" },
   filter: { flexGrow: 1 },
+  footer: { gap: space.buttons },
+  flatFooter: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+  },
   list: {
     width: "100%",
     maxWidth: widths.list,

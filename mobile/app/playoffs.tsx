@@ -19,7 +19,7 @@ export default function PlayoffsRoute(): ReactNode {
             figures={figures}
             competition={competition}
             links={matchLinks}
-            onBoard={() => router.push("/alliance/board")}
+            onBoard={() => router.dismissTo("/alliance/board")}
           />
         ) : (
           <NoCompetition onChoose={() => router.push("/competition")} />

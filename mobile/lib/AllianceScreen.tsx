@@ -5,7 +5,7 @@ import { useBreakpoint } from "./components/useBreakpoint";
 import {
   Board,
   PickList,
-  PickListTools,
+  PickListMenu,
   usePickList,
 } from "./features/alliance";
 import { NoCompetition } from "./features/lineup";
@@ -41,7 +41,7 @@ export function AllianceScreen({
     <Screen
       title={wide ? "Alliance selection" : "Pick list"}
       right={
-        <PickListTools
+        <PickListMenu
           list={list}
           onCompare={() => compare([])}
           onPlayoffs={openPlayoffs}

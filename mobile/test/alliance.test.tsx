@@ -79,7 +79,7 @@ test("the captain's own question filters, compares and exports, and filters stay
     {},
     slowly,
   );
-  await shows("No result or entry tells us of 12, 15 yet.");
+  await shows("There is no rating for 12, 15 yet.");
   await open("/handover");
   expect(await exported("Pit answers")).toEqual([
     "first-2027-01-02-pit-answers.csv",

@@ -16,14 +16,13 @@ export function stepText({ team, type }: RecordedStep): string {
 
 /** What the board asks now or, with nothing to ask, how it ended. */
 export function questionOf(
-  { turn, alliances, final, isKnownLead }: Selection,
+  { turn, alliances, final, inviting }: Selection,
   ourTeam: number,
 ): string {
   const ours = seedOf(alliances, [ourTeam]);
   if (!turn && final.length === 0) return "Too few teams are known";
   if (!turn) return ours ? `We are in alliance ${ours}` : "Selection is over";
-  if (turn.round === 1 && !isKnownLead(turn.lead))
-    return `Who leads alliance ${turn.seed}?`;
+  if (inviting.length === 0) return `Who leads alliance ${turn.seed}?`;
   return ours === turn.seed
     ? "Who do we invite?"
     : `Who does ${turn.lead} invite?`;

@@ -105,7 +105,7 @@ function pitColumns(figures: Figures, questions: PitQuestion[]): Column[] {
 /** Every column, the usual ones first. Nothing is worked out until it is read. */
 export function columnsOf(
   figures: Figures,
-  { ratings, partners, ourTeam }: Estimates,
+  { ratings, isRated, partners, ourTeam }: Estimates,
   questions: PitQuestion[],
 ): Column[] {
   const withUs = numberColumn(
@@ -121,9 +121,7 @@ export function columnsOf(
     numberColumn(
       { key: columnKeys.rating, label: "Rating" },
       (team) =>
-        ratings && figures.isKnown(team)
-          ? ratingOf(ratings, team).rating
-          : undefined,
+        ratings && isRated(team) ? ratingOf(ratings, team).rating : undefined,
       (_, team) => (ratings ? ratingText(ratingOf(ratings, team)) : unknown),
     ),
     numberColumn(

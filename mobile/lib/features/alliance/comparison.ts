@@ -6,16 +6,15 @@ import type { PickListState } from "./usePickList";
 
 /** Says whether the ratings can put the teams in order. */
 export function verdictOn(
-  { figures, ratings }: PickListState,
+  { ratings, isRated }: PickListState,
   teams: number[],
 ): string {
   if (!ratings) return "";
-  const known = teams.filter((team) => figures.isKnown(team));
+  const known = teams.filter(isRated);
   const unknown = teams.filter((team) => !known.includes(team));
   return [
     tellApart(ratings, known).text,
-    unknown.length > 0 &&
-      `No result or entry tells us of ${unknown.join(", ")} yet.`,
+    unknown.length > 0 && `There is no rating for ${unknown.join(", ")} yet.`,
   ]
     .filter(Boolean)
     .join(" ");

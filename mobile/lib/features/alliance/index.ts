@@ -1,5 +1,5 @@
 export { Board } from "./ui/Board";
 export { Comparison } from "./ui/Comparison";
 export { PickList } from "./ui/PickList";
-export { PickListTools } from "./ui/PickListTools";
+export { PickListMenu } from "./ui/PickListMenu";
 export { usePickList } from "./usePickList";

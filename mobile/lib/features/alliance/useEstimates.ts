@@ -17,7 +17,9 @@ export type Estimates = {
   /** 0 until the workspace has a team number. */
   ourTeam: number;
   ratings?: Ratings;
-  /** What each team that anything is known of would do with us. */
+  /** False for a team whose rating would only be a guess. */
+  isRated(team: number): boolean;
+  /** What each rated team would do with us. */
   partners?: Map<number, Partnership>;
 };
 
@@ -58,8 +60,11 @@ export function useEstimates(figures: Figures): Estimates {
   const list =
     answer ?? (last.competitionId === competitionId ? last.answer : undefined);
   return useMemo(() => {
-    const known = list?.filter(({ team }) => figures.isKnown(team));
+    const listed = new Set(ratings?.teams.map(({ team }) => team));
+    const isRated = (team: number): boolean =>
+      listed.has(team) && figures.isKnown(team);
+    const known = list?.filter(({ team }) => isRated(team));
     const partners = known && new Map(known.map((one) => [one.team, one]));
-    return { ourTeam, ratings, partners };
+    return { ourTeam, ratings, isRated, partners };
   }, [figures, ourTeam, ratings, list]);
 }

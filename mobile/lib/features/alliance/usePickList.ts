@@ -20,14 +20,13 @@ export type ListView = {
   filteredAt?: string;
 };
 
+export const noFilters = { filters: {}, onlyFree: false };
 const usualView: ListView = {
   tab: "ranking",
   sort: columnKeys.average,
   columns: [columnKeys.average, columnKeys.rating, columnKeys.rank],
-  filters: {},
-  onlyFree: false,
+  ...noFilters,
 };
-export const noFilters = { filters: {}, onlyFree: false };
 
 /** The viewed competition's teams, as the list, the board and the printed page share them. */
 export type PickListState = Estimates & {

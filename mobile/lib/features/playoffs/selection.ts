@@ -13,6 +13,8 @@ export type Selection = RecordedSelection & {
   final: number[][];
   /** False for a team that only its number would make a lead. */
   isKnownLead(team: number): boolean;
+  /** The alliance whose turn it is. Empty while its lead isn't known. */
+  inviting: number[];
 };
 
 const rankedTeams = weakMapMemoize(
@@ -40,17 +42,18 @@ const sharedSelection = weakMapMemoize(
     const isKnownLead = (team: number): boolean =>
       ranked.has(team) ||
       steps.some((step) => step.type === "lead" && step.team === team);
-    // The top team is a team like any other until selection has begun.
+    const hasLead = turn && (turn.round > 1 || isKnownLead(turn.lead));
+    const inviting = (hasLead && selection.alliances[turn.seed - 1]) || [];
     const marks = new Map(selection.marks);
-    const isGuess = turn && (steps.length === 0 || !isKnownLead(turn.lead));
-    if (isGuess && marks.get(turn.lead) === "unavailable")
+    // Until selection has begun, the top team is a team like any other.
+    if (
+      turn &&
+      (!hasLead || steps.length === 0) &&
+      marks.get(turn.lead) === "unavailable"
+    )
       marks.delete(turn.lead);
-    return {
-      ...selection,
-      marks,
-      isKnownLead,
-      final: finalAlliances(selection),
-    };
+    const final = finalAlliances(selection);
+    return { ...selection, marks, isKnownLead, inviting, final };
   },
 );
 

@@ -45,7 +45,7 @@ export function Board({
   const large = useLargeText();
   const { figures, candidates, ourTeam } = list;
   const selection = selectionOf(figures);
-  const { turn, steps, picksMade, alliances, isKnownLead } = selection;
+  const { turn, steps, picksMade, alliances, inviting } = selection;
   const isOver = selection.final.length > 0;
   const advice = useInvitationAdvice(list);
   const [asked, setAsked] = useState<{ team: number; picksMade: number }>();
@@ -69,11 +69,10 @@ export function Board({
     setAsked(undefined);
   }
 
-  const needsLead = turn?.round === 1 && !isKnownLead(turn.lead);
+  const needsLead = inviting.length === 0;
   const press = needsLead
     ? (team: number) => void record("lead", team).catch(showFailure)
     : ask;
-  const inviting = (turn && !needsLead && alliances[turn.seed - 1]) || [];
   const settled = alliances.flatMap((teams) => (teams.length > 1 ? teams : []));
   const last = steps.at(-1);
   const lastText = last && stepText(last);

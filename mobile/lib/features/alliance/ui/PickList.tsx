@@ -20,6 +20,7 @@ import { noFilters, type ListView, type PickListState } from "../usePickList";
 import { PickTable } from "./PickTable";
 import { Shortlist } from "./Shortlist";
 import { TeamDialog } from "./TeamDialog";
+import { ViewDialog } from "./ViewDialog";
 
 type Props = {
   list: PickListState;
@@ -46,6 +47,7 @@ export function PickList({
   const { figures, view, candidates, shortlist, ranked, filterTexts } = list;
   const actions = usePickActions(figures.contents);
   const [openTeam, setOpenTeam] = useState(0);
+  const [adjusting, setAdjusting] = useState(false);
   const star = useCallback(
     (team: number, listed: boolean) =>
       void actions.setListed(team, listed).catch(showFailure),
@@ -99,8 +101,13 @@ export function PickList({
           <Empty
             icon="tune"
             title="No team passes"
-            hint="Loosen or clear the filters. They also leave out teams with no answer."
-          />
+            hint="A filter also leaves out teams with no answer."
+          >
+            <Button
+              label="Change the filters"
+              onPress={() => setAdjusting(true)}
+            />
+          </Empty>
         </Pane>
       );
     return (
@@ -109,6 +116,7 @@ export function PickList({
         teams={ranked}
         onOpen={setOpenTeam}
         onStar={star}
+        onAdjust={() => setAdjusting(true)}
       />
     );
   }
@@ -189,6 +197,9 @@ export function PickList({
       }
     >
       {body()}
+      {adjusting && (
+        <ViewDialog list={list} onClose={() => setAdjusting(false)} />
+      )}
       {opened && (
         <TeamDialog
           key={opened.team}

@@ -15,6 +15,7 @@ type Props = {
   teams: Candidate[];
   onOpen(team: number): void;
   onStar(team: number, listed: boolean): void;
+  onAdjust(): void;
 };
 
 const Star = memo(function Star({
@@ -40,7 +41,13 @@ const Star = memo(function Star({
 const leastTeamWidth = 76;
 
 /** The teams under headings that sort them. It scrolls sideways when the chosen columns don't fit. */
-export function PickTable({ list, teams, onOpen, onStar }: Props): ReactNode {
+export function PickTable({
+  list,
+  teams,
+  onOpen,
+  onStar,
+  onAdjust,
+}: Props): ReactNode {
   const { view, order, ratings, partners } = list;
   const scale = Math.min(useTextScale(), mostGrowth);
   const withUs = view.tab === "withUs";
@@ -67,6 +74,12 @@ export function PickTable({ list, teams, onOpen, onStar }: Props): ReactNode {
         ]}
       >
         <View style={styles.headings}>
+          <IconButton
+            icon="tune"
+            size={22}
+            label="Filters and columns"
+            onPress={onAdjust}
+          />
           {headings.map(({ key, label, heading = label, width }) => (
             <Touchable
               key={key}
@@ -130,8 +143,7 @@ const styles = StyleSheet.create({
   table: { flexGrow: 1 },
   headings: {
     flexDirection: "row",
-    paddingLeft: touchSize + space.label,
-    paddingRight: space.label,
+    paddingHorizontal: space.label,
   },
   team: { flex: 1 },
   sorted: { textDecorationLine: "underline" },

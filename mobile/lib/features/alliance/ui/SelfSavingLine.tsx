@@ -49,6 +49,10 @@ export function SelfSavingLine({
     const timer = setTimeout(() => waiting.current?.(), pauseMs);
     return () => clearTimeout(timer);
   }, [typed]);
+  // A teammate's text, or a clash's other version, shows once nothing typed here waits to be saved.
+  useEffect(() => {
+    if (!waiting.current && saved !== seen.current) setTyped(undefined);
+  }, [saved]);
   useEffect(() => () => waiting.current?.(), []);
   return (
     <Field

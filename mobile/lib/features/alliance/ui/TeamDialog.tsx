@@ -32,7 +32,7 @@ type Props = {
 
 /** What a row opens: our marks and notes on the team, over the matches behind its figures. */
 export function TeamDialog({
-  list: { figures, ratings, partners },
+  list: { figures, ratings, isRated, partners },
   candidate,
   actions,
   links,
@@ -55,7 +55,7 @@ export function TeamDialog({
       onClose={onClose}
     >
       <Row style={styles.head}>
-        {ratings && figures.isKnown(team) && (
+        {ratings && isRated(team) && (
           <RatingBar ratings={ratings} team={team} style={styles.rating} />
         )}
         <Button

@@ -141,10 +141,6 @@ type Props = { list: PickListState; onClose(): void };
 export function ViewDialog({ list, onClose }: Props): ReactNode {
   const { columns, view, ranked = [], changeView } = list;
   const [part, setPart] = useState("Filters");
-  function showTeams(): void {
-    if (view.tab === "shortlist") changeView({ tab: "ranking" });
-    onClose();
-  }
   return (
     <Dialog
       title="Filters and columns"
@@ -153,7 +149,7 @@ export function ViewDialog({ list, onClose }: Props): ReactNode {
         <Button
           variant="accent"
           label={`Show ${counted(ranked.length, "team")}`}
-          onPress={showTeams}
+          onPress={onClose}
         />
       }
     >

@@ -1,40 +1,26 @@
 import { useState, type ReactNode } from "react";
-import { colors } from "../../../colors";
 import { IconButton } from "../../../components/Button";
 import { printPage } from "../../../device/print";
 import { Menu } from "../../matches";
 import { pickListPage } from "../pickListPage";
 import type { PickListState } from "../usePickList";
-import { ViewDialog } from "./ViewDialog";
 
 type Props = { list: PickListState; onCompare(): void; onPlayoffs(): void };
 
-/** For the pick list's header: its filters and columns, and what else can be done with it. */
-export function PickListTools({
+/** For the pick list's header. */
+export function PickListMenu({
   list,
   onCompare,
   onPlayoffs,
 }: Props): ReactNode {
-  const [open, setOpen] = useState<"view" | "menu">();
-  const close = (): void => setOpen(undefined);
+  const [open, setOpen] = useState(false);
   return (
     <>
-      <IconButton
-        icon="tune"
-        label="Filters and columns"
-        color={list.filterTexts.length > 0 ? colors.stale : undefined}
-        onPress={() => setOpen("view")}
-      />
-      <IconButton
-        icon="more_vert"
-        label="More"
-        onPress={() => setOpen("menu")}
-      />
-      {open === "view" && <ViewDialog list={list} onClose={close} />}
-      {open === "menu" && (
+      <IconButton icon="more_vert" label="More" onPress={() => setOpen(true)} />
+      {open && (
         <Menu
           title="Pick list"
-          onClose={close}
+          onClose={() => setOpen(false)}
           items={[
             list.candidates.size > 1 && {
               icon: "balance",

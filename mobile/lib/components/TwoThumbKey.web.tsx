@@ -2,19 +2,26 @@ import type { KeyboardEvent, ReactNode } from "react";
 import { View } from "react-native";
 import { touchableStyle, useKeyPress, type KeyProps } from "./Touchable";
 
-/** A finger that lands this soon after a scroll is stopping it. */
+/** A finger that lands on something this soon after it scrolled is stopping it. */
 const glideMs = 100;
-let scrolledAt = -Infinity;
+const scrolledAt = new WeakMap<EventTarget, number>();
 let stoppingScroll = false;
 const early = { capture: true, passive: true };
 window.addEventListener(
   "scroll",
-  ({ timeStamp }) => (scrolledAt = timeStamp),
+  ({ target, timeStamp }) => target && scrolledAt.set(target, timeStamp),
   early,
 );
 window.addEventListener(
   "pointerdown",
-  ({ timeStamp }) => (stoppingScroll = timeStamp - scrolledAt < glideMs),
+  (event) => {
+    stoppingScroll = event
+      .composedPath()
+      .some(
+        (under) =>
+          event.timeStamp - (scrolledAt.get(under) ?? -Infinity) < glideMs,
+      );
+  },
   early,
 );
 
@@ -29,6 +36,16 @@ export function TwoThumbKey(props: KeyProps): ReactNode {
     // index.html shows the press, which spares two renders on every tap.
     dataSet: { key: "" },
     onClick: press,
+    onPointerUp({ nativeEvent }: { nativeEvent: unknown }) {
+      const { pointerType, target } = nativeEvent as PointerEvent;
+      if (pointerType !== "touch") return;
+      // The click that follows would count it again, or hit whatever takes this key's place. The
+      // listener is on the element itself, since React hears nothing from one that the press removed.
+      target?.addEventListener("touchend", (end) => end.preventDefault(), {
+        once: true,
+      });
+      if (!stoppingScroll) press();
+    },
     // A button turns its keys into clicks by itself.
     onKeyDown(event: KeyboardEvent) {
       if (role === "button" || ![" ", "Enter"].includes(event.key)) return;
@@ -42,11 +59,6 @@ export function TwoThumbKey(props: KeyProps): ReactNode {
       {...web}
       role={role}
       aria-disabled={disabled}
-      onPointerUp={({ nativeEvent }) =>
-        nativeEvent.pointerType === "touch" && !stoppingScroll && press()
-      }
-      // Its click would count it again.
-      onTouchEnd={(event) => event.preventDefault()}
       style={[touchableStyle(shades, { disabled, pressed: false }), style]}
     />
   );

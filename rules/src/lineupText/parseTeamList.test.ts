@@ -58,6 +58,14 @@ test.each([" ", ", ", "\n", "\t"])(
   },
 );
 
+test("a typed list may name only some of its teams, also those with short numbers", () => {
+  expect(parseTeamList("111 Ants\n555\n666 Owls").teams).toEqual([
+    { teamNumber: 111, teamName: "Ants" },
+    { teamNumber: 555 },
+    { teamNumber: 666, teamName: "Owls" },
+  ]);
+});
+
 test.each([
   ["12x4,Typo", "isn't a team number"],
   ["123456,Long", "1 to 99999"],

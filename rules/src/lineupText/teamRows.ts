@@ -117,9 +117,15 @@ function groupUnderNumbers(rows: Row[]): Row[] {
     const next = rows[at + 1];
     return isNumber(row) && next && !isNumber(next) && !startsWithTeam(next);
   }).length;
+  // Grouping drops what stands above the first number, which is right only for a page's headings.
+  const opensWithTeam = rows
+    .slice(0, rows.findIndex(isNumber))
+    .map(({ cells }) => cells.join(" "))
+    .some((text) => /^#?\d+ /.test(text) && !title.test(text));
   if (
+    opensWithTeam ||
     named * 2 <=
-    rows.filter((row) => isNumber(row) || startsWithTeam(row)).length
+      rows.filter((row) => isNumber(row) || startsWithTeam(row)).length
   )
     return rows;
   const groups: Row[] = [];

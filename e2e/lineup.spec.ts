@@ -65,7 +65,7 @@ test("a competition is added, and its line-up pasted, typed on and cleared, with
 
   await press(/^Update/);
   await press("Type matches");
-  await shows("Saved:");
+  await shows("Tap any cell to correct it.");
   await type("12222 724> 13333 15555 14444 16666 17777 18888 19999 1");
   await lineup().toMatchObject([
     { number: 1 },
@@ -73,9 +73,8 @@ test("a competition is added, and its line-up pasted, typed on and cleared, with
     { number: 3, red: [12222, 724], blue: [13333, 15555] },
     { number: 4, red: [14444, 16666], blue: [17777, 18888] },
   ]);
-  for (let step = 0; step < 3; step++) await press("Previous match");
   await page.reload();
-  await shows("Typing four teams replaces this:");
+  await shows("Tap Next after fewer than five digits.");
   // With a signal, a save that can't be stored goes straight to the server.
   await page.context().setOffline(true);
   await page.evaluate(() => {
@@ -94,9 +93,10 @@ test("a competition is added, and its line-up pasted, typed on and cleared, with
 
   await lineup().toMatchObject([
     {},
-    { red: [19999, 12222], time: "11:07" },
+    { time: "11:07" },
     {},
     {},
+    { number: 5, red: [19999, 12222] },
   ]);
   await captain.open("/matches");
   await press(/^Update/);

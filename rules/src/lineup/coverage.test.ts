@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { coverageOf, firstDayOf, isWholeTeam, withDates, withMatches } from ".";
+import { coverageOf, firstDayOf, withDates, withMatches } from ".";
 import type { Match } from "../records";
 import { scoutedEntries } from "../test/scoutedEntries";
 
@@ -63,12 +63,4 @@ test("a retyped match replaces its teams and keeps its time", () => {
     { ...typed, time: "16:30" },
     lineup[2],
   ]);
-});
-
-test("the number pad waits while a longer number could follow", () => {
-  expect(
-    ["1111", "2222", "9999", "99999"].map((typed) =>
-      isWholeTeam(lineup, typed),
-    ),
-  ).toEqual([true, false, false, true]);
 });

@@ -1,12 +1,11 @@
-import type { MatchRef } from "@toolbox/rules/lineup";
+import type { MatchRef, Pad } from "@toolbox/rules/lineup";
 import type { Match } from "@toolbox/rules/records";
 import { useState } from "react";
 import type { PersistedStore } from "../../storage/persistedStore";
 import { localStore, useWorkspace } from "../../workspace/hooks";
 
-export type Draft = {
+export type Draft = Omit<Pad, "at"> & {
   pasted: string;
-  teams: string[];
   at?: MatchRef;
   /** Matches typed in full, oldest first, until their line-up has them. */
   unsaved: { competitionId: string; match: Match }[];

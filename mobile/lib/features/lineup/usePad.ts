@@ -1,42 +1,50 @@
 import { lineupEdits, matchesAt } from "@toolbox/rules/competition";
 import {
-  firstFreeMatch,
-  pressKey,
+  isBegun,
+  openPad,
   withMatches,
-  type MatchRef,
   type Pad,
+  type Pressed,
 } from "@toolbox/rules/lineup";
 import type { Competition, Match } from "@toolbox/rules/records";
-import { useCallback, useEffect, useRef, useState } from "react";
+import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { useStore } from "zustand";
+import { showToast } from "../../components/Toast";
 import { messageOf } from "../../components/useAction";
 import { haptic } from "../../device/haptics";
 import { useMatches } from "../../workspace/competition";
 import { useWorkspace } from "../../workspace/hooks";
 import { useDraftStore, type Draft } from "./draft";
 
-type Typing = Pad & { lineup: Match[] };
+/** What one tap does to the pad. */
+export type Tap = (pad: Pad, lineup: Match[]) => Pressed;
+
+export type Typing = {
+  pad: Pad;
+  /** With the matches that are not saved yet. */
+  lineup: Match[];
+  /** It keeps its identity, and always works on the latest pad. */
+  press(tap: Tap): void;
+};
 type PadControls = Typing & {
+  loaded: boolean;
   problem?: string;
   /** Why the finished matches are not in the line-up yet. */
   saveError?: string;
-  press(key: string): void;
-  moveTo(at: MatchRef): void;
   save(): Promise<void>;
 };
 
-function typingOf(
-  { at, teams, unsaved }: Draft,
-  id: string,
+function withUnsaved(
   saved: Match[],
-): Typing {
-  const lineup = withMatches(
-    saved,
-    unsaved
-      .filter(({ competitionId }) => competitionId === id)
-      .map(({ match }) => match),
+  unsaved: Draft["unsaved"],
+  id: string,
+): Match[] {
+  const waiting = unsaved.flatMap(({ competitionId, match }) =>
+    competitionId === id ? match : [],
   );
-  return { lineup, teams, at: at ?? firstFreeMatch(lineup, "qualification") };
+  // A replay that was marked before there was a line-up is a match with no teams, which is still to type.
+  const drawn = saved.filter(({ red, blue }) => red.length + blue.length > 0);
+  return waiting.length > 0 ? withMatches(drawn, waiting) : drawn;
 }
 
 /** No key waits for a save: a finished match joins the draft, and goes from there into the line-up. */
@@ -54,13 +62,17 @@ export function usePad({ id, seasonId }: Competition): PadControls {
     saving.current = true;
     try {
       for (let next; (next = store.getState().unsaved[0]);) {
-        const saved = next;
+        const into = next.competitionId;
+        const batch = store
+          .getState()
+          .unsaved.filter(({ competitionId }) => competitionId === into);
         const { records } = engine.store.getState();
         await engine.saveBatch(
-          lineupEdits(records, saved.competitionId, [saved.match]),
+          lineupEdits(records, into, withUnsaved([], batch, into)),
         );
+        const { unsaved } = store.getState();
         void store.update({
-          unsaved: store.getState().unsaved.filter((other) => other !== saved),
+          unsaved: unsaved.filter((other) => !batch.includes(other)),
         });
       }
       setSaveError(undefined);
@@ -72,40 +84,55 @@ export function usePad({ id, seasonId }: Competition): PadControls {
 
   useEffect(() => {
     void store.ready.then(() => {
-      // Only a half-typed match holds its place from one visit to the next.
-      if (!store.getState().teams.join(""))
-        void store.update({ at: undefined });
+      // Only something half typed holds its place from one visit to the next.
+      const { at, teams, cell } = store.getState();
+      if (!cell?.typed)
+        void store.update({
+          at: isBegun({ teams }) ? at : undefined,
+          cell: undefined,
+        });
       return save();
     });
   }, [store, save]);
 
-  function press(key: string): void {
-    const current = store.getState();
-    if (!current.loaded) return void store.ready.then(() => press(key));
-    haptic();
-    const { lineup, ...pad } = typingOf(
-      current,
-      id,
-      matchesAt(engine.store.getState().records, {
-        seasonId,
-        competitionId: id,
-      }),
-    );
-    const { at, teams, finished, problem } = pressKey(pad, key, lineup);
-    setProblem(problem);
-    const unsaved = finished
-      ? [...current.unsaved, { competitionId: id, match: finished }]
-      : current.unsaved;
-    void store.update({ at, teams, unsaved });
-    if (finished) void save();
-  }
+  const press = useCallback(
+    function press(tap: Tap): void {
+      const { unsaved, ...stored } = store.getState();
+      haptic();
+      const { records } = engine.store.getState();
+      const saved = matchesAt(records, { seasonId, competitionId: id });
+      const lineup = withUnsaved(saved, unsaved, id);
+      const pressed = tap(openPad(stored, lineup), lineup);
+      const { save: changed = [], replaced } = pressed;
+      const added = changed.map((match) => ({ competitionId: id, match }));
+      setProblem(pressed.problem);
+      void store.update({
+        ...pressed.pad,
+        unsaved: added.length > 0 ? [...unsaved, ...added] : unsaved,
+      });
+      if (added.length > 0) void save();
+      if (replaced)
+        showToast(replaced.message, () =>
+          press((pad) => ({
+            pad: { ...pad, paces: stored.paces },
+            save: replaced.matches,
+          })),
+        );
+    },
+    [engine, store, save, id, seasonId],
+  );
 
+  const lineup = useMemo(
+    () => withUnsaved(matches, draft.unsaved, id),
+    [matches, draft.unsaved, id],
+  );
   return {
-    ...typingOf(draft, id, matches),
+    pad: openPad(draft, lineup),
+    lineup,
+    loaded: draft.loaded,
     problem: problem ?? draft.writeError,
     saveError,
     press,
-    moveTo: (at) => void store.update({ at }),
     save,
   };
 }

@@ -3,37 +3,25 @@ import {
   matchesLeftOut,
   matchRemovals,
 } from "@toolbox/rules/competition";
-import {
-  isJsonText,
-  lineupTextLimit,
-  parseLineup,
-} from "@toolbox/rules/lineupText";
+import { parseLineup } from "@toolbox/rules/lineupText";
 import { lineupChanges, type MatchChange } from "@toolbox/rules/matches";
 import type { Competition } from "@toolbox/rules/records";
 import { counted } from "@toolbox/rules/text";
 import { useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useStore } from "zustand";
-import { colors, radius, space } from "../../../colors";
-import { Button, IconButton } from "../../../components/Button";
-import { Row } from "../../../components/Card";
+import { colors, space } from "../../../colors";
+import { Button } from "../../../components/Button";
 import { CheckRow } from "../../../components/Choices";
-import { Field } from "../../../components/Field";
-import { Icon } from "../../../components/Icon";
 import { ListPane } from "../../../components/Pane";
 import { showToast } from "../../../components/Toast";
 import { Txt } from "../../../components/Txt";
-import { pickText } from "../../../device/pickText";
+import { PasteBox, usePastedText } from "../../../editing/PasteBox";
 import { useMatches } from "../../../workspace/competition";
 import { useSeason, useWorkspace } from "../../../workspace/hooks";
 import { phoneTimeZone } from "../../competition";
 import { labelOf, MatchCard } from "../../matches";
 import { changeSummary, labelsOf, replacedText } from "../changeWords";
 import { useDraftStore } from "../draft";
-import { PasteProblems } from "./PasteProblems";
-
-/** Nobody mends a longer text by hand, and a phone's text box would stall on it. */
-const longestEditable = 30_000;
 
 function ChangedMatch({ change }: { change: MatchChange }): ReactNode {
   const replaced = replacedText(change);
@@ -49,12 +37,10 @@ type Props = { competition: Competition; onSaved(): void };
 
 export function PasteLineup({ competition, onSaved }: Props): ReactNode {
   const { engine } = useWorkspace();
-  const store = useDraftStore(competition.id);
   const lineup = useMatches(competition.id);
   const [removesRest, setRemovesRest] = useState(false);
-  const { pasted, loaded, writeError } = useStore(store);
-  const [longText, setLongText] = useState<string>();
-  const text = longText ?? pasted;
+  const pasted = usePastedText(useDraftStore(competition.id));
+  const { text } = pasted;
   const season = useSeason(competition.seasonId);
   const { timeZone } = competition;
   const { matches, problems } = useMemo(
@@ -72,18 +58,6 @@ export function PasteLineup({ competition, onSaved }: Props): ReactNode {
   const removed = removesRest ? rest : [];
   const removing = removed.length > 0 ? `, remove ${removed.length}` : "";
 
-  function show(next: string): void {
-    const isLong = next.length > longestEditable;
-    setLongText(isLong ? next : undefined);
-    void store.update({ pasted: isLong ? "" : next });
-  }
-
-  async function openFile(): Promise<void> {
-    const opened = await pickText(lineupTextLimit);
-    if (opened?.trim() === "") throw new Error("That file is empty.");
-    if (opened) show(opened);
-  }
-
   async function save(): Promise<void> {
     const { records } = engine.store.getState();
     const changed = changes.map(({ match }) => match);
@@ -92,8 +66,7 @@ export function PasteLineup({ competition, onSaved }: Props): ReactNode {
       ...matchRemovals(records, removed),
     ]);
     showToast(`Saved in ${competition.name}`, undo);
-    // Text with lines that weren't understood stays, to be mended.
-    if (problems.length === 0 || isJsonText(text)) show("");
+    pasted.finish(problems);
     onSaved();
   }
 
@@ -119,34 +92,14 @@ export function PasteLineup({ competition, onSaved }: Props): ReactNode {
         renderItem: ({ item }) => <ChangedMatch change={item} />,
         ListHeaderComponent: (
           <View style={styles.head}>
-            {longText ? (
-              <Row style={styles.file}>
-                <Icon name="description" />
-                <Txt kind="label" style={styles.fill}>
-                  {counted(matches.length, "match", "matches")} read
-                </Txt>
-                <IconButton
-                  icon="close"
-                  label="Start again"
-                  onPress={() => show("")}
-                />
-              </Row>
-            ) : (
-              <Field
-                label="Matches or results"
-                hint="Paste the table from the event’s page or a spreadsheet. A file can be CSV, or JSON saved from FTC Events or FTCScout."
-                placeholder="Q1 11:00 1111 2222 3333 4444"
-                multiline
-                numberOfLines={5}
-                autoCorrect={false}
-                editable={loaded}
-                value={pasted}
-                onChangeText={show}
-                error={writeError}
-              />
-            )}
-            <Button icon="upload" label="Open a file" onPress={openFile} />
-            <PasteProblems problems={problems} isJson={isJsonText(text)} />
+            <PasteBox
+              pasted={pasted}
+              label="Matches or results"
+              hint="Paste the table from the event’s page or a spreadsheet. A file can be CSV, or JSON saved from FTC Events or FTCScout."
+              placeholder="Q1 11:00 1111 2222 3333 4444"
+              summary={`${counted(matches.length, "match", "matches")} read`}
+              problems={problems}
+            />
             {matches.length > 0 && (
               <View>
                 <Txt kind="heading" role="heading">
@@ -186,10 +139,4 @@ export function PasteLineup({ competition, onSaved }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   head: { gap: space.groups },
-  fill: { flex: 1 },
-  file: {
-    backgroundColor: colors.surface.rest,
-    borderRadius: radius.control,
-    paddingLeft: space.groups,
-  },
 });

@@ -1,126 +1,88 @@
-import {
-  findLineupMatch,
-  firstFreeMatch,
-  stationLabel,
-  stations,
-  stepMatch,
-} from "@toolbox/rules/lineup";
-import {
-  levelOptions,
-  matchLabel,
-  type Competition,
-} from "@toolbox/rules/records";
+import type { Competition } from "@toolbox/rules/records";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { colors, radius } from "../../../colors";
-import { Button, IconButton } from "../../../components/Button";
+import { colors, widths } from "../../../colors";
+import { Button } from "../../../components/Button";
 import { Row } from "../../../components/Card";
-import { Segments } from "../../../components/Choices";
-import { NumberPad } from "../../../components/NumberPad";
-import { Pane } from "../../../components/Pane";
-import { ErrorText, Txt } from "../../../components/Txt";
-import { MatchCard } from "../../matches";
+import { Txt } from "../../../components/Txt";
+import { useBreakpoint } from "../../../components/useBreakpoint";
+import { useContentsOf } from "../../../workspace/competition";
 import { usePad } from "../usePad";
+import { LevelChoice } from "./LevelChoice";
+import { LineupTable } from "./LineupTable";
+import { keyHeight } from "./PadKey";
+import { margin, PadKeys } from "./PadKeys";
 
+/** For copying a line-up from paper: its table, a key for each known team, and digits for new ones. */
 export function TypeLineup({
   competition,
 }: {
   competition: Competition;
 }): ReactNode {
-  const { lineup, at, teams, problem, saveError, press, moveTo, save } =
-    usePad(competition);
-  const current = Math.max(0, teams.length - 1);
-  const existing = findLineupMatch(lineup, at);
-  const shown = existing ?? findLineupMatch(lineup, stepMatch(at, -1));
-
+  const { loaded, problem, saveError, save, ...typing } = usePad(competition);
+  const { teams } = useContentsOf(competition.id);
+  const { landscape } = useBreakpoint();
+  if (!loaded) return null;
   return (
-    <Pane
-      width="main"
-      top={
-        <Txt center numberOfLines={1}>
-          {competition.name}
-        </Txt>
-      }
-      footer={<NumberPad onKey={press} />}
-    >
-      <Row>
-        <IconButton
-          icon="remove"
-          label="Previous match"
-          disabled={at.matchNumber <= 1}
-          onPress={() => moveTo(stepMatch(at, -1))}
-        />
-        <Txt
-          kind="title"
-          center
-          maxFontSizeMultiplier={1.2}
-          style={styles.fill}
-        >
-          {matchLabel(at)}
-        </Txt>
-        <IconButton
-          icon="add"
-          label="Next match"
-          onPress={() => moveTo(stepMatch(at, 1))}
-        />
-      </Row>
-      <Row style={styles.slots}>
-        {stations.map((station, slot) => (
-          <View
-            key={slot}
-            style={[
-              styles.fill,
-              styles.slot,
-              { backgroundColor: colors[station.alliance].deep },
-              slot === current && styles.current,
-            ]}
+    <View style={[styles.pane, landscape && styles.sideBySide]}>
+      <View style={styles.sheet}>
+        <Row>
+          <Txt
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+            style={styles.name}
           >
-            <Txt kind="badge" maxFontSizeMultiplier={1.3}>
-              {stationLabel(station)}
+            {competition.name}
+          </Txt>
+          <LevelChoice {...typing} />
+        </Row>
+        <LineupTable {...typing} />
+        {saveError && (
+          <Row style={styles.failure}>
+            <Txt
+              role="alert"
+              color={colors.text.error}
+              maxFontSizeMultiplier={1.15}
+              style={styles.name}
+            >
+              Not saved yet: {saveError}
             </Txt>
-            <Txt kind="heading" maxFontSizeMultiplier={1}>
-              {teams[slot] || "–"}
-            </Txt>
-          </View>
-        ))}
-      </Row>
-      <ErrorText>{problem}</ErrorText>
-      {saveError && (
-        <>
-          <ErrorText>{`Not saved yet: ${saveError}`}</ErrorText>
-          <Button label="Save again" onPress={save} />
-        </>
-      )}
-      <Txt>
-        {existing
-          ? "Typing four teams replaces this:"
-          : shown
-            ? saveError
-              ? "Waiting:"
-              : "Saved:"
-            : "Five digits move on by themselves. Tap Next after a shorter number."}
-      </Txt>
-      {shown && <MatchCard match={shown} />}
-      <Segments
-        label="Level"
-        hideLabel
-        options={levelOptions}
-        value={at.level}
-        onChange={(level) => moveTo(firstFreeMatch(lineup, level))}
-      />
-    </Pane>
+            <Button
+              label="Save again"
+              maxFontSizeMultiplier={1}
+              onPress={save}
+            />
+          </Row>
+        )}
+      </View>
+      <PadKeys {...typing} listed={teams} problem={problem} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  slots: { gap: 4 },
-  slot: {
-    alignItems: "center",
-    paddingVertical: 6,
-    borderRadius: radius.control,
-    borderWidth: 2,
-    borderColor: "transparent",
+  pane: {
+    flex: 1,
+    width: "100%",
+    maxWidth: widths.form,
+    alignSelf: "center",
+    paddingHorizontal: margin,
+    paddingBottom: margin,
   },
-  current: { borderColor: colors.accent.rest },
+  sideBySide: {
+    flexDirection: "row",
+    maxWidth: 2 * widths.form,
+    gap: 2 * margin,
+  },
+  sheet: { flex: 1, minHeight: 3.3 * keyHeight },
+  name: { flex: 1, paddingLeft: 4 },
+  // It lies over the table's top, so that nothing shifts under the typist's fingers.
+  failure: {
+    position: "absolute",
+    top: 0,
+    left: 0,
+    right: 0,
+    paddingVertical: 4,
+    backgroundColor: colors.page,
+  },
 });

@@ -11,7 +11,7 @@ export function NoCompetition({ onChoose }: { onChoose(): void }): ReactNode {
       <Empty
         icon="trophy"
         title="Which competition?"
-        hint="Matches and standings belong to a competition."
+        hint="Teams, matches and standings belong to a competition."
       >
         <Button
           variant="accent"

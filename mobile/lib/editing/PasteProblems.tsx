@@ -1,8 +1,8 @@
 import type { ParsedLineup } from "@toolbox/rules/lineupText";
 import type { ReactNode } from "react";
-import { colors } from "../../../colors";
-import { Card } from "../../../components/Card";
-import { Txt } from "../../../components/Txt";
+import { colors } from "../colors";
+import { Card } from "../components/Card";
+import { Txt } from "../components/Txt";
 
 const problemsShown = 20;
 

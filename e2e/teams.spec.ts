@@ -113,6 +113,7 @@ test("a team's page averages its scouts, and says where they disagree", async ({
   await addEntry(captain, 4321, 1, "tip", 5);
   await captain.open("/teams/1234");
   await expect(page.getByLabel("Average contribution 56.3")).toBeVisible();
+  await button(page, /^Match by match/).click();
   await expect(
     page.getByText(/Scouts disagree on Q1: contribution (25 and 50|50 and 25)/),
   ).toBeVisible();

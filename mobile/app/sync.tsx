@@ -22,7 +22,7 @@ function editorOf({ name, record }: NamedRecord): Href {
     case "picks":
       return "/alliance";
     case "pit-questions":
-      return "/teams";
+      return `/questions/${record.id}`;
   }
 }
 

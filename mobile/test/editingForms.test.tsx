@@ -58,7 +58,7 @@ describe("a pit record", () => {
 
   test("shows a teammate's save in the open form, and sends only its own changes", async () => {
     await launchWithPit("/teams/1234/edit");
-    await type("Drivetrain", "Mecanum");
+    await tap("Mecanum");
     await teammateSaves(name, idOf(1234), { notes: "Slow" });
     expect(screen.getByLabelText("Notes")).toHaveDisplayValue("Slow");
     await tap("Save");
@@ -75,14 +75,14 @@ describe("a pit record", () => {
 
   test("says what to fix, and keeps its answers in the season where it began", async () => {
     await launch("/teams/new");
-    await type(/tips/i, "two");
+    await type("Tips in auto", "two");
     await act(() =>
       rememberWorkspace({ ...workspace(), seasonId: "decode-2025" }),
     );
     await tap("Save");
     screen.getByText(/^To fix: Team number, .*tips/i);
     await type("Team number", "77");
-    await type(/tips/i, "2");
+    await type("Tips in auto", "2");
     expect(screen.queryByText(/^To fix/)).toBeNull();
     await tap("Save");
     expect(pit(77).answers).toEqual({ "biobuzz-2026": { autoTips: 2 } });
@@ -98,7 +98,7 @@ describe("a pit record", () => {
       if (deleted) await act(() => engine().remove(name, idOf(1234)));
       await type("Team number", "1234");
       await type("Notes", "Tall");
-      await type(/tips/i, "3");
+      await type("Tips in auto", "3");
       await tap(/from the library/);
       await tap("Save");
       for (const text of ["Fast", "Tall", "1", "3", "Gears"])
@@ -182,9 +182,9 @@ describe("an entry", () => {
       fireEvent(screen.getByLabelText("Made 3"), "accessibilityAction"),
     );
     await tap("Tele-op starts now");
-    screen.getByText("Tele-op · 2:00");
+    screen.getByText("2:00");
     await tap("Undo");
-    screen.getByText("Autonomous · 2:05");
+    screen.getByText("2:05");
     for (const label of [
       ...["End or restart", "Restart match", "Undo: Match restarted"],
       ...["End or restart", "End and review"],

@@ -88,6 +88,7 @@ test("every route shows its screen, with data", async () => {
     matches: stored("matches")[0].id,
     news: articleIdOf("1"),
     plans: plan,
+    questions: "new",
     schedule: match,
     sheets: sheet,
     teams: 11,

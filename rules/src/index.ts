@@ -1,5 +1,6 @@
 // The app imports by folder ("@toolbox/rules/scoring"), so that a screen loads only what it uses.
 export * from "./api";
+export * from "./assignment";
 export * from "./clock";
 export * from "./competition";
 export * from "./demo";
@@ -9,6 +10,7 @@ export * from "./lineup";
 export * from "./lineupText";
 export * from "./matches";
 export * from "./merge";
+export * from "./pits";
 export * from "./playoffs";
 export * from "./practice";
 export * from "./print";

@@ -1,17 +1,48 @@
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
+import { Empty } from "../../lib/components/Card";
 import { Screen } from "../../lib/components/Screen";
-import { TeamList } from "../../lib/features/teams";
+import { useBreakpoint } from "../../lib/components/useBreakpoint";
+import { TeamList, TeamPage, TeamsMenu } from "../../lib/features/teams";
+import { matchLinks } from "../../lib/matchLinks";
+import { useContents } from "../../lib/workspace/competition";
+
+const addList = (): void => router.push("/teams/paste");
 
 export default function TeamsRoute(): ReactNode {
+  const { wide } = useBreakpoint();
+  const hasTeams = useContents().teams.length > 0;
+  const [chosen, setChosen] = useState<number>();
   return (
     <Screen
       title="Teams"
+      right={
+        <TeamsMenu
+          onAddList={addList}
+          onQuestions={() => router.push("/questions")}
+          onCrew={() => router.push("/crew/rota")}
+        />
+      }
       pane={
         <TeamList
-          onOpen={(team) => router.push(`/teams/${team}`)}
+          selected={wide ? chosen : undefined}
+          onOpen={wide ? setChosen : matchLinks.team}
           onAdd={() => router.push("/teams/new")}
+          onAddList={addList}
         />
+      }
+      beside={
+        chosen ? (
+          <TeamPage
+            key={chosen}
+            team={chosen}
+            numbered
+            links={matchLinks}
+            onEdit={() => router.push(`/teams/${chosen}/edit`)}
+          />
+        ) : (
+          hasTeams && <Empty icon="groups" title="Choose a team" />
+        )
       }
     />
   );

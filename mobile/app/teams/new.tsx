@@ -11,6 +11,7 @@ export default function NewTeamRoute(): ReactNode {
       pane={
         <TeamForm
           onSaved={goBack}
+          onAddQuestion={() => router.push("/questions/new")}
           onFound={(team) => router.replace(`/teams/${team}`)}
         />
       }

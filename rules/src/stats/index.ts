@@ -8,4 +8,5 @@ export * from "./ranking";
 export * from "./reliability";
 export * from "./shortlist";
 export * from "./startSide";
+export * from "./teamFigure";
 export * from "./teamStats";

@@ -155,6 +155,14 @@ export function measuresOf(season: Season): Measure[] {
   ];
 }
 
+/** The few that say most about a robot. */
+export function mainMeasuresOf(season: Season): Measure[] {
+  const main = [scoreMeasure, contributionMeasure, autoMeasure, foulsMeasure];
+  return measuresOf(season).filter(
+    (measure) => main.includes(measure) || measure.key === "accuracy",
+  );
+}
+
 /** "22.5", "25%" or "8.2 s". No data is a dash, never 0. */
 export function formatMeasure(unit: Unit, value: number | undefined): string {
   if (value === undefined) return "–";

@@ -32,6 +32,7 @@ export default function EditTeamRoute(): ReactNode {
           teamNumber={team}
           onSaved={leaveFor}
           onFound={leaveFor}
+          onAddQuestion={() => router.push("/questions/new")}
         />
       }
     />

@@ -1,7 +1,8 @@
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { NotFound, Screen } from "../../../lib/components/Screen";
-import { readTeamNumber, TeamDetail } from "../../../lib/features/teams";
+import { readTeamNumber, TeamPage } from "../../../lib/features/teams";
+import { matchLinks } from "../../../lib/matchLinks";
 
 export default function TeamRoute(): ReactNode {
   const team = readTeamNumber(
@@ -12,11 +13,11 @@ export default function TeamRoute(): ReactNode {
     <Screen
       title={`Team ${team}`}
       pane={
-        <TeamDetail
+        <TeamPage
           key={team}
-          teamNumber={team}
+          team={team}
           onEdit={() => router.push(`/teams/${team}/edit`)}
-          onOpenEntry={(id) => router.push(`/entries/${id}`)}
+          links={matchLinks}
         />
       }
     />

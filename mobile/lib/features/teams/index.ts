@@ -1,12 +1,8 @@
 export { readTeamNumber } from "./pitForm";
-export { TeamDetail } from "./ui/TeamDetail";
+export { PasteTeams } from "./ui/PasteTeams";
+export { QuestionForm } from "./ui/QuestionForm";
+export { QuestionList } from "./ui/QuestionList";
 export { TeamForm } from "./ui/TeamForm";
 export { TeamList } from "./ui/TeamList";
-export { MeasurePicker, ScopeSwitch } from "./ui/ViewControls";
-export {
-  matchCountText,
-  teamTitle,
-  useMeasures,
-  usePitRecords,
-  useRankedTeams,
-} from "./useTeams";
+export { TeamPage } from "./ui/TeamPage";
+export { TeamsMenu } from "./ui/TeamsMenu";

@@ -6,27 +6,33 @@ import {
   type TeamScout,
 } from "@toolbox/rules/records";
 import type { Season } from "@toolbox/rules/season";
+import { answerText } from "@toolbox/rules/text";
 import { parseWholeNumber } from "@toolbox/rules/typed";
 import { z } from "zod";
-import type { DraftKind } from "../../editing/types";
+import type { Draft, DraftKind } from "../../editing/types";
 
 export type Answer = Answers[string];
 
-export const textFields = [
-  { name: "teamName", label: "Team name", long: false },
-  { name: "location", label: "School or city", long: false },
-  { name: "drivetrain", label: "Drivetrain", long: false },
-  { name: "sizeInches", label: "Robot size in inches", long: false },
-  { name: "autoNotes", label: "Autonomous abilities", long: true },
-  { name: "notes", label: "Notes", long: true },
-] as const;
+export const fieldLabels = {
+  teamNumber: "Team number",
+  teamName: "Team name",
+  location: "School or city",
+  drivetrain: "Drivetrain",
+  sizeInches: "Robot size in inches",
+  autoNotes: "Autonomous abilities",
+  notes: "Notes",
+};
+export const drivetrains = ["Mecanum", "Tank", "Swerve", "Omni"];
+/** By its longest side. A robot must start within an 18-inch cube. */
+export const sizes = ["Up to 14", "Up to 16", "Up to 18"];
 
 export type PitFields = Pick<
   TeamScout,
-  (typeof textFields)[number]["name"] | "teamNumber" | "answers" | "photoUrl"
+  keyof typeof fieldLabels | "answers" | "photoUrl"
 >;
 /** The form as typed. A number, also one that answers a question, is text until it is saved. */
 export type PitValues = Omit<PitFields, "teamNumber"> & { teamNumber: string };
+export type PitDraft = Draft<"team-scouts", PitValues>;
 
 export const pitKind: DraftKind<"team-scouts", PitValues> = {
   name: "team-scouts",
@@ -53,6 +59,22 @@ export function readTeamNumber(typed: string): number | undefined {
   return typedTeamNumber.safeParse(typed).data;
 }
 
+function readNumber(typed: string): number | undefined {
+  return /^\s*-?\d{0,12}(\.\d+|,\d\d?|\d)\s*$/.test(typed)
+    ? Number(typed.replace(",", "."))
+    : undefined;
+}
+
+/** A number's answer after a tap on plus or minus. Minus goes from no answer to 0, and back. */
+export function stepped(
+  answer: Answer | undefined,
+  by: 1 | -1,
+): number | undefined {
+  const number = readNumber(answerText(answer));
+  if (number === 0 && by < 0) return undefined;
+  return Math.max(0, Number(((number ?? 0) + by).toFixed(6)));
+}
+
 /** Checks the form of one season. Answers that it doesn't ask for pass through as they are. */
 export function pitFormSchema({
   id,
@@ -65,9 +87,9 @@ export function pitFormSchema({
       for (const { key, kind } of pitQuestions) {
         const typed = given[key];
         if (kind !== "number" || typeof typed !== "string") continue;
+        const number = readNumber(typed);
         if (typed.trim() === "") delete given[key];
-        else if (/^\s*-?\d{0,12}(\.\d+|,\d\d?|\d)\s*$/.test(typed))
-          given[key] = Number(typed.replace(",", "."));
+        else if (number !== undefined) given[key] = number;
         else
           context.addIssue({
             code: "custom",
@@ -88,9 +110,4 @@ export function pitFormSchema({
     answers,
     photoUrl: z.string().optional(),
   });
-}
-
-export function answerText(answer: Answer | undefined): string {
-  if (typeof answer === "boolean") return answer ? "Yes" : "No";
-  return Array.isArray(answer) ? answer.join(", ") : String(answer ?? "");
 }

@@ -1,82 +1,109 @@
+import type { Season } from "@toolbox/rules/season";
 import {
-  contributionMeasure,
   formatMeasure,
-  scoreMeasure,
-  summarise,
+  mainMeasuresOf,
+  measuresOf,
+  placeText,
+  teamFigure,
+  type Measure,
   type PlayedMatch,
 } from "@toolbox/rules/stats";
-import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { colors } from "../../../colors";
-import { Card, Row } from "../../../components/Card";
+import { counted } from "@toolbox/rules/text";
+import { useMemo, useState, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { colors, space } from "../../../colors";
+import { Button } from "../../../components/Button";
+import { RowsCard } from "../../../components/RowsCard";
+import { Touchable } from "../../../components/Touchable";
 import { Txt } from "../../../components/Txt";
-import { useSeason } from "../../../workspace/hooks";
-import { matchCountText, useMeasures } from "../useTeams";
+import { useLargeText } from "../../../components/useLargeText";
+import { FigureDetail } from "./FigureDetail";
 
-type Props = { matches: PlayedMatch[] };
+type Props = {
+  season: Season;
+  byTeam: Map<number, PlayedMatch[]>;
+  team: number;
+  onOpenEntry(id: string): void;
+};
 
-export function Headline({ matches }: Props): ReactNode {
-  const season = useSeason();
-  return (
-    <Card>
-      <Row style={styles.figures}>
-        {[scoreMeasure, contributionMeasure].map((measure) => {
-          const summary = summarise(season, matches, measure);
-          const figure = formatMeasure(measure.unit, summary?.mean);
-          return (
-            <View
-              key={measure.key}
-              accessible
-              role="group"
-              aria-label={`Average ${measure.label.toLowerCase()} ${summary ? figure : "unknown"}`}
-              style={styles.figure}
-            >
-              <Txt kind="count" color={colors.accent.rest}>
-                {figure}
-              </Txt>
-              <Txt kind="label">{measure.label}</Txt>
-            </View>
-          );
-        })}
-      </Row>
-      <Txt center>
-        {matches.some(({ reports }) => reports.length > 0) ? "Average of " : ""}
-        {matchCountText(summarise(season, matches, scoreMeasure))}
-      </Txt>
-    </Card>
+/** The team's main averages, or all of them, each with its place among the teams. */
+export function Averages({
+  season,
+  byTeam,
+  team,
+  onOpenEntry,
+}: Props): ReactNode {
+  const [showsAll, setShowsAll] = useState(false);
+  const [opened, setOpened] = useState<Measure>();
+  const large = useLargeText();
+  const rows = useMemo(
+    () =>
+      (showsAll ? measuresOf : mainMeasuresOf)(season).map((measure) => ({
+        measure,
+        ...teamFigure(season, byTeam, team, measure),
+      })),
+    [season, byTeam, team, showsAll],
   );
-}
-
-export function Averages({ matches }: Props): ReactNode {
-  const season = useSeason();
+  const matches = rows[0]?.summary?.matches;
   return (
-    <Card heading="Averages">
-      {useMeasures().measures.map((measure) => {
-        const summary = summarise(season, matches, measure);
-        const show = (value: number | undefined): string =>
-          formatMeasure(measure.unit, value);
-        const spread =
-          summary?.spread && measure.unit !== "share"
-            ? ` · ±${show(summary.spread)} · ${show(summary.least)} to ${show(summary.most)}`
-            : "";
+    <RowsCard>
+      <Txt style={styles.heading}>
+        <Txt kind="control">Averages</Txt> ·{" "}
+        {matches
+          ? counted(matches, "scouted match", "scouted matches")
+          : "No entry counts yet"}
+      </Txt>
+      {rows.map(({ measure, summary, place }) => {
+        const figure = formatMeasure(measure.unit, summary?.mean);
+        const among = place ? placeText(place) : "";
         return (
-          <Row key={measure.key}>
-            <View style={styles.words}>
-              <Txt kind="label">{measure.label}</Txt>
-              <Txt>
-                {summary ? matchCountText(summary) + spread : "Not recorded"}
-              </Txt>
-            </View>
-            <Txt kind="heading">{show(summary?.mean)}</Txt>
-          </Row>
+          <Touchable
+            key={measure.key}
+            aria-label={`Average ${measure.label.toLowerCase()} ${summary ? figure : "unknown"}${among && `, ${among}`}`}
+            shades={colors.surface}
+            onPress={() => setOpened(measure)}
+            style={styles.row}
+          >
+            <Txt kind="label" style={large ? styles.ownLine : styles.label}>
+              {measure.label}
+            </Txt>
+            <Txt style={large && styles.label}>{among}</Txt>
+            <Txt kind="control" style={styles.figure}>
+              {figure}
+            </Txt>
+          </Touchable>
         );
       })}
-    </Card>
+      <Button
+        variant="plain"
+        label={showsAll ? "Fewer figures" : "All figures"}
+        onPress={() => setShowsAll(!showsAll)}
+      />
+      {opened && (
+        <FigureDetail
+          season={season}
+          measure={opened}
+          {...teamFigure(season, byTeam, team, opened)}
+          played={byTeam.get(team) ?? []}
+          onOpenEntry={onOpenEntry}
+          onClose={() => setOpened(undefined)}
+        />
+      )}
+    </RowsCard>
   );
 }
 
 const styles = StyleSheet.create({
-  figures: { flexWrap: "wrap" },
-  figure: { flexGrow: 1, alignItems: "center" },
-  words: { flex: 1 },
+  heading: { paddingHorizontal: space.groups, paddingTop: 6 },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    alignContent: "center",
+    columnGap: space.label,
+    paddingHorizontal: space.groups,
+  },
+  label: { flex: 1 },
+  ownLine: { width: "100%" },
+  figure: { minWidth: 46, textAlign: "right" },
 });

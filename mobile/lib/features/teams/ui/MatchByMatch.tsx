@@ -9,7 +9,7 @@ import { counted } from "@toolbox/rules/text";
 import { Fragment, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { colors } from "../../../colors";
-import { Badge, Card, Row } from "../../../components/Card";
+import { Badge, Row } from "../../../components/Card";
 import { Icon } from "../../../components/Icon";
 import {
   Timeline,
@@ -63,7 +63,7 @@ export function MatchByMatch({
   const competitions = useRecords("competitions");
   const several = matches[0]?.competitionId !== matches.at(-1)?.competitionId;
   return (
-    <Card heading="Match by match">
+    <>
       {matches.map((match, index) => {
         const differs = disagreement(season, match);
         const opens =
@@ -101,7 +101,7 @@ export function MatchByMatch({
           reports.flatMap(({ events }) => events),
         )}
       />
-    </Card>
+    </>
   );
 }
 

@@ -2,9 +2,10 @@ import { photoIdOf } from "@toolbox/rules/records";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { v4 } from "uuid";
-import { space } from "../../../colors";
+import { colors, radius, space } from "../../../colors";
 import { Button } from "../../../components/Button";
 import { Row } from "../../../components/Card";
+import { Icon } from "../../../components/Icon";
 import { showToast } from "../../../components/Toast";
 import { ErrorText, Txt } from "../../../components/Txt";
 import { useAction } from "../../../components/useAction";
@@ -14,7 +15,7 @@ import {
   type PhotoSource,
 } from "../../../device/photos";
 import { keepPhoto } from "../../../device/photoStore";
-import { RobotPhoto } from "../../../workspace/RobotPhoto";
+import { PhotoThumbnail } from "./PhotoThumbnail";
 
 type Props = {
   /** Names the form, so that a photo finds it again if Android closes the app behind the camera. */
@@ -33,7 +34,7 @@ export function PhotoField({
 }: Props): ReactNode {
   const { run, busy, error } = useAction();
   const photo = photoIdOf(photoUrl);
-  async function keep(uri: string | undefined): Promise<void> {
+  async function storePhoto(uri: string | undefined): Promise<void> {
     if (!uri) return;
     // The picker's own file doesn't outlast a reload, and the form does.
     const id = v4();
@@ -41,7 +42,7 @@ export function PhotoField({
     onChange(`/media/${id}`);
   }
   function take(picked: Promise<string | undefined>): void {
-    const work = picked.then(keep);
+    const work = picked.then(storePhoto);
     onWork(work);
     run(() => work);
   }
@@ -49,13 +50,26 @@ export function PhotoField({
   const pick = (source: PhotoSource) => () => take(pickPhoto(source, formKey));
   return (
     <View style={styles.box}>
-      <Txt kind="label">Photo</Txt>
-      {photo && <RobotPhoto key={photo} id={photo} />}
-      {busy && <Txt role="status">Preparing the photo…</Txt>}
-      <ErrorText>{error}</ErrorText>
+      <Txt kind="label" role="status">
+        {busy ? "Preparing the photo…" : "Photo"}
+      </Txt>
+      {/* The photo's place is there from the start, so its arrival moves no choice from under a finger. */}
       <Row style={styles.wrap}>
+        <View style={styles.place}>
+          {photo ? (
+            <PhotoThumbnail
+              id={photo}
+              title="Photo"
+              onRemove={() => {
+                onChange(undefined);
+                showToast("Photo removed", () => onChange(photoUrl));
+              }}
+            />
+          ) : (
+            <Icon name="photo_camera" color={colors.text.placeholder} />
+          )}
+        </View>
         <Button
-          icon="photo_camera"
           label="Camera"
           spoken="Take a photo with the camera"
           disabled={busy}
@@ -63,7 +77,6 @@ export function PhotoField({
           style={styles.grow}
         />
         <Button
-          icon="image"
           label="Library"
           spoken="Choose a photo from the library"
           disabled={busy}
@@ -71,16 +84,7 @@ export function PhotoField({
           style={styles.grow}
         />
       </Row>
-      {photo && (
-        <Button
-          variant="plain"
-          label="Remove photo"
-          onPress={() => {
-            onChange(undefined);
-            showToast("Photo removed", () => onChange(photoUrl));
-          }}
-        />
-      )}
+      <ErrorText>{error}</ErrorText>
     </View>
   );
 }
@@ -88,5 +92,13 @@ export function PhotoField({
 const styles = StyleSheet.create({
   box: { gap: space.label },
   wrap: { flexWrap: "wrap" },
+  place: {
+    width: 64,
+    height: 64,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.control,
+    backgroundColor: colors.surface.rest,
+  },
   grow: { flexGrow: 1 },
 });

@@ -1,27 +1,40 @@
 import type { PitQuestion } from "@toolbox/rules/season";
+import { answerText } from "@toolbox/rules/text";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { space } from "../../../colors";
-import { CheckRow, Segments } from "../../../components/Choices";
+import { Segments } from "../../../components/Choices";
 import { Field } from "../../../components/Field";
 import { Txt } from "../../../components/Txt";
-import { answerText, type Answer } from "../pitForm";
+import { stepped, type Answer } from "../pitForm";
+import { Chips } from "./Chips";
+import { Stepper } from "./Stepper";
 
 type Props = {
   question: PitQuestion;
   answer: Answer | undefined;
   error?: string;
-  onChange(answer: Answer | undefined): void;
+  /** `change` gets the latest answer, so that quick taps all count. */
+  onChange(change: (answer: Answer | undefined) => Answer | undefined): void;
 };
 
-/** One of the season's pit questions. Tapping the chosen segment again leaves it unanswered. */
+const listOf = (answer: Answer | undefined): string[] =>
+  typeof answer === "string" ? [answer] : Array.isArray(answer) ? answer : [];
+
+/** One pit question. Tapping the chosen segment again leaves it unanswered. */
 export function QuestionField({
   question,
   answer,
   error,
   onChange,
 }: Props): ReactNode {
-  const { label, kind, options = [] } = question;
+  const { label, kind } = question;
+  // An option that the question has since dropped stays in the answer.
+  const options = [
+    ...new Set([...(question.options ?? []), ...listOf(answer)]),
+  ];
+  const text = answerText(answer);
+  const onType = (typed: string): void => onChange(() => typed || undefined);
   if (kind === "toggle" || kind === "choice") {
     const values: Answer[] = kind === "toggle" ? [true, false] : options;
     return (
@@ -29,39 +42,37 @@ export function QuestionField({
         label={label}
         options={values.map((value) => ({ value, label: answerText(value) }))}
         value={answer}
-        onChange={(value) => onChange(value === answer ? undefined : value)}
+        onChange={(value) =>
+          onChange((now) => (value === now ? undefined : value))
+        }
       />
     );
   }
-  if (kind === "multi") {
-    const held = Array.isArray(answer) ? answer : [];
+  if (kind === "multi")
     return (
-      <View role="group" aria-label={label} style={{ gap: space.label }}>
+      <View style={{ gap: space.label }}>
         <Txt kind="label">{label}</Txt>
-        {options.map((option) => (
-          <CheckRow
-            key={option}
-            label={option}
-            checked={held.includes(option)}
-            onChange={(checked) => {
-              // An option that the Season record has since dropped stays in the answer.
-              const next = [...new Set([...options, ...held])].filter(
-                (other) => (other === option ? checked : held.includes(other)),
+        <Chips
+          label={label}
+          options={options}
+          chosen={listOf(answer)}
+          onChange={(option, on) =>
+            onChange((now) => {
+              const next = options.filter((other) =>
+                other === option ? on : listOf(now).includes(other),
               );
-              onChange(next.length > 0 ? next : undefined);
-            }}
-          />
-        ))}
+              return next.length > 0 ? next : undefined;
+            })
+          }
+        />
       </View>
     );
-  }
-  return (
-    <Field
-      label={label}
-      inputMode={kind === "number" ? "decimal" : "text"}
-      value={answerText(answer)}
-      error={error}
-      onChangeText={(text) => onChange(text || undefined)}
+  return kind === "number" ? (
+    <Stepper
+      {...{ label, text, error, onType }}
+      onStep={(by) => onChange((now) => stepped(now, by))}
     />
+  ) : (
+    <Field label={label} value={text} error={error} onChangeText={onType} />
   );
 }

@@ -1,145 +1,113 @@
-import { teamScoutId } from "@toolbox/rules/records";
-import { sameValue } from "@toolbox/rules/merge";
-import { useMemo, useState, type ReactNode } from "react";
+import { autoAbilitiesOf, noAuto } from "@toolbox/rules/pits";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { Button } from "../../../components/Button";
+import { Row } from "../../../components/Card";
 import { FormField } from "../../../components/FormField";
 import { Pane } from "../../../components/Pane";
-import { showToast } from "../../../components/Toast";
+import { useLargeText } from "../../../components/useLargeText";
 import { SaveButton } from "../../../editing/buttons";
 import { ClashNotice } from "../../../editing/ClashNotice";
 import { DraftNotice } from "../../../editing/DraftNotice";
 import { OldBesideNew } from "../../../editing/OldBesideNew";
-import { NEW } from "../../../editing/types";
-import { useDraft, useDraftState } from "../../../editing/useDraft";
-import { useDraftForm } from "../../../editing/useDraftForm";
-import type { Change } from "../../../sync/types";
+import { useDraftState } from "../../../editing/useDraft";
 import { useSeason, useWorkspace } from "../../../workspace/hooks";
-import {
-  pitFormSchema,
-  pitKind,
-  textFields,
-  type Answer,
-  type PitFields,
-} from "../pitForm";
-import { usePitRecords } from "../useTeams";
+import { isCaptain } from "../../../workspace/identity";
+import { drivetrains, fieldLabels, sizes, type Answer } from "../pitForm";
+import { usePitForm, type PitFormProps } from "../usePitForm";
 import { PhotoField } from "./PhotoField";
 import { QuestionField } from "./QuestionField";
+import { TextChoices } from "./TextChoices";
 
-type Props = {
-  /** Without one it adds a team. */
-  teamNumber?: number;
-  /** The number may have been corrected. */
-  onSaved(teamNumber: number): void;
-  /** Nothing was typed but the number of a team that has a record. */
-  onFound(teamNumber: number): void;
-};
-
-export function TeamForm({ teamNumber, onSaved, onFound }: Props): ReactNode {
-  const { workspace } = useWorkspace();
-  const id = teamNumber ? teamScoutId(workspace.id, teamNumber) : NEW;
-  const draft = useDraft(pitKind, id, () => ({
-    teamNumber: String(teamNumber ?? ""),
-  }));
+export function TeamForm({
+  onAddQuestion,
+  ...props
+}: PitFormProps & { onAddQuestion(): void }): ReactNode {
+  const { draft, formKey, form, questions, twice, saveUnder, backToForm } =
+    usePitForm(props);
   const { record, seasonId, values } = useDraftState(draft, (state) => state);
   const season = useSeason(seasonId);
-  const pits = usePitRecords();
-  /** Set while what was typed is shown beside the record that its number already has. */
-  const [added, setAdded] = useState<PitFields>();
-  const existing = added && pits.get(added.teamNumber);
+  const session = useWorkspace();
+  const large = useLargeText();
 
-  /** A record's id comes from its number, so correcting the number moves the record. */
-  async function saveUnder(
-    number: number,
-    fields: Change<"team-scouts">,
-  ): Promise<void> {
-    const as = teamScoutId(workspace.id, number);
-    const moves = record !== undefined && as !== id;
-    const { undo } = await draft.save(fields, {
-      as,
-      also: moves
-        ? [{ name: "team-scouts", id, change: { deleted: true } }]
-        : [],
-    });
-    if (moves || existing) showToast(`Saved as team ${number}`, undo);
-    setAdded(undefined);
-    onSaved(number);
-  }
-
-  const form = useDraftForm(draft, {
-    schema: useMemo(() => pitFormSchema(season), [season]),
-    labels: Object.fromEntries([
-      ["teamNumber", "Team number"],
-      ...textFields.map(({ name, label }) => [name, label]),
-      ...season.pitQuestions.map(({ key, label }) => [
-        `answers.${seasonId}.${key}`,
-        label,
-      ]),
-    ]),
-    onSave(fields) {
-      const other =
-        fields.teamNumber !== teamNumber && pits.get(fields.teamNumber);
-      if (!other) return saveUnder(fields.teamNumber, fields);
-      const onlyNumber =
-        !record && sameValue({ ...fields, teamNumber: "" }, pitKind.blank);
-      if (!onlyNumber || other.deleted) return setAdded(fields);
-      draft.discard();
-      onFound(fields.teamNumber);
-    },
-  });
-
-  function answer(key: string, value: Answer | undefined): void {
+  function answer(
+    key: string,
+    change: (answer: Answer | undefined) => Answer | undefined,
+  ): void {
     const { answers } = draft.read().values;
-    const given = { ...answers[seasonId] };
-    if (value === undefined) delete given[key];
-    else given[key] = value;
+    const { [key]: before, ...given } = answers[seasonId] ?? {};
+    const after = change(before);
+    if (after !== undefined) given[key] = after;
     draft.edit({ answers: { ...answers, [seasonId]: given } });
   }
 
-  const texts = textFields.map(({ name, label, long }) => (
-    <FormField
-      key={name}
-      control={form.control}
-      name={name}
-      label={label}
-      multiline={long}
-    />
-  ));
+  const text = (name: keyof typeof fieldLabels) => ({
+    control: form.control,
+    name,
+    label: fieldLabels[name],
+  });
+  const editing = { draft, form };
   return (
     <Pane footer={<SaveButton form={form} />}>
       <DraftNotice draft={draft} />
       <ClashNotice name="team-scouts" record={record} />
-      <FormField
-        control={form.control}
-        name="teamNumber"
-        label="Team number"
-        inputMode="numeric"
+      <PhotoField
+        formKey={formKey}
+        photoUrl={values.photoUrl}
+        onChange={(photoUrl) => draft.edit({ photoUrl })}
+        onWork={form.waitFor}
       />
-      {texts.slice(0, -1)}
-      {season.pitQuestions.map((question) => (
+      <Row style={large ? styles.stacked : styles.sideBySide}>
+        <FormField
+          {...text("teamNumber")}
+          inputMode="numeric"
+          style={!large && styles.number}
+        />
+        <FormField {...text("teamName")} style={!large && styles.fill} />
+      </Row>
+      <FormField {...text("location")} />
+      <TextChoices {...editing} name="drivetrain" choices={drivetrains} />
+      <TextChoices {...editing} name="sizeInches" choices={sizes} />
+      <TextChoices
+        {...editing}
+        name="autoNotes"
+        choices={autoAbilitiesOf(season)}
+        none={noAuto}
+      />
+      {questions.map((question) => (
         <QuestionField
           key={question.key}
           question={question}
           answer={values.answers[seasonId]?.[question.key]}
           error={form.errorOf(`answers.${seasonId}.${question.key}`)}
-          onChange={(value) => answer(question.key, value)}
+          onChange={(change) => answer(question.key, change)}
         />
       ))}
-      {texts.at(-1)}
-      <PhotoField
-        formKey={`${workspace.id}/${id}`}
-        photoUrl={values.photoUrl}
-        onChange={(photoUrl) => draft.edit({ photoUrl })}
-        onWork={form.waitFor}
-      />
-      {existing && (
+      <FormField {...text("notes")} multiline />
+      {isCaptain(session) && (
+        <Button
+          variant="plain"
+          icon="add"
+          label="Add a question of our own"
+          onPress={onAddQuestion}
+        />
+      )}
+      {twice && (
         <OldBesideNew
           name="team-scouts"
-          existing={existing}
-          added={added}
+          {...twice}
           cancel="Change the number"
-          onSave={(fields) => saveUnder(added.teamNumber, fields)}
-          onClose={() => setAdded(undefined)}
+          onSave={(fields) => saveUnder(twice.added.teamNumber, fields)}
+          onClose={backToForm}
         />
       )}
     </Pane>
   );
 }
+
+const styles = StyleSheet.create({
+  sideBySide: { alignItems: "flex-start" },
+  stacked: { flexDirection: "column", alignItems: "stretch" },
+  number: { width: 108 },
+  fill: { flex: 1 },
+});

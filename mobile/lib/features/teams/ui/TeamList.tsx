@@ -1,44 +1,127 @@
+import { scoutOfPit } from "@toolbox/rules/pits";
 import { teamScoutId } from "@toolbox/rules/records";
-import { formatMeasure } from "@toolbox/rules/stats";
-import { search } from "@toolbox/rules/text";
-import { useState, type ReactNode } from "react";
+import { isSameName } from "@toolbox/rules/rota";
+import { scoreMeasure } from "@toolbox/rules/stats";
+import { counted, search } from "@toolbox/rules/text";
+import { useMemo, useState, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { colors, radius } from "../../../colors";
 import { Button } from "../../../components/Button";
 import { Empty, ListRow } from "../../../components/Card";
+import type { Option } from "../../../components/Choices";
 import { Field } from "../../../components/Field";
+import { Icon } from "../../../components/Icon";
 import { ListPane } from "../../../components/Pane";
 import { Txt } from "../../../components/Txt";
 import { useEditedList } from "../../../editing/useDraft";
+import { useEarlierContents } from "../../../workspace/competition";
 import { useWorkspace } from "../../../workspace/hooks";
 import { ViewingNotice } from "../../competition";
+import { useFigures } from "../../figures";
+import { dotted } from "../../matches";
+import { ScoutingAs } from "../../profile";
+import { lastKnownText } from "../earlier";
 import {
-  matchCountText,
-  teamTitle,
-  useMeasures,
-  useRankedTeams,
-} from "../useTeams";
-import { MeasurePicker, ScopeSwitch } from "./ViewControls";
+  ordersOf,
+  orderTeams,
+  useListView,
+  type OrderedTeam,
+  type Shown,
+} from "../teamOrder";
+import { useKnownTeams, type KnownTeam } from "../usePits";
+import { useScouted } from "../useScouted";
+import { ListControls } from "./ListControls";
 
-type Props = { onOpen(teamNumber: number): void; onAdd(): void };
+type Props = {
+  /** The team in the pane beside the list. */
+  selected?: number;
+  onOpen(team: number): void;
+  onAdd(): void;
+  onAddList(): void;
+};
 
-export function TeamList({ onOpen, onAdd }: Props): ReactNode {
-  const { workspace } = useWorkspace();
+/** The competition's teams: a checklist of pits, in the order of a chosen figure. */
+export function TeamList({
+  selected,
+  onOpen,
+  onAdd,
+  onAddList,
+}: Props): ReactNode {
+  const { user, workspace } = useWorkspace();
+  const figures = useFigures();
+  const { season, contents } = figures;
+  const { roster = {}, pitShares = [] } = contents.competition ?? {};
+  const earlier = useEarlierContents(contents.competition);
+  const knownOf = useKnownTeams(contents);
   const { records, hasUnsavedNew, marksOf } = useEditedList("team-scouts");
-  const ranked = useRankedTeams();
-  const { measure } = useMeasures();
   const [query, setQuery] = useState("");
-  // A team whose record waits for the user stays within reach, even if the record was deleted.
-  const waiting = records.filter(
-    (pit) =>
-      marksOf(pit.id).warning &&
-      !ranked.some((team) => team.teamNumber === pit.teamNumber),
+  const view = useListView();
+  const orders = ordersOf(season);
+  const order = orders.some(({ value }) => value === view.order)
+    ? view.order
+    : scoreMeasure.key;
+  const wholeSeason = contents.competition && view.wholeSeason;
+  const scouted = useScouted(figures, view.wholeSeason);
+  const ordered = useMemo(
+    () => orderTeams(figures, scouted, order),
+    [figures, scouted, order],
   );
-  const teams = ranked.concat(
-    waiting.map((pit) => ({ teamNumber: pit.teamNumber, pit })),
-  );
-  const found = search(teams, query, (team) => [
-    teamTitle(team),
-    team.pit?.location,
+
+  // A team whose record waits for the user stays within reach, and a search finds any team that we know of.
+  const others = new Set([
+    ...records.flatMap((pit) =>
+      query || marksOf(pit.id).warning ? pit.teamNumber : [],
+    ),
+    ...(query ? Object.keys(roster).map(Number) : []),
   ]);
+  for (const team of scouted.teams) others.delete(team);
+  const teams = ordered
+    .concat([...others].map((team) => ({ team })))
+    .map((one) => ({ ...one, ...knownOf(one.team) }));
+  const isHere = ({ team }: KnownTeam): boolean =>
+    contents.teams.includes(team);
+  const here = teams.filter(isHere);
+  const lists = {
+    all: teams,
+    unvisited: here.filter(({ visited }) => !visited),
+    mine: here.filter(({ team }) =>
+      isSameName(scoutOfPit(pitShares, team), user.displayName),
+    ),
+  };
+  const filters = allFilters.filter(({ value }) => lists[value].length > 0);
+  const shown = lists[view.shown].length > 0 ? view.shown : "all";
+
+  function row(one: OrderedTeam & KnownTeam): ReactElement {
+    const { team, pit, visited } = one;
+    const absence = roster[team]?.removed ? "Taken off the roster" : "Not here";
+    const visit = visited ? "Visited" : pit ? "Not visited" : "No pit record";
+    const facts = dotted(
+      isHere(one) ? visit : absence,
+      isHere(one) && !visited && scoutOfPit(pitShares, team),
+      one.matches ? counted(one.matches, "match", "matches") : one.city,
+    );
+    const before = lastKnownText(season, earlier, one);
+    return (
+      <ListRow
+        title={`${team} ${one.name}`.trim()}
+        detail={before ? `${facts}\n${before}` : facts}
+        {...marksOf(pit?.id ?? teamScoutId(workspace.id, team))}
+        selected={team === selected}
+        left={
+          <View style={[styles.mark, visited && styles.ticked]}>
+            {visited && <Icon name="check" size={16} color={colors.page} />}
+          </View>
+        }
+        right={
+          <Txt kind="heading" maxFontSizeMultiplier={1.3}>
+            {one.figure}
+          </Txt>
+        }
+        onPress={() => onOpen(team)}
+      />
+    );
+  }
+
   return (
     <ListPane
       top={
@@ -60,50 +143,59 @@ export function TeamList({ onOpen, onAdd }: Props): ReactNode {
         />
       }
       list={{
-        data: found,
-        keyExtractor: ({ teamNumber }) => String(teamNumber),
+        data: query
+          ? search(teams, query, ({ team, name, city }) => [team, name, city])
+          : lists[shown],
+        keyExtractor: ({ team }) => String(team),
+        renderItem: ({ item }) => row(item),
         ListHeaderComponent: (
           <>
             <ViewingNotice />
-            <ScopeSwitch />
-            {teams.length > 0 && <MeasurePicker verb="Sort by" />}
+            {pitShares.length > 0 && !user.displayName && <ScoutingAs />}
+            {teams.length > 0 && !query && (
+              <ListControls
+                teams={here.length}
+                visited={here.length - lists.unvisited.length}
+                {...{ filters, shown, orders, order, wholeSeason }}
+              />
+            )}
           </>
         ),
-        ListEmptyComponent:
-          teams.length === 0 ? (
-            <Empty
-              icon="groups"
-              title="No teams scouted yet"
-              hint="Add a team from the pits, or scout one of its matches."
-            />
-          ) : (
-            <Empty
-              icon="search"
-              title="No team matches that search"
-              hint="Check the number, or add the team."
-            />
-          ),
-        renderItem: ({ item }) => (
-          <ListRow
-            title={teamTitle(item)}
-            detail={[
-              matchCountText(item.summary),
-              item.pit ? item.pit.location : "No pit record",
-            ]
-              .filter(Boolean)
-              .join(" · ")}
-            {...marksOf(
-              item.pit?.id ?? teamScoutId(workspace.id, item.teamNumber),
-            )}
-            right={
-              <Txt kind="heading">
-                {formatMeasure(measure.unit, item.summary?.mean)}
-              </Txt>
-            }
-            onPress={() => onOpen(item.teamNumber)}
+        ListEmptyComponent: query ? (
+          <Empty
+            icon="search"
+            title="No team matches that search"
+            hint="Check the number, or add the team."
           />
+        ) : (
+          <Empty
+            icon="groups"
+            title="No teams scouted yet"
+            hint="Add the event’s team list to get a checklist of pits, or add teams as you visit them."
+          >
+            <Button label="Paste or open a team list" onPress={onAddList} />
+          </Empty>
         ),
       }}
     />
   );
 }
+
+const allFilters: Option<Shown>[] = [
+  { value: "all", label: "All" },
+  { value: "unvisited", label: "To visit" },
+  { value: "mine", label: "Mine" },
+];
+
+const styles = StyleSheet.create({
+  mark: {
+    width: 20,
+    height: 20,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: colors.neutral.pressed,
+  },
+  ticked: { borderColor: colors.good, backgroundColor: colors.good },
+});

@@ -1,0 +1,48 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { colors, radius, space } from "../../../colors";
+import { Touchable } from "../../../components/Touchable";
+import { Txt } from "../../../components/Txt";
+
+type Props = {
+  label: string;
+  options: readonly string[];
+  chosen: readonly string[];
+  onChange(option: string, on: boolean): void;
+};
+
+/** Choices of which any number can be on. They stand apart, unlike the joined segments of a single choice. */
+export function Chips({ label, options, chosen, onChange }: Props): ReactNode {
+  return (
+    <View role="group" aria-label={label} style={styles.chips}>
+      {options.map((option) => {
+        const on = chosen.includes(option);
+        return (
+          <Touchable
+            key={option}
+            role="checkbox"
+            aria-checked={on}
+            aria-label={option}
+            shades={on ? colors.accent : colors.neutral}
+            onPress={() => onChange(option, !on)}
+            style={styles.chip}
+          >
+            <Txt kind="label" center color={on ? colors.page : undefined}>
+              {option}
+            </Txt>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: "row", flexWrap: "wrap", gap: space.label },
+  chip: {
+    flexGrow: 1,
+    maxWidth: "100%",
+    paddingHorizontal: 12,
+    borderRadius: radius.pill,
+  },
+});

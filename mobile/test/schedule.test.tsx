@@ -63,17 +63,19 @@ beforeEach(() =>
 );
 
 // First, since a phone's storage is migrated only once.
-test("release 1's copies of the line-up keep their queue times, delay and switches", async () => {
+test("release 1's copies of the line-up keep their queue times, delay, switches and drafts", async () => {
   axios.defaults.adapter = () => Promise.reject(new Error("No signal"));
   const second = Object.values(release1).find((one) => one.lateMinutes > 0);
   const local = Object.keys(release1)
     .find((key) => key.includes("/calculator/"))
     .split("calculator/")[0];
+  const typed = { eventName: second.eventName, alliance: "blue", matchNumber: "2", partners: "17777", opponents: "15555", startTime: at("11:30"), queueTime: undefined };
+  const draft = { id: second.id, seen: second, value: typed };
   // Without its entries and sheets, so that the matches are still to come.
   await AsyncStorage.multiSet(
-    Object.entries({ ...release1, [`${local}reminders`]: { on: [second.id] } })
+    Object.entries({ ...release1, [`${local}reminders`]: { on: [second.id] }, [`${local}drafts/scheduled-matches/${second.id}`]: { draft } })
       .map(([key, value]) => [key, JSON.stringify(value)])
-      .filter((entry) => !/match-scouts|score-sheets/.test(entry.join())),
+      .filter((entry) => !/match-scouts|score-sheets|matches\/new/.test(entry.join())),
   );
   await acceptSignIn({ token: "token", user: release1["v1/account"].user });
   await useAccount.update(release1["v1/account"]);
@@ -102,6 +104,10 @@ test("release 1's copies of the line-up keep their queue times, delay and switch
       },
     ]),
   );
+  await press("button", "Continue unsaved match");
+  await press("button", "Save");
+  await press("button", "Save anyway");
+  expect(stored("scheduled-matches").at(-1)).toMatchObject({ matchNumber: 2, startTime: new Date(typed.startTime).toISOString() });
 });
 
 test("our matches in the line-up remind once notifications are allowed, and each can be switched off or deleted", async () => {

@@ -32,7 +32,7 @@ export default function ScheduledMatchRoute(): ReactNode {
         }
       />
     );
-  if (!match && id !== NEW) return <NotFound what="match" />;
+  if (!match && !id.startsWith(NEW)) return <NotFound what="match" />;
   return (
     <Screen
       title={match ? `Edit ${matchLabel(match)}` : "Add match"}

@@ -24,6 +24,8 @@ import { MatchCard, type OpenMatch } from "../../matches";
 import { suggestedStart } from "../useMatchForm";
 import { TimeFields, timeLabels } from "./TimeFields";
 
+export const timesDraftId = (matchId: string): string => `${matchId}-times`;
+
 function timesOf(
   { timeZone }: Competition,
   { printed, match: { queueTime } }: Slot,
@@ -57,7 +59,7 @@ export function ListedMatchEditor({
   );
   const { draft, finish } = usePartDraft(
     "matches",
-    `${stored.id}-times`,
+    timesDraftId(stored.id),
     saved,
   );
   const form = useDraftForm(draft, {

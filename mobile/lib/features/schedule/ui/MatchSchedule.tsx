@@ -17,7 +17,7 @@ import { ErrorText, Txt } from "../../../components/Txt";
 import { useAction } from "../../../components/useAction";
 import { useNow } from "../../../components/useNow";
 import { NEW } from "../../../editing/types";
-import { useEditedList } from "../../../editing/useDraft";
+import { useEditedList, useUnsavedIds } from "../../../editing/useDraft";
 import { useWorkspace } from "../../../workspace/hooks";
 import { dotted } from "../../matches";
 import {
@@ -27,6 +27,7 @@ import {
 } from "../reminderState";
 import { useSchedule } from "../schedule";
 import { teamsOf, timesOf } from "../words";
+import { timesDraftId } from "./ListedMatchEditor";
 import { ReminderOffer } from "./ReminderOffer";
 import { ReminderNote, ReminderSwitch } from "./ReminderSwitch";
 import { RunningLate } from "./RunningLate";
@@ -88,8 +89,10 @@ export function MatchSchedule({
   onOpen(id: string): void;
   onLineup(): void;
 }): ReactNode {
-  const { records, hasUnsavedNew, marksOf } =
+  const { records, marksOf } =
     useEditedList("scheduled-matches");
+  const unsavedNew = useUnsavedIds("scheduled-matches").find((id) => id.startsWith(NEW));
+  const unsavedParts = useUnsavedIds("matches");
   // To the minute, as the times are, so that the rows aren't drawn again at each tick.
   const now = Math.floor(useNow(5000) / MINUTE) * MINUTE;
   const matches = inScheduleOrder(useSchedule(records), now);
@@ -99,8 +102,8 @@ export function MatchSchedule({
         <Button
           variant="accent"
           icon="add"
-          label={hasUnsavedNew ? "Continue unsaved match" : "Add match"}
-          onPress={() => onOpen(NEW)}
+          label={unsavedNew ? "Continue unsaved match" : "Add match"}
+          onPress={() => onOpen(unsavedNew ?? NEW)}
         />
       }
       list={{
@@ -118,6 +121,7 @@ export function MatchSchedule({
               now={now}
               onOpen={onOpen}
               {...marksOf(item.id)}
+{...(unsavedParts.includes(timesDraftId(item.id)) && { warning: "Has unsaved changes" })}
             />
           </>
         ),

@@ -69,13 +69,27 @@ test("release 1's copies of the line-up keep their queue times, delay, switches 
   const local = Object.keys(release1)
     .find((key) => key.includes("/calculator/"))
     .split("calculator/")[0];
-  const typed = { eventName: second.eventName, alliance: "blue", matchNumber: "2", partners: "17777", opponents: "15555", startTime: at("11:30"), queueTime: undefined };
+  const typed = {
+    eventName: second.eventName,
+    alliance: "blue",
+    matchNumber: "2",
+    partners: "17777",
+    opponents: "15555",
+    startTime: at("11:30"),
+    queueTime: undefined,
+  };
   const draft = { id: second.id, seen: second, value: typed };
   // Without its entries and sheets, so that the matches are still to come.
   await AsyncStorage.multiSet(
-    Object.entries({ ...release1, [`${local}reminders`]: { on: [second.id] }, [`${local}drafts/scheduled-matches/${second.id}`]: { draft } })
+    Object.entries({
+      ...release1,
+      [`${local}reminders`]: { on: [second.id] },
+      [`${local}drafts/scheduled-matches/${second.id}`]: { draft },
+    })
       .map(([key, value]) => [key, JSON.stringify(value)])
-      .filter((entry) => !/match-scouts|score-sheets|matches\/new/.test(entry.join())),
+      .filter(
+        (entry) => !/match-scouts|score-sheets|matches\/new/.test(entry.join()),
+      ),
   );
   await acceptSignIn({ token: "token", user: release1["v1/account"].user });
   await useAccount.update(release1["v1/account"]);
@@ -107,7 +121,10 @@ test("release 1's copies of the line-up keep their queue times, delay, switches 
   await press("button", "Continue unsaved match");
   await press("button", "Save");
   await press("button", "Save anyway");
-  expect(stored("scheduled-matches").at(-1)).toMatchObject({ matchNumber: 2, startTime: new Date(typed.startTime).toISOString() });
+  expect(stored("scheduled-matches").at(-1)).toMatchObject({
+    matchNumber: 2,
+    startTime: new Date(typed.startTime).toISOString(),
+  });
 });
 
 test("our matches in the line-up remind once notifications are allowed, and each can be switched off or deleted", async () => {

@@ -56,7 +56,7 @@ export function nextMatchWords(
   const urgent = isTimeToQueue(match, leadMinutes, now);
   if (start === undefined)
     return {
-      over: "Our next match",
+      over: urgent ? "Queue now" : "Our match",
       title: `${label}, ${turnText(match, now)}`,
       urgent,
     };
@@ -66,7 +66,7 @@ export function nextMatchWords(
           "Queue now",
           `${start > now ? "starts" : "was due"} ${venueTimeText(start, match.timeZone)}`,
         )
-      : dotted("Next", expectedText(start, match, now)),
+      : dotted("Our match", expectedText(start, match, now)),
     title:
       start > now ? `${label} in ${countdown(start - now)}` : `${label} is due`,
     urgent,

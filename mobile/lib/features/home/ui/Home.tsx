@@ -63,7 +63,7 @@ export function Home({ onOpen }: Opening): ReactNode {
   const notice = <Notices onOpen={onOpen} />;
   const mainAction = (
     <>
-      <ScoutButton onOpen={() => onOpen("scout")} />
+      <ScoutButton secondary={isPracticeDay} onOpen={() => onOpen("scout")} />
       {isPracticeDay && (
         <Button
           variant="accent"

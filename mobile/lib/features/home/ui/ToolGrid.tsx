@@ -18,10 +18,10 @@ import {
 
 const MoreTools = later(async () => (await import("./MoreTools")).MoreTools);
 
-type Link = { label: string; icon: IconName; onPress(): void };
+type Link = { label: string; icon: IconName; columns: number; onPress(): void };
 
-function SmallLink({ label, icon, onPress }: Link): ReactNode {
-  const flexBasis = useLargeText() ? "50%" : "25%";
+function SmallLink({ label, icon, columns, onPress }: Link): ReactNode {
+  const flexBasis = `${Math.floor(1000 / columns) / 10}%` as const;
   return (
     <Touchable onPress={onPress} style={[styles.link, { flexBasis }]}>
       <Icon name={icon} size={22} color={colors.text.body} />
@@ -42,11 +42,14 @@ export const ToolGrid = memo(function ToolGrid({
   without?: Tool;
 }): ReactNode {
   const { wide } = useBreakpoint();
-  const flexBasis = useLargeText() ? "45%" : "30%";
+  const largeText = useLargeText();
+  const flexBasis = largeText ? "45%" : "30%";
   const [showingMore, setShowingMore] = useState(false);
   const links = [...sideTools, ...(wide ? moreTools : [])].filter(
     (tool) => tool !== without,
   );
+  const evenColumns = links.length % 3 === 0 ? 3 : 4;
+  const columns = largeText ? 2 : evenColumns;
   return (
     <View style={{ gap: wide ? space.groups : 4 }}>
       <View style={styles.grid}>
@@ -76,12 +79,18 @@ export const ToolGrid = memo(function ToolGrid({
       </View>
       <View style={styles.links}>
         {links.map((tool) => (
-          <SmallLink key={tool} {...tools[tool]} onPress={() => onOpen(tool)} />
+          <SmallLink
+            key={tool}
+            {...tools[tool]}
+            columns={columns}
+            onPress={() => onOpen(tool)}
+          />
         ))}
         {!wide && (
           <SmallLink
             label="More"
             icon="more_horiz"
+            columns={columns}
             onPress={() => setShowingMore(true)}
           />
         )}

@@ -89,9 +89,10 @@ export function MatchSchedule({
   onOpen(id: string): void;
   onLineup(): void;
 }): ReactNode {
-  const { records, marksOf } =
-    useEditedList("scheduled-matches");
-  const unsavedNew = useUnsavedIds("scheduled-matches").find((id) => id.startsWith(NEW));
+  const { records, marksOf } = useEditedList("scheduled-matches");
+  const unsavedNew = useUnsavedIds("scheduled-matches").find((id) =>
+    id.startsWith(NEW),
+  );
   const unsavedParts = useUnsavedIds("matches");
   // To the minute, as the times are, so that the rows aren't drawn again at each tick.
   const now = Math.floor(useNow(5000) / MINUTE) * MINUTE;
@@ -121,7 +122,9 @@ export function MatchSchedule({
               now={now}
               onOpen={onOpen}
               {...marksOf(item.id)}
-{...(unsavedParts.includes(timesDraftId(item.id)) && { warning: "Has unsaved changes" })}
+              {...(unsavedParts.includes(timesDraftId(item.id)) && {
+                warning: "Has unsaved changes",
+              })}
             />
           </>
         ),

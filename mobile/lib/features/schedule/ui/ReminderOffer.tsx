@@ -29,7 +29,9 @@ export function ReminderOffer({ dismissable, children }: Props): ReactNode {
   const now = useNow(60_000);
   const needed = useSchedule().some(
     (match) =>
-      match.start && !isPast(match, now) && isSwitchedOn(switches, match),
+      (match.start ?? match.queue) &&
+      !isPast(match, now) &&
+      isSwitchedOn(switches, match),
   );
   const declined = dismissable && switches.offerDeclined;
   if (!unasked || !needed || !switches.loaded || declined) return children;

@@ -1,6 +1,7 @@
 import { stationLabel } from "@toolbox/rules/lineup";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { shallow } from "zustand/shallow";
 import { colors, radius, touchSize, type Shades } from "../../../colors";
 import { Icon } from "../../../components/Icon";
 import { Touchable } from "../../../components/Touchable";
@@ -80,6 +81,28 @@ type Props = {
   onCheck?(row: GridRow): void;
 };
 
+function sameCell(
+  { entries, ...cell }: Cell,
+  other: Cell | undefined,
+): boolean {
+  return (
+    shallow(entries, other?.entries) &&
+    shallow<object | undefined>({ ...cell, entries: other?.entries }, other)
+  );
+}
+
+/** A new rota comes back from the server match by match, and each must not redraw every row. */
+function sameRow(
+  { row, ...props }: Props,
+  { row: next, ...nextProps }: Props,
+): boolean {
+  return (
+    shallow(props, nextProps) &&
+    row.played === next.played &&
+    row.cells.every((cell, at) => sameCell(cell, next.cells[at]))
+  );
+}
+
 export const CrewRow = memo(function CrewRow({
   row,
   isNow,
@@ -132,7 +155,7 @@ export const CrewRow = memo(function CrewRow({
       ))}
     </View>
   );
-});
+}, sameRow);
 
 const box = {
   alignItems: "center",

@@ -211,6 +211,9 @@ describe("a plan", () => {
       engine().save("plans", id, { name: "Plan A", strokes: [stroke(red)] }),
     );
     await open(`/plans/${id}`);
+    fireEvent(screen.getByTestId("room"), "layout", {
+      nativeEvent: { layout: { width: 400, height: 400 } },
+    });
     return id;
   }
 

@@ -1,5 +1,5 @@
 import { play, setAudioModeAsync } from "expo-audio";
-import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
+import { act, screen, waitFor } from "expo-router/testing-library";
 import { v4 } from "uuid";
 import { usePreferences } from "../lib/storage/preferences";
 import { engine, launch, press } from "./app";

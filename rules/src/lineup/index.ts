@@ -1,4 +1,3 @@
-export * from "./coverage";
 export * from "./editing";
 export * from "./lookups";
 export * from "./nearestTeam";

@@ -1,7 +1,6 @@
 import { expect, test } from "vitest";
-import { coverageOf, firstDayOf, withDates, withMatches } from ".";
+import { firstDayOf, withDates, withMatches } from ".";
 import type { Match } from "../records";
-import { scoutedEntries } from "../test/scoutedEntries";
 
 const lineup: Match[] = ["16:00", "16:30", "09:00"].map((time, at) => ({
   level: "qualification",
@@ -10,19 +9,6 @@ const lineup: Match[] = ["16:00", "16:30", "09:00"].map((time, at) => ({
   blue: [22223, 4444],
   time,
 }));
-const entry = scoutedEntries(1)[0]!;
-
-test("coverage counts the entries that count, up to the latest played match", () => {
-  const grid = coverageOf(lineup, [
-    { ...entry, matchNumber: 2, teamNumber: 1111 },
-    { ...entry, matchNumber: 2, teamNumber: 1111 },
-    { ...entry, matchNumber: 2, teamNumber: 4444 },
-    { ...entry, matchNumber: 3, teamNumber: 4444, voided: true },
-    { ...entry, matchNumber: 99, teamNumber: 4444 },
-  ]);
-  expect(grid.map(({ played }) => played)).toEqual([true, true, false]);
-  expect(grid[1]!.robots.map(({ entries }) => entries)).toEqual([2, 0, 0, 1]);
-});
 
 test.each([
   ["a postponed match is no night", 1, ["07", "07", "07", "07", "07", "08"]],

@@ -92,6 +92,7 @@ async function atCompetition(matches = 3) {
 describe("the live match", () => {
   test("redraws one zone and writes one small key for a tap, and redraws only the time for a tick", async () => {
     await startMatch();
+    await act(() => engine().sync());
     await wait(1);
     const writes = jest.spyOn(disk, "set");
     async function drawnBy(action) {
@@ -184,7 +185,7 @@ describe("the set-up", () => {
   test("follows a link, outlasts a restart, and gives a match outside the line-up no team", async () => {
     const { ids } = await atCompetition();
     await see(/^Scout Q1 · 1\d$/);
-    screen.getByText("Not seen yet");
+    screen.getByText(/^1\d: not seen yet$/);
     await open(`/scout?match=${ids[3]}&team=34`);
     await see("Q3 · Blue 2");
     await restart();
@@ -192,11 +193,22 @@ describe("the set-up", () => {
     await tap("Change match or team", "More options");
     await type("Match number", "9");
     expect(screen.getByLabelText("Team number")).toHaveDisplayValue("");
-    await type("Match number", "2");
+    await type("Match number", "4");
+    await tap("Previous match", "Previous match");
     await tap("Red 2 22", "Scout this match", "Start match");
     await open(`/scout?match=${ids[1]}&team=11`);
     await see("Finish Q2 · Team 22 first");
     screen.getByText("Q2 · Red");
+  });
+
+  test("with no signal, leads a first scout to share the field", async () => {
+    await atCompetition();
+    await act(() => engine().sync());
+    await tap(/^Scout Q1/);
+    await see(/Others scouting too/);
+    await tap("Change match or team", "Blue only", "Scout this match");
+    await see("Q1 · Blue");
+    expect(screen.queryByText(/Others scouting too/)).toBeNull();
   });
 
   test("keeps a station, gives way to the rota, and drops a typed match that has gone by", async () => {

@@ -16,7 +16,7 @@ function Finder({ onOffer }: Props): ReactNode {
     label: `Scout ${matchLabel(data)} · ${data.teamNumber}`,
     note: form.training
       ? "Training run"
-      : (job ?? (reason && `Next: ${reason}`)),
+      : (job ?? (reason && `${data.teamNumber}: ${reason}`)),
   };
   const report = useEffectEvent(() => onOffer(offer));
   const content = JSON.stringify(offer);

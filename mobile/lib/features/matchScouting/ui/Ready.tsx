@@ -1,4 +1,5 @@
-import { seasonDetails } from "@toolbox/rules/season";
+import { findLineupMatch } from "@toolbox/rules/lineup";
+import { seasonDetails, type Season } from "@toolbox/rules/season";
 import { parseWholeNumber } from "@toolbox/rules/typed";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -9,20 +10,36 @@ import { Row } from "../../../components/Card";
 import { hideToast } from "../../../components/Toast";
 import { Txt } from "../../../components/Txt";
 import { useDraftState } from "../../../editing/useDraft";
+import { useContentsOf } from "../../../workspace/competition";
+import { typedMatch, type EntryForm } from "../form";
 import type { LiveRun } from "../liveRun";
 import { useScoutSettings } from "../scoutSettings";
+import { useIsCutOff } from "../useIsCutOff";
 import { TeamPhoto } from "./TeamPhoto";
 
 // It lies over the zones and can't scroll.
 const words = { maxFontSizeMultiplier: 1.2 };
+
+function useHint(season: Season, form: EntryForm): string {
+  const { matches, entries } = useContentsOf(form.competitionId);
+  const match = findLineupMatch(matches, typedMatch(form));
+  const keepsStation = useStore(useScoutSettings(), ({ station }) => !!station);
+  const isSuggested =
+    match && !keepsStation && Object.keys(match.scouts).length === 0;
+  if (useIsCutOff() && isSuggested && entries.length === 0)
+    return "Others scouting too? With no signal they may get this robot as well. Tap Change, and take an alliance each.";
+  const start = "Start when the field clock does.";
+  return season.actions.some(({ maxCount }) => maxCount > 1)
+    ? `${start} One tap on a number records a whole ${seasonDetails(season).words.volley.one}.`
+    : start;
+}
 
 /** Covers the zones until the match starts. */
 export function Ready({ live }: { live: LiveRun }): ReactNode {
   const form = useDraftState(live.draft, ({ values }) => values);
   const settings = useScoutSettings();
   const leftHanded = useStore(settings, (state) => state.leftHanded);
-  const hasNumbers = live.season.actions.some(({ maxCount }) => maxCount > 1);
-  const { volley } = seasonDetails(live.season).words;
+  const hint = useHint(live.season, form);
   return (
     <View style={styles.cover}>
       <View style={styles.card}>
@@ -33,9 +50,7 @@ export function Ready({ live }: { live: LiveRun }): ReactNode {
             width={110}
           />
           <Txt {...words} center style={styles.fill}>
-            Start when the field clock does.
-            {hasNumbers &&
-              ` One tap on a number records a whole ${volley.one}.`}
+            {hint}
           </Txt>
         </Row>
         <Row style={styles.choices}>

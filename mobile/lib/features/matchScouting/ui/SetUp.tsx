@@ -7,6 +7,7 @@ import { ResultOffer } from "../../matches";
 import { ScoutingAs } from "../../profile";
 import { beginMatch } from "../form";
 import { formSchema } from "../formSchema";
+import { useIsCutOff } from "../useIsCutOff";
 import { useCanSetUp, useSetUp } from "../useSetUp";
 import { DoubleWarning } from "./DoubleWarning";
 import { MatchFields, RobotChoice } from "./MatchFields";
@@ -25,6 +26,8 @@ function SetUpForm({ onChooseCompetition, onEnterResult }: Props): ReactNode {
   const [unfolded, setUnfolded] = useState(false);
   // A scout who takes another robot may be making way for a teammate.
   const [tookAnother, setTookAnother] = useState(false);
+  const isCutOff = useIsCutOff();
+  const mayShare = tookAnother || (isCutOff && form.step === "setup");
   const [tried, setTried] = useState(false);
   const { error } = formSchema.safeParse(form);
   // It is decided once, so that the fields don't move while they are typed in.
@@ -57,7 +60,7 @@ function SetUpForm({ onChooseCompetition, onEnterResult }: Props): ReactNode {
         />
       }
     >
-      <RobotCard form={form} reason={job ?? reason}>
+      <RobotCard form={form} reason={job ?? reason} onChange={change}>
         {byHand && fields}
         <RobotChoice
           form={form}
@@ -75,7 +78,7 @@ function SetUpForm({ onChooseCompetition, onEnterResult }: Props): ReactNode {
         onPress={() => setUnfolded(!unfolded)}
       />
       {unfolded && !byHand && fields}
-      {(unfolded || tookAnother) && setUp.isNextListed && (
+      {(unfolded || mayShare) && setUp.isNextListed && (
         <KeptStation keepTo={setUp.keepTo} />
       )}
       {(unfolded || !hasName) && <ScoutingAs />}

@@ -221,7 +221,9 @@ test("the manual's example season, added to a running server, is scored and scou
   ).toBeVisible();
   for (const name of ["Close", "Save", "Save sheet", "Saved sheets"])
     await tap(page, name);
-  await expect(page.getByText("Practice: best 18 · average 18")).toBeVisible();
+  await expect(
+    page.getByRole("button", { name: /^Practice progress.*1 run, best 18/ }),
+  ).toBeVisible();
   await expect
     .poll(() => captain.list("score-sheets"))
     .toMatchObject([{ redTotal: 18, blueTotal: 15 }]);
@@ -267,4 +269,45 @@ test("the calculator's dialogs and a shared result are usable on a small phone w
   await expect
     .poll(() => page.evaluate(() => navigator.clipboard.readText()))
     .toMatch(/Red.*60/s);
+});
+
+test("the breakdown's buttons are whole on any phone, and on a laptop it stands beside a calculator that takes typing", async ({
+  captain,
+  page,
+}) => {
+  await captain.open("/calculator");
+  await tap(page, /Show the breakdown/);
+  for (const size of [
+    { width: 390, height: 844 },
+    smallPhone,
+    { width: 844, height: 390 },
+  ]) {
+    await page.setViewportSize(size);
+    for (const name of ["Share as text", "Close"])
+      await expect(control(page, name)).toBeInViewport({ ratio: 1 });
+  }
+  await page.keyboard.press("Escape");
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await expect(page.getByRole("heading", { name: "Breakdown" })).toBeVisible();
+
+  async function tabTo(name) {
+    const focused = () => page.evaluate(() => document.activeElement.ariaLabel);
+    for (let tabs = 0; tabs < 100 && (await focused()) !== name; tabs++)
+      await page.keyboard.press("Tab");
+    await expect(control(page, name)).toBeFocused();
+  }
+  await tabTo("Red Autonomous Leave, both");
+  await page.keyboard.press("Space");
+  await tabTo("Blue End game In cell: 0, enter a number");
+  await page.keyboard.type("12");
+  await page.keyboard.press("ArrowDown");
+  await expect(control(page, "Total: red 6, blue 22")).toBeVisible();
+  await expectUsable(page, "two panes");
+  for (const name of ["Save", "Match"]) {
+    await tabTo(name);
+    await page.keyboard.press("Enter");
+  }
+  await tabTo("Match number");
+  await page.keyboard.type("7\n");
+  await expect(page.getByText("Match Q7 saved, 6–22")).toBeVisible();
 });

@@ -11,14 +11,16 @@ export function differenceText(first: NamedRuns, second: NamedRuns): string {
   ];
   const [ahead, behind] = a.mean >= b.mean ? [first, second] : [second, first];
   const gap = Math.abs(a.mean - b.mean);
+  // The gap in words agrees with the rounded means that are shown beside it.
+  const shownGap = Math.abs(Math.round(a.mean) - Math.round(b.mean));
   const noise = noiseBetween(a, b);
   const fact =
-    gap < 0.5
+    shownGap === 0
       ? `${first.name} and ${second.name} averaged the same.`
-      : `${ahead.name} averaged ${counted(Math.round(gap), "point")} more than ${behind.name}.`;
+      : `${ahead.name} averaged ${counted(shownGap, "point")} more than ${behind.name}.`;
   if (noise === undefined)
     return `${fact} With so few runs any gap is within the noise. Do a few more of each.`;
-  if (gap > noise && gap >= 0.5)
+  if (gap > noise && shownGap > 0)
     return `${fact} That is more than noise: luck alone rarely makes a gap so wide.`;
   return noise === 0
     ? fact

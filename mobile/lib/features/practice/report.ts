@@ -156,7 +156,7 @@ export function reportOf(
     nights,
     headline: headlineOf(figures),
     note: [
-      "About 2 runs in 3 fall within the spread.",
+      "Spread is how far runs usually lie from the mean (the standard deviation).",
       `Cycle is the time between ${seasonDetails(season).cycle.unit.many}.`,
       given > 0 && `Fouls gave away ${counted(given, "point")} a run.`,
     ]

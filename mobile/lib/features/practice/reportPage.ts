@@ -8,7 +8,7 @@ import {
 import { timerModeNames } from "@toolbox/rules/timer";
 import { dateAndYear, weekdayAndDate } from "./dates";
 import { poster, type Heading } from "./drawing/poster";
-import { pictureMarkup } from "./drawing/shapes";
+import { paperInks, pictureMarkup } from "./drawing/shapes";
 import { halvesOf, headlineOf, type Report } from "./report";
 
 /** `team` is blank while the team has given no number. */
@@ -31,6 +31,11 @@ export function headingOf(
   };
 }
 
+const likeThePoster = markup`<style>
+body { font-family: ${paperInks.font} }
+th, td { border-color: ${paperInks.rule} }
+section { break-inside: avoid }</style>`;
+
 /** The poster, and then each night with all of its scores. */
 export function reportPage(report: Report, heading: Heading): string {
   const nights = report.nights.map(({ date, runs }) => {
@@ -49,6 +54,6 @@ export function reportPage(report: Report, heading: Heading): string {
   return printedPage({
     ...heading,
     points: 9,
-    body: markup`${pictureMarkup(poster(report))}<section style="break-inside: avoid"><h2>Every night</h2>${table}</section>`,
+    body: markup`${likeThePoster}${pictureMarkup(poster(report))}<section><h2>Every night</h2>${table}</section>`,
   });
 }

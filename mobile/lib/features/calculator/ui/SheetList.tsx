@@ -1,3 +1,4 @@
+import { shortened } from "@toolbox/rules/print";
 import { alliances, type ScoreSheet } from "@toolbox/rules/records";
 import { allianceNames, scoreMatch, sheetTitle } from "@toolbox/rules/scoring";
 import { timerModeNames } from "@toolbox/rules/timer";
@@ -37,7 +38,7 @@ function SheetRow({
     sheet.timerMode && timerModeNames[sheet.timerMode],
     sheet.drivers,
     sheet.robotVersion,
-    sheet.note.slice(0, 80),
+    shortened(sheet.note, 80),
   ];
   return (
     <ListRow

@@ -77,7 +77,7 @@ export function nightsChart(
   // A night's runs lie across the middle of its band, in the order in which they were driven.
   const spots = nights.flatMap((night, at) =>
     night.runs.map(({ points }, turn): Point => [
-      xOf(at) + 0.7 * band * ((turn + 0.5) / night.runs.length - 0.5),
+      xOf(at) + 0.5 * band * ((turn + 0.5) / night.runs.length - 0.5),
       yOf(points.own),
     ]),
   );

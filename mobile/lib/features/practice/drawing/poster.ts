@@ -35,8 +35,8 @@ class Pen {
   readonly width: number;
   y: number;
 
-  constructor(left: number, y: number, columnWidth: number) {
-    [this.left, this.y, this.width] = [left, y, columnWidth];
+  constructor(left: number, y: number, room: number) {
+    [this.left, this.y, this.width] = [left, y, room];
   }
 
   down(by: number): this {
@@ -115,14 +115,21 @@ function drawComparison(
 ): void {
   function writePair(texts: string[], bold: boolean): void {
     for (const [at, text] of texts.entries())
-      pen.write(shortened(text, 15), {
+      pen.write(text, {
         x: pen.width - 115 * (1 - at),
         anchor: "end",
         bold,
       });
   }
   pen.heading(tagLabels[field]);
-  writePair(pair, true);
+  const heads = pair.map((name) => wrapped(shortened(name, 45), 96));
+  for (let at = 0; heads.some((lines) => lines[at]); at++) {
+    if (at > 0) pen.down(16);
+    writePair(
+      heads.map((lines) => lines[at] ?? ""),
+      true,
+    );
+  }
   for (const { label, texts } of rows) {
     pen.down(6).rule(inks.rule, 1);
     pen.down(15).write(label, { color: inks.faint });

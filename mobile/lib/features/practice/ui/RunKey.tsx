@@ -53,7 +53,12 @@ export const RunKey = memo(function RunKey({
     maxFontSizeMultiplier: 1.3,
   };
   const name = (
-    <Txt {...words} kind={main ? "control" : "label"} style={styles.name}>
+    <Txt
+      {...words}
+      kind={main ? "control" : "label"}
+      center={main || kind !== "count"}
+      style={styles.name}
+    >
       {label}
     </Txt>
   );
@@ -87,8 +92,12 @@ export const RunKey = memo(function RunKey({
         disabled={disabled || value >= maxOf(element)}
         shades={shades}
         onPress={() => draft.count(element, 1)}
-        style={[styles.face, !main && !option && styles.oneLine]}
+        style={[
+          styles.face,
+          !main && !option && [styles.oneLine, styles.apart],
+        ]}
       >
+        {name}
         <Txt
           {...words}
           kind={option ? "control" : main ? "count" : "heading"}
@@ -96,7 +105,6 @@ export const RunKey = memo(function RunKey({
         >
           {option ?? value}
         </Txt>
-        {name}
       </TwoThumbKey>
       <TwoThumbKey
         aria-label={`${spoken}: ${less}`}
@@ -118,7 +126,7 @@ export const RunKey = memo(function RunKey({
   );
 });
 
-const key = {
+const joined = {
   alignItems: "center",
   borderRadius: 0,
   outlineOffset: -3,
@@ -132,11 +140,12 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     overflow: "hidden",
   },
-  face: { ...key, flex: 1, paddingHorizontal: 6, paddingVertical: 2 },
+  face: { ...joined, flex: 1, paddingHorizontal: 6, paddingVertical: 2 },
   oneLine: { flexDirection: "row", gap: 8 },
+  apart: { justifyContent: "space-between", paddingHorizontal: 10 },
   name: { flexShrink: 1, lineHeight: 18 },
   count: { lineHeight: 38 },
-  minus: key,
+  minus: joined,
   corner: { position: "absolute", top: 0, left: 0 },
   hidden: { display: "none" },
 });

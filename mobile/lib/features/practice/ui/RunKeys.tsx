@@ -87,7 +87,7 @@ export const RunKeys = memo(function RunKeys({
           {rowsOf(
             main,
             { main: true, lit: !waiting, disabled: waiting },
-            styles.growing,
+            styles.mainRow,
           )}
         </View>
       )}
@@ -114,5 +114,7 @@ const styles = StyleSheet.create({
   growing: { flexGrow: 1, minHeight: 56 },
   // A browser would take a thumb that slides for a scroll, and drop its tap.
   main: { gap, touchAction: "none" } as ViewStyle,
-  underThumb: { minHeight: "28%" },
+  mainRow: { flexGrow: 1, minHeight: 72 },
+  // The margin catches a tap that lands a little high.
+  underThumb: { minHeight: "28%", marginTop: 10 },
 });

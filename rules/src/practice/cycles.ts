@@ -1,4 +1,4 @@
-import { halfOf, periodAt, type Half } from "../clock";
+import { periodStarts, type Half } from "../clock";
 import { seasonDetails, type Season } from "../season";
 import { timerSpan } from "../timer";
 import { halfOfElement } from "./keys";
@@ -31,17 +31,18 @@ function gapsBetween(times: number[]): number[] {
  * The seconds from each of a run's cycles to the next in the same half. A tap after the buzzer, or one
  * that corrects the other half, doesn't say when the robot scored, so it is left out.
  */
-export function cycleTimes(season: Season, run: PracticeRun): number[] {
-  if (!run.sheet.taps) return [];
+export function cycleTimesIn(season: Season): (run: PracticeRun) => number[] {
   const { of } = seasonDetails(season).cycle;
-  const buzzer = timerSpan(season, run.mode).to;
-  const times: Record<Half, number[]> = { auto: [], teleop: [] };
-  for (const element of season.elements) {
-    if (!of.includes(element.key)) continue;
-    const half = halfOfElement(element);
-    for (const time of scoringTimes(run, element.key))
-      if (time < buzzer && halfOf(periodAt(season, time)) === half)
-        times[half].push(time);
-  }
-  return [...gapsBetween(times.auto), ...gapsBetween(times.teleop)];
+  const elements = season.elements.filter(({ key }) => of.includes(key));
+  const teleopStart = periodStarts(season).teleop;
+  return (run) => {
+    const buzzer = timerSpan(season, run.mode).to;
+    const times: Record<Half, number[]> = { auto: [], teleop: [] };
+    for (const element of elements)
+      for (const time of scoringTimes(run, element.key)) {
+        const half = time < teleopStart ? "auto" : "teleop";
+        if (time < buzzer && half === halfOfElement(element)) times[half].push(time);
+      }
+    return gapsBetween(times.auto).concat(gapsBetween(times.teleop));
+  };
 }

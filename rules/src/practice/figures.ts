@@ -1,7 +1,7 @@
 import { measured } from "../scoring";
 import type { Season, Tier } from "../season";
 import { counted } from "../text";
-import { cycleTimes } from "./cycles";
+import { cycleTimesIn } from "./cycles";
 import { sampleOf, type Sample } from "./noise";
 import { bestScore, scoresOf, type PracticeRun } from "./runs";
 
@@ -23,15 +23,22 @@ type Details = { cycles: number[]; towardBonuses: number[] };
 /** A run is part of several figures at once: the season's, its night's and its tags'. */
 const detailsByRun = new WeakMap<PracticeRun, Details>();
 
-function detailsOf(season: Season, run: PracticeRun): Details {
-  const details = detailsByRun.get(run) ?? {
-    cycles: cycleTimes(season, run),
-    towardBonuses: (season.ranking?.bonuses ?? []).map((bonus) =>
-      measured(season, bonus, run.counts),
-    ),
-  };
-  detailsByRun.set(run, details);
-  return details;
+function detailsOf(season: Season, runs: readonly PracticeRun[]): Details[] {
+  const cycleTimes = cycleTimesIn(season);
+  // Each bonus is measured on its own few elements, since there can be thousands of runs.
+  const measures = (season.ranking?.bonuses ?? []).map((bonus) => {
+    const elements = season.elements.filter(({ key }) => bonus.of.includes(key));
+    const narrowed = { ...season, elements };
+    return (run: PracticeRun) => measured(narrowed, bonus, run.counts);
+  });
+  return runs.map((run) => {
+    const details = detailsByRun.get(run) ?? {
+      cycles: cycleTimes(run),
+      towardBonuses: measures.map((measure) => measure(run)),
+    };
+    detailsByRun.set(run, details);
+    return details;
+  });
 }
 
 /** The figures of some runs. A threshold that is unannounced for `tier` is taken from regular events. */
@@ -40,7 +47,7 @@ export function runFigures(
   runs: readonly PracticeRun[],
   tier: Tier = "regular",
 ): RunFigures {
-  const details = runs.map((run) => detailsOf(season, run));
+  const details = detailsOf(season, runs);
   const scores = sampleOf(scoresOf(runs));
   const auto = sampleOf(runs.map(({ points }) => points.auto)).mean;
   const cycles = sampleOf(details.flatMap((one) => one.cycles));

@@ -1,5 +1,5 @@
 // The app runs a module that is listed by name only when one of those names is used.
-export { cycleTimes } from "./cycles";
+export { cycleTimesIn } from "./cycles";
 export { runFigures, type RunFigures } from "./figures";
 export { practiceKeys, type KeyGroup, type PracticeKeys } from "./keys";
 export { noiseBetween, sampleOf, type Sample } from "./noise";

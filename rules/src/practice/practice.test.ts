@@ -2,7 +2,7 @@ import { describe, expect, test } from "vitest";
 import {
   byNight,
   countsAfter,
-  cycleTimes,
+  cycleTimesIn,
   differenceText,
   latestNight,
   noiseBetween,
@@ -148,7 +148,7 @@ describe("cycle time", () => {
       1,
       season,
     );
-    return cycleTimes(season, runs[0]!);
+    return cycleTimesIn(season)(runs[0]!);
   }
 
   test("leaves out the transition, a corrected tap, a late correction and a tap after the buzzer", () => {
@@ -237,7 +237,7 @@ describe("noise", () => {
     [[40, 40, 40], [60, 60, 60], /so few runs/],
     [[40, 40, 40, 40], [60, 60, 60, 60], /more than noise/],
     [[100, 104, 96], [20, 24, 16], /80 points more.*more than noise/],
-    [[40, 40, 40, 40], [40, 40, 40, 40], /^A and B averaged the same.$/],
+    [[40, 40, 40, 40], [40, 40, 40, 40], /^A averaged the same as B.$/],
   ])("%j against %j", (a, b, words) => {
     expect(differenceText(scoring("A", a), scoring("B", b))).toMatch(words);
   });

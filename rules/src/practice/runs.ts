@@ -61,10 +61,14 @@ export function nightOf(time: number): number {
 /** `runs` are oldest first, and so are the nights. */
 export function byNight(runs: readonly PracticeRun[]): Night[] {
   const nights: Night[] = [];
+  let nightEnds = -Infinity;
   for (const run of runs) {
-    const [date, last] = [nightOf(run.at), nights.at(-1)];
-    if (last?.date === date) last.runs.push(run);
-    else nights.push({ date, runs: [run] });
+    if (run.at >= nightEnds) {
+      const date = nightOf(run.at);
+      nightEnds = new Date(date).setHours(24 + nightEndsAtHour);
+      nights.push({ date, runs: [] });
+    }
+    nights.at(-1)?.runs.push(run);
   }
   return nights;
 }

@@ -33,15 +33,19 @@ export function runsByTag(
   field: TagField,
 ): NamedRuns[] {
   const groups = new Map<string, NamedRuns>();
+  const bySpelling = new Map<string, NamedRuns>();
   for (const run of runs) {
     const name = run.sheet[field] ?? "";
-    const key = comparable(name);
-    if (!key) continue;
-    const tagged = groups.get(key)?.runs ?? [];
-    tagged.push(run);
-    // A map lists its keys in the order in which they were added.
-    groups.delete(key);
-    groups.set(key, { name, runs: tagged });
+    let group = bySpelling.get(name);
+    if (!group) {
+      group = groups.get(comparable(name)) ?? { name, runs: [] };
+      groups.set(comparable(name), group);
+      bySpelling.set(name, group);
+    }
+    group.name = name;
+    group.runs.push(run);
   }
-  return [...groups.values()].reverse();
+  groups.delete("");
+  const lastUse = (tag: NamedRuns): number => tag.runs.at(-1)?.at ?? 0;
+  return [...groups.values()].sort((a, b) => lastUse(b) - lastUse(a));
 }

@@ -16,7 +16,7 @@ export function differenceText(first: NamedRuns, second: NamedRuns): string {
   const noise = noiseBetween(a, b);
   const fact =
     shownGap === 0
-      ? `${first.name} and ${second.name} averaged the same.`
+      ? `${first.name} averaged the same as ${second.name}.`
       : `${ahead.name} averaged ${counted(shownGap, "point")} more than ${behind.name}.`;
   if (noise === undefined)
     return `${fact} With so few runs any gap is within the noise. Do a few more of each.`;

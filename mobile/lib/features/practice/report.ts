@@ -157,7 +157,7 @@ export function reportOf(
     headline: headlineOf(figures),
     note: [
       "Spread is how far runs usually lie from the mean (the standard deviation).",
-      `Cycle is the time between ${seasonDetails(season).cycle.unit.many}.`,
+      `Cycle is the time from one ${seasonDetails(season).cycle.unit.one} to the next.`,
       given > 0 && `Fouls gave away ${counted(given, "point")} a run.`,
     ]
       .filter(Boolean)

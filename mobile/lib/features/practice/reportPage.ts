@@ -34,9 +34,10 @@ export function headingOf(
 const likeThePoster = markup`<style>
 body { font-family: ${paperInks.font} }
 th, td { border-color: ${paperInks.rule} }
+svg { max-height: 235mm }
 section { break-inside: avoid }</style>`;
 
-/** The poster, and then each night with all of its scores. */
+/** The poster, which always fits the first sheet, and then each night with all of its scores. */
 export function reportPage(report: Report, heading: Heading): string {
   const nights = report.nights.map(({ date, runs }) => {
     const figures = report.figuresOf(runs);

@@ -19,11 +19,11 @@ type Box = { left: number; top: number; width: number; height: number };
 const gutter = { left: 36, top: 20, bottom: 38 };
 const dateWidth = 42;
 
-/** A round step, of which four at most reach `highest`. */
+/** A round step, of which five at most reach `highest`. */
 function gridStep(highest: number): number {
-  const power = 10 ** Math.floor(Math.log10(highest / 4));
+  const power = 10 ** Math.floor(Math.log10(highest / 5));
   return (
-    power * ([1, 2, 5].find((times) => times * power * 4 >= highest) ?? 10)
+    power * ([1, 2, 5].find((times) => times * power * 5 >= highest) ?? 10)
   );
 }
 

@@ -161,7 +161,7 @@ export function poster(report: Report, heading?: Heading): Picture {
     pen.write(label, { x, y: pen.y + 20, anchor: "middle", color: inks.faint });
   }
   pen.down(20).heading("Points in each run, night by night");
-  const chart = { left: margin, top: pen.y + 6, width, height: 230 };
+  const chart = { left: margin, top: pen.y + 6, width, height: 210 };
   pen.shapes.push(...nightsChart(report.nights, chart, inks));
   pen.down(chart.height + 10).paragraph(report.latest ?? "");
   pen.columns(report.meters, drawMeters);

@@ -1,6 +1,8 @@
 import { v5 } from "uuid";
+import { loadDemo } from "./support/demo";
 import { choosePhoto } from "./support/files";
 import { expect, test } from "./support/fixtures";
+import { expectUsable } from "./support/looks";
 
 const button = (page, name) =>
   page.getByRole("button", { name, exact: typeof name === "string" });
@@ -117,4 +119,35 @@ test("a team's page averages its scouts, and says where they disagree", async ({
   await expect(
     page.getByText(/Scouts disagree on Q1: contribution (25 and 50|50 and 25)/),
   ).toBeVisible();
+});
+
+test("a team's page has what matters on its first screen, and stands beside the list on a wide one", async ({
+  captain,
+  page,
+}) => {
+  await loadDemo(captain);
+  await captain.open("/teams/4321");
+  await button(page, /^Match by match/).waitFor();
+  const footer = await button(page, "Edit pit record").boundingBox();
+  for (const part of [
+    button(page, /^Rating \d+ ±\d+, .* of 28/),
+    button(page, /^Rank \d/),
+    button(page, /^Record \d/),
+    button(page, /Next match/),
+    page.getByRole("img", { name: /^Contribution: Q/ }),
+  ]) {
+    const { y, height } = await part.boundingBox();
+    expect(y + height).toBeLessThan(footer.y);
+  }
+  const last = await button(page, "Take off the roster").boundingBox();
+  expect(last.y + last.height).toBeLessThan(1200);
+
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await captain.open("/teams");
+  await button(page, /^4321/).click();
+  await button(page, /^Rating/).waitFor();
+  await expect(page.getByText(/^\d+ of 28 visited/)).toBeInViewport();
+  await expectUsable(page, "a team beside the list");
+  await button(page, /^Average accuracy/).click();
+  await expect(page.getByRole("dialog")).toContainText("made ÷ attempts");
 });

@@ -109,6 +109,11 @@ describe("the roster", () => {
     expect(screen.getAllByText("No pit record · Ada")).toHaveLength(2);
     await tap("Mine");
     expect(listed()).toEqual([444, 555]);
+
+    await tap("Set up the pit visits", "Split among scouts", "Ada");
+    await type("Another name", "Zoe");
+    await tap("Split 4 pits");
+    expect(listed()).toEqual([222, 333]);
   });
 
   test("starts unvisited at a second competition, with what we knew, until the robot is checked", async () => {

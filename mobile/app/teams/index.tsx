@@ -20,7 +20,6 @@ export default function TeamsRoute(): ReactNode {
         <TeamsMenu
           onAddList={addList}
           onQuestions={() => router.push("/questions")}
-          onCrew={() => router.push("/crew/rota")}
         />
       }
       pane={

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { pitFormSchema, pitKind, readTeamNumber } from "./pitForm";
+import { pitFormSchema, pitKind, readTeamNumber, stepped } from "./pitForm";
 
 test("a team number is read as people type it", () => {
   expect(["1234", " 01234 ", "#1234"].map(readTeamNumber)).toEqual([
@@ -31,4 +31,15 @@ test("a number's answer is saved as a number, and an unclear one is refused", ()
 test("answers that the form doesn't ask for stay", () => {
   const answers = { now: { retired: "Yes" }, before: { tips: "many" } };
   expect(read(answers).data.answers).toEqual(answers);
+});
+
+test("a stepper tells 0 from no answer, and steps from what was typed", () => {
+  expect([undefined, 0, 1].map((answer) => stepped(answer, -1))).toEqual([
+    0,
+    undefined,
+    0,
+  ]);
+  expect([undefined, "0,1", "two"].map((answer) => stepped(answer, 1))).toEqual(
+    [1, 1.1, 1],
+  );
 });

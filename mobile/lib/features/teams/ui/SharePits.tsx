@@ -3,21 +3,21 @@ import { scoutOfPit, sharePits } from "@toolbox/rules/pits";
 import type { Competition, PitShare } from "@toolbox/rules/records";
 import { crewOf, isSameName } from "@toolbox/rules/rota";
 import { counted } from "@toolbox/rules/text";
-import { use, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { Button } from "../../../components/Button";
+import { Row } from "../../../components/Card";
 import { CheckRow } from "../../../components/Choices";
 import { Dialog } from "../../../components/Dialog";
-import { RowsCard } from "../../../components/RowsCard";
-import { InFront } from "../../../components/screenContext";
+import { Field } from "../../../components/Field";
 import { showToast } from "../../../components/Toast";
 import { Txt } from "../../../components/Txt";
 import { useWorkspace } from "../../../workspace/hooks";
+import { useMemberNames } from "../../../workspace/useMemberName";
 import { useKnownTeams } from "../usePits";
 
 type Props = {
   contents: Contents;
   competition: Competition;
-  onCrew(): void;
   onClose(): void;
 };
 
@@ -27,32 +27,52 @@ function stretchText(teams: number[]): string {
     : [counted(teams.length, "pit"), ...teams].join(", ");
 }
 
-/** Shares out the pits that are still to visit among those of the crew who are ticked. */
+/** Shares out the pits that are still to visit among the people who are ticked. At first that is the crew, less its drive team. */
 export function SharePits({
   contents,
   competition,
-  onCrew,
   onClose,
 }: Props): ReactNode {
-  const { engine } = useWorkspace();
+  const { engine, user } = useWorkspace();
   const knownOf = useKnownTeams(contents);
-  const [ticks, setTicks] = useState(new Map<string, boolean>());
-  // It waits while the crew is listed on another screen, and is there on the way back.
-  if (!use(InFront)) return null;
-
-  const before = competition.pitShares ?? [];
+  const members = useMemberNames();
   const crew = crewOf(competition);
-  const scouts = crew
-    .filter(
-      ({ name, drives }) =>
-        ticks.get(name) ??
-        (before.length > 0
-          ? before.some(({ scout }) => isSameName(scout, name))
-          : !drives),
-    )
-    .map(({ name }) => name);
+  const before = competition.pitShares ?? [];
+  const [ticks, setTicks] = useState(
+    new Map(
+      before.length > 0
+        ? before.map(({ scout }) => [scout, true])
+        : crew.map(({ name, drives }) => [name, !drives]),
+    ),
+  );
+  const [typed, setTyped] = useState("");
+  const name = typed.trim();
+  const people = [
+    ...crew.map((member) => member.name),
+    ...members,
+    user.displayName,
+    ...ticks.keys(),
+  ].filter(
+    (person, at, all) =>
+      all.findIndex((other) => isSameName(other, person)) === at,
+  );
+  const isTicked = (person: string): boolean =>
+    ticks.get(person) ??
+    [...ticks].some(([other, on]) => on && isSameName(other, person));
+  const tick = (person: string, on: boolean): void =>
+    setTicks((now) => new Map(now).set(person, on));
+  const typedPerson = people.find((one) => isSameName(one, name)) ?? name;
+  // A name that is still in the box counts too.
+  const scouts = [...new Set([...people.filter(isTicked), typedPerson])].filter(
+    Boolean,
+  );
   const left = contents.teams.filter((team) => !knownOf(team).visited);
   const shares = sharePits(left, scouts);
+
+  function addTyped(): void {
+    if (typedPerson) tick(typedPerson, true);
+    setTyped("");
+  }
 
   async function save(pitShares: PitShare[], message: string): Promise<void> {
     const undo = await engine.saveBatch([
@@ -87,30 +107,36 @@ export function SharePits({
         </>
       }
     >
-      <Txt>
-        {left.length === 0
-          ? "Every pit has been visited."
-          : crew.length === 0
-            ? "First list the people who are here."
-            : "Tick who goes. Each finds their pits under Mine."}
-      </Txt>
-      {left.length > 0 && crew.length > 0 && (
-        <RowsCard>
-          {crew.map(({ name }) => (
+      {left.length === 0 ? (
+        <Txt>Every pit has been visited.</Txt>
+      ) : (
+        <>
+          <Txt>Who goes? Each finds their pits under Mine.</Txt>
+          {people.map((person) => (
             <CheckRow
-              key={name}
-              label={name}
+              key={person}
+              label={person}
               detail={stretchText(
-                left.filter((team) => scoutOfPit(shares, team) === name),
+                left.filter((team) => scoutOfPit(shares, team) === person),
               )}
-              checked={scouts.includes(name)}
-              onChange={(on) => setTicks((now) => new Map(now).set(name, on))}
+              checked={isTicked(person)}
+              onChange={(on) => tick(person, on)}
             />
           ))}
-        </RowsCard>
-      )}
-      {left.length > 0 && (
-        <Button icon="groups" label="Who is here" onPress={onCrew} />
+          <Row>
+            <Field
+              label="Another name"
+              hideLabel
+              placeholder="Another name"
+              autoCapitalize="words"
+              value={typed}
+              onChangeText={setTyped}
+              onSubmitEditing={addTyped}
+              style={{ flex: 1 }}
+            />
+            <Button label="Add" disabled={!name} onPress={addTyped} />
+          </Row>
+        </>
       )}
     </Dialog>
   );

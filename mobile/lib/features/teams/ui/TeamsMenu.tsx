@@ -6,14 +6,10 @@ import { isCaptain } from "../../../workspace/identity";
 import { Menu } from "../../matches";
 import { SharePits } from "./SharePits";
 
-type Props = { onAddList(): void; onQuestions(): void; onCrew(): void };
+type Props = { onAddList(): void; onQuestions(): void };
 
 /** For the header of Teams: what is set up once before the visits begin. */
-export function TeamsMenu({
-  onAddList,
-  onQuestions,
-  onCrew,
-}: Props): ReactNode {
+export function TeamsMenu({ onAddList, onQuestions }: Props): ReactNode {
   const session = useWorkspace();
   const contents = useContents();
   const { competition } = contents;
@@ -55,7 +51,6 @@ export function TeamsMenu({
         <SharePits
           contents={contents}
           competition={competition}
-          onCrew={onCrew}
           onClose={() => setSharing(false)}
         />
       )}

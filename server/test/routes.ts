@@ -10,6 +10,8 @@ export const fields = {
   level: "qualification",
   competitionId: "7f0c7c1e-5a52-4c0b-9d53-0a6f6c3a1b11",
   alliance: "red",
+  label: "Spare battery?",
+  kind: "text",
   startTime: now(),
   updatedAt: now(),
 };

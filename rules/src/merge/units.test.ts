@@ -273,10 +273,10 @@ describe("data from a newer release", () => {
     [
       "plans",
       {
-        strokes: [{ color: "#ffffff", width: 1, points: [], arrow: true }],
+        strokes: [{ color: "#ffffff", width: 1, points: [], dashed: true }],
         base: { strokes: [] },
       },
-      "strokes.0.arrow",
+      "strokes.0.dashed",
     ],
     ["competitions", { lineup: [], base: { lineup: [{}] } }, "lineup"],
     ["competitions", { lineup: [{}] }, "lineup"],

@@ -166,6 +166,10 @@ export function readTableRow(
     return wrongCell(`${short}${under(`${short}1`)[0] ? 2 : 1}`, "", "");
 
   const when = readWhen(under);
+  const [alone] = [red, blue].find(({ length }) => length === 1) ?? [];
+  const lacksPartner =
+    alone &&
+    `Team ${alone.value} has no partner in this match. If it had one, add it.`;
   return {
     ...when,
     label,
@@ -176,6 +180,6 @@ export function readTableRow(
       scored.result?.blue,
       teams.filter((team) => team.disqualified).map(({ value }) => value),
     ),
-    warning: scored.warning ?? when.warning,
+    warning: lacksPartner ?? scored.warning ?? when.warning,
   };
 }

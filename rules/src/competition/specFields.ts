@@ -43,10 +43,25 @@ export function checkSpecFields(write: Write): void {
   valid(z.object(teamScoutApiFields).safeParse(filled));
 }
 
+type Stored = Pick<TeamScout, "answers" | "syncedAt"> | undefined;
+
+/** A record that is sent back holds both `answers` and `gameData`. Whether the client left `gameData` as it read it. */
+function isEcho(write: Write, stored: Stored, seasonId: string): boolean {
+  const { gameData, answers, base, syncedAt } = write;
+  if (answers == null) return false;
+  if (base) return !Object.keys(base).map(fieldOf).includes("gameData");
+  // Once the stored record has moved on, perhaps through this client's last save, it no longer shows what was read.
+  const read =
+    syncedAt === stored?.syncedAt
+      ? [stored?.answers[seasonId] ?? {}]
+      : Object.values(answers);
+  return read.some((shown) => sameValue(gameData, shown));
+}
+
 /** The write with its `gameData` as the answers of a season. */
 export function withGameDataAsAnswers(
   write: Write,
-  stored: Pick<TeamScout, "answers"> | undefined,
+  stored: Stored,
   seasonId: string,
 ): Write {
   const { gameData, answers, base } = write;
@@ -54,14 +69,13 @@ export function withGameDataAsAnswers(
     fieldOf(path) === "gameData"
       ? path.replace("gameData", `answers.${seasonId}`)
       : path;
-  // A client that sends back a record as it read it holds both, and has changed one of them.
-  const isEcho =
-    answers != null && sameValue(gameData, stored?.answers[seasonId] ?? {});
   const others = (answers ?? stored?.answers) as Record<string, Answers>;
   return {
     ...write,
     ...(gameData !== undefined &&
-      !isEcho && { answers: { ...others, [seasonId]: gameData } }),
+      !isEcho(write, stored, seasonId) && {
+        answers: { ...others, [seasonId]: gameData },
+      }),
     ...(base && {
       base: Object.fromEntries(
         Object.entries(base).map(([path, seen]) => [renamed(path), seen]),

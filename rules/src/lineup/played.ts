@@ -1,4 +1,5 @@
 import { matchLabel, type Match } from "../records";
+import { currentResult } from "../standings";
 import { isBeforeReplay, type Entry } from "../stats";
 import { matchRefOf, type MatchRef } from "./lookups";
 
@@ -33,7 +34,7 @@ export function signsOfPlay(
   const sheets = new Set(scored.map(matchLabel));
   return lineup.map(
     (match) =>
-      match.result !== undefined ||
+      currentResult(match) !== undefined ||
       (match.doneAt !== undefined && !isBeforeReplay(match, match.doneAt)) ||
       entriesOf(match).length > 0 ||
       sheets.has(matchLabel(matchRefOf(match))),

@@ -1,6 +1,11 @@
 export { lineupChanges, type MatchChange } from "./lineupChanges";
 export { opposite, resultText, resultDetails, winnerOf } from "./outcome";
-export { latestPlayStart, replayEdits, type Play } from "./replay";
+export {
+  latestPlayStart,
+  replayEdits,
+  withoutResultBefore,
+  type Play,
+} from "./replay";
 export {
   resultFigures,
   resultOfValues,

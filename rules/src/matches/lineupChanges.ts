@@ -1,6 +1,6 @@
 import { findLineupMatch, matchRefOf } from "../lineup";
 import { definedFields, sameValue } from "../merge";
-import type { Match } from "../records";
+import type { Match, MatchResult } from "../records";
 import {
   currentResult,
   fullerResult,
@@ -20,22 +20,29 @@ export type MatchChange = {
   result?: "new" | "changed" | "details";
 };
 
-/** A list of a whole alliance says less than a stored match that names the two who played. */
-function fielded(pasted: number[], stored: number[]): number[] {
-  const isWider = pasted.length > 2 && stored.length === 2;
-  return isWider && stored.every((team) => pasted.includes(team))
-    ? stored
-    : pasted;
+/** A stored pair says more than a list of its whole alliance, or than results that drop a robot which stayed away. */
+function fielded(
+  pasted: number[],
+  stored: number[],
+  played: boolean,
+): number[] {
+  const shared = stored.filter((team) => pasted.includes(team)).length;
+  const saysLess =
+    pasted.length > 2
+      ? shared === 2
+      : played && pasted.length === 1 && shared === 1;
+  return stored.length === 2 && saysLess ? stored : pasted;
 }
 
 function changeTo(stored: HeldMatch, pasted: Match): MatchChange {
   const held = currentResult(stored);
   const before = { ...stored, result: held };
+  const isRepeated = (other?: MatchResult): boolean =>
+    !!other && !!pasted.result && sameTotals(other, pasted.result);
   const repeatsVoid =
-    !held &&
-    stored.result &&
-    pasted.result &&
-    sameTotals(stored.result, pasted.result);
+    stored.replayedAt &&
+    !isRepeated(held) &&
+    [stored.result, stored.abandonedResult].some(isRepeated);
   const result =
     pasted.result && !repeatsVoid
       ? fullerResult(pasted.result, held)
@@ -44,8 +51,8 @@ function changeTo(stored: HeldMatch, pasted: Match): MatchChange {
   const keepsTime = pasted.result && (stored.time ?? stored.startTime);
   const match = definedFields({
     ...pasted,
-    red: fielded(pasted.red, stored.red),
-    blue: fielded(pasted.blue, stored.blue),
+    red: fielded(pasted.red, stored.red, !!pasted.result),
+    blue: fielded(pasted.blue, stored.blue, !!pasted.result),
     date: keepsTime ? undefined : pasted.date,
     time: keepsTime ? undefined : pasted.time,
     result,

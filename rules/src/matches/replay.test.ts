@@ -1,11 +1,13 @@
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
 import { contentsOf, lineupEdits } from "../competition";
+import { playedCount } from "../lineup";
 import { writeForChange } from "../merge";
 import { defaultSeasonId as seasonId } from "../season";
+import { currentResult } from "../standings";
 import { countedEntries } from "../stats";
 import { afterWrites, at, emptyWorkspace } from "../test/writes";
-import { replayEdits } from ".";
+import { lineupChanges, replayEdits } from ".";
 
 const q1 = { level: "qualification", number: 1, red: [1, 2], blue: [3, 4] };
 const result = { red: { total: 9 }, blue: { total: 3 } };
@@ -42,7 +44,9 @@ function team({ atCompetition = true } = {}) {
       return workspace.held["match-scouts"].get(id);
     },
     mark: (entry, play) =>
-      workspace.save(replayEdits(workspace.held, entry, play)),
+      workspace.save(
+        replayEdits(workspace.held, entry, play, Date.parse(workspace.now())),
+      ),
     match: () => contents().matches[0],
     counted: () =>
       countedEntries(contents().entries, contents().matches).map(
@@ -95,4 +99,43 @@ test("with no competition, it voids that day's entries of the abandoned play", (
   scout(3, -600, { matchNumber: 2 });
   mark(scout(4, 0), "replay");
   expect(counted()).toEqual([1, 3, 4]);
+});
+
+const second = { red: { total: 20 }, blue: { total: 30 } };
+
+test("the abandoned play's result is void when it arrives after the mark", () => {
+  const { list, scout, mark, match } = team();
+  list(q1);
+  const late = writeForChange("matches", match(), { result }, at(-400));
+  mark(scout(1, -600), "abandoned");
+  const arrived = afterWrites("matches", match(), [late]);
+  expect([currentResult(arrived), playedCount([arrived], [])]).toEqual([
+    undefined,
+    0,
+  ]);
+
+  const replayed = writeForChange(
+    "matches",
+    match(),
+    { result: second },
+    at(500),
+  );
+  for (const writes of [
+    [late, replayed],
+    [replayed, late],
+  ]) {
+    const end = afterWrites("matches", match(), writes);
+    expect([currentResult(end), end.conflicts]).toEqual([second, undefined]);
+  }
+});
+
+test("a file saved before the replay doesn't bring the old result back", () => {
+  const { list, scout, mark, match } = team();
+  list({ ...q1, result });
+  mark(scout(1, -600), "abandoned");
+  const paste = (result) => lineupChanges([match()], [{ ...q1, result }]);
+  expect(paste(result)).toEqual([]);
+  expect(paste(second)).toMatchObject([{ result: "new" }]);
+  list({ ...q1, result: second });
+  expect(paste(result)).toEqual([]);
 });

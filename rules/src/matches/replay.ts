@@ -2,11 +2,17 @@ import {
   contentsOf,
   lineupEdits,
   matchEdit,
+  type FieldChanges,
   type RecordEdit,
 } from "../competition";
 import { findLineupMatch, sawRealMatch } from "../lineup";
 import { lastWrite } from "../merge";
-import { compareMatches, type HeldRecords, type MatchScout } from "../records";
+import {
+  compareMatches,
+  type HeldRecords,
+  type MatchRecord,
+  type MatchScout,
+} from "../records";
 import type { Entry } from "../stats";
 
 /** The scouts of one play start within this many milliseconds of each other. */
@@ -72,6 +78,17 @@ function divide(
   };
 }
 
+/** Takes out a result that was entered before the replay began, and remembers it, so that no old file brings it back. */
+export function withoutResultBefore(
+  match: MatchRecord,
+  replayStart = Infinity,
+): FieldChanges<"matches"> {
+  const entered = lastWrite("matches", match, "result")?.at ?? "";
+  return !match.result || Date.parse(entered) > replayStart
+    ? {}
+    : { result: null, abandonedResult: match.result };
+}
+
 /**
  * Marks an entry's match as replayed. That voids the abandoned play's result and every robot's entry of
  * it, those that arrive later too. With no competition there is no match to mark, so it voids those held.
@@ -80,6 +97,7 @@ export function replayEdits(
   held: HeldRecords,
   entry: Saved,
   play: Play,
+  now = Date.now(),
 ): RecordEdit[] {
   const { competition, matches, entries } = contentsOf(held, entry);
   const reports = entries.filter(
@@ -98,7 +116,11 @@ export function replayEdits(
         change: { voided: true },
       }));
 
-  const replayedAt = new Date(between).toISOString();
+  const mark = {
+    replayedAt: new Date(between).toISOString(),
+    // The abandoned play's result came after its entries, and may still be on a teammate's phone.
+    abandonedUntil: new Date(Math.min(replayStart, now)).toISOString(),
+  };
   const match = findLineupMatch(matches, entry);
   if (!match) {
     const unlisted = {
@@ -107,10 +129,10 @@ export function replayEdits(
       play: entry.play,
     };
     return lineupEdits(held, competition.id, [
-      { ...unlisted, red: [], blue: [], replayedAt },
+      { ...unlisted, red: [], blue: [], ...mark },
     ]);
   }
-  const posted = lastWrite("matches", match, "result")?.at ?? "";
-  const isVoid = match.result && !(Date.parse(posted) > replayStart);
-  return [matchEdit(match, { replayedAt, ...(isVoid && { result: null }) })];
+  return [
+    matchEdit(match, { ...mark, ...withoutResultBefore(match, replayStart) }),
+  ];
 }

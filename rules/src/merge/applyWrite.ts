@@ -16,6 +16,7 @@ import { offerOf, parseRecord, type WriteContext } from "./offer";
 import { Refused, type Refusal } from "./refusal";
 import { seasonRules } from "./seasonRules";
 import { withStamps } from "./stamps";
+import { pathsOf } from "./units";
 import { readRecord, storedFieldsOf } from "./unknown";
 import { sameValue } from "./values";
 import { readWrite, tooManyKeys } from "./writeSchema";
@@ -64,10 +65,15 @@ function withTotals(
   } as AnyRecord;
 }
 
+/** Each unit may come to need a key in `fieldTimes`. Merging far more of them would also be slow. */
+function checkUnitCount({ length }: readonly string[]): void {
+  if (length > limits.keysPerObject)
+    throw new Refused("too_large", `fieldTimes: ${tooManyKeys}`, 413);
+}
+
 /** A record past these limits could not be stored on a phone, or sent on as a copy. */
 function checkSize(record: AnyRecord): void {
-  if (Object.keys(record.fieldTimes ?? {}).length > limits.keysPerObject)
-    throw new Refused("too_large", `fieldTimes: ${tooManyKeys}`, 413);
+  checkUnitCount(Object.keys(record.fieldTimes ?? {}));
   if (byteLength(JSON.stringify(record)) > limits.recordBytes)
     throw new Refused(
       "too_large",
@@ -88,6 +94,7 @@ export function applyWrite<Name extends CollectionName>(
 ): WriteResult<Records[Name]> {
   try {
     const offer = offerOf(name, stored, readWrite(body), context);
+    checkUnitCount(pathsOf(name, offer.offered));
     const merged = stored
       ? merge(offer, stored, context.keepUnknown)
       : create(offer);

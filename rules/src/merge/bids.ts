@@ -11,7 +11,7 @@ import {
   isPath,
   pathsOf,
 } from "./units";
-import type { Fields } from "./values";
+import { sameValue, type Fields } from "./values";
 import type { Write } from "./writeSchema";
 
 /** A write that has been checked, with all that its merge needs. */
@@ -89,11 +89,19 @@ function changeBids(offer: Offer, base: Fields): Bid[] {
 function wholeRecordBids(offer: Offer, stored: AnyRecord | undefined): Bid[] {
   const { name, write, offered } = offer;
   if (stored && write.updatedAt <= stored.updatedAt) return [];
+  const { clearedByOmission = [], dated = [] } = collectionOf(name);
+  const repeated = dated.filter(
+    (field) =>
+      stored &&
+      readUnit(stored, field) &&
+      sameValue(readUnit(stored, field), readUnit(offered, field)),
+  );
   const sent = [
     ...pathsOf(name, offered),
     ...pathsOf(name, stored ?? {}),
-  ].filter((path) => write[fieldOf(path)] !== undefined);
-  const { clearedByOmission = [] } = collectionOf(name);
+  ].filter(
+    (path) => write[fieldOf(path)] !== undefined && !repeated.includes(path),
+  );
   const omitted = (
     write.deleted ? [] : ["deleted", ...clearedByOmission]
   ).filter((field) => write[field] === undefined);

@@ -7,6 +7,7 @@ import {
 } from "../records";
 import { bidsOf, type Bid, type Offer } from "./bids";
 import { fieldOf, membersOf, readUnit, withUnits } from "./paths";
+import { withResultsJoined } from "./results";
 import { longAgo, stampOf, stampsOf, type Stamp, type Stamps } from "./stamps";
 import { isBlank, isMap } from "./units";
 import { sameValue, versionId, type Fields } from "./values";
@@ -132,11 +133,12 @@ export function contest(offer: Offer, stored: AnyRecord): Contest {
     if (isMap(name, path) && stamp.at > (stamps.get(path)?.at ?? ""))
       stamps.set(path, stamp);
 
+  const fields = {
+    ...withUnits(stored, winners),
+    ...sortVersions(offer, stored, bids, losers),
+  };
   return {
-    fields: {
-      ...withUnits(stored, winners),
-      ...sortVersions(offer, stored, bids, losers),
-    },
+    fields: name === "matches" ? withResultsJoined(fields, stamps) : fields,
     stamps,
     won: winners.length > 0,
   };

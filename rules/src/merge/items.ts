@@ -25,7 +25,8 @@ function hasId(item: Fields): item is Item {
   return typeof item.id === "string" && itemIdPattern.test(item.id);
 }
 
-const contentOf = ({ id, ...content }: Fields): string => canonical(content);
+export const withoutId = ({ id, ...content }: Fields): Fields => content;
+const contentOf = (item: Fields): string => canonical(withoutId(item));
 
 function idAfter(previous: string, content: string): string {
   const place = previous ? parseInt(previous, radix) + 1 : 0;
@@ -60,6 +61,20 @@ export function withItemIds<Listed extends Fields>(
 /** The items of a field's value, which may not have been checked yet. */
 export function itemsIn(value: unknown, known?: readonly Item[]): Item[] {
   return Array.isArray(value) ? withItemIds(value.filter(isFields), known) : [];
+}
+
+/** Items are never edited, so one that has a known item's id and other content is new, and needs its own. */
+export function withoutReusedIds(
+  items: readonly Fields[],
+  known: readonly Item[],
+): Fields[] {
+  const byId = new Map<unknown, Item>(known.map((item) => [item.id, item]));
+  return items.map((item) => {
+    const owner = byId.get(item.id);
+    return owner && contentOf(owner) !== contentOf(item)
+      ? withoutId(item)
+      : item;
+  });
 }
 
 /** Of two items with one id, the first is kept. */

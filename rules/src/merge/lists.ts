@@ -5,6 +5,8 @@ import {
   itemsIn,
   itemsMissingFrom,
   putBack,
+  withoutId,
+  withoutReusedIds,
   type Item,
 } from "./items";
 import { readUnit } from "./paths";
@@ -22,7 +24,7 @@ function listChange(
   field: string,
   held: Item[],
 ): ListChange {
-  const value = readUnit(offered, field);
+  const value = readUnit(offered, field) as Fields[];
   if (write.copy) return { added: itemsIn(value, held), removed: [] };
   const isLater = !stored || write.updatedAt > stored.updatedAt;
   const competes = write.base ? field in write.base || !stored : isLater;
@@ -30,10 +32,14 @@ function listChange(
     return { added: [], removed: [] };
 
   const seen = write.base ? itemsIn(write.base[field], held) : held;
-  const sent = itemsIn(value, write.base ? [...seen, ...held] : held);
+  // A whole list means its contents in their order, whatever ids they were read with.
+  const listed = write.base
+    ? withoutReusedIds(value, held)
+    : value.map(withoutId);
+  const sent = itemsIn(listed, write.base ? [...seen, ...held] : held);
   const erased = new Set(stored?.erased);
   // An id that the writer chose may be a retry, which must not undo a teammate's erasing.
-  const mayBeRetry = new Set<unknown>(write.base ? (value as unknown[]) : []);
+  const mayBeRetry = new Set(listed);
   return {
     added: (stored ? itemsMissingFrom(seen, sent) : sent).map((item) =>
       isLater && !mayBeRetry.has(item) ? putBack(item, erased) : item,

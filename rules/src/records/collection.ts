@@ -21,6 +21,8 @@ export type Collection<R> = {
   sentTogether?: string[];
   /** Fields whose losing values are not worth keeping. */
   quiet?: string[];
+  /** Fields whose meaning depends on when they were written. A whole-record write that repeats one leaves its time. */
+  dated?: string[];
   /** The spec's optional fields, which a whole-record write clears by leaving them out. */
   clearedByOmission?: string[];
   /** The spec's fields that belong to one device. A write may carry them, and they are not stored. */

@@ -96,7 +96,17 @@ export const collections = {
     maps: { scouts: 1, confirmed: 1 },
     together: () => [matchTeams],
     sentTogether: matchTeams,
-    quiet: ["scouts", "drawn", "setAside", "confirmed", "doneAt", "replayedAt"],
+    quiet: [
+      "scouts",
+      "drawn",
+      "setAside",
+      "confirmed",
+      "doneAt",
+      "replayedAt",
+      "abandonedUntil",
+      "abandonedResult",
+    ],
+    dated: ["result", "replayedAt"],
     naturalKey: {
       fields: ["competitionId", "level", "number", "play"],
       id: (match) => matchId(match.competitionId, match),

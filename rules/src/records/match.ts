@@ -27,7 +27,7 @@ const sideSchema = z.object({
 });
 export type Side = z.infer<typeof sideSchema>;
 
-const resultSchema = z.object({
+export const resultSchema = z.object({
   red: sideSchema,
   blue: sideSchema,
   disqualified: z.array(teamNumberSchema).max(8).optional(),
@@ -62,6 +62,12 @@ export const matchSchema = z.object({
   replayedAt: timeSchema
     .optional()
     .describe("Voids the entries and the result from before it."),
+  abandonedUntil: timeSchema
+    .optional()
+    .describe("With replayedAt, a result entered before this is void too."),
+  abandonedResult: resultSchema
+    .optional()
+    .describe("The result that a replay voided, which old files still hold."),
   result: resultSchema.optional(),
   drawn: z
     .array(teamNumberSchema)

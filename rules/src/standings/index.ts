@@ -1,3 +1,4 @@
+export { fullerResult, sameTotals } from "../records/results";
 export { scoreWithoutFouls } from "./figures";
 export * from "./gaps";
 export * from "./postedOrder";

@@ -7,6 +7,7 @@ import {
   type ScoreSheet,
   type Side,
 } from "../records";
+import { fullerResult, isVoidResult, sameTotals } from "../records/results";
 import {
   measured,
   rankingPoints,
@@ -37,35 +38,8 @@ export type PlainSheet = Columns &
 
 /** A match's result, unless it was written before a replay. */
 export function currentResult(match: HeldMatch): MatchResult | undefined {
-  const { result: written = "", replayedAt: marked } = match.fieldTimes ?? {};
-  // A phone whose clock runs fast must not void the results that are entered after its mark.
-  const followsMark = marked !== undefined && written > marked;
-  const isVoid =
-    !match.standIn && !followsMark && isBeforeReplay(match, written);
+  const isVoid = !match.standIn && isVoidResult(match, match.fieldTimes ?? {});
   return isVoid ? undefined : match.result;
-}
-
-export function sameTotals(a: MatchResult, b: MatchResult): boolean {
-  return alliances.every((alliance) => a[alliance].total === b[alliance].total);
-}
-
-/** `result`, with the details that it lacks taken from another account of the same totals. */
-export function fullerResult(
-  result: MatchResult,
-  other: MatchResult | undefined,
-): MatchResult {
-  if (!other || !sameTotals(result, other)) return result;
-  const side = (alliance: Alliance): Side => {
-    const [own, theirs] = [result[alliance], other[alliance]];
-    return {
-      ...theirs,
-      ...own,
-      ...(theirs.tiebreaks && {
-        tiebreaks: { ...theirs.tiebreaks, ...own.tiebreaks },
-      }),
-    };
-  };
-  return { ...other, ...result, red: side("red"), blue: side("blue") };
 }
 
 function tiebreakOf(

@@ -3,7 +3,7 @@ import {
   matchRemovals,
   type FieldChanges,
 } from "@toolbox/rules/competition";
-import { latestPlayStart } from "@toolbox/rules/matches";
+import { latestPlayStart, withoutResultBefore } from "@toolbox/rules/matches";
 import { isBeforeReplay, isOfMatch } from "@toolbox/rules/stats";
 import { useState, type ReactNode } from "react";
 import { IconButton } from "../../../components/Button";
@@ -72,21 +72,19 @@ function Corrections({
               replayedAt: new Date(
                 Date.now() + engine.store.getState().clockOffset,
               ).toISOString(),
-              result: null,
+              ...withoutResultBefore(stored),
             }),
         },
         replayBegan !== undefined && {
           icon: "history",
           title: "The replay is already scouted",
           detail: "Only what came before its latest entries stops counting",
-          onPress() {
-            const mark = { replayedAt: replayBegan };
-            const isVoid = isBeforeReplay(mark, stored.fieldTimes?.result);
-            return change(replayed, {
-              ...mark,
-              ...(isVoid && { result: null }),
-            });
-          },
+          onPress: () =>
+            change(replayed, {
+              replayedAt: replayBegan,
+              abandonedUntil: null,
+              ...withoutResultBefore(stored, Date.parse(replayBegan)),
+            }),
         },
         stored.replayedAt !== undefined && {
           icon: "undo",

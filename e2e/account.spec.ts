@@ -60,7 +60,7 @@ test("a member joins by a lower-case code, and sees work that was saved offline 
   await captain.goOffline();
   await captain.open("/competition");
   await page.getByLabel("Competition name").fill("League meet");
-  await press(page, "Add competition");
+  await press(page, "Add and choose");
   await expect(page.getByText("Offline · 1 pending")).toBeVisible();
   await page.reload();
   await expect(page.getByText("League meet")).toBeVisible();

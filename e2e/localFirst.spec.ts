@@ -111,7 +111,7 @@ test("on a host of plain files, two phones share a competition by QR, and connec
   await button(page, "Settings").waitFor();
   await page.goto(`${host.url}competition`);
   await page.getByLabel("Competition name").fill("League meet");
-  await taps(page, "Add competition", "Settings");
+  await taps(page, "Add and choose", "Settings");
   await shows(page, "Connect to a server");
   await taps(page, /^Invitation/, /^Add your team number/);
   await page.getByLabel("Team number").fill("4321");

@@ -7,6 +7,7 @@ import {
   type Bundle,
   type Handover,
 } from "@toolbox/rules/handover";
+import { photosOf } from "@toolbox/rules/records";
 import type { Season } from "@toolbox/rules/season";
 import { photoFiles } from "../device/photoStore";
 import { usePhone } from "../storage/phone";
@@ -71,7 +72,10 @@ export async function importInto(
   // Seasons and photos go first, so that no stored record is ever without them.
   const { photos = new Map<string, never>(), sender } = handover;
   const had = new Set(photos.size > 0 ? await photoFiles.list() : []);
-  const newPhotos = [...photos].filter(([id]) => !had.has(id));
+  const wanted = new Set(records["team-scouts"]?.flatMap(photosOf));
+  const newPhotos = [...photos].filter(
+    ([id]) => wanted.has(id) && !had.has(id),
+  );
   const before = usePhone.getState().seasons;
   try {
     if (

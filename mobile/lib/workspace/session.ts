@@ -2,7 +2,6 @@ import type { Changes, SignedIn, Workspace } from "@toolbox/rules/api";
 import { sameValue } from "@toolbox/rules/merge";
 import { defaultSeasonId, seasonRevision } from "@toolbox/rules/season";
 import { create } from "zustand";
-import { postLogout } from "../api/auth";
 import { serverUrl, setBearer } from "../api/client";
 import { listSeasons } from "../api/seasons";
 import { readToken, writeToken } from "../device/keystore";
@@ -134,12 +133,6 @@ export async function signOutHere(reason?: string): Promise<void> {
   ]);
 }
 
-export async function signOut(): Promise<void> {
-  // With no signal the token is only dropped here, and expires on the server by itself.
-  postLogout().catch(() => undefined);
-  await signOutHere();
-}
-
 function accountUser(user: Session["user"]): Session["user"] {
   const { scoutingAs } = useAccount.getState();
   return scoutingAs ? { ...user, displayName: scoutingAs } : user;
@@ -162,13 +155,6 @@ export function showUser(): void {
     : profileUser(open.user.id);
   if (!sameValue(user, open.user))
     useSession.setState({ open: { ...open, user } });
-}
-
-/** Stores the signed-in user as the server now has them. */
-export async function rememberUser(user: Session["user"]): Promise<void> {
-  if (useAccount.getState().user?.id !== user.id) return;
-  await useAccount.update({ user });
-  showUser();
 }
 
 /** Stores a workspace as the server now has it. */

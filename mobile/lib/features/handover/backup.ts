@@ -13,6 +13,7 @@ import { downloadPhoto } from "../../api/photos";
 import { shareFile } from "../../device/files";
 import { photoFiles } from "../../device/photoStore";
 import { pickText } from "../../device/pickText";
+import { dropUnusedPhotos } from "../../workspace/engines";
 import { lastCopyStore } from "../../workspace/lastCopy";
 import type { Session } from "../../workspace/session";
 import { seasonsOf } from "./outgoing";
@@ -65,6 +66,8 @@ export async function saveBackup(
     backedUpAt: Date.now(),
     backupDueAt: undefined,
   });
+  // With no server, no sync clears away the photos that were replaced.
+  void dropUnusedPhotos(5000);
   return leftOut > 0
     ? `The file lacks ${counted(leftOut, "photo")} that this phone doesn’t have or that didn’t fit.`
     : undefined;

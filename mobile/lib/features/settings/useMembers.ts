@@ -6,7 +6,7 @@ import { InFront } from "../../components/screenContext";
 import { messageOf } from "../../components/useAction";
 import { useAccount } from "../../storage/account";
 import { useWorkspace } from "../../workspace/hooks";
-import { rememberUser } from "../../workspace/session";
+import { rememberUser } from "../../workspace/account";
 
 const pollMs = 5000;
 

@@ -8,7 +8,7 @@ import { RowsCard } from "../../../components/RowsCard";
 import { showToast } from "../../../components/Toast";
 import { Txt } from "../../../components/Txt";
 import { useAccount } from "../../../storage/account";
-import { rememberUser } from "../../../workspace/session";
+import { rememberUser } from "../../../workspace/account";
 import { useSimpleForm } from "../useSimpleForm";
 import { DeleteAccount } from "./DeleteAccount";
 import { currentPasswordField, nameField, newPasswordField } from "./fields";

@@ -4,7 +4,7 @@ import { Confirm } from "../../../components/Dialog";
 import { Icon } from "../../../components/Icon";
 import { RowsCard } from "../../../components/RowsCard";
 import { useAccount } from "../../../storage/account";
-import { signOut } from "../../../workspace/session";
+import { signOut } from "../../../workspace/account";
 import { useUnsentWarning } from "../useUnsentWarning";
 
 function SignOutQuestion({ onClose }: { onClose(): void }): ReactNode {

@@ -80,7 +80,7 @@ export function CodeScanner({ prompt, ...handlers }: Props): ReactNode {
       <Txt kind="heading" center maxFontSizeMultiplier={1.3} aria-live="polite">
         {seen.length > 0
           ? `${seen.filter(Boolean).length} of ${counted(seen.length, "code")}`
-          : "Point at a teammate’s code"}
+          : prompt}
       </Txt>
       <View
         aria-hidden

@@ -101,10 +101,11 @@ export function IntakeSteps({
     case "failed":
       return (
         <Pane width="main" footer={footer}>
-          <Empty icon="error" title="Nothing was changed" />
-          <Txt role="alert" center>
-            {step.problem}
-          </Txt>
+          <Empty icon="error" title="Nothing was changed">
+            <Txt role="alert" center>
+              {step.problem}
+            </Txt>
+          </Empty>
         </Pane>
       );
     case "done":

@@ -61,7 +61,7 @@ test("a first visit looks around, then reaches the calculator in two taps, and n
     if (!/\/app\/|^(blob|data):/.test(request.url())) calls.push(request.url());
   });
   await firstVisit(page, `${server.url}/app/`);
-  await shows(page, "Robotics Toolbox");
+  await shows(page, "Look around");
   await tap(page, "Look around");
   await shows(page, /Maple Falls Qualifier/);
   await taps(page, /^Leave the demo/, "Start without an account", "Calculator");

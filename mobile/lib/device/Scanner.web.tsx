@@ -4,7 +4,7 @@ import { loadLater } from "./loadLater";
 import type { ScannerProps } from "./Scanner.types";
 
 // In a browser expo-camera looks only every 300 ms, which misses codes that change several times in that.
-const restMs = 15;
+
 const fill = { width: "100%", height: "100%", objectFit: "cover" } as const;
 
 /** Left alone, the reader fetches its WebAssembly from a CDN. The build ships a copy. */
@@ -53,6 +53,14 @@ export function prepareScanner(): void {
   openReader().catch(() => undefined);
 }
 
+/** A hidden page gets no pictures, so it waits only so long. */
+function nextPicture(video: HTMLVideoElement): Promise<unknown> {
+  return new Promise((resolve) => {
+    const asked = video.requestVideoFrameCallback?.(resolve);
+    setTimeout(resolve, asked ? 200 : 30);
+  });
+}
+
 async function scan(
   video: HTMLVideoElement,
   onCode: ScannerProps["onCode"],
@@ -67,10 +75,11 @@ async function scan(
     video.srcObject = stream;
     while (!signal.aborted) {
       if (!stream.active) throw new Error("The camera stopped.");
+      const next = nextPicture(video);
       // There is no picture while the camera starts, or while the page is hidden.
       const codes = await reader(video).catch(() => []);
       if (!signal.aborted) codes.forEach((code) => onCode(code));
-      await new Promise((resolve) => setTimeout(resolve, restMs));
+      await next;
     }
   } finally {
     for (const track of (await camera).getTracks()) track.stop();

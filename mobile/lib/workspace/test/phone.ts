@@ -65,6 +65,7 @@ export async function newPhone(
     ...(await import("../../features/invitation/accept")),
     ...(await import("../../storage/account")),
     ...(await import("../../storage/phone")),
+    ...(await import("../account")),
     ...(await import("../connect")),
     ...(await import("../endedAccess")),
     ...(await import("../importing")),

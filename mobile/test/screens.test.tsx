@@ -160,7 +160,7 @@ test("a file is shared, and hand-over codes carry one member's work to another",
   const codes = new Set();
   for (let turn = 0; turn < 6; turn++) {
     codes.add(screen.UNSAFE_getByType(QrCode).props.text);
-    act(() => jest.advanceTimersByTime(250));
+    act(() => jest.advanceTimersByTime(125));
   }
   const sent = engine().store.getState().records;
 
@@ -178,7 +178,7 @@ test("a file is shared, and hand-over codes carry one member's work to another",
   const camera = screen.UNSAFE_getByType("CameraView");
   for (const raw of codes)
     await act(async () => camera.props.onBarcodeScanned({ data: "", raw }));
-  await screen.findByText(/^Received .*2 entries/);
+  await screen.findByText(/2 entries, 1 match/);
   expect(engine().store.getState().records).toEqual(sent);
 });
 

@@ -10,7 +10,11 @@ import type {
   ScoreSheet,
 } from "@toolbox/rules/records";
 import type { Season } from "@toolbox/rules/season";
-import { scopeOfMarks, type UpgradeContext } from "@toolbox/rules/upgrade";
+import {
+  foldedMatchId,
+  scopeOfMarks,
+  type UpgradeContext,
+} from "@toolbox/rules/upgrade";
 import { v5 } from "uuid";
 import type { KeyValue } from "../../device/keyValue.types";
 import { release1DraftKey, storageKeys, type Owner } from "../keys";
@@ -204,15 +208,21 @@ function upgradeDraft(
     return ["match-scouts/new", { id, seasonId, draft }];
   }
   const collection = part as CollectionName;
+  // A schedule copy that went back into its line-up has no record now, so its form becomes a new match's.
+  const lostRecord =
+    collection === "scheduled-matches" &&
+    held.seen &&
+    foldedMatchId(held.seen as ScheduledMatch, context);
   const versions = forms[collection]?.(
-    held.seen ?? {},
+    (!lostRecord && held.seen) || {},
     held.value ?? {},
     place.seasonId,
   );
+  const recordId = slot === "new" ? id : slot;
   return [
-    `${part}/${slot}`,
+    `${part}/${lostRecord ? `new-${slot}` : slot}`,
     {
-      id: slot === "new" ? id : slot,
+      id: lostRecord ? newId : recordId,
       ...place,
       draft: versions && changesOf(collection, versions),
     },

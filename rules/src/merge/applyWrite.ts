@@ -11,8 +11,10 @@ import {
 import type { Season } from "../season";
 import type { Offer } from "./bids";
 import { contest, uncontested } from "./contest";
+import { itemIdBytes } from "./items";
 import { mergeLists } from "./lists";
 import { offerOf, parseRecord, type WriteContext } from "./offer";
+import { readUnit } from "./paths";
 import { Refused, type Refusal } from "./refusal";
 import { seasonRules } from "./seasonRules";
 import { withStamps } from "./stamps";
@@ -72,9 +74,14 @@ function checkUnitCount({ length }: readonly string[]): void {
 }
 
 /** A record past these limits could not be stored on a phone, or sent on as a copy. */
-function checkSize(record: AnyRecord): void {
+function checkSize(name: CollectionName, record: AnyRecord): void {
   checkUnitCount(Object.keys(record.fieldTimes ?? {}));
-  if (byteLength(JSON.stringify(record)) > limits.recordBytes)
+  // The ids that items are given don't count, or they would lock a plan that 1.0.0 stored near the limit.
+  const items = (collectionOf(name).lists ?? []).flatMap((field) =>
+    readUnit(record, field),
+  );
+  const bytes = byteLength(JSON.stringify(record)) - items.length * itemIdBytes;
+  if (bytes > limits.recordBytes)
     throw new Refused(
       "too_large",
       `A record holds at most ${limits.recordBytes / 1e6} MB, its other versions included.`,
@@ -106,7 +113,7 @@ export function applyWrite<Name extends CollectionName>(
     const naturalId = collectionOf(name).naturalKey?.id(offer.offered);
     if (naturalId && naturalId !== context.id)
       return { outcome: "wrongId", naturalId, record };
-    checkSize(record);
+    checkSize(name, record);
     return {
       outcome: merged.won ? "won" : "lost",
       record,

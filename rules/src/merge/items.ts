@@ -8,6 +8,8 @@ export type Item = Fields & { id: string };
 
 const radix = 36;
 const [placeDigits, hashDigits] = [4, 7];
+/** What an id adds to an item's JSON. */
+export const itemIdBytes = '"id":"-",'.length + placeDigits + hashDigits;
 
 function digits(value: number, length: number): string {
   return value.toString(radix).padStart(length, "0");

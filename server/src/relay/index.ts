@@ -2,6 +2,7 @@ import { createReadStream } from "node:fs";
 import { readFile } from "node:fs/promises";
 import { join } from "node:path";
 import { documentTextSchema, listedDocumentSchema } from "@toolbox/rules/api";
+import type { FastifyContextConfig } from "fastify";
 import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
 import { z } from "zod";
 import { HttpError } from "../http/errors";
@@ -16,6 +17,17 @@ import {
 } from "./mirror";
 import { RelayedDocument } from "./relayedDocument";
 import { officialFeedUrl, readSources } from "./sources";
+
+const replyOf = (type: string, description: string): FastifyContextConfig => ({
+  described: {
+    response: {
+      200: {
+        description,
+        content: { [type]: { schema: z.string().meta({ format: "binary" }) } },
+      },
+    },
+  },
+});
 
 export interface RelayOptions {
   dataDir: string;
@@ -142,6 +154,7 @@ export const relay: FastifyPluginAsyncZod<RelayOptions> = async (
   app.get(
     "/documents/:id/file",
     {
+      config: replyOf("application/pdf", "The document."),
       schema: {
         summary: "The PDF. With `version`, that version or 412",
         params,
@@ -166,7 +179,10 @@ export const relay: FastifyPluginAsyncZod<RelayOptions> = async (
 
   app.get(
     "/news",
-    { schema: { summary: "The news feed's XML" } },
+    {
+      config: replyOf("application/rss+xml", "RSS or Atom, in UTF-8."),
+      schema: { summary: "The news feed's XML" },
+    },
     async (_request, reply) => {
       const checked = await feed.latest(waitMs);
       const copy = copyOrRefuse(checked);

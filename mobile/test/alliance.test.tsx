@@ -8,6 +8,7 @@ import { act, screen, waitFor } from "expo-router/testing-library";
 import { shareAsync } from "expo-sharing";
 import { v4 } from "uuid";
 import { rememberWorkspace } from "../lib/workspace/session";
+import { phone } from "./notifications";
 import { restart, teammateSaves, workspace } from "./teammate";
 
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
@@ -206,4 +207,38 @@ test("pasted playoff matches show with no alliances, and give them in one tap", 
     first,
     { number: 2, red: [11, 12] },
   ]);
+});
+
+test("Home and the reminders carry on into the playoffs, with no times typed", async () => {
+  Object.assign(phone, { status: "granted", answer: "granted" });
+  await launch();
+  jest.setSystemTime(Date.parse("2027-01-09T12:00:00Z"));
+  const alliances = [
+    [11, 4321],
+    [12, 13],
+    [14, 15],
+    [16, 17],
+  ];
+  const id = await goTo("Meet", {
+    alliances,
+    date: "2027-01-09",
+    timeZone: "UTC",
+  });
+  const reminded = (title) =>
+    waitFor(() =>
+      expect(
+        [...phone.pending.values()].map(({ content }) => content.title),
+      ).toEqual([title]),
+    );
+  await shows("M1, up now");
+  await reminded("Time to queue for M1");
+  for (const number of [1, 2]) {
+    jest.setSystemTime(Date.now() + 6 * 60_000);
+    await teammateSaves("matches", matchId(id, { level: "playoff", number }), {
+      result: { red: { total: 9 }, blue: { total: 1 } },
+    });
+  }
+  await shows("M4, in 1 match");
+  await reminded("Time to queue for M4");
+  await shows(/^Scout M3/);
 });

@@ -90,7 +90,7 @@ function listedMatches(
       day,
       timeZone,
       start: expected,
-      queue: expected && delayed(match.queueTime, lateMinutes),
+      queue: expected ? delayed(match.queueTime, lateMinutes) : slot.call,
       lateMinutes,
       ahead,
       played: slot.played || (hasLeft && !dueBy),

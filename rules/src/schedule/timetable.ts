@@ -5,6 +5,7 @@ import type { Season } from "../season";
 import { withResults } from "../standings";
 import { competitionDays, matchDays, printedStart } from "./days";
 import { delayOfDay, scoutedLateness } from "./delay";
+import { playoffCall } from "./playoffCall";
 import { MINUTE, venueDay } from "./venueClock";
 
 /** One match's place in time. */
@@ -23,6 +24,8 @@ export type Slot = {
   isRecorded: boolean;
   /** How many matches of its level come before it is on. */
   ahead: number;
+  /** When to queue for a playoff match without a time, once it is close. */
+  call?: number;
 };
 
 export type Timetable = {
@@ -96,6 +99,9 @@ export function timetableOf(
     // Counted by number, since the line-up may hold only some of the matches.
     const lastNumber =
       last?.match.level === match.level ? last.match.number : 0;
+    const ahead = Math.max(0, match.number - lastNumber - 1);
+    const isCalled =
+      match.level === "playoff" && !printed && !played && ahead <= 1;
     return {
       match,
       day,
@@ -104,7 +110,10 @@ export function timetableOf(
       lateMinutes,
       played,
       isRecorded: played && index < recordedCount,
-      ahead: Math.max(0, match.number - lastNumber - 1),
+      ahead,
+      ...(isCalled && {
+        call: playoffCall(match, matches.slice(0, index), entries),
+      }),
     };
   });
   return {

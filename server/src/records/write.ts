@@ -69,7 +69,7 @@ async function putTeamScout(
   };
 }
 
-/** Brings the team scouts up to date with a pick, or with another competition having become the current one. */
+/** Brings the team scouts up to date with a pick, a step of selection, or another competition having become the current one. */
 async function refreshAfter(
   { trx, workspace }: Writer,
   { collection, row, record }: Applied,
@@ -79,9 +79,15 @@ async function refreshAfter(
     const team = await findRow(trx, workspace.id, "team-scouts", "id", id);
     if (team) await refreshTeamScouts(trx, workspace, [team]);
   } else if (collection === "competitions") {
-    const choice = ["chosenAt", "mergedInto", "deleted"];
-    const before = row && onlyFields(recordOf(row), choice);
-    if (!sameValue(before, onlyFields(record, choice)))
+    const deciding = [
+      "chosenAt",
+      "mergedInto",
+      "deleted",
+      "selectionSteps",
+      "alliances",
+    ];
+    const before = row && onlyFields(recordOf(row), deciding);
+    if (!sameValue(before, onlyFields(record, deciding)))
       await refreshTeamScouts(trx, workspace);
   }
 }

@@ -10,7 +10,6 @@ import {
   type Measure,
 } from "@toolbox/rules/stats";
 import { answerText } from "@toolbox/rules/text";
-import { weakMapMemoize } from "reselect";
 import { ratingText, type Figures } from "../figures";
 import { isRanked } from "../playoffs";
 import type { Estimates } from "./useEstimates";
@@ -46,7 +45,11 @@ function numberColumn(
   figureOf: (team: number) => number | undefined,
   format = (figure: number, _team: number) => String(Math.round(figure)),
 ): Column {
-  const read = weakMapMemoize(figureOf);
+  const known = new Map<number, number | undefined>();
+  function read(team: number): number | undefined {
+    if (!known.has(team)) known.set(team, figureOf(team));
+    return known.get(team);
+  }
   return {
     ...names,
     kind: "number",

@@ -1,3 +1,4 @@
+export { useListView } from "./listView";
 export { Board } from "./ui/Board";
 export { Comparison } from "./ui/Comparison";
 export { PickList } from "./ui/PickList";

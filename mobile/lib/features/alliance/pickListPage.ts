@@ -30,8 +30,6 @@ export function pickListPage(list: PickListState): string {
     ...new Set([...shownColumns(list), ...(order ? [order] : [])]),
   ].slice(0, most.columns);
   const perRow = room.height / Math.max(1, teams.length) - rowEdge;
-  // Two lines in a smaller type hold more of a note than one in a large type.
-  const lines = perRow / (2 * lineHeight) >= 9 ? 2 : 1;
   const widths = [
     1.4,
     3.6,
@@ -42,11 +40,10 @@ export function pickListPage(list: PickListState): string {
     (sum, width) => sum + width + cellGap,
     leastNotesWidth,
   );
-  const points = Math.min(
-    most.points,
-    perRow / (lines * lineHeight),
-    room.width / across,
-  );
+  const largest = Math.min(most.points, room.width / across);
+  // Two lines in a smaller type hold more of a note than one in a large type.
+  const lines = perRow / (2 * lineHeight) >= Math.min(9, largest) ? 2 : 1;
+  const points = Math.min(largest, perRow / (lines * lineHeight));
   const cell = (text: string): Markup => markup`<div>${text}</div>`;
   const rows = teams.map((candidate) => {
     const { team, name, isOurs } = candidate;
@@ -77,7 +74,7 @@ export function pickListPage(list: PickListState): string {
 table { table-layout: fixed; line-height: ${lineHeight} }
 th { vertical-align: bottom }
 ${widths.map((width, at) => markup`th:nth-child(${at + 1}) { width: ${width}em }`)}
-td { padding-block: 0.3pt; height: ${(lines * lineHeight * 0.9).toFixed(2)}em; vertical-align: middle }
+td { padding-block: 0.3pt; height: ${Math.min(24, Math.floor(perRow))}pt; vertical-align: middle }
 table div { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: ${lines}; overflow: hidden; overflow-wrap: anywhere }
 table th div { -webkit-line-clamp: 3; font-size: 0.9em }
 </style>${printedTable(["#", "Team", "Name", ...headings, "Notes"].map(cell), rows)}`,

@@ -1,32 +1,12 @@
 import { inShortlistOrder } from "@toolbox/rules/playoffs";
 import { useMemo } from "react";
-import { useStore } from "zustand";
-import { localStore, useWorkspace } from "../../workspace/hooks";
 import { usePitQuestions } from "../../workspace/usePitQuestions";
 import { useFigures, type Figures } from "../figures";
 import { candidatesOf, isFree, type Candidate } from "./candidates";
 import { columnKeys, columnsOf, sortedBy, type Column } from "./columns";
-import { filteredColumns, filterText, passes, type Filters } from "./filters";
+import { filteredColumns, filterText, passes } from "./filters";
+import { noFilters, useListView, type ListView } from "./listView";
 import { useEstimates, type Estimates } from "./useEstimates";
-
-/** How this phone shows the list. */
-export type ListView = {
-  tab: "ranking" | "withUs" | "shortlist";
-  sort: string;
-  columns: string[];
-  filters: Filters;
-  onlyFree: boolean;
-  /** The competition that the filters were set at. They hide no team at the next. */
-  filteredAt?: string;
-};
-
-export const noFilters = { filters: {}, onlyFree: false };
-const usualView: ListView = {
-  tab: "ranking",
-  sort: columnKeys.average,
-  columns: [columnKeys.average, columnKeys.rating, columnKeys.rank],
-  ...noFilters,
-};
 
 /** The viewed competition's teams, as the list, the board and the printed page share them. */
 export type PickListState = Estimates & {
@@ -45,20 +25,14 @@ export type PickListState = Estimates & {
   ranked: Candidate[] | undefined;
 };
 
-export function usePickList(): PickListState {
-  const session = useWorkspace();
-  const figures = useFigures();
-  const { seasonId, competitionId } = figures.contents;
-  const estimates = useEstimates(figures);
+function pickListOf(
+  figures: Figures,
+  estimates: Estimates,
+  columns: Column[],
+  stored: ListView & { loaded: boolean },
+): PickListState {
+  const { competitionId } = figures.contents;
   const { ourTeam, ratings, partners } = estimates;
-  const questions = usePitQuestions(seasonId);
-  const columns = useMemo(
-    () => columnsOf(figures, estimates, questions),
-    [figures, estimates, questions],
-  );
-  const store = localStore(session, `pick-list/${seasonId}`, usualView);
-  const stored = useStore(store);
-
   const isColumn = (key: string): boolean =>
     columns.some((column) => column.key === key);
   const shown = stored.columns.filter(isColumn);
@@ -99,7 +73,7 @@ export function usePickList(): PickListState {
       ({ isOurs }) => !isOurs,
     ),
     view,
-    changeView: (change) => void store.update({ ...view, ...change }),
+    changeView: (change) => void useListView.update({ ...view, ...change }),
     filterTexts: [
       ...(onlyFree ? ["Free teams"] : []),
       ...filtered.map((column) =>
@@ -113,6 +87,21 @@ export function usePickList(): PickListState {
           .filter(isShown)
       : undefined,
   };
+}
+
+export function usePickList(): PickListState {
+  const figures = useFigures();
+  const estimates = useEstimates(figures);
+  const questions = usePitQuestions(figures.season.id);
+  const stored = useListView();
+  const columns = useMemo(
+    () => columnsOf(figures, estimates, questions),
+    [figures, estimates, questions],
+  );
+  return useMemo(
+    () => pickListOf(figures, estimates, columns, stored),
+    [figures, estimates, columns, stored],
+  );
 }
 
 /** The chosen columns, in the order in which they were chosen. */

@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef, type ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { FlatList, ScrollView, StyleSheet, View } from "react-native";
 import { colors, space, touchSize, widths } from "../../../colors";
 import { IconButton } from "../../../components/Button";
@@ -41,7 +41,7 @@ const Star = memo(function Star({
 const leastTeamWidth = 76;
 
 /** The teams under headings that sort them. It scrolls sideways when the chosen columns don't fit. */
-export function PickTable({
+export const PickTable = memo(function PickTable({
   list,
   teams,
   onOpen,
@@ -61,10 +61,6 @@ export function PickTable({
     touchSize + 2 * space.label,
   );
   const sort = order?.key ?? columnKeys.team;
-  const rows = useRef<FlatList<Candidate>>(null);
-  useEffect(() => {
-    rows.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [sort]);
   return (
     <ScrollView horizontal bounces={false} contentContainerStyle={styles.frame}>
       <View
@@ -103,7 +99,8 @@ export function PickTable({
           ))}
         </View>
         <FlatList
-          ref={rows}
+          // A new order starts from the top.
+          key={sort}
           data={teams}
           initialNumToRender={12}
           windowSize={5}
@@ -136,7 +133,7 @@ export function PickTable({
       </View>
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: { flexGrow: 1, justifyContent: "center" },

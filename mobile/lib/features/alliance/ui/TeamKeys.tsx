@@ -27,7 +27,9 @@ const TeamKey = memo(function TeamKey({
   onPress,
 }: Key & Pick<Props, "onPress">): ReactNode {
   const large = useLargeText();
-  const ink = isOurs ? colors.accent.rest : struck && colors.text.placeholder;
+  const ink = isOurs
+    ? colors.accent.rest
+    : struck && !isInviting && colors.text.placeholder;
   const rest = struck || isOurs || isInviting ? colors.surface : colors.neutral;
   return (
     <View style={[styles.place, large && styles.widePlace]}>

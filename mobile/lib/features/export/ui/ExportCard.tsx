@@ -25,13 +25,13 @@ import { exportData } from "../exportData";
 const tables = [
   { label: "Entries", file: "entries", write: entriesCsv },
   { label: "Events", file: "events", write: eventsCsv },
-  { label: "Team averages", file: "team-averages", write: averagesCsv },
   { label: "Ratings", file: "ratings", write: ratingsCsv },
   { label: "Results", file: "results", write: resultsCsv },
   { label: "Standings", file: "standings", write: standingsCsv },
   { label: "Pit answers", file: "pit-answers", write: pitsCsv },
   { label: "Picks", file: "picks", write: picksCsv },
   { label: "Score sheets", file: "score-sheets", write: sheetsCsv },
+  { label: "Team averages", file: "team-averages", write: averagesCsv },
 ];
 const scopes = [
   { value: false, label: "This competition" },

@@ -264,16 +264,17 @@ test("a Championship division prints on one page, picks twice beside the list, a
   await expectUsable(page, "the board with large text");
 });
 
-test("in WebKit the pick list scrolls under its headings, and the board takes a pick", async ({
-  server,
-}) => {
+test("in WebKit the pick list scrolls under its headings, and the board takes a pick", async ({ server, captain }) => {
   test.skip(Boolean(whyNoWebKit()) && !process.env.CI, whyNoWebKit());
+  await putEvent(captain, madeUpEvent(withUs(24), { scouts: 0, rounds: 2 }));
+  await captain.page.close();
   const browser = await launchWebKit();
   try {
     const safari = pageOf(browser);
     await safari.open(`${server.url}/app/`);
-    await safari.tap(/^Look around/);
-    await safari.tap(/^Alliance/);
+    await safari.fill("Email", captain.email);
+    await safari.fill("Password", captain.password);
+    for (const name of ["Sign in", /4321/, /^Alliance/]) await safari.tap(name);
     await safari.shows(/Avg Rating Rank .* ±/);
     await safari
       .eventually(() => {

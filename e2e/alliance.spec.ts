@@ -264,7 +264,10 @@ test("a Championship division prints on one page, picks twice beside the list, a
   await expectUsable(page, "the board with large text");
 });
 
-test("in WebKit the pick list scrolls under its headings, and the board takes a pick", async ({ server, captain }) => {
+test("in WebKit the pick list scrolls under its headings, and the board takes a pick", async ({
+  server,
+  captain,
+}) => {
   test.skip(Boolean(whyNoWebKit()) && !process.env.CI, whyNoWebKit());
   await putEvent(captain, madeUpEvent(withUs(24), { scouts: 0, rounds: 2 }));
   await captain.page.close();

@@ -24,19 +24,55 @@ export function entriesByMatch<Report extends Entry>(
     );
 }
 
-/** For each match, whether it has a result or an entry, was marked as done, or is in `scored`. */
+/** No field gets through a match in less. */
+const QUICKEST_MATCH_MS = 2 * 60_000;
+/** Allows for wrong clocks, and for matches that swap places. */
+const LEEWAY_MS = 12 * 60_000;
+/** A second entry within this many matches bears an entry out. */
+const NEARBY = 3;
+
+/** The first time at which anyone saw a match played. Infinity if nobody noted one. */
+function firstSeen(match: Match, entries: readonly Entry[]): number {
+  const times = entries.map(
+    ({ startedAt, createdAt }) => startedAt ?? createdAt,
+  );
+  return Math.min(
+    ...[...times, match.doneAt].flatMap((time) =>
+      time ? Date.parse(time) : [],
+    ),
+  );
+}
+
+/** Whether a lone entry was made long before its match's turn could have come, as when Q34 is typed during Q3. */
+function isMistyped(
+  lineup: readonly Match[],
+  reports: readonly Entry[][],
+  index: number,
+): boolean {
+  const nearby = reports.slice(Math.max(0, index - NEARBY), index + NEARBY + 1);
+  if (nearby.flat().length > 1) return false;
+  const seenAt = (at: number): number => firstSeen(lineup[at]!, reports[at]!);
+  for (let before = index - 1; before >= 0; before--) {
+    if (lineup[before]!.replayedAt || seenAt(before) === Infinity) continue;
+    const soonest = seenAt(before) + (index - before - 1) * QUICKEST_MATCH_MS;
+    return seenAt(index) < soonest - LEEWAY_MS;
+  }
+  return false;
+}
+
+/** For each match, whether it has a result or a believable entry, was marked as done, or is in `scored`. */
 export function signsOfPlay(
   lineup: readonly Match[],
   entries: readonly Entry[],
   scored: readonly MatchRef[] = [],
 ): boolean[] {
-  const entriesOf = entriesByMatch(entries);
+  const reports = lineup.map(entriesByMatch(entries));
   const sheets = new Set(scored.map(matchLabel));
   return lineup.map(
-    (match) =>
+    (match, index) =>
       currentResult(match) !== undefined ||
       (match.doneAt !== undefined && !isBeforeReplay(match, match.doneAt)) ||
-      entriesOf(match).length > 0 ||
+      (reports[index]!.length > 0 && !isMistyped(lineup, reports, index)) ||
       sheets.has(matchLabel(matchRefOf(match))),
   );
 }

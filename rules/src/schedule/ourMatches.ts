@@ -1,8 +1,11 @@
+import { competitionsById } from "../competition";
 import { matchRefOf, stationOf, type MatchRef } from "../lineup";
 import {
   comparableName,
   compareMatches,
+  matchId,
   type Competition,
+  type HeldRecords,
   type MatchRecord,
   type MatchScout,
   type ScheduledMatch,
@@ -37,12 +40,16 @@ export type OurMatch = MatchRef &
     /** The competition whose delay it has. */
     competition?: Competition;
     listed?: MatchRecord;
+    /** The ids that `listed` had in competitions that were merged into its own. */
+    formerIds?: string[];
     added?: ScheduledMatch;
   };
 
 export type ScheduleSources = {
   teamNumber: number;
   timetables: readonly Timetable[];
+  /** With those that were merged away. */
+  competitions?: HeldRecords["competitions"];
   /** The competition that the team is at. */
   currentId?: string;
   /** The matches added by hand. */
@@ -181,6 +188,18 @@ function beforeLaterOnes(
   };
 }
 
+function withFormerIds(
+  match: OurMatch,
+  { competitions }: ScheduleSources,
+): OurMatch {
+  const { listed } = match;
+  if (!listed || !competitions) return match;
+  const formerIds = [...competitionsById(competitions)]
+    .filter(([id, kept]) => id !== kept.id && kept.id === listed.competitionId)
+    .map(([id]) => matchId(id, listed));
+  return { ...match, formerIds };
+}
+
 /** Our matches in every line-up, playoffs included, with those added by hand. Earliest first. */
 export function ourMatches(sources: ScheduleSources): OurMatch[] {
   const sightings =
@@ -194,6 +213,7 @@ export function ourMatches(sources: ScheduleSources): OurMatch[] {
     .filter(({ listed }) => !twins.has(listed))
     .map((match) => (match.start ? match : beforeLaterOnes(match, added)))
     .concat(added)
+    .map((match) => withFormerIds(match, sources))
     .sort((a, b) => a.lapsesAt - b.lapsesAt || compareMatches(a, b));
 }
 

@@ -42,6 +42,25 @@ export type Timetable = {
 
 type Printed = Pick<Slot, "match" | "day" | "printed">;
 
+/** When most of a day's remaining matches were last given new times, which allow for any delay until then. */
+function retimedAt(slots: readonly Printed[]): number | undefined {
+  const changedAt = ({ match: { fieldTimes, createdAt } }: Printed): number =>
+    fieldTimes?.time && fieldTimes.time > createdAt
+      ? Date.parse(fieldTimes.time)
+      : -Infinity;
+  const changes = [...new Set(slots.map(changedAt))].filter(Number.isFinite);
+  return changes
+    .sort((a, b) => b - a)
+    .find((at) => {
+      const left = slots.filter(({ printed = 0 }) => printed > at);
+      // One save stamps its matches a moment apart.
+      const moved = left.filter(
+        (slot) => Math.abs(changedAt(slot) - at) < MINUTE,
+      );
+      return moved.length > Math.max(1, left.length / 2);
+    });
+}
+
 function delaysByDay(
   { delay, timeZone }: Competition,
   lineup: readonly Printed[],
@@ -54,13 +73,14 @@ function delaysByDay(
   const days = new Set([timed.map(({ day }) => day), setOn ?? []].flat());
   return new Map(
     [...days].flatMap((day): [string, number][] => {
-      const scouted = timed
-        .filter((slot) => slot.day === day)
-        .flatMap(
-          ({ match, printed = 0 }) =>
-            scoutedLateness(match, printed, entriesOf(match)) ?? [],
-        );
-      const minutes = delayOfDay(scouted, day === setOn ? set : undefined);
+      const slots = timed.filter((slot) => slot.day === day);
+      const scouted = slots.flatMap(
+        ({ match, printed = 0 }) =>
+          scoutedLateness(match, printed, entriesOf(match)) ?? [],
+      );
+      const onTime = { at: retimedAt(slots) ?? -Infinity, minutes: 0 };
+      const isSet = set && day === setOn && set.at > onTime.at;
+      const minutes = delayOfDay(scouted, isSet ? set : onTime);
       return minutes !== 0 || day === setOn ? [[day, minutes]] : [];
     }),
   );

@@ -23,10 +23,13 @@ export function reminderSwitches(session: Session): PersistedStore<Switches> {
 /** Until its switch is touched, a match of the line-up reminds and one added by hand doesn't. */
 export function isSwitchedOn(
   { on, off }: Switches,
-  { id, listed }: Pick<OurMatch, "id" | "listed">,
+  { id, listed, formerIds = [] }: Pick<OurMatch, "id" | "listed" | "formerIds">,
 ): boolean {
   if (on.includes(id)) return true;
-  return listed !== undefined && !off.includes(id) && !off.includes(listed.id);
+  return (
+    listed !== undefined &&
+    ![id, listed.id, ...formerIds].some((one) => off.includes(one))
+  );
 }
 
 /** Asks for permission if it is still open. Resolves to whether reminders can be shown. */

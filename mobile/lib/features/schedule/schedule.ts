@@ -1,5 +1,6 @@
 import { competitionsOf, currentCompetition } from "@toolbox/rules/competition";
 import type {
+  HeldRecords,
   MatchScout,
   ScheduledMatch,
   ScoreSheet,
@@ -26,10 +27,19 @@ const sharedSchedule = weakMapMemoize(
     entries: MatchScout[],
     sheets: ScoreSheet[],
     teamNumber: number,
+    competitions: HeldRecords["competitions"],
     currentId: string | undefined,
     ...timetables: Timetable[]
   ) =>
-    ourMatches({ added, entries, sheets, teamNumber, currentId, timetables }),
+    ourMatches({
+      added,
+      entries,
+      sheets,
+      teamNumber,
+      competitions,
+      currentId,
+      timetables,
+    }),
 );
 
 /** Our matches at the season's competitions, with those added by hand. The same list until one of them may have changed. */
@@ -51,6 +61,7 @@ export function scheduleOf(
     notDeleted(records["match-scouts"]),
     notDeleted(records["score-sheets"]),
     teamNumber,
+    records.competitions,
     currentCompetition(records.competitions, seasonId)?.id,
     ...timetables,
   );

@@ -10,6 +10,7 @@ import { Button } from "../../../components/Button";
 import { showToast } from "../../../components/Toast";
 import { Txt } from "../../../components/Txt";
 import { useNow } from "../../../components/useNow";
+import { serverNow } from "../../../sync/serverNow";
 import { useWorkspace } from "../../../workspace/hooks";
 import { expectedText } from "../timeWords";
 
@@ -34,7 +35,9 @@ export function OnFieldButton({ timetable, matchId }: Props): ReactNode {
       onPress={async () =>
         showToast(
           words,
-          await engine.saveBatch(onFieldEdits(timetable, slot, Date.now())),
+          await engine.saveBatch(
+            onFieldEdits(timetable, slot, serverNow(engine)),
+          ),
         )
       }
     />

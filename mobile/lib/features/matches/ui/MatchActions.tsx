@@ -10,6 +10,7 @@ import { IconButton } from "../../../components/Button";
 import { showToast } from "../../../components/Toast";
 import { messageOf } from "../../../components/useAction";
 import { printPage } from "../../../device/print";
+import { serverNow } from "../../../sync/serverNow";
 import { useWorkspace } from "../../../workspace/hooks";
 import { briefingPage } from "../briefingPage";
 import type { MatchLinks } from "../links";
@@ -69,9 +70,7 @@ function Corrections({
           detail: "Its result and entries so far stop counting",
           onPress: () =>
             change(replayed, {
-              replayedAt: new Date(
-                Date.now() + engine.store.getState().clockOffset,
-              ).toISOString(),
+              replayedAt: new Date(serverNow(engine)).toISOString(),
               ...withoutResultBefore(stored),
             }),
         },

@@ -9,6 +9,7 @@ import { Touchable } from "../../../components/Touchable";
 import { Txt } from "../../../components/Txt";
 import { messageOf } from "../../../components/useAction";
 import { usePreferences } from "../../../storage/preferences";
+import { serverNow } from "../../../sync/serverNow";
 import { useWorkspace } from "../../../workspace/hooks";
 import { nextMatchWords, sideText } from "../words";
 
@@ -39,7 +40,7 @@ export function NextMatchCard({
     urgent || (!match.start && match.day <= venueDay(now, match.timeZone));
   const done = `${matchLabel(match)} is done`;
   const markDone = (): void =>
-    void engine.saveBatch(doneEdits(match, Date.now())).then(
+    void engine.saveBatch(doneEdits(match, serverNow(engine))).then(
       (undo) => showToast(done, undo),
       (error) => showToast(messageOf(error)),
     );

@@ -9,6 +9,7 @@ import { IconButton } from "../../../components/Button";
 import { Card, Row } from "../../../components/Card";
 import { ErrorText, Txt } from "../../../components/Txt";
 import { useFailure } from "../../../components/useAction";
+import { serverNow } from "../../../sync/serverNow";
 import { useWorkspace } from "../../../workspace/hooks";
 import { delayText } from "../../competition";
 
@@ -32,7 +33,7 @@ export function RunningLate({
     setAsked(lateMinutes);
     report(
       engine
-        .saveBatch(delayEdits(day, lateMinutes, Date.now()))
+        .saveBatch(delayEdits(day, lateMinutes, serverNow(engine)))
         .finally(() =>
           setAsked((last) => (last === lateMinutes ? undefined : last)),
         ),

@@ -21,10 +21,11 @@ export type Forecast = {
 
 type Sides = Record<Alliance, readonly number[]>;
 
-/** A team's rating. One that is in no match and no entry gets what is assumed of any newcomer. */
+/** A team's rating. One that was never seen gets what is assumed of any newcomer. */
 export function ratingOf(ratings: Ratings, team: number): TeamRating {
   return (
-    ratings.teams.find((rated) => rated.team === team) ?? {
+    ratings.teams.find((rated) => rated.team === team) ??
+    ratings.seenEarlier.find((rated) => rated.team === team) ?? {
       team,
       ...ratings.newcomer,
       results: 0,

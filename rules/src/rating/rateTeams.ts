@@ -39,6 +39,8 @@ export function rateUnder(model: Model, input: RatingInput): Ratings {
     mean: level,
     variance: (state.variety * level) ** 2,
   });
+  const here = new Set(state.teams.map(({ team }) => team));
+  const growth = state.known.level;
   const lateness = state.outings[state.outings.length - 1]?.lateness ?? 0;
   return {
     hasData,
@@ -48,6 +50,17 @@ export function rateUnder(model: Model, input: RatingInput): Ratings {
         return { team, ...figures(belief), results, watched };
       })
       .sort((a, b) => b.rating - a.rating || a.team - b.team),
+    seenEarlier: [...earlier]
+      .filter(([team]) => !here.has(team))
+      .map(([team, { mean, variance }]) => ({
+        team,
+        ...figures({
+          mean: growth * mean,
+          variance: growth ** 2 * (variance + (model.change * mean) ** 2),
+        }),
+        results: 0,
+        watched: 0,
+      })),
     newcomer,
     scouts: state.scouts.map((scout) => ({
       ...scout,

@@ -43,7 +43,9 @@ export type Ratings = {
   hasData: boolean;
   /** Every team in the line-up or in an entry, best first. */
   teams: TeamRating[];
-  /** What is assumed of a team that `teams` doesn't list. */
+  /** The teams known only from earlier competitions, which may yet turn out to be here. */
+  seenEarlier: TeamRating[];
+  /** What is assumed of a team that neither list has. */
   newcomer: Pick<TeamRating, "rating" | "spread">;
   scouts: ScoutFactor[];
   /** The figures that the fit found for this competition, for the other rules to use. */

@@ -1,0 +1,23 @@
+import { expect, test } from "vitest";
+import { shippedSeasons } from "../season";
+import { forecast, rateTeams } from ".";
+
+test("earlier competitions give the same scores before a line-up lists the teams", () => {
+  const [season] = shippedSeasons();
+  const match = {
+    level: "qualification",
+    number: 1,
+    red: [1, 2],
+    blue: [3, 4],
+  };
+  const result = { red: { total: 100 }, blue: { total: 10 } };
+  const earlier = [{ matches: [{ ...match, result }] }];
+  const [unlisted, listed] = [[], [match]].map((matches) =>
+    forecast(
+      JSON.parse(JSON.stringify(rateTeams({ season, matches, earlier }))),
+      match,
+    ),
+  );
+  expect(unlisted.redWins).toBeGreaterThan(0.6);
+  expect([unlisted.red, unlisted.blue]).toEqual([listed.red, listed.blue]);
+});

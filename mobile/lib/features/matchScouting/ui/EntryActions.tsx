@@ -5,6 +5,7 @@ import { matchLabel, type MatchScout } from "@toolbox/rules/records";
 import { useState, type ReactNode } from "react";
 import { Button } from "../../../components/Button";
 import { showToast } from "../../../components/Toast";
+import { serverNow } from "../../../sync/serverNow";
 import { useMatches } from "../../../workspace/competition";
 import { useWorkspace } from "../../../workspace/hooks";
 import { Menu } from "../../matches";
@@ -19,7 +20,12 @@ function ReplayMenu({
   const match = findLineupMatch(useMatches(entry.competitionId), entry);
   const label = matchLabel(entry);
   async function mark(play: Play): Promise<void> {
-    const edits = replayEdits(engine.store.getState().records, entry, play);
+    const edits = replayEdits(
+      engine.store.getState().records,
+      entry,
+      play,
+      serverNow(engine),
+    );
     showToast(`${label} marked as replayed`, await engine.saveBatch(edits));
   }
   return (

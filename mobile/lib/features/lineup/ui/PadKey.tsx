@@ -47,6 +47,7 @@ export function PadKey({
           kind="control"
           center
           allowFontScaling={false}
+          style={styles.label}
           color={disabled ? colors.text.placeholder : inks[tone]}
         >
           {label}
@@ -56,4 +57,8 @@ export function PadKey({
   );
 }
 
-const styles = StyleSheet.create({ place: { padding: 1 }, fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  place: { padding: 1 },
+  fill: { flex: 1 },
+  label: { fontSize: 15 },
+});

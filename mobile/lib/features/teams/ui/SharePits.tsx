@@ -88,16 +88,16 @@ export function SharePits({
       onClose={onClose}
       actions={
         <>
-          {shares.length > 0 && (
+          {shares.length > 0 || before.length === 0 ? (
             <Button
+              disabled={shares.length === 0}
               variant="accent"
               label={`Split ${counted(left.length, "pit")}`}
               onPress={() =>
                 save(shares, `Split among ${counted(shares.length, "scout")}`)
               }
             />
-          )}
-          {shares.length === 0 && before.length > 0 && (
+          ) : (
             <Button
               label="End the split"
               onPress={() => save([], "The split has ended")}

@@ -4,15 +4,11 @@ import { isSameName } from "@toolbox/rules/rota";
 import { scoreMeasure } from "@toolbox/rules/stats";
 import { counted, search } from "@toolbox/rules/text";
 import { useMemo, useState, type ReactElement, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { colors, radius } from "../../../colors";
 import { Button } from "../../../components/Button";
-import { Empty, ListRow } from "../../../components/Card";
+import { Empty } from "../../../components/Card";
 import type { Option } from "../../../components/Choices";
 import { Field } from "../../../components/Field";
-import { Icon } from "../../../components/Icon";
 import { ListPane } from "../../../components/Pane";
-import { Txt } from "../../../components/Txt";
 import { useEditedList } from "../../../editing/useDraft";
 import { useEarlierContents } from "../../../workspace/competition";
 import { useWorkspace } from "../../../workspace/hooks";
@@ -31,6 +27,7 @@ import {
 import { useKnownTeams, type KnownTeam } from "../usePits";
 import { useScouted } from "../useScouted";
 import { ListControls } from "./ListControls";
+import { TeamRow } from "./TeamRow";
 
 type Props = {
   /** The team in the pane beside the list. */
@@ -102,22 +99,13 @@ export function TeamList({
     );
     const before = lastKnownText(season, earlier, one);
     return (
-      <ListRow
+      <TeamRow
         title={`${team} ${one.name}`.trim()}
         detail={before ? `${facts}\n${before}` : facts}
         {...marksOf(pit?.id ?? teamScoutId(workspace.id, team))}
         selected={team === selected}
-        left={
-          <View style={[styles.mark, visited && styles.ticked]}>
-            {visited && <Icon name="check" size={16} color={colors.page} />}
-          </View>
-        }
-        right={
-          <Txt kind="heading" maxFontSizeMultiplier={1.3}>
-            {one.figure}
-          </Txt>
-        }
-        onPress={() => onOpen(team)}
+        {...{ team, visited, onOpen }}
+        figure={one.figure}
       />
     );
   }
@@ -147,6 +135,7 @@ export function TeamList({
           ? search(teams, query, ({ team, name, city }) => [team, name, city])
           : lists[shown],
         keyExtractor: ({ team }) => String(team),
+        initialNumToRender: 8,
         renderItem: ({ item }) => row(item),
         ListHeaderComponent: (
           <>
@@ -186,16 +175,3 @@ const allFilters: Option<Shown>[] = [
   { value: "unvisited", label: "To visit" },
   { value: "mine", label: "Mine" },
 ];
-
-const styles = StyleSheet.create({
-  mark: {
-    width: 20,
-    height: 20,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: radius.pill,
-    borderWidth: 2,
-    borderColor: colors.neutral.pressed,
-  },
-  ticked: { borderColor: colors.good, backgroundColor: colors.good },
-});

@@ -15,7 +15,7 @@ test("an iPhone's tab leads to the home screen before sign-in, and the installed
   await page.goto(`${server.url}/app/`);
   await offer(page).click();
   await expect(page.getByRole("dialog")).toContainText(
-    /Share.*Add to Home Screen.*sign in there/,
+    /Share.*Add to Home Screen.*carry on there/,
   );
   await expect(button(page, "Open Hand over")).toBeHidden();
 

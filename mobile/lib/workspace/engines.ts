@@ -1,7 +1,9 @@
 import { v4 } from "uuid";
 import { recordsApi } from "../api/records";
+import { loadLater } from "../device/loadLater";
 import { photoFiles } from "../device/photoStore";
 import { disk } from "../storage/disk";
+import { ownerOf } from "../storage/keys";
 import { usePhone, type PhoneWorkspace } from "../storage/phone";
 import { findSeason } from "../storage/seasons";
 import { openEngine } from "../sync/engine";
@@ -61,7 +63,13 @@ export async function startEngine(
   if (group !== running) return void engine.close();
   running.add(engine);
   engine.store.subscribe(({ ended }, before) => {
-    if (ended && !before.ended) void dropUnusedPhotos();
+    if (!ended || before.ended || ended === "membership_lost") return;
+    loadLater(() => import("./eraseTeamTraces"))
+      .then((loaded) =>
+        loaded?.eraseTeamTraces(ownerOf(own.userId, own.workspaceId)),
+      )
+      .catch(console.warn)
+      .finally(dropUnusedPhotos);
   });
   return engine;
 }

@@ -121,6 +121,27 @@ test.each([
   },
 );
 
+test("a removed member's draft keeps their words, and none of a teammate's", async () => {
+  const server = await testServer();
+  const { captain, workspace, path } = await server.team();
+  const phone = await newPhone(server);
+  await phone.signUp();
+  await phone.openWorkspace(await phone.joinWorkspace(workspace.joinCode));
+  await phone.sync();
+  const { owner, user } = phone.session();
+  const { data } = phone.storage;
+  data.set(
+    `v1/local/${owner}/unsaved/plans/1`,
+    '{"draft":{"name":{"value":"Mine","replaced":"Theirs"}}}',
+  );
+  data.set(`v1/local/${owner}/member-names`, '{"names":{"1":"Theirs"}}');
+  await captain.call("DELETE", `${path}/members/${user.id}`);
+  await phone.sync();
+  await expect
+    .poll(() => [...data.values()].join().match(/Mine|Theirs/g))
+    .toEqual(["Mine"]);
+});
+
 test.each(["workspace", "account", "account, made again"])(
   "a first-release phone whose server had lost its %s loses nothing",
   async (lost) => {

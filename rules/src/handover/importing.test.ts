@@ -79,7 +79,7 @@ const edit = (held, name, id, change, at = now) =>
     ),
   );
 
-test("another team's records fill gaps, and never overwrite, delete, move the team or bring picks", () => {
+test("another team's records fill gaps, and never overwrite, delete, move the team or bring picks or practice", () => {
   const held = holding({});
   const lastWeek = now - 7 * 86_400_000;
   edit(
@@ -110,6 +110,7 @@ test("another team's records fill gaps, and never overwrite, delete, move the te
   expect(held["team-scouts"].get(secondPit.id).deleted).toBe(false);
   expect(held.competitions.get(competition.id).chosenAt).toBeUndefined();
   expect([held.picks.size, held["match-scouts"].size]).toEqual([0, 87]);
+  expect(held["score-sheets"].size).toBe(0);
   expect(onlyAdditions(held, sent)).toEqual({});
 });
 

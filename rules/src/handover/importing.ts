@@ -56,7 +56,14 @@ const ownCollections: CollectionName[] = [
   "pit-questions",
 ];
 const ownFields: Partial<Record<CollectionName, string[]>> = {
-  competitions: ["chosenAt", "mergedInto", "leagueMeets", "crew", "pitShares"],
+  competitions: [
+    "chosenAt",
+    "mergedInto",
+    "leagueMeets",
+    "crew",
+    "pitShares",
+    "selectionSteps",
+  ],
   matches: ["scouts", "confirmed", "queueTime", "replayedAt"],
 };
 const history = ["conflicts", "settled", "erased"];
@@ -104,7 +111,9 @@ export function onlyAdditions(held: HeldRecords, bundle: Bundle): Bundle {
   return mapRecords(bundle, (name, sent) => {
     const read = readRecord(name, sent);
     if (!read) throw new HandoverError("damaged");
-    if (read.deleted || ownCollections.includes(name)) return undefined;
+    const isPractice = "mode" in read && read.mode === "practice";
+    if (read.deleted || isPractice || ownCollections.includes(name))
+      return undefined;
     const theirs = sharedPart(name, read);
     const ours = held[name]?.get(theirs.id);
     if (!ours)

@@ -34,7 +34,7 @@ const tools: Record<string, string> = {
   "pit-questions": "Teams",
   plans: "Draw pad",
   "scheduled-matches": "Schedule",
-  "score-sheets": "Calculator",
+  "score-sheets": "Score sheets",
 };
 
 /** Where the records now are: each competition's or tool's name, with what went there. */

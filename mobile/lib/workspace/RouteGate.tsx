@@ -29,12 +29,14 @@ function AfterLoading({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-const UnlinkNow = later(async () => (await import("./UnlinkNow")).UnlinkNow);
+const AfterAccessEnded = later(
+  async () => (await import("./AfterAccessEnded")).AfterAccessEnded,
+);
 
-function UnlinkIfLost(): ReactNode {
+function ClearUpIfEnded(): ReactNode {
   const { linked } = useWorkspace();
-  const lost = useSyncState(({ ended }) => ended === "membership_lost");
-  return use(InFront) && linked && lost && <UnlinkNow />;
+  const ended = useSyncState((state) => state.ended);
+  return use(InFront) && linked && ended && <AfterAccessEnded ended={ended} />;
 }
 
 /** These need no stored entry or sheet to begin, so a match resumes as fast whatever the phone holds. */
@@ -55,7 +57,7 @@ export function RouteGate({
     return null;
   return (
     <SessionContext key={open.owner} value={open}>
-      {route === "index" && <UnlinkIfLost />}
+      {route === "index" && <ClearUpIfEnded />}
       <EndedNotice>
         {shownAtOnce.includes(route) ? (
           children

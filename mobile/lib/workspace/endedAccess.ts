@@ -4,6 +4,7 @@ import { ownerOf } from "../storage/keys";
 import { eraseData, holdsDraft } from "../storage/ownedData";
 import { findSeason } from "../storage/seasons";
 import { dropUnusedPhotos } from "./engines";
+import { eraseTeamTraces } from "./eraseTeamTraces";
 import { dropFormerUser } from "./formerUsers";
 import {
   closeWorkspace,
@@ -65,7 +66,10 @@ export async function refreshWorkspaces(): Promise<string[]> {
       queue.length > 0 || (await holdsDraft(ownerOf(user.id, id)));
     if (!ended || !mayVisit(id)) continue;
     if (ended === "membership_lost") await unlink(user, workspace);
-    else if (!hasWork) await unlistWorkspace(id);
+    else {
+      await eraseTeamTraces(ownerOf(user.id, id));
+      if (!hasWork) await unlistWorkspace(id);
+    }
   }
   return gone.map(({ id }) => id);
 }

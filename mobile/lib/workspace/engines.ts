@@ -1,9 +1,7 @@
 import { v4 } from "uuid";
 import { recordsApi } from "../api/records";
-import { loadLater } from "../device/loadLater";
 import { photoFiles } from "../device/photoStore";
 import { disk } from "../storage/disk";
-import { ownerOf } from "../storage/keys";
 import { usePhone, type PhoneWorkspace } from "../storage/phone";
 import { findSeason } from "../storage/seasons";
 import { openEngine } from "../sync/engine";
@@ -63,13 +61,7 @@ export async function startEngine(
   if (group !== running) return void engine.close();
   running.add(engine);
   engine.store.subscribe(({ ended }, before) => {
-    if (!ended || before.ended || ended === "membership_lost") return;
-    loadLater(() => import("./eraseTeamTraces"))
-      .then((loaded) =>
-        loaded?.eraseTeamTraces(ownerOf(own.userId, own.workspaceId)),
-      )
-      .catch(console.warn)
-      .finally(dropUnusedPhotos);
+    if (ended && !before.ended) void dropUnusedPhotos();
   });
   return engine;
 }

@@ -136,7 +136,8 @@ test("a removed member's draft keeps their words, and none of a teammate's", asy
   );
   data.set(`v1/local/${owner}/member-names`, '{"names":{"1":"Theirs"}}');
   await captain.call("DELETE", `${path}/members/${user.id}`);
-  await phone.sync();
+  await phone.closeWorkspace();
+  await phone.refreshWorkspaces();
   await expect
     .poll(() => [...data.values()].join().match(/Mine|Theirs/g))
     .toEqual(["Mine"]);

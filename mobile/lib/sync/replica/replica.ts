@@ -256,8 +256,9 @@ export class Replica {
   ): void {
     for (const item of [...enqueue, ...dequeue]) {
       const text = step.get(this.itemKey(item));
-      // Parsed back, so that a caller who reuses its objects can't alter a queued item.
-      if (text) this.queue.add(JSON.parse(text));
+      // Parsed back, so that a caller who reuses its objects can't alter a queued item. A check has made new ones.
+      const isOwnCopy = item.kind === "write" && item.checked;
+      if (text) this.queue.add(isOwnCopy ? item : JSON.parse(text));
       else this.queue.delete(item);
       this.noteItem(item);
     }

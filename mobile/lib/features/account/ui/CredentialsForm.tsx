@@ -1,10 +1,12 @@
 import { signInSchema, signUpSchema } from "@toolbox/rules/api";
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import { z } from "zod";
 import { createStore } from "zustand";
 import { postCredentials } from "../../../api/auth";
 import { serverUrl } from "../../../api/client";
 import { Button } from "../../../components/Button";
+import { Row } from "../../../components/Card";
 import { FormField } from "../../../components/FormField";
 import { ErrorText } from "../../../components/Txt";
 import { canChangeServer } from "../../../device/serverAddress";
@@ -110,8 +112,26 @@ export function CredentialsForm({
         />
       )}
       <ErrorText>{error}</ErrorText>
-      <Button variant="accent" label={title} working={busy} onPress={submit} />
-      <Button variant="plain" label={other} onPress={switchForm} />
+      <Row style={styles.buttons}>
+        <Button
+          variant="plain"
+          label={other}
+          onPress={switchForm}
+          style={styles.grow}
+        />
+        <Button
+          variant="accent"
+          label={title}
+          working={busy}
+          onPress={submit}
+          style={styles.grow}
+        />
+      </Row>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexWrap: "wrap-reverse" },
+  grow: { flexGrow: 1, flexShrink: 1 },
+});

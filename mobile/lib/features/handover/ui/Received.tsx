@@ -116,6 +116,8 @@ export function Received({
     <ListPane
       footer={footer}
       list={{
+        // It may hold no button, and a keyboard must still be able to scroll it.
+        tabIndex: 0,
         data: left,
         keyExtractor: ({ name, record }) => `${name}/${record.id}`,
         ListHeaderComponent: summary,

@@ -1,6 +1,6 @@
 import { addStepEdits, undoStepEdits } from "@toolbox/rules/playoffs";
 import type { Competition, RecordedStep } from "@toolbox/rules/records";
-import { useCallback, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { colors, space, widths } from "../../../colors";
 import { Button } from "../../../components/Button";
@@ -26,6 +26,19 @@ import { BestThree } from "./BestThree";
 import { BoardSettings, OrderWarning } from "./BoardSettings";
 import { TeamKeys } from "./TeamKeys";
 
+/** The team whose answer is being asked for. The question goes when a teammate records the turn, or it would answer the next. */
+function useAskedTeam(
+  picksMade: number,
+): [number | undefined, (team: number | undefined) => void] {
+  const [team, setTeam] = useState<number>();
+  const [askedAt, setAskedAt] = useState(picksMade);
+  if (askedAt !== picksMade) {
+    setAskedAt(picksMade);
+    setTeam(undefined);
+  }
+  return [team, setTeam];
+}
+
 type Props = {
   list: PickListState;
   competition: Competition;
@@ -48,13 +61,7 @@ export function Board({
   const { turn, steps, picksMade, alliances, inviting } = selection;
   const isOver = selection.final.length > 0;
   const advice = useInvitationAdvice(list);
-  const [asked, setAsked] = useState<{ team: number; picksMade: number }>();
-  const ask = useCallback(
-    (team: number) => setAsked({ team, picksMade }),
-    [picksMade],
-  );
-  // A teammate has recorded this turn, so the open question would answer the next one.
-  if (asked && asked.picksMade !== picksMade) setAsked(undefined);
+  const [asked, ask] = useAskedTeam(picksMade);
 
   const held = (): Parameters<typeof addStepEdits>[0] =>
     engine.store.getState().records.competitions;
@@ -66,7 +73,7 @@ export function Board({
     await engine.saveBatch(
       addStepEdits(held(), competition, selection, { type, team }),
     );
-    setAsked(undefined);
+    ask(undefined);
   }
 
   const needsLead = inviting.length === 0;
@@ -76,7 +83,7 @@ export function Board({
   const settled = alliances.flatMap((teams) => (teams.length > 1 ? teams : []));
   const last = steps.at(-1);
   const lastText = last && stepText(last);
-  const about = candidates.get(asked?.team ?? 0);
+  const about = candidates.get(asked ?? 0);
   // Where both don't fit, the keys come first.
   const keysFirst = Boolean(turn) && (short || large);
   const cards = <AllianceCards selection={selection} ourTeam={ourTeam} />;
@@ -165,15 +172,15 @@ export function Board({
         <AnswerDialog
           selection={selection}
           turn={turn}
-          team={asked.team}
+          team={asked}
           about={
             about?.isOurs
               ? advice?.text
               : about &&
                 dotted(about.name, remarksOn({ ...about, markText: "" }))
           }
-          onStep={(type) => record(type, asked.team)}
-          onClose={() => setAsked(undefined)}
+          onStep={(type) => record(type, asked)}
+          onClose={() => ask(undefined)}
         />
       )}
     </Pane>

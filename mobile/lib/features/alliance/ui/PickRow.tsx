@@ -1,7 +1,7 @@
 import type { Ratings } from "@toolbox/rules/rating";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { colors, radius, touchSize } from "../../../colors";
+import { colors, radius } from "../../../colors";
 import { Touchable } from "../../../components/Touchable";
 import { Txt } from "../../../components/Txt";
 import { RatingBar } from "../../figures";

@@ -84,7 +84,7 @@ export async function twoPhonesAt(fields = {}) {
   const { seasonId } = server.workspace;
   const id = competitionId(seasonId, "Meet", "2027-01-09");
   const apps = [];
-  for (const _ of upTo(2))
+  while (apps.length < 2)
     apps.push(
       appOn(await phoneOn(server), {
         seasonId,
@@ -94,7 +94,7 @@ export async function twoPhonesAt(fields = {}) {
   const [ann, bob] = apps;
   /** Syncs until neither phone has anything more to send. */
   async function sync() {
-    for (const _ of upTo(8)) {
+    for (let round = 0; round < 8; round++) {
       const hadWork = ann.queued() + bob.queued() > 0;
       for (const app of [ann, bob, ann]) {
         await app.engine.sync();

@@ -46,9 +46,39 @@ const notInHermes = [
   "toSorted",
   "groupBy",
   "fromAsync",
-  "RelativeTimeFormat",
+  "transfer",
+  "toBase64",
+  "fromBase64",
+  "DisplayNames",
+  "DurationFormat",
+  "ListFormat",
+  "Locale",
   "PluralRules",
+  "RelativeTimeFormat",
+  "Segmenter",
+  "formatRange",
+  "supportedValuesOf",
 ];
+const globalsNotInHermes = [
+  "crypto",
+  "FinalizationRegistry",
+  "Iterator",
+  "Temporal",
+  "WebAssembly",
+  "Worker",
+  "MessageChannel",
+  "BroadcastChannel",
+  "document",
+  "location",
+  "localStorage",
+  "indexedDB",
+];
+const iteratorHelpers = {
+  selector:
+    "CallExpression[callee.property.name=/^(map|filter|flatMap|reduce|forEach|find|some|every|take|drop|toArray)$/] > MemberExpression > CallExpression:matches([callee.property.name=/^(keys|values|entries)$/][arguments.length=0], [callee.property.name='matchAll'])",
+  message:
+    "Hermes's iterators have no such methods. Spread it into an array first.",
+};
 
 const wholeIndexes = [
   {
@@ -115,6 +145,20 @@ export default defineConfig([
         })),
       ],
       "no-restricted-imports": ["error", { paths: wholeIndexes }],
+      "no-restricted-syntax": ["error", iteratorHelpers],
+    },
+  },
+  {
+    files: ["mobile/**/*.{ts,tsx}", "rules/src/**/*.ts"],
+    ignores: [...tests, "**/*.web.*"],
+    rules: {
+      "no-restricted-globals": [
+        "error",
+        ...globalsNotInHermes.map((name) => ({
+          name,
+          message: "A phone lacks it. Use it in a .web file.",
+        })),
+      ],
     },
   },
   {
@@ -136,6 +180,7 @@ export default defineConfig([
     rules: {
       "no-restricted-syntax": [
         "error",
+        iteratorHelpers,
         {
           selector: String.raw`:matches(JSXFragment, JSXElement[openingElement.name.name!=/Txt|Text$/]) > :matches(JSXText[value=/[^\s]|^ +$/], JSXExpressionContainer[expression.type=/Literal$/][expression.raw!="null"])`,
           message: "A phone can't draw text outside Txt, not even a space.",
@@ -153,6 +198,7 @@ export default defineConfig([
       ],
       "no-restricted-syntax": [
         "error",
+        iteratorHelpers,
         {
           selector:
             "MemberExpression[object.name='Date'][property.name='now'], NewExpression[callee.name='Date'][arguments.length=0]",

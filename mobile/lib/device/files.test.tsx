@@ -92,7 +92,13 @@ test("closing the print sheet is no failure, but a printer's error is", async ()
   );
   mockNative.print.mockRejectedValueOnce({ code: "ERR_PRINT_INCOMPLETE" });
   await printPage("<h1>Shortlist</h1>");
-  expect(mockNative.print).toHaveBeenCalledWith({ html: "<h1>Shortlist</h1>" });
+  expect(nativeSource("expo-print/ios/PrintOptions.swift")).toContain(
+    "var pageMargins = UIEdgeInsets.zero",
+  );
+  expect(mockNative.print).toHaveBeenCalledWith({
+    html: "<h1>Shortlist</h1>",
+    margins: { top: 18, right: 18, bottom: 18, left: 18 },
+  });
   mockNative.print.mockRejectedValueOnce(new Error("Out of paper"));
   await expect(printPage("<h1>Shortlist</h1>")).rejects.toThrow("Out of paper");
 });

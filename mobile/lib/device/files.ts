@@ -14,12 +14,15 @@ export async function readPicked({
   return bytes;
 }
 
-/** Offers a file to save or send: through the share sheet on a phone, and as a download on a computer. */
+/**
+ * Offers a file to save or send: through the share sheet on a phone, and as a download on a computer.
+ * False if the user is known to have closed the sheet, which only a browser reports.
+ */
 export async function shareFile(
   name: string,
   mimeType: string,
   content: string | Uint8Array<ArrayBuffer>,
-): Promise<void> {
+): Promise<boolean> {
   const file = new File(Paths.cache, "shared", safeFileName(name));
   try {
     file.create({ overwrite: true, intermediates: true });
@@ -28,4 +31,5 @@ export async function shareFile(
     throwStorageError(cause);
   }
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
+  return true;
 }

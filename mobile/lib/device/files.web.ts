@@ -11,14 +11,13 @@ export async function readPicked({
   return new Uint8Array(await file.arrayBuffer());
 }
 
-/** False if the sheet didn't open, as when too long has passed since the tap. */
-async function openShareSheet(file: File): Promise<boolean> {
+/** False if the user closed the sheet. Nothing if it didn't open, as when too long has passed since the tap. */
+async function openShareSheet(file: File): Promise<boolean | undefined> {
   const files = [file];
-  if (!navigator.canShare?.({ files })) return false;
+  if (!navigator.canShare?.({ files })) return undefined;
   return navigator.share({ files }).then(
     () => true,
-    // The user closed the sheet.
-    ({ name }: Error) => name === "AbortError",
+    ({ name }: Error) => (name === "AbortError" ? false : undefined),
   );
 }
 
@@ -26,13 +25,15 @@ export async function shareFile(
   name: string,
   mimeType: string,
   content: string | Uint8Array<ArrayBuffer>,
-): Promise<void> {
+): Promise<boolean> {
   const file = new File([content], safeFileName(name), { type: mimeType });
   // An iPhone's sheet can save as well as send. Android's can only send.
-  if (onIphone && (await openShareSheet(file))) return;
+  const shared = onIphone ? await openShareSheet(file) : undefined;
+  if (shared !== undefined) return shared;
   const link = document.createElement("a");
   link.href = URL.createObjectURL(file);
   link.download = file.name;
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), 60_000);
+  return true;
 }

@@ -4,7 +4,7 @@ import { shareFile } from "./files";
 
 /**
  * Offers a drawing as `name`.png, of `size` pixels. `drawing` is the ref of an `Svg` that is on screen
- * and has a `viewBox`. Whatever it doesn't paint is transparent.
+ * inside an `AtPictureSize`, and has a `viewBox`. Whatever it doesn't paint is transparent.
  */
 export async function sharePicture(
   name: string,

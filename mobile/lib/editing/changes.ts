@@ -70,6 +70,32 @@ export function afterStep(
   return { next, back };
 }
 
+/** The changes that were made after `saved`, laid over the record that it became. */
+export function changesSince(
+  saved: Changes | undefined,
+  now: Changes | undefined,
+  record: Fields,
+): Changes | undefined {
+  const later = Object.entries(now ?? {})
+    .filter(([unit, change]) => !sameValue(change, saved?.[unit]))
+    .map(([unit, { value }]) => [
+      unit,
+      { value, replaced: readUnit(record, unit) ?? null },
+    ]);
+  return later.length > 0 ? Object.fromEntries(later) : undefined;
+}
+
+/** Whether a change covers a different value that someone else has saved since it was made. */
+export function coversNewerValue(
+  values: Fields,
+  changes: Changes = {},
+): boolean {
+  return Object.entries(changes).some(([unit, { value, replaced }]) => {
+    const now = readUnit(values, unit) ?? null;
+    return !sameValue(now, replaced) && !sameValue(now, value);
+  });
+}
+
 /**
  * What saving `fields` changes in a record, and what the user saw there. A key that is merely missing
  * from a map stays, since the form may not have shown it.

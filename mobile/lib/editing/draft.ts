@@ -9,7 +9,13 @@ import { v4 } from "uuid";
 import { shallow } from "zustand/shallow";
 import type { Step, StoredDraft } from "../storage/storedDraft";
 import type { Edit, Engine } from "../sync/types";
-import { afterStep, stepFor, unitsToSave, withChanges } from "./changes";
+import {
+  afterStep,
+  changesSince,
+  stepFor,
+  unitsToSave,
+  withChanges,
+} from "./changes";
 import { undoDepth } from "./draftStorage";
 import type { DraftStore } from "./draftStore";
 import {
@@ -125,11 +131,22 @@ export function openDraft<Name extends CollectionName, Values extends object>(
     const { record, seasonId, values } = read();
     const ground = {
       name,
-      record,
+      record: kind.isPart ? unchanged() : record,
       season: findSeason(seasonId),
       values: unchanged(),
     };
     return stepFor(ground, stored()?.draft ?? {}, values as Fields, edited);
+  }
+
+  /** A save can take seconds, as on a full phone. What the user did meanwhile stays unsaved. */
+  function afterSaving(saved: StoredDraft, id: string, carry?: object): void {
+    const now = store.getState().drafts[key];
+    if (now?.draft && now.id !== saved.id) return;
+    const record = id === slot && find(id);
+    const later = record && changesSince(saved.draft, now?.draft, record);
+    if (later)
+      void store.put(key, { ...saved, draft: later, undo: [], redo: [] });
+    else void end(carry);
   }
 
   return {
@@ -185,7 +202,7 @@ export function openDraft<Name extends CollectionName, Values extends object>(
         { name, id, photoIds, ...content } as Edit,
         ...also,
       ]);
-      void end(carry);
+      afterSaving(held, id, carry);
       return { id, undo };
     },
   };

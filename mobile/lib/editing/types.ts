@@ -21,6 +21,8 @@ export type DraftKind<Name extends CollectionName, Values> = {
   earlier?(values: Values): Partial<Values> | undefined;
   /** One record serves every season, so a draft's season is the one in which it began. */
   spansSeasons?: boolean;
+  /** `blank` is a saved part of a record, so a change replaces its values. */
+  isPart?: boolean;
 };
 
 export type DraftState<Name extends CollectionName, Values> = Place & {

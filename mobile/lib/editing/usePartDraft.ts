@@ -1,15 +1,29 @@
+import type { Fields } from "@toolbox/rules/merge";
 import type { CollectionName } from "@toolbox/rules/records";
 import { useMemo } from "react";
 import { showToast } from "../components/Toast";
 import type { Edit } from "../sync/types";
 import { useWorkspace } from "../workspace/hooks";
+import { coversNewerValue } from "./changes";
+import { draftStoreOf } from "./draftStore";
 import type { Draft } from "./types";
 import { useDraft } from "./useDraft";
+
+/** The merge keeps a value that was overwritten unseen as a clash, so this edit claims to have seen none. */
+function keepingOverwritten(edit: Edit): Edit {
+  const { deleted, ...fields }: Fields = { ...edit.change };
+  const given = Object.keys(fields).filter((field) => fields[field] != null);
+  return {
+    ...edit,
+    replaced: Object.fromEntries(given.map((field) => [field, null])),
+  };
+}
 
 /**
  * The draft of one part of a record that has a screen of its own, such as a match's result. `part` is
  * the record's id with a name added, and `values` the part as it is now, kept with `useMemo`.
- * End it with `finish`, which saves the edits and offers Undo.
+ * End it with `finish`, which saves the edit and offers Undo. `warned` says that the user has been
+ * shown what a teammate saved meanwhile.
  */
 export function usePartDraft<
   Name extends CollectionName,
@@ -20,18 +34,23 @@ export function usePartDraft<
   values: Values,
 ): {
   draft: Draft<Name, Values>;
-  finish(edits: Edit[], message: string): Promise<void>;
+  finish(edit: Edit, message: string, warned?: boolean): Promise<void>;
 } {
-  const { engine } = useWorkspace();
+  const session = useWorkspace();
   const kind = useMemo(
-    () => ({ name, blank: values, valuesOf: () => values }),
+    () => ({ name, blank: values, valuesOf: () => values, isPart: true }),
     [name, values],
   );
   const draft = useDraft(kind, part);
   return {
     draft,
-    async finish(edits, message) {
-      showToast(message, await engine.saveBatch(edits));
+    async finish(edit, message, warned) {
+      const { drafts } = draftStoreOf(session).getState();
+      const unseen =
+        !warned &&
+        coversNewerValue(values as Fields, drafts[`${name}/${part}`]?.draft);
+      const edits = [unseen ? keepingOverwritten(edit) : edit];
+      showToast(message, await session.engine.saveBatch(edits));
       draft.discard();
     },
   };

@@ -83,10 +83,16 @@ export function useResultPad(
   const [doubt, setDoubt] = useState<Doubt>();
   const { run, error } = useAction();
 
+  const replacesUnseenTotals = (result: MatchResult): boolean =>
+    posted !== undefined &&
+    !sameTotals(posted, result) &&
+    !(seen && sameTotals(posted, seen));
+
   async function save(result: MatchResult): Promise<void> {
     await finish(
-      [matchEdit(stored, { result })],
+      matchEdit(stored, { result }),
       `${label}: ${totalsText(result)}`,
+      replacesUnseenTotals(result),
     );
     onSaved();
   }
@@ -94,11 +100,7 @@ export function useResultPad(
   async function check(result: MatchResult): Promise<void> {
     const questions = resultQuestions(figures.input, stored, result);
     const reasons = questions.map(({ reason }) => reason);
-    if (
-      posted &&
-      !sameTotals(posted, result) &&
-      !(seen && sameTotals(posted, seen))
-    )
+    if (posted && replacesUnseenTotals(result))
       reasons.unshift(`It has already been entered as ${totalsText(posted)}.`);
     if (reasons.length === 0) return save(result);
     setDoubt({

@@ -77,7 +77,7 @@ export function MatchCorrection({
             chosen && fromVenueClock(chosen, timeZone),
           )),
       });
-      await finish([edit], `${label} corrected`);
+      await finish(edit, `${label} corrected`);
       onSaved();
     },
   });

@@ -10,6 +10,7 @@ import { Pane } from "../../../components/Pane";
 import { Touchable } from "../../../components/Touchable";
 import { useBreakpoint } from "../../../components/useBreakpoint";
 import { useOpenedAtRow } from "../../../components/useOpenedAtRow";
+import { useUnsavedIds } from "../../../editing/useDraft";
 import { useWorkspace } from "../../../workspace/hooks";
 import {
   OnFieldButton,
@@ -27,8 +28,11 @@ const step = matchRowHeight + space.label;
 function statusOf(
   figures: Figures,
   match: ShownMatch,
+  unsavedParts: string[],
 ): { text: string; color: string } | undefined {
   const ahead = figures.matches.indexOf(match) - figures.playedCount;
+  if (unsavedParts.some((part) => part.startsWith(match.id)))
+    return { text: "Unsaved", color: colors.stale };
   if (match.conflicts?.length) return { text: "Clash", color: colors.stale };
   if (match.standIn) return { text: "Our sheet", color: colors.stale };
   if (ahead < 0 && !match.result && match.level !== "practice")
@@ -84,6 +88,7 @@ function Rows({
   figures,
   onOpen,
 }: RowProps & { matches: ShownMatch[]; selectedId?: string }): ReactNode {
+  const unsavedParts = useUnsavedIds("matches");
   const played = figures.matches
     .slice(0, figures.playedCount)
     .filter((match) => matches.includes(match));
@@ -96,7 +101,7 @@ function Rows({
         <ListedMatch
           match={item}
           forecast={item.result ? undefined : figures.forecastOf(item)}
-          status={statusOf(figures, item)}
+          status={statusOf(figures, item, unsavedParts)}
           onOpen={onOpen}
           selected={item.id === selectedId}
         />

@@ -69,14 +69,12 @@ export function ListedMatchEditor({
       const atVenue = (time: string): number =>
         fromVenueClock(Date.parse(time), competition.timeZone);
       await finish(
-        [
-          matchEdit(stored, {
-            ...startChange(competition, slot, atVenue(startTime)),
-            queueTime: queueTime
-              ? new Date(atVenue(queueTime)).toISOString()
-              : null,
-          }),
-        ],
+        matchEdit(stored, {
+          ...startChange(competition, slot, atVenue(startTime)),
+          queueTime: queueTime
+            ? new Date(atVenue(queueTime)).toISOString()
+            : null,
+        }),
         `${label}’s times saved`,
       );
       onSaved();

@@ -82,12 +82,17 @@ export function wholeBracket(
 /**
  * The playoff matches whose sides are known so far, in order. A side lists its whole alliance. A tie
  * is followed by the same number with `play: 2`, and a final by the next once it has a winner.
+ * A match with no level counts as a playoff match, so these can be given back with their results.
  */
 export function bracket(
   alliances: Alliances,
-  matches: readonly HeldMatch[],
+  matches: readonly (PlayoffMatch & Partial<HeldMatch>)[],
 ): PlayoffMatch[] {
-  return wholeBracket(alliances, matches).matches.flatMap(
+  const held = matches.map((match) => ({
+    ...match,
+    level: match.level ?? "playoff",
+  }));
+  return wholeBracket(alliances, held).matches.flatMap(
     ({ number, red, blue, plays }) =>
       plays.map(({ play }) => ({
         number,

@@ -62,7 +62,7 @@ export function PostedOrder({ competition, onSaved }: Props): ReactNode {
         postedOrder: { teams, ...(isMidway && !isFinal && { after }) },
       };
       await finish(
-        [{ name: "competitions", id, change }],
+        { name: "competitions", id, change },
         `Posted order ${teams.length > 0 ? "saved" : "removed"}`,
       );
       onSaved();

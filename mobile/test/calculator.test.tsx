@@ -3,13 +3,10 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { matchId } from "@toolbox/rules/records";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import { v4 } from "uuid";
+import { tap } from "./tap";
 import { restart, teammateSaves } from "./teammate";
 
 const name = "score-sheets";
-async function tap(...labels) {
-  for (const label of labels)
-    await act(async () => fireEvent.press(screen.getByLabelText(label)));
-}
 const rankingPoints = () =>
   screen.queryAllByText(/^\d+ RP$/).map(({ props }) => props.children);
 const openSaved = () => open(`/sheets/${stored(name).at(-1).id}`);
@@ -165,7 +162,6 @@ test("a tap redraws its own cell and the totals, and nothing else", async () => 
   ).toEqual([60, "Red by 60", "Red 60", 3]);
   expect(redrawn.length).toBeLessThanOrEqual(12);
   expect(before.size).toBeGreaterThan(200);
-  console.log(redrawn.length, before.size);
 });
 
 test("a tap is one small write however long the history is, and Undo outlasts a restart", async () => {

@@ -6,15 +6,12 @@ import { printAsync } from "expo-print";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import { v4 } from "uuid";
 import { rememberWorkspace } from "../lib/workspace/session";
+import { tap } from "./tap";
 import { restart, workspace } from "./teammate";
 
 jest.mock("expo-print", () => ({ printAsync: jest.fn(async () => {}) }));
 
 const name = "score-sheets";
-async function tap(...labels) {
-  for (const label of labels)
-    await act(async () => fireEvent.press(screen.getByLabelText(label)));
-}
 /** As a locked phone does: the clock moves on, and no timer fires until the end. */
 async function wait(seconds) {
   jest.setSystemTime(Date.now() + seconds * 1000 - 100);

@@ -3,12 +3,12 @@ import { timerModeOptions, type TimerMode } from "@toolbox/rules/timer";
 import { useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../../colors";
-import { BelowTheFold } from "../../../components/BelowTheFold";
 import { Button } from "../../../components/Button";
 import { Empty } from "../../../components/Card";
 import { Segments } from "../../../components/Choices";
 import { Loading } from "../../../components/Loading";
 import { ListPane } from "../../../components/Pane";
+import { usePainted } from "../../../components/usePainted";
 import { useSeason, useSyncState } from "../../../workspace/hooks";
 import { reportOf, type Pairs } from "../report";
 import { useRuns } from "../useRuns";
@@ -34,6 +34,8 @@ export function Progress({ onOpenRun, onPractise }: Props): ReactNode {
   const season = useSeason();
   const loaded = useSyncState((state) => state.loaded);
   const { runs, sideUnknown } = useRuns();
+  // What lies below the first card waits until that has been drawn.
+  const painted = usePainted();
   const [chosenMode, setMode] = useState<TimerMode>();
   const [chosenSpan, setSpan] = useState(Infinity);
   const [pairs, setPairs] = useState<Pairs>({});
@@ -78,23 +80,22 @@ export function Progress({ onOpenRun, onPractise }: Props): ReactNode {
           onChange={setSpan}
         />
       )}
-      {report && (
+      {report && <ScoresCard report={report} />}
+      {report && painted && (
         <>
-          <ScoresCard report={report} />
           {report.meters.map((meters) => (
             <MetersCard key={meters.title} {...meters} />
           ))}
-          <BelowTheFold>
-            {report.comparisons.map((comparison) => (
-              <ComparisonCard
-                key={comparison.field}
-                {...comparison}
-                onChoose={(pair) =>
-                  setPairs({ ...pairs, [comparison.field]: pair })
-                }
-              />
-            ))}
-          </BelowTheFold>
+
+          {report.comparisons.map((comparison) => (
+            <ComparisonCard
+              key={comparison.field}
+              {...comparison}
+              onChoose={(pair) =>
+                setPairs({ ...pairs, [comparison.field]: pair })
+              }
+            />
+          ))}
         </>
       )}
     </View>
@@ -103,13 +104,13 @@ export function Progress({ onOpenRun, onPractise }: Props): ReactNode {
     <ListPane
       footer={report && <ReportButtons report={report} />}
       list={{
-        data: [...(report?.nights ?? [])].reverse(),
+        data: report && painted ? [...report.nights].reverse() : [],
         keyExtractor: ({ date }) => String(date),
         renderItem: ({ item }) => <NightCard {...item} onOpenRun={onOpenRun} />,
         initialNumToRender: 1,
         maxToRenderPerBatch: 2,
         ListHeaderComponent: header,
-        ListEmptyComponent: (
+        ListEmptyComponent: report ? null : (
           <Empty
             icon="leaderboard"
             title={mode ? "No runs of this kind yet" : "No practice runs yet"}

@@ -3,7 +3,7 @@ import { demoRuns } from "@toolbox/rules/demo";
 import { shippedSeasons } from "@toolbox/rules/season";
 import { play } from "expo-audio";
 import { printAsync } from "expo-print";
-import { act, fireEvent, screen } from "expo-router/testing-library";
+import { act, screen } from "expo-router/testing-library";
 import { v4 } from "uuid";
 import { rememberWorkspace } from "../lib/workspace/session";
 import { tap } from "./tap";
@@ -39,7 +39,12 @@ test("a run takes Start, its scoring taps and one Save, and outlasts a lock and 
   await tap(autoTip);
   await wait(18);
   await tap(teleopTip, /^Penalties Minor fouls.*add one/, teleopTip);
-  expect(screen.getByLabelText("Save and go again")).toBeDisabled();
+  for (const neighbour of [
+    "Save and go again",
+    "Discard this run",
+    "Tag this run",
+  ])
+    expect(screen.getByLabelText(neighbour)).toBeDisabled();
 
   await restart();
   await open("/practice");

@@ -1,4 +1,6 @@
 /** Props for a `View`, which hear a laptop's keys while the focus is inside it. A phone's app hears none. */
-export function keyPresses(_onKey: (key: string) => boolean): object {
+export function keyPresses(
+  _onKey: (key: string, at: number) => boolean,
+): object {
   return {};
 }

@@ -21,7 +21,7 @@ export function Cell({
   children,
 }: {
   narrow?: boolean;
-  onKey?(key: string): boolean;
+  onKey?(key: string, at: number): boolean;
   children: ReactNode;
 }): ReactNode {
   return (
@@ -131,10 +131,10 @@ export function Counter({
 }: CounterProps): ReactNode {
   const { alliance, spoken } = step;
   const lastDigitAt = useRef(0);
-  function onKey(key: string): boolean {
+  function onKey(key: string, at: number): boolean {
     const [by, isDigit] = [stepKeys[key], /^\d$/.test(key)];
-    const tens = Date.now() - lastDigitAt.current < oneNumberMs ? value : 0;
-    lastDigitAt.current = isDigit ? Date.now() : 0;
+    const tens = at - lastDigitAt.current < oneNumberMs ? value : 0;
+    lastDigitAt.current = isDigit ? at : 0;
     if (by) step.onStep(by);
     else if (isDigit) onTyped(10 * tens + Number(key));
     else if (key === "Backspace") onTyped(0);

@@ -78,7 +78,7 @@ export const RunKeys = memo(function RunKeys({
               </Txt>
             )}
             {rowsOf(earlier, {})}
-            <TagsButton />
+            <TagsButton draft={draft} />
           </>
         )}
       </ScrollView>

@@ -15,7 +15,8 @@ import { Dialog } from "../../../components/Dialog";
 import { Field } from "../../../components/Field";
 import { Touchable } from "../../../components/Touchable";
 import { Txt } from "../../../components/Txt";
-import { useSetUpStore } from "../runDraft";
+import { useDraftState } from "../../../editing/useDraft";
+import { useSetUpStore, type RunDraft } from "../runDraft";
 import { useRuns } from "../useRuns";
 
 const examples: Record<TagField, string> = {
@@ -145,8 +146,11 @@ export function TagPickers(): ReactNode {
   return tagFields.map((field) => <TagPicker key={field} field={field} />);
 }
 
-/** The tags of the run in progress, which can be changed until it is saved. */
-export function TagsButton(): ReactNode {
+/** The tags of the run in progress, which can be changed whenever its clock stands still. */
+export function TagsButton({ draft }: { draft: RunDraft }): ReactNode {
+  const running = useDraftState(draft, ({ values }) =>
+    Boolean(values.timer?.startedAt),
+  );
   const [open, setOpen] = useState(false);
   const tags = useStore(useSetUpStore(), (setUp) =>
     tagFields.flatMap((field) => setUp[field] ?? []).join(" · "),
@@ -157,6 +161,7 @@ export function TagsButton(): ReactNode {
       <Button
         variant="plain"
         icon="edit"
+        disabled={running}
         label={tags || "Tag this run"}
         maxFontSizeMultiplier={1.3}
         onPress={() => setOpen(true)}

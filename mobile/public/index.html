@@ -34,6 +34,20 @@
       [data-held] {
         box-shadow: inset 0 0 0 50vmin #ffffff38;
       }
+      /* The focus ring lies inside its control, where no card or row of segments cuts it off. */
+      :is(button, [aria-checked], [tabindex="-1"]):focus-visible {
+        outline: 2px solid transparent;
+      }
+      :is(button, [aria-checked]):focus-visible::after {
+        content: "";
+        position: absolute;
+        inset: 0;
+        border-radius: inherit;
+        box-shadow:
+          inset 0 0 0 2px #fff,
+          inset 0 0 0 4px #1f1f1f;
+        pointer-events: none;
+      }
       #first-visit {
         margin: auto;
         padding: 26px;

@@ -99,13 +99,9 @@ export function IconButton({
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
-      style={styles.icon}
+      style={[styles.icon, disabled && styles.faded]}
     >
-      <Icon
-        name={icon}
-        size={size}
-        color={disabled ? colors.neutral.pressed : color}
-      />
+      <Icon name={icon} size={size} color={color} />
     </Touchable>
   );
 }
@@ -121,4 +117,5 @@ const styles = StyleSheet.create({
   },
   label: { flexShrink: 1 },
   icon: { alignItems: "center" },
+  faded: { opacity: 0.3 },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
-import { colors, radius, space } from "../colors";
+import { colors, radius, space, widths } from "../colors";
 import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
 import { Txt } from "./Txt";
@@ -125,8 +125,12 @@ export function Empty({
       <Txt kind="heading" center>
         {title}
       </Txt>
-      {hint ? <Txt center>{hint}</Txt> : null}
-      {children}
+      {hint ? (
+        <Txt center style={styles.hint}>
+          {hint}
+        </Txt>
+      ) : null}
+      {children ? <View style={styles.steps}>{children}</View> : null}
     </View>
   );
 }
@@ -152,6 +156,8 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: space.buttons,
-    paddingVertical: 40,
+    paddingVertical: space.pageY,
   },
+  hint: { maxWidth: widths.main },
+  steps: { maxWidth: "100%", marginTop: 4, gap: space.buttons },
 });

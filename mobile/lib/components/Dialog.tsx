@@ -37,18 +37,16 @@ export function Confirm({
     <Dialog
       title={title}
       onClose={onClose}
+      dismiss={cancel}
       actions={
-        <>
-          <Button
-            variant={variant}
-            label={action}
-            onPress={async () => {
-              await onConfirm();
-              onClose();
-            }}
-          />
-          <Button label={cancel} onPress={onClose} />
-        </>
+        <Button
+          variant={variant}
+          label={action}
+          onPress={async () => {
+            await onConfirm();
+            onClose();
+          }}
+        />
       }
     >
       {message ? <Txt>{message}</Txt> : null}

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create } from "zustand";
 import { colors, radius, space, widths } from "../colors";
 import { AboveKeyboard, FormScroll } from "../device/keyboard";
+import { Button } from "./Button";
 import { CrashGuard } from "./CrashGuard";
 import { Overlay, Underlay } from "./Overlay";
 import { noteScreenChange, tapCounts } from "./secondTap";
@@ -15,6 +16,8 @@ export type DialogProps = {
   onClose(): void;
   /** The buttons, the main one first. They stay in view while the children scroll. */
   actions?: ReactNode;
+  /** The words of a last button, which only closes it. */
+  dismiss?: string;
   children?: ReactNode;
 };
 
@@ -33,10 +36,17 @@ export function useHosted(dialog: DialogProps): void {
   useLayoutEffect(() => useDialogs.setState({ [id]: dialog }), [id, dialog]);
 }
 
-function Panel({ title, onClose, actions, children }: DialogProps): ReactNode {
+function Panel({
+  title,
+  onClose,
+  actions,
+  dismiss,
+  children,
+}: DialogProps): ReactNode {
   const insets = useSafeAreaInsets();
   const { landscape, short } = useBreakpoint();
   const flat = landscape && short;
+  const hasButtons = Boolean(actions || dismiss);
   const clear = {
     paddingTop: insets.top,
     paddingBottom: insets.bottom,
@@ -45,7 +55,8 @@ function Panel({ title, onClose, actions, children }: DialogProps): ReactNode {
   };
   return (
     <AboveKeyboard style={styles.scrim}>
-      <View style={[styles.room, clear]}>
+      {/* It takes the first focus, so that a stray Enter presses nothing. */}
+      <View tabIndex={-1} style={[styles.room, clear]}>
         <Pressable
           aria-hidden
           tabIndex={-1}
@@ -57,7 +68,7 @@ function Panel({ title, onClose, actions, children }: DialogProps): ReactNode {
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               styles.content,
-              !!actions && styles.aboveActions,
+              hasButtons && styles.aboveActions,
             ]}
           >
             <Txt kind="heading" role="heading" maxFontSizeMultiplier={1.5}>
@@ -65,11 +76,14 @@ function Panel({ title, onClose, actions, children }: DialogProps): ReactNode {
             </Txt>
             {children}
           </FormScroll>
-          {actions ? (
+          {hasButtons && (
             <View style={[styles.actions, flat && styles.flatActions]}>
               {actions}
+              {dismiss ? (
+                <Button variant="plain" label={dismiss} onPress={onClose} />
+              ) : null}
             </View>
-          ) : null}
+          )}
         </View>
       </View>
     </AboveKeyboard>

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { colors } from "../colors";
-import { Button } from "./Button";
 import { CheckRow, type Option } from "./Choices";
 import { Dialog } from "./Dialog";
 import { Icon } from "./Icon";
@@ -52,11 +51,7 @@ export function Picker<Value>({
         <Icon name="keyboard_arrow_down" size={20} color={colors.accent.rest} />
       </Touchable>
       {open && (
-        <Dialog
-          title={label}
-          onClose={close}
-          actions={<Button variant="plain" label="Close" onPress={close} />}
-        >
+        <Dialog title={label} onClose={close} dismiss="Close">
           {children}
           <RowsCard>
             {options.map((option, index) => (

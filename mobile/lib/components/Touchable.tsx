@@ -7,9 +7,11 @@ import {
   type ViewStyle,
 } from "react-native";
 import { colors, radius, touchSize, type Shades } from "../colors";
+import { keyPresses } from "../device/keyPresses";
 import { tapCounts } from "./secondTap";
 
-type Props = Omit<PressableProps, "style"> & {
+type Props = Omit<PressableProps, "style" | "onPress"> & {
+  onPress?(): void;
   shades?: Shades;
   style?: StyleProp<ViewStyle>;
 };
@@ -60,12 +62,21 @@ export function Touchable({
     rest["aria-selected"],
     rest["aria-expanded"],
   ].join();
+  function press(): void {
+    if (!disabled && tapCounts({ id, face })) onPress?.();
+  }
+  // react-native-web lets the space bar press only a button.
+  function tickWithSpace(key: string): boolean {
+    if (key === " ") press();
+    return key === " ";
+  }
   return (
     <Pressable
       role="button"
       disabled={disabled}
       {...rest}
-      onPress={(event) => tapCounts({ id, face }) && onPress?.(event)}
+      {...(rest["aria-checked"] !== undefined && keyPresses(tickWithSpace))}
+      onPress={press}
       style={({ pressed }) => [
         touchableStyle(shades, { disabled, pressed }),
         style,

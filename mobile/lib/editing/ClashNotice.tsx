@@ -102,11 +102,7 @@ function Clashes({
         onPress={() => setOpen(true)}
       />
       {open && (
-        <Dialog
-          title="Two people changed this"
-          onClose={close}
-          actions={<Button variant="plain" label="Close" onPress={close} />}
-        >
+        <Dialog title="Two people changed this" onClose={close} dismiss="Close">
           {conflicts.map((conflict) => (
             <ClashCard
               key={conflict.id}

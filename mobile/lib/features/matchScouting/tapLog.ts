@@ -1,7 +1,7 @@
 import type { Tap } from "@toolbox/rules/scouting";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { disk } from "../../storage/disk";
-import { ownerOf, storageKeys } from "../../storage/keys";
+import { storageKeys } from "../../storage/keys";
 import { parseStored } from "../../storage/parseStored";
 import type { Engine } from "../../sync/types";
 import type { Session } from "../../workspace/session";
@@ -60,12 +60,10 @@ function openTapLog(prefix: string): TapLog {
 const logs = new WeakMap<Engine, TapLog>();
 
 /** After a read that failed, asking for this reads again. */
-export function tapLogOf({ engine, user, workspace }: Session): TapLog {
+export function tapLogOf({ engine, owner }: Session): TapLog {
   let log = logs.get(engine);
   if (!log || log.getState().failure) {
-    log = openTapLog(
-      `${storageKeys.local(ownerOf(user.id, workspace.id))}taps/`,
-    );
+    log = openTapLog(`${storageKeys.local(owner)}taps/`);
     logs.set(engine, log);
   }
   return log;

@@ -7,7 +7,6 @@ export { MatchCorrection } from "./ui/MatchCorrection";
 export { MatchesBehind } from "./ui/MatchesBehind";
 export { MatchList } from "./ui/MatchList";
 export { MatchCard, MatchRow, matchRowText } from "./ui/MatchRow";
-export { Menu } from "./ui/Menu";
 export { ResultEntry } from "./ui/ResultEntry";
 export { ResultOffer } from "./ui/ResultOffer";
 export { useMatch, type OpenMatch } from "./useMatch";

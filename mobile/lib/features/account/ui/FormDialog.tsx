@@ -21,16 +21,14 @@ export function FormDialog({
     <Dialog
       title={title}
       onClose={onClose}
+      dismiss="Cancel"
       actions={
-        <>
-          <Button
-            variant="accent"
-            label="Save"
-            working={form.busy}
-            onPress={form.submit}
-          />
-          <Button label="Cancel" onPress={onClose} />
-        </>
+        <Button
+          variant="accent"
+          label="Save"
+          working={form.busy}
+          onPress={form.submit}
+        />
       }
     >
       {children}

@@ -101,12 +101,8 @@ export function OtherTeamDialog({
     <Dialog
       title="Another team"
       onClose={onClose}
-      actions={
-        <>
-          <Button variant="accent" label="Next" onPress={submit} />
-          <Button label="Cancel" onPress={onClose} />
-        </>
-      }
+      dismiss="Cancel"
+      actions={<Button variant="accent" label="Next" onPress={submit} />}
     >
       <Field
         label="Team number"

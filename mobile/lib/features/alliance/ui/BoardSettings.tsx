@@ -104,11 +104,7 @@ export function BoardSettings({
         <OtherTeamDialog onTeam={onOtherTeam} onClose={close} />
       )}
       {open === "setUp" && (
-        <Dialog
-          title="Selection set-up"
-          onClose={close}
-          actions={<Button label="Close" onPress={close} />}
-        >
+        <Dialog title="Selection set-up" onClose={close} dismiss="Close">
           <Segments
             label="Alliances"
             options={[2, 4, 6, 8].map((value) => ({

@@ -58,12 +58,8 @@ export function BreakdownDialog({
     <Dialog
       title={useDraftState(draft, resultOf)}
       onClose={onClose}
-      actions={
-        <>
-          <ShareButton draft={draft} />
-          <Button variant="plain" label="Close" onPress={onClose} />
-        </>
-      }
+      dismiss="Close"
+      actions={<ShareButton draft={draft} />}
     >
       <BreakdownCards draft={draft} />
     </Dialog>

@@ -13,7 +13,6 @@ import { Fragment, useMemo, useState, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, touchSize, widths } from "../../../colors";
-import { Button } from "../../../components/Button";
 import { Dialog } from "../../../components/Dialog";
 import { Icon } from "../../../components/Icon";
 import { Touchable } from "../../../components/Touchable";
@@ -177,7 +176,7 @@ export function SheetGrid({
         <Dialog
           title={explained.row ?? explained.label}
           onClose={() => onHelp(undefined)}
-          actions={<Button label="Close" onPress={() => onHelp(undefined)} />}
+          dismiss="Close"
         >
           <Txt kind="label">
             {sectionNames[explained.period]} · {worthOf(explained)}

@@ -41,13 +41,9 @@ export function ValuePad({
     <Dialog
       title={`${allianceNames[alliance]} · ${element.label}`}
       onClose={onClose}
+      dismiss="Cancel"
       actions={
-        <>
-          {text !== "" && (
-            <Button variant="accent" label="Set" onPress={submit} />
-          )}
-          <Button variant="plain" label="Cancel" onPress={onClose} />
-        </>
+        text !== "" && <Button variant="accent" label="Set" onPress={submit} />
       }
     >
       {options.map((label, index) => (

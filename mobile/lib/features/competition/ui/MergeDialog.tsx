@@ -32,12 +32,8 @@ export function MergeDialog({ competition, onClose }: Props): ReactNode {
     <Dialog
       title={`Merge ${competition.name} into…`}
       onClose={onClose}
-      actions={
-        <>
-          <Button variant="accent" label="Merge them" onPress={merge} />
-          <Button label="Cancel" onPress={onClose} />
-        </>
-      }
+      dismiss="Cancel"
+      actions={<Button variant="accent" label="Merge them" onPress={merge} />}
     >
       <Txt>
         For one event that was added twice. Their matches, scouting and picks

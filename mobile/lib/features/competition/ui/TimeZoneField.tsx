@@ -3,7 +3,6 @@ import zones from "@vvo/tzdb/raw-time-zones.json";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { space } from "../../../colors";
-import { Button } from "../../../components/Button";
 import { ListRow } from "../../../components/Card";
 import { Dialog } from "../../../components/Dialog";
 import { Field } from "../../../components/Field";
@@ -93,11 +92,7 @@ export function TimeZoneField({
         onPress={() => setChoosing(true)}
       />
       {choosing && (
-        <Dialog
-          title="Time zone"
-          onClose={close}
-          actions={<Button label="Cancel" onPress={close} />}
-        >
+        <Dialog title="Time zone" onClose={close} dismiss="Cancel">
           <ZoneSearch
             now={now}
             onChoose={(zone) => {

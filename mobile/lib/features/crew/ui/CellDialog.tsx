@@ -69,6 +69,7 @@ export function CellDialog({
     <Dialog
       title={`Who watches ${team} in ${label}?`}
       onClose={onClose}
+      dismiss="Close"
       actions={
         <>
           <Button
@@ -80,7 +81,6 @@ export function CellDialog({
             label={`Redo the rota from ${label}`}
             onPress={leaveFor(() => links.rota(match.id))}
           />
-          <Button variant="plain" label="Close" onPress={onClose} />
         </>
       }
     >

@@ -4,12 +4,12 @@ import { counted } from "@toolbox/rules/text";
 import { useCallback, useState, type ReactNode } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { space, widths } from "../../../colors";
-import { Button } from "../../../components/Button";
 import { Dialog } from "../../../components/Dialog";
+import { Menu } from "../../../components/Menu";
 import { useOpenedAtRow } from "../../../components/useOpenedAtRow";
 import { useWorkspace } from "../../../workspace/hooks";
 import type { Figures } from "../../figures";
-import { labelOf, Menu } from "../../matches";
+import { labelOf } from "../../matches";
 import type { Cell, GridRow } from "../grid";
 import type { CrewLinks } from "../links";
 import { useMismatches } from "../useChecks";
@@ -95,9 +95,7 @@ export function Grid({ figures, grid, links }: Props): ReactNode {
         <Dialog
           title="This doesn’t add up"
           onClose={stopChecking}
-          actions={
-            <Button variant="plain" label="Close" onPress={stopChecking} />
-          }
+          dismiss="Close"
         >
           {mismatchesOf(checking).map((mismatch) => (
             <MismatchCard

@@ -95,16 +95,14 @@ export function RobotsDialog({
     <Dialog
       title="Match and robots"
       onClose={onClose}
+      dismiss="Cancel"
       actions={
-        <>
-          <Button
-            variant="accent"
-            label="Place robots"
-            disabled={!isValid}
-            onPress={place}
-          />
-          <Button label="Cancel" onPress={onClose} />
-        </>
+        <Button
+          variant="accent"
+          label="Place robots"
+          disabled={!isValid}
+          onPress={place}
+        />
       }
     >
       {offered.length > 0 && (

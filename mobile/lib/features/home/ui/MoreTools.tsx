@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Menu } from "../../matches";
+import { Menu } from "../../../components/Menu";
 import { moreTools, tools, type Opening } from "../tools";
 
 export function MoreTools({

@@ -48,7 +48,7 @@ export const ToolGrid = memo(function ToolGrid({
   const links = [...sideTools, ...(wide ? moreTools : [])].filter(
     (tool) => tool !== without,
   );
-  const evenColumns = links.length % 3 === 0 ? 3 : 4;
+  const evenColumns = wide && links.length % 3 === 0 ? 3 : 4;
   const columns = largeText ? 2 : evenColumns;
   return (
     <View style={{ gap: wide ? space.groups : 4 }}>

@@ -29,11 +29,7 @@ export function InstallSteps({
   onClose,
 }: InstallProps & { onClose(): void }): ReactNode {
   return (
-    <Dialog
-      title={installTitle}
-      onClose={onClose}
-      actions={<Button label="Close" onPress={onClose} />}
-    >
+    <Dialog title={installTitle} onClose={onClose} dismiss="Close">
       {steps.map(([icon, words], index) => (
         <Row key={icon}>
           <Icon name={icon} color={colors.accent.rest} />

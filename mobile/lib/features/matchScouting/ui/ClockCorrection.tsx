@@ -43,12 +43,8 @@ export function ClockCorrection({
     <Dialog
       title="Correct the clock"
       onClose={onClose}
-      actions={
-        <>
-          <Button variant="accent" label="Done" onPress={apply} />
-          <Button variant="plain" label="Cancel" onPress={onClose} />
-        </>
-      }
+      dismiss="Cancel"
+      actions={<Button variant="accent" label="Done" onPress={apply} />}
     >
       <Txt kind="control" center aria-live="polite">
         {startText(seconds)}

@@ -4,11 +4,11 @@ import { replayEdits, type Play } from "@toolbox/rules/matches";
 import { matchLabel, type MatchScout } from "@toolbox/rules/records";
 import { useState, type ReactNode } from "react";
 import { Button } from "../../../components/Button";
+import { Menu } from "../../../components/Menu";
 import { showToast } from "../../../components/Toast";
 import { serverNow } from "../../../sync/serverNow";
 import { useMatches } from "../../../workspace/competition";
 import { useWorkspace } from "../../../workspace/hooks";
-import { Menu } from "../../matches";
 
 type Props = { entry: MatchScout };
 

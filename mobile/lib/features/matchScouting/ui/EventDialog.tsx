@@ -56,6 +56,7 @@ export function EventDialog({
     <Dialog
       title={event ? "Change event" : "Add an event"}
       onClose={onClose}
+      dismiss="Cancel"
       actions={
         <>
           <Button variant="accent" label="Done" onPress={apply} />
@@ -69,7 +70,6 @@ export function EventDialog({
               }}
             />
           )}
-          <Button variant="plain" label="Cancel" onPress={onClose} />
         </>
       }
     >

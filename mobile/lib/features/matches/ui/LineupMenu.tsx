@@ -1,17 +1,15 @@
 import { matchRemovals, type Contents } from "@toolbox/rules/competition";
 import { useState, type ReactNode } from "react";
-import { Button } from "../../../components/Button";
 import { Confirm } from "../../../components/Dialog";
+import { MenuButton } from "../../../components/Menu";
 import { showToast } from "../../../components/Toast";
 import { useWorkspace } from "../../../workspace/hooks";
-import { Menu } from "./Menu";
 
 type Props = { contents: Contents; onPaste(): void; onType(): void };
 
 /** For the header of Matches: the ways in which a whole line-up and its results get in, or go. */
 export function LineupMenu({ contents, onPaste, onType }: Props): ReactNode {
   const { engine } = useWorkspace();
-  const [open, setOpen] = useState(false);
   // These go, even if the team moves to another competition while the question is open.
   const [clearing, setClearing] = useState<Contents>();
 
@@ -23,18 +21,9 @@ export function LineupMenu({ contents, onPaste, onType }: Props): ReactNode {
   return (
     <>
       {contents.matches.length > 0 && (
-        <Button
-          variant="plain"
-          label="Update"
-          spoken="Update matches and results"
-          maxFontSizeMultiplier={1.2}
-          onPress={() => setOpen(true)}
-        />
-      )}
-      {open && (
-        <Menu
+        <MenuButton
+          label="Update matches and results"
           title={contents.competition?.name ?? "Line-up"}
-          onClose={() => setOpen(false)}
           items={[
             {
               icon: "content_copy",

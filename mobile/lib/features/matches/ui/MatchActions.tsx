@@ -7,6 +7,7 @@ import { latestPlayStart, withoutResultBefore } from "@toolbox/rules/matches";
 import { isBeforeReplay, isOfMatch } from "@toolbox/rules/stats";
 import { useState, type ReactNode } from "react";
 import { IconButton } from "../../../components/Button";
+import { Menu } from "../../../components/Menu";
 import { showToast } from "../../../components/Toast";
 import { messageOf } from "../../../components/useAction";
 import { printPage } from "../../../device/print";
@@ -15,7 +16,6 @@ import { useWorkspace } from "../../../workspace/hooks";
 import { briefingPage } from "../briefingPage";
 import type { MatchLinks } from "../links";
 import type { OpenMatch } from "../useMatch";
-import { Menu } from "./Menu";
 
 type Props = { open: OpenMatch; links: MatchLinks; onDeleted?(): void };
 

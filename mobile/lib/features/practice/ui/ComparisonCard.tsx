@@ -2,7 +2,6 @@ import { tagLabels } from "@toolbox/rules/practice";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors } from "../../../colors";
-import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { CheckRow } from "../../../components/Choices";
 import { Dialog } from "../../../components/Dialog";
@@ -91,11 +90,7 @@ export function ComparisonCard({
       </View>
       <Txt color={colors.text.strong}>{verdict}</Txt>
       {replacing ? (
-        <Dialog
-          title="Compare"
-          onClose={close}
-          actions={<Button variant="plain" label="Cancel" onPress={close} />}
-        >
+        <Dialog title="Compare" onClose={close} dismiss="Cancel">
           {names.map((name) => (
             <CheckRow
               key={name}

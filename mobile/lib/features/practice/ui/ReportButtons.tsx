@@ -39,16 +39,14 @@ function PictureDialog({
     <Dialog
       title="For the portfolio"
       onClose={onClose}
+      dismiss="Cancel"
       actions={
-        <>
-          <Button
-            variant="accent"
-            icon="download"
-            label="Save picture"
-            onPress={save}
-          />
-          <Button variant="plain" label="Cancel" onPress={onClose} />
-        </>
+        <Button
+          variant="accent"
+          icon="download"
+          label="Save picture"
+          onPress={save}
+        />
       }
     >
       <Drawing

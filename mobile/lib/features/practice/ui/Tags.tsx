@@ -9,11 +9,10 @@ import {
 import { useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
-import { colors, space } from "../../../colors";
 import { Button } from "../../../components/Button";
+import { Chips } from "../../../components/Chips";
 import { Dialog } from "../../../components/Dialog";
 import { Field } from "../../../components/Field";
-import { Touchable } from "../../../components/Touchable";
 import { Txt } from "../../../components/Txt";
 import { useDraftState } from "../../../editing/useDraft";
 import { useSetUpStore, type RunDraft } from "../runDraft";
@@ -28,35 +27,6 @@ const mostShown = 5;
 
 type Choosing = { names: string[]; onChoose(name: string | undefined): void };
 
-function Chips({
-  names,
-  chosen,
-  onChoose,
-}: Choosing & { chosen?: string }): ReactNode {
-  return names.map((name) => {
-    const on = sameTag(name, chosen);
-    return (
-      <Touchable
-        key={name}
-        role="checkbox"
-        aria-label={name}
-        aria-checked={on}
-        shades={on ? colors.accent : colors.neutral}
-        onPress={() => onChoose(on ? undefined : name)}
-        style={styles.chip}
-      >
-        <Txt
-          kind="label"
-          numberOfLines={1}
-          color={on ? colors.page : undefined}
-        >
-          {name}
-        </Txt>
-      </Touchable>
-    );
-  });
-}
-
 function NewTag({
   field,
   names,
@@ -70,16 +40,14 @@ function NewTag({
     <Dialog
       title={tagLabels[field]}
       onClose={onClose}
+      dismiss="Cancel"
       actions={
-        <>
-          <Button
-            variant="accent"
-            label="Use this tag"
-            disabled={!data}
-            onPress={submit}
-          />
-          <Button variant="plain" label="Cancel" onPress={onClose} />
-        </>
+        <Button
+          variant="accent"
+          label="Use this tag"
+          disabled={!data}
+          onPress={submit}
+        />
       }
     >
       <Field
@@ -91,9 +59,12 @@ function NewTag({
         onChangeText={setText}
         onSubmitEditing={submit}
       />
-      <View style={styles.chips}>
-        <Chips names={names} onChoose={onChoose} />
-      </View>
+      <Chips
+        label="Used before"
+        options={names}
+        chosen={[]}
+        onChange={onChoose}
+      />
     </Dialog>
   );
 }
@@ -119,17 +90,21 @@ function TagPicker({ field }: { field: TagField }): ReactNode {
     setAdding(false);
   }
   return (
-    <View role="group" aria-label={tagLabels[field]} style={styles.picker}>
+    <View style={styles.picker}>
       <Txt kind="label">{tagLabels[field]}</Txt>
-      <View style={styles.chips}>
-        <Chips names={shown} chosen={chosen} onChoose={choose} />
+      <Chips
+        label={tagLabels[field]}
+        options={shown}
+        chosen={shown.filter((name) => sameTag(name, chosen))}
+        onChange={(name, on) => choose(on ? name : undefined)}
+      >
         <Button
           variant="plain"
           label="Add"
           spoken={`Add ${tagLabels[field].toLowerCase()}`}
           onPress={() => setAdding(true)}
         />
-      </View>
+      </Chips>
       {adding && (
         <NewTag
           field={field}
@@ -181,6 +156,4 @@ export function TagsButton({ draft }: { draft: RunDraft }): ReactNode {
 
 const styles = StyleSheet.create({
   picker: { gap: 4 },
-  chips: { flexDirection: "row", flexWrap: "wrap", gap: space.label },
-  chip: { maxWidth: "100%", alignItems: "center", paddingHorizontal: 12 },
 });

@@ -45,15 +45,13 @@ export function Gaps({ figures, onResult, onPaste }: Props): ReactNode {
         <Dialog
           title="What is missing"
           onClose={close}
+          dismiss="Close"
           actions={
-            <>
-              <Button
-                variant="accent"
-                label="Paste or open results"
-                onPress={leave(onPaste)}
-              />
-              <Button label="Close" onPress={close} />
-            </>
+            <Button
+              variant="accent"
+              label="Paste or open results"
+              onPress={leave(onPaste)}
+            />
           }
         >
           <Txt>Until these are in, our order can differ from the event’s.</Txt>

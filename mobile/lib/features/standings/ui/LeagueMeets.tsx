@@ -36,12 +36,8 @@ export function LeagueMeets({ competition, onClose }: Props): ReactNode {
     <Dialog
       title="League meets"
       onClose={onClose}
-      actions={
-        <>
-          <Button variant="accent" label="Save" onPress={save} />
-          <Button label="Cancel" onPress={onClose} />
-        </>
-      }
+      dismiss="Cancel"
+      actions={<Button variant="accent" label="Save" onPress={save} />}
     >
       <Txt>
         A league tournament also counts each team’s ten best matches from its

@@ -12,7 +12,6 @@ import {
 } from "@toolbox/rules/stats";
 import { counted } from "@toolbox/rules/text";
 import type { ReactNode } from "react";
-import { Button } from "../../../components/Button";
 import { Badge, Card, ListRow } from "../../../components/Card";
 import { Dialog } from "../../../components/Dialog";
 import { Txt } from "../../../components/Txt";
@@ -78,7 +77,7 @@ export function FigureDetail({
     <Dialog
       title={`${measure.label}: ${show(summary?.mean)}`}
       onClose={onClose}
-      actions={<Button label="Close" onPress={onClose} />}
+      dismiss="Close"
     >
       {summary && (
         <Card>

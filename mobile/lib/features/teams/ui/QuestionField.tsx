@@ -3,11 +3,11 @@ import { answerText } from "@toolbox/rules/text";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { space } from "../../../colors";
+import { Chips } from "../../../components/Chips";
 import { Segments } from "../../../components/Choices";
 import { Field } from "../../../components/Field";
 import { Txt } from "../../../components/Txt";
 import { stepped, type Answer } from "../pitForm";
-import { Chips } from "./Chips";
 import { Stepper } from "./Stepper";
 
 type Props = {

@@ -86,6 +86,7 @@ export function SharePits({
     <Dialog
       title="Split among scouts"
       onClose={onClose}
+      dismiss="Close"
       actions={
         <>
           {shares.length > 0 || before.length === 0 ? (
@@ -103,7 +104,6 @@ export function SharePits({
               onPress={() => save([], "The split has ended")}
             />
           )}
-          <Button variant="plain" label="Close" onPress={onClose} />
         </>
       }
     >

@@ -1,9 +1,8 @@
 import { useState, type ReactNode } from "react";
-import { IconButton } from "../../../components/Button";
+import { MenuButton } from "../../../components/Menu";
 import { useContents } from "../../../workspace/competition";
 import { useWorkspace } from "../../../workspace/hooks";
 import { isCaptain } from "../../../workspace/identity";
-import { Menu } from "../../matches";
 import { SharePits } from "./SharePits";
 
 type Props = { onAddList(): void; onQuestions(): void };
@@ -13,40 +12,32 @@ export function TeamsMenu({ onAddList, onQuestions }: Props): ReactNode {
   const session = useWorkspace();
   const contents = useContents();
   const { competition } = contents;
-  const [open, setOpen] = useState(false);
   const [sharing, setSharing] = useState(false);
   return (
     <>
-      <IconButton
-        icon="more_vert"
+      <MenuButton
         label="Set up the pit visits"
-        onPress={() => setOpen(true)}
+        title="Pit visits"
+        items={[
+          {
+            icon: "content_copy",
+            title: "Add a team list",
+            detail: "Paste it, type it or open a file",
+            onPress: onAddList,
+          },
+          competition !== undefined &&
+            contents.teams.length > 0 && {
+              icon: "groups",
+              title: "Split among scouts",
+              onPress: () => setSharing(true),
+            },
+          isCaptain(session) && {
+            icon: "help",
+            title: "Our pit questions",
+            onPress: onQuestions,
+          },
+        ]}
       />
-      {open && (
-        <Menu
-          title="Pit visits"
-          onClose={() => setOpen(false)}
-          items={[
-            {
-              icon: "content_copy",
-              title: "Add a team list",
-              detail: "Paste it, type it or open a file",
-              onPress: onAddList,
-            },
-            competition !== undefined &&
-              contents.teams.length > 0 && {
-                icon: "groups",
-                title: "Split among scouts",
-                onPress: () => setSharing(true),
-              },
-            isCaptain(session) && {
-              icon: "help",
-              title: "Our pit questions",
-              onPress: onQuestions,
-            },
-          ]}
-        />
-      )}
       {sharing && competition && (
         <SharePits
           contents={contents}

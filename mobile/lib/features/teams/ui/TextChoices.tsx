@@ -4,12 +4,12 @@ import { StyleSheet, View } from "react-native";
 import { colors, space } from "../../../colors";
 import { IconButton } from "../../../components/Button";
 import { Row } from "../../../components/Card";
+import { Chips } from "../../../components/Chips";
 import { Segments } from "../../../components/Choices";
 import { FormField } from "../../../components/FormField";
 import { Txt } from "../../../components/Txt";
 import type { DraftForm } from "../../../editing/useDraftForm";
 import { fieldLabels, type PitDraft, type PitValues } from "../pitForm";
-import { Chips } from "./Chips";
 
 type Props = {
   draft: PitDraft;

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { colors, radius, space } from "../../../colors";
-import { Icon } from "../../../components/Icon";
-import { Touchable } from "../../../components/Touchable";
-import { Txt } from "../../../components/Txt";
+import { colors, radius, space } from "../colors";
+import { Icon } from "./Icon";
+import { Touchable } from "./Touchable";
+import { Txt } from "./Txt";
 
 type Props = {
   title: string;

@@ -1,18 +1,26 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { colors, radius, space } from "../../../colors";
-import { Touchable } from "../../../components/Touchable";
-import { Txt } from "../../../components/Txt";
+import { colors, radius, space } from "../colors";
+import { Touchable } from "./Touchable";
+import { Txt } from "./Txt";
 
 type Props = {
   label: string;
   options: readonly string[];
   chosen: readonly string[];
   onChange(option: string, on: boolean): void;
+  /** Follows the last chip, such as a button that adds one. */
+  children?: ReactNode;
 };
 
 /** Choices of which any number can be on. They stand apart, unlike the joined segments of a single choice. */
-export function Chips({ label, options, chosen, onChange }: Props): ReactNode {
+export function Chips({
+  label,
+  options,
+  chosen,
+  onChange,
+  children,
+}: Props): ReactNode {
   return (
     <View role="group" aria-label={label} style={styles.chips}>
       {options.map((option) => {
@@ -33,6 +41,7 @@ export function Chips({ label, options, chosen, onChange }: Props): ReactNode {
           </Touchable>
         );
       })}
+      {children}
     </View>
   );
 }

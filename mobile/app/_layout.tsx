@@ -1,16 +1,23 @@
 import {
   DarkTheme,
-  Redirect,
   SplashScreen,
   Stack,
   ThemeProvider,
   useIsFocused,
 } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { useDeferredValue, useEffect, type ReactNode } from "react";
+import {
+  memo,
+  useDeferredValue,
+  useEffect,
+  useState,
+  type ReactNode,
+} from "react";
 import { colors } from "../lib/colors";
 import { CrashGuard, Crashed } from "../lib/components/CrashGuard";
 import { DialogHost } from "../lib/components/DialogHost";
+import { later } from "../lib/components/later";
+import { Loading } from "../lib/components/Loading";
 import { BackAction, InFront } from "../lib/components/screenContext";
 import { noteScreenChange } from "../lib/components/secondTap";
 import { hideToast, ToastHost } from "../lib/components/Toast";
@@ -19,14 +26,10 @@ import { useAppFonts } from "../lib/device/fonts";
 import { GestureRoot } from "../lib/device/GestureRoot";
 import { goBack } from "../lib/device/goBack";
 import { KeyboardProvider } from "../lib/device/keyboard";
-import { DraftsGate } from "../lib/editing/DraftsGate";
-import { BracketKeeper } from "../lib/features/playoffs";
-import { Reminders } from "../lib/features/schedule";
-import { useAccount } from "../lib/storage/account";
-import { SessionContext } from "../lib/workspace/hooks";
-import { RouteGate } from "../lib/workspace/RouteGate";
-import { startSession, useSession } from "../lib/workspace/session";
-import { useSyncDriver } from "../lib/workspace/useSyncDriver";
+import { readHomeSummary, useHomeSummary } from "../lib/features/home";
+import { Download } from "../lib/launch/Download";
+import { EndedNotice } from "../lib/workspace/EndedNotice";
+import { SessionContext, useSession } from "../lib/workspace/sessionStore";
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -35,27 +38,21 @@ const theme = {
   colors: { ...DarkTheme.colors, background: colors.page },
 };
 
-/** Shows a route only to someone who has come far enough for it: signed out, signed in, or in a workspace. */
-function Access({
-  route,
-  children,
-}: {
-  route: string;
-  children: ReactNode;
-}): ReactNode {
-  const signedIn = useAccount((state) => state.user !== undefined);
-  const open = useSession((state) => state.open !== undefined);
-  if (route === "sign-in" || route === "sign-up")
-    return signedIn ? <Redirect href="/workspaces" /> : children;
-  if (route === "join") return children;
-  if (route === "workspaces" || route.startsWith("account/"))
-    return signedIn ? children : <Redirect href="/sign-in" />;
-  return open ? (
-    <RouteGate route={route}>
-      <DraftsGate>{children}</DraftsGate>
-    </RouteGate>
-  ) : (
-    <Redirect href={signedIn ? "/workspaces" : "/sign-in"} />
+// Home is drawn from its stored summary, and the code that opens the workspace comes after it.
+const Background = later(
+  async () => (await import("../lib/launch/Background")).Background,
+);
+const loadAccess = () => import("../lib/launch/Access");
+const Access = later(async () => (await loadAccess()).Access, Download);
+const HomeAccess = later(async () => (await loadAccess()).HomeAccess);
+const Opening = later(() => loadAccess().then(() => Loading), Download);
+
+function HomeFrame({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <>
+      <HomeAccess />
+      {useHomeSummary(Boolean) && <EndedNotice>{children}</EndedNotice>}
+    </>
   );
 }
 
@@ -73,67 +70,90 @@ function RouteFrame({
     <BackAction value={goBack}>
       <InFront value={inFront}>
         <CrashGuard onLeave={goBack}>
-          <Access route={route}>{children}</Access>
+          {route === "index" ? (
+            <HomeFrame>{children}</HomeFrame>
+          ) : (
+            <Access route={route}>{children}</Access>
+          )}
         </CrashGuard>
       </InFront>
     </BackAction>
   );
 }
 
-/** The app's one dialog host and one toast, over whichever screen is in front. */
-function Hosts({ children }: { children: ReactNode }): ReactNode {
+/** The screens, under the app's one dialog host and one toast. */
+const Screens = memo(function Screens(): ReactNode {
+  return (
+    <GestureRoot style={{ flex: 1 }}>
+      <ThemeProvider value={theme}>
+        <KeyboardProvider>
+          <StatusBar style="light" />
+          <TouchWatcher>
+            <DialogHost>
+              <Stack
+                // Since iOS 26 a swipe to the right anywhere goes back, unless it is kept to the edge.
+                screenOptions={{
+                  headerShown: false,
+                  fullScreenGestureEnabled: false,
+                }}
+                screenLayout={({ route, children }) => (
+                  <RouteFrame route={route.name}>{children}</RouteFrame>
+                )}
+              />
+              <ToastHost />
+            </DialogHost>
+          </TouchWatcher>
+        </KeyboardProvider>
+      </ThemeProvider>
+    </GestureRoot>
+  );
+});
+
+function WithWorkspace({ children }: { children: ReactNode }): ReactNode {
   const open = useSession((state) => state.open);
   // A dialog goes a moment after its screen, so it needs the workspace that has just closed.
   const justClosed = useDeferredValue(open);
   // An Undo belongs to the workspace that offered it.
   useEffect(() => open?.engine && hideToast, [open?.engine]);
   return (
-    <TouchWatcher>
-      <SessionContext value={open ?? justClosed}>
-        <DialogHost>
-          {children}
-          <ToastHost />
-          {open && <BracketKeeper />}
-        </DialogHost>
-      </SessionContext>
-    </TouchWatcher>
+    <SessionContext value={open ?? justClosed}>
+      <Background />
+      {children}
+    </SessionContext>
   );
 }
 
+/** Whether the last run left a summary to draw Home from. Undefined until storage has answered. */
+function useHasStoredHome(): boolean | undefined {
+  const [found, setFound] = useState<boolean>();
+  useEffect(() => {
+    void readHomeSummary().then(setFound);
+    void Access.preload();
+    // When another browser tab changes the user, the workspace opens anew, and the old one's Home must not show.
+    return useSession.subscribe(({ started }) => started && setFound(false));
+  }, []);
+  return found;
+}
+
 export default function RootLayout(): ReactNode {
-  const { started, failure, open } = useSession();
-  const ready = useAppFonts() && (started || failure !== undefined);
-  useEffect(() => void startSession(), []);
+  const started = useSession((state) => state.started);
+  const failure = useSession((state) => (started ? undefined : state.failure));
+  const hasStoredHome = useHasStoredHome();
+  const ready =
+    useAppFonts() && (started || hasStoredHome || failure !== undefined);
   useEffect(() => {
     if (ready) void SplashScreen.hideAsync();
   }, [ready]);
-  useSyncDriver(open?.engine);
 
-  if (!ready) return null;
-  if (!started)
+  if (hasStoredHome === undefined) return null;
+  if (ready && failure !== undefined)
     return (
-      <Crashed error={failure} action="Try again" onPress={startSession} />
+      <Crashed
+        error={failure}
+        action="Try again"
+        // Background then mounts again, and starts the session.
+        onPress={() => useSession.setState({ failure: undefined })}
+      />
     );
-  return (
-    <GestureRoot style={{ flex: 1 }}>
-      <ThemeProvider value={theme}>
-        <KeyboardProvider>
-          <StatusBar style="light" />
-          <Reminders />
-          <Hosts>
-            <Stack
-              // Since iOS 26 a swipe to the right anywhere goes back, unless it is kept to the edge.
-              screenOptions={{
-                headerShown: false,
-                fullScreenGestureEnabled: false,
-              }}
-              screenLayout={({ route, children }) => (
-                <RouteFrame route={route.name}>{children}</RouteFrame>
-              )}
-            />
-          </Hosts>
-        </KeyboardProvider>
-      </ThemeProvider>
-    </GestureRoot>
-  );
+  return <WithWorkspace>{ready ? <Screens /> : <Opening />}</WithWorkspace>;
 }

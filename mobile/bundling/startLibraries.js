@@ -6,7 +6,11 @@ function startLibraries(entry, graph, root) {
   const chains = new Map([[entry, []]]);
   for (const [file, chain] of chains) {
     const path = relative(root, file).replaceAll("\\", "/");
-    const library = /.*node_modules\/((?:@[^/]+\/)?[^/]+)/.exec(path)?.[1];
+    const [, library] =
+      /.*node_modules\/((?:@[^/]+\/)?[^/]+)/.exec(path) ??
+      // usedParts.js writes its libraries here.
+      /\.expo\/(\w+)\.js$/.exec(path) ??
+      [];
     if (library) libraries[library] ??= chain;
     const imports = graph.dependencies.get(file)?.dependencies.values() ?? [];
     for (const { absolutePath, data } of imports)

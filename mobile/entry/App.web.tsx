@@ -2,7 +2,7 @@ import { ExpoRoot } from "expo-router";
 import { useEffect, type ComponentType, type ReactNode } from "react";
 import { later, loadAllLater } from "../lib/components/later";
 import { keepOfflineCopy } from "../lib/device/offlineCopy.web";
-import { RouteDownload } from "./RouteDownload.web";
+import { Download } from "../lib/launch/Download.web";
 
 type RouteFile = { default: ComponentType };
 
@@ -14,22 +14,47 @@ const firstRoutes = require.context(
 );
 const allRoutes = require.context("../app", true, /\.tsx$/, "lazy");
 
+/** These load first, in this order. */
+const mostNeeded = ["scout", "calculator", "matches", "teams", "entries"];
+function urgencyOf(path: string): number {
+  const place = mostNeeded.findIndex((name) => path.startsWith(`./${name}`));
+  return place < 0 ? mostNeeded.length : place;
+}
+
+const idleMoment = (): Promise<unknown> =>
+  new Promise((resolve) =>
+    // Safari has no idle callback.
+    typeof requestIdleCallback === "function"
+      ? requestIdleCallback(resolve, { timeout: 100 })
+      : setTimeout(resolve),
+  );
+
 let warming: ReturnType<typeof setTimeout> | undefined;
 
 /** Loads the other screens a moment after the first, which by then has drawn its records. */
 function warmUp(): void {
   if (__DEV__) return;
-  warming ??= setTimeout(() => loadAllLater().then(keepOfflineCopy), 300);
+  warming ??= setTimeout(
+    () => loadAllLater(idleMoment).then(keepOfflineCopy),
+    300,
+  );
+}
+
+function laterScreen(path: string): ComponentType {
+  const Screen = later(
+    async () => (await allRoutes<Promise<RouteFile>>(path)).default,
+    Download,
+  );
+  // A reload in mid-match fetches its screen while the workspace opens.
+  if (`${location.pathname}.tsx`.endsWith(path.slice(1))) void Screen.preload();
+  return Screen;
 }
 
 function routeFile(path: string): RouteFile {
   if (path.endsWith("/_layout.tsx")) return firstRoutes<RouteFile>(path);
   const Screen = firstRoutes.keys().includes(path)
     ? firstRoutes<RouteFile>(path).default
-    : later(
-        async () => (await allRoutes<Promise<RouteFile>>(path)).default,
-        RouteDownload,
-      );
+    : laterScreen(path);
   return {
     default: function Route(): ReactNode {
       useEffect(() => warmUp(), []);
@@ -39,7 +64,12 @@ function routeFile(path: string): RouteFile {
 }
 
 // The router's own async routes use React's lazy, whose faults `later` describes.
-const files = new Map(allRoutes.keys().map((path) => [path, routeFile(path)]));
+const files = new Map(
+  allRoutes
+    .keys()
+    .sort((a, b) => urgencyOf(a) - urgencyOf(b))
+    .map((path) => [path, routeFile(path)]),
+);
 const routes = Object.assign(<File,>(path: string) => files.get(path) as File, {
   keys: allRoutes.keys,
   resolve: allRoutes.resolve,

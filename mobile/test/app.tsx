@@ -5,6 +5,7 @@ import {
   fireEvent,
   renderRouter,
   screen,
+  waitFor,
 } from "expo-router/testing-library";
 import { join } from "node:path";
 import { v4 } from "uuid";
@@ -34,6 +35,8 @@ export const open = (route) =>
 export async function mount(overrides = {}) {
   renderRouter({ appDir: join(__dirname, "../app"), overrides });
   await screen.findByRole("button", { name: "Settings" }, slowly);
+  // Home shows before the workspace has opened.
+  await waitFor(() => expect(useSession.getState().started).toBe(true), slowly);
 }
 
 /** Starts at Home and opens `route`. */

@@ -16,7 +16,6 @@ const heavyLibraries = [
   "react-hook-form",
   "react-native-gesture-handler",
   "react-native-reanimated",
-  // The whole of it. The part that we use is bundled under another name.
   "zod",
   "zxing-wasm",
 ];

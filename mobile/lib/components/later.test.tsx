@@ -14,7 +14,7 @@ test("a later component draws its stand-in, and then itself with its props", asy
 
 test("a component that was loaded ahead shows in the first frame", async () => {
   const Badge = later(importBadge);
-  await act(loadAllLater);
+  await act(() => loadAllLater());
   render(<Badge label="Q15" />);
   expect(screen.getByText("Q15")).toBeTruthy();
 });

@@ -2,12 +2,22 @@ import { useEffect, useState, type ComponentType, type ReactNode } from "react";
 import { loadLater } from "../device/loadLater";
 
 const retryMs = 3000;
-const loaders = new Set<() => Promise<unknown>>();
+const preloads = new Set<() => Promise<boolean>>();
+
+export type Later<Props> = ComponentType<Props> & {
+  /** Fetches the code without drawing it. False if there is no signal. */
+  preload(): Promise<boolean>;
+};
 
 /** Loads every `later` component, so that each shows at once when it is first needed. */
-export async function loadAllLater(): Promise<void> {
+export async function loadAllLater(
+  pause?: () => Promise<unknown>,
+): Promise<void> {
   // One at a time, so that a tap, or the screen that someone waits for, never queues behind the rest.
-  for (const load of loaders) if (!(await load().catch(() => true))) return;
+  for (const preload of preloads) {
+    await pause?.();
+    if (!(await preload())) return;
+  }
 }
 
 /**
@@ -18,13 +28,15 @@ export async function loadAllLater(): Promise<void> {
 export function later<Props extends object>(
   importIt: () => Promise<ComponentType<Props>>,
   Waiting?: ComponentType<{ failed: boolean }>,
-): ComponentType<Props> {
+): Later<Props> {
   let loaded: ComponentType<Props> | undefined;
   const load = async (): Promise<typeof loaded> =>
     (loaded ??= await loadLater(importIt));
-  loaders.add(load);
+  // An error in the code shows when it is drawn.
+  const preload = (): Promise<boolean> => load().then(Boolean, () => true);
+  preloads.add(preload);
 
-  return function Later(props: Props): ReactNode {
+  function Later(props: Props): ReactNode {
     const [{ Loaded, failures, error }, setOutcome] = useState<{
       Loaded?: ComponentType<Props>;
       failures: number;
@@ -45,5 +57,6 @@ export function later<Props extends object>(
     if (error) throw error;
     if (Loaded) return <Loaded {...props} />;
     return Waiting && <Waiting failed={failures > 0} />;
-  };
+  }
+  return Object.assign(Later, { preload });
 }

@@ -6,6 +6,10 @@ const keysUnder = async (prefix: string): Promise<string[]> =>
 
 export const keyValue: KeyValue = {
   get: (key) => AsyncStorage.getItem(key),
+  async getMany(keys) {
+    const found = keys.length > 0 ? await AsyncStorage.multiGet(keys) : [];
+    return found.map(([, text]) => text ?? null);
+  },
   keys: keysUnder,
   async scan(prefix, visit) {
     const keys = await keysUnder(prefix);

@@ -1,4 +1,4 @@
-import { delMany, get, promisifyRequest } from "idb-keyval";
+import { delMany, get, getMany, promisifyRequest } from "idb-keyval";
 import { openTable } from "./indexedDb.web";
 import { pageSize, type KeyValue } from "./keyValue.types";
 
@@ -16,6 +16,10 @@ function under(prefix: string, after?: IDBValidKey): IDBKeyRange {
 
 export const keyValue: KeyValue = {
   get: async (key) => (await get<string>(key, store)) ?? null,
+  getMany: async (keys) =>
+    (await getMany<string | undefined>(keys, store)).map(
+      (text) => text ?? null,
+    ),
   keys: (prefix) =>
     store("readonly", async (table) =>
       (await promisifyRequest(table.getAllKeys(under(prefix)))).map(String),

@@ -12,8 +12,8 @@ loadFonts();
 if (location.pathname === "/app/index.html")
   history.replaceState(null, "", "/app/");
 
-// Every screen but Home needs it, so a reload in mid-match fetches it while storage is being read.
-if (!"/app/".startsWith(location.pathname)) void loadSharedScript();
+// Opening the workspace needs it, so it is fetched while Home is being drawn.
+void loadSharedScript();
 
 // It exists only on HTTPS and localhost, and Safari can lack it even there.
 navigator.storage?.persist?.().catch(console.warn);

@@ -5,7 +5,14 @@ import { useWorkspace } from "../workspace/hooks";
 import { draftStoreOf } from "./draftStore";
 
 /** Holds a route back until the drafts have been read, so that no editor starts over one of them. */
-export function DraftsGate({ children }: { children: ReactNode }): ReactNode {
+export function DraftsGate({
+  quiet,
+  children,
+}: {
+  /** For a small part of a screen, which has no room to show a failure. */
+  quiet?: boolean;
+  children: ReactNode;
+}): ReactNode {
   const store = draftStoreOf(useWorkspace());
   const loaded = useStore(store, (state) => state.loaded);
   const [failure, setFailure] = useState<unknown>();
@@ -13,7 +20,7 @@ export function DraftsGate({ children }: { children: ReactNode }): ReactNode {
     if (!loaded) store.load().catch(setFailure);
   }, [store, loaded]);
   if (loaded) return children;
-  return failure === undefined ? null : (
+  return quiet || failure === undefined ? null : (
     <Crashed error={failure} action="Try again" onPress={store.load} />
   );
 }

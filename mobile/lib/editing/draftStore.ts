@@ -59,12 +59,16 @@ function openDraftStore(owner: Owner): DraftStore {
   // A browser tab that went on from its own older draft would overwrite another tab's taps.
   disk.watch?.(prefix, (keys) => void Promise.allSettled(keys.map(read)));
 
+  async function readAll(): Promise<void> {
+    await Promise.all((await disk.keys(prefix)).map(read));
+    store.setState({ loaded: true });
+  }
+  // A second reading would overtake the first, which would then say "loaded" with no draft shown.
+  let loading: Promise<void> | undefined;
+
   return {
     ...store,
-    async load() {
-      await Promise.all((await disk.keys(prefix)).map(read));
-      store.setState({ loaded: true });
-    },
+    load: () => (loading ??= readAll().finally(() => (loading = undefined))),
     put(key, draft) {
       show(key, draft);
       return write(key);

@@ -23,6 +23,7 @@ export function guarded(storage: KeyValue): KeyValue {
   return {
     ...storage,
     get: (key) => retried(() => storage.get(key)),
+    getMany: (keys) => retried(() => storage.getMany(keys)),
     keys: (prefix) => retried(() => storage.keys(prefix)),
     scan: (prefix, visit) => retried(() => storage.scan(prefix, visit)),
     set: (entries) => storage.set(entries).catch(throwStorageError),

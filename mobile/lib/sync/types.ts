@@ -26,6 +26,14 @@ export type PhotoFiles = {
   remove(ids: string[]): Promise<void>;
 };
 
+/** The records that one competition's figures need. */
+export type ReadFirst = {
+  competitionId: string;
+  ids: Partial<Record<CollectionName, string[]>>;
+  /** They are shown before they are checked. This is called if one then fails, so that it is not listed again. */
+  onUnreadable(): void;
+};
+
 /** What the stored replica needs. None of it touches a network. */
 export type ReplicaDeps = {
   userId: string;
@@ -33,6 +41,8 @@ export type ReplicaDeps = {
   /** Where it is stored, if not under the user and the workspace. */
   owner?: string;
   storage: KeyValue;
+  /** These are read and shown before the rest. */
+  readFirst?: Promise<ReadFirst | undefined>;
   now(): number;
   newId(): string;
   seasonId(): string;
@@ -135,8 +145,10 @@ export type Position = {
 };
 
 export type EngineState = {
-  /** False while only the queue and the collections that Home needs have been read. */
+  /** False while only the queue, the competitions and what a match needs have been read. */
   loaded: boolean;
+  /** The competition whose records were read before the rest. */
+  readFirst?: string;
   /** Why the rest could not be read. */
   readFailure?: unknown;
   /** Why the last write to this phone failed. */

@@ -8,7 +8,7 @@ import { colors, space } from "../colors";
 import { InFront } from "../components/screenContext";
 import { Txt } from "../components/Txt";
 import type { Ended } from "../sync/types";
-import { useSyncState } from "./hooks";
+import { useOpenState } from "./sessionStore";
 
 const reasons: Record<Ended, string> = {
   not_member: "You were removed from the team.",
@@ -18,7 +18,7 @@ const reasons: Record<Ended, string> = {
 
 /** Puts a line under a screen once the user's access has ended, so that nobody scouts on unaware. */
 export function EndedNotice({ children }: { children: ReactNode }): ReactNode {
-  const ended = useSyncState((state) => state.ended);
+  const ended = useOpenState((state) => state.ended);
   const inFront = use(InFront);
   const insets = useSafeAreaInsets();
   // The line keeps clear of the home bar, so the screen above it need not.

@@ -1,20 +1,40 @@
-import { use, useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { Button } from "../components/Button";
 import { Empty } from "../components/Card";
-import { later } from "../components/later";
 import { Loading } from "../components/Loading";
 import { Screen } from "../components/Screen";
-import { InFront } from "../components/screenContext";
 import { messageOf } from "../components/useAction";
+import { useViewedCompetition } from "./competition";
 import { EndedNotice } from "./EndedNotice";
-import { SessionContext, useSyncState, useWorkspace } from "./hooks";
-import { useSession } from "./session";
+import { useIsRead, useSyncState, useWorkspace } from "./hooks";
+import { SessionContext, useSession } from "./sessionStore";
 
-function AfterLoading({ children }: { children: ReactNode }): ReactNode {
+type Props = { route: string; children: ReactNode };
+
+/** These need no stored entry or sheet to begin, so a match resumes as fast whatever the phone holds. */
+const shownAtOnce = ["calculator", "scout", "timer"];
+/** These list one competition's figures, and hold no form that a record still unread could contradict. */
+const aboutOneCompetition = [
+  "matches/index",
+  "standings/index",
+  "teams/index",
+  "alliance/index",
+  "crew/index",
+  "playoffs",
+];
+
+function AfterLoading({ route, children }: Props): ReactNode {
   const { engine } = useWorkspace();
-  const loaded = useSyncState((state) => state.loaded);
+  const viewedId = useViewedCompetition()?.id;
+  const isRead = useIsRead(
+    aboutOneCompetition.includes(route) ? viewedId : undefined,
+  );
   const failure = useSyncState((state) => state.readFailure);
-  if (loaded) return children;
+  useEffect(() => {
+    // A failure shows as `readFailure`.
+    if (!isRead) engine.load().catch(() => undefined);
+  }, [engine, isRead]);
+  if (isRead) return children;
   if (!failure) return <Loading />;
   return (
     <Screen title="Not read">
@@ -29,40 +49,19 @@ function AfterLoading({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-const AfterAccessEnded = later(
-  async () => (await import("./AfterAccessEnded")).AfterAccessEnded,
-);
-
-function ClearUpIfEnded(): ReactNode {
-  const { linked } = useWorkspace();
-  const ended = useSyncState((state) => state.ended);
-  return use(InFront) && linked && ended && <AfterAccessEnded ended={ended} />;
-}
-
-/** These need no stored entry or sheet to begin, so a match resumes as fast whatever the phone holds. */
-const shownAtOnce = ["index", "calculator", "scout", "timer"];
-
 /** Hands a route its workspace, and holds most routes back until every record has been read. */
-export function RouteGate({
-  route,
-  children,
-}: {
-  route: string;
-  children: ReactNode;
-}): ReactNode {
+export function RouteGate({ route, children }: Props): ReactNode {
   const open = useSession((state) => state.open);
   const [engine] = useState(open?.engine);
   // A route that is on its way out must not carry its state into another workspace.
-  if (!open || (engine && engine !== open.engine && route !== "index"))
-    return null;
+  if (!open || engine !== open.engine) return null;
   return (
-    <SessionContext key={open.owner} value={open}>
-      {route === "index" && <ClearUpIfEnded />}
+    <SessionContext value={open}>
       <EndedNotice>
         {shownAtOnce.includes(route) ? (
           children
         ) : (
-          <AfterLoading>{children}</AfterLoading>
+          <AfterLoading route={route}>{children}</AfterLoading>
         )}
       </EndedNotice>
     </SessionContext>

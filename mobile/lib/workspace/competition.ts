@@ -121,17 +121,17 @@ export function useContents(): Contents {
   return useContentsOf(useViewedCompetition()?.id);
 }
 
-/** What each of the season's competitions before this one holds, oldest first. */
+/** What each of the season's competitions before this one holds, oldest first. `choose` can take fewer. */
 export function useEarlierContents(
   competition: Competition | undefined,
+  choose = earlierCompetitions,
 ): Contents[] {
   const session = useWorkspace();
   return useSyncState(
     useShallow(({ records }) =>
-      (competition
-        ? earlierCompetitions(records.competitions, competition)
-        : []
-      ).map(({ id }) => sharedContents(session, records, id)),
+      (competition ? choose(records.competitions, competition) : []).map(
+        ({ id }) => sharedContents(session, records, id),
+      ),
     ),
   );
 }

@@ -43,7 +43,12 @@ export function localDeps({
 export async function startEngine(
   own: Pick<
     EngineDeps,
-    "userId" | "workspaceId" | "seasonId" | "onSignedOut" | "onChanges"
+    | "userId"
+    | "workspaceId"
+    | "seasonId"
+    | "readFirst"
+    | "onSignedOut"
+    | "onChanges"
   >,
 ): Promise<Engine | undefined> {
   const group = running;

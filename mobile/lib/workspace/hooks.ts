@@ -1,15 +1,13 @@
 import { type CollectionName, type Records } from "@toolbox/rules/records";
 import { shippedSeasons, type Season } from "@toolbox/rules/season";
-import { createContext, useContext, useMemo } from "react";
+import { useContext, useMemo } from "react";
 import { useStore } from "zustand";
 import { localStoreName, type Owner } from "../storage/keys";
 import { persistedStore, type PersistedStore } from "../storage/persistedStore";
 import { usePhone, type PhoneWorkspace } from "../storage/phone";
 import { serverSeasons, useServerSeasons } from "../storage/seasons";
 import type { EngineState } from "../sync/types";
-import type { Session } from "./session";
-
-export const SessionContext = createContext<Session | undefined>(undefined);
+import { SessionContext, type Session } from "./sessionStore";
 
 /** The engine, user and workspace. Every route but sign-in and Workspace choice has them. */
 export function useWorkspace(): Session {
@@ -30,6 +28,14 @@ export function useSyncState<Slice>(
   select: (state: EngineState) => Slice,
 ): Slice {
   return useStore(useWorkspace().engine.store, select);
+}
+
+/** Whether what a competition's figures need has been read. For the team's own, that is before the rest. */
+export function useIsRead(competitionId: string | undefined): boolean {
+  return useSyncState(
+    ({ loaded, readFirst }) =>
+      loaded || (readFirst !== undefined && readFirst === competitionId),
+  );
 }
 
 /** A collection without its deleted records, of every season. */

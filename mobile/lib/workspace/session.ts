@@ -1,7 +1,6 @@
 import type { Changes, SignedIn, Workspace } from "@toolbox/rules/api";
 import { sameValue } from "@toolbox/rules/merge";
 import { defaultSeasonId, seasonRevision } from "@toolbox/rules/season";
-import { create } from "zustand";
 import { serverUrl, setBearer } from "../api/client";
 import { listSeasons } from "../api/seasons";
 import { readToken, writeToken } from "../device/keystore";
@@ -18,25 +17,10 @@ import type { Engine } from "../sync/types";
 import { closeEngines, localDeps, startEngine } from "./engines";
 import { dropFormerUser, formerUsers, noteFormerUser } from "./formerUsers";
 import { noteWork } from "./lastCopy";
+import { notedRecords } from "./launchNotes";
+import { useSession, type Session } from "./sessionStore";
 
-export type Session = {
-  engine: Engine;
-  /** Its `displayName` is that of whoever is scouting, and may be empty. */
-  user: SignedIn["user"];
-  /** Its `teamNumber` is 0 until someone gives one. */
-  workspace: Workspace;
-  /** Whether it syncs with a server. Otherwise it lives on this phone. */
-  linked: boolean;
-  /** Where its data is stored. */
-  owner: Owner;
-};
-
-/** `open` is the workspace in use. */
-export const useSession = create<{
-  started: boolean;
-  failure?: unknown;
-  open?: Session;
-}>(() => ({ started: false }));
+export { useSession, type Session };
 
 /** Counts the changes of workspace, so that a slow opening can tell that it was overtaken. */
 let openings = 0;
@@ -211,7 +195,8 @@ export async function openOnPhone(unlinked: PhoneWorkspace): Promise<void> {
   const { owner, userId, workspace } = unlinked;
   leaveSession();
   const opening = openings;
-  const engine = await openLocalEngine(localDeps(unlinked), () => {
+  const deps = { ...localDeps(unlinked), readFirst: notedRecords(owner) };
+  const engine = await openLocalEngine(deps, () => {
     // The next change tries again.
     noteWork(unlinked).catch(() => undefined);
   });
@@ -244,6 +229,7 @@ export function engineFor(
     workspaceId,
     seasonId: () =>
       useSession.getState().open?.workspace.seasonId ?? defaultSeasonId,
+    readFirst: notedRecords(ownerOf(userId, workspaceId)),
     onSignedOut: signOutHere,
     onChanges: (changes) => void followServer(changes),
   });

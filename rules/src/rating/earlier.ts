@@ -1,7 +1,7 @@
 import { outingsOf } from "./evidence";
 import { fitCompetition } from "./fit";
-import type { Belief, Model } from "./model";
-import type { PastCompetition, RatingInput } from "./types";
+import { fittedModel, type Belief, type Model } from "./model";
+import type { CarriedOver, PastCompetition, RatingInput } from "./types";
 
 type Beliefs = ReadonlyMap<number, Belief>;
 
@@ -16,9 +16,9 @@ const worked = new WeakMap<
  */
 export function earlierRatings(
   model: Model,
-  { season, earlier = [] }: RatingInput,
+  { season, earlier = [], carriedOver }: RatingInput,
 ): Beliefs {
-  const sources = ([model, season] as unknown[]).concat(
+  const sources = ([model, season, carriedOver] as unknown[]).concat(
     ...earlier.flatMap((past) => [past, past.matches, past.entries]),
   );
   const kept = worked.get(earlier);
@@ -28,7 +28,7 @@ export function earlierRatings(
   )
     return kept.beliefs;
 
-  const beliefs = new Map<number, Belief>();
+  const beliefs = new Map<number, Belief>(carriedOver);
   for (const { matches, entries } of earlier) {
     const outings = outingsOf({ season, matches, entries });
     const { teams, typical } = fitCompetition(model, outings, beliefs);
@@ -39,4 +39,11 @@ export function earlierRatings(
   }
   worked.set(earlier, { sources, beliefs });
   return beliefs;
+}
+
+/** All that a rating needs of `earlier`, as plain data that can be stored and given back as `carriedOver`. */
+export function carryOver(
+  input: Pick<RatingInput, "season" | "earlier" | "carriedOver">,
+): CarriedOver {
+  return [...earlierRatings(fittedModel, input)];
 }

@@ -1,5 +1,6 @@
 export { bestWithUs, type Partnership } from "./bestWithUs";
 export type { BonusChance } from "./bonuses";
+export { carryOver } from "./earlier";
 export { allSlices, type Sliced } from "./endings";
 export { scoutKey } from "./evidence";
 export { forecast, forecastText, ratingOf, type Forecast } from "./forecast";
@@ -15,6 +16,7 @@ export { rateTeams } from "./rateTeams";
 export { resultQuestions, type ResultQuestion } from "./resultQuestions";
 export { chanceBetter, tellApart, type ToldApart } from "./tellApart";
 export type {
+  CarriedOver,
   PastCompetition,
   RatingInput,
   Ratings,

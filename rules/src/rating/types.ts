@@ -1,6 +1,7 @@
 import type { Season, Tier } from "../season";
 import type { HeldMatch } from "../standings";
 import type { Entry } from "../stats";
+import type { Belief } from "./model";
 
 /** What one competition holds. Records need no envelope, and may come in any order. */
 export type PastCompetition<Report extends Entry = Entry> = {
@@ -8,11 +9,16 @@ export type PastCompetition<Report extends Entry = Entry> = {
   entries?: readonly Report[];
 };
 
+/** For each team that has played this season, what that suggests for its next competition. */
+export type CarriedOver = readonly (readonly [team: number, Belief])[];
+
 export type RatingInput<Report extends Entry = Entry> =
   PastCompetition<Report> & {
     season: Season;
     /** This season's past competitions, oldest first. */
     earlier?: readonly PastCompetition[];
+    /** What `carryOver` made of the competitions before those. */
+    carriedOver?: CarriedOver;
     /** Decides the bonus thresholds. */
     tier?: Tier;
   };

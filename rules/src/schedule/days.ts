@@ -67,14 +67,3 @@ export function competitionDays(
   ).filter((day) => day <= last);
   return [...new Set([...span, ...matchDays(competition, matches)])].sort();
 }
-
-/** Whether `now` is on one of the competition's days. It reads no entry, so it is known at launch. */
-export function isUnderWay(
-  competition: Competition,
-  matches: readonly MatchRecord[],
-  now: number,
-): boolean {
-  return competitionDays(competition, matches).includes(
-    venueDay(now, competition.timeZone),
-  );
-}

@@ -1,4 +1,4 @@
-export { isUnderWay } from "./days";
+export { competitionDays } from "./days";
 export * from "./edits";
 export * from "./form";
 export * from "./ourMatches";

@@ -4,7 +4,8 @@ import {
   doneEdits,
   inScheduleOrder,
   isTimeToQueue,
-  isUnderWay,
+  competitionDays,
+  spanOfDay,
   matchesToDelay,
   nextMatch,
   onFieldEdits,
@@ -459,7 +460,12 @@ describe("reminders", () => {
 test("a competition is under way on the days of its matches", () => {
   const onDays = (matches) =>
     ["08", "09", "10", "11"].filter((day) =>
-      isUnderWay(meet, matches, at("22:00", day)),
+      competitionDays(meet, matches)
+        .map((one) => spanOfDay(one, meet.timeZone))
+        .some(
+          ([from, until]) =>
+            from <= at("22:00", day) && at("22:00", day) < until,
+        ),
     );
   expect(onDays([])).toEqual(["09"]);
   expect(onDays(lineup({ 1: { updatedAt: iso("18:00", "11") } }))).toEqual([

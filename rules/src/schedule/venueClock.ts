@@ -42,3 +42,10 @@ export function fromVenueClock(time: number, timeZone?: string): number {
 export function daysAfter(day: string, count: number): string {
   return new Date(Date.parse(day) + count * DAY).toISOString().slice(0, 10);
 }
+
+/** When a day begins in the zone, and when the next one does. */
+export function spanOfDay(day: string, timeZone?: string): [number, number] {
+  const startOf = (date: string): number =>
+    whenClockShows(`${date}T00:00`, timeZone);
+  return [startOf(day), startOf(daysAfter(day, 1))];
+}

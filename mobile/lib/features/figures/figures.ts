@@ -1,14 +1,17 @@
 import type { Contents } from "@toolbox/rules/competition";
 import { lineupTeams, playedCount } from "@toolbox/rules/lineup";
 import {
+  allSlices,
+  carryOver,
   forecast,
   outlookOf,
   rateTeams,
+  type CarriedOver,
   type Forecast,
   type Outlook,
-  type PastCompetition,
   type RatingInput,
   type Ratings,
+  type Sliced,
 } from "@toolbox/rules/rating";
 import type {
   Alliance,
@@ -77,30 +80,36 @@ const pitsByTeam = weakMapMemoize(
 );
 const playedCountOf = weakMapMemoize(playedCount);
 const knownTeamsOf = weakMapMemoize(
-  ({ matches = [], entries = [] }: PastCompetition) => {
+  ({ matches = [], entries = [], carriedOver = [] }: RatingInput) => {
     const decided = matches.filter(
       ({ level, result }) => result && level !== "practice",
     );
     const watched = countedEntries(entries, matches).map(
       ({ teamNumber }) => teamNumber,
     );
-    return new Set([...lineupTeams(decided), ...watched]);
+    return new Set([
+      ...lineupTeams(decided),
+      ...watched,
+      ...carriedOver.map(([team]) => team),
+    ]);
   },
 );
-const pastOf = weakMapMemoize(
-  (matches: ShownMatch[], entries: MatchScout[]): PastCompetition => ({
-    matches,
-    entries,
-  }),
+const carriedOverAfter = weakMapMemoize(
+  (
+    season: Season,
+    carriedOver: CarriedOver,
+    matches: ShownMatch[],
+    entries: MatchScout[],
+  ) => carryOver({ season, carriedOver, earlier: [{ matches, entries }] }),
 );
 const inputOf = weakMapMemoize(
   (
     season: Season,
     matches: ShownMatch[],
     entries: MatchScout[],
-    earlier: PastCompetition[],
+    carriedOver: CarriedOver,
     tier: Tier | undefined,
-  ) => ({ season, matches, entries, earlier, tier }),
+  ) => ({ season, matches, entries, carriedOver, tier }),
 );
 const optionsOf = weakMapMemoize(
   (
@@ -123,12 +132,32 @@ function matchesOf(
   return resultsOf(season, matches, sheets, competition?.tier);
 }
 
+const noPast: CarriedOver = [];
+
+/** Rates a season's competitions from the oldest on, one in each slice. */
+export function* carryingOver(
+  season: Season,
+  earlier: Iterable<Contents>,
+): Sliced<CarriedOver> {
+  let carried = noPast;
+  for (const past of earlier) {
+    const matches = matchesOf(season, past);
+    carried = carriedOverAfter(season, carried, matches, past.entries);
+    yield 0;
+  }
+  return carried;
+}
+const carriedOverFrom = weakMapMemoize((season: Season, earlier: Contents[]) =>
+  allSlices(carryingOver(season, earlier)),
+);
+
 const lazyFigures = weakMapMemoize(
   (
     season: Season,
     contents: Contents,
     earlier: Contents[],
     meets: Contents[],
+    carriedOver: CarriedOver | undefined,
   ): Figures => {
     const { competition, entries } = contents;
     const figures: Figures = {
@@ -148,14 +177,11 @@ const lazyFigures = weakMapMemoize(
         );
       },
       get input() {
-        const past = earlier.map((one) =>
-          pastOf(matchesOf(season, one), one.entries),
-        );
         return inputOf(
           season,
           figures.matches,
           entries,
-          listOf(...past),
+          carriedOver ?? carriedOverFrom(season, earlier),
           competition?.tier,
         );
       },
@@ -165,12 +191,7 @@ const lazyFigures = weakMapMemoize(
       get outlook() {
         return sharedOutlookOf(figures.input, figures.ratings);
       },
-      isKnown(team) {
-        const { input } = figures;
-        return [input, ...(input.earlier ?? [])].some((one) =>
-          knownTeamsOf(one).has(team),
-        );
-      },
+      isKnown: (team) => knownTeamsOf(figures.input).has(team),
       forecastOf: ({ red, blue }) =>
         red.length > 0 &&
         blue.length > 0 &&
@@ -215,12 +236,19 @@ const lazyFigures = weakMapMemoize(
   },
 );
 
-/** `earlier` is the season's past competitions, and `meets` a league tournament's meets. */
+/** `earlier` is the season's past competitions, unless `carriedOver` stands for them. `meets` are a league tournament's. */
 export function figuresOf(
   season: Season,
   contents: Contents,
   earlier: Contents[] = [],
   meets: Contents[] = [],
+  carriedOver?: CarriedOver,
 ): Figures {
-  return lazyFigures(season, contents, listOf(...earlier), listOf(...meets));
+  return lazyFigures(
+    season,
+    contents,
+    listOf(...earlier),
+    listOf(...meets),
+    carriedOver,
+  );
 }

@@ -1,4 +1,5 @@
 export { figuresOf, type Figures, type ShownMatch } from "./figures";
+export { LaunchNotesKeeper } from "./LaunchNotesKeeper";
 export { ratingText } from "./ratingText";
 export { RatingBar } from "./ui/RatingBar";
 export { WinChance } from "./ui/WinChance";

@@ -1,13 +1,15 @@
-import { findCompetition } from "@toolbox/rules/competition";
 import { use, useState } from "react";
+import { useStore } from "zustand";
 import { InFront } from "../../components/screenContext";
 import {
   useContentsOf,
   useEarlierContents,
   useViewedCompetition,
 } from "../../workspace/competition";
-import { useSeason, useSyncState } from "../../workspace/hooks";
+import { useSeason, useWorkspace } from "../../workspace/hooks";
+import { launchNotes } from "../../workspace/launchNotes";
 import { figuresOf, type Figures } from "./figures";
+import { leagueMeetsOf } from "./leagueMeets";
 
 /**
  * One competition's figures. A screen that another covers keeps those that it last showed, so a
@@ -15,16 +17,17 @@ import { figuresOf, type Figures } from "./figures";
  */
 export function useFiguresOf(competitionId: string | undefined): Figures {
   const contents = useContentsOf(competitionId);
-  const earlier = useEarlierContents(contents.competition);
-  const competitions = useSyncState(({ records }) => records.competitions);
-  const meetIds = contents.competition?.leagueMeets?.map(
-    (id) => findCompetition(competitions, id)?.id,
+  const carriedOver = useStore(launchNotes(useWorkspace().owner), (notes) =>
+    notes.competitionId === contents.competitionId
+      ? notes.carriedOver
+      : undefined,
   );
   const latest = figuresOf(
     useSeason(contents.seasonId),
     contents,
-    earlier,
-    earlier.filter((one) => meetIds?.includes(one.competitionId)),
+    useEarlierContents(carriedOver ? undefined : contents.competition),
+    useEarlierContents(contents.competition, leagueMeetsOf),
+    carriedOver,
   );
   const inFront = use(InFront);
   const [shown, setShown] = useState(latest);

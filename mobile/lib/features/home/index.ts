@@ -1,2 +1,4 @@
+export { readHomeSummary, useHomeSummary } from "./summary";
 export type { Place } from "./tools";
 export { Home } from "./ui/Home";
+export { useSummaryKeeper } from "./useSummaryKeeper";

@@ -1,8 +1,5 @@
-import { isUnderWay, venueDay } from "@toolbox/rules/schedule";
-import { useMemo } from "react";
 import { useNow } from "../../components/useNow";
-import { useCompetition, useMatches } from "../../workspace/competition";
-import { useRecords } from "../../workspace/hooks";
+import { useHomeSummary, type Day } from "./summary";
 
 type Today = {
   /** It is a day of the competition that the team is at. */
@@ -13,16 +10,11 @@ type Today = {
 
 export function useToday(): Today {
   const now = useNow(60_000);
-  const competition = useCompetition();
-  const matches = useMatches(competition?.id);
-  const added = useRecords("scheduled-matches");
-  return useMemo(() => {
-    const atCompetition =
-      competition !== undefined && isUnderWay(competition, matches, now);
-    const today = venueDay(now);
-    const playsToday = added.some(
-      ({ startTime }) => venueDay(startTime) === today,
-    );
-    return { atCompetition, isPracticeDay: !atCompetition && !playsToday };
-  }, [competition, matches, added, now]);
+  const { competition, matchDays = [] } = useHomeSummary() ?? {};
+  const isToday = ([from, until]: Day): boolean => from <= now && now < until;
+  const atCompetition = competition?.days.some(isToday) ?? false;
+  return {
+    atCompetition,
+    isPracticeDay: !atCompetition && !matchDays.some(isToday),
+  };
 }

@@ -17,7 +17,7 @@ import { useState } from "react";
 import { useStore } from "zustand";
 import { useDraft, useDraftState } from "../../editing/useDraft";
 import { useCompetition } from "../../workspace/competition";
-import { useSyncState, useWorkspace } from "../../workspace/hooks";
+import { useIsRead, useSyncState, useWorkspace } from "../../workspace/hooks";
 import { useFiguresOf } from "../figures";
 import type { OpenMatch } from "../matches";
 import {
@@ -48,10 +48,9 @@ export type SetUpState = {
 /** Until the entries have been read, a match that is over would look as if it were next. */
 export function useCanSetUp(): boolean {
   const hasSettings = useStore(useScoutSettings(), ({ loaded }) => loaded);
-  const hasRecords = useSyncState(
-    ({ loaded, readFailure }) => loaded || readFailure !== undefined,
-  );
-  return hasSettings && hasRecords;
+  const isRead = useIsRead(useCompetition()?.id);
+  const failed = useSyncState(({ readFailure }) => readFailure !== undefined);
+  return hasSettings && (isRead || failed);
 }
 
 /** Whether the competition has moved on since this was typed, and left its match behind. */

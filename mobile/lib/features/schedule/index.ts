@@ -1,4 +1,4 @@
-export { Reminders } from "./Reminders";
+export { ReminderKeeper } from "./ReminderKeeper";
 export { useSchedule } from "./schedule";
 export { DeleteListedMatch, ListedMatchEditor } from "./ui/ListedMatchEditor";
 export { MatchEditor } from "./ui/MatchEditor";

@@ -226,6 +226,17 @@ export class Replica {
     });
   }
 
+  /** Shows some records that have been read before the rest of their collection. */
+  publishEarly(name: CollectionName, ids: string[]): void {
+    const shown = new Map<string, AnyRecord>();
+    for (const id of ids) {
+      const record = this.view(name, id);
+      if (record) shown.set(id, record);
+      this.changed.get(name)?.delete(id);
+    }
+    this.show({ records: { ...this.store.getState().records, [name]: shown } });
+  }
+
   /** Tells the screens, if anything differs. */
   show(change: Partial<EngineState>): void {
     const state = this.store.getState();

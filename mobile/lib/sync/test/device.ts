@@ -15,6 +15,7 @@ export function memoryStorage(data = new Map(), watchers = new Set()) {
     full: false,
     beforeWrite: () => {},
     get: async (key) => data.get(key) ?? null,
+    getMany: (keys) => Promise.all(keys.map((key) => storage.get(key))),
     keys: async (prefix) =>
       [...data.keys()].filter((key) => key.startsWith(prefix)),
     async scan(prefix, visit) {

@@ -7,16 +7,11 @@ import { Pane } from "../../../components/Pane";
 import { useBreakpoint } from "../../../components/useBreakpoint";
 import { useLargeText } from "../../../components/useLargeText";
 import { ScoutButton } from "../../matchScouting";
-import { afterLoading } from "../afterLoading";
 import type { Opening } from "../tools";
 import { useToday } from "../useToday";
 import { Title, TopBar } from "./HomeHeader";
-import { OfflineNote } from "./OfflineNote";
+import { NextMatch, Notices, OnTheField } from "./laterParts";
 import { ToolGrid } from "./ToolGrid";
-
-const NextMatch = afterLoading((parts) => parts.NextMatch);
-const OnTheField = afterLoading((parts) => parts.OnTheField);
-const Notices = afterLoading((parts) => parts.Notices, OfflineNote);
 
 const between = (least: number, value: number, most: number): number =>
   Math.round(Math.max(least, Math.min(value, most)));

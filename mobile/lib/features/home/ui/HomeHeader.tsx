@@ -8,14 +8,9 @@ import { Icon } from "../../../components/Icon";
 import { Touchable } from "../../../components/Touchable";
 import { Txt } from "../../../components/Txt";
 import { useBreakpoint } from "../../../components/useBreakpoint";
-import { useCompetition } from "../../../workspace/competition";
-import { useWorkspace } from "../../../workspace/hooks";
-import { workspaceTitle } from "../../../workspace/identity";
-import { StatusPill } from "../../syncStatus";
-import { afterLoading } from "../afterLoading";
+import { useHomeSummary } from "../summary";
 import type { Opening } from "../tools";
-
-const OurRank = afterLoading((parts) => parts.OurRank);
+import { OurRank, StatusPill } from "./laterParts";
 
 export const TopBar = memo(function TopBar({ onOpen }: Opening): ReactNode {
   const { width } = useBreakpoint();
@@ -47,8 +42,7 @@ export function Title({
   atCompetition,
   onOpen,
 }: Opening & { atCompetition: boolean }): ReactNode {
-  const team = workspaceTitle(useWorkspace().workspace);
-  const competition = useCompetition();
+  const { team = "", competition } = useHomeSummary() ?? {};
   const { short, wide } = useBreakpoint();
   const here = atCompetition ? competition : undefined;
   const title = here?.name ?? team;

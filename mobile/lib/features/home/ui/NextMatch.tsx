@@ -1,6 +1,7 @@
 import { nextMatch } from "@toolbox/rules/schedule";
 import type { ReactNode } from "react";
 import { useNow } from "../../../components/useNow";
+import { useIsRead } from "../../../workspace/hooks";
 import { NextMatchCard, useSchedule } from "../../schedule";
 import type { Opening } from "../tools";
 import { NextStep } from "./NextStep";
@@ -13,6 +14,7 @@ export function NextMatch({
 }: Opening & { tall: boolean }): ReactNode {
   const now = useNow(5000);
   const match = nextMatch(useSchedule(), now);
+  if (!useIsRead(match?.listed?.competitionId)) return null;
   if (!match) return <NextStep onOpen={onOpen} />;
   const { listed, alliance } = match;
   return (

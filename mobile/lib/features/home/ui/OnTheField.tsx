@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { colors, space } from "../../../colors";
 import { Touchable } from "../../../components/Touchable";
 import { Txt } from "../../../components/Txt";
-import { useWorkspace } from "../../../workspace/hooks";
+import { useIsRead, useWorkspace } from "../../../workspace/hooks";
 import { useTimetable, venueTimeText } from "../../competition";
 import { MatchRow, matchRowText } from "../../matches";
 import type { Opening } from "../tools";
@@ -13,7 +13,8 @@ export function OnTheField({ onOpen }: Opening): ReactNode {
   const ourTeam = useWorkspace().workspace.teamNumber;
   const timetable = useTimetable();
   const coming = timetable?.slots.slice(timetable.playedCount).slice(0, 3);
-  if (!timetable || !coming?.length) return null;
+  const isRead = useIsRead(timetable?.competition.id);
+  if (!isRead || !timetable || !coming?.length) return null;
   const { timeZone } = timetable.competition;
   return (
     <View style={{ gap: space.label }}>

@@ -1,15 +1,15 @@
 import { chanceText } from "@toolbox/rules/rating";
 import type { Alliance, MatchRecord } from "@toolbox/rules/records";
 import { ordinal } from "@toolbox/rules/stats";
-import { useDeferredValue, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { colors } from "../../../colors";
 import { Txt } from "../../../components/Txt";
-import { useWorkspace } from "../../../workspace/hooks";
+import { useIsRead, useWorkspace } from "../../../workspace/hooks";
 import { useFiguresOf, type Figures } from "../../figures";
 
-/** None in the first drawing, so that the screen is up before any figure is worked out. */
-function useDeferredFigures(competitionId: string): Figures | null {
-  return useDeferredValue<Figures | null>(useFiguresOf(competitionId), null);
+function useFiguresOnceRead(competitionId: string): Figures | undefined {
+  const figures = useFiguresOf(competitionId);
+  return useIsRead(competitionId) ? figures : undefined;
 }
 
 export function OurRank({
@@ -18,7 +18,7 @@ export function OurRank({
   competitionId: string;
 }): ReactNode {
   const { teamNumber } = useWorkspace().workspace;
-  const ours = useDeferredFigures(competitionId)?.standings.find(
+  const ours = useFiguresOnceRead(competitionId)?.standings.find(
     ({ team }) => team === teamNumber,
   );
   if (!ours?.played) return null;
@@ -36,7 +36,7 @@ export function OurChance({
   match: MatchRecord;
   alliance: Alliance;
 }): ReactNode {
-  const redWins = useDeferredFigures(match.competitionId)?.forecastOf(
+  const redWins = useFiguresOnceRead(match.competitionId)?.forecastOf(
     match,
   )?.redWins;
   if (redWins === undefined) return null;

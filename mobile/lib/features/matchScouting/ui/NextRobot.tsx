@@ -1,37 +1,62 @@
 import { matchLabel } from "@toolbox/rules/records";
 import { useEffect, useEffectEvent, type ReactNode } from "react";
 import { BelowTheFold } from "../../../components/BelowTheFold";
-import type { EntryValues } from "../form";
+import { DraftsGate } from "../../../editing/DraftsGate";
+import { useDraft, useDraftState } from "../../../editing/useDraft";
+import { beginMatch, entryKind, formTitle } from "../form";
 import { formSchema } from "../formSchema";
 import { useCanSetUp, useSetUp } from "../useSetUp";
 
-export type Offer = { form: EntryValues; label: string; note?: string };
+/** Without `begin`, its match is already in progress. */
+export type Offer = { label: string; note?: string; begin?(): void };
 type Props = { onOffer(offer: Offer | undefined): void };
 
 function Finder({ onOffer }: Props): ReactNode {
-  const { form, job, reason } = useSetUp({ inUse: false });
+  const { draft, form, job, reason } = useSetUp({ inUse: false });
   const { data } = formSchema.safeParse(form);
   const offer = data && {
-    form,
+    begin: () => beginMatch(draft, form),
     label: `Scout ${matchLabel(data)} · ${data.teamNumber}`,
     note: form.training
       ? "Training run"
       : (job ?? (reason && `${data.teamNumber}: ${reason}`)),
   };
   const report = useEffectEvent(() => onOffer(offer));
-  const content = JSON.stringify(offer);
-  useEffect(() => report(), [content]);
+  const content = JSON.stringify([offer, form]);
+  useEffect(() => report(), [content, draft]);
   useEffect(() => () => onOffer(undefined), [onOffer]);
   return null;
 }
 
-/** Draws nothing. It reports the robot to scout next, which needs the ratings, once its screen is showing. */
-export function NextRobot(props: Props): ReactNode {
+function Resume({ title, onOffer }: Props & { title: string }): null {
+  useEffect(() => {
+    onOffer({ label: `Resume ${title}` });
+    return () => onOffer(undefined);
+  }, [title, onOffer]);
+  return null;
+}
+
+function BegunOrNext(props: Props): ReactNode {
+  // It stays under the live match, whose steps must not redraw it.
+  const begun = useDraftState(useDraft(entryKind), ({ values }) =>
+    (values.step ?? "setup") === "setup" ? undefined : formTitle(values),
+  );
+  const canSetUp = useCanSetUp();
+  if (begun) return <Resume title={begun} {...props} />;
   return (
-    useCanSetUp() && (
+    canSetUp && (
       <BelowTheFold>
         <Finder {...props} />
       </BelowTheFold>
     )
+  );
+}
+
+/** Draws nothing. It reports the match in progress or, once its screen is showing, the robot to scout next. */
+export function NextRobot(props: Props): ReactNode {
+  return (
+    <DraftsGate quiet>
+      <BegunOrNext {...props} />
+    </DraftsGate>
   );
 }

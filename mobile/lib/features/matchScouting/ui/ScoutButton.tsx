@@ -2,13 +2,11 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button, IconButton } from "../../../components/Button";
 import { Row } from "../../../components/Card";
-import { later } from "../../../components/later";
 import { Txt } from "../../../components/Txt";
-import { useDraft, useDraftState } from "../../../editing/useDraft";
-import { beginMatch, entryKind, formTitle } from "../form";
+import { onceOpen } from "../../../workspace/onceOpen";
 import type { Offer } from "./NextRobot";
 
-const NextRobot = later(async () => (await import("./NextRobot")).NextRobot);
+const NextRobot = onceOpen(async () => (await import("./NextRobot")).NextRobot);
 
 const words = { maxFontSizeMultiplier: 1.4 };
 
@@ -20,22 +18,8 @@ type Props = {
 
 /** Resumes the match in progress, or begins the next one. Until that is known, it opens the set-up. */
 export function ScoutButton({ onOpen, secondary }: Props): ReactNode {
-  const draft = useDraft(entryKind);
-  // It stays under the live match, whose steps must not redraw it.
-  const begun = useDraftState(draft, ({ values }) =>
-    (values.step ?? "setup") === "setup" ? undefined : formTitle(values),
-  );
   const [offer, setOffer] = useState<Offer>();
-
-  if (begun)
-    return (
-      <Button
-        variant="accent"
-        icon="play_arrow"
-        label={`Resume ${begun}`}
-        onPress={onOpen}
-      />
-    );
+  const resumes = offer && !offer.begin;
   return (
     <View style={styles.box}>
       <NextRobot onOffer={setOffer} />
@@ -48,15 +32,16 @@ export function ScoutButton({ onOpen, secondary }: Props): ReactNode {
       <Row style={styles.box}>
         <Button
           {...words}
-          variant={secondary ? "neutral" : "accent"}
+          variant={secondary && !resumes ? "neutral" : "accent"}
+          icon={resumes ? "play_arrow" : undefined}
           label={offer?.label ?? "Scout a match"}
           onPress={() => {
-            if (offer) beginMatch(draft, offer.form);
+            offer?.begin?.();
             onOpen();
           }}
           style={styles.fill}
         />
-        {offer && (
+        {offer?.begin && (
           <IconButton
             icon="edit"
             label="Change match or team"

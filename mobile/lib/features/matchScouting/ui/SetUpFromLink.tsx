@@ -3,6 +3,7 @@ import { parseWholeNumber } from "@toolbox/rules/typed";
 import { useEffect, useEffectEvent, type ReactNode } from "react";
 import { Loading } from "../../../components/Loading";
 import { showToast } from "../../../components/Toast";
+import { useIsRead } from "../../../workspace/hooks";
 import { useMatch } from "../../matches";
 import { formTitle } from "../form";
 import { useCanSetUp, useSetUp } from "../useSetUp";
@@ -31,5 +32,6 @@ function Follow({ matchId, team, onDone }: Props): ReactNode {
 
 /** Sets up the match that a link names, unless another is under way. */
 export function SetUpFromLink(props: Props): ReactNode {
-  return useCanSetUp() ? <Follow {...props} /> : <Loading />;
+  const isRead = useIsRead(useMatch(props.matchId)?.match.competitionId);
+  return useCanSetUp() && isRead ? <Follow {...props} /> : <Loading />;
 }

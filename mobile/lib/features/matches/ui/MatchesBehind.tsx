@@ -33,7 +33,7 @@ export function MatchesBehind({
   const only = teams.length === 1 ? teams[0] : undefined;
   const titleOf = (team: number): string =>
     `${team} ${figures.nameOf(team)}`.trim();
-  const hasEarlier = Boolean(figures.input.earlier?.length);
+  const hasEarlier = Boolean(figures.input.carriedOver?.length);
   const leave = (go: () => void) => (): void => {
     onClose();
     go();

@@ -111,7 +111,7 @@ export function Standings({
       <ListPane
         footer={
           <Row>
-            {Boolean(figures.input.earlier?.length) && (
+            {Boolean(figures.input.carriedOver?.length) && (
               <Button
                 {...half}
                 label="League meets"

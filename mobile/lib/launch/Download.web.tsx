@@ -1,15 +1,15 @@
 /* eslint-disable no-restricted-syntax -- Only a browser draws this, so text may stand outside Txt. */
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { Button } from "../lib/components/Button";
-import { Empty } from "../lib/components/Card";
-import { Loading } from "../lib/components/Loading";
-import { Screen } from "../lib/components/Screen";
-import { useDownloadPercent } from "../lib/device/sharedScript.web";
-import { reloadPage } from "../lib/device/unload.web";
+import { Button } from "../components/Button";
+import { Empty } from "../components/Card";
+import { Loading } from "../components/Loading";
+import { Screen } from "../components/Screen";
+import { useDownloadPercent } from "../device/sharedScript.web";
+import { reloadPage } from "../device/unload.web";
 
 /** Stands in for a route whose script has not arrived. */
-export function RouteDownload({ failed }: { failed: boolean }): ReactNode {
+export function Download({ failed }: { failed: boolean }): ReactNode {
   const percent = useDownloadPercent();
   // This carries on from the page's own progress, and takes its look from there.
   if (percent !== undefined)

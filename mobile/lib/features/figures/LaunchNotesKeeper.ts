@@ -1,0 +1,86 @@
+import {
+  currentCompetition,
+  earlierCompetitions,
+  recordsAt,
+  type Contents,
+} from "@toolbox/rules/competition";
+import type { Sliced } from "@toolbox/rules/rating";
+import type { Competition, HeldRecords } from "@toolbox/rules/records";
+import type { Season } from "@toolbox/rules/season";
+import { useEffect, useMemo } from "react";
+import { sharedContents } from "../../workspace/competition";
+import { useSeasons, useSyncState, useWorkspace } from "../../workspace/hooks";
+import { launchNotes, type LaunchNotes } from "../../workspace/launchNotes";
+import type { Session } from "../../workspace/sessionStore";
+import { carryingOver } from "./figures";
+import { leagueMeetsOf } from "./leagueMeets";
+import { useInIdleTime } from "./useInIdleTime";
+
+function* notesOn(
+  session: Session,
+  season: Season | undefined,
+  records: HeldRecords,
+): Sliced<LaunchNotes> {
+  const { competitions } = records;
+  const here = season && currentCompetition(competitions, season.id);
+  if (!here)
+    return { competitionId: undefined, ids: undefined, carriedOver: undefined };
+
+  function* contentsOfEach(list: Competition[]): Generator<Contents> {
+    for (const { id } of list) yield sharedContents(session, records, id);
+  }
+  const idsAt = (
+    places: Competition[],
+    name: Parameters<typeof recordsAt>[1],
+  ): string[] =>
+    places
+      .flatMap(({ id, seasonId }) =>
+        recordsAt(records, name, { seasonId, competitionId: id }),
+      )
+      .map(({ id }) => id);
+  const ranked = [here, ...leagueMeetsOf(competitions, here)];
+  const { pits } = sharedContents(session, records, here.id);
+  return {
+    competitionId: here.id,
+    ids: {
+      competitions: [...competitions.keys()],
+      "scheduled-matches": [...records["scheduled-matches"].keys()],
+      matches: idsAt(ranked, "matches"),
+      "score-sheets": idsAt(ranked, "score-sheets"),
+      "match-scouts": idsAt([here], "match-scouts"),
+      picks: idsAt([here], "picks"),
+      "team-scouts": pits.map(({ id }) => id),
+    },
+    carriedOver: yield* carryingOver(
+      season,
+      contentsOfEach(earlierCompetitions(competitions, here)),
+    ),
+  };
+}
+
+/** Keeps the launch notes in step with the records, between taps. */
+export function LaunchNotesKeeper(): null {
+  const session = useWorkspace();
+  const { owner, workspace } = session;
+  const season = useSeasons().find(({ id }) => id === workspace.seasonId);
+  const records = useSyncState((state) =>
+    state.loaded ? state.records : undefined,
+  );
+  const latest = useInIdleTime(
+    useMemo(
+      () => records && (() => notesOn(session, season, records)),
+      [session, season, records],
+    ),
+  );
+  useEffect(() => {
+    const notes = launchNotes(owner);
+    // A part that is as before keeps its identity, so that no rating is worked out again.
+    const changed = Object.entries(latest ?? {}).filter(
+      ([part, value]) =>
+        JSON.stringify(value) !==
+        JSON.stringify(notes.getState()[part as keyof LaunchNotes]),
+    );
+    if (changed.length > 0) void notes.update(Object.fromEntries(changed));
+  }, [owner, latest]);
+  return null;
+}

@@ -1,0 +1,27 @@
+import { useEffect, type ReactNode } from "react";
+import { LaunchNotesKeeper } from "../features/figures";
+import { useSummaryKeeper } from "../features/home";
+import { BracketKeeper } from "../features/playoffs";
+import { ReminderKeeper } from "../features/schedule";
+import { startSession } from "../workspace/session";
+import { useOpenState, useSession } from "../workspace/sessionStore";
+import { useSyncDriver } from "../workspace/useSyncDriver";
+
+/** Opens the workspace, and runs all that goes on whichever screen is showing. It draws nothing. */
+export function Background(): ReactNode {
+  const { started, open } = useSession();
+  useEffect(() => void startSession(), []);
+  // Sync and the reminders need every record. Asking sooner would hold back this competition's figures.
+  const isReading = useOpenState(
+    ({ loaded, readFailure }) => !loaded && !readFailure,
+  );
+  useSyncDriver(isReading ? undefined : open?.engine);
+  useSummaryKeeper();
+  return (
+    <>
+      {started && !isReading && <ReminderKeeper />}
+      {open && <BracketKeeper />}
+      {open && <LaunchNotesKeeper />}
+    </>
+  );
+}

@@ -1,5 +1,5 @@
 const { getDefaultConfig } = require("expo/metro-config");
-const { writeFileSync } = require("node:fs");
+const { readdirSync, writeFileSync } = require("node:fs");
 const { join } = require("node:path");
 const { resolveByName } = require("./bundling/resolveByName");
 const { startLibraries } = require("./bundling/startLibraries");
@@ -7,9 +7,13 @@ const { startLibraries } = require("./bundling/startLibraries");
 const config = getDefaultConfig(__dirname);
 const here = (path) => join(__dirname, path);
 
-// A module runs when it is first used, not at launch.
+/** A module runs when it is first used, not at launch, unless one of these files imports it. */
+const eager = {};
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: {
+    experimentalImportSupport: true,
+    inlineRequires: { blockList: eager },
+  },
 });
 
 /** By package name or by file. */
@@ -37,6 +41,16 @@ if (process.env.WEB_RELEASE) {
     writeParsedSeasons(here(".expo")),
   ])
     replacements.set(name, { type: "sourceFile", filePath });
+
+  // Routes are loaded in idle moments. Their styles and forms are then set up too, and not at the first tap.
+  const laterScreens = [
+    ["app", /^(?!index|_layout).*\.tsx$/],
+    ["lib/editing", /\.tsx$|useDraftForm/],
+    ["lib/features", /^(?!home|.*(ScoutButton|NextRobot)).*\.tsx$/],
+  ];
+  for (const [folder, pattern] of laterScreens)
+    for (const name of readdirSync(here(folder), { recursive: true }))
+      if (pattern.test(name)) eager[here(join(folder, name))] = true;
 
   const serialize = config.serializer.customSerializer;
   config.serializer.customSerializer = (entry, polyfills, graph, options) => {

@@ -14,11 +14,12 @@ import {
   type ReactNode,
 } from "react";
 import { colors } from "../lib/colors";
+import { Coverable } from "../lib/components/Coverable";
 import { CrashGuard, Crashed } from "../lib/components/CrashGuard";
 import { DialogHost } from "../lib/components/DialogHost";
 import { later } from "../lib/components/later";
 import { Loading } from "../lib/components/Loading";
-import { BackAction, InFront } from "../lib/components/screenContext";
+import { BackAction } from "../lib/components/screenContext";
 import { noteScreenChange } from "../lib/components/secondTap";
 import { hideToast, ToastHost } from "../lib/components/Toast";
 import { TouchWatcher } from "../lib/components/TouchWatcher";
@@ -68,7 +69,7 @@ function RouteFrame({
   useEffect(() => noteScreenChange(), [inFront]);
   return (
     <BackAction value={goBack}>
-      <InFront value={inFront}>
+      <Coverable inFront={inFront}>
         <CrashGuard onLeave={goBack}>
           {route === "index" ? (
             <HomeFrame>{children}</HomeFrame>
@@ -76,7 +77,7 @@ function RouteFrame({
             <Access route={route}>{children}</Access>
           )}
         </CrashGuard>
-      </InFront>
+      </Coverable>
     </BackAction>
   );
 }

@@ -55,10 +55,12 @@ function routeFile(path: string): RouteFile {
   const Screen = firstRoutes.keys().includes(path)
     ? firstRoutes<RouteFile>(path).default
     : laterScreen(path);
+  // One element, so that the screen is not drawn again whenever the router draws its route.
+  const screen = <Screen />;
   return {
     default: function Route(): ReactNode {
       useEffect(() => warmUp(), []);
-      return <Screen />;
+      return screen;
     },
   };
 }

@@ -8,6 +8,7 @@ import {
 } from "react-native";
 import { colors, radius, touchSize, type Shades } from "../colors";
 import { keyPresses } from "../device/keyPresses";
+import { background } from "./colorStyle";
 import { tapCounts } from "./secondTap";
 
 type Props = Omit<PressableProps, "style" | "onPress"> & {
@@ -44,7 +45,7 @@ export function touchableStyle(
   { disabled, pressed }: { disabled?: boolean | null; pressed: boolean },
 ): StyleProp<ViewStyle> {
   const shade = disabled ? "disabled" : pressed ? "pressed" : "rest";
-  return [styles.base, { backgroundColor: shades[shade] }];
+  return [styles.base, background(shades[shade])];
 }
 
 /** Anything that can be tapped: thumb-sized, showing the press, and safe from a double tap. */

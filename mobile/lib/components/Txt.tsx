@@ -2,6 +2,7 @@ import { memo, type ReactNode } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 import { colors, fonts } from "../colors";
 import { enlarged } from "../device/textScale";
+import { textColor } from "./colorStyle";
 
 const strong = { fontFamily: fonts.medium, color: colors.text.strong };
 const kinds = StyleSheet.create({
@@ -45,7 +46,7 @@ export const Txt = memo(function Txt({
         [
           kinds[kind],
           styles.digits,
-          color !== undefined && { color },
+          color !== undefined && textColor(color),
           center && styles.center,
           style,
         ],

@@ -7,3 +7,6 @@ export const BackAction = createContext<() => void>(() => {});
 
 /** False while another screen covers this one. */
 export const InFront = createContext(true);
+
+/** Runs a redraw now or, while another screen covers this one, once when it is back in front. */
+export const WhenInFront = createContext((redraw: () => void) => redraw());

@@ -1,5 +1,5 @@
 import { use, useEffect, useState } from "react";
-import { InFront } from "./screenContext";
+import { WhenInFront } from "./screenContext";
 
 /**
  * The wall clock, read again every `everyMs` while the screen is in front.
@@ -7,13 +7,11 @@ import { InFront } from "./screenContext";
  */
 export function useNow(everyMs: number): number {
   const [now, setNow] = useState(() => Date.now());
-  const inFront = use(InFront);
+  const whenInFront = use(WhenInFront);
   useEffect(() => {
-    if (!inFront) return;
     const read = (): void => setNow(Date.now());
-    read();
-    const timer = setInterval(read, everyMs);
+    const timer = setInterval(() => whenInFront(read), everyMs);
     return () => clearInterval(timer);
-  }, [everyMs, inFront]);
+  }, [everyMs, whenInFront]);
   return now;
 }

@@ -1,7 +1,7 @@
 import { type CollectionName, type Records } from "@toolbox/rules/records";
 import { shippedSeasons, type Season } from "@toolbox/rules/season";
-import { useContext, useMemo } from "react";
-import { useStore } from "zustand";
+import { useCallback, useContext, useMemo, useSyncExternalStore } from "react";
+import { WhenInFront } from "../components/screenContext";
 import { localStoreName, type Owner } from "../storage/keys";
 import { persistedStore, type PersistedStore } from "../storage/persistedStore";
 import { usePhone, type PhoneWorkspace } from "../storage/phone";
@@ -24,10 +24,17 @@ export function usePhoneWorkspace(): PhoneWorkspace | undefined {
   );
 }
 
+/** A screen that another covers catches up when it is back in front. */
 export function useSyncState<Slice>(
   select: (state: EngineState) => Slice,
 ): Slice {
-  return useStore(useWorkspace().engine.store, select);
+  const { store } = useWorkspace().engine;
+  const whenInFront = useContext(WhenInFront);
+  const subscribe = useCallback(
+    (redraw: () => void) => store.subscribe(() => whenInFront(redraw)),
+    [store, whenInFront],
+  );
+  return useSyncExternalStore(subscribe, () => select(store.getState()));
 }
 
 /** Whether what a competition's figures need has been read. For the team's own, that is before the rest. */

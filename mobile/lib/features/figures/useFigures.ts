@@ -1,6 +1,4 @@
-import { use, useState } from "react";
 import { useStore } from "zustand";
-import { InFront } from "../../components/screenContext";
 import {
   useContentsOf,
   useEarlierContents,
@@ -11,10 +9,6 @@ import { launchNotes } from "../../workspace/launchNotes";
 import { figuresOf, type Figures } from "./figures";
 import { leagueMeetsOf } from "./leagueMeets";
 
-/**
- * One competition's figures. A screen that another covers keeps those that it last showed, so a
- * teammate's entry never starts a rating behind a live match.
- */
 export function useFiguresOf(competitionId: string | undefined): Figures {
   const contents = useContentsOf(competitionId);
   const carriedOver = useStore(launchNotes(useWorkspace().owner), (notes) =>
@@ -22,17 +16,13 @@ export function useFiguresOf(competitionId: string | undefined): Figures {
       ? notes.carriedOver
       : undefined,
   );
-  const latest = figuresOf(
+  return figuresOf(
     useSeason(contents.seasonId),
     contents,
     useEarlierContents(carriedOver ? undefined : contents.competition),
     useEarlierContents(contents.competition, leagueMeetsOf),
     carriedOver,
   );
-  const inFront = use(InFront);
-  const [shown, setShown] = useState(latest);
-  if (inFront && shown !== latest) setShown(latest);
-  return inFront ? latest : shown;
 }
 
 /** The figures of the competition that this phone looks at. */

@@ -21,9 +21,6 @@ function scoresAt(
   return summarise(season, played, scoreMeasure);
 }
 
-const wasVisited = ({ visitedAt }: KnownTeam, past: Contents): boolean =>
-  visitedAt.some(({ id }) => id === past.competitionId);
-
 /** The last that we knew of a team, in a line: "League Meet 1: visited, averaged 42". */
 export function lastKnownText(
   season: Season,
@@ -34,7 +31,7 @@ export function lastKnownText(
     const scores =
       past.teams.includes(known.team) && scoresAt(season, past, known.team);
     const facts = [
-      wasVisited(known, past) && "visited",
+      known.wasVisitedAt(past.competitionId) && "visited",
       scores && `averaged ${Math.round(scores.mean)}`,
     ].filter(Boolean);
     if (facts.length > 0)
@@ -56,7 +53,7 @@ export function pastResultText(
         `${ordinal(standing.rank)} of ${standings.length}, ${recordText(standing)}`,
       scores &&
         `Averaged ${Math.round(scores.mean)} in ${counted(scores.matches, "match", "matches")}`,
-      wasVisited(known, past) && "Pit visited",
+      known.wasVisitedAt(past.competitionId) && "Pit visited",
     ) || "It was there, but we have no results or entries."
   );
 }

@@ -35,14 +35,12 @@ export type KnownTeam = {
   pit: TeamScout | undefined;
   /** At the competition in view. */
   visited: boolean;
-  /** The season's competitions at which it was visited. */
-  visitedAt: Competition[];
+  wasVisitedAt(competitionId: string | undefined): boolean;
 };
 
 export function useKnownTeams(contents: Contents): (team: number) => KnownTeam {
   const pits = usePitRecords();
   const held = useSyncState(({ records }) => records.competitions);
-  const competitions = useCompetitions();
   const entryOf = useRosterEntries(contents.competition);
   return (team) => {
     const stored = pits.get(team);
@@ -54,9 +52,8 @@ export function useKnownTeams(contents: Contents): (team: number) => KnownTeam {
       city: pit?.location || (listed?.city ?? ""),
       pit,
       visited: isVisited(held, contents, pit),
-      visitedAt: competitions.filter(({ id, seasonId }) =>
-        isVisited(held, { seasonId, competitionId: id }, pit),
-      ),
+      wasVisitedAt: (competitionId) =>
+        isVisited(held, { seasonId: contents.seasonId, competitionId }, pit),
     };
   };
 }

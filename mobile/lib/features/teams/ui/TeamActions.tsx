@@ -8,7 +8,10 @@ import { Row } from "../../../components/Card";
 import { showToast } from "../../../components/Toast";
 import { Txt } from "../../../components/Txt";
 import { useUnsavedIds } from "../../../editing/useDraft";
-import { useCompetition } from "../../../workspace/competition";
+import {
+  useCompetition,
+  useCompetitions,
+} from "../../../workspace/competition";
 import { useWorkspace } from "../../../workspace/hooks";
 import type { KnownTeam } from "../usePits";
 
@@ -17,13 +20,14 @@ type Props = { contents: Contents; known: KnownTeam };
 /** The page's footer. A record from another competition can be confirmed with one tap. */
 export function PitActions({
   contents: { competitionId, teams },
-  known: { team, pit, visited, visitedAt },
+  known: { team, pit, visited, wasVisitedAt },
   onEdit,
 }: Props & { onEdit(): void }): ReactNode {
   const { engine, workspace } = useWorkspace();
   const id = teamScoutId(workspace.id, team);
   const unsaved = useUnsavedIds("team-scouts").includes(id);
   const isHere = useCompetition()?.id === competitionId && teams.includes(team);
+  const visitedAt = useCompetitions().filter(({ id }) => wasVisitedAt(id));
   const last = isHere && !visited && !unsaved && visitedAt.at(-1);
 
   async function confirm(): Promise<void> {

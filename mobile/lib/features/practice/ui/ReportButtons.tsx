@@ -4,6 +4,7 @@ import type Svg from "react-native-svg";
 import { Button } from "../../../components/Button";
 import { Row } from "../../../components/Card";
 import { Dialog } from "../../../components/Dialog";
+import { AtPictureSize } from "../../../device/AtPictureSize";
 import { printPage } from "../../../device/print";
 import { sharePicture } from "../../../device/sharePicture";
 import { useSeason, useWorkspace } from "../../../workspace/hooks";
@@ -27,12 +28,13 @@ function PictureDialog({
 }): ReactNode {
   const drawing = useRef<Svg>(null);
   const picture = useMemo(() => poster(report, heading), [report, heading]);
+  const size = {
+    width: picture.width * pixelsAPoint,
+    height: picture.height * pixelsAPoint,
+  };
   async function save(): Promise<void> {
     if (!drawing.current) return;
-    await sharePicture(heading.title, drawing.current, {
-      width: picture.width * pixelsAPoint,
-      height: picture.height * pixelsAPoint,
-    });
+    await sharePicture(heading.title, drawing.current, size);
     onClose();
   }
   return (
@@ -49,11 +51,13 @@ function PictureDialog({
         />
       }
     >
-      <Drawing
-        ref={drawing}
-        picture={picture}
-        spoken={`${heading.title}: ${heading.subtitle}`}
-      />
+      <AtPictureSize size={size}>
+        <Drawing
+          ref={drawing}
+          picture={picture}
+          spoken={`${heading.title}: ${heading.subtitle}`}
+        />
+      </AtPictureSize>
     </Dialog>
   );
 }

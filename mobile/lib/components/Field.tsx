@@ -1,5 +1,6 @@
-import { useState, type ReactNode, type Ref } from "react";
+import { useLayoutEffect, useState, type ReactNode, type Ref } from "react";
 import {
+  Platform,
   StyleSheet,
   TextInput,
   View,
@@ -20,17 +21,31 @@ type Props = Omit<TextInputProps, "style"> & {
   ref?: Ref<TextInput>;
 };
 
+/**
+ * In a dialog, `value` arrives one render after the key was typed. A phone would put the old text
+ * back in between, which moves the caret and breaks off a word. So the typed text stands for that render.
+ */
+function useTypedText(): [string | undefined, (text: string) => void] {
+  const [typed, setTyped] = useState<string>();
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- The second render is the point.
+  useLayoutEffect(() => setTyped(undefined), [typed]);
+  return [typed, setTyped];
+}
+
 export function Field({
   label,
   hideLabel,
   error,
   hint,
   style,
+  value,
+  onChangeText,
   onFocus,
   onBlur,
   ...input
 }: Props): ReactNode {
   const [focused, setFocused] = useState(false);
+  const [typed, setTyped] = useTypedText();
   const borderColor = error
     ? colors.danger.rest
     : focused
@@ -44,6 +59,11 @@ export function Field({
         placeholderTextColor={colors.text.placeholder}
         keyboardAppearance="dark"
         {...input}
+        value={value === undefined ? undefined : (typed ?? value)}
+        onChangeText={(text) => {
+          if (Platform.OS !== "web") setTyped(text);
+          onChangeText?.(text);
+        }}
         onFocus={(event) => {
           setFocused(true);
           onFocus?.(event);

@@ -1,5 +1,5 @@
-import { useEffect, useEffectEvent, type ReactNode } from "react";
-import { BackHandler, StyleSheet, View } from "react-native";
+import { useEffect, useEffectEvent, useRef, type ReactNode } from "react";
+import { AccessibilityInfo, BackHandler, StyleSheet, View } from "react-native";
 
 export type OverlayProps = {
   label: string;
@@ -13,7 +13,11 @@ export type OverlayProps = {
  */
 export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
   const close = useEffectEvent(onClose);
+  const view = useRef<View>(null);
   useEffect(() => {
+    // A screen reader would stay on the button that opened it, which is now hidden.
+    if (view.current)
+      AccessibilityInfo.sendAccessibilityEvent(view.current, "focus");
     const back = BackHandler.addEventListener("hardwareBackPress", () => {
       close();
       return true;
@@ -22,8 +26,10 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
   }, []);
   return (
     <View
+      ref={view}
       role="dialog"
-      aria-modal
+      // A View ignores aria-modal, and would then be left out of the native tree along with its escape.
+      accessibilityViewIsModal
       aria-label={label}
       onAccessibilityEscape={onClose}
       style={StyleSheet.absoluteFill}

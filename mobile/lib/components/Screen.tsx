@@ -1,5 +1,5 @@
 import { use, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, touchSize } from "../colors";
 import { AboveKeyboard } from "../device/keyboard";
@@ -127,8 +127,11 @@ const styles = StyleSheet.create({
   bar: { flexDirection: "row", alignItems: "center", padding: 4 },
   side: {
     flexGrow: 1,
-    flexBasis: 0,
-    minWidth: "auto",
+    // Equal sides centre the title. A phone has no "auto" minimum, so a long title would cover the buttons.
+    ...Platform.select<ViewStyle>({
+      web: { flexBasis: 0, minWidth: "auto" },
+      default: { minWidth: touchSize },
+    }),
     minHeight: touchSize,
     flexDirection: "row",
   },

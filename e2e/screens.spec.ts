@@ -1,88 +1,92 @@
-import { randomUUID } from "node:crypto";
-import { choosePhoto } from "./support/files";
+import { readdirSync } from "node:fs";
+import { postponeCaching } from "./support/caching";
+import { loadDemo } from "./support/demo";
 import { expect, test } from "./support/fixtures";
 import { doubleText, expectUsable, smallPhone } from "./support/looks";
 
-const id = randomUUID();
-const routes = [
+/** A zone in which it is about noon, so that the demo's matches never span two days. */
+const hoursPastNoon = new Date().getUTCHours() - 12;
+const timezoneId = `Etc/GMT${hoursPastNoon < 0 ? "" : "+"}${hoursPastNoon}`;
+test.use({ viewport: smallPhone, timezoneId });
+
+const routes = readdirSync("mobile/app", { recursive: true })
+  .map((file) => `/${file}`.replaceAll("\\", "/"))
+  .filter((file) => file.endsWith(".tsx") && !file.includes("_layout"))
+  .map((file) => file.replace(/(\/index)?\.tsx$/, "") || "/");
+const signedOut = ["/sign-in", "/sign-up"];
+/** These show a download, and are checked where one is made. */
+const downloads = ["/documents/[id]", "/news/[id]"];
+const withTwoPanes = [
   "/",
-  "/calculator",
-  "/sheets",
-  `/sheets/${id}`,
-  "/scout",
-  "/entries",
-  `/entries/${id}/edit`,
-  "/teams",
-  "/teams/1234",
-  "/alliance",
-  "/playoffs",
-  "/timer",
-  "/crew",
-  "/plans",
-  "/schedule",
-  "/competition",
   "/matches",
-  "/standings",
-  "/handover",
-  "/documents",
-  "/news",
-  "/sync",
-  "/nowhere",
-  "/settings",
+  "/teams",
+  "/alliance",
+  "/crew",
+  "/calculator",
 ];
 
-test("every tool is usable on a small phone with 200% text", async ({
+function addressOf(route, records) {
+  const ourMatch = records.matches.find(({ number }) => number === 25);
+  const values = {
+    competition: records.competitions[0].id,
+    entries: records["match-scouts"][0].id,
+    matches: ourMatch.id,
+    plans: records.plans[0].id,
+    questions: "new",
+    schedule: ourMatch.id,
+    sheets: records["score-sheets"][0].id,
+    teams: records["team-scouts"][0].teamNumber,
+  };
+  return route.replace(/\[\w+\]/, values[route.split("/")[1]]);
+}
+
+/** Goes to an address as the browser's Forward does, which spares loading the app again. */
+async function show(page, address) {
+  const before = await page.evaluate((address) => {
+    const text = document.body.innerText;
+    history.pushState(null, "", `/app${address}`);
+    dispatchEvent(new PopStateEvent("popstate"));
+    return text;
+  }, address);
+  await page.waitForFunction(
+    (before) =>
+      ![before, ""].includes(document.body.innerText) &&
+      !document.querySelector("[aria-label=Loading], #first-visit"),
+    before,
+  );
+}
+
+test("every route is usable with the demo's data and 200% text", async ({
+  server,
   captain,
   page,
+  browser,
 }) => {
   test.slow();
-  await captain.put(
-    "match-scouts",
-    {
-      matchNumber: 5,
-      teamNumber: 1234,
-      alliance: "red",
-      events: [{ t: 3, period: "auto", key: "leave", count: 1 }],
-    },
-    id,
-  );
-  await captain.put("score-sheets", { mode: "practice" }, id);
-  await page.setViewportSize(smallPhone);
   await doubleText(page);
+  const records = await loadDemo(captain);
+  await expect(page.getByText(/% to win/)).toBeVisible();
+  await expect(page.getByText("Draw pad")).toHaveCSS("font-size", "28px");
+  await expectUsable(page, "/");
   for (const route of routes) {
-    await captain.open(route);
-    await page
-      .getByRole("button", {
-        name: route === "/" ? "Settings" : "Back",
-        exact: true,
-      })
-      .waitFor();
+    if (["/", ...signedOut, ...downloads].includes(route)) continue;
+    await show(page, addressOf(route, records));
     await expectUsable(page, route);
   }
-  await expect(
-    page.getByRole("button", { name: "Sign out" }).getByText("Sign out"),
-  ).toHaveCSS("font-size", "32px");
 
-  const press = (name) => page.getByRole("button", { name }).click();
-  await captain.open("/teams/new");
-  await choosePhoto(page, 40, 30);
-  await page.getByLabel("Tips in auto", { exact: true }).fill("two");
-  await press("Save");
-  await expect(
-    page.getByText("To fix: Team number, Tips in auto"),
-  ).toBeInViewport();
-  await expectUsable(page, "/teams/new");
-  await page.getByLabel("Team number").fill("1234");
-  await page.getByLabel("Tips in auto", { exact: true }).fill("2");
-  await expect(page.getByRole("alert")).toHaveCount(0);
-  await press("Save");
-  await press("Teams");
-  await press(/^1234/);
-  await page.getByAltText("Robot photo").waitFor({ state: "attached" });
-  await expectUsable(page, "a team with a pit record");
-  await press("Edit pit record");
-  await page.getByLabel("Team name").waitFor();
-  await expectUsable(page, "/teams/1234/edit");
-  await press("Delete pit record");
-  await expect(page.getByAltText("Robot photo")).toHaveCount(0);
+  await page.setViewportSize({ width: 1280, height: 800 });
+  for (const route of withTwoPanes) {
+    await show(page, route);
+    await expectUsable(page, `${route} on a laptop`);
+  }
+
+  const visitor = await browser.newPage();
+  await postponeCaching(visitor.context());
+  await doubleText(visitor);
+  for (const route of signedOut) {
+    await visitor.goto(`${server.url}/app${route}`);
+    await visitor.getByLabel("Email").waitFor();
+    await expectUsable(visitor, route);
+  }
+  await visitor.close();
 });

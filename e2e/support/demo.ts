@@ -12,7 +12,9 @@ export async function loadDemo(member, now = Date.now()) {
     season: rules.shippedSeasons().find((season) => season.id === seasonId),
     workspaceId: id,
     userId: member.user.id,
-    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+    timeZone: await member.page.evaluate(
+      () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+    ),
     teamNumber,
     teamName,
     now,

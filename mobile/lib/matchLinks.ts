@@ -8,6 +8,8 @@ export const matchLinks: MatchLinks = {
   edit: (id) => router.push(`/matches/${id}/edit`),
   team: (team) => router.push(`/teams/${team}`),
   entry: (id) => router.push(`/entries/${id}`),
+  scout: (match, team) =>
+    router.push({ pathname: "/scout", params: { match, team } }),
   sheet: (id) => router.push(`/sheets/${id}`),
   plan: (id) => router.push(`/plans/${id}`),
   newPlan: (id) => router.push(`/plans/new?match=${id}`),

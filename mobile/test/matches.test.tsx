@@ -91,7 +91,7 @@ test("a replay that is marked after it was scouted keeps the new play's entry", 
   await scout(id, 11, ago(60));
   await scout(id, 11, ago(5));
   await open(`/matches/${first}`);
-  await tap("Correct Q1");
+  await tap("Print or correct Q1");
   await press("button", /^The replay is already scouted/);
   await sees("Replayed, not counted");
   await sees("No stops in 1 match");
@@ -160,7 +160,7 @@ test("a briefing has no forecast without data, then briefs, prints, and shows a 
   await sees("33’s auto starts left, as ours does.");
   await sees("No-show in Q1");
   await sees("Needs 4 tips");
-  await tap("Print the briefing");
+  await tap("Print or correct Q2", "Print the briefing");
   expect(printPage.mock.calls[0][0]).toMatch(
     /Q2 · our match.*Likely win.*Q1: Jams &#60;b&#62;a lot/s,
   );
@@ -193,7 +193,7 @@ test("a match of a merged competition is corrected, replayed, and deleted with U
   jest.setSystemTime(Date.now() + 60_000);
   await open("/matches");
   await press("button", /^Q1,/);
-  await tap("Correct Q1", "Teams and time");
+  await tap("Print or correct Q1", "Correct teams or time");
   await type("Red 2", "33");
   await tap("Save");
   await sees("33 is in this match twice.");
@@ -209,14 +209,14 @@ test("a match of a merged competition is corrected, replayed, and deleted with U
   });
   expect(corrected.time).toBeUndefined();
 
-  await tap("Correct Q1");
+  await tap("Print or correct Q1");
   await press("button", /^Mark as replayed/);
   await sees("No forecast yet");
   await sees("Replayed, not counted");
   await tap("Enter result", 5, "Next", 9, "Save");
   await sees("Won 9–5");
 
-  await tap("Correct Q1");
+  await tap("Print or correct Q1");
   await press("button", /^Delete the match/);
   await sees("No line-up yet");
   await press("button", /^Undo/);
@@ -307,4 +307,36 @@ test("screens share one rating, which waits while they are covered and ignores w
   await act(async () => router.back());
   await act(async () => router.back());
   expect(rateTeams).toHaveBeenCalledTimes(1);
+});
+
+test("the next match is marked Now only when it is near, on its own day", async () => {
+  await arrive([q(1, { time: "11:00" })], "2027-01-09", { timeZone: "UTC" });
+  const marked = [];
+  for (const time of ["09T09:00", "09T10:55", "12T10:55"]) {
+    jest.setSystemTime(Date.parse(`2027-01-${time}Z`));
+    await open("/matches");
+    await button(/^Q1,/);
+    marked.push(screen.queryByText("Now") !== null);
+    await act(async () => router.back());
+  }
+  expect(marked).toEqual([false, true, false]);
+});
+
+test("before our first match we have no rank, Schedule leads to its briefing, and another's briefing to scouting it", async () => {
+  const others = { blue: [33, 44] };
+  const [, , , third, ours] = await arrive([
+    q(1, { ...others, result: totals(30, 20) }),
+    q(2, others),
+    q(3, others),
+    q(4),
+  ]);
+  await open("/standings");
+  await sees("After Q1");
+  expect(screen.queryByText(/^We are/)).toBeNull();
+  await open(`/schedule/${ours}`);
+  await tap("Briefing");
+  await button("New plan");
+  await open(`/matches/${third}`);
+  await tap("Scout it");
+  await sees(/^Q3 · (Red|Blue) \d$/);
 });

@@ -12,7 +12,6 @@ import { matchLinks } from "../../lib/matchLinks";
 
 const links: CrewLinks = {
   ...matchLinks,
-  scout: (match, team) => router.push(`/scout?match=${match}&team=${team}`),
   rota: (from) => router.push(from ? `/crew/rota?from=${from}` : "/crew/rota"),
   addLineup: () => router.push("/matches"),
 };

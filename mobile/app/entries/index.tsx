@@ -9,7 +9,7 @@ const scout = (): void => router.push("/scout");
 export default function EntriesRoute(): ReactNode {
   return (
     <Screen
-      title="Match entries"
+      title="Entries"
       right={<IconButton icon="add" label="Scout a match" onPress={scout} />}
       pane={
         <EntryList

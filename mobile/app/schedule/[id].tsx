@@ -26,6 +26,7 @@ export default function ScheduledMatchRoute(): ReactNode {
           <ListedMatchEditor
             key={id}
             open={listed}
+            onBriefing={() => router.push(`/matches/${id}`)}
             onTeams={() => router.push(`/matches/${id}/edit`)}
             onSaved={goBack}
           />

@@ -8,7 +8,7 @@ const open = (id: string): void => router.push(`/schedule/${id}`);
 export default function ScheduleRoute(): ReactNode {
   return (
     <Screen
-      title="Match schedule"
+      title="Schedule"
       pane={
         <MatchSchedule onOpen={open} onLineup={() => router.push("/matches")} />
       }

@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
     paddingLeft: space.buttons,
     paddingVertical: 4,
   },
-  words: { flex: 1 },
+  words: { flex: 1, paddingRight: 4 },
 });

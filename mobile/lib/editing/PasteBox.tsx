@@ -61,6 +61,7 @@ export function PasteBox({
   pasted: { text, loaded, writeError, show },
   summary,
   problems,
+  hint,
   ...words
 }: Props): ReactNode {
   async function openFile(): Promise<void> {
@@ -86,6 +87,7 @@ export function PasteBox({
       ) : (
         <Field
           {...words}
+          hint={text === "" || problems.length > 0 ? hint : undefined}
           multiline
           numberOfLines={5}
           autoCorrect={false}

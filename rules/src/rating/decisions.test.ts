@@ -131,6 +131,16 @@ describe("a typed result", () => {
     expect(reasons({ total: 180 }, 150, { matches: saved })).toHaveLength(1);
   });
 
+  test("is judged, as the day's first, only where all of an alliance's robots were watched", () => {
+    const seen = [entry(15, 1, 3), entry(15, 2, 3)];
+    expect(reasons({ total: 180 }, 120, { entries: seen.slice(1) })).toEqual(
+      [],
+    );
+    expect(reasons({ total: 180 }, 120, { entries: seen })).toEqual([
+      expect.stringContaining("Is 180 right?"),
+    ]);
+  });
+
   test("is questioned when the colours look swapped", () => {
     expect(reasons({ total: 150 }, 30)).toEqual([
       expect.stringContaining("swapped"),

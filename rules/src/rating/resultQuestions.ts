@@ -7,7 +7,7 @@ import {
 import { allianceNames } from "../scoring";
 import { deviations, hiddenFoulVariance, scoutedScore } from "./agreement";
 import { isWatched, orderOf, outingsOf } from "./evidence";
-import { bestTwo, scoreBelief } from "./forecast";
+import { bestTwo, ratingOf, scoreBelief } from "./forecast";
 import { whyImpossible } from "./impossible";
 import type { Belief } from "./model";
 import { rateTeams } from "./rateTeams";
@@ -35,10 +35,17 @@ function unlikelyScores(input: RatingInput, typed: Match): ResultQuestion[] {
   const matches = [...others, { ...typed, result: undefined }];
   const ratings = rateTeams({ ...input, matches });
   if (!ratings.hasData) return [];
+  // Until some result shows how high the scores are, one watched robot says little about the others.
+  const hasResults = [{ matches: others }, ...(input.earlier ?? [])].some(
+    ({ matches }) => matches?.some(({ result }) => result),
+  );
+  const canJudge = (teams: number[]): boolean =>
+    hasResults || teams.every((team) => ratingOf(ratings, team).watched > 0);
 
   const sides = outingsOf({ ...input, matches: [typed] }).flatMap((outing) => {
     const { alliance, side, score } = outing;
     if (!alliance || !side || score === undefined) return [];
+    if (!canJudge(typed[alliance])) return [];
     const usual = scoreBelief(ratings, bestTwo(ratings, typed[alliance]));
     usual.variance += (2 * ratings.fitted.sharedDoubt * usual.mean) ** 2;
     if (side.foulPoints === undefined)

@@ -144,3 +144,16 @@ export function timetableOf(
     delays,
   };
 }
+
+/** About one match and the reset of the field. */
+const NEAR_MINUTES = 10;
+
+/** The match that is on, or about to be. There is none on another day, before the start or over lunch. */
+export function matchOnNow(
+  { competition, days, slots, playedCount }: Timetable,
+  now: number,
+): MatchRecord | undefined {
+  const { match, expected = now } = slots[playedCount] ?? {};
+  const isToday = days.includes(venueDay(now, competition.timeZone));
+  return isToday && expected - now <= NEAR_MINUTES * MINUTE ? match : undefined;
+}

@@ -1,6 +1,6 @@
 export { goTo, mergeCompetitions, phoneTimeZone } from "./actions";
 export { delayText, expectedText, venueTimeText } from "./timeWords";
-export { sharedTimetable, useTimetable } from "./timetable";
+export { sharedTimetable, useIdOnNow, useTimetable } from "./timetable";
 export { CompetitionForm } from "./ui/CompetitionForm";
 export { CompetitionList } from "./ui/CompetitionList";
 export { ExpectedStart, OnFieldButton } from "./ui/OnField";

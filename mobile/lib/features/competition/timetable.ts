@@ -1,7 +1,12 @@
 import type { Contents } from "@toolbox/rules/competition";
-import { timetableOf, type Timetable } from "@toolbox/rules/schedule";
+import {
+  matchOnNow,
+  timetableOf,
+  type Timetable,
+} from "@toolbox/rules/schedule";
 import type { Season } from "@toolbox/rules/season";
 import { weakMapMemoize } from "reselect";
+import { useNow } from "../../components/useNow";
 import { useCompetition, useContentsOf } from "../../workspace/competition";
 import { useSeason } from "../../workspace/hooks";
 
@@ -17,4 +22,12 @@ export const sharedTimetable: (
 /** The timetable of the competition that the team is at. */
 export function useTimetable(): Timetable | undefined {
   return sharedTimetable(useSeason(), useContentsOf(useCompetition()?.id));
+}
+
+/** The id of the match that lists mark with "Now". */
+export function useIdOnNow(
+  timetable: Timetable | undefined,
+): string | undefined {
+  const now = useNow(60_000);
+  return timetable && matchOnNow(timetable, now)?.id;
 }

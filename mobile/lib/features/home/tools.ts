@@ -47,6 +47,11 @@ export const tools = {
     about: "Share work with no signal",
   },
   crew: { label: "Crew", icon: "assignment", about: "Who scouts which robot" },
+  entries: {
+    label: "Entries",
+    icon: "history",
+    about: "Every match that we scouted",
+  },
   standings: {
     label: "Standings",
     icon: "leaderboard",
@@ -92,7 +97,6 @@ export type Place =
   | "alliance/board"
   | "competition"
   | "connect"
-  | "entries"
   | `matches/${string}`
   | "practice/progress"
   | "scout"

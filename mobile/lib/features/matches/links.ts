@@ -5,6 +5,8 @@ export type MatchLinks = {
   edit(matchId: string): void;
   team(team: number): void;
   entry(id: string): void;
+  /** Without a team, the scout gets the suggested one. */
+  scout(matchId: string, team?: number): void;
   sheet(id: string): void;
   plan(id: string): void;
   newPlan(matchId: string): void;

@@ -27,7 +27,7 @@ function reportsIn(
         entryStats(season, entry);
       const reason = reasons.get(entry);
       const seen = dotted(
-        `Added ${counted(Math.round(contribution), "point")}`,
+        `Contribution ${Math.round(contribution)}`,
         `auto ${Math.round(contributionIn.auto)}`,
         pointsGivenAway > 0 && counted(pointsGivenAway, "foul point"),
         secondsStopped > 0 && `stopped ${Math.ceil(secondsStopped)} s`,

@@ -77,7 +77,7 @@ export function CompetitionCard({
       <Row style={styles.actions}>
         <Button
           icon="table"
-          label="Line-up"
+          label="Matches"
           style={styles.grow}
           onPress={onLineup}
         />

@@ -71,17 +71,11 @@ export function CellDialog({
       onClose={onClose}
       dismiss="Close"
       actions={
-        <>
-          <Button
-            variant="accent"
-            label="Scout it now"
-            onPress={leaveFor(() => links.scout(match.id, team))}
-          />
-          <Button
-            label={`Redo the rota from ${label}`}
-            onPress={leaveFor(() => links.rota(match.id))}
-          />
-        </>
+        <Button
+          variant="accent"
+          label="Scout it now"
+          onPress={leaveFor(() => links.scout(match.id, team))}
+        />
       }
     >
       <ErrorText>{error}</ErrorText>
@@ -103,6 +97,11 @@ export function CellDialog({
           onChange={() => choose()}
         />
       </RowsCard>
+      <Button
+        variant="plain"
+        label={`Redo the rota from ${label}`}
+        onPress={leaveFor(() => links.rota(match.id))}
+      />
     </Dialog>
   );
 }

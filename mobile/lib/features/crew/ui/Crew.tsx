@@ -21,7 +21,7 @@ import { NoLineup } from "./NoLineup";
 /** What the rota needs, if anything: to be made, to be mended, or to be told who holds this phone. */
 function nextStep(
   coming: GridRow[],
-  knowsMe: boolean,
+  asksName: boolean,
   links: CrewLinks,
 ): ReactNode {
   const cells = coming.flatMap((row) => row.cells.filter(({ team }) => team));
@@ -35,7 +35,7 @@ function nextStep(
         onPress={() => links.rota()}
       />
     );
-  if (wrong === 0) return knowsMe ? undefined : <ScoutingAs />;
+  if (wrong === 0) return asksName && <ScoutingAs />;
   return (
     <>
       <Txt color={colors.stale} maxFontSizeMultiplier={1.4}>
@@ -72,6 +72,8 @@ export function Crew({ figures, links, withChecks }: Props): ReactNode {
   const job = jobOf(contents.matches, playedCount, user.displayName);
   const summary =
     dotted(job?.text, coverageText(grid)) || "No match has been played yet.";
+  // Checks asks for the name too, and may be beside the grid.
+  const asksName = !job && withChecks;
   const onChecks = withChecks && showsChecks;
   return (
     <Pane
@@ -102,7 +104,7 @@ export function Crew({ figures, links, withChecks }: Props): ReactNode {
           )}
         </>
       }
-      footer={!onChecks && nextStep(grid.slice(playedCount), !!job, links)}
+      footer={!onChecks && nextStep(grid.slice(playedCount), asksName, links)}
     >
       {onChecks ? (
         <Checks figures={figures} links={links} />

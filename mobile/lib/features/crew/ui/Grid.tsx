@@ -8,6 +8,7 @@ import { Dialog } from "../../../components/Dialog";
 import { Menu } from "../../../components/Menu";
 import { useOpenedAtRow } from "../../../components/useOpenedAtRow";
 import { useWorkspace } from "../../../workspace/hooks";
+import { sharedTimetable, useIdOnNow } from "../../competition";
 import type { Figures } from "../../figures";
 import { labelOf } from "../../matches";
 import type { Cell, GridRow } from "../grid";
@@ -27,6 +28,7 @@ export function Grid({ figures, grid, links }: Props): ReactNode {
   const [changing, setChanging] = useState<{ id: string; station: Station }>();
   const [doubled, setDoubled] = useState<Cell>();
   const [checking, setChecking] = useState<GridRow>();
+  const nowId = useIdOnNow(sharedTimetable(figures.season, contents));
   const hasCrew = crewOf(contents.competition).length > 0;
 
   const openCell = useCallback(
@@ -58,10 +60,10 @@ export function Grid({ figures, grid, links }: Props): ReactNode {
         data={grid}
         keyExtractor={({ match }) => match.id}
         contentContainerStyle={styles.list}
-        renderItem={({ item, index }) => (
+        renderItem={({ item }) => (
           <CrewRow
             row={item}
-            isNow={index === playedCount}
+            isNow={item.match.id === nowId}
             isOurs={stationOf(item.match, teamNumber) !== undefined}
             onCell={openCell}
             onCheck={mismatchesOf(item).length > 0 ? setChecking : undefined}

@@ -19,7 +19,7 @@ import { useEarlierContents } from "../../../workspace/competition";
 import { useWorkspace } from "../../../workspace/hooks";
 import { useFiguresOf } from "../../figures";
 import { labelOf } from "../../matches";
-import { AskForTeam } from "../../profile";
+import { AskForTeam, ScoutingAs } from "../../profile";
 import { joinEdit, rotaEdits } from "../edits";
 import { NoLineup } from "./NoLineup";
 import { WhoIsHere } from "./WhoIsHere";
@@ -38,7 +38,7 @@ export function RotaForm({
   onAddLineup,
   onDone,
 }: Props): ReactNode {
-  const { engine, workspace } = useWorkspace();
+  const { engine, user, workspace } = useWorkspace();
   const figures = useFiguresOf(competition.id);
   const earlier = useEarlierContents(competition);
   const { contents, matches, playedCount: played } = figures;
@@ -117,6 +117,7 @@ export function RotaForm({
       <Txt kind="heading" role="heading">
         {`Who is at ${competition.name}?`}
       </Txt>
+      {user.displayName === "" && <ScoutingAs />}
       <WhoIsHere competition={competition} seen={[...earlier, contents]} />
       <Row style={styles.bottom}>
         <Field

@@ -2,6 +2,7 @@ import { stationLabel } from "@toolbox/rules/lineup";
 import type { ReactNode } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 import { colors } from "../../../colors";
+import { arrowMoves } from "../../../components/arrowMoves";
 import { Txt } from "../../../components/Txt";
 import type { Point } from "../drawing";
 import { markerText, movedBy, type Marker } from "../markers";
@@ -49,13 +50,6 @@ export function Robot({
 
 /** A quarter of a tile. */
 const step = 1 / 24;
-const moves: { name: string; label: string; to: Point }[] = [
-  { name: "ArrowLeft", label: "Move left", to: [-step, 0] },
-  { name: "ArrowRight", label: "Move right", to: [step, 0] },
-  { name: "ArrowUp", label: "Move up", to: [0, -step] },
-  { name: "ArrowDown", label: "Move down", to: [0, step] },
-];
-const actions = moves.map(({ name, label }) => ({ name, label }));
 
 /** A marker that the arrow keys and a screen reader's actions move. The pad does the dragging. */
 export function MovableRobot({
@@ -63,26 +57,16 @@ export function MovableRobot({
   ...robot
 }: Props & { onMove(at: Point): void }): ReactNode {
   const { station, team, at } = robot.marker;
-  function move(name: string): boolean {
-    const to = moves.find((one) => one.name === name)?.to;
-    if (to) onMove(movedBy(at, { from: [0, 0], to }));
-    return to !== undefined;
-  }
-  const web: object = {
-    onKeyDown: (event: KeyboardEvent) =>
-      move(event.key) && event.preventDefault(),
-  };
   const [across, down] = at.map((share) => Math.round(100 * share));
   return (
     <Robot
       {...robot}
-      {...web}
+      {...arrowMoves(([x, y]) =>
+        onMove(movedBy(at, { from: [0, 0], to: [x * step, y * step] })),
+      )}
       accessible
       role="button"
-      tabIndex={0}
       aria-label={`${stationLabel(station)} robot${team ? ` ${team}` : ""}, ${across}% across, ${down}% down`}
-      accessibilityActions={actions}
-      onAccessibilityAction={({ nativeEvent }) => move(nativeEvent.actionName)}
       style={[styles.movable, paintedApart]}
     />
   );

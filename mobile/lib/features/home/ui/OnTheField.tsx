@@ -4,7 +4,7 @@ import { colors, space } from "../../../colors";
 import { Touchable } from "../../../components/Touchable";
 import { Txt } from "../../../components/Txt";
 import { useIsRead, useWorkspace } from "../../../workspace/hooks";
-import { useTimetable, venueTimeText } from "../../competition";
+import { useIdOnNow, useTimetable, venueTimeText } from "../../competition";
 import { MatchRow, matchRowText } from "../../matches";
 import type { Opening } from "../tools";
 
@@ -12,6 +12,7 @@ import type { Opening } from "../tools";
 export function OnTheField({ onOpen }: Opening): ReactNode {
   const ourTeam = useWorkspace().workspace.teamNumber;
   const timetable = useTimetable();
+  const nowId = useIdOnNow(timetable);
   const coming = timetable?.slots.slice(timetable.playedCount).slice(0, 3);
   const isRead = useIsRead(timetable?.competition.id);
   if (!isRead || !timetable || !coming?.length) return null;
@@ -21,9 +22,9 @@ export function OnTheField({ onOpen }: Opening): ReactNode {
       <Txt kind="label" role="heading">
         On the field
       </Txt>
-      {coming.map(({ match, expected }, index) => {
+      {coming.map(({ match, expected }) => {
         const status =
-          index === 0
+          match.id === nowId
             ? { text: "Now", color: colors.good }
             : {
                 text: expected ? venueTimeText(expected, timeZone) : "",

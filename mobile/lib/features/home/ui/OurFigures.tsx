@@ -23,7 +23,7 @@ export function OurRank({
   );
   if (!ours?.played) return null;
   return (
-    <Txt kind="label" maxFontSizeMultiplier={1.4}>
+    <Txt kind="label" maxFontSizeMultiplier={1.4} style={{ flexShrink: 0 }}>
       {`\u00a0· we are ${ordinal(ours.rank)}`}
     </Txt>
   );

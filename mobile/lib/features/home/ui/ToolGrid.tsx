@@ -45,8 +45,9 @@ export const ToolGrid = memo(function ToolGrid({
   const largeText = useLargeText();
   const flexBasis = largeText ? "45%" : "30%";
   const [showingMore, setShowingMore] = useState(false);
+  // Entries has its icon at the top, and More only gives that a name.
   const links = [...sideTools, ...(wide ? moreTools : [])].filter(
-    (tool) => tool !== without,
+    (tool) => tool !== without && tool !== "entries",
   );
   const evenColumns = wide && links.length % 3 === 0 ? 3 : 4;
   const columns = largeText ? 2 : evenColumns;

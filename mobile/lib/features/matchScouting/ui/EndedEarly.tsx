@@ -1,4 +1,4 @@
-import { formatClock, periodStarts } from "@toolbox/rules/clock";
+import { fieldClockAt, formatClock } from "@toolbox/rules/clock";
 import type { Season } from "@toolbox/rules/season";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -27,8 +27,8 @@ export function EndedEarly({
   onChange,
 }: FormProps & { season: Season }): ReactNode {
   if (form.endedAt === undefined || form.noShow) return null;
-  const left = formatClock(periodStarts(season).end - form.endedAt);
-  const question = `You ended ${left} before the buzzer. Why?`;
+  const left = formatClock(fieldClockAt(season, form.endedAt));
+  const question = `You ended with ${left} to go. Why?`;
   return (
     <View role="radiogroup" aria-label={question} style={styles.box}>
       <Txt kind="control">{question}</Txt>

@@ -3,9 +3,14 @@ import { findLineupMatch } from "@toolbox/rules/lineup";
 import { replayEdits, type Play } from "@toolbox/rules/matches";
 import { matchLabel, type MatchScout } from "@toolbox/rules/records";
 import { useState, type ReactNode } from "react";
-import { Button } from "../../../components/Button";
+import { ListRow } from "../../../components/Card";
+import { CheckRow } from "../../../components/Choices";
+import { Icon } from "../../../components/Icon";
 import { Menu } from "../../../components/Menu";
+import { RowsCard } from "../../../components/RowsCard";
 import { showToast } from "../../../components/Toast";
+import { ErrorText } from "../../../components/Txt";
+import { useAction } from "../../../components/useAction";
 import { serverNow } from "../../../sync/serverNow";
 import { useMatches } from "../../../workspace/competition";
 import { useWorkspace } from "../../../workspace/hooks";
@@ -67,26 +72,32 @@ export function EntryActions({ entry }: Props): ReactNode {
   const { engine } = useWorkspace();
   const { id, voided } = entry;
   const [asking, setAsking] = useState(false);
+  const { run, error } = useAction();
   return (
     <>
-      {!entry.training && (
-        <Button
-          icon="restart_alt"
-          label="The match was replayed"
-          onPress={() => setAsking(true)}
+      <ErrorText>{error}</ErrorText>
+      <RowsCard>
+        {!entry.training && (
+          <ListRow
+            left={<Icon name="restart_alt" />}
+            title="The match was replayed"
+            onPress={() => setAsking(true)}
+          />
+        )}
+        <CheckRow
+          label="Void this entry"
+          detail="It stays, but counts nowhere."
+          checked={voided}
+          onChange={() =>
+            run(() => engine.patch("match-scouts", id, { voided: !voided }))
+          }
         />
-      )}
-      <Button
-        icon="block"
-        label={voided ? "Count this entry again" : "Void this entry"}
-        onPress={() => engine.patch("match-scouts", id, { voided: !voided })}
-      />
-      <Button
-        variant="danger"
-        icon="delete"
-        label="Delete entry"
-        onPress={() => engine.remove("match-scouts", id)}
-      />
+        <ListRow
+          destructive
+          title="Delete entry"
+          onPress={() => run(() => engine.remove("match-scouts", id))}
+        />
+      </RowsCard>
       {asking && <ReplayMenu entry={entry} onClose={() => setAsking(false)} />}
     </>
   );

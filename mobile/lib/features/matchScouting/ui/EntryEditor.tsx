@@ -5,6 +5,7 @@ import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { CheckRow, Segments } from "../../../components/Choices";
 import { FormField } from "../../../components/FormField";
+import { RowsCard } from "../../../components/RowsCard";
 import { Timeline, TimelineKey } from "../../../components/Timeline";
 import { Txt } from "../../../components/Txt";
 import { useDraftState } from "../../../editing/useDraft";
@@ -70,6 +71,12 @@ export function EntryEditor({
       />
       <FormField control={control} name="comments" label="Comments" multiline />
       <BelowTheFold>
+        <Txt kind="label">Where it started, seen from the audience</Txt>
+        <StartPosition
+          season={season}
+          value={values.startPosition}
+          onChange={(startPosition) => onChange({ startPosition })}
+        />
         <Card heading="Events">
           <EventList
             season={season}
@@ -102,20 +109,16 @@ export function EntryEditor({
             ]}
           />
         )}
-        <Marks form={values} onChange={onChange} />
-        {moreMarks}
-        <CheckRow
-          label="Unfinished"
-          detail="I missed part of the match. It is left out of averages."
-          checked={values.unfinished}
-          onChange={(unfinished) => onChange({ unfinished })}
-        />
-        <Txt kind="label">Start position, seen from the audience</Txt>
-        <StartPosition
-          season={season}
-          value={values.startPosition}
-          onChange={(startPosition) => onChange({ startPosition })}
-        />
+        <RowsCard>
+          <Marks form={values} onChange={onChange} />
+          {moreMarks}
+          <CheckRow
+            label="Unfinished"
+            detail="I missed part of the match. It is left out of averages."
+            checked={values.unfinished}
+            onChange={(unfinished) => onChange({ unfinished })}
+          />
+        </RowsCard>
       </BelowTheFold>
       {correcting && (
         <ClockCorrection

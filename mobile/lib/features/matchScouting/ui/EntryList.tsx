@@ -31,21 +31,21 @@ export function EntryList({
   const current = useViewedCompetition();
   const [query, setQuery] = useState("");
   const [all, setAll] = useState(false);
-  const only = all ? undefined : current?.id;
-  const shown = useMemo(
+  const only = current?.id;
+  const here = useMemo(
     () =>
-      searchEntries(
-        held,
-        only
-          ? entries.filter(
-              ({ competitionId }) =>
-                (findCompetition(competitions, competitionId)?.id ?? only) ===
-                only,
-            )
-          : entries,
-        query,
-      ),
-    [held, entries, competitions, only, query],
+      only
+        ? entries.filter(
+            ({ competitionId }) =>
+              (findCompetition(competitions, competitionId)?.id ?? only) ===
+              only,
+          )
+        : entries,
+    [entries, competitions, only],
+  );
+  const shown = useMemo(
+    () => searchEntries(held, all ? entries : here, query),
+    [held, all, entries, here, query],
   );
   function placeOf(competitionId: string | undefined): string | false {
     const competition = findCompetition(competitions, competitionId);
@@ -56,24 +56,26 @@ export function EntryList({
   return (
     <ListPane
       top={
-        <>
-          <Field
-            label="Search entries"
-            hideLabel
-            placeholder="Search team, match or scout"
-            value={query}
-            onChangeText={setQuery}
-          />
-          {current && (
-            <Segments
-              label="Show"
+        entries.length > 0 && (
+          <>
+            <Field
+              label="Search entries"
               hideLabel
-              options={scopes}
-              value={all}
-              onChange={setAll}
+              placeholder="Team, match or scout"
+              value={query}
+              onChangeText={setQuery}
             />
-          )}
-        </>
+            {here.length < entries.length && (
+              <Segments
+                label="Show"
+                hideLabel
+                options={scopes}
+                value={all}
+                onChange={setAll}
+              />
+            )}
+          </>
+        )
       }
       list={{
         data: shown,

@@ -7,13 +7,13 @@ export function Marks({ form, onChange }: FormProps): ReactNode {
     <>
       <CheckRow
         label="No-show"
-        detail="The robot isn't on the field. It counts as 0."
+        detail="Not on the field. It counts as 0."
         checked={form.noShow}
         onChange={(noShow) => onChange({ noShow })}
       />
       <CheckRow
         label="Training run"
-        detail="For learning to scout. It counts nowhere."
+        detail="For learning. It counts nowhere."
         checked={form.training}
         onChange={(training) => onChange({ training })}
       />

@@ -43,7 +43,7 @@ export function ScoutButton({ onOpen, secondary }: Props): ReactNode {
         />
         {offer?.begin && (
           <IconButton
-            icon="edit"
+            icon="tune"
             label="Change match or team"
             onPress={onOpen}
           />

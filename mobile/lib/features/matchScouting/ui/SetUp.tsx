@@ -12,7 +12,7 @@ import { useCanSetUp, useSetUp } from "../useSetUp";
 import { DoubleWarning } from "./DoubleWarning";
 import { MatchFields, RobotChoice } from "./MatchFields";
 import { RobotCard } from "./RobotCard";
-import { KeptStation, SetUpOptions } from "./SetUpOptions";
+import { KeptStation, SetUpOptions, StartChoice } from "./SetUpOptions";
 
 type Props = {
   onChooseCompetition(): void;
@@ -77,6 +77,7 @@ function SetUpForm({ onChooseCompetition, onEnterResult }: Props): ReactNode {
         label={unfolded ? "Fewer options" : "More options"}
         onPress={() => setUnfolded(!unfolded)}
       />
+      {unfolded && <StartChoice {...setUp} />}
       {unfolded && !byHand && fields}
       {(unfolded || mayShare) && setUp.isNextListed && (
         <KeptStation keepTo={setUp.keepTo} />

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useStore } from "zustand";
 import { ListRow } from "../../../components/Card";
 import { Segments, type Option } from "../../../components/Choices";
+import { RowsCard } from "../../../components/RowsCard";
 import { Txt } from "../../../components/Txt";
 import { useCompetitionOf } from "../../../workspace/competition";
 import { useSeason } from "../../../workspace/hooks";
@@ -52,6 +53,29 @@ export function KeptStation({ keepTo }: Pick<SetUpState, "keepTo">): ReactNode {
   );
 }
 
+export function StartChoice({ form, change }: SetUpState): ReactNode {
+  const season = useSeason();
+  const settings = useScoutSettings();
+  const turn = useStore(settings, (state) => state.turn);
+  return (
+    <>
+      <Txt kind="label">Tap where the robot starts</Txt>
+      <StartPosition
+        season={season}
+        turn={turn}
+        value={form.startPosition}
+        onChange={(startPosition) => change({ startPosition })}
+      />
+      <Segments
+        label="Where I sit"
+        options={seats}
+        value={turn}
+        onChange={(value) => void settings.update({ turn: value })}
+      />
+    </>
+  );
+}
+
 /** The choices that most matches don't need. */
 export function SetUpOptions({
   setUp: { form, change },
@@ -60,32 +84,18 @@ export function SetUpOptions({
   setUp: SetUpState;
   onChooseCompetition(): void;
 }): ReactNode {
-  const season = useSeason();
   const competition = useCompetitionOf(form.competitionId);
-  const settings = useScoutSettings();
-  const turn = useStore(settings, (state) => state.turn);
   return (
     <>
       <LevelFields form={form} onChange={change} />
-      <Marks form={form} onChange={change} />
-      <ReplayMark form={form} onChange={change} />
+      <RowsCard>
+        <Marks form={form} onChange={change} />
+        <ReplayMark form={form} onChange={change} />
+      </RowsCard>
       <ListRow
         title={competition?.name ?? "No competition chosen"}
         detail={competition ? undefined : "You can scout now and choose later."}
         onPress={onChooseCompetition}
-      />
-      <Segments
-        label="Where I sit"
-        options={seats}
-        value={turn}
-        onChange={(value) => void settings.update({ turn: value })}
-      />
-      <Txt kind="label">Tap where the robot starts (optional)</Txt>
-      <StartPosition
-        season={season}
-        turn={turn}
-        value={form.startPosition}
-        onChange={(startPosition) => change({ startPosition })}
       />
     </>
   );

@@ -2,6 +2,7 @@ import type { Season } from "@toolbox/rules/season";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, radius } from "../../../colors";
+import { arrowMoves } from "../../../components/arrowMoves";
 import { Button } from "../../../components/Button";
 import { FieldDrawing } from "../../../components/FieldDrawing";
 import { tapCounts } from "../../../components/secondTap";
@@ -15,6 +16,11 @@ type Props = {
 };
 
 const dot = 26;
+/** How far an arrow key moves it, as a share of the field. */
+const step = 0.1;
+
+const onField = (share: number): number =>
+  Math.round(Math.min(1, Math.max(0, share)) * 100) / 100;
 
 export function StartPosition({
   season,
@@ -23,9 +29,9 @@ export function StartPosition({
   onChange,
 }: Props): ReactNode {
   const [size, setSize] = useState(1);
-  const fraction = (at: number): number =>
-    Math.round(Math.min(1, Math.max(0, at / size)) * 100) / 100;
-  const [x, y] = turnPoint(value ?? [0, 0], turn);
+  const [x, y] = turnPoint(value ?? [0.5, 0.5], turn);
+  const place = (across: number, down: number): void =>
+    onChange?.(turnPoint([onField(across), onField(down)], 360 - turn));
   return (
     <>
       <View
@@ -39,11 +45,12 @@ export function StartPosition({
         onLayout={({ nativeEvent }) => setSize(nativeEvent.layout.width)}
         onStartShouldSetResponder={() => onChange !== undefined}
         onResponderRelease={({ nativeEvent: { locationX, locationY } }) =>
-          tapCounts() &&
-          onChange?.(
-            turnPoint([fraction(locationX), fraction(locationY)], 360 - turn),
-          )
+          tapCounts() && place(locationX / size, locationY / size)
         }
+        {...(onChange &&
+          arrowMoves(([across, down]) =>
+            place(x + across * step, y + down * step),
+          ))}
         style={styles.field}
       >
         <View style={styles.drawing}>

@@ -22,8 +22,10 @@ import { TeamCard } from "./TeamCard";
 
 type Props = { open: OpenMatch; links: MatchLinks };
 
-function Footer({ open: { figures, match }, links }: Props): ReactNode {
+/** Our own match is for planning, and another for scouting. */
+function Footer({ open: { figures, match, ours }, links }: Props): ReactNode {
   const plan = usePlanOf(match);
+  const mayBeOurs = !useWorkspace().workspace.teamNumber || ours !== undefined;
   const isPosted = match.result && !match.standIn;
   const isPlayed = figures.matches.indexOf(match) < figures.playedCount;
   const half = { maxFontSizeMultiplier: 1.2, style: styles.fill };
@@ -35,13 +37,24 @@ function Footer({ open: { figures, match }, links }: Props): ReactNode {
         label={isPosted ? "Edit result" : "Enter result"}
         onPress={() => links.result(match.id)}
       />
-      <Button
-        {...half}
-        variant={isPlayed ? "neutral" : "accent"}
-        icon="draw"
-        label={plan ? "Open plan" : "New plan"}
-        onPress={() => (plan ? links.plan(plan.id) : links.newPlan(match.id))}
-      />
+      {plan || (mayBeOurs && !isPosted) ? (
+        <Button
+          {...half}
+          variant={isPlayed ? "neutral" : "accent"}
+          icon="draw"
+          label={plan ? "Open plan" : "New plan"}
+          onPress={() => (plan ? links.plan(plan.id) : links.newPlan(match.id))}
+        />
+      ) : (
+        !isPosted && (
+          <Button
+            {...half}
+            variant={isPlayed ? "neutral" : "accent"}
+            label="Scout it"
+            onPress={() => links.scout(match.id)}
+          />
+        )
+      )}
     </Row>
   );
 }

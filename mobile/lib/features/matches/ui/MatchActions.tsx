@@ -5,11 +5,9 @@ import {
 } from "@toolbox/rules/competition";
 import { latestPlayStart, withoutResultBefore } from "@toolbox/rules/matches";
 import { isBeforeReplay, isOfMatch } from "@toolbox/rules/stats";
-import { useState, type ReactNode } from "react";
-import { IconButton } from "../../../components/Button";
-import { Menu } from "../../../components/Menu";
+import { type ReactNode } from "react";
+import { MenuButton } from "../../../components/Menu";
 import { showToast } from "../../../components/Toast";
-import { messageOf } from "../../../components/useAction";
 import { printPage } from "../../../device/print";
 import { serverNow } from "../../../sync/serverNow";
 import { useWorkspace } from "../../../workspace/hooks";
@@ -19,13 +17,9 @@ import type { OpenMatch } from "../useMatch";
 
 type Props = { open: OpenMatch; links: MatchLinks; onDeleted?(): void };
 
-function Corrections({
-  open,
-  links,
-  onDeleted,
-  onClose,
-}: Props & { onClose(): void }): ReactNode {
-  const { engine } = useWorkspace();
+/** For a briefing's header: Print, and the corrections. */
+export function MatchActions({ open, links, onDeleted }: Props): ReactNode {
+  const { engine, workspace } = useWorkspace();
   const { figures, stored, label } = open;
   const replayBegan = latestPlayStart(
     figures.contents.entries.filter(
@@ -50,13 +44,18 @@ function Corrections({
 
   const replayed = `${label} marked as replayed`;
   return (
-    <Menu
-      title={`Correct ${label}`}
-      onClose={onClose}
+    <MenuButton
+      label={`Print or correct ${label}`}
+      title={label}
       items={[
         {
+          icon: "print",
+          title: "Print the briefing",
+          onPress: () => printPage(briefingPage(open, workspace.teamNumber)),
+        },
+        {
           icon: "edit",
-          title: "Teams and time",
+          title: "Correct teams or time",
           onPress: () => links.edit(stored.id),
         },
         stored.result !== undefined && {
@@ -100,29 +99,5 @@ function Corrections({
         },
       ]}
     />
-  );
-}
-
-/** For a briefing's header: Print, and the corrections. */
-export function MatchActions(props: Props): ReactNode {
-  const { open } = props;
-  const { teamNumber } = useWorkspace().workspace;
-  const [correcting, setCorrecting] = useState(false);
-  const print = (): Promise<void> =>
-    printPage(briefingPage(open, teamNumber)).catch((error) =>
-      showToast(messageOf(error)),
-    );
-  return (
-    <>
-      <IconButton icon="print" label="Print the briefing" onPress={print} />
-      <IconButton
-        icon="edit"
-        label={`Correct ${open.label}`}
-        onPress={() => setCorrecting(true)}
-      />
-      {correcting && (
-        <Corrections {...props} onClose={() => setCorrecting(false)} />
-      )}
-    </>
   );
 }

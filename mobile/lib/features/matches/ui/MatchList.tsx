@@ -15,6 +15,7 @@ import { useWorkspace } from "../../../workspace/hooks";
 import {
   OnFieldButton,
   sharedTimetable,
+  useIdOnNow,
   venueTimeText,
   ViewingNotice,
 } from "../../competition";
@@ -29,6 +30,7 @@ function statusOf(
   figures: Figures,
   match: ShownMatch,
   unsavedParts: string[],
+  nowId: string | undefined,
 ): { text: string; color: string } | undefined {
   const ahead = figures.matches.indexOf(match) - figures.playedCount;
   if (unsavedParts.some((part) => part.startsWith(match.id)))
@@ -37,7 +39,7 @@ function statusOf(
   if (match.standIn) return { text: "Our sheet", color: colors.stale };
   if (ahead < 0 && !match.result && match.level !== "practice")
     return { text: "No result", color: colors.stale };
-  if (ahead === 0) return { text: "Now", color: colors.good };
+  if (match.id === nowId) return { text: "Now", color: colors.good };
   const timetable = sharedTimetable(figures.season, figures.contents);
   const start = timetable?.slots[figures.playedCount + ahead]?.expected;
   return start
@@ -89,6 +91,7 @@ function Rows({
   onOpen,
 }: RowProps & { matches: ShownMatch[]; selectedId?: string }): ReactNode {
   const unsavedParts = useUnsavedIds("matches");
+  const nowId = useIdOnNow(sharedTimetable(figures.season, figures.contents));
   const played = figures.matches
     .slice(0, figures.playedCount)
     .filter((match) => matches.includes(match));
@@ -101,7 +104,7 @@ function Rows({
         <ListedMatch
           match={item}
           forecast={item.result ? undefined : figures.forecastOf(item)}
-          status={statusOf(figures, item, unsavedParts)}
+          status={statusOf(figures, item, unsavedParts, nowId)}
           onOpen={onOpen}
           selected={item.id === selectedId}
         />
@@ -217,7 +220,14 @@ export function MatchList({
           matches={matches}
         />
       ) : (
-        <Empty title="None of these matches is ours" />
+        teamNumber > 0 && (
+          <Pane>
+            <Empty
+              title={`${teamNumber} isn’t in this line-up`}
+              hint="Check that it is the right event’s, and your team number in Settings."
+            />
+          </Pane>
+        )
       )}
     </Pane>
   );

@@ -9,9 +9,11 @@ import {
   type TimesForm,
 } from "@toolbox/rules/schedule";
 import { useMemo, useState, type ReactNode } from "react";
-import { Button, IconButton } from "../../../components/Button";
+import { IconButton } from "../../../components/Button";
+import { ListRow } from "../../../components/Card";
 import { Confirm } from "../../../components/Dialog";
 import { Pane } from "../../../components/Pane";
+import { RowsCard } from "../../../components/RowsCard";
 import { showToast } from "../../../components/Toast";
 import { Txt } from "../../../components/Txt";
 import { SaveButton } from "../../../editing/buttons";
@@ -39,11 +41,17 @@ function timesOf(
   };
 }
 
-type Props = { open: OpenMatch; onTeams(): void; onSaved(): void };
+type Props = {
+  open: OpenMatch;
+  onBriefing(): void;
+  onTeams(): void;
+  onSaved(): void;
+};
 
 /** The start and queue time of one of our matches in the line-up. */
 export function ListedMatchEditor({
   open,
+  onBriefing,
   onTeams,
   onSaved,
 }: Props): ReactNode {
@@ -91,7 +99,10 @@ export function ListedMatchEditor({
         lateMinutes={slot.lateMinutes}
         onChange={draft.edit}
       />
-      <Button variant="plain" label="Change its teams" onPress={onTeams} />
+      <RowsCard>
+        <ListRow title="Briefing" onPress={onBriefing} />
+        <ListRow title="Correct its teams" onPress={onTeams} />
+      </RowsCard>
     </Pane>
   );
 }

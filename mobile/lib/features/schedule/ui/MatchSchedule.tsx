@@ -101,7 +101,12 @@ export function MatchSchedule({
     <ListPane
       footer={
         <Button
-          variant="accent"
+          // The line-up brings our matches by itself.
+          variant={
+            matches.some(({ listed }) => listed) && !unsavedNew
+              ? "neutral"
+              : "accent"
+          }
           icon="add"
           label={unsavedNew ? "Continue unsaved match" : "Add match"}
           onPress={() => onOpen(unsavedNew ?? NEW)}
@@ -143,11 +148,7 @@ export function MatchSchedule({
             title="No matches yet"
             hint="Our matches in the line-up appear here by themselves, each with a countdown on Home and a reminder to queue."
           >
-            <Button
-              variant="plain"
-              label="Open the line-up"
-              onPress={onLineup}
-            />
+            <Button label="Open Matches" onPress={onLineup} />
           </Empty>
         ),
       }}

@@ -157,5 +157,5 @@ export function PostedOrder({ competition, onSaved }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   teams: { flexDirection: "row", flexWrap: "wrap", gap: space.label },
-  team: { width: "23%", height: 52 },
+  team: { flexGrow: 1, width: "22%", maxWidth: "24%", height: 52 },
 });

@@ -53,7 +53,11 @@ export const StandingRow = memo(function StandingRow({
     "aria-label": [title, ...(isOurs ? ["our team"] : []), ...lines].join(", "),
     shades: colors.surface,
     onPress: () => onOpen(row.team),
-    style: [styles.box, !large && styles.row, isOurs && styles.ours],
+    style: [
+      styles.box,
+      large ? styles.lines : styles.row,
+      isOurs && styles.ours,
+    ],
   };
   if (large)
     return (
@@ -97,6 +101,7 @@ export const StandingRow = memo(function StandingRow({
 const styles = StyleSheet.create({
   box: { paddingHorizontal: 4, borderWidth: 2, borderColor: "transparent" },
   row: { flexDirection: "row", alignItems: "center" },
+  lines: { paddingHorizontal: 12, paddingVertical: 8 },
   headings: { alignItems: "flex-end" },
   ours: { borderColor: colors.accent.rest },
   rank: { width: 26, marginRight: 4 },

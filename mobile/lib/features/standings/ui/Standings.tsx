@@ -40,10 +40,14 @@ function Summary({
   const { teamNumber } = useWorkspace().workspace;
   const { standings, lastQualification } = figures;
   const { postedOrder = [], leagueMeets = [] } = figures.standingsOptions;
-  const us = standings.find(({ team }) => team === teamNumber);
+  // A team that has not played is listed by its number, which is no rank.
+  const us = standings.find(
+    ({ team, played }) =>
+      team === teamNumber && (played > 0 || postedOrder.includes(team)),
+  );
   const posted = competition.postedOrder;
   return (
-    <View>
+    <View style={styles.summary}>
       <Txt kind="heading" role="heading">
         {us
           ? `We are ${ordinal(us.rank)} of ${standings.length}`
@@ -105,22 +109,17 @@ export function Standings({
     standings.some(({ rankingPoints }) => rankingPoints !== undefined) ||
     Boolean(figures.standingsOptions.postedOrder?.length);
   const explained = standings.find((row) => row.team === team);
-  const half = { maxFontSizeMultiplier: 1.1, style: styles.half };
+  const otherSources = (
+    <>
+      <Button label="Posted order" onPress={onPostedOrder} />
+      {Boolean(figures.input.earlier?.length) && (
+        <Button label="League meets" onPress={() => setChoosingMeets(true)} />
+      )}
+    </>
+  );
   return (
     <>
       <ListPane
-        footer={
-          <Row>
-            {Boolean(figures.input.carriedOver?.length) && (
-              <Button
-                {...half}
-                label="League meets"
-                onPress={() => setChoosingMeets(true)}
-              />
-            )}
-            <Button {...half} label="Posted order" onPress={onPostedOrder} />
-          </Row>
-        }
         list={{
           data: isRanked ? standings : [],
           initialNumToRender: 12,
@@ -138,7 +137,10 @@ export function Standings({
             <View style={styles.head}>
               <ViewingNotice />
               {isRanked && (
-                <Summary figures={figures} competition={competition} />
+                <Row style={styles.top}>
+                  <Summary figures={figures} competition={competition} />
+                  {otherSources}
+                </Row>
               )}
               <Gaps
                 figures={figures}
@@ -159,6 +161,7 @@ export function Standings({
                 label="Open Matches"
                 onPress={onMatches}
               />
+              {otherSources}
             </Empty>
           ),
         }}
@@ -206,6 +209,7 @@ function isFinal({ postedOrder }: Competition): boolean {
 }
 
 const styles = StyleSheet.create({
-  half: { flex: 1 },
+  top: { flexWrap: "wrap" },
+  summary: { flexGrow: 1, maxWidth: "100%" },
   head: { gap: space.label },
 });

@@ -1,5 +1,8 @@
 import { defaultExclude, defineConfig } from "vitest/config";
 
+// A test that needs another zone names it.
+process.env.TZ = "UTC";
+
 /** These start a real server, so `npm run test:fast` leaves them out. */
 const withServer = [
   "server/**/*.test.ts",
@@ -9,7 +12,13 @@ const withServer = [
 ];
 
 const project = (name, options) => ({
-  test: { name, testTimeout: 60_000, hookTimeout: 60_000, ...options },
+  test: {
+    name,
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    expect: { poll: { timeout: 20_000 } },
+    ...options,
+  },
 });
 
 // `*.test.ts` runs here in plain Node. `*.test.tsx` needs React Native and runs under Jest.

@@ -62,7 +62,7 @@ test("a member joins by a lower-case code, and sees work that was saved offline 
   await page.getByLabel("Competition name").fill("League meet");
   await press(page, "Add and choose");
   await expect(page.getByText("Offline · 1 pending")).toBeVisible();
-  await page.reload();
+  await captain.reload();
   await expect(page.getByText("League meet")).toBeVisible();
   await captain.goOnline();
   await expect(page.getByText("Online · 0 pending")).toBeVisible();
@@ -150,12 +150,9 @@ test("a restore that takes the account and workspace loses nothing; deleting the
   await expect(page.getByRole("heading", { name: "Sign in" })).toBeVisible();
   await expect(page.getByLabel("Email")).toHaveValue("");
   await expect.poll(() => storedKeys(page, "toolbox-photos-v1")).toEqual([]);
-  expect((await storedKeys(page, "toolbox")).sort()).toEqual([
-    "v1/account",
-    "v1/phone",
-    "v1/seasons",
-    "v1/version",
-  ]);
+  await expect
+    .poll(() => storedKeys(page, "toolbox"))
+    .toEqual(["v1/account", "v1/phone", "v1/seasons", "v1/version"]);
   await expect(server.api("GET", "/workspaces", { token })).rejects.toThrow(
     "401",
   );

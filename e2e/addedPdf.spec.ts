@@ -61,7 +61,7 @@ test("with no connection, a chosen PDF is kept and searched, and zoom keeps the 
     await expect(page.getByText("of 3", { exact: true })).toBeVisible();
     await button("Back").click();
   }
-  await page.reload();
+  await captain.reload();
   await expect(button(/^Field notes/)).toHaveCount(1);
   await expectUsable(page, "an added PDF");
   await button(/^Field notes/).click();

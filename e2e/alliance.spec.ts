@@ -48,7 +48,7 @@ test("the pick list shows ten rows, remembers its order, filters, compares and f
 
   await tap(page, "Sort by Rating");
   await expectUsable(page, "the pick list");
-  await page.reload();
+  await captain.reload();
   await control(page, "Sorted by Rating").waitFor();
   const ratings = await figures(page, "Rating");
   expect(ratings).toEqual(falling(ratings));
@@ -56,7 +56,7 @@ test("the pick list shows ten rows, remembers its order, filters, compares and f
   const byRating = (await order(page)).filter((team) => team !== 4321);
   await tap(page, "Fill shortlist");
   await showTab(page, "Shortlist (10)");
-  expect(await order(page)).toEqual(byRating.slice(0, 10));
+  await expect.poll(() => order(page)).toEqual(byRating.slice(0, 10));
 
   await showTab(page, "Best with us");
   await expect(rows(page).first()).toContainText(/Adds about \d+ points/);
@@ -67,7 +67,9 @@ test("the pick list shows ten rows, remembers its order, filters, compares and f
   await control(page, "Launches from: Far", "checkbox").click();
   await expectUsable(page, "filters");
   await tap(page, "Show 3 teams");
-  expect((await order(page)).sort()).toEqual([teams[1], teams[3], teams[5]]);
+  await expect
+    .poll(async () => (await order(page)).sort())
+    .toEqual([teams[1], teams[3], teams[5]]);
 
   await tap(
     page,
@@ -190,7 +192,7 @@ test("Belding's selection and playoffs are followed offline, and give its offici
   await doubleTap(control(page, "Undo: 7911 accepted"));
   await control(page, "Undo: 9476 declined").waitFor();
   await expectUsable(page, "the board");
-  await page.reload();
+  await captain.reload();
   for (const [lead, partner] of belding.alliances.slice(1)) {
     await page.getByText(`Who does ${lead} invite?`).waitFor();
     await tap(page, `Team ${partner}`, "Accepted");

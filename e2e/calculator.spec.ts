@@ -144,7 +144,7 @@ test("a sheet saved at 40-20 reopens, saves as 45-20 and stays one sheet", async
   await control(page, "Match number").fill("5");
   await tap(page, "Save sheet");
   await expect(page.getByText("Match Q5 saved, 40–20")).toBeVisible();
-  await page.reload();
+  await captain.reload();
   await tap(page, "Save");
   await control(page, "Match number").fill("5");
   await tap(page, "Open that sheet");

@@ -1,6 +1,6 @@
 import { v5 } from "uuid";
 import { pickPhoto } from "./support/files";
-import { doubleTap } from "./support/fingers";
+import { doubleClick, doubleTap } from "./support/fingers";
 import { expect, test } from "./support/fixtures";
 import { doubleText, expectUsable } from "./support/looks";
 import { button, start, tap } from "./support/scouting";
@@ -54,8 +54,8 @@ test("notes from two offline phones show on the team, with their authors, and bo
   ]) {
     await member.open("/teams/1234");
     await tap(member.page, "Edit pit record");
-    await member.page.context().setOffline(true);
     await member.page.getByRole("textbox", { name: "Notes" }).fill(notes);
+    await member.page.context().setOffline(true);
     await tap(member.page, "Save");
     await button(member.page, "Edit pit record").waitFor();
   }
@@ -101,8 +101,8 @@ test("a double tap counts twice on a counter, and once on a toggle or the number
   await doubleTap(button(page, "Red End game In garden: 0, enter a number"));
   await doubleTap(button(page, "6"));
   await board(page, 46, 5);
-  await button(page, "Red End game In cell: 0, enter a number").dblclick();
-  await button(page, "3").dblclick();
+  await doubleClick(button(page, "Red End game In cell: 0, enter a number"));
+  await doubleClick(button(page, "3"));
   await board(page, 52, 5);
   await expect(page.getByRole("dialog")).toHaveCount(0);
 });

@@ -98,7 +98,7 @@ test("a replay voids the first report, and the next match is two taps away", asy
   await tap(page, "Back");
   await tap(page, "Keep as a draft");
   await tap(page, /^Resume/);
-  await page.reload();
+  await captain.reload();
   await expect(replayed).toBeChecked();
   await save(page);
   expect(await captain.list("match-scouts")).toContainEqual(

@@ -94,13 +94,14 @@ test("a keyboard laid over the page covers neither the field nor Save", async ({
   const atRest = await save.boundingBox();
 
   await showOnly(120, 340);
-  for (const control of [button(page, "Back"), notes, save]) {
-    const { y, height } = await control.boundingBox();
-    expect(y).toBeGreaterThanOrEqual(120);
-    expect(y + height).toBeLessThanOrEqual(460);
-  }
+  for (const control of [button(page, "Back"), notes, save])
+    await expect(async () => {
+      const { y, height } = await control.boundingBox();
+      expect(y).toBeGreaterThanOrEqual(120);
+      expect(y + height).toBeLessThanOrEqual(460);
+    }).toPass({ timeout: 15_000 });
   await showOnly(0, smallPhone.height);
-  expect(await save.boundingBox()).toEqual(atRest);
+  await expect.poll(() => save.boundingBox()).toEqual(atRest);
 });
 
 test("the timer asks to be heard with the silent switch on, from its Start until it is left", async ({

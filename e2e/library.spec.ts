@@ -54,7 +54,7 @@ test("check 4: a downloaded manual opens and is searched offline; another needs 
   await expect(manual(page)).toContainText("Downloaded");
 
   await captain.goOffline();
-  await page.reload();
+  await captain.reload();
   await page.getByRole("button", { name: /^Inspection Checklist/ }).click();
   await expect(page.getByText("Needs a connection")).toBeVisible();
   await expect(page.getByRole("status")).toHaveText(/You’re offline/);
@@ -184,7 +184,7 @@ test("news is empty at first, then opens its articles and stays readable offline
 
   await captain.goOffline();
   await page.clock.setFixedTime(Date.now() + 2 * 3_600_000);
-  await page.reload();
+  await captain.reload();
   await expect(page.getByText("The season starts.")).toBeVisible();
   await expect(page.getByText("Updated 2 hours ago")).toBeVisible();
   await expect(page.getByRole("alert")).toHaveCount(0);

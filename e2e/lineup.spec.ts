@@ -73,7 +73,7 @@ test("a competition is added, and its line-up pasted, typed on and cleared, with
     { number: 3, red: [12222, 724], blue: [13333, 15555] },
     { number: 4, red: [14444, 16666], blue: [17777, 18888] },
   ]);
-  await page.reload();
+  await captain.reload();
   await shows("Tap Next after fewer than five digits.");
   // With a signal, a save that can't be stored goes straight to the server.
   await page.context().setOffline(true);

@@ -44,7 +44,8 @@ test("with no signal, a result takes eight taps, and briefings and standings fol
   await button("Correct Q22").click();
   await button("Teams and time").click();
   await page.getByRole("checkbox", { name: "It has a start time" }).click();
-  await page.getByLabel("Start time", { exact: true }).fill("2027-01-09T14:35");
+  const today = new Date().toLocaleDateString("sv");
+  await page.getByLabel("Start time", { exact: true }).fill(`${today}T14:35`);
   await button("Save").click();
   await button("New plan").click();
   await expect(page.getByText("3333").last()).toBeVisible();
@@ -65,7 +66,7 @@ test("with no signal, a result takes eight taps, and briefings and standings fol
 
   await page.setViewportSize(smallPhone);
   await doubleText(page);
-  await page.reload();
+  await captain.reload();
   await button("Enter Q23’s result").click();
   await button("Details (optional)").click();
   await expect(button("Next")).toBeInViewport({ ratio: 1 });

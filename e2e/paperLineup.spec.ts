@@ -106,7 +106,7 @@ test("with 64 teams a digit finds a key, a cell is corrected in two taps, and a 
   await press("Team 37900", "1", /^Q1 start/, ..."93");
   await expectUsable(page, "a start time");
 
-  await page.reload();
+  await captain.reload();
   await press("0");
   await doubleTap(button(page, "8 minutes per match"));
   await expect(button(page, "Q1 Blue 2: 1")).toBeVisible();

@@ -26,7 +26,7 @@ test("a run is counted by feel on a small phone, outlasts a reload with no signa
   expect(Math.min(place.width, place.height)).toBeGreaterThan(110);
 
   await after(60);
-  await page.reload();
+  await captain.reload();
   expect(await tips("Tele-op").boundingBox()).toEqual(place);
   // A thumb that slides as it taps.
   const browser = await page.context().newCDPSession(page);

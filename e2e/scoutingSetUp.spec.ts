@@ -35,7 +35,7 @@ test("a link opens the robot's card with its photo, and a reload keeps what was 
   await expect(page.getByLabel("Robot photo")).toBeInViewport({ ratio: 1 });
   await page.getByRole("radio", { name: String(partner) }).click();
   await doubleText(page);
-  await page.reload();
+  await captain.reload();
   await expect(page.getByText(`Q${match.number} · Blue 2`)).toBeVisible();
   await tap(page, "More options");
   await expectUsable(page, "the unfolded set-up");

@@ -107,7 +107,7 @@ test("work left unsent in another workspace is pointed out, and is sent from the
   await page.context().route("**/competitions/*", (route) => route.abort());
   await page.getByText("Choose a competition").click();
   await page.getByLabel("Competition name").fill("League meet");
-  for (const name of ["Add competition", "Settings", "Switch workspace"])
+  for (const name of ["Add and choose", "Settings", "Switch workspace"])
     await button(page, name).click();
   await expect(button(page, /4321/)).toContainText("1 change not sent");
   await button(page, /8765/).click();

@@ -41,7 +41,7 @@ test("check 6: a team added twice is one record, with its photo", async ({
   await choosePhoto(page, 1500, 2000);
   // The unsaved form and its photo outlast a restart.
   await page.getByAltText("Robot photo").waitFor({ state: "attached" });
-  await page.reload();
+  await captain.reload();
   await expect(page.getByLabel("Team number")).toHaveValue("1234");
   await button(page, "Save").click();
 

@@ -28,7 +28,7 @@ test("check 9: the timer is right after a 40 s lock and a restart, and plays no 
   expect(await page.evaluate("played")).toBe(1);
   await expectUsable(page, "running timer");
 
-  await page.reload();
+  await captain.reload();
   await expect(page.getByRole("timer")).toHaveText("1:58");
   await button(page, "Pause").click();
   await page.clock.setFixedTime(start + 90_000);

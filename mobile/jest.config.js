@@ -1,3 +1,6 @@
+// A test that needs another zone names it.
+process.env.TZ = "UTC";
+
 const project = (platform) => {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   return {

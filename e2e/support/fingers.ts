@@ -1,3 +1,14 @@
+/** The lift doesn't wait for the page, which on a slow machine would make it a long press. */
+const touchAndLift = (browser, touchPoints, timestamp?) =>
+  Promise.all(
+    [
+      { type: "touchStart", touchPoints },
+      { type: "touchEnd", touchPoints: [] },
+    ].map((event) =>
+      browser.send("Input.dispatchTouchEvent", { ...event, timestamp }),
+    ),
+  );
+
 /** Touches all of `controls` at once, one finger each, and lifts. */
 export async function touchTogether(page, controls) {
   const touchPoints = [];
@@ -6,21 +17,14 @@ export async function touchTogether(page, controls) {
     touchPoints.push({ x: x + 20, y: y + 20, id: touchPoints.length });
   }
   const browser = await page.context().newCDPSession(page);
-  await browser.send("Input.dispatchTouchEvent", {
-    type: "touchStart",
-    touchPoints,
-  });
-  await browser.send("Input.dispatchTouchEvent", {
-    type: "touchEnd",
-    touchPoints: [],
-  });
+  await touchAndLift(browser, touchPoints);
 }
 
 /**
- * Touches the middle of `control` twice, with the screen redrawn in between. The touches are stamped
+ * Presses the middle of `control` twice, with the screen redrawn in between. The presses are stamped
  * 150 ms apart, however slow the machine is.
  */
-export async function doubleTap(control) {
+async function pressTwice(control, press) {
   const page = control.page();
   await control.click({ trial: true });
   const { x, y, width, height } = await control.boundingBox();
@@ -29,16 +33,25 @@ export async function doubleTap(control) {
   // A key press ends the double tap before this one.
   await page.keyboard.press("Shift");
   const first = Date.now() / 1000;
-  for (const timestamp of [first, first + 0.15]) {
-    for (const [type, touchPoints] of [
-      ["touchStart", [point]],
-      ["touchEnd", []],
-    ])
-      await browser.send("Input.dispatchTouchEvent", {
-        type,
-        touchPoints,
-        timestamp,
-      });
+  for (const [before, timestamp] of [first, first + 0.15].entries()) {
+    await press(browser, point, timestamp, before + 1);
     await page.waitForTimeout(150);
   }
 }
+
+export const doubleTap = (control) =>
+  pressTwice(control, (browser, point, timestamp) =>
+    touchAndLift(browser, [point], timestamp),
+  );
+
+export const doubleClick = (control) =>
+  pressTwice(control, async (browser, point, timestamp, clickCount) => {
+    for (const type of ["mousePressed", "mouseReleased"])
+      await browser.send("Input.dispatchMouseEvent", {
+        type,
+        ...point,
+        button: "left",
+        clickCount,
+        timestamp,
+      });
+  });

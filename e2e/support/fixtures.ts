@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { cacheApp, postponeCaching } from "./caching";
 import { addMember, openSignedIn } from "./members";
 import { startServer } from "./server";
+import { writesFinished } from "./storage";
 
 export { expect };
 
@@ -45,7 +46,14 @@ async function onPage(server, page, member) {
     ...member,
     page,
     /** Loads a route, such as "/calculator". */
-    open: (route) => page.goto(`${server.url}/app${route}`),
+    async open(route) {
+      if (page.url().startsWith(server.url)) await writesFinished(page);
+      await page.goto(`${server.url}/app${route}`);
+    },
+    async reload() {
+      await writesFinished(page);
+      await page.reload();
+    },
     put: (collection, fields, id = randomUUID()) =>
       server.api("PUT", `/workspaces/${workspace.id}/${collection}/${id}`, {
         token,

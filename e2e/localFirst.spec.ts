@@ -223,11 +223,13 @@ test("an invitation's link fills in the join code, and a shared tablet changes i
   await page.getByLabel("Your name").fill("Sam");
   await tap(page, "Save");
   await button(page, "Scouting as Sam").waitFor();
-  await page.reload();
+  await captain.reload();
   await tap(page, "Scouting as Sam");
   await shows(page, "Who is scouting?");
   await taps(page, "Captain", /^Invitation/, "Share as a link");
-  const link = await page.evaluate(() => navigator.clipboard.readText());
+  const copied = () => page.evaluate(() => navigator.clipboard.readText());
+  await expect.poll(copied).toMatch(/\/join/);
+  const link = await copied();
 
   const newcomer = await firstVisit(await browser.newPage(), link.slice(0, -9));
   await shows(newcomer, /invitation is damaged or cut short/);

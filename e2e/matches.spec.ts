@@ -33,6 +33,7 @@ test("with no signal, a result takes eight taps, and briefings and standings fol
   await button(/^Q22, our match/).click();
   await expect(button(/^3333/)).toBeInViewport({ ratio: 1 });
   await expectUsable(page, "a briefing");
+  await button("Print or correct Q22").click();
   await button("Print the briefing").click();
   const sheet = await page.context().newPage();
   await sheet.setContent(
@@ -41,8 +42,8 @@ test("with no signal, a result takes eight taps, and briefings and standings fol
   await expect(sheet.getByText(/Rating \d+ ±\d+/)).toHaveCount(3);
   expect(String(await sheet.pdf()).match(/\/Type \/Page\b/g)).toHaveLength(1);
   await sheet.close();
-  await button("Correct Q22").click();
-  await button("Teams and time").click();
+  await button("Print or correct Q22").click();
+  await button("Correct teams or time").click();
   await page.getByRole("checkbox", { name: "It has a start time" }).click();
   const today = new Date().toLocaleDateString("sv");
   await page.getByLabel("Start time", { exact: true }).fill(`${today}T14:35`);

@@ -61,4 +61,8 @@ export async function launch(route?, overrides = {}) {
   if (route) await open(route);
 }
 
+// The tests' competitions are on this day, and Home and the schedule go by the date.
+beforeAll(
+  () => void jest.useFakeTimers({ now: Date.parse("2027-01-09T09:30Z") }),
+);
 afterEach(() => useSession.getState().open?.engine.close());

@@ -6,8 +6,9 @@ import { isTeamCopy } from "./replica/queue";
 import type { Engine, EngineDeps } from "./types";
 
 /**
- * Holds in memory a batch that the phone could not store. The returned step sends it, and takes
- * back whatever the server did not get, so that the user's form stays open with the error.
+ * Holds in memory a batch that the phone could not store. The returned step sends it, and rejects unless
+ * the server got all of it, so that the user's form stays open. A batch that the server got none of is
+ * taken back. Otherwise the rest stays queued, since half a batch can be worse than none.
  */
 async function holdUntilSent(
   { replica, added, removed }: Batch,
@@ -25,19 +26,21 @@ async function holdUntilSent(
     await link.sendRecords();
     await replica.inTurn(async () => {
       const left = enqueue.flatMap(({ key }) => queue.get(key) ?? []);
-      const unsent = left.find(
+      const unsent = left.filter(
         (item) => item.kind === "write" && !link.hasDelivered(item),
       );
-      if (!unsent) return;
-      await replica.storeSynced({
-        enqueue: [
-          ...dequeue,
-          ...left.flatMap(({ key }) => before.get(key) ?? []),
-        ],
-        dequeue: left.filter(({ key }) => !before.get(key)),
-      });
+      const [first] = unsent;
+      if (!first) return;
+      if (unsent.length === writes.length)
+        await replica.storeSynced({
+          enqueue: [
+            ...dequeue,
+            ...left.flatMap(({ key }) => before.get(key) ?? []),
+          ],
+          dequeue: left.filter(({ key }) => !before.get(key)),
+        });
       replica.publish();
-      throw unsent.problem ? new Error(unsent.problem) : storageError;
+      throw first.problem ? new Error(first.problem) : storageError;
     });
   };
 }

@@ -4,7 +4,7 @@ import type { Replica } from "../replica/replica";
 import type { LinkDeps } from "../types";
 import { fetchPage, showProgress, type Page } from "./page";
 import { uploadItems } from "./photos";
-import { recover } from "./recover";
+import { isRecovering, recover } from "./recover";
 
 /** The server has a good copy of a record that was damaged here. Which one it is can't be read, so all are fetched, once. */
 async function refetchDamaged(replica: Replica): Promise<void> {
@@ -45,6 +45,7 @@ async function storePage(replica: Replica, page: Page): Promise<void> {
 
 /** Fetches and stores everything that has changed on the server, a page at a time. */
 export async function pull(replica: Replica, deps: LinkDeps): Promise<void> {
+  if (isRecovering(replica)) return recover(replica, deps);
   await replica.inTurn(() => refetchDamaged(replica));
   if (replica.position.cursor === undefined)
     replica.show({ receiving: { done: 0 } });

@@ -31,18 +31,39 @@ export function holdsMore(
   return !("changed" in result) || result.changed;
 }
 
+/** The pages of a recovery that was cut off. It goes on from them, or on a weak signal it might never end. */
+const pagesSoFar = new WeakMap<Replica, Page[]>();
+
+export function isRecovering(replica: Replica): boolean {
+  return pagesSoFar.has(replica);
+}
+
+/** Adds the rest of what the server has to `pages`, all of one epoch, and resolves to the last page. */
+async function fetchTheRest(
+  replica: Replica,
+  deps: LinkDeps,
+  pages: Page[],
+): Promise<Page> {
+  for (;;) {
+    const before = pages.at(-1)?.changes;
+    if (!before) replica.show({ receiving: { done: 0 } });
+    const page = await fetchPage(replica, deps, before?.cursor);
+    if (before && page.changes.epoch !== before.epoch) {
+      pages.length = 0;
+      continue;
+    }
+    pages.push(page);
+    if (!page.changes.more) return page;
+    showProgress(replica, page);
+  }
+}
+
 /** After the server was restored from a backup: reads all that it has, and queues what it lacks. */
 export async function recover(replica: Replica, deps: LinkDeps): Promise<void> {
-  replica.show({ receiving: { done: 0 } });
-  const pages: Page[] = [];
-  let last: Page | undefined;
-  do {
-    const page: Page = await fetchPage(replica, deps, last?.changes.cursor);
-    if (last && page.changes.epoch !== last.changes.epoch)
-      return recover(replica, deps);
-    pages.push((last = page));
-    if (page.changes.more) showProgress(replica, page);
-  } while (last.changes.more);
+  const pages = pagesSoFar.get(replica) ?? [];
+  pagesSoFar.set(replica, pages);
+  const last = await fetchTheRest(replica, deps, pages);
+  pagesSoFar.delete(replica);
 
   const { position } = last;
   const copies = pages.flatMap((page) => page.copies);

@@ -14,6 +14,10 @@ async function keysOf(owner: Owner): Promise<string[]> {
   return (await Promise.all(areasOf(owner).map(disk.keys))).flat();
 }
 
+export async function holdsData(owner: Owner): Promise<boolean> {
+  return (await keysOf(owner)).length > 0;
+}
+
 /** Whether stored text is a match or a form that was left unsaved. Their stores call it `draft`. */
 export function isDraft(text: string | undefined): boolean {
   return "draft" in (parseStored(text) ?? {});
@@ -47,9 +51,8 @@ export async function entriesUnder(
   return entries;
 }
 
-/** Copies all of it or none. False if there was nothing to copy. */
-export async function copyData(from: Owner, to: Owner): Promise<boolean> {
+/** Copies all of it or none. */
+export async function copyData(from: Owner, to: Owner): Promise<void> {
   const entries = (await Promise.all(areasOf(from).map(entriesUnder))).flat();
   await disk.set(entries.map(([key, text]) => [key.replace(from, to), text]));
-  return entries.length > 0;
 }

@@ -12,6 +12,8 @@ export type PhoneWorkspace = {
   workspace: Workspace;
   /** The server that its invitation named, or that lost it. */
   server?: string;
+  /** When the invitation that gave it its details was made. */
+  invitedAt?: number;
   origin?: "demo" | "lost";
 };
 
@@ -20,7 +22,7 @@ type Phone = {
   profile?: { id: string; name: string };
   workspaces: PhoneWorkspace[];
   open?: Owner;
-  /** Seasons that came with a hand-over or a backup. */
+  /** Seasons that came with a hand-over or a backup, or from a server that no longer lists them. */
   seasons: Season[];
 };
 

@@ -1,7 +1,21 @@
 import type { User } from "@toolbox/rules/api";
-import { postLogout } from "../api/auth";
+import { postCredentials, postLogout, type Credentials } from "../api/auth";
 import { useAccount } from "../storage/account";
-import { showUser, signOutHere } from "./session";
+import { formerUsers } from "./formerUsers";
+import { acceptSignIn, showUser, signOutHere } from "./session";
+
+export async function signIn(
+  mode: "signup" | "login",
+  credentials: Credentials,
+): Promise<void> {
+  const signedIn = await postCredentials(mode, credentials);
+  // Sync would send that user's records to this server.
+  if (mode === "signup" && (await formerUsers()).has(signedIn.user.id))
+    throw new Error(
+      "This server answered with an account that isn’t new. Check its address.",
+    );
+  await acceptSignIn(signedIn);
+}
 
 export async function signOut(): Promise<void> {
   // With no signal the token is only dropped here, and expires on the server by itself.

@@ -1,6 +1,7 @@
 import type { Workspace } from "@toolbox/rules/api";
 import { listRecords, selectRecords } from "@toolbox/rules/handover";
 import type { HeldRecords } from "@toolbox/rules/records";
+import { serverUrl } from "../api/client";
 import { ApiError } from "../api/errors";
 import { photoFiles } from "../device/photoStore";
 import { useAccount } from "../storage/account";
@@ -16,9 +17,16 @@ import { engineFor, fetchSeasons, openWorkspace } from "./session";
 
 const everything = (): boolean => true;
 
-/** Anyone can make a workspace with a given id, but not with another's captain or join code. */
-function isTheSame(known: Workspace, served: Workspace): boolean {
+/**
+ * Anyone can make a workspace with a given id, but not with another's captain or join code. Another
+ * server could claim all three.
+ */
+function isTheSame(
+  { workspace: known, server }: PhoneWorkspace,
+  served: Workspace,
+): boolean {
   return (
+    server === serverUrl() &&
     known.id === served.id &&
     (known.ownerId === served.ownerId || known.joinCode === served.joinCode)
   );
@@ -31,7 +39,7 @@ export function workOnPhoneFor(
   const real = usePhone
     .getState()
     .workspaces.filter(({ origin }) => origin !== "demo");
-  const same = real.find(({ workspace }) => isTheSame(workspace, served));
+  const same = real.find((unlinked) => isTheSame(unlinked, served));
   const unlinked =
     same ??
     real.find(({ workspace }) => workspace.teamNumber === served.teamNumber);
@@ -70,6 +78,11 @@ export async function connect(
   unlinked: PhoneWorkspace,
   workspace: Workspace,
 ): Promise<Imported> {
+  const { id, joinCode } = unlinked.workspace;
+  if (joinCode === workspace.joinCode && id !== workspace.id)
+    throw new Error(
+      "The invitation’s join code belongs to another workspace. Ask for a new invitation.",
+    );
   const userId = useAccount.getState().user?.id;
   const engine = userId && (await engineFor(userId, workspace.id));
   if (!engine) throw new Error("Sign in, and try again.");

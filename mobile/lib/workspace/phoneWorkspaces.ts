@@ -26,7 +26,7 @@ export async function ownProfile(): Promise<{ id: string; name: string }> {
 }
 
 /** Rejects, and leaves the list as it was, if the phone can't store the new one. */
-export async function changePhoneList(
+async function changePhoneList(
   change: (list: PhoneWorkspace[]) => PhoneWorkspace[],
 ): Promise<void> {
   const { workspaces } = usePhone.getState();
@@ -34,6 +34,21 @@ export async function changePhoneList(
   const { writeError } = usePhone.getState();
   await usePhone.update({ workspaces });
   throw new Error(writeError);
+}
+
+/** Lists a workspace once `fill` has stored its data. After a failure nothing could reach that data, so it is erased. */
+export async function addToPhone(
+  made: PhoneWorkspace,
+  fill: () => Promise<unknown>,
+): Promise<void> {
+  try {
+    await fill();
+    await changePhoneList((list) => [made, ...list]);
+  } catch (error) {
+    await Promise.allSettled([eraseData(made.owner)]);
+    await dropUnusedPhotos();
+    throw error;
+  }
 }
 
 /**
@@ -45,7 +60,7 @@ export async function startOnPhone(
   {
     fill,
     ...source
-  }: Pick<PhoneWorkspace, "server" | "origin"> & {
+  }: Pick<PhoneWorkspace, "server" | "invitedAt" | "origin"> & {
     fill?(target: { engine: Engine; workspace: Workspace }): Promise<unknown>;
   } = {},
 ): Promise<void> {
@@ -62,11 +77,11 @@ export async function startOnPhone(
   };
   const owner = ownerOf(v4(), workspace.id);
   const made = { ...source, owner, userId, workspace };
-  if (fill) {
+  await addToPhone(made, async () => {
+    if (!fill) return;
     const engine = await openLocalEngine(localDeps(made));
     await fill({ engine, workspace }).finally(engine.close);
-  }
-  await changePhoneList((list) => [made, ...list]);
+  });
   await openOnPhone(made);
 }
 
@@ -78,23 +93,26 @@ export async function removeFromPhone(owner: Owner): Promise<void> {
   await dropUnusedPhotos();
 }
 
-/** Changes the team's number, name, season or captain, on the server if there is one. */
-export async function changeWorkspace(
-  {
-    linked,
-    owner,
-    workspace: before,
-  }: Pick<Session, "linked" | "owner" | "workspace">,
-  patch: WorkspacePatch & Partial<Pick<Workspace, "joinCode">>,
+export async function changeOnPhone(
+  owner: Owner,
+  change: Pick<PhoneWorkspace, "workspace" | "invitedAt">,
 ): Promise<void> {
-  if (linked) return rememberWorkspace(await patchWorkspace(before.id, patch));
-  const workspace = { ...before, ...patch };
   await changePhoneList((list) =>
-    list.map((one) => (one.owner === owner ? { ...one, workspace } : one)),
+    list.map((one) => (one.owner === owner ? { ...one, ...change } : one)),
   );
   const { open } = useSession.getState();
   if (open?.owner === owner)
-    useSession.setState({ open: { ...open, workspace } });
+    useSession.setState({ open: { ...open, workspace: change.workspace } });
+}
+
+/** Changes the team's number, name, season or captain, on the server if there is one. */
+export async function changeWorkspace(
+  { linked, owner, workspace }: Pick<Session, "linked" | "owner" | "workspace">,
+  patch: WorkspacePatch,
+): Promise<void> {
+  if (linked)
+    await rememberWorkspace(await patchWorkspace(workspace.id, patch));
+  else await changeOnPhone(owner, { workspace: { ...workspace, ...patch } });
 }
 
 /** Sets the name that goes on what is scouted. An account's own name stays as it is. */

@@ -11,7 +11,7 @@ import { ownerOf, type Owner } from "../storage/keys";
 import { migrateStorage } from "../storage/migrations";
 import { usePhone, type PhoneWorkspace } from "../storage/phone";
 import { usePreferences } from "../storage/preferences";
-import { useServerSeasons } from "../storage/seasons";
+import { storeServerSeasons, useServerSeasons } from "../storage/seasons";
 import { openLocalEngine } from "../sync/localEngine";
 import type { Engine } from "../sync/types";
 import { closeEngines, localDeps, startEngine } from "./engines";
@@ -91,7 +91,9 @@ export async function acceptSignIn({ token, user }: SignedIn): Promise<void> {
     workspaces,
     workspaceId: undefined,
   });
-  if (former && stored) await dropFormerUser(former.user.id);
+  // Storage may still name the last user, whose workspace this token would open at the next launch.
+  if (!stored) await writeToken(null);
+  else if (former) await dropFormerUser(former.user.id);
 }
 
 /** Signs out on this phone. The user's records and queue stay, for when they sign in again. */
@@ -111,6 +113,7 @@ export async function signOutHere(reason?: string): Promise<void> {
     useAccount.update({
       user: undefined,
       workspaces: [],
+      invitation: undefined,
       signOutReason: reason,
     }),
     writeToken(null),
@@ -238,7 +241,7 @@ export function engineFor(
 /** False if they couldn't be fetched, and then the next poll asks again. */
 export async function fetchSeasons(version?: string): Promise<boolean> {
   const seasons = await listSeasons().catch(() => undefined);
-  if (seasons) await useServerSeasons.update({ version, seasons });
+  if (seasons) await storeServerSeasons(seasons, version);
   return seasons !== undefined;
 }
 

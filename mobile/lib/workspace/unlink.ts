@@ -5,14 +5,14 @@ import { serverUrl } from "../api/client";
 import { useAccount } from "../storage/account";
 import { disk } from "../storage/disk";
 import { ownerOf, storageKeys, type Owner } from "../storage/keys";
-import { copyData, eraseData } from "../storage/ownedData";
+import { copyData, eraseData, holdsData } from "../storage/ownedData";
 import { usePhone, type PhoneWorkspace } from "../storage/phone";
 import { parsePosition } from "../sync/replica/reading";
 import type { Position } from "../sync/types";
 import { dropFormerUser, formerUsers } from "./formerUsers";
 import { dropLocalStores } from "./hooks";
 import { isCaptain } from "./identity";
-import { changePhoneList, ownProfile } from "./phoneWorkspaces";
+import { addToPhone, ownProfile } from "./phoneWorkspaces";
 import { openOnPhone, unlistWorkspace, useSession } from "./session";
 
 // What a server has lost, as after a restore, goes on as a workspace on this phone.
@@ -31,26 +31,24 @@ async function moveToPhone(user: User, workspace: Workspace): Promise<void> {
     server: serverUrl(),
     origin: "lost",
   };
-  if (!(await copyData(linked, unlinked.owner))) return;
+  if (!(await holdsData(linked))) return;
   const {
     ended = "membership_lost",
     reclaimable,
-    ...position
+    ...open
   } = await positionOf(linked);
-  await disk.set([
-    [
-      storageKeys.position(unlinked.owner),
-      JSON.stringify(
-        isCaptain({ user, workspace })
-          ? position
-          : { ...position, ended, reclaimable },
-      ),
-    ],
-  ]);
+  const position = isCaptain({ user, workspace })
+    ? open
+    : { ...open, ended, reclaimable };
+  await addToPhone(unlinked, async () => {
+    await copyData(linked, unlinked.owner);
+    await disk.set([
+      [storageKeys.position(unlinked.owner), JSON.stringify(position)],
+    ]);
+  });
   const profile = await ownProfile();
   if (!profile.name)
     await usePhone.update({ profile: { ...profile, name: user.displayName } });
-  await changePhoneList((list) => [unlinked, ...list]);
   if (useSession.getState().open?.owner === linked) await openOnPhone(unlinked);
   if (useAccount.getState().user?.id === user.id)
     await unlistWorkspace(workspace.id);

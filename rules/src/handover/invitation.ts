@@ -9,6 +9,8 @@ import { unpack } from "./unpack";
 
 export type Invitation = {
   sender: Sender;
+  /** In milliseconds since 1970, so that an old link can be told from a newer one. */
+  madeAt?: number;
   /** Set, with the join code, if the workspace is on a server. */
   server?: string;
   joinCode?: string;
@@ -20,6 +22,7 @@ const version = 2;
 const longestLink = 3000;
 const invitationSchema = z.object({
   sender: senderSchema,
+  madeAt: z.int().optional(),
   server: z
     .string()
     .regex(/^https?:\/\/\S{1,300}$/i)

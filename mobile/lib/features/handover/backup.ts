@@ -57,11 +57,12 @@ export async function saveBackup(
   const team = workspace.teamNumber
     ? `team-${workspace.teamNumber}`
     : "toolbox";
-  await shareFile(
+  const shared = await shareFile(
     `${team}-backup-${lightFormat(new Date(), "yyyy-MM-dd")}.txt`,
     "text/plain",
     toHandoverFile(records, about, photos),
   );
+  if (!shared) return undefined;
   await lastCopyStore(session).update({
     backedUpAt: Date.now(),
     backupDueAt: undefined,

@@ -1,21 +1,23 @@
 import { intoWorkspace, type Invitation } from "@toolbox/rules/handover";
+import { serverUrl } from "../../api/client";
+import { canChangeServer } from "../../device/serverAddress";
 import { useAccount } from "../../storage/account";
 import { usePhone } from "../../storage/phone";
 import { findSeason } from "../../storage/seasons";
 import { isCaptain } from "../../workspace/identity";
 import {
-  changeWorkspace,
+  changeOnPhone,
   scoutAs,
   startOnPhone,
 } from "../../workspace/phoneWorkspaces";
 import { openOnPhone, useSession, type Session } from "../../workspace/session";
 
 /**
- * Opens the team's workspace on this phone, with no server. A second invitation to it brings the
+ * Opens the team's workspace on this phone, with no server. A newer invitation to it brings the
  * team's details and its competition up to date.
  */
 export async function joinOnPhone(
-  { sender, server, joinCode = "", competition }: Invitation,
+  { sender, server, joinCode = "", competition, madeAt = 0 }: Invitation,
   name: string,
 ): Promise<void> {
   if (!findSeason(sender.seasonId))
@@ -34,12 +36,25 @@ export async function joinOnPhone(
     .workspaces.find(
       ({ workspace, origin }) => workspace.id === sender.id && !origin,
     );
-  if (!known) return startOnPhone({ ...sender, joinCode }, { server, fill });
+  const invitedAt = Math.min(madeAt, Date.now());
+  if (!known)
+    return startOnPhone({ ...sender, joinCode }, { server, invitedAt, fill });
   await openOnPhone(known);
   const { open } = useSession.getState();
   if (open?.owner !== known.owner || isCaptain(open)) return;
-  await changeWorkspace(open, { ...sender, joinCode });
+  if (invitedAt >= (known.invitedAt ?? 0))
+    // The work that is here stays meant for the server that was named first.
+    await changeOnPhone(known.owner, {
+      invitedAt,
+      workspace: { ...known.workspace, ...sender, joinCode },
+    });
   await fill(open);
+}
+
+/** Whether an account on this app can be on the invitation's server. Someone who is signed in stays on their own. */
+export function canJoinWithAccount({ server, joinCode }: Invitation): boolean {
+  const mayChoose = canChangeServer && !useAccount.getState().user;
+  return joinCode !== undefined && (mayChoose || server === serverUrl());
 }
 
 /** Has Sign up and Workspace choice fill in the server's address and the join code. */

@@ -65,6 +65,7 @@ export async function newPhone(
     ...(await import("../../features/invitation/accept")),
     ...(await import("../../storage/account")),
     ...(await import("../../storage/phone")),
+    ...(await import("../../storage/seasons")),
     ...(await import("../account")),
     ...(await import("../connect")),
     ...(await import("../endedAccess")),
@@ -96,9 +97,7 @@ export async function newPhone(
     sync: () => session().engine.sync(),
     restart: () => newPhone(server, memoryStorage(storage.data), files),
     signUp: async (email = `${randomUUID()}@example.org`) =>
-      app.acceptSignIn(
-        await app.postCredentials("signup", { email, password }),
-      ),
+      app.signIn("signup", { email, password }),
     backUp: () => app.saveBackup(session()).then(() => shared.pop()),
     arriveAt: (name) =>
       session().engine.save(
@@ -113,6 +112,7 @@ export async function newPhone(
       const { workspace, linked } = session();
       const link = invitationLink(`${address}/app/join#`, {
         sender: workspace,
+        madeAt: Date.now(),
         competition: competition(),
         ...(linked && { server: address, joinCode: workspace.joinCode }),
       });

@@ -1,11 +1,12 @@
 import type { Workspace } from "@toolbox/rules/api";
 import { useState, type ReactNode } from "react";
 import { Empty } from "../../../components/Card";
+import { Confirm } from "../../../components/Dialog";
 import { Pane } from "../../../components/Pane";
 import { Txt } from "../../../components/Txt";
 import { useAccount } from "../../../storage/account";
 import { usePhoneWorkspace, useWorkspace } from "../../../workspace/hooks";
-import { isCaptain } from "../../../workspace/identity";
+import { isCaptain, workspaceTitle } from "../../../workspace/identity";
 import { connectAndSay } from "../connectAndSay";
 import { CredentialsForm } from "./CredentialsForm";
 import { Create, Join, OwnWorkspaces } from "./ServerWorkspaces";
@@ -16,6 +17,7 @@ export function Connect({ onConnected }: { onConnected(): void }): ReactNode {
   const unlinked = usePhoneWorkspace();
   const email = useAccount(({ user }) => user?.email);
   const [hasAccount, setHasAccount] = useState(false);
+  const [otherTeam, setOtherTeam] = useState<Workspace>();
   if (!unlinked || unlinked.origin === "demo")
     return (
       <Pane>
@@ -42,9 +44,14 @@ export function Connect({ onConnected }: { onConnected(): void }): ReactNode {
         />
       </Pane>
     );
-  const enter = (workspace: Workspace): Promise<void> =>
+  const moveTo = (workspace: Workspace): Promise<void> =>
     connectAndSay(unlinked, workspace).then(onConnected);
-  const create = <Create enter={enter} from={unlinked} />;
+  const { teamNumber } = unlinked.workspace;
+  const enter = async (workspace: Workspace): Promise<void> =>
+    teamNumber && teamNumber !== workspace.teamNumber
+      ? setOtherTeam(workspace)
+      : moveTo(workspace);
+  const create = <Create enter={moveTo} from={unlinked} />;
   return (
     <Pane width="main">
       <Txt>{`Signed in as ${email}. Choose where this phone’s work goes.`}</Txt>
@@ -52,6 +59,15 @@ export function Connect({ onConnected }: { onConnected(): void }): ReactNode {
       {captain && create}
       <Join enter={enter} joinCode={unlinked.workspace.joinCode} />
       {!captain && create}
+      {otherTeam && (
+        <Confirm
+          title={`Give this work to ${workspaceTitle(otherTeam)}?`}
+          message={`It belongs to ${workspaceTitle(unlinked.workspace)}. All of it would move to that team, your pick list too.`}
+          action="Move it there"
+          onConfirm={() => moveTo(otherTeam)}
+          onClose={() => setOtherTeam(undefined)}
+        />
+      )}
     </Pane>
   );
 }

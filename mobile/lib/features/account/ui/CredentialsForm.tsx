@@ -3,7 +3,6 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { z } from "zod";
 import { createStore } from "zustand";
-import { postCredentials } from "../../../api/auth";
 import { serverUrl } from "../../../api/client";
 import { Button } from "../../../components/Button";
 import { Row } from "../../../components/Card";
@@ -12,7 +11,7 @@ import { ErrorText } from "../../../components/Txt";
 import { canChangeServer } from "../../../device/serverAddress";
 import { useAccount } from "../../../storage/account";
 import { usePhone } from "../../../storage/phone";
-import { acceptSignIn } from "../../../workspace/session";
+import { signIn } from "../../../workspace/account";
 import { typedServerSchema } from "../forms";
 import { useSimpleForm } from "../useSimpleForm";
 import { currentPasswordField, nameField, newPasswordField } from "./fields";
@@ -52,7 +51,7 @@ type Props = {
 
 export function CredentialsForm({
   mode,
-  server: offered = useAccount.getState().invitation?.server,
+  server: offered,
   onSwitch,
 }: Props): ReactNode {
   const { title, schema, other, passwordField } = modes[mode];
@@ -68,7 +67,7 @@ export function CredentialsForm({
     refusals: { email_taken: "email" },
     async send({ server, ...credentials }) {
       if (server !== serverUrl()) await useAccount.update({ server });
-      await acceptSignIn(await postCredentials(mode, credentials));
+      await signIn(mode, credentials);
       carried.setState({}, true);
     },
   });

@@ -51,7 +51,9 @@ export function Welcome({
   );
 }
 
+/** Only this form offers an invitation's server. Sign in would give it the password of another. */
 export function SignUp({ onSignIn }: { onSignIn(): void }): ReactNode {
+  const server = useAccount(({ invitation }) => invitation?.server);
   return (
     <Pane width="main">
       <Txt kind="title" role="heading">
@@ -61,7 +63,7 @@ export function SignUp({ onSignIn }: { onSignIn(): void }): ReactNode {
       <Txt>
         An account keeps your team’s phones in step through your team’s server.
       </Txt>
-      <CredentialsForm mode="signup" onSwitch={onSignIn} />
+      <CredentialsForm mode="signup" server={server} onSwitch={onSignIn} />
     </Pane>
   );
 }

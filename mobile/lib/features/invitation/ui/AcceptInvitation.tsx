@@ -1,6 +1,7 @@
 import { nameChangeSchema } from "@toolbox/rules/api";
 import { readInvitation, type Invitation } from "@toolbox/rules/handover";
 import { useMemo, type ReactNode } from "react";
+import { serverUrl } from "../../../api/client";
 import { Button } from "../../../components/Button";
 import { Card, Empty } from "../../../components/Card";
 import { FormField } from "../../../components/FormField";
@@ -14,7 +15,7 @@ import { openWorkspace } from "../../../workspace/session";
 import { useConnected } from "../../../workspace/useSyncDriver";
 import { nameField, useSimpleForm } from "../../account";
 import { InstallCard } from "../../install";
-import { joinOnPhone, rememberInvitation } from "../accept";
+import { canJoinWithAccount, joinOnPhone, rememberInvitation } from "../accept";
 
 type Links = {
   onOpened(): void;
@@ -28,7 +29,8 @@ function WaysToJoin({
   onAccount,
 }: Links & { invitation: Invitation }): ReactNode {
   const user = useAccount((state) => state.user);
-  const withAccount = useConnected() && invitation.joinCode !== undefined;
+  const withAccount = useConnected() && canJoinWithAccount(invitation);
+  const { server = serverUrl() } = invitation;
   const { control, submit, busy, error } = useSimpleForm({
     schema: nameChangeSchema,
     values: {
@@ -40,6 +42,13 @@ function WaysToJoin({
   });
   return (
     <>
+      {server !== serverUrl() && (
+        <Txt center>
+          {withAccount
+            ? `Its server is ${server}. Whoever runs it gets your password and your work.`
+            : `Its server is ${server}, which this app isn’t using.`}
+        </Txt>
+      )}
       {withAccount && (
         <Button
           variant="accent"

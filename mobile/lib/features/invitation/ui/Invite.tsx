@@ -1,5 +1,5 @@
 import { invitationLink } from "@toolbox/rules/handover";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { serverUrl } from "../../../api/client";
 import { Button } from "../../../components/Button";
 import { Pane } from "../../../components/Pane";
@@ -16,6 +16,7 @@ export function Invite(): ReactNode {
   const { workspace, linked } = useWorkspace();
   const unlinked = usePhoneWorkspace();
   const competition = useCompetition();
+  const [madeAt] = useState(Date.now);
   if (!workspace.teamNumber)
     return (
       <Pane width="main">
@@ -26,6 +27,7 @@ export function Invite(): ReactNode {
   const server = joinCode && (linked ? serverUrl() : unlinked?.server);
   const link = invitationLink(joinAddress(server), {
     sender: workspace,
+    madeAt,
     server,
     joinCode,
     competition,

@@ -1,9 +1,7 @@
 import {
   byteLength,
   collectionOf,
-  hasMoreKeysThan,
   limits,
-  nestsDeeperThan,
   type AnyRecord,
   type CollectionName,
   type Records,
@@ -20,7 +18,8 @@ import { seasonRules } from "./seasonRules";
 import { withStamps } from "./stamps";
 import { pathsOf } from "./units";
 import { readRecord, storedFieldsOf } from "./unknown";
-import { sameValue } from "./values";
+import { sameValue, type Fields } from "./values";
+import { withoutSyncedAt } from "./write";
 import { readWrite, tooManyKeys } from "./writeSchema";
 
 export type WriteResult<R> =
@@ -126,31 +125,45 @@ export function applyWrite<Name extends CollectionName>(
   }
 }
 
+/** No fewer bytes than `value` takes as JSON. Infinite if it nests deeper than `depth`, or an object has too many keys. */
+function mostBytes(value: unknown, depth: number): number {
+  // An escaped character takes six bytes, and a number up to 25.
+  if (typeof value === "string") return 6 * value.length + 2;
+  if (typeof value !== "object" || value === null) return 25;
+  if (depth === 0) return Infinity;
+  let [bytes, keys] = [2, 0];
+  if (Array.isArray(value))
+    for (const item of value) bytes += mostBytes(item, depth - 1) + 1;
+  else
+    for (const key in value) {
+      if (++keys > limits.keysPerObject) return Infinity;
+      bytes +=
+        6 * key.length + 4 + mostBytes((value as Fields)[key], depth - 1);
+    }
+  return bytes;
+}
+
 /**
  * A whole record from elsewhere, as it is stored where there is none to merge it with. It makes the
  * checks of `applyWrite` more quickly, and gives nothing for a record that needs that function.
  */
 export function checkWholeRecord(
   name: CollectionName,
-  { syncedAt, ...sent }: AnyRecord,
+  sent: AnyRecord,
   context: Pick<WriteContext, "workspaceId" | "findSeason" | "queued">,
 ): AnyRecord | undefined {
   const { lists, retired, naturalKey } = collectionOf(name);
   if (lists || retired || naturalKey) return undefined;
-  if (
-    nestsDeeperThan(sent, limits.nesting) ||
-    hasMoreKeysThan(sent, limits.keysPerObject)
-  )
+  // Half the limit leaves room for what the schema and the season fill in.
+  if (mostBytes(sent, limits.nesting) > limits.recordBytes / 2)
     return undefined;
-  const record = readRecord(name, storedFieldsOf(name, sent));
+  const record = readRecord(name, storedFieldsOf(name, withoutSyncedAt(sent)));
   const season = record && context.findSeason(record.seasonId);
   const fits =
     season &&
     record.id === sent.id &&
     record.workspaceId === context.workspaceId &&
-    (context.queued || !seasonRules[name]?.problems(record, season).length) &&
-    // No character takes more than three bytes.
-    3 * JSON.stringify(record).length <= limits.recordBytes;
+    (context.queued || !seasonRules[name]?.problems(record, season).length);
   return fits ? withTotals(name, record, season) : undefined;
 }
 

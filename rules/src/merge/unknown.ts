@@ -1,5 +1,6 @@
 import type { z } from "zod";
 import { collectionOf, type CollectionName, type Records } from "../records";
+import { fitsAsIs } from "./fitsAsIs";
 import { isWritten } from "./units";
 import { isFields, type Fields } from "./values";
 
@@ -79,11 +80,13 @@ export function parseKeepingUnknown<Parsed>(
 /** A write's fields without its instructions, and without those that are never stored. */
 export function storedFieldsOf(name: CollectionName, write: Fields): Fields {
   const { shape } = collectionOf(name).schema as unknown as z.ZodObject;
-  return Object.fromEntries(
-    Object.entries(write).filter(
-      ([field]) => Object.hasOwn(shape, field) || isWritten(name, field),
-    ),
-  );
+  const isStored = (field: string): boolean =>
+    Object.hasOwn(shape, field) || isWritten(name, field);
+  return Object.keys(write).every(isStored)
+    ? write
+    : Object.fromEntries(
+        Object.entries(write).filter(([field]) => isStored(field)),
+      );
 }
 
 /** A record from a server or from storage, with whatever a newer release put in it. None if it is unreadable. */
@@ -92,6 +95,9 @@ export function readRecord<Name extends CollectionName>(
   data: unknown,
 ): Records[Name] | undefined {
   if (!isFields(data)) return undefined;
-  return parseKeepingUnknown(collectionOf(name).schema, data).data as
-    Records[Name] | undefined;
+  const { schema } = collectionOf(name);
+  const read = fitsAsIs(schema, data)
+    ? data
+    : parseKeepingUnknown(schema, data).data;
+  return read as Records[Name] | undefined;
 }

@@ -59,10 +59,16 @@ export function writeForChange(
   return { ...identityOf(name, after), ...sent, updatedAt, base, recordFormat };
 }
 
+/** The record without its server's stamp, which means nothing anywhere else. */
+export function withoutSyncedAt(record: AnyRecord): AnyRecord {
+  if (!("syncedAt" in record)) return record;
+  const { syncedAt, ...fields } = record;
+  return fields;
+}
+
 /** The write that offers a record from elsewhere (a hand-over, a backup) with its own times. */
 export function writeForCopy(record: AnyRecord): Write {
-  const { syncedAt, ...fields } = record;
-  return { ...fields, copy: true, recordFormat };
+  return { ...withoutSyncedAt(record), copy: true, recordFormat };
 }
 
 /** One write that makes the changes of two from `writeForChange`, at the later one's time. */

@@ -1,4 +1,4 @@
-import { halfOf } from "../clock";
+import { halfOf, type Half } from "../clock";
 import type { MatchEvent } from "../records";
 import { maxOf, tally, type Counts } from "../scoring";
 import type { Season } from "../season";
@@ -13,36 +13,32 @@ export function countsFromEvents(
   events: readonly MatchEvent[],
 ): Counts {
   const { actions, elements } = indexOf(season);
-  const counts: Record<string, number> = {};
-  const carried = events
-    .filter(
-      ({ key, period }) =>
-        halfOf(period) === "auto" && actions.get(key)?.countsAs?.carriesOver,
-    )
-    .map((event) => ({ ...event, period: "teleop" as const }));
-  for (const event of [...carried, ...events]) {
-    const action = actions.get(event.key);
-    const targets = action
-      ? (action.countsAs?.[halfOf(event.period)] ?? [])
-      : [event.key];
-    let left = event.count;
-    for (const target of targets) {
+  const counts = new Map<string, number>();
+  function add({ key, count }: MatchEvent, half: Half): void {
+    const action = actions.get(key);
+    let left = count;
+    for (const target of action ? (action.countsAs?.[half] ?? []) : [key]) {
       const element = elements.get(target);
       if (!element) continue;
-      const held = counts[target] ?? 0;
       if (element.kind === "choice") {
-        counts[target] = Math.min(
-          action?.countsAs?.option ?? event.count,
-          maxOf(element),
-        );
-        break;
+        const option = action?.countsAs?.option ?? count;
+        counts.set(target, Math.min(option, maxOf(element)));
+        return;
       }
+      const held = counts.get(target) ?? 0;
       const added = Math.min(left, maxOf(element) - held);
-      if (added > 0) counts[target] = held + added;
+      if (added > 0) counts.set(target, held + added);
       left -= added;
     }
   }
-  return counts;
+  for (const event of events)
+    if (
+      halfOf(event.period) === "auto" &&
+      actions.get(event.key)?.countsAs?.carriesOver
+    )
+      add(event, "teleop");
+  for (const event of events) add(event, halfOf(event.period));
+  return Object.fromEntries(counts);
 }
 
 /** The calculator's formula over one robot's events. Its fouls don't change its own score. */

@@ -30,11 +30,11 @@ function addRecord(
 ): keyof Received {
   const { id } = offered;
   const current = batch.view(name, id);
-  const write = writeForCopy(offered);
   // Most of a backup is on the phone already, and a merge is slow to find that out.
   if (
     current &&
-    JSON.stringify(writeForCopy(current)) === JSON.stringify(write)
+    JSON.stringify(writeForCopy(current)) ===
+      JSON.stringify(writeForCopy(offered))
   )
     return "unchanged";
   const { workspaceId, findSeason } = batch.replica.deps;
@@ -47,13 +47,13 @@ function addRecord(
     });
   const { record, changed } = whole
     ? { record: whole, changed: true }
-    : batch.check(name, id, current, write, asSaved);
+    : batch.check(name, id, current, writeForCopy(offered), asSaved);
   if (!changed) return "unchanged";
   if (isTooFarAhead(record, batch.replica.serverNow()))
     throw new Error(
       "A record is dated many years ahead. Check the date on both devices.",
     );
-  if (current) batch.addWrite(name, id, write);
+  if (current) batch.addWrite(name, id, writeForCopy(offered));
   else batch.addWrite(name, id, writeForCopy(record), true);
   return current ? "updated" : "added";
 }

@@ -267,7 +267,7 @@ export class Replica {
   ): void {
     for (const item of [...enqueue, ...dequeue]) {
       const text = step.get(this.itemKey(item));
-      // Parsed back, so that a caller who reuses its objects can't alter a queued item. A check has made new ones.
+      // Parsed back, so that a caller who reuses its objects can't alter a queued item. Nothing alters a received record.
       const isOwnCopy = item.kind === "write" && item.checked;
       if (text) this.queue.add(isOwnCopy ? item : JSON.parse(text));
       else this.queue.delete(item);

@@ -1,0 +1,32 @@
+import { randomUUID } from "node:crypto";
+import { expect, test, vi } from "vitest";
+import { scoutedEntries } from "../../../rules/src/test/scoutedEntries";
+import { openLocalEngine } from "./localEngine";
+import { Replica } from "./replica/replica";
+import { memoryStorage } from "./test/device";
+import { findSeason } from "./test/fakeApi";
+
+test("a workspace with no server opens without merging any of its saves again", async () => {
+  const entries = scoutedEntries(20);
+  const { id, workspaceId, seasonId, createdBy, updatedAt } = entries[0]!;
+  const deps = {
+    userId: createdBy,
+    workspaceId,
+    storage: memoryStorage(),
+    now: () => Date.parse(updatedAt) + 1000,
+    newId: randomUUID,
+    seasonId: () => seasonId,
+    findSeason,
+  };
+  const engine = await openLocalEngine(deps);
+  await engine.receive({ "match-scouts": entries });
+  await engine.patch("match-scouts", id, { comments: "Tipped over" });
+  engine.close();
+
+  const merge = vi.spyOn(Replica.prototype, "apply");
+  const reopened = await openLocalEngine(deps);
+  await reopened.load();
+  const held = reopened.store.getState().records["match-scouts"];
+  expect([held.size, held.get(id)?.comments]).toEqual([20, "Tipped over"]);
+  expect(merge).not.toHaveBeenCalled();
+});

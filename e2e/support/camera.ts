@@ -16,7 +16,7 @@ export const withFakeCamera = {
   ],
 };
 
-/** Each code that `page` draws in one loop, as SVG. */
+/** As many of the codes that `page` draws as a reader needs, as SVG. */
 export async function watchCodes(
   page,
   name = "Hand-over code",
@@ -36,11 +36,11 @@ export async function watchCodes(
   }, parseInt(label));
 }
 
-/** Puts codes before the camera, at the 8 a second that the app shows them. */
+/** Puts codes before the camera, at the 10 a second that the app shows them. */
 export async function filmCodes(drawn: string[]): Promise<void> {
   const [width, height, side] = [1280, 720, 520];
   const film = [
-    Buffer.from(`YUV4MPEG2 W${width} H${height} F8:1 Ip A1:1 C420jpeg\n`),
+    Buffer.from(`YUV4MPEG2 W${width} H${height} F10:1 Ip A1:1 C420jpeg\n`),
   ];
   for (const svg of drawn) {
     // As a hand holds a phone: a little askew and out of focus, against the app's dark page.

@@ -26,7 +26,14 @@ export class ByteReader {
   }
 }
 
-const crcTable = Array.from({ length: 256 }, (_, entry) => {
+/** The list grows only as values are read, so a false count runs out of bytes before it takes memory. */
+export function repeat<Value>(count: number, read: () => Value): Value[] {
+  const values: Value[] = [];
+  while (values.length < count) values.push(read());
+  return values;
+}
+
+const crcTable = Int32Array.from({ length: 256 }, (_, entry) => {
   for (let bit = 0; bit < 8; bit++)
     entry = (entry >>> 1) ^ (entry & 1 ? 0xedb88320 : 0);
   return entry;
@@ -71,6 +78,9 @@ export function fromSealedText(text: string): Uint8Array<ArrayBuffer> {
 
 // RFC 9285. The base45 package decodes only with Node's Buffer, and accepts any text.
 const alphabet = "0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZ $%*+-./:";
+const digitsByCode = Int8Array.from({ length: 128 }, (_, code) =>
+  alphabet.indexOf(String.fromCharCode(code)),
+);
 
 export function toBase45(bytes: readonly number[]): string {
   let text = "";
@@ -91,7 +101,7 @@ export function fromBase45(text: string): Uint8Array {
     const digits = Math.min(3, text.length - at);
     let value = 0;
     for (let place = digits - 1; place >= 0; place--) {
-      const digit = alphabet.indexOf(text.charAt(at + place));
+      const digit = digitsByCode[text.charCodeAt(at + place)] ?? -1;
       if (digit < 0) throw new HandoverError("damaged");
       value = value * 45 + digit;
     }

@@ -35,13 +35,13 @@ function reasonOf(read: () => unknown) {
 }
 
 test.each([1, 2, 3, 4, 5])(
-  "an entry fits version 13, and a day 12 frames of version 17 (seed %i)",
+  "an entry fits version 13, and a day 8 frames of version 17 (seed %i)",
   (seed) => {
     const one = toQrFrames({ "match-scouts": scoutedEntries(1, seed) });
     expect(one).toHaveLength(1);
     expect(versionOf(one[0]!)).toBeLessThanOrEqual(13);
     const all = toQrFrames({ "match-scouts": scoutedEntries(38, seed) });
-    expect(all.length).toBeLessThanOrEqual(12);
+    expect(all.length).toBeLessThanOrEqual(8);
     expect(Math.max(...all.map(versionOf))).toBeLessThanOrEqual(17);
   },
 );

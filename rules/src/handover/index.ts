@@ -7,6 +7,7 @@ export {
   createFrameReader,
   fromQrFrames,
   toQrFrames,
+  withSpareFrames,
   type FrameProgress,
 } from "./frames";
 export {

@@ -1,4 +1,4 @@
-import { ByteReader } from "./bytes";
+import { ByteReader, repeat } from "./bytes";
 import { HandoverError, handoverLimits } from "./errors";
 import { readIntegers, unzigzag } from "./integers";
 import { readLetters } from "./letters";
@@ -14,10 +14,14 @@ function present<Value>(value: Value | undefined): Value {
   return value;
 }
 
-function repeat<Value>(count: number, read: () => Value): Value[] {
-  const values: Value[] = [];
-  while (values.length < count) values.push(read());
-  return values;
+const hexPairs = Array.from({ length: 256 }, (_, byte) =>
+  byte.toString(16).padStart(2, "0"),
+);
+
+function readUuid(reader: ByteReader): string {
+  return [4, 2, 2, 2, 6]
+    .map((bytes) => repeat(bytes, () => hexPairs[reader.byte()]).join(""))
+    .join("-");
 }
 
 /** Reads one run of values for each distinct label, then deals them back into the labels' order. */
@@ -58,9 +62,7 @@ export function unpack(bytes: Uint8Array, vocabulary = latestWords): unknown {
       tag === wordTag.plain
         ? readLetters(reader)
         : tag === wordTag.uuid
-          ? repeat(16, () => reader.byte().toString(16).padStart(2, "0"))
-              .join("")
-              .replace(/^(.{8})(.{4})(.{4})(.{4})/, "$1-$2-$3-$4-")
+          ? readUuid(reader)
           : repeat(reader.varint(), () =>
               String.fromCharCode(reader.varint()),
             ).join("");
@@ -69,7 +71,9 @@ export function unpack(bytes: Uint8Array, vocabulary = latestWords): unknown {
   };
 
   const readPlaces = (choices: number, count: number): number[] =>
-    choices > 1 ? readIntegers(reader, count) : repeat(count, () => 0);
+    choices > 1
+      ? readIntegers(reader, count)
+      : new Array<number>(count).fill(0);
 
   const readWords = (count: number): string[] => {
     const distinct = repeat(count > 1 ? reader.varint() : 1, readWord);
@@ -107,14 +111,21 @@ export function unpack(bytes: Uint8Array, vocabulary = latestWords): unknown {
     const sizes = new Map<string, number>();
     for (const { keys, uses } of shapes)
       for (const key of keys) sizes.set(key, (sizes.get(key) ?? 0) + uses);
-    const columns = new Map<string, unknown[]>();
+    const columns = new Map<string, { key: string; values: unknown[] }>();
     for (const [key, size] of sizes) {
       spend("weight", key.length * size);
-      columns.set(key, readColumn(size, depth + 1).reverse());
+      columns.set(key, { key, values: readColumn(size, depth + 1).reverse() });
     }
-    return used.map(({ keys, blank }) => {
-      const object = { ...blank };
-      for (const key of keys) object[key] = columns.get(key)?.pop();
+    const columnsOf = new Map(
+      shapes.map((shape) => [
+        shape,
+        shape.keys.map((key) => present(columns.get(key))),
+      ]),
+    );
+    return used.map((shape) => {
+      const object = { ...shape.blank };
+      for (const { key, values } of present(columnsOf.get(shape)))
+        object[key] = values.pop();
       return object;
     });
   };

@@ -1,4 +1,4 @@
-import { recordCount } from "@toolbox/rules/handover";
+import { recordCount, withSpareFrames } from "@toolbox/rules/handover";
 import type { Competition } from "@toolbox/rules/records";
 import { useEffect, useState, type ReactNode } from "react";
 import { Button } from "../../../components/Button";
@@ -15,7 +15,7 @@ import { describeBundle } from "../words";
 import { KeepAwake } from "./KeepAwake";
 
 /** A camera at 30 pictures a second gets three of each code. */
-const fastMs = 125;
+const fastMs = 100;
 const speeds = [
   { value: fastMs, label: "Fast" },
   { value: 500, label: "Slow" },
@@ -30,20 +30,21 @@ function CodeLoop({
 }): ReactNode {
   const [pause, setPause] = useState(fastMs);
   const [step, setStep] = useState(0);
+  const [loop] = useState(() => withSpareFrames(frames));
   const total = frames.length;
-  // In a fixed order, one loop shows every code from wherever the other phone joins.
+  // Any `total` codes of the loop will do, so the other phone can join anywhere.
   useEffect(() => {
     if (total < 2) return;
     const timer = setInterval(
-      () => setStep((shown) => (shown + 1) % total),
+      () => setStep((shown) => (shown + 1) % loop.length),
       pause,
     );
     return () => clearInterval(timer);
-  }, [total, pause]);
+  }, [loop, total, pause]);
   return (
     <>
       <KeepAwake />
-      <QrCode text={frames[step] ?? ""} label="Hand-over code" />
+      <QrCode text={loop[step] ?? ""} label="Hand-over code" />
       <Txt kind="control" center>
         {what}
       </Txt>

@@ -32,6 +32,13 @@ async function addReaders(folder) {
     loader: { ".svg": "empty", ".gif": "dataurl" },
     logLevel: "error",
   });
+  await build({
+    entryPoints: [join(root, "mobile/lib/device/codeReader.worker.ts")],
+    outfile: join(folder, "read-codes.js"),
+    bundle: true,
+    minify: true,
+    logLevel: "error",
+  });
   cpSync(
     library("zxing-wasm/dist/reader/zxing_reader.wasm"),
     join(folder, "zxing_reader.wasm"),

@@ -1,56 +1,57 @@
 import { useEffect, useRef, type ReactNode } from "react";
-import type { ReaderOptions } from "zxing-wasm/reader";
-import { loadLater } from "./loadLater";
 import type { ScannerProps } from "./Scanner.types";
 
 // In a browser expo-camera looks only every 300 ms, which misses codes that change several times in that.
 
 const fill = { width: "100%", height: "100%", objectFit: "cover" } as const;
 
-/** Left alone, the reader fetches its WebAssembly from a CDN. The build ships a copy. */
-const overrides = { locateFile: (name: string) => `/app/${name}` };
+/** Gives the codes in a picture, or null if the reader couldn't be loaded. */
+type Reader = (picture: ImageData) => Promise<string[] | null>;
 
-/** Our codes are black on white and come one at a time. Looking for anything else would cost the next one. */
-const options: ReaderOptions = {
-  formats: ["QRCode"],
-  textMode: "Plain",
-  maxNumberOfSymbols: 1,
-  tryHarder: false,
-  tryInvert: false,
-  tryRotate: false,
-};
+let running: Reader | undefined;
 
-/** Gives the codes in the square that the user sees. */
-type Reader = (video: HTMLVideoElement) => Promise<string[]>;
-
-async function openReader(): Promise<Reader> {
-  const zxing = await loadLater(() => import("zxing-wasm/reader"));
-  if (!zxing) throw new Error("The code reader couldn't be loaded.");
-  await zxing
-    .prepareZXingModule({ overrides, fireImmediately: true })
-    .catch((error: unknown) => {
-      // Otherwise it remembers the failure.
-      zxing.purgeZXingModule();
-      throw error;
+/** A worker reads the pictures, so that no code is missed while the page redraws. After a failure the next scan starts another. */
+function startReader(): Reader {
+  const worker = new Worker("/app/read-codes.js");
+  const waiting: ((codes: string[] | null) => void)[] = [];
+  let failed = false;
+  function fail(): void {
+    worker.terminate();
+    failed = true;
+    running = undefined;
+    for (const answer of waiting) answer(null);
+  }
+  worker.onerror = fail;
+  worker.onmessage = ({ data }) => (data ? waiting.shift()?.(data) : fail());
+  return ({ data, width, height }) =>
+    new Promise((answer) => {
+      if (failed) return answer(null);
+      waiting.push(answer);
+      worker.postMessage({ data, width, height }, [data.buffer]);
     });
-  const canvas = document.createElement("canvas");
-  const context = canvas.getContext("2d", { willReadFrequently: true })!;
-  return async (video) => {
-    const { videoWidth: width, videoHeight: height } = video;
-    const side = Math.min(width, height);
-    if (canvas.width !== side) canvas.width = canvas.height = side;
-    context.drawImage(video, (side - width) / 2, (side - height) / 2);
-    const found = await zxing.readBarcodes(
-      context.getImageData(0, 0, side, side),
-      options,
-    );
-    return found.map(({ text }) => text);
-  };
 }
 
 /** Loads the reader ahead of the tap on Receive. A failure shows then. */
 export function prepareScanner(): void {
-  openReader().catch(() => undefined);
+  running ??= startReader();
+}
+
+/** The square that the user sees. There is none while the camera starts, or while the page is hidden. */
+function pictureOf(
+  video: HTMLVideoElement,
+  canvas: HTMLCanvasElement,
+): ImageData | undefined {
+  const { videoWidth: width, videoHeight: height } = video;
+  const side = Math.min(width, height);
+  if (side === 0) return undefined;
+  if (canvas.height !== side) canvas.width = canvas.height = side;
+  const context = canvas.getContext("2d", { willReadFrequently: true });
+  try {
+    context?.drawImage(video, (side - width) / 2, (side - height) / 2);
+    return context?.getImageData(0, 0, side, side);
+  } catch {
+    return undefined;
+  }
 }
 
 /** A hidden page gets no pictures, so it waits only so long. */
@@ -71,13 +72,16 @@ async function scan(
     video: { facingMode: "environment", width: 1280, height: 720 },
   });
   try {
-    const [stream, reader] = await Promise.all([camera, openReader()]);
+    const read = (running ??= startReader());
+    const canvas = document.createElement("canvas");
+    const stream = await camera;
     video.srcObject = stream;
     while (!signal.aborted) {
       if (!stream.active) throw new Error("The camera stopped.");
       const next = nextPicture(video);
-      // There is no picture while the camera starts, or while the page is hidden.
-      const codes = await reader(video).catch(() => []);
+      const picture = pictureOf(video, canvas);
+      const codes = picture ? await read(picture) : [];
+      if (!codes) throw new Error("The code reader couldn't be loaded.");
       if (!signal.aborted) codes.forEach((code) => onCode(code));
       await next;
     }

@@ -7,7 +7,7 @@ process.env.TZ = "UTC";
 const withServer = [
   "server/**/*.test.ts",
   "mobile/lib/storage/migrations/records.test.ts",
-  "mobile/lib/workspace/{connect,unlink}.test.ts",
+  "mobile/lib/workspace/{connect,safety,unlink}.test.ts",
   "mobile/lib/sync/{contract,simulation}.test.ts",
 ];
 

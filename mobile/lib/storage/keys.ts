@@ -8,21 +8,56 @@ export type Owner = string;
 export const ownerOf = (userId: string, workspaceId: string): Owner =>
   `${userId}/${workspaceId}`;
 
+/** The stores that one user has for each workspace. */
+export type LocalName =
+  | "last-copy"
+  | "launch-notes"
+  | "match-scouting"
+  | "member-names"
+  | "practice"
+  | "recent-scouts"
+  | "reminders"
+  | "same-team"
+  | "timer"
+  | "viewed-competition"
+  | `${"lineup-draft" | "team-list"}/${string}`;
+
+/** The stores of the whole phone, or a `localStoreName`. */
+export type StoreName =
+  | "account"
+  | "added-documents"
+  | "documents"
+  | "home"
+  | "install"
+  | "news"
+  | "phone"
+  | "pick-list"
+  | "preferences"
+  | "seasons"
+  | `local/${Owner}/${LocalName}`;
+
+export function localStoreName(owner: Owner, name: LocalName): StoreName {
+  return `local/${owner}/${name}`;
+}
+
+const local = (owner: Owner): string => `${root}local/${owner}/`;
+
 /** A key that ends in `/` is the start of many. */
 export const storageKeys = {
   all: root,
   /** How far `migrations/` has brought what is stored. */
   version: `${root}version`,
-  /** A `persistedStore`: account, phone, seasons, preferences, documents, news, or a `localStoreName`. */
-  store: (name: string): string => root + name,
+  store: (name: StoreName): string => root + name,
   /** What was noted about each user who has signed out. */
   formerUsers: `${root}former/`,
   /** Drafts, and other state that never leaves the phone. */
-  local: (owner: Owner): string => root + localStoreName(owner, ""),
+  local,
   /** Followed by `collection/id`. */
-  drafts: (owner: Owner): string => root + localStoreName(owner, "unsaved/"),
+  drafts: (owner: Owner): string => `${local(owner)}unsaved/`,
   /** Followed by a draft's `collection/id` and a step's number. */
-  undoSteps: (owner: Owner): string => root + localStoreName(owner, "undo/"),
+  undoSteps: (owner: Owner): string => `${local(owner)}undo/`,
+  /** The running match's latest taps. Followed by a page and a tap's number. */
+  taps: (owner: Owner): string => `${local(owner)}taps/`,
   /** The position, the queue and the records. */
   replica: (owner: Owner): string => `${root}${owner}/`,
   position: (owner: Owner): string => `${root}${owner}/position/2`,
@@ -33,10 +68,6 @@ export const storageKeys = {
   /** Followed by `collection/id`. */
   records: (owner: Owner): string => `${root}${owner}/records/`,
 };
-
-export function localStoreName(owner: Owner, name: string): string {
-  return `local/${owner}/${name}`;
-}
 
 /** Matches the start of the keys that can hold a photo's id: anyone's drafts, queue and pit records. */
 export const mayMentionPhotos =

@@ -9,11 +9,12 @@ import { ownerOf } from "../storage/keys";
 import { usePhone, type PhoneWorkspace } from "../storage/phone";
 import { readReplica, type ReplicaContents } from "../sync/readReplica";
 import { localDeps } from "./engines";
+import { fetchSeasons } from "./fetchSeasons";
 import { importInto, type Imported } from "./importing";
 import { planDraftsMove } from "./moveDrafts";
 import { removeFromPhone } from "./phoneWorkspaces";
 import { noteSameTeam } from "./sameTeam";
-import { engineFor, fetchSeasons, openWorkspace } from "./session";
+import { engineFor, openWorkspace } from "./session";
 
 const everything = (): boolean => true;
 

@@ -5,11 +5,12 @@ import { eraseData, holdsDraft } from "../storage/ownedData";
 import { findSeason } from "../storage/seasons";
 import { dropUnusedPhotos } from "./engines";
 import { eraseTeamTraces } from "./eraseTeamTraces";
+import { fetchSeasons } from "./fetchSeasons";
 import { dropFormerUser } from "./formerUsers";
+import { dropLocalStores } from "./hooks";
 import {
   closeWorkspace,
   engineFor,
-  fetchSeasons,
   signOutHere,
   unlistWorkspace,
   useSession,
@@ -32,6 +33,7 @@ export async function eraseWorkspace({
 }: Session): Promise<void> {
   await Promise.all([closeWorkspace(), unlistWorkspace(workspace.id)]);
   await eraseData(owner);
+  dropLocalStores(owner);
   await dropUnusedPhotos();
 }
 

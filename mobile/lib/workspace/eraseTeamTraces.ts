@@ -1,5 +1,5 @@
 import { disk } from "../storage/disk";
-import { storageKeys, type Owner } from "../storage/keys";
+import { localStoreName, storageKeys, type Owner } from "../storage/keys";
 import { entriesUnder } from "../storage/ownedData";
 import { parseStored } from "../storage/parseStored";
 import type { StoredDraft } from "../storage/storedDraft";
@@ -18,6 +18,6 @@ export async function eraseTeamTraces(owner: Owner): Promise<void> {
   );
   await disk.remove([
     ...(await disk.keys(storageKeys.undoSteps(owner))),
-    `${storageKeys.local(owner)}member-names`,
+    storageKeys.store(localStoreName(owner, "member-names")),
   ]);
 }

@@ -2,7 +2,12 @@ import { type CollectionName, type Records } from "@toolbox/rules/records";
 import { shippedSeasons, type Season } from "@toolbox/rules/season";
 import { useCallback, useContext, useMemo, useSyncExternalStore } from "react";
 import { WhenInFront } from "../components/screenContext";
-import { localStoreName, type Owner } from "../storage/keys";
+import {
+  localStoreName,
+  storageKeys,
+  type LocalName,
+  type Owner,
+} from "../storage/keys";
 import { persistedStore, type PersistedStore } from "../storage/persistedStore";
 import { usePhone, type PhoneWorkspace } from "../storage/phone";
 import { serverSeasons, useServerSeasons } from "../storage/seasons";
@@ -99,17 +104,19 @@ const localStores = new Map<string, unknown>();
 /** For data that was changed in storage itself: its stores are read afresh when next used. */
 export function dropLocalStores(owner: Owner): void {
   for (const key of [...localStores.keys()])
-    if (key.startsWith(localStoreName(owner, ""))) localStores.delete(key);
+    if (key.startsWith(storageKeys.local(owner))) localStores.delete(key);
 }
 
-/** This user's phone-only state for this workspace, such as a match in progress. Wait for its `loaded`. */
+/** This user's phone-only state for this workspace, such as a scout's station. Wait for its `loaded`. */
 export function localStore<Value extends object>(
   { owner }: Pick<Session, "owner">,
-  name: string,
+  name: LocalName,
   initial: Value,
 ): PersistedStore<Value> {
-  const key = localStoreName(owner, name);
-  if (!localStores.has(key)) localStores.set(key, persistedStore(key, initial));
+  const storeName = localStoreName(owner, name);
+  const key = storageKeys.store(storeName);
+  if (!localStores.has(key))
+    localStores.set(key, persistedStore(storeName, initial));
   const store = localStores.get(key) as PersistedStore<Value>;
   // Reads again if the last read failed, or its screen would stay blank until a restart.
   void store.ready;

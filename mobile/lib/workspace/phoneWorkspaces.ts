@@ -25,15 +25,11 @@ export async function ownProfile(): Promise<{ id: string; name: string }> {
   return profile;
 }
 
-/** Rejects, and leaves the list as it was, if the phone can't store the new one. */
 async function changePhoneList(
   change: (list: PhoneWorkspace[]) => PhoneWorkspace[],
 ): Promise<void> {
   const { workspaces } = usePhone.getState();
-  if (await usePhone.update({ workspaces: change(workspaces) })) return;
-  const { writeError } = usePhone.getState();
-  await usePhone.update({ workspaces });
-  throw new Error(writeError);
+  await usePhone.updateOrRevert({ workspaces: change(workspaces) });
 }
 
 /** Lists a workspace once `fill` has stored its data. After a failure nothing could reach that data, so it is erased. */

@@ -1,8 +1,7 @@
 import type { Changes, SignedIn, Workspace } from "@toolbox/rules/api";
 import { sameValue } from "@toolbox/rules/merge";
-import { defaultSeasonId, seasonRevision } from "@toolbox/rules/season";
+import { defaultSeasonId } from "@toolbox/rules/season";
 import { serverUrl, setBearer } from "../api/client";
-import { listSeasons } from "../api/seasons";
 import { readToken, writeToken } from "../device/keystore";
 import { useAccount } from "../storage/account";
 import { disk } from "../storage/disk";
@@ -11,10 +10,11 @@ import { ownerOf, type Owner } from "../storage/keys";
 import { migrateStorage } from "../storage/migrations";
 import { usePhone, type PhoneWorkspace } from "../storage/phone";
 import { usePreferences } from "../storage/preferences";
-import { storeServerSeasons, useServerSeasons } from "../storage/seasons";
+import { useServerSeasons } from "../storage/seasons";
 import { openLocalEngine } from "../sync/localEngine";
 import type { Engine } from "../sync/types";
 import { closeEngines, localDeps, startEngine } from "./engines";
+import { followSeasons } from "./fetchSeasons";
 import { dropFormerUser, formerUsers, noteFormerUser } from "./formerUsers";
 import { noteWork } from "./lastCopy";
 import { notedRecords } from "./launchNotes";
@@ -238,23 +238,11 @@ export function engineFor(
   });
 }
 
-/** False if they couldn't be fetched, and then the next poll asks again. */
-export async function fetchSeasons(version?: string): Promise<boolean> {
-  const seasons = await listSeasons().catch(() => undefined);
-  if (seasons) await storeServerSeasons(seasons, version);
-  return seasons !== undefined;
-}
-
 async function followServer({
   seasonsVersion,
   workspace,
 }: Omit<Changes, "items">): Promise<void> {
-  const { version, writeFailed } = useServerSeasons.getState();
-  // The server sends only what an app can read, so an updated app fetches the seasons again.
-  const current = `${seasonRevision}/${seasonsVersion}`;
-  if (version !== current) {
-    if (!(await fetchSeasons(current))) return;
-  } else if (writeFailed) await useServerSeasons.update({});
+  if (!(await followSeasons(seasonsVersion))) return;
   const { open } = useSession.getState();
   if (open?.linked && open.workspace.id === workspace.id)
     await rememberWorkspace(workspace);

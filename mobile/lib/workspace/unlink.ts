@@ -7,6 +7,7 @@ import { disk } from "../storage/disk";
 import { ownerOf, storageKeys, type Owner } from "../storage/keys";
 import { copyData, eraseData, holdsData } from "../storage/ownedData";
 import { usePhone, type PhoneWorkspace } from "../storage/phone";
+import { oneAtATime } from "../sync/oneAtATime";
 import { parsePosition } from "../sync/replica/reading";
 import type { Position } from "../sync/types";
 import { dropFormerUser, formerUsers } from "./formerUsers";
@@ -56,13 +57,11 @@ async function moveToPhone(user: User, workspace: Workspace): Promise<void> {
   dropLocalStores(linked);
 }
 
-let turn: Promise<unknown> = Promise.resolve();
+const inTurn = oneAtATime();
 
 /** One at a time, so that two screens that notice together make one workspace. */
 export function unlink(user: User, workspace: Workspace): Promise<void> {
-  const done = turn.then(() => moveToPhone(user, workspace));
-  turn = done.catch(() => undefined);
-  return done;
+  return inTurn(() => moveToPhone(user, workspace));
 }
 
 /**

@@ -8,6 +8,7 @@ import { inShortlistOrder } from "@toolbox/rules/playoffs";
 import type { TeamPick } from "@toolbox/rules/records";
 import { ranksAfterMove, shortlistGap } from "@toolbox/rules/stats";
 import { useMemo } from "react";
+import { oneAtATime } from "../../sync/oneAtATime";
 import type { Edit, Engine, Undo } from "../../sync/types";
 import { useWorkspace } from "../../workspace/hooks";
 import type { Candidate } from "./candidates";
@@ -47,12 +48,10 @@ function pickActions(
       })),
     ).filter(({ team }) => team !== ourTeam);
 
-  let lastSave: Promise<unknown> = Promise.resolve();
+  const afterLastSave = oneAtATime();
   /** Each change starts from what the one before it left, however quickly they are tapped. */
   function inTurn(edits: () => Edit[]): Promise<Undo> {
-    const saved = lastSave.then(() => engine.saveBatch(edits()));
-    lastSave = saved.catch(() => undefined);
-    return saved;
+    return afterLastSave(() => engine.saveBatch(edits()));
   }
 
   return {

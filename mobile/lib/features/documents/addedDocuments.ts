@@ -17,15 +17,11 @@ export const useAddedDocuments = persistedStore<{ added: AddedDocument[] }>(
   { added: [] },
 );
 
-/** If the changed list can't be stored, the one before it is put back. */
 async function changeList(
   change: (added: AddedDocument[]) => AddedDocument[],
 ): Promise<void> {
   const { added } = useAddedDocuments.getState();
-  if (await useAddedDocuments.update({ added: change(added) })) return;
-  const { writeError } = useAddedDocuments.getState();
-  await useAddedDocuments.update({ added });
-  throw new Error(writeError);
+  await useAddedDocuments.updateOrRevert({ added: change(added) });
 }
 
 /** A file left behind costs only space. */

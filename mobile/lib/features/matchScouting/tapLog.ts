@@ -63,7 +63,7 @@ const logs = new WeakMap<Engine, TapLog>();
 export function tapLogOf({ engine, owner }: Session): TapLog {
   let log = logs.get(engine);
   if (!log || log.getState().failure) {
-    log = openTapLog(`${storageKeys.local(owner)}taps/`);
+    log = openTapLog(storageKeys.taps(owner));
     logs.set(engine, log);
   }
   return log;

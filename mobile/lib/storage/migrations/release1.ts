@@ -7,14 +7,20 @@ import {
 } from "@toolbox/rules/season";
 import type { OldCompetition, UpgradeContext } from "@toolbox/rules/upgrade";
 import type { KeyValue } from "../../device/keyValue.types";
-import { ownerOf, replicaKey, storageKeys, type Owner } from "../keys";
+import {
+  ownerOf,
+  replicaKey,
+  storageKeys,
+  type Owner,
+  type StoreName,
+} from "../keys";
 import { parseStored } from "../parseStored";
 
 type Account = { user?: User; workspaces?: Workspace[]; workspaceId?: string };
 
 async function readStore<Value extends object>(
   storage: KeyValue,
-  name: string,
+  name: StoreName,
 ): Promise<Value | undefined> {
   return parseStored<Value>(await storage.get(storageKeys.store(name)));
 }

@@ -5,7 +5,7 @@ import {
   type AnyRecord,
   type CollectionName,
 } from "@toolbox/rules/records";
-import type { WriteItem } from "../types";
+import type { PhotoItem, WriteItem } from "../types";
 import { byKey, Queue } from "./queue";
 import type { Replica } from "./replica";
 
@@ -42,6 +42,10 @@ export class Batch {
   ): void {
     const key = this.replica.newKey();
     this.added.add({ kind: "write", key, name, id, write, checked });
+  }
+
+  addUpload(photo: Omit<PhotoItem, "kind" | "key">): void {
+    this.added.add({ kind: "photo", key: this.replica.newKey(), ...photo });
   }
 
   /** Stores the whole batch and shows it, or rejects and changes nothing. */

@@ -81,9 +81,7 @@ export function addEdit(batch: Batch, edit: Edit): Edit {
   if (write.dismiss || write.reopen || Object.keys(write.base ?? {}).length > 0)
     batch.addWrite(name, id, takeOverFromRefused(batch, name, id, write));
   for (const photoId of photoIds)
-    batch.added.add({
-      kind: "photo",
-      key: batch.replica.newKey(),
+    batch.addUpload({
       name,
       id,
       photoId,

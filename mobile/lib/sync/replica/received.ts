@@ -69,14 +69,7 @@ function addUploads(
   const name = "team-scouts";
   for (const { id } of pits)
     for (const photoId of photosOf(batch.view(name, id) ?? {}))
-      if (left.delete(photoId))
-        batch.added.add({
-          kind: "photo",
-          key: batch.replica.newKey(),
-          name,
-          id,
-          photoId,
-        });
+      if (left.delete(photoId)) batch.addUpload({ name, id, photoId });
 }
 
 /** Adds each record of a hand-over or a backup that has something new for this phone. */

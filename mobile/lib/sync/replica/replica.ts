@@ -6,6 +6,7 @@ import {
 } from "@toolbox/rules/records";
 import { createStore } from "zustand/vanilla";
 import { ownerOf, storageKeys, type Owner } from "../../storage/keys";
+import { oneAtATime } from "../oneAtATime";
 import type {
   EngineState,
   Position,
@@ -45,6 +46,8 @@ export class Replica {
     ownUnsent: new Set(),
   }));
   readonly writer: Writer;
+  /** Each job reads what the one before it stored. */
+  readonly inTurn = oneAtATime();
   // Only loading changes these directly. Everything else goes through `storeOwn` and `storeSynced`.
   readonly copies = new Copies();
   readonly queue = new Queue();
@@ -56,7 +59,6 @@ export class Replica {
 
   private readonly changed = new Map<CollectionName, Set<string>>();
   private queueChanged = false;
-  private turn: Promise<unknown> = Promise.resolve();
 
   constructor(deps: ReplicaDeps) {
     this.deps = deps;
@@ -64,13 +66,6 @@ export class Replica {
     this.writer = new Writer(deps.storage, (writeFailure) =>
       this.show({ writeFailure }),
     );
-  }
-
-  /** Runs jobs one at a time, so that each reads what the one before it stored. */
-  inTurn<T>(job: () => Promise<T>): Promise<T> {
-    const result = this.turn.then(job);
-    this.turn = result.catch(() => undefined);
-    return result;
   }
 
   serverNow(): number {

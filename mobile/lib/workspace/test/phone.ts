@@ -69,6 +69,7 @@ export async function newPhone(
     ...(await import("../account")),
     ...(await import("../connect")),
     ...(await import("../endedAccess")),
+    ...(await import("../fetchSeasons")),
     ...(await import("../importing")),
     ...(await import("../phoneWorkspaces")),
     ...(await import("../session")),

@@ -39,7 +39,7 @@ export function PasteTeams({ competition, onSaved }: Props): ReactNode {
   const session = useWorkspace();
   const here = useContentsOf(competition.id).teams;
   // A merge gives an open screen another competition, and must not take its text away.
-  const [storeName] = useState(`team-list/${competition.id}`);
+  const [storeName] = useState(`team-list/${competition.id}` as const);
   const pasted = usePastedText(localStore(session, storeName, { pasted: "" }));
   const { teams, problems } = useMemo(
     () => parseTeamList(pasted.text),

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from "expo-router";
-import { useState, type ReactNode } from "react";
+import { useDeferredValue, useState, type ReactNode } from "react";
 import { Screen } from "../lib/components/Screen";
 import { goBack } from "../lib/device/goBack";
 import {
@@ -22,6 +22,8 @@ export default function ScoutRoute(): ReactNode {
   const step = useScoutingStep();
   const [opensOnReview, setOpensOnReview] = useState(step === "review");
   if (opensOnReview && step !== "review") setOpensOnReview(false);
+  // A saved entry leaves for its summary a moment after its draft has gone, and no set-up need be drawn between.
+  if (useDeferredValue(step === "review") && step === "setup") return null;
 
   if (match)
     return (

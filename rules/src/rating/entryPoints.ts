@@ -12,6 +12,8 @@ export type EntryPoints = Worth & {
   squares: number;
 };
 
+type Reader = (entry: Entry) => EntryPoints;
+
 function worthOf(season: Season, events: readonly PlainEvent[]): Worth {
   const stats = entryStats(season, { events });
   return {
@@ -53,7 +55,7 @@ export function eventsKey(events: readonly PlainEvent[]): string {
  * Reads entries' contributions. It agrees with `entryStats`, but asks it only once for each action
  * and each set of limited actions, since asking for every entry takes most of a rating's time limit.
  */
-export function pointsReader(season: Season): (entry: Entry) => EntryPoints {
+function newReader(season: Season): Reader {
   const flat: Record<Period, Map<string, Worth | null>> = {
     auto: new Map(),
     transition: new Map(),
@@ -93,4 +95,21 @@ export function pointsReader(season: Season): (entry: Entry) => EntryPoints {
       squares,
     };
   };
+}
+
+const readers = new WeakMap<Season, Reader>();
+
+/** Each answer is kept per entry object, so rating again after a save reads only what is new. */
+export function pointsReader(season: Season): Reader {
+  let reader = readers.get(season);
+  if (reader) return reader;
+  const read = newReader(season);
+  const answers = new WeakMap<Entry, EntryPoints>();
+  reader = (entry) => {
+    const points = answers.get(entry) ?? read(entry);
+    answers.set(entry, points);
+    return { ...points };
+  };
+  readers.set(season, reader);
+  return reader;
 }

@@ -54,7 +54,7 @@ test("a restart shows this competition's figures while the earlier ones are unre
   const startTime = new Date(Date.now() + 600_000).toISOString();
   await goTo("Second meet", 0, [{ ...ours, startTime }]);
   await screen.findByText(chanceAfter(past), {}, slowly);
-  await act(() => jest.advanceTimersByTimeAsync(100));
+  await act(() => jest.advanceTimersByTimeAsync(1000));
 
   const { scan } = disk;
   let letRead;

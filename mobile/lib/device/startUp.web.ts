@@ -6,14 +6,16 @@ import { loadSharedScript } from "./sharedScript.web";
 // The content policy forbids eval, which zod would otherwise try.
 Object.assign(globalThis, { __zod_globalConfig: { jitless: true } });
 
-loadFonts();
-
 // A host of plain files may link to the page by its file's name, which is no screen's address.
 if (location.pathname === "/app/index.html")
   history.replaceState(null, "", "/app/");
 
-// Opening the workspace needs it, so it is fetched while Home is being drawn.
-void loadSharedScript();
+// Both are fetched while Home is being drawn. A request from the script's top level would have
+// Chrome parse all of it again whenever its developer tools are listening.
+queueMicrotask(() => {
+  loadFonts();
+  void loadSharedScript();
+});
 
 // It exists only on HTTPS and localhost, and Safari can lack it even there.
 navigator.storage?.persist?.().catch(console.warn);

@@ -6,9 +6,9 @@ import {
 } from "@toolbox/rules/records";
 import type { Season } from "@toolbox/rules/season";
 import { v4 } from "uuid";
-import { shallow } from "zustand/shallow";
 import type { Step, StoredDraft } from "../storage/storedDraft";
 import type { Edit, Engine } from "../sync/types";
+import { sameItems } from "../workspace/sameItems";
 import {
   afterStep,
   changesSince,
@@ -75,7 +75,7 @@ export function openDraft<Name extends CollectionName, Values extends object>(
     const [record, held] = [find(slot), stored()];
     const writeError = store.getState().writeErrors[key];
     const from = [record, held, writeError];
-    if (last && shallow(last.from, from)) return last.state;
+    if (last && sameItems(last.from, from)) return last.state;
     const begun = held?.draft ? held : here;
     const { seasonId, competitionId }: Place =
       record && !kind.spansSeasons ? record : begun;

@@ -5,7 +5,9 @@ import {
   earlierCompetitions,
   findCompetition,
   matchesAt,
+  recordsAt,
   type Contents,
+  type Scope,
 } from "@toolbox/rules/competition";
 import type { Competition, MatchRecord } from "@toolbox/rules/records";
 import { useState } from "react";
@@ -15,6 +17,7 @@ import { useShallow } from "zustand/react/shallow";
 import type { PersistedStore } from "../storage/persistedStore";
 import type { EngineState } from "../sync/types";
 import { localStore, useSyncState, useWorkspace } from "./hooks";
+import { sameItems } from "./sameItems";
 import type { Session } from "./session";
 
 /** The competition that the team is at, if one was chosen. New work goes there. */
@@ -84,6 +87,33 @@ type Records = EngineState["records"];
 type Latest = Map<string, { records: Records; contents: Contents }>;
 const latestByEngine = new WeakMap<Session["engine"], Latest>();
 
+const placed = ["matches", "match-scouts", "score-sheets", "picks"] as const;
+
+/** Most saves touch one competition, and this finds the others unchanged at little cost. */
+function holdTheSame(a: Records, b: Records, scope: Scope): boolean {
+  return (
+    a.competitions === b.competitions &&
+    a["team-scouts"] === b["team-scouts"] &&
+    placed.every(
+      (name) =>
+        a[name] === b[name] ||
+        sameItems(recordsAt(a, name, scope), recordsAt(b, name, scope)),
+    )
+  );
+}
+
+function withUnchangedParts(contents: Contents, last?: Contents): Contents {
+  if (!last) return contents;
+  const parts = Object.entries(contents).map(([name, part]) => {
+    const before = last[name as keyof Contents];
+    const isSame =
+      Array.isArray(before) && Array.isArray(part) && sameItems(before, part);
+    return [name, isSame ? before : part];
+  });
+  const joined = Object.fromEntries(parts) as Contents;
+  return shallow(joined, last) ? last : joined;
+}
+
 /** Every screen shares one result. It, and each list in it, keeps its identity until its records change. */
 export function sharedContents(
   { engine, workspace: { seasonId } }: Session,
@@ -95,15 +125,11 @@ export function sharedContents(
   const key = `${seasonId}/${competitionId}`;
   const last = latest.get(key);
   if (last?.records === records) return last.contents;
-  let contents = contentsOf(records, { seasonId, competitionId });
-  if (last) {
-    const parts = Object.entries(contents).map(([name, part]) => {
-      const before = last.contents[name as keyof Contents];
-      return [name, shallow<unknown>(before, part) ? before : part];
-    });
-    contents = Object.fromEntries(parts) as Contents;
-    if (shallow(contents, last.contents)) ({ contents } = last);
-  }
+  const scope = { seasonId, competitionId };
+  const contents =
+    last && holdTheSame(last.records, records, scope)
+      ? last.contents
+      : withUnchangedParts(contentsOf(records, scope), last?.contents);
   latest.set(key, { records, contents });
   return contents;
 }

@@ -84,12 +84,15 @@ function shownAt<Name extends Placed>(
     scope.competitionId,
   )?.id;
   // Only a merge or a deletion moves records, so a rename or a delay keeps every list as it is.
-  const pointers = remembered(held.competitions, "pointers", () =>
+  const place = competitionId ?? scope.seasonId;
+  const key = remembered(held.competitions, `pointers to ${place}`, () =>
     [...competitionsById(held.competitions)]
-      .map(([id, end]) => id + end.id)
+      .flatMap(([id, end]) =>
+        !competitionId || end.id === competitionId ? id : [],
+      )
+      .concat(place)
       .join(),
   );
-  const key = `${competitionId ?? scope.seasonId} ${pointers}`;
   return remembered(held[name], key, () =>
     arrange(
       recordsAt(held, name, scope)

@@ -10,9 +10,10 @@ export function matchRefOf({ level, number, play = 1 }: Match): MatchRef {
 export function inPlayingOrder<Played extends Match>(
   lineup: readonly Played[],
 ): Played[] {
-  return [...lineup].sort((a, b) =>
-    compareMatches(matchRefOf(a), matchRefOf(b)),
-  );
+  return lineup
+    .map((match) => ({ match, ref: matchRefOf(match) }))
+    .sort((a, b) => compareMatches(a.ref, b.ref))
+    .map(({ match }) => match);
 }
 
 export function findLineupMatch<Played extends Match>(

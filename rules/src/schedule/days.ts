@@ -12,7 +12,7 @@ function openingDay(
 ): string {
   if (date) return date;
   const placed = matches.flatMap((match) =>
-    match.startTime
+    match.time && match.startTime
       ? { ...matchRefOf(match), day: venueDay(match.startTime, timeZone) }
       : [],
   );
@@ -46,6 +46,7 @@ export function printedStart(
 export function competitionDays(
   competition: Competition,
   matches: readonly MatchRecord[],
+  daysOfMatches = matchDays(competition, matches),
 ): string[] {
   const { timeZone, chosenAt } = competition;
   const first = openingDay(competition, matches);
@@ -65,5 +66,5 @@ export function competitionDays(
   const span = Array.from({ length: MOST_DAYS }, (_, index) =>
     daysAfter(first, index),
   ).filter((day) => day <= last);
-  return [...new Set([...span, ...matchDays(competition, matches)])].sort();
+  return [...new Set([...span, ...daysOfMatches])].sort();
 }

@@ -138,7 +138,7 @@ export function timetableOf(
   });
   return {
     competition,
-    days: competitionDays(competition, matches),
+    days: competitionDays(competition, matches, days),
     slots,
     playedCount: lastIndex + 1,
     delays,

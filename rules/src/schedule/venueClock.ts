@@ -4,11 +4,27 @@ export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
+const offsetsAtMidnight = new Map<string, number>();
+
+/** Asking for a zone's offset is slow, so each time of day is asked about only on a day when its clocks change. */
+function zoneMinutes(timeZone: string, time: number): number {
+  const [before = NaN, after] = [0, 1].map((days) => {
+    const midnight = (Math.floor(time / DAY) + days) * DAY;
+    const key = timeZone + midnight;
+    if (!offsetsAtMidnight.has(key))
+      offsetsAtMidnight.set(key, tzOffset(timeZone, new Date(midnight)));
+    return offsetsAtMidnight.get(key);
+  });
+  return Object.is(before, after) ? before : tzOffset(timeZone, new Date(time));
+}
+
 /** Without a zone, or with one that this device doesn't know, it is the device's own. */
 function offsetAt(time: number, timeZone: string | undefined): number {
-  const date = new Date(time);
-  const minutes = timeZone ? tzOffset(timeZone, date) : NaN;
-  return (Number.isNaN(minutes) ? -date.getTimezoneOffset() : minutes) * MINUTE;
+  const minutes = timeZone ? zoneMinutes(timeZone, time) : NaN;
+  return (
+    (Number.isNaN(minutes) ? -new Date(time).getTimezoneOffset() : minutes) *
+    MINUTE
+  );
 }
 
 /** What a clock in the zone shows at `time`, such as 2026-11-07T11:00. */

@@ -10,14 +10,25 @@ import { useNow } from "../../components/useNow";
 import { useCompetition, useContentsOf } from "../../workspace/competition";
 import { useSeason } from "../../workspace/hooks";
 
-/** Which match is on now and when each is expected, shared by every screen. None without a competition. */
-export const sharedTimetable: (
-  season: Season,
-  contents: Contents,
-) => Timetable | undefined = weakMapMemoize(
-  (season: Season, contents: Contents) =>
-    contents.competition && timetableOf(season, contents.competition, contents),
+const timetableFrom = weakMapMemoize(
+  (
+    season: Season,
+    competition: Contents["competition"],
+    matches: Contents["matches"],
+    entries: Contents["entries"],
+    sheets: Contents["sheets"],
+  ) =>
+    competition &&
+    timetableOf(season, competition, { matches, entries, sheets }),
 );
+
+/** Which match is on now and when each is expected, shared by every screen. None without a competition. */
+export function sharedTimetable(
+  season: Season,
+  { competition, matches, entries, sheets }: Contents,
+): Timetable | undefined {
+  return timetableFrom(season, competition, matches, entries, sheets);
+}
 
 /** The timetable of the competition that the team is at. */
 export function useTimetable(): Timetable | undefined {

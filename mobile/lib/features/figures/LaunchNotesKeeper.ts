@@ -12,7 +12,7 @@ import { sharedContents } from "../../workspace/competition";
 import { useSeasons, useSyncState, useWorkspace } from "../../workspace/hooks";
 import { launchNotes, type LaunchNotes } from "../../workspace/launchNotes";
 import type { Session } from "../../workspace/sessionStore";
-import { carryingOver } from "./figures";
+import { carryingOver } from "./carriedOver";
 import { leagueMeetsOf } from "./leagueMeets";
 import { useInIdleTime } from "./useInIdleTime";
 

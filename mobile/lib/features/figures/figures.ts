@@ -1,8 +1,6 @@
 import type { Contents } from "@toolbox/rules/competition";
 import { lineupTeams, playedCount } from "@toolbox/rules/lineup";
 import {
-  allSlices,
-  carryOver,
   forecast,
   outlookOf,
   rateTeams,
@@ -11,18 +9,11 @@ import {
   type Outlook,
   type RatingInput,
   type Ratings,
-  type Sliced,
 } from "@toolbox/rules/rating";
-import type {
-  Alliance,
-  MatchRecord,
-  MatchScout,
-  TeamScout,
-} from "@toolbox/rules/records";
+import type { Alliance, MatchScout, TeamScout } from "@toolbox/rules/records";
 import type { Season, Tier } from "@toolbox/rules/season";
 import {
   standings,
-  withResults,
   type Standing,
   type StandingsOptions,
 } from "@toolbox/rules/standings";
@@ -34,9 +25,13 @@ import {
   type TeamProfile,
 } from "@toolbox/rules/stats";
 import { weakMapMemoize } from "reselect";
-
-/** A match with the result that counts now, which may be a calculator sheet's. Never save it. */
-export type ShownMatch = MatchRecord & { standIn?: boolean; sheetId?: string };
+import { carriedOverFrom } from "./carriedOver";
+import {
+  listOf,
+  matchesOf,
+  standingsOptionsOf,
+  type ShownMatch,
+} from "./results";
 
 /** What one competition's records say. Each figure is worked out when first read, and then shared. */
 export type Figures = Readonly<{
@@ -68,13 +63,11 @@ export type Figures = Readonly<{
 
 // Each step is remembered for as long as its own arguments live, so a new pit record or pick leaves
 // the ratings as they are.
-const resultsOf = weakMapMemoize(withResults<MatchRecord>);
 const ratingsOf = weakMapMemoize(rateTeams);
 const sharedOutlookOf = weakMapMemoize(outlookOf);
 const standingsOf = weakMapMemoize(standings);
 const playedByTeamOf = weakMapMemoize(matchesByTeam<MatchScout>);
 const profileOf = weakMapMemoize(teamProfile<PlayedMatch>);
-const listOf = weakMapMemoize(<Item>(...items: Item[]) => items);
 const pitsByTeam = weakMapMemoize(
   (pits: TeamScout[]) => new Map(pits.map((pit) => [pit.teamNumber, pit])),
 );
@@ -94,14 +87,6 @@ const knownTeamsOf = weakMapMemoize(
     ]);
   },
 );
-const carriedOverAfter = weakMapMemoize(
-  (
-    season: Season,
-    carriedOver: CarriedOver,
-    matches: ShownMatch[],
-    entries: MatchScout[],
-  ) => carryOver({ season, carriedOver, earlier: [{ matches, entries }] }),
-);
 const inputOf = weakMapMemoize(
   (
     season: Season,
@@ -111,45 +96,8 @@ const inputOf = weakMapMemoize(
     tier: Tier | undefined,
   ) => ({ season, matches, entries, carriedOver, tier }),
 );
-const optionsOf = weakMapMemoize(
-  (
-    leagueMeets: ShownMatch[][],
-    postedOrder?: number[],
-    teams?: number[],
-  ): StandingsOptions => ({
-    leagueMeets,
-    postedOrder,
-    teams,
-  }),
-);
 
 const noMatches: PlayedMatch[] = [];
-
-function matchesOf(
-  season: Season,
-  { matches, sheets, competition }: Contents,
-): ShownMatch[] {
-  return resultsOf(season, matches, sheets, competition?.tier);
-}
-
-const noPast: CarriedOver = [];
-
-/** Rates a season's competitions from the oldest on, one in each slice. */
-export function* carryingOver(
-  season: Season,
-  earlier: Iterable<Contents>,
-): Sliced<CarriedOver> {
-  let carried = noPast;
-  for (const past of earlier) {
-    const matches = matchesOf(season, past);
-    carried = carriedOverAfter(season, carried, matches, past.entries);
-    yield 0;
-  }
-  return carried;
-}
-const carriedOverFrom = weakMapMemoize((season: Season, earlier: Contents[]) =>
-  allSlices(carryingOver(season, earlier)),
-);
 
 const lazyFigures = weakMapMemoize(
   (
@@ -199,21 +147,7 @@ const lazyFigures = weakMapMemoize(
           ? forecast(figures.ratings, { red, blue })
           : undefined,
       get standingsOptions() {
-        const { teams: posted, after = Infinity } =
-          competition?.postedOrder ?? {};
-        const isOutdated = figures.matches.some(
-          ({ level, number, result }) =>
-            level === "qualification" && number > after && result,
-        );
-        // Once there is a line-up, a team that isn't in it has no rank and makes no extra alliance.
-        const isDrawn = contents.matches.some(
-          ({ level, red }) => level === "qualification" && red.length > 0,
-        );
-        return optionsOf(
-          listOf(...meets.map((meet) => matchesOf(season, meet))),
-          isOutdated ? undefined : posted,
-          isDrawn ? undefined : contents.teams,
-        );
+        return standingsOptionsOf(season, contents, meets);
       },
       get standings() {
         return standingsOf(season, figures.matches, figures.standingsOptions);

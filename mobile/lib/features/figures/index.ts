@@ -1,6 +1,7 @@
-export { figuresOf, type Figures, type ShownMatch } from "./figures";
+export { figuresOf, type Figures } from "./figures";
 export { LaunchNotesKeeper } from "./LaunchNotesKeeper";
 export { ratingText } from "./ratingText";
+export type { ShownMatch } from "./results";
 export { RatingBar } from "./ui/RatingBar";
 export { WinChance } from "./ui/WinChance";
 export { useFigures, useFiguresOf } from "./useFigures";

@@ -12,6 +12,8 @@ type Run<Answer> = {
 
 /** Half a frame, after which taps and drawing get their turn. */
 const turnMs = 8;
+/** The screen that asked is drawn before the first turn. */
+const firstPauseMs = 100;
 
 const runs = new WeakMap<Job<unknown>, Run<unknown>>();
 
@@ -45,7 +47,7 @@ export function useInIdleTime<Answer>(
       takeTurn(run);
       if (run.outcome) redraw();
       else timer = setTimeout(carryOn);
-    });
+    }, firstPauseMs);
     return () => clearTimeout(timer);
   }, [job, outcome, inFront]);
   if (outcome && "error" in outcome) throw outcome.error;

@@ -6,6 +6,8 @@ import { workspaceTitle } from "../../workspace/identity";
 import { useSession, type Session } from "../../workspace/sessionStore";
 import { storeHomeSummary, type HomeSummary } from "./summary";
 
+const summarised = ["competitions", "matches", "scheduled-matches"] as const;
+
 function summaryOf({ workspace }: Session, records: HeldRecords): HomeSummary {
   const { seasonId } = workspace;
   const here = currentCompetition(records.competitions, seasonId);
@@ -35,7 +37,7 @@ export function useSummaryKeeper(): void {
     const { store } = open.engine;
     storeHomeSummary(summaryOf(open, store.getState().records));
     return store.subscribe(({ records }, before) => {
-      if (records !== before.records)
+      if (summarised.some((name) => records[name] !== before.records[name]))
         storeHomeSummary(summaryOf(open, records));
     });
   }, [started, open]);

@@ -15,9 +15,9 @@ import {
 import type { Season } from "@toolbox/rules/season";
 import { AppState } from "react-native";
 import { v4 } from "uuid";
-import { shallow } from "zustand/shallow";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { haptic } from "../../device/haptics";
+import { sameItems } from "../../workspace/sameItems";
 import type { EntryDraft, EntryValues } from "./form";
 import type { TapLog } from "./tapLog";
 
@@ -59,7 +59,7 @@ function runReader(draft: EntryDraft, log: TapLog): () => Run {
     const { run = unstartedRun, tapPage } = draft.read().values;
     const logged = log.tapsOn(tapPage?.id);
     const from = [run, ...logged];
-    if (!last || !shallow(last.from, from))
+    if (!last || !sameItems(last.from, from))
       last = { from, run: { ...run, taps: [...run.taps, ...logged] } };
     return last.run;
   };

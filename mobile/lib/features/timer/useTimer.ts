@@ -35,6 +35,9 @@ function useSecondOf(season: Season, run: TimerRun): number {
   return now;
 }
 
+const opened = (bank: { current?: SoundBank }): SoundBank =>
+  (bank.current ??= openSounds());
+
 /** Plays each cue as the run reaches it. `reading` is unset until the stored run is known. */
 function useCueSounds(
   cues: TimerCue[],
@@ -42,9 +45,13 @@ function useCueSounds(
 ): { blocked: boolean; wake(): void; rewind(): void } {
   const bank = useRef<SoundBank>(undefined);
   useEffect(() => {
-    const opened = openSounds();
-    bank.current = opened;
-    return () => opened.release();
+    // Starting the audio holds the app up for a moment, so the screen is drawn first.
+    const opening = setTimeout(() => opened(bank), 100);
+    return () => {
+      clearTimeout(opening);
+      bank.current?.release();
+      bank.current = undefined;
+    };
   }, []);
 
   const [blocked, setBlocked] = useState(false);
@@ -57,15 +64,17 @@ function useCueSounds(
     heard.current = status === "ready" ? -1 : Math.max(before, reached);
     const cue = status !== "ready" && cueDue(cues, before, reached);
     if (cue)
-      bank.current?.play(cue.sound).then(
-        () => setBlocked(false),
-        () => setBlocked(true),
-      );
+      opened(bank)
+        .play(cue.sound)
+        .then(
+          () => setBlocked(false),
+          () => setBlocked(true),
+        );
   }, [status, reached, cues]);
 
   return {
     blocked,
-    wake: () => bank.current?.wake(),
+    wake: () => opened(bank).wake(),
     rewind: () => void (heard.current = -1),
   };
 }

@@ -1,8 +1,4 @@
-import {
-  contentsOfSeason,
-  findCompetition,
-  type Contents,
-} from "@toolbox/rules/competition";
+import { contentsOfSeason, type Contents } from "@toolbox/rules/competition";
 import type {
   CompetitionData,
   ExportData,
@@ -11,7 +7,7 @@ import type {
 import { pitQuestionsOf } from "@toolbox/rules/pits";
 import type { HeldRecords } from "@toolbox/rules/records";
 import type { Season } from "@toolbox/rules/season";
-import { figuresOf } from "../figures";
+import { figuresOf, leagueMeetsOf } from "../figures";
 import { isRanked, markOf } from "../playoffs";
 
 function competitionData(
@@ -20,10 +16,10 @@ function competitionData(
   contents: Contents,
   earlier: Contents[],
 ): CompetitionData {
+  const { competition } = contents;
+  const counted = competition && leagueMeetsOf(held.competitions, competition);
   const meets = earlier.filter(({ competitionId }) =>
-    contents.competition?.leagueMeets?.some(
-      (id) => findCompetition(held.competitions, id)?.id === competitionId,
-    ),
+    counted?.some(({ id }) => id === competitionId),
   );
   const figures = figuresOf(season, contents, earlier, meets);
   return {

@@ -1,5 +1,6 @@
 export { figuresOf, type Figures } from "./figures";
 export { LaunchNotesKeeper } from "./LaunchNotesKeeper";
+export { leagueMeetsOf } from "./leagueMeets";
 export { ratingText } from "./ratingText";
 export type { ShownMatch } from "./results";
 export { RatingBar } from "./ui/RatingBar";

@@ -9,6 +9,7 @@ import { Empty, Row } from "../../../components/Card";
 import { ListPane } from "../../../components/Pane";
 import { Txt } from "../../../components/Txt";
 import { useBreakpoint } from "../../../components/useBreakpoint";
+import { useCompetitions } from "../../../workspace/competition";
 import { useWorkspace } from "../../../workspace/hooks";
 import { ViewingNotice } from "../../competition";
 import { useProjectedRanks, type Figures } from "../../figures";
@@ -109,10 +110,11 @@ export function Standings({
     standings.some(({ rankingPoints }) => rankingPoints !== undefined) ||
     Boolean(figures.standingsOptions.postedOrder?.length);
   const explained = standings.find((row) => row.team === team);
+  const hasEarlier = useCompetitions()[0]?.id !== competition.id;
   const otherSources = (
     <>
       <Button label="Posted order" onPress={onPostedOrder} />
-      {Boolean(figures.input.earlier?.length) && (
+      {hasEarlier && (
         <Button label="League meets" onPress={() => setChoosingMeets(true)} />
       )}
     </>

@@ -185,6 +185,12 @@ export default defineConfig([
           selector: String.raw`:matches(JSXFragment, JSXElement[openingElement.name.name!=/Txt|Text$/]) > :matches(JSXText[value=/[^\s]|^ +$/], JSXExpressionContainer[expression.type=/Literal$/][expression.raw!="null"])`,
           message: "A phone can't draw text outside Txt, not even a space.",
         },
+        {
+          selector:
+            "ObjectExpression:has(> Property[key.name='aspectRatio']) > Property[key.name=/^max(Width|Height)$/]",
+          message:
+            "A phone applies aspectRatio before this limit. Put the limit on a parent.",
+        },
       ],
     },
   },

@@ -59,6 +59,7 @@ export function PadKey({
 
 const styles = StyleSheet.create({
   place: { padding: 1 },
-  fill: { flex: 1 },
+  // A phone gives each key its least width before it shares out the rest, so this needs the digits' own.
+  fill: { flex: 1, minWidth: touchSize },
   label: { fontSize: 15 },
 });

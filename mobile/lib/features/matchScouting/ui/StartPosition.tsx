@@ -34,35 +34,37 @@ export function StartPosition({
     onChange?.(turnPoint([onField(across), onField(down)], 360 - turn));
   return (
     <>
-      <View
-        accessible
-        role="img"
-        aria-label={
-          value
-            ? "Field, with the start position marked"
-            : "Field, with no start position"
-        }
-        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout.width)}
-        onStartShouldSetResponder={() => onChange !== undefined}
-        onResponderRelease={({ nativeEvent: { locationX, locationY } }) =>
-          tapCounts() && place(locationX / size, locationY / size)
-        }
-        {...(onChange &&
-          arrowMoves(([across, down]) =>
-            place(x + across * step, y + down * step),
-          ))}
-        style={styles.field}
-      >
-        <View style={styles.drawing}>
-          <FieldDrawing field={season.fieldImage} turn={turn} />
-          {value && (
-            <View
-              style={[
-                styles.dot,
-                { left: x * size - dot / 2, top: y * size - dot / 2 },
-              ]}
-            />
-          )}
+      <View style={styles.frame}>
+        <View
+          accessible
+          role="img"
+          aria-label={
+            value
+              ? "Field, with the start position marked"
+              : "Field, with no start position"
+          }
+          onLayout={({ nativeEvent }) => setSize(nativeEvent.layout.width)}
+          onStartShouldSetResponder={() => onChange !== undefined}
+          onResponderRelease={({ nativeEvent: { locationX, locationY } }) =>
+            tapCounts() && place(locationX / size, locationY / size)
+          }
+          {...(onChange &&
+            arrowMoves(([across, down]) =>
+              place(x + across * step, y + down * step),
+            ))}
+          style={styles.field}
+        >
+          <View style={styles.drawing}>
+            <FieldDrawing field={season.fieldImage} turn={turn} />
+            {value && (
+              <View
+                style={[
+                  styles.dot,
+                  { left: x * size - dot / 2, top: y * size - dot / 2 },
+                ]}
+              />
+            )}
+          </View>
         </View>
       </View>
       {value && onChange && (
@@ -77,7 +79,8 @@ export function StartPosition({
 }
 
 const styles = StyleSheet.create({
-  field: { width: "100%", maxWidth: 260, aspectRatio: 1, alignSelf: "center" },
+  frame: { width: "100%", maxWidth: 260, alignSelf: "center" },
+  field: { width: "100%", aspectRatio: 1 },
   drawing: { flex: 1, pointerEvents: "none" },
   dot: {
     position: "absolute",

@@ -6,7 +6,7 @@ process.env.TZ = "UTC";
 /** These start a real server, so `npm run test:fast` leaves them out. */
 const withServer = [
   "server/**/*.test.ts",
-  "mobile/lib/storage/migrations/records.test.ts",
+  "mobile/lib/storage/migrations/upgradedServer.test.ts",
   "mobile/lib/workspace/{connect,safety,unlink}.test.ts",
   "mobile/lib/sync/{contract,simulation}.test.ts",
 ];

@@ -1,131 +1,33 @@
 import { describe, expect, test } from "vitest";
 import {
-  delayEdits,
   doneEdits,
   inScheduleOrder,
   isTimeToQueue,
   competitionDays,
   spanOfDay,
   matchesToDelay,
-  nextMatch,
-  onFieldEdits,
-  ourMatches,
   queueEdits,
   remindersDue,
   scheduleQuestions,
   startChange,
-  timetableOf,
 } from ".";
-import { playedCount } from "../lineup";
 import { matchLabel } from "../records";
-import { shippedSeasons } from "../season";
-import { testOnEvents } from "../test/officialEvents";
-import { startErrors } from "./test/startErrors";
-
-const [season] = shippedSeasons();
-const at = (time, day = "09") => Date.parse(`2027-01-${day}T${time}:00-05:00`);
-const iso = (time, day?) => new Date(at(time, day)).toISOString();
-const made = { createdAt: iso("08:00"), updatedAt: iso("08:00") };
-const meet = {
-  ...made,
-  id: "meet",
-  name: "Meet",
-  date: "2027-01-09",
-  timeZone: "America/Detroit",
-  chosenAt: iso("08:00"),
-};
-const match = (number, time, more = {}) => ({
-  ...made,
-  id: `q${number}`,
-  level: "qualification",
-  number,
-  time,
-  red: [1, 2],
-  blue: [3, number % 3 === 0 ? 4321 : 4],
-  ...more,
-});
-/** Q1 at 11:00 and one every 10 minutes. We play Q3 and Q6. */
-const lineup = (changes = {}) =>
-  [0, 1, 2, 3, 4, 5].map((tens) =>
-    match(tens + 1, `11:${tens}0`, changes[tens + 1]),
-  );
-const untimed = (matches) =>
-  matches.map((one) => ({ ...one, time: undefined }));
-const entry = (matchNumber, time, more = {}) => ({
-  level: "qualification",
-  matchNumber,
-  teamNumber: 1,
-  startedAt: iso(time),
-  ...more,
-});
-const typed = (matchNumber, time, more = {}) => ({
-  ...made,
-  id: `typed${matchNumber}`,
-  eventName: "",
-  level: "qualification",
-  matchNumber,
-  alliance: "red",
-  partners: [],
-  opponents: [],
-  startTime: iso(time),
-  lateMinutes: 0,
-  ...more,
-});
-
-const tableOf = ({
-  competition = meet,
-  matches = lineup(),
-  entries = [],
-  sheets = [],
-} = {}) => timetableOf(season, competition, { matches, entries, sheets });
-const scheduleOf = (day = {}) =>
-  ourMatches({
-    teamNumber: 4321,
-    currentId: "meet",
-    timetables: [tableOf(day)],
-    added: [],
-    entries: [],
-    sheets: [],
-    ...day,
-  });
-const nextAt = (day, ...time) => {
-  const next = nextMatch(scheduleOf(day), at(...time));
-  return next && matchLabel(next);
-};
-const delayOf = (day) => tableOf(day).delays.get("2027-01-09") ?? 0;
-const lateBy = (minutes, time = "10:00") => ({
-  ...meet,
-  delay: { minutes, setAt: iso(time) },
-});
-
-/** The day once `edits` are saved. */
-function saved(
-  { competition = meet, matches = lineup(), added = [], ...day },
-  edits,
-) {
-  const edited = (record) =>
-    Object.fromEntries(
-      Object.entries(
-        Object.assign(
-          {},
-          record,
-          ...edits
-            .filter(({ id }) => id === record.id)
-            .map(({ change }) => change),
-        ),
-      ).filter(([, value]) => value !== null),
-    );
-  return {
-    ...day,
-    competition: edited(competition),
-    matches: matches.map(edited),
-    added: added.map(edited),
-  };
-}
-function onField(day, number, time) {
-  const table = tableOf(day);
-  return saved(day, onFieldEdits(table, table.slots[number - 1], at(time)));
-}
+import {
+  at,
+  entry,
+  iso,
+  lateBy,
+  lineup,
+  match,
+  meet,
+  nextAt,
+  saved,
+  scheduleOf,
+  season,
+  tableOf,
+  typed,
+  untimed,
+} from "./test/day";
 
 describe("our matches", () => {
   test("come from the line-up on the venue's clock, playoffs included, beside those added by hand", () => {
@@ -271,120 +173,6 @@ describe("our match stays next", () => {
       nextAt(saved(day, doneEdits(scheduleOf(day)[0], at("08:35"))), "08:40"),
     ).toBeUndefined();
   });
-});
-
-describe("the delay", () => {
-  const steady = [entry(1, "11:12"), entry(2, "11:22"), entry(3, "11:32")];
-
-  test("is set by one tap, early or late, and a second tap corrects a wrong one", () => {
-    const wrong = onField({}, 5, "11:25");
-    expect([delayOf(wrong), nextAt(wrong, "11:25")]).toEqual([-15, "Q6"]);
-    const right = onField(wrong, 2, "11:25");
-    expect([delayOf(right), nextAt(right, "11:25")]).toEqual([15, "Q3"]);
-    expect([
-      playedCount(right.matches, []),
-      tableOf(right).playedCount,
-    ]).toEqual([1, 1]);
-  });
-
-  test("follows scouted starts from the second, even four hours off", () => {
-    expect(delayOf({ entries: steady.slice(0, 1) })).toBe(0);
-    expect(delayOf({ entries: steady.slice(0, 2) })).toBe(12);
-    expect(delayOf({ entries: [entry(1, "15:00"), entry(2, "15:11")] })).toBe(
-      240,
-    );
-  });
-
-  test("takes a tap over earlier starts, and later starts over the tap", () => {
-    const tapped = onField({ entries: steady }, 4, "12:00");
-    expect(delayOf(tapped)).toBe(30);
-    const entries = [...steady, entry(5, "12:05"), entry(6, "12:14")];
-    expect(delayOf({ ...tapped, entries })).toBe(25);
-  });
-
-  test.each([
-    ["one entry far off", [entry(4, "13:00")]],
-    ["one entry a match off", [entry(5, "11:43")]],
-    ["two odd entries that disagree", [entry(4, "13:00"), entry(5, "15:00")]],
-    [
-      "training runs",
-      [
-        entry(4, "12:30", { training: true }),
-        entry(5, "12:40", { training: true }),
-      ],
-    ],
-    [
-      "robots that aren't in the match",
-      [
-        entry(4, "12:30", { teamNumber: 9 }),
-        entry(5, "12:40", { teamNumber: 9 }),
-      ],
-    ],
-    ["replays that nobody marked", [entry(1, "14:00"), entry(2, "14:10")]],
-    [
-      "scouting from video the next day",
-      [4, 5].map((number) =>
-        entry(number, "11:00", { startedAt: iso(`11:${number}0`, "10") }),
-      ),
-    ],
-  ])("is not moved by %s", (_, odd) =>
-    expect(delayOf({ entries: [...steady, ...odd] })).toBe(12),
-  );
-
-  test("is not moved by marked replays, scouted or tapped", () => {
-    const replayed = { replayedAt: iso("13:00") };
-    const day = {
-      matches: lineup({ 4: replayed, 5: replayed }),
-      entries: [...steady, entry(4, "14:00"), entry(5, "14:10")],
-    };
-    expect(delayOf(onField(day, 5, "14:10"))).toBe(12);
-  });
-
-  test("stays out of tomorrow", () => {
-    const matches = [...lineup(), match(9, "08:00")];
-    const starts = scheduleOf({
-      competition: lateBy(12),
-      entries: steady,
-      matches,
-    }).map(({ start }) => start);
-    expect(starts.slice(1)).toEqual([at("12:02"), at("08:00", "10")]);
-  });
-
-  test("moves a match added by hand with its competition, or else by itself", () => {
-    for (const timetables of [undefined, []]) {
-      const day = {
-        added: [typed(20, "11:15")],
-        ...(timetables && { timetables }),
-      };
-      const edits = delayEdits(
-        matchesToDelay(scheduleOf(day), at("11:05")),
-        25,
-        at("11:05"),
-      );
-      expect(edits.map(({ name }) => name)).toEqual([
-        timetables ? "scheduled-matches" : "competitions",
-      ]);
-      expect(scheduleOf(saved(day, edits))[0].start).toBe(at("11:40"));
-    }
-  });
-
-  test("of a match added by hand holds until its competition has one", () => {
-    const added = [typed(20, "09:00", { lateMinutes: 25 })];
-    const lateness = (competition) =>
-      scheduleOf({ added, competition })[0].lateMinutes;
-    expect([meet, lateBy(0)].map(lateness)).toEqual([25, 0]);
-  });
-
-  testOnEvents(
-    "is off by under 4 minutes two matches ahead at Belding, where the printed times are by 10",
-    (events) => {
-      const { expected, printed } = startErrors(
-        events.find(({ code }) => code === "USMIBEQ"),
-      );
-      expect(expected.mean).toBeLessThan(4);
-      expect(printed.mean).toBeGreaterThan(10);
-    },
-  );
 });
 
 describe("reminders", () => {

@@ -1,153 +1,21 @@
-import { readFileSync } from "node:fs";
-import { contentsOf, currentCompetition } from "@toolbox/rules/competition";
 import { fromHandoverFile, fromQrFrames } from "@toolbox/rules/handover";
 import { shippedSeasons } from "@toolbox/rules/season";
 import { describe, expect, test } from "vitest";
 import { migrateStorage } from ".";
-import { release1Server } from "../../../../server/test/release1";
-import { engines, pullAll } from "../../../../server/test/support";
-import { ApiError } from "../../api/errors";
-import { memoryStorage, phoneOn } from "../../sync/test/device";
-
-const fixture = (name) => readFileSync(`fixtures/release-1/${name}`, "utf8");
-const released = JSON.parse(fixture("phone.json"));
-const {
-  user,
-  workspaces: [workspace],
-} = released["v1/account"];
-const { seasonId } = workspace;
-const owner = `${user.id}/${workspace.id}`;
-const under = (part) =>
-  Object.entries(released).filter(([key]) =>
-    key.startsWith(`v1/${owner}/${part}`),
-  );
-const oldRecord = (name, found) =>
-  under(`records/${name}/`)
-    .map(([, record]) => record)
-    .find(found);
-const [copyOfQ1, copyOfQ2] = [1, 2].map((number) =>
-  oldRecord("scheduled-matches", ({ matchNumber }) => matchNumber === number),
-);
-
-function oldStorage(more = {}) {
-  const entries = Object.entries({ ...released, ...more });
-  return memoryStorage(
-    new Map(entries.map(([key, value]) => [key, JSON.stringify(value)])),
-  );
-}
-
-function queued(order, name, record, change, base) {
-  const key = `00179948190000${order}-a`;
-  const { fieldTimes, conflicts, syncedAt, ...fields } = record;
-  const write = {
-    ...fields,
-    ...change,
-    base,
-    updatedAt: `2027-01-09T08:05:0${order}.000Z`,
-  };
-  return {
-    [`v1/${owner}/queue/${key}`]: {
-      kind: "write",
-      key,
-      name,
-      id: record.id,
-      write,
-    },
-  };
-}
-
-async function updatedPhone(storage, api = {}) {
-  await migrateStorage(storage);
-  return phoneOn(
-    { workspace, join: () => ({ userId: user.id, api }) },
-    { storage },
-  );
-}
-
-function apiOf({ captain, path }) {
-  async function call(...request) {
-    const { status, body } = await captain.call(...request);
-    if (status >= 400 && status !== 409)
-      throw new ApiError(status, body.code, body.message);
-    return body;
-  }
-  return {
-    put: (_, name, id, write) => call("PUT", `${path}/${name}/${id}`, write),
-    changes: (_, since = "") => call("GET", `${path}/changes?since=${since}`),
-    uploadPhoto: async () => {},
-  };
-}
-
-const today = ({ competitions, ...records }) =>
-  contentsOf(
-    { competitions, ...records },
-    { seasonId, competitionId: currentCompetition(competitions, seasonId).id },
-  );
-const unstamped = (records) =>
-  Object.fromEntries(
-    records.map(({ syncedAt, ...record }) => [record.id, record]),
-  );
-
-/** All of the fixture's work, what was unsent included. */
-function expectWhole(records) {
-  const { competition, matches, picks, sheets, entries, pits } = today(records);
-  expect(competition).toMatchObject({
-    name: "Lakeshore Qualifier",
-    date: "2027-01-09",
-    delay: { minutes: 10 },
-  });
-  expect(matches).toMatchObject([
-    {
-      red: [4321, 12222],
-      time: "11:00",
-      startTime: "2027-01-09T16:00:00.000Z",
-    },
-    {
-      blue: [17777, 4321],
-      surrogates: [4321],
-      queueTime: "2027-01-09T15:55:00.000Z",
-    },
-    { number: 3, red: [12222, 15555] },
-  ]);
-  expect(
-    picks
-      .map(({ teamNumber, status, shortlistRank }) => [
-        teamNumber,
-        status,
-        shortlistRank,
-      ])
-      .sort(),
-  ).toEqual([
-    [12222, "picked", 1000],
-    [13333, "none", 2000],
-    [16666, "none", 3000],
-  ]);
-  expect(
-    Object.fromEntries(pits.map((pit) => [pit.teamNumber, pit.answers])),
-  ).toEqual({
-    12222: { [seasonId]: { autoStart: "Rear", autoTips: 1 } },
-    14444: { "decode-2025": { sorts: true } },
-    16666: { [seasonId]: { autoTips: 2 } },
-  });
-  expect(pits.flatMap(({ conflicts = [] }) => conflicts)).toMatchObject([
-    { value: "Slow", by: user.id },
-  ]);
-  expect(sheets).toMatchObject([
-    { redTotal: 53, blueTotal: 40, conflicts: [{ field: "red+blue" }] },
-  ]);
-  expect([entries.length, records["match-scouts"].size]).toEqual([3, 5]);
-  expect([...records.plans.values()]).toMatchObject([
-    {
-      strokes: ["#3ee679", "#3ee679", "#1da3f6", "#ff5c5c"].map((color) => ({
-        color,
-      })),
-      conflicts: [{ field: "strokes" }],
-    },
-  ]);
-  expect([...records["scheduled-matches"].values()]).toMatchObject([
-    { eventName: "Scrimmage" },
-  ]);
-}
+import { memoryStorage } from "../../sync/test/device";
+import {
+  copyOfQ1,
+  copyOfQ2,
+  expectWhole,
+  fixture,
+  oldRecord,
+  oldStorage,
+  owner,
+  queued,
+  today,
+  updatedPhone,
+  workspace,
+} from "./test/released";
 
 describe("a phone of release 1.0.0", () => {
   test("opens whole with no signal, beside a record that can't be read", async () => {
@@ -310,95 +178,5 @@ describe("a hand-over of release 1.0.0", () => {
       added: 0,
       updated: 0,
     });
-  });
-});
-
-describe.each(engines)("a server of release 1.0.0 on %s", (engine) => {
-  test.each(["database", "backup"])(
-    "makes the same records of its %s as a phone does",
-    async (kind) => {
-      const { captain, path, app } = await release1Server(engine, kind);
-      const storage = oldStorage();
-      await migrateStorage(storage);
-      const onPhone = [...storage.data]
-        .filter(([key]) => key.includes("/records/"))
-        .map(([, text]) => JSON.parse(text));
-      expect(unstamped((await pullAll(captain, path)).records)).toEqual(
-        unstamped(onPhone),
-      );
-      const bytesIn = async (table) =>
-        (await app.db.selectFrom(table).select("bytes").execute()).reduce(
-          (sum, { bytes }) => sum + bytes,
-          0,
-        );
-      expect(await bytesIn("workspaces")).toBe(
-        (await bytesIn("records")) + (await bytesIn("media")),
-      );
-    },
-  );
-
-  test("gets all the unsent work of an old app that meets it before updating", async () => {
-    const server = await release1Server(engine);
-    const api = apiOf(server);
-    const storage = oldStorage(
-      queued(
-        1,
-        "scheduled-matches",
-        copyOfQ1,
-        { lateMinutes: 10 },
-        { lateMinutes: 0 },
-      ),
-    );
-    const kept = [];
-    // The old app drops an item that is accepted or refused as invalid, and keeps any other.
-    for (const key of (await storage.keys(`v1/${owner}/queue/`)).sort()) {
-      const { name, id, write } = JSON.parse(storage.data.get(key));
-      if (write)
-        await api.put(workspace.id, name, id, write).then(
-          () => storage.data.delete(key),
-          ({ status }) => kept.push([name, status]),
-        );
-    }
-    expect(kept).toEqual([
-      ["competitions", 426],
-      ["scheduled-matches", 426],
-    ]);
-
-    // It then pulls, and keeps only the collections and fields that it knows.
-    const {
-      items: { matches, picks, ...known },
-      cursor,
-      epoch,
-    } = await api.changes(workspace.id);
-    for (const [name, records] of Object.entries(known))
-      for (const {
-        answers,
-        roster,
-        date,
-        delay,
-        erased,
-        fieldAuthors,
-        ...record
-      } of records) {
-        if (name === "competitions") record.lineup = [];
-        record.strokes &&= record.strokes.map(({ id, ...stroke }) => stroke);
-        storage.data.set(
-          `v1/${owner}/records/${name}/${record.id}`,
-          JSON.stringify(record),
-        );
-      }
-    storage.data.set(
-      `v1/${owner}/position`,
-      JSON.stringify({ cursor, epoch, offset: 0 }),
-    );
-
-    const phones = [
-      await updatedPhone(storage, api),
-      await updatedPhone(memoryStorage(), api),
-    ];
-    for (const phone of phones) await phone.engine.sync();
-    expect(phones[0].state().queue).toEqual([]);
-    expectWhole(phones[1].state().records);
-    expect(phones[0].state().records).toEqual(phones[1].state().records);
   });
 });

@@ -10,11 +10,9 @@ import {
 import { scoutKey } from "../rating/evidence";
 import { compareMatches, type Match } from "../records";
 import { jobOf } from "../rota";
+import { fewestRounds } from "../standings";
 import type { Entry } from "../stats";
 import { keyOf, type Scout } from "./scout";
-
-/** No competition gives a team fewer qualification matches. */
-const fewestRounds = 5;
 
 /** The match that follows one after which the line-up lists none. */
 function matchAfter(lineup: readonly Match[], last: MatchRef): MatchRef {

@@ -1,10 +1,5 @@
-import { compareMatches, matchLabel, type Match } from "../records";
-import {
-  findLineupMatch,
-  inPlayingOrder,
-  matchRefOf,
-  type MatchRef,
-} from "./lookups";
+import { compareMatches, labelOf, type Match } from "../records";
+import { findLineupMatch, inPlayingOrder, type MatchRef } from "./lookups";
 
 /** The line-up with `added` in it. A match that was there keeps its time unless the new one has its own. */
 export function withMatches(
@@ -13,7 +8,7 @@ export function withMatches(
 ): Match[] {
   const matches = new Map<string, Match>();
   for (const match of [...lineup, ...added]) {
-    const key = matchLabel(matchRefOf(match));
+    const key = labelOf(match);
     const { date, time } = matches.get(key) ?? {};
     matches.set(key, {
       ...(date && { date }),

@@ -1,7 +1,7 @@
-import { matchLabel, type Match } from "../records";
+import { labelOf, matchLabel, type Match } from "../records";
 import { currentResult } from "../standings";
 import { isBeforeReplay, type Entry } from "../stats";
-import { matchRefOf, type MatchRef } from "./lookups";
+import { type MatchRef } from "./lookups";
 
 /** Whether an entry comes from a real match. One that is unfinished does, though it counts in no average. */
 export function sawRealMatch({ deleted, training, voided }: Entry): boolean {
@@ -19,7 +19,7 @@ export function entriesByMatch<Report extends Entry>(
     byLabel.set(label, [...(byLabel.get(label) ?? []), entry]);
   }
   return (match) =>
-    (byLabel.get(matchLabel(matchRefOf(match))) ?? []).filter(
+    (byLabel.get(labelOf(match)) ?? []).filter(
       (entry) => !isBeforeReplay(match, entry.startedAt ?? entry.createdAt),
     );
 }
@@ -73,7 +73,7 @@ export function signsOfPlay(
       currentResult(match) !== undefined ||
       (match.doneAt !== undefined && !isBeforeReplay(match, match.doneAt)) ||
       (reports[index]!.length > 0 && !isMistyped(lineup, reports, index)) ||
-      sheets.has(matchLabel(matchRefOf(match))),
+      sheets.has(labelOf(match)),
   );
 }
 

@@ -1,6 +1,6 @@
-import { inPlayingOrder, matchRefOf } from "../lineup";
+import { inPlayingOrder } from "../lineup";
 import { sameValue } from "../merge/values";
-import { limits, matchLabel, type Match } from "../records";
+import { labelOf, limits, type Match } from "../records";
 import { matchSchema } from "../records/match";
 import { tooManyMatches, type LineupProblem } from "./input";
 import { labelSettler } from "./labels";
@@ -61,7 +61,7 @@ export function checkMatches(readings: readonly Reading[]): ParsedLineup {
       report(match.fault);
       continue;
     }
-    const name = matchLabel(matchRefOf(match));
+    const name = labelOf(match);
     const first = byName.get(name) ?? { line, match };
     const difference = differenceOf(first.match, match);
     if (difference)

@@ -1,6 +1,6 @@
 import { figureOf, type Figure } from "./cells";
 import { layoutOf, stations } from "./header";
-import { labelOf, type Label } from "./labels";
+import { readLabel, type Label } from "./labels";
 import type { Fault, FoundMatch, Reading } from "./reading";
 import type { Row } from "./rows";
 import { resultOfScore, takeScore } from "./scores";
@@ -42,7 +42,7 @@ export function readFtcScoutPage(rows: readonly Row[]): Reading[] | undefined {
   const blocks: { line: number; label: Label; cells: string[] }[] = [];
   for (const { line, cells } of rows) {
     const text = cells.join("");
-    const label = pageLabel.test(text) && labelOf(text);
+    const label = pageLabel.test(text) && readLabel(text);
     if (label) blocks.push({ line, label, cells: [] });
     else
       for (const cell of cells.filter(Boolean))

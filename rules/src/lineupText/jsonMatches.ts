@@ -6,7 +6,7 @@ import type { JsonRow } from "./input";
 import { labelFromParts } from "./labels";
 import type { Fault, FoundMatch, LineupOptions } from "./reading";
 import { resultOf, sideOf } from "./scores";
-import { onVenueClock, takeWhen } from "./when";
+import { withVenueTimes, takeWhen } from "./when";
 
 const flag = z.boolean().nullish();
 const count = z.int().min(0).max(99_999).nullish();
@@ -177,7 +177,7 @@ export function readJsonMatch(
     ({ dq, teamNumber }) => (dq && teamNumber) || [],
   );
   return {
-    ...takeWhen(onVenueClock(start ?? "", timeZone)),
+    ...takeWhen(withVenueTimes(start ?? "", timeZone)),
     label,
     red: whoPlayed(red),
     blue: whoPlayed(blue),

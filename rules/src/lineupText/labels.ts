@@ -97,7 +97,7 @@ const inText = new RegExp(
 );
 
 /** "Q12", "Qualification 12", "Match 12", "Upper Bracket Round 1 Match 2" or "Semifinal 1 Match 2". */
-export function labelOf(cell: string): Label | undefined {
+export function readLabel(cell: string): Label | undefined {
   for (const [form, read] of wholeForms) {
     const found = form.exec(cell);
     if (found) return read(found.slice(1));
@@ -108,7 +108,7 @@ export function labelOf(cell: string): Label | undefined {
 /** Finds a match's name in the text, and gives back what is left of it. */
 export function takeLabel(text: string): { label?: Label; rest: string } {
   return {
-    label: labelOf(inText.exec(text)?.[0].trim() ?? ""),
+    label: readLabel(inText.exec(text)?.[0].trim() ?? ""),
     rest: text.replace(inText, " "),
   };
 }
@@ -125,7 +125,7 @@ export function labelFromParts(
   if (level) return { level, number };
   if (/^semi/i.test(levelName) && series > 0) return semifinal(series, number);
   return (
-    labelOf(`${levelName} ${number}`) ?? {
+    readLabel(`${levelName} ${number}`) ?? {
       fault: `Level is ${quoted(levelName)}. Use Practice, Qualification or Playoff.`,
     }
   );

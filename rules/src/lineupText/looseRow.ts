@@ -1,7 +1,7 @@
 import { counted } from "../text";
 import { figureOf, namedTeamOf, teamOf, type Figure } from "./cells";
 import { blueFirst, type Layout, type Station } from "./header";
-import { labelOf, levelOf, takeLabel, type Label } from "./labels";
+import { readLabel, levelOf, takeLabel, type Label } from "./labels";
 import type { Fault, FoundMatch } from "./reading";
 import { resultOfScore, takeScore, type Score } from "./scores";
 import { takeWhen, type When } from "./when";
@@ -42,7 +42,9 @@ export function splitLooseRow(cells: string[], layout: Layout): LooseRow {
   });
   const isSentence = cells.length < 5;
   const sentence = isSentence && takeLabel(texts.filter(Boolean).join(" "));
-  let label = sentence ? sentence.label : labelOf(texts.find(labelOf) ?? "");
+  let label = sentence
+    ? sentence.label
+    : readLabel(texts.find(readLabel) ?? "");
   const scored = (sentence ? [sentence.rest] : texts).map(takeScore);
   const parts = scored.flatMap(({ rest }) =>
     isSentence || /^\d{3,}\*?[ ,/&]+\d{3,}\*?$/.test(rest)

@@ -1,6 +1,6 @@
 import { figureOf } from "./cells";
 import { headerOf, layoutOf } from "./header";
-import { labelOf, levelInTitle } from "./labels";
+import { readLabel, levelInTitle } from "./labels";
 import type { Row } from "./rows";
 import { takeWhen } from "./when";
 
@@ -26,7 +26,7 @@ export function regroup(rows: Row[]): Row[] {
   const cells = rows.flatMap(({ line, cells }) =>
     cells.filter(Boolean).map((text) => ({ line, text })),
   );
-  const labelled = cells.some(({ text }) => labelOf(text));
+  const labelled = cells.some(({ text }) => readLabel(text));
   const starts: number[] = [];
   let [expected, figures] = [NaN, 0];
   cells.forEach(({ text }, at) => {
@@ -34,7 +34,7 @@ export function regroup(rows: Row[]): Row[] {
     // A bare number starts a match when it is the next in turn, and the last match has its teams.
     const next =
       starts.length === 0 ? value < 1000 : value === expected && figures >= 3;
-    if (labelled ? labelOf(text) : next) {
+    if (labelled ? readLabel(text) : next) {
       // A title such as "Qualifier 2" reads like a match's name, but no team follows it.
       if (starts.length === 1 && figures === 0 && labelled) starts.pop();
       starts.push(at);

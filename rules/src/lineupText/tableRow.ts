@@ -1,7 +1,7 @@
 import { alliances, type Alliance, type Side } from "../records";
 import { figureOf, quoted, teamOf, teamsIn, type Figure } from "./cells";
 import { layoutUnder, type Column } from "./header";
-import { labelFromParts, labelOf, type Label } from "./labels";
+import { labelFromParts, readLabel, type Label } from "./labels";
 import type { Fault, FoundMatch } from "./reading";
 import { resultOf, resultOfScore, sideOf, takeScore } from "./scores";
 import { fromSerial, takeWhen, type When } from "./when";
@@ -26,9 +26,9 @@ function wrongCell(
 const numberUnder = (under: Under, column: Column): number | undefined =>
   figureOf(under(column)[0] ?? "")?.value;
 
-function readLabel(under: Under): Label | Fault {
+function labelOfRow(under: Under): Label | Fault {
   const names = under("match");
-  const [named] = names.flatMap((name) => labelOf(name) ?? []);
+  const [named] = names.flatMap((name) => readLabel(name) ?? []);
   const [bare] = names.flatMap((name) => figureOf(name)?.value ?? []);
   const number = bare ?? named?.number;
   if (number === undefined)
@@ -144,7 +144,7 @@ export function readTableRow(
 ): FoundMatch | Fault | undefined {
   const under: Under = (column) =>
     cells.filter((cell, at) => cell && header[at] === column);
-  const label = readLabel(under);
+  const label = labelOfRow(under);
   if ("fault" in label)
     return cells.filter(teamOf).length > 2 ? label : undefined;
   const byStation = header.includes("red1");

@@ -20,7 +20,7 @@ import { regroup } from "./regroup";
 import { delimiterOf, rowsOf, tidied, type Row } from "./rows";
 import { readTableRow } from "./tableRow";
 import { unstack } from "./unstack";
-import { onVenueClock, timeAfter } from "./when";
+import { withVenueTimes, timeAfter } from "./when";
 
 /** What the headings and titles above a row have said. */
 type Context = { header?: Column[]; layout: Layout; level?: Level };
@@ -87,7 +87,7 @@ export function readMatchText(
   written: string,
   { timeZone }: LineupOptions = {},
 ): Reading[] {
-  const text = onVenueClock(tidied(written), timeZone);
+  const text = withVenueTimes(tidied(written), timeZone);
   const delimiter =
     delimiterOf(text, (cells) => cells.length > 4) ??
     delimiterOf(text, (cells) => cells.length > 2 && !!headerOf(cells));

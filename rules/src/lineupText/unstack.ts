@@ -1,6 +1,6 @@
 import { teamOf } from "./cells";
 import { headerOf, layoutOf, type Column } from "./header";
-import { labelOf } from "./labels";
+import { readLabel } from "./labels";
 import type { Row } from "./rows";
 
 const isTeam = (cell = ""): boolean => (teamOf(cell)?.value ?? 0) > 0;
@@ -50,7 +50,7 @@ export function unstack(rows: readonly Row[]): Row[] {
       ? !header.includes("red1") &&
         isTeam(row.cells[header.indexOf("red")]) &&
         isTeam(row.cells[header.indexOf("blue")])
-      : filled.filter(isTeam).length === 2 && filled.some(labelOf);
+      : filled.filter(isTeam).length === 2 && filled.some(readLabel);
     room = opensStack ? 2 : 0;
     joined.push(row);
   }

@@ -102,7 +102,7 @@ const instantWithZone =
   /\b(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(?::[\d.]+)?(?:Z| ?UTC\b(?![+-]))|\b(\d{4}-\d\d-\d\dT\d\d:\d\d)(?::[\d.]+)?([+-]\d\d):?(\d\d)/g;
 
 /** Rewrites each time that names a zone as the venue's clock shows it. */
-export function onVenueClock(text: string, timeZone?: string): string {
+export function withVenueTimes(text: string, timeZone?: string): string {
   if (!timeZone) return text;
   return text.replace(
     instantWithZone,

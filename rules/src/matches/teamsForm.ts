@@ -2,11 +2,10 @@ import { z } from "zod";
 import { stationLabel } from "../lineup";
 import {
   alliances,
-  teamNumberSchema,
+  typedTeamOrNone,
   type Alliance,
   type Match,
 } from "../records";
-import { parseWholeNumber } from "../typed";
 
 const positions = [1, 2, 3, 4] as const;
 type StationName = `${Alliance}${(typeof positions)[number]}`;
@@ -44,13 +43,8 @@ export function teamsValuesOf(match: Match): TeamsValues {
   return { ...typed, marked };
 }
 
-const typedTeam = z
-  .string()
-  .transform((text) => (text.trim() ? parseWholeNumber(text) : undefined))
-  .pipe(teamNumberSchema.optional());
-
 export const teamsFormSchema = z
-  .object({ ...byStation(() => typedTeam), marked: z.array(z.string()) })
+  .object({ ...byStation(() => typedTeamOrNone), marked: z.array(z.string()) })
   .transform((typed, context) => {
     const teams: Record<Alliance | "surrogates", number[]> = {
       red: [],

@@ -12,7 +12,6 @@ export {
   fieldOf,
   membersOf,
   readUnit,
-  unitAsFields,
   unitsAsFields,
   withUnits,
 } from "./paths";
@@ -37,7 +36,7 @@ export {
   sameValue,
   type Fields,
 } from "./values";
-export { combineWrites, writeForChange, writeForCopy } from "./write";
+export { writeForChange, writeForCopy } from "./write";
 export {
   readWrite,
   recordFormat,

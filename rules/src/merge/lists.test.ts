@@ -1,12 +1,6 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import {
-  changedUnits,
-  combineWrites,
-  withUnits,
-  writeForChange,
-  writeForCopy,
-} from ".";
+import { changedUnits, withUnits, writeForChange, writeForCopy } from ".";
 import { limits } from "../records";
 import { afterWrites, at } from "../test/writes";
 
@@ -107,8 +101,7 @@ test("every phone ends with the same strokes in the same order", () => {
       );
       const { strokes } = after(plan, ...writes);
       const copies = writes.map((write) => writeForCopy(after(plan, write)));
-      const combined = writes.reduce((a, b) => combineWrites("plans", a, b));
-      for (const order of [[...writes].reverse(), copies.reverse(), [combined]])
+      for (const order of [[...writes].reverse(), copies.reverse()])
         expect(after(plan, ...order).strokes).toEqual(strokes);
     }),
     { seed: 1 },

@@ -94,14 +94,6 @@ export function unitsAsFields(fields: Fields, units: UnitValues): Fields {
   return Object.fromEntries(changed);
 }
 
-export function unitAsFields(
-  fields: Fields,
-  unit: string,
-  value: unknown,
-): Fields {
-  return unitsAsFields(fields, [[unit, value]]);
-}
-
 /** `fields` with each unit holding its value. */
 export function withUnits<Held extends Fields>(
   fields: Held,

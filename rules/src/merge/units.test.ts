@@ -2,7 +2,6 @@ import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import {
   changedUnits,
-  combineWrites,
   lastWrite,
   readRecord,
   withUnits,
@@ -189,30 +188,6 @@ describe("a write", () => {
     expect(
       afterWrites(name, clashed, [dismiss, reopen, reopen]).conflicts,
     ).toMatchObject([{ value: "Fast", at: at(5), by: "ana" }]);
-  });
-
-  test("combines with a later one", () => {
-    const meet = create("competitions", {
-      name: "Meet",
-      roster: { 1: { name: "A" } },
-    });
-    const first = edit(
-      "competitions",
-      meet,
-      { roster: { 2: { name: "B", city: "" } } },
-      2,
-    );
-    const seen = afterWrites("competitions", meet, [first]);
-    const second = edit(
-      "competitions",
-      seen,
-      { roster: { ...seen.roster, 3: {} } },
-      3,
-    );
-    const { roster } = afterWrites("competitions", meet, [
-      combineWrites("competitions", first, second),
-    ]);
-    expect(Object.keys(roster)).toEqual(["2", "3"]);
   });
 });
 

@@ -1,6 +1,6 @@
 import { collectionOf, type AnyRecord, type CollectionName } from "../records";
-import { inIdOrder, itemsIn, itemsMissingFrom, putBack } from "./items";
-import { fieldOf, readUnit, unitsAsFields, withUnits } from "./paths";
+import { itemsIn, itemsMissingFrom, putBack } from "./items";
+import { readUnit, unitsAsFields } from "./paths";
 import { outlineOf, differ, pathsOf } from "./units";
 import { definedFields, onlyFields, type Fields } from "./values";
 import { recordFormat, type Write } from "./writeSchema";
@@ -69,45 +69,4 @@ export function withoutSyncedAt(record: AnyRecord): AnyRecord {
 /** The write that offers a record from elsewhere (a hand-over, a backup) with its own times. */
 export function writeForCopy(record: AnyRecord): Write {
   return { ...withoutSyncedAt(record), copy: true, recordFormat };
-}
-
-/** One write that makes the changes of two from `writeForChange`, at the later one's time. */
-export function combineWrites(
-  name: CollectionName,
-  earlier: Write,
-  later: Write,
-): Write {
-  const { lists = [], sentTogether = [] } = collectionOf(name);
-  const base = { ...later.base, ...earlier.base };
-  const named = (write: Write): [string, unknown][] =>
-    pathsOf(name, write.base ?? {}).map((path) => [
-      path,
-      readUnit(write, path),
-    ]);
-  // Fields that are sent together already hold the earlier change, as the later writer saw it.
-  const stillNeeded = named(earlier).filter(
-    ([path]) =>
-      !(sentTogether.includes(fieldOf(path)) && fieldOf(path) in later),
-  );
-  const combined: Write = withUnits({ ...earlier, ...later, base }, [
-    ...stillNeeded,
-    ...named(later),
-  ]);
-  for (const field of lists.filter((list) => list in base)) {
-    const both = (
-      read: (write: Write) => unknown,
-    ): ReturnType<typeof itemsIn> =>
-      inIdOrder([earlier, later].flatMap((write) => itemsIn(read(write))));
-    const removed = both((write) => write.base?.[field]);
-    base[field] = removed;
-    combined[field] = itemsMissingFrom(
-      removed,
-      both((write) => write[field]),
-    );
-  }
-  if (earlier.dismiss && later.dismiss)
-    combined.dismiss = [...new Set([...earlier.dismiss, ...later.dismiss])];
-  if (earlier.reopen && later.reopen)
-    combined.reopen = [...earlier.reopen, ...later.reopen];
-  return combined;
 }

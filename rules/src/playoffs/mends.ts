@@ -10,8 +10,8 @@ import { lineupTeams, matchRefOf, type MatchRef } from "../lineup";
 import { fieldOf, stampsOf } from "../merge";
 import {
   compareMatches,
+  labelOf,
   matchId,
-  matchLabel,
   type Competition,
   type HeldRecords,
   type Match,
@@ -106,7 +106,7 @@ export function bracketMends(
       ]),
     ]),
     edits,
-    ...(isOverruled && { overruled: matchLabel(matchRefOf(match)) }),
+    ...(isOverruled && { overruled: labelOf(match) }),
   });
 
   function adding(pairing: PlayoffMatch): BracketMend {

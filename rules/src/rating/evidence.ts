@@ -1,7 +1,6 @@
 import {
   alliances,
   levels,
-  matchLabel,
   type Alliance,
   type Level,
   type Match,
@@ -48,10 +47,6 @@ export function playingOrder(
 
 export function orderOf({ level, number, play }: Match): number {
   return playingOrder(level, number, play);
-}
-
-export function labelOf(match: Match): string {
-  return matchLabel({ ...match, matchNumber: match.number });
 }
 
 /** Who made an entry. Scouts share phones and accounts, so the name comes first. */

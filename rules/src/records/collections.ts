@@ -3,7 +3,7 @@ import { declareCollection, type Collection } from "./collection";
 import { competitionFields } from "./competition";
 import { matchId, pickId, teamScoutId } from "./ids";
 import { matchFields } from "./match";
-import { matchLabel } from "./matches";
+import { labelOf, matchLabel } from "./matches";
 import { matchScoutFields } from "./matchScout";
 import { collectionNames, type CollectionName } from "./names";
 import { pickFields } from "./pick";
@@ -91,8 +91,7 @@ export const collections = {
   matches: declareCollection({
     noun: ["match", "matches"],
     fields: matchFields,
-    title: (match) =>
-      `${matchLabel({ ...match, matchNumber: match.number })} in the line-up`,
+    title: (match) => `${labelOf(match)} in the line-up`,
     maps: { scouts: 1, confirmed: 1 },
     together: () => [matchTeams],
     sentTogether: matchTeams,

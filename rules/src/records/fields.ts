@@ -40,3 +40,5 @@ export const timeSchema = z.iso
     Number.isNaN(Date.parse(time)) ? time : new Date(time).toISOString(),
   )
   .regex(/^\d{4}-/, "Use a time from the years 0000 to 9999.");
+/** A place on the field, as a share of its side. */
+export const fraction = z.number().min(0).max(1);

@@ -62,3 +62,4 @@ export {
   teamScoutApiFields,
 } from "./teamScout";
 export { pickStatuses, type PickStatus } from "./pick";
+export { typedTeamNumber, typedTeamOrNone } from "./typedTeam";

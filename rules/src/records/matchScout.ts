@@ -3,6 +3,7 @@ import { periods } from "../clock";
 import { keySchema } from "../season";
 import {
   allianceSchema,
+  fraction,
   idSchema,
   levelSchema,
   longText,
@@ -23,7 +24,6 @@ const matchEventSchema = z.object({
 export type MatchEvent = z.infer<typeof matchEventSchema>;
 
 const rating = z.int().min(1).max(5);
-const fraction = z.number().min(0).max(1);
 
 export const matchScoutFields = {
   matchNumber: matchNumberSchema,

@@ -22,6 +22,15 @@ export function matchLabel({ level, matchNumber, play }: Numbered): string {
   return `${levelLetters[level]}${matchNumber}${play && play > 1 ? `.${play}` : ""}`;
 }
 
+/** `matchLabel` for a match of the line-up. */
+export function labelOf({
+  level,
+  number,
+  play,
+}: Omit<Numbered, "matchNumber"> & { number: number }): string {
+  return matchLabel({ level, matchNumber: number, play });
+}
+
 /** The order in which a competition plays its matches. */
 export function compareMatches(a: Numbered, b: Numbered): number {
   return (

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import {
+  fraction,
   idSchema,
   itemIdSchema,
   shortText,
@@ -8,7 +9,6 @@ import {
 } from "./fields";
 import { limits } from "./limits";
 
-const fraction = z.number().min(0).max(1);
 const pointSchema = z.tuple([fraction, fraction]);
 
 const strokeSchema = z.object({

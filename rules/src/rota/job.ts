@@ -1,11 +1,5 @@
-import {
-  matchRefOf,
-  stationKey,
-  stations,
-  teamAt,
-  type Station,
-} from "../lineup";
-import { matchLabel, type Match } from "../records";
+import { stationKey, stations, teamAt, type Station } from "../lineup";
+import { labelOf, type Match } from "../records";
 import { isSameName } from "./crew";
 
 export type Job<Listed extends Match = Match> = {
@@ -39,7 +33,7 @@ export function jobOf<Listed extends Match>(
     const station = stationOfScout(match, name);
     const team = station && teamAt(match, station);
     if (!team) continue;
-    const label = matchLabel(matchRefOf(match));
+    const label = labelOf(match);
     const isNow = match === matches[played];
     const text = isNow ? `You: ${label}, ${team}` : `Free until ${label}`;
     return { text, isNow, next: { match, station, team } };

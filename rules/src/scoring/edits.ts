@@ -1,4 +1,4 @@
-import type { Alliance } from "../records";
+import { alliances, type Alliance } from "../records";
 import type { Season } from "../season";
 import { maxOf, type Columns, type Counts } from "./score";
 
@@ -7,6 +7,10 @@ export const allianceNames: Record<Alliance, string> = {
   red: "Red",
   blue: "Blue",
 };
+export const allianceOptions = alliances.map((value) => ({
+  value,
+  label: allianceNames[value],
+}));
 
 function opponentOf(alliance: Alliance): Alliance {
   return alliance === "red" ? "blue" : "red";

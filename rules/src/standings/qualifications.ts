@@ -2,7 +2,7 @@ import { currentResult, type HeldMatch } from "./results";
 
 const stationsPerMatch = 4;
 /** The manual gives every team at least this many matches. */
-const fewestRounds = 5;
+export const fewestRounds = 5;
 
 /**
  * Team → the number of its surrogate match, as far as the line-up shows. Up to three teams play one

@@ -1,16 +1,10 @@
 import { stations } from "../lineup";
 import { deviations, scoutedScore } from "../rating/agreement";
-import {
-  isWatched,
-  labelOf,
-  onField,
-  outingsOf,
-  type Outing,
-} from "../rating/evidence";
+import { isWatched, onField, outingsOf, type Outing } from "../rating/evidence";
 import { averageOf, sumOf } from "../rating/numbers";
 import { rateTeams } from "../rating/rateTeams";
 import type { RatingInput, Ratings } from "../rating/types";
-import type { Alliance, Match } from "../records";
+import { labelOf, type Alliance, type Match } from "../records";
 import { allianceNames } from "../scoring";
 import { seasonDetails, type Season } from "../season";
 import type { Entry } from "../stats";

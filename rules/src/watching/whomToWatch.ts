@@ -1,7 +1,7 @@
 import { stationOf } from "../lineup";
 import { allianceCount } from "../playoffs";
-import { alliances, type Alliance, type Match } from "../records";
-import { labelOf, orderOf } from "../rating/evidence";
+import { alliances, labelOf, type Alliance, type Match } from "../records";
+import { orderOf } from "../rating/evidence";
 import { ownVariance, ratingOf } from "../rating/forecast";
 import { matchVariance } from "../rating/model";
 import { rateTeams } from "../rating/rateTeams";

@@ -1,3 +1,4 @@
+import { parseDecimal } from "@toolbox/rules/typed";
 import type { Column } from "./columns";
 
 /** What was typed for a figure or a text answer, or the answers that were ticked. */
@@ -7,10 +8,7 @@ export type Filters = Record<string, Filter | undefined>;
 
 /** The number typed as a limit. NaN if it is none. */
 export function limitOf(typed: string): number {
-  const plain = typed.normalize("NFKC").replace(/%\s*$/, "").trim();
-  return /^-?(\d+[.,]?|\d*[.,]\d+)$/.test(plain)
-    ? Number(plain.replace(",", "."))
-    : NaN;
+  return parseDecimal(typed.trim().replace(/[%％]$/, ""));
 }
 
 export const limitWords = ({ lowerIsBetter }: Column): string =>

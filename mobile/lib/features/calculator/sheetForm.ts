@@ -4,7 +4,7 @@ import {
   alliances,
   longText,
   matchNumberSchema,
-  teamNumberSchema,
+  typedTeamOrNone,
   type Match,
   type ScoreSheet,
 } from "@toolbox/rules/records";
@@ -103,12 +103,7 @@ export function teamsOf(
   };
 }
 
-const typedTeams = z.array(
-  z
-    .string()
-    .transform((text) => (text.trim() ? parseWholeNumber(text) : undefined))
-    .pipe(teamNumberSchema.optional()),
-);
+const typedTeams = z.array(typedTeamOrNone);
 
 const detailsSchema = z
   .object({

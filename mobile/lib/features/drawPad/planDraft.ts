@@ -1,6 +1,6 @@
-import { matchRefOf, stationOf } from "@toolbox/rules/lineup";
+import { stationOf } from "@toolbox/rules/lineup";
 import {
-  matchLabel,
+  labelOf,
   type MatchRecord,
   type StrategyPlan,
 } from "@toolbox/rules/records";
@@ -36,7 +36,6 @@ export function newPlan(
   const ours = stationOf(match, ourTeam)?.alliance;
   const partners =
     ours && match[ours].filter((team) => team !== ourTeam).join(" and ");
-  const name =
-    matchLabel(matchRefOf(match)) + (partners ? ` with ${partners}` : "");
+  const name = labelOf(match) + (partners ? ` with ${partners}` : "");
   return { name, matchId: match.id, robots };
 }

@@ -1,7 +1,7 @@
 import type { MatchChange } from "@toolbox/rules/matches";
-import type { Match } from "@toolbox/rules/records";
+import { labelOf, type Match } from "@toolbox/rules/records";
 import { counted } from "@toolbox/rules/text";
-import { dotted, labelOf, startText } from "../matches";
+import { dotted, startText } from "../matches";
 
 const labelsShown = 8;
 

@@ -1,7 +1,7 @@
 import {
   matchNumberSchema,
   recordSchemas,
-  teamNumberSchema,
+  typedTeamNumber,
 } from "@toolbox/rules/records";
 import { parseWholeNumber } from "@toolbox/rules/typed";
 import { z } from "zod";
@@ -26,7 +26,7 @@ export const formSchema = recordSchemas["match-scouts"]
   })
   .extend({
     matchNumber: z.string().transform(parseWholeNumber).pipe(matchNumberSchema),
-    teamNumber: z.string().transform(parseWholeNumber).pipe(teamNumberSchema),
+    teamNumber: typedTeamNumber,
   });
 export type EntryFields = z.output<typeof formSchema>;
 

@@ -10,4 +10,4 @@ export { MatchCard, MatchRow, matchRowText } from "./ui/MatchRow";
 export { ResultEntry } from "./ui/ResultEntry";
 export { ResultOffer } from "./ui/ResultOffer";
 export { useMatch, type OpenMatch } from "./useMatch";
-export { dotted, labelOf, startText } from "./words";
+export { dotted, startText } from "./words";

@@ -2,6 +2,7 @@ import { findLineupMatch, matchRefOf, stationOf } from "@toolbox/rules/lineup";
 import { resultText, resultDetails } from "@toolbox/rules/matches";
 import {
   compareMatches,
+  labelOf,
   matchLabel,
   type Alliance,
   type Match,
@@ -12,7 +13,7 @@ import { qualifications } from "@toolbox/rules/standings";
 import { entryStats, type PlayedMatch } from "@toolbox/rules/stats";
 import { counted } from "@toolbox/rules/text";
 import type { Figures } from "../figures";
-import { dotted, labelOf } from "./words";
+import { dotted } from "./words";
 
 type Report = { entry: MatchScout; text: string };
 

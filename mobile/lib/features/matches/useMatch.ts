@@ -1,11 +1,14 @@
 import { findMatch } from "@toolbox/rules/competition";
 import { stationOf } from "@toolbox/rules/lineup";
-import type { Alliance, MatchRecord } from "@toolbox/rules/records";
+import {
+  labelOf,
+  type Alliance,
+  type MatchRecord,
+} from "@toolbox/rules/records";
 import type { Slot, Timetable } from "@toolbox/rules/schedule";
 import { useSyncState, useWorkspace } from "../../workspace/hooks";
 import { sharedTimetable } from "../competition";
 import { useFiguresOf, type Figures, type ShownMatch } from "../figures";
-import { labelOf } from "./words";
 
 /** One match, with the figures of its own competition. */
 export type OpenMatch = {

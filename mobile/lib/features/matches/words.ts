@@ -1,12 +1,6 @@
-import { matchRefOf } from "@toolbox/rules/lineup";
-import { matchLabel, type Match } from "@toolbox/rules/records";
+import type { Match } from "@toolbox/rules/records";
 import { parseISO } from "date-fns/parseISO";
 import { timeOfDay } from "../../device/timeText";
-
-/** "Q12". */
-export function labelOf(match: Match): string {
-  return matchLabel(matchRefOf(match));
-}
 
 /** Its scheduled start, as the event's own list shows it. */
 export function startText({ time, startTime }: Match): string | undefined {

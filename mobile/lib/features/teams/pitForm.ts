@@ -1,13 +1,13 @@
 import {
   longText,
   shortText,
-  teamNumberSchema,
+  typedTeamNumber,
   type Answers,
   type TeamScout,
 } from "@toolbox/rules/records";
 import type { Season } from "@toolbox/rules/season";
 import { answerText } from "@toolbox/rules/text";
-import { parseWholeNumber } from "@toolbox/rules/typed";
+import { parseDecimal } from "@toolbox/rules/typed";
 import { z } from "zod";
 import type { Draft, DraftKind } from "../../editing/types";
 
@@ -50,19 +50,13 @@ export const pitKind: DraftKind<"team-scouts", PitValues> = {
   spansSeasons: true,
 };
 
-const typedTeamNumber = z
-  .string()
-  .transform(parseWholeNumber)
-  .pipe(teamNumberSchema);
-
 export function readTeamNumber(typed: string): number | undefined {
   return typedTeamNumber.safeParse(typed).data;
 }
 
 function readNumber(typed: string): number | undefined {
-  return /^\s*-?\d{0,12}(\.\d+|,\d\d?|\d)\s*$/.test(typed)
-    ? Number(typed.replace(",", "."))
-    : undefined;
+  const number = parseDecimal(typed);
+  return Number.isNaN(number) ? undefined : number;
 }
 
 /** A number's answer after a tap on plus or minus. Minus goes from no answer to 0, and back. */

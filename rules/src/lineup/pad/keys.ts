@@ -1,4 +1,4 @@
-import { matchLabel, type Match } from "../../records";
+import { labelOf, type Match } from "../../records";
 import { findLineupMatch, matchRefOf } from "../lookups";
 import { stationOf, stations, teamAt, type Station } from "../stations";
 import { cursorOf, isNewMatch, newMatch, rowAt, teamsOf } from "./rows";
@@ -55,7 +55,7 @@ function correct(
   const change = stationOf(row, team)
     ? `${old} and ${team} swapped`
     : `${old} is now ${team}`;
-  const message = `${matchLabel(matchRefOf(row))}: ${change}`;
+  const message = `${labelOf(row)}: ${change}`;
   return { ...pressed, replaced: { matches: [teamsOf(row)], message } };
 }
 

@@ -1,5 +1,4 @@
-import { matchRefOf } from "@toolbox/rules/lineup";
-import { matchLabel } from "@toolbox/rules/records";
+import { labelOf } from "@toolbox/rules/records";
 import {
   onFieldEdits,
   venueDay,
@@ -25,7 +24,7 @@ export function OnFieldButton({ timetable, matchId }: Props): ReactNode {
   if (!timetable || !slot || slot.isRecorded) return null;
   if (!timetable.days.includes(venueDay(now, timetable.competition.timeZone)))
     return null;
-  const words = `${matchLabel(matchRefOf(slot.match))} is on the field`;
+  const words = `${labelOf(slot.match)} is on the field`;
   return (
     <Button
       variant="plain"

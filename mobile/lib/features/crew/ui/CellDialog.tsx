@@ -1,6 +1,10 @@
 import { stationKey, teamAt, type Station } from "@toolbox/rules/lineup";
 import type { Contents } from "@toolbox/rules/competition";
-import type { CrewMember, MatchRecord } from "@toolbox/rules/records";
+import {
+  labelOf,
+  type CrewMember,
+  type MatchRecord,
+} from "@toolbox/rules/records";
 import {
   crewOf,
   drivingMatches,
@@ -17,7 +21,6 @@ import { showToast } from "../../../components/Toast";
 import { ErrorText } from "../../../components/Txt";
 import { useAction } from "../../../components/useAction";
 import { useWorkspace } from "../../../workspace/hooks";
-import { labelOf } from "../../matches";
 import { rotaEdits } from "../edits";
 import type { CrewLinks } from "../links";
 

@@ -1,3 +1,4 @@
+import { labelOf } from "@toolbox/rules/records";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../../colors";
@@ -5,7 +6,6 @@ import { Card } from "../../../components/Card";
 import { ListPane } from "../../../components/Pane";
 import { Txt } from "../../../components/Txt";
 import type { Figures } from "../../figures";
-import { labelOf } from "../../matches";
 import { ScoutingAs } from "../../profile";
 import type { CrewLinks } from "../links";
 import { useMismatches } from "../useChecks";

@@ -1,4 +1,5 @@
 import { stationLabel } from "@toolbox/rules/lineup";
+import { labelOf } from "@toolbox/rules/records";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { shallow } from "zustand/shallow";
@@ -6,7 +7,6 @@ import { colors, radius, touchSize, type Shades } from "../../../colors";
 import { Icon } from "../../../components/Icon";
 import { Touchable } from "../../../components/Touchable";
 import { Txt } from "../../../components/Txt";
-import { labelOf } from "../../matches";
 import type { Cell, GridRow } from "../grid";
 
 const [cellHeight, gap] = [50, 4];

@@ -1,4 +1,5 @@
 import { stationOf, type Station } from "@toolbox/rules/lineup";
+import { labelOf } from "@toolbox/rules/records";
 import { crewOf } from "@toolbox/rules/rota";
 import { counted } from "@toolbox/rules/text";
 import { useCallback, useState, type ReactNode } from "react";
@@ -10,7 +11,6 @@ import { useOpenedAtRow } from "../../../components/useOpenedAtRow";
 import { useWorkspace } from "../../../workspace/hooks";
 import { sharedTimetable, useIdOnNow } from "../../competition";
 import type { Figures } from "../../figures";
-import { labelOf } from "../../matches";
 import type { Cell, GridRow } from "../grid";
 import type { CrewLinks } from "../links";
 import { useMismatches } from "../useChecks";

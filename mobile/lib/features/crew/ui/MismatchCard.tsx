@@ -1,6 +1,6 @@
 import { matchEdit } from "@toolbox/rules/competition";
 import { findLineupMatch, matchRefOf } from "@toolbox/rules/lineup";
-import type { MatchScout } from "@toolbox/rules/records";
+import { labelOf, type MatchScout } from "@toolbox/rules/records";
 import { entryStats } from "@toolbox/rules/stats";
 import { counted } from "@toolbox/rules/text";
 import type { Mismatch } from "@toolbox/rules/watching";
@@ -13,7 +13,6 @@ import { Txt } from "../../../components/Txt";
 import type { Edit } from "../../../sync/types";
 import { useWorkspace } from "../../../workspace/hooks";
 import type { Figures } from "../../figures";
-import { labelOf } from "../../matches";
 import type { CrewLinks } from "../links";
 
 type Props = {

@@ -1,5 +1,5 @@
 import { findCompetition } from "@toolbox/rules/competition";
-import { limits, type Competition } from "@toolbox/rules/records";
+import { labelOf, limits, type Competition } from "@toolbox/rules/records";
 import {
   crewOf,
   isSameName,
@@ -18,7 +18,6 @@ import { painted, useFailure } from "../../../components/useAction";
 import { useEarlierContents } from "../../../workspace/competition";
 import { useWorkspace } from "../../../workspace/hooks";
 import { useFiguresOf } from "../../figures";
-import { labelOf } from "../../matches";
 import { AskForTeam, ScoutingAs } from "../../profile";
 import { joinEdit, rotaEdits } from "../edits";
 import { NoLineup } from "./NoLineup";

@@ -1,5 +1,4 @@
-import { matchRefOf } from "@toolbox/rules/lineup";
-import { matchLabel } from "@toolbox/rules/records";
+import { labelOf } from "@toolbox/rules/records";
 import { memo, useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Button, IconButton } from "../../../components/Button";
@@ -58,7 +57,7 @@ export const PlanActions = memo(function PlanActions({
       <Row>
         <Button
           {...half}
-          label={match ? `${matchLabel(matchRefOf(match))} robots` : "Robots"}
+          label={match ? `${labelOf(match)} robots` : "Robots"}
           onPress={() => setDialog("robots")}
         />
         <Button

@@ -1,5 +1,4 @@
-import { matchRefOf } from "@toolbox/rules/lineup";
-import { matchLabel, type StrategyPlan } from "@toolbox/rules/records";
+import { labelOf, type StrategyPlan } from "@toolbox/rules/records";
 import type { ReactNode } from "react";
 import { Button } from "../../../components/Button";
 import { Empty, ListRow } from "../../../components/Card";
@@ -17,7 +16,7 @@ import { PlanThumbnail } from "./PlanThumbnail";
 function useMatchName(id: string | undefined): string | undefined {
   const match = usePlannedMatch(id);
   const competition = useCompetitionOf(match?.competitionId);
-  return match && `${matchLabel(matchRefOf(match))} at ${competition?.name}`;
+  return match && `${labelOf(match)} at ${competition?.name}`;
 }
 
 type RowProps = {

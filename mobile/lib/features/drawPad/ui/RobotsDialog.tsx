@@ -1,16 +1,11 @@
 import {
-  matchRefOf,
   stationKey,
   stationLabel,
   stationOf,
   stations,
   type Station,
 } from "@toolbox/rules/lineup";
-import {
-  alliances,
-  matchLabel,
-  teamNumberSchema,
-} from "@toolbox/rules/records";
+import { alliances, labelOf, teamNumberSchema } from "@toolbox/rules/records";
 import { parseWholeNumber } from "@toolbox/rules/typed";
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
@@ -62,9 +57,7 @@ export function RobotsDialog({
     planned && !ours.includes(planned) ? [planned, ...ours] : ours;
   const options = offered.map((match) => ({
     value: match.id,
-    label:
-      matchLabel(matchRefOf(match)) +
-      (ours.includes(match) ? "" : " elsewhere"),
+    label: labelOf(match) + (ours.includes(match) ? "" : " elsewhere"),
   }));
 
   function choose(id: string | undefined): void {

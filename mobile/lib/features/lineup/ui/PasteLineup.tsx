@@ -5,7 +5,7 @@ import {
 } from "@toolbox/rules/competition";
 import { parseLineup } from "@toolbox/rules/lineupText";
 import { lineupChanges, type MatchChange } from "@toolbox/rules/matches";
-import type { Competition } from "@toolbox/rules/records";
+import { labelOf, type Competition } from "@toolbox/rules/records";
 import { counted } from "@toolbox/rules/text";
 import { useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -19,7 +19,7 @@ import { PasteBox, usePastedText } from "../../../editing/PasteBox";
 import { useMatches } from "../../../workspace/competition";
 import { useSeason, useWorkspace } from "../../../workspace/hooks";
 import { phoneTimeZone } from "../../competition";
-import { labelOf, MatchCard } from "../../matches";
+import { MatchCard } from "../../matches";
 import { changeSummary, labelsOf, replacedText } from "../changeWords";
 import { useDraftStore } from "../draft";
 

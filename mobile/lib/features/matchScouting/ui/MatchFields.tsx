@@ -5,7 +5,7 @@ import {
   stationOf,
 } from "@toolbox/rules/lineup";
 import { alliances, levelOptions } from "@toolbox/rules/records";
-import { allianceNames } from "@toolbox/rules/scoring";
+import { allianceOptions } from "@toolbox/rules/scoring";
 import { parseWholeNumber } from "@toolbox/rules/typed";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
@@ -18,10 +18,6 @@ import { Txt } from "../../../components/Txt";
 import { useMatches } from "../../../workspace/competition";
 import { typedMatch, type FormProps } from "../form";
 
-const allianceOptions = alliances.map((value) => ({
-  value,
-  label: allianceNames[value],
-}));
 const plays = [
   { value: 1, label: "First play" },
   { value: 2, label: "After a tie" },

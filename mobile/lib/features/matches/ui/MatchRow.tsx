@@ -1,7 +1,12 @@
 import { resultText, winnerOf } from "@toolbox/rules/matches";
 import { stationOf } from "@toolbox/rules/lineup";
 import { chanceText, forecastText, type Forecast } from "@toolbox/rules/rating";
-import { alliances, type Alliance, type Match } from "@toolbox/rules/records";
+import {
+  alliances,
+  labelOf,
+  type Alliance,
+  type Match,
+} from "@toolbox/rules/records";
 import { allianceNames } from "@toolbox/rules/scoring";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -9,7 +14,7 @@ import { colors, radius } from "../../../colors";
 import { Icon } from "../../../components/Icon";
 import { Txt } from "../../../components/Txt";
 import { useWorkspace } from "../../../workspace/hooks";
-import { labelOf, startText } from "../words";
+import { startText } from "../words";
 
 type Props = {
   match: Match;

@@ -1,9 +1,9 @@
 import { findLineupMatch, type MatchRef } from "@toolbox/rules/lineup";
+import { labelOf } from "@toolbox/rules/records";
 import type { ComponentProps, ReactNode } from "react";
 import { Button } from "../../../components/Button";
 import { useCompetition } from "../../../workspace/competition";
 import { useFiguresOf, type Figures, type ShownMatch } from "../../figures";
-import { labelOf } from "../words";
 
 /** The match that was played last, or else `played`, if its posted result is still to be entered. */
 export function awaitedResult(

@@ -1,7 +1,6 @@
 import { contentsOf, lineupEdits, matchEdit } from "@toolbox/rules/competition";
-import { matchRefOf } from "@toolbox/rules/lineup";
 import { addStepEdits, undoStepEdits } from "@toolbox/rules/playoffs";
-import { competitionId, matchLabel } from "@toolbox/rules/records";
+import { competitionId, labelOf } from "@toolbox/rules/records";
 import { vi } from "vitest";
 import { phoneOn } from "../../../sync/test/device";
 import { fakeServer, findSeason } from "../../../sync/test/fakeApi";
@@ -16,7 +15,6 @@ export const scores = (red, blue) => ({
 });
 /** No two writes share a millisecond, so the later one always wins. */
 const tick = () => vi.setSystemTime(Date.now() + 1000);
-const labelOf = (match) => matchLabel(matchRefOf(match));
 
 /** What the app does on one phone, with the bracket kept after each action. */
 function appOn(phone, scope) {

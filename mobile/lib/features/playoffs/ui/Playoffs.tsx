@@ -1,5 +1,5 @@
 import { wholeBracket, type BracketMatch } from "@toolbox/rules/playoffs";
-import type { Competition } from "@toolbox/rules/records";
+import { labelOf, type Competition } from "@toolbox/rules/records";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { colors, space, widths } from "../../../colors";
@@ -12,7 +12,7 @@ import { useBreakpoint } from "../../../components/useBreakpoint";
 import { useSyncState, useWorkspace } from "../../../workspace/hooks";
 import { ViewingNotice } from "../../competition";
 import type { Figures, ShownMatch } from "../../figures";
-import { labelOf, type MatchLinks } from "../../matches";
+import { type MatchLinks } from "../../matches";
 import { mendsOf } from "../keepBracket";
 import { selectionOf } from "../selection";
 import { AllianceChances } from "./AllianceChances";

@@ -1,5 +1,5 @@
-import { alliances, levelOptions } from "@toolbox/rules/records";
-import { allianceNames } from "@toolbox/rules/scoring";
+import { levelOptions } from "@toolbox/rules/records";
+import { allianceOptions } from "@toolbox/rules/scoring";
 import type { ReactNode } from "react";
 import { Segments } from "../../../components/Choices";
 import { Confirm } from "../../../components/Dialog";
@@ -16,11 +16,6 @@ import { allowReminders } from "../reminderState";
 import { labels, useMatchForm } from "../useMatchForm";
 import { ReminderNote, ReminderSwitch } from "./ReminderSwitch";
 import { TimeFields } from "./TimeFields";
-
-const allianceOptions = alliances.map((value) => ({
-  value,
-  label: allianceNames[value],
-}));
 
 export function MatchEditor({
   id,

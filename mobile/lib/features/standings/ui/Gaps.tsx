@@ -1,4 +1,5 @@
 import { findLineupMatch, matchRefOf } from "@toolbox/rules/lineup";
+import { labelOf } from "@toolbox/rules/records";
 import { gapsText, standingsGaps } from "@toolbox/rules/standings";
 import { Fragment, useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
@@ -9,7 +10,6 @@ import { Dialog } from "../../../components/Dialog";
 import { Icon } from "../../../components/Icon";
 import { Txt } from "../../../components/Txt";
 import type { Figures } from "../../figures";
-import { labelOf } from "../../matches";
 
 /** Nobody types in more than a few, and each one that is filled makes room for the next. */
 const matchesShown = 12;

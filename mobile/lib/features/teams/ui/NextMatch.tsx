@@ -1,12 +1,13 @@
 import { stationOf } from "@toolbox/rules/lineup";
 import { forecastText } from "@toolbox/rules/rating";
+import { labelOf } from "@toolbox/rules/records";
 import { allianceNames } from "@toolbox/rules/scoring";
 import { counted } from "@toolbox/rules/text";
 import type { ReactNode } from "react";
 import { Badge, ListRow } from "../../../components/Card";
 import { useWorkspace } from "../../../workspace/hooks";
 import type { Figures } from "../../figures";
-import { dotted, labelOf } from "../../matches";
+import { dotted } from "../../matches";
 
 type Props = { figures: Figures; team: number; onOpen(matchId: string): void };
 

@@ -1,5 +1,5 @@
 import { stationOf } from "@toolbox/rules/lineup";
-import { matchLabel } from "@toolbox/rules/records";
+import { labelOf, matchLabel } from "@toolbox/rules/records";
 import type { Season } from "@toolbox/rules/season";
 import { scoreWithoutFouls } from "@toolbox/rules/standings";
 import {
@@ -16,7 +16,6 @@ import { Card } from "../../../components/Card";
 import { Chart } from "../../../components/Chart";
 import { Txt } from "../../../components/Txt";
 import type { Figures } from "../../figures";
-import { labelOf } from "../../matches";
 
 const height = 64;
 

@@ -196,6 +196,18 @@ test("with no times Home counts matches, and Done moves on", async () => {
   expect(screen).toHavePathname("/alliance/board");
 });
 
+test("Home names the competition of our next match when the team is at another", async () => {
+  await arrive();
+  await see(/^Our match/);
+  await act(() =>
+    engine().save("competitions", v4(), {
+      name: "State",
+      chosenAt: new Date(Date.now() + 1000).toISOString(),
+    }),
+  );
+  await see(/^At Meet/);
+});
+
 test("Schedule questions a match entered twice, and our own team as an opponent", async () => {
   await arrive();
   await open("/schedule/new");

@@ -88,15 +88,13 @@ export function OldBesideNew<Name extends CollectionName>({
     <Dialog
       title={`${collectionOf(name).title(existing)} ${deleted ? "was deleted" : "is already here"}`}
       onClose={onClose}
+      dismiss={cancel}
       actions={
-        <>
-          <Button
-            variant="accent"
-            label={deleted ? "Bring back and save" : "Save together"}
-            onPress={save}
-          />
-          <Button label={cancel} onPress={onClose} />
-        </>
+        <Button
+          variant="accent"
+          label={deleted ? "Bring back and save" : "Save together"}
+          onPress={save}
+        />
       }
     >
       {shown.map(({ unit, values, isText, choice, differs }) => (

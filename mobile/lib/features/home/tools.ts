@@ -68,9 +68,9 @@ export const tools = {
     about: "Timed runs and our progress",
   },
   sheets: {
-    label: "Score sheets",
+    label: "Saved sheets",
     icon: "scoreboard",
-    about: "Saved from the calculator",
+    about: "Scores from the calculator",
   },
 } satisfies Record<string, Described>;
 

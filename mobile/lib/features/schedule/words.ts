@@ -50,13 +50,19 @@ export function nextMatchWords(
   match: OurMatch,
   leadMinutes: number,
   now: number,
+  /** The competition that the team is at, which Home names over the match. */
+  hereId: string | undefined,
 ): { over: string; title: string; urgent: boolean } {
-  const { start } = match;
+  const { start, competition } = match;
+  const whose =
+    competition && competition.id !== hereId
+      ? `At ${competition.name}`
+      : "Our match";
   const label = matchLabel(match);
   const urgent = isTimeToQueue(match, leadMinutes, now);
   if (start === undefined)
     return {
-      over: urgent ? "Queue now" : "Our match",
+      over: urgent ? "Queue now" : whose,
       title: `${label}, ${turnText(match, now)}`,
       urgent,
     };
@@ -66,7 +72,7 @@ export function nextMatchWords(
           "Queue now",
           `${start > now ? "starts" : "was due"} ${venueTimeText(start, match.timeZone)}`,
         )
-      : dotted("Our match", expectedText(start, match, now)),
+      : dotted(whose, expectedText(start, match, now)),
     title:
       start > now ? `${label} in ${countdown(start - now)}` : `${label} is due`,
     urgent,

@@ -2,7 +2,6 @@ import { recordSchemas } from "@toolbox/rules/records";
 import { useState, type ReactNode } from "react";
 import { v4 } from "uuid";
 import { z } from "zod";
-import { Button } from "../../../components/Button";
 import { CheckRow } from "../../../components/Choices";
 import { Dialog } from "../../../components/Dialog";
 import { FormField } from "../../../components/FormField";
@@ -40,12 +39,8 @@ export function SavePlan({ draft, onSaved, onClose }: Props): ReactNode {
     <Dialog
       title="Save plan"
       onClose={onClose}
-      actions={
-        <>
-          <SaveButton form={form} label="Save plan" />
-          <Button label="Keep drawing" onPress={onClose} />
-        </>
-      }
+      dismiss="Keep drawing"
+      actions={<SaveButton form={form} label="Save plan" />}
     >
       <FormField
         control={form.control}

@@ -77,6 +77,14 @@ export function EntryList({
           </>
         )
       }
+      footer={
+        <Button
+          variant="accent"
+          icon="add"
+          label="Scout a match"
+          onPress={onScout}
+        />
+      }
       list={{
         data: shown,
         ListHeaderComponent: <ViewingNotice />,
@@ -109,13 +117,7 @@ export function EntryList({
             icon="assignment"
             title="No matches scouted yet"
             hint="Watch one robot and tap what it does."
-          >
-            <Button
-              variant="accent"
-              label="Scout your first match"
-              onPress={onScout}
-            />
-          </Empty>
+          />
         ),
       }}
     />

@@ -31,6 +31,7 @@ export function LiveDialogs({ open, live, onOpen, onLeave }: Props): ReactNode {
       <Dialog
         title="End the match now?"
         onClose={close}
+        dismiss="Keep scouting"
         actions={
           <>
             <Button
@@ -40,7 +41,6 @@ export function LiveDialogs({ open, live, onOpen, onLeave }: Props): ReactNode {
             />
             <Button label="Restart match" onPress={closing(restart)} />
             <Button label="Leave it running" onPress={closing(onLeave)} />
-            <Button variant="plain" label="Keep scouting" onPress={close} />
           </>
         }
       />

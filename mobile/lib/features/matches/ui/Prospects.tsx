@@ -78,7 +78,12 @@ export function Prospects({ brief, ours, onPress }: Props): ReactNode {
 const styles = StyleSheet.create({
   card: { padding: 10, gap: space.label, borderRadius: radius.card },
   plain: { backgroundColor: colors.surface.rest },
-  bonuses: { flexDirection: "row", flexWrap: "wrap", gap: space.label },
-  bonus: { flexGrow: 1, flexBasis: "30%" },
+  bonuses: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    rowGap: space.label,
+    columnGap: space.groups,
+  },
+  bonus: { flexGrow: 1, flexBasis: "28%" },
   wholeLine: { width: "100%" },
 });

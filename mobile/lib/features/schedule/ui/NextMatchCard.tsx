@@ -10,6 +10,7 @@ import { Txt } from "../../../components/Txt";
 import { messageOf } from "../../../components/useAction";
 import { usePreferences } from "../../../storage/preferences";
 import { serverNow } from "../../../sync/serverNow";
+import { useCompetition } from "../../../workspace/competition";
 import { useWorkspace } from "../../../workspace/hooks";
 import { nextMatchWords, sideText } from "../words";
 
@@ -35,7 +36,8 @@ export function NextMatchCard({
 }: Props): ReactNode {
   const { engine } = useWorkspace();
   const lead = usePreferences((state) => state.reminderLeadMinutes);
-  const { over, title, urgent } = nextMatchWords(match, lead, now);
+  const hereId = useCompetition()?.id;
+  const { over, title, urgent } = nextMatchWords(match, lead, now, hereId);
   const mayBeOver =
     urgent || (!match.start && match.day <= venueDay(now, match.timeZone));
   const done = `${matchLabel(match)} is done`;

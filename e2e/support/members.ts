@@ -43,13 +43,3 @@ export async function openSignedIn(server, page, { token, user, workspace }) {
   await page.goto(`${server.url}/app/`);
   await page.getByRole("button", { name: "Settings" }).waitFor();
 }
-
-/** Goes through Sign in and Workspace choice. */
-export async function signIn(server, page, { email, password }) {
-  await page.goto(`${server.url}/app/`);
-  await page.getByLabel("Email").fill(email);
-  await page.getByLabel("Password").fill(password);
-  await page.getByRole("button", { name: "Sign in", exact: true }).click();
-  await page.getByRole("button", { name: /4321/ }).click();
-  await page.getByRole("button", { name: "Settings" }).waitFor();
-}

@@ -37,7 +37,7 @@ export type Outing<Report extends Entry = Entry> = {
 };
 
 /** A number for each match, which rises in the order of play. */
-export function playingOrder(
+function playingOrder(
   level: Level | undefined,
   number: number,
   play = 1,
@@ -58,7 +58,7 @@ export function scoutKey({
 }
 
 /** The foul points that scouts saw an alliance give away. */
-export function scoutedFouls({ robots }: Outing): number {
+function scoutedFouls({ robots }: Outing): number {
   return sumOf(robots, ({ readings }) =>
     averageOf(readings, ({ given }) => given),
   );

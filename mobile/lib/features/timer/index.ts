@@ -1,4 +1,3 @@
 export { PracticeTimer } from "./ui/PracticeTimer";
-export { StartPauseButton, TimerModes } from "./ui/TimerControls";
 export { TimerFace } from "./ui/TimerFace";
-export { useTimer, type Timer } from "./useTimer";
+export { useTimer } from "./useTimer";

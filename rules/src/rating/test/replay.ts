@@ -57,7 +57,7 @@ export const byEpa: Forecaster = ({ matches, earlier }, next) =>
   baselineForecast(epa(matches, earlier), matches, next);
 
 /** Each qualification from the second round on, with what was known just before it. */
-export function* matchByMatch(event: RealEvent) {
+function* matchByMatch(event: RealEvent) {
   const firstRound = Math.ceil(lineupTeams(event.matches).length / 4);
   for (const [index, next] of event.matches.entries())
     if (index >= firstRound && next.level === "qualification")

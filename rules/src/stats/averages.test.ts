@@ -41,7 +41,7 @@ const time = (clock) => `2027-01-09T${clock}:00.000Z`;
 describe("the rule for averages", () => {
   test("the manual states it as the screens do", () => {
     const manual = readFileSync(
-      new URL("../../../docs/tournament.md", import.meta.url),
+      new URL("../../../docs/scout.md", import.meta.url),
       "utf8",
     );
     for (const sentence of averagesRule) expect(manual).toContain(sentence);

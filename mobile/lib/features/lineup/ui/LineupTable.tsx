@@ -15,22 +15,19 @@ import {
   type ReactNode,
 } from "react";
 import { FlatList } from "react-native";
+import { useLargeText } from "../../../components/useLargeText";
 import { startText } from "../../matches";
 import type { Typing } from "../usePad";
 import { keyHeight } from "./PadKey";
-import { TableRow } from "./TableRow";
+import { rowHeightOf, TableRow } from "./TableRow";
 
 /** Blank rows after the last match, so that typing can start further on. */
 const blankRows = 200;
 
-const rowLayout = (_: unknown, index: number) => ({
-  index,
-  length: keyHeight,
-  offset: index * keyHeight,
-});
-
 /** One level of the line-up, laid out as it is on paper. */
 export function LineupTable({ pad, lineup, press }: Typing): ReactNode {
+  const stacked = useLargeText();
+  const rowHeight = rowHeightOf(stacked);
   const [height, setHeight] = useState(3 * keyHeight);
   const list = useRef<FlatList<number>>(null);
   const { level, matchNumber: newest } = pad.at;
@@ -44,7 +41,7 @@ export function LineupTable({ pad, lineup, press }: Typing): ReactNode {
     [length],
   );
   // The table follows the new match as that is typed. A correction leaves it where it was scrolled to.
-  const offset = Math.max(0, (newest + 0.3) * keyHeight - height);
+  const offset = Math.max(0, newest * rowHeight + 0.3 * keyHeight - height);
   const typed = pad.teams.join();
   useEffect(
     () => list.current?.scrollToOffset({ offset, animated: false }),
@@ -69,6 +66,7 @@ export function LineupTable({ pad, lineup, press }: Typing): ReactNode {
         match={match}
         start={start}
         cursor={here}
+        stacked={stacked}
         press={press}
       />
     );
@@ -80,7 +78,11 @@ export function LineupTable({ pad, lineup, press }: Typing): ReactNode {
       data={numbers}
       keyExtractor={String}
       renderItem={({ item }) => row(item)}
-      getItemLayout={rowLayout}
+      getItemLayout={(_, index) => ({
+        index,
+        length: rowHeight,
+        offset: index * rowHeight,
+      })}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       windowSize={3}
     />

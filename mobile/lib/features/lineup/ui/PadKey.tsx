@@ -6,6 +6,8 @@ import { Txt } from "../../../components/Txt";
 
 /** With the gap around it. */
 export const keyHeight = touchSize + 2;
+/** How far text can grow before it is taller than a key. */
+export const mostGrowth = 1.75;
 
 type Props = {
   label: string;
@@ -15,10 +17,12 @@ type Props = {
   /** Makes it one of a choice. */
   chosen?: boolean;
   disabled?: boolean;
+  /** How far its text grows with the phone's. */
+  growth?: number;
   onPress(): void;
 };
 
-/** A key of a crowded pad. Its text keeps its size, since five digits already fill it. */
+/** A key of a crowded pad. */
 export function PadKey({
   label,
   spoken = label,
@@ -26,6 +30,7 @@ export function PadKey({
   chosen,
   tone = chosen ? "accent" : "neutral",
   disabled,
+  growth = 1.3,
   onPress,
 }: Props): ReactNode {
   const inks = {
@@ -46,7 +51,7 @@ export function PadKey({
         <Txt
           kind="control"
           center
-          allowFontScaling={false}
+          maxFontSizeMultiplier={growth}
           style={styles.label}
           color={disabled ? colors.text.placeholder : inks[tone]}
         >

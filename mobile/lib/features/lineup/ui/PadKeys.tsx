@@ -16,14 +16,15 @@ import { colors, space } from "../../../colors";
 import { NumberPad } from "../../../components/NumberPad";
 import { Txt } from "../../../components/Txt";
 import { useBreakpoint } from "../../../components/useBreakpoint";
+import { useTextScale } from "../../../device/textScale";
 import type { Typing } from "../usePad";
-import { keyHeight, PadKey } from "./PadKey";
+import { keyHeight, mostGrowth, PadKey } from "./PadKey";
 import { TeamKeyGrid } from "./TeamKeyGrid";
 import { TimeKeys } from "./TimeKeys";
 
 export const margin = 8;
-/** Room for five digits. */
-const keyWidth = 53;
+const fiveDigitsWidth = 42;
+const keyPadding = 11;
 const mostColumns = 7;
 /** The keys have room for a usual event from the start, so that they don't shift as teams are added. */
 const usualTeams = 28;
@@ -50,6 +51,9 @@ export function PadKeys({
   const { pad, lineup, press } = typing;
   const { width, landscape } = useBreakpoint();
   const room = landscape ? width / 2 : width;
+  const keyWidth =
+    fiveDigitsWidth * Math.min(Math.max(useTextScale(), 1), mostGrowth) +
+    keyPadding;
   const columns = Math.min(
     Math.floor((room - 2 * margin) / keyWidth),
     mostColumns,

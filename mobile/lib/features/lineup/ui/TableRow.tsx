@@ -18,7 +18,7 @@ import { colors } from "../../../colors";
 import { Touchable } from "../../../components/Touchable";
 import { Txt } from "../../../components/Txt";
 import type { Typing } from "../usePad";
-import { keyHeight } from "./PadKey";
+import { keyHeight, mostGrowth } from "./PadKey";
 
 type Props = Pick<Typing, "press"> & {
   level: Level;
@@ -28,9 +28,15 @@ type Props = Pick<Typing, "press"> & {
   start: string | undefined;
   /** The cell that keys go to, if it is in this row. */
   cursor: PadCell | undefined;
+  /** Red above blue, which leaves room for large text. */
+  stacked: boolean;
 };
 
-const fixed = { allowFontScaling: false, numberOfLines: 1 } as const;
+const nameWidth = 64;
+
+export function rowHeightOf(stacked: boolean): number {
+  return stacked ? 2 * keyHeight : keyHeight;
+}
 
 /** One match as it is on paper: its name and start, then its teams. Each is a cell to tap. */
 export const TableRow = memo(function TableRow({
@@ -39,10 +45,15 @@ export const TableRow = memo(function TableRow({
   match,
   start,
   cursor,
+  stacked,
   press,
 }: Props): ReactNode {
   const at = { level, matchNumber };
   const name = matchLabel(at);
+  const fitted = {
+    maxFontSizeMultiplier: stacked ? mostGrowth : 1.1,
+    numberOfLines: 1,
+  };
 
   function cell(station: Station): ReactNode {
     const { deep } = colors[station.alliance];
@@ -62,7 +73,7 @@ export const TableRow = memo(function TableRow({
       >
         {match && (
           <Txt
-            {...fixed}
+            {...fitted}
             kind={shown && !isCrowded ? "control" : "badge"}
             color={shown ? colors.text.white : colors.text.strong}
           >
@@ -74,23 +85,23 @@ export const TableRow = memo(function TableRow({
   }
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, { height: rowHeightOf(stacked) }]}>
       <Touchable
         aria-label={`${name} start: ${start ?? "add time"}`}
         shades={colors.surface}
         onPress={() => press((...now) => pressCell(...now, at))}
         style={[
           styles.cell,
-          styles.name,
+          { width: stacked ? nameWidth * mostGrowth : nameWidth },
           cursor && !cursor.station && styles.current,
         ]}
       >
-        <Txt {...fixed} kind={match ? "label" : "body"} style={styles.line}>
+        <Txt {...fitted} kind={match ? "label" : "body"} style={styles.line}>
           {name}
         </Txt>
         {(start ?? match) && (
           <Txt
-            {...fixed}
+            {...fitted}
             kind="badge"
             color={start ? colors.text.body : colors.accent.rest}
             style={styles.line}
@@ -99,20 +110,25 @@ export const TableRow = memo(function TableRow({
           </Txt>
         )}
       </Touchable>
-      {alliances.flatMap((alliance) =>
-        Array.from(
-          { length: Math.max(2, match?.[alliance].length ?? 0) },
-          (_, index) => cell({ alliance, position: index + 1 }),
-        ),
-      )}
+      <View style={[styles.group, stacked && styles.stacked]}>
+        {alliances.map((alliance) => (
+          <View key={alliance} style={styles.group}>
+            {Array.from(
+              { length: Math.max(2, match?.[alliance].length ?? 0) },
+              (_, index) => cell({ alliance, position: index + 1 }),
+            )}
+          </View>
+        ))}
+      </View>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", height: keyHeight, padding: 1, gap: 2 },
+  row: { flexDirection: "row", padding: 1, gap: 2 },
   cell: { alignItems: "center", borderWidth: 2, borderColor: "transparent" },
-  name: { width: 64 },
+  group: { flex: 1, flexDirection: "row", gap: 2 },
+  stacked: { flexDirection: "column" },
   line: { lineHeight: 17 },
   team: { flex: 1 },
   current: { borderColor: colors.text.white },

@@ -3,7 +3,7 @@ import { memo, useEffect, useRef, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Txt } from "../../../components/Txt";
 import type { Typing } from "../usePad";
-import { keyHeight, PadKey } from "./PadKey";
+import { keyHeight, mostGrowth, PadKey } from "./PadKey";
 
 type KeyProps = Pick<Typing, "press"> & {
   team: number;
@@ -16,6 +16,7 @@ const TeamKey = memo(function TeamKey({ team, press, ...look }: KeyProps) {
     <PadKey
       {...look}
       label={String(team)}
+      growth={mostGrowth}
       spoken={`Team ${team}`}
       onPress={() => press((pad, lineup) => pressTeam(pad, lineup, team))}
     />

@@ -54,6 +54,7 @@ export function AllianceScreen({
           links={matchLinks}
           onAddTeam={() => router.push("/teams/new")}
           onCompare={compare}
+          onPlayoffs={openPlayoffs}
           onBoard={wide ? undefined : () => router.push("/alliance/board")}
         />
       }

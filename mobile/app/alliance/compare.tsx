@@ -15,6 +15,7 @@ export default function CompareRoute(): ReactNode {
           list={usePickList()}
           teams={String(teams).split(/[-,]/).map(parseWholeNumber)}
           links={matchLinks}
+          onAddTeam={() => router.push("/teams/new")}
           onChange={(chosen) => router.setParams({ teams: chosen.join("-") })}
         />
       }

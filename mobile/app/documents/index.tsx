@@ -9,5 +9,15 @@ export default function DocumentsRoute(): ReactNode {
     // A download may end after the reader has moved on.
     if (navigation.isFocused()) router.push(`/documents/${id}`);
   }
-  return <Screen title="Documents" pane={<DocumentLibrary onOpen={open} />} />;
+  return (
+    <Screen
+      title="Documents"
+      pane={
+        <DocumentLibrary
+          onOpen={open}
+          onConnect={() => router.push("/connect")}
+        />
+      }
+    />
+  );
 }

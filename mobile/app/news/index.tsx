@@ -7,7 +7,12 @@ export default function NewsRoute(): ReactNode {
   return (
     <Screen
       title="News"
-      pane={<NewsList onOpen={(id) => router.push(`/news/${id}`)} />}
+      pane={
+        <NewsList
+          onOpen={(id) => router.push(`/news/${id}`)}
+          onConnect={() => router.push("/connect")}
+        />
+      }
     />
   );
 }

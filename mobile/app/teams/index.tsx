@@ -3,8 +3,9 @@ import { useState, type ReactNode } from "react";
 import { Empty } from "../../lib/components/Card";
 import { Screen } from "../../lib/components/Screen";
 import { useBreakpoint } from "../../lib/components/useBreakpoint";
-import { TeamList, TeamPage, TeamsMenu } from "../../lib/features/teams";
+import { TeamList, TeamsMenu } from "../../lib/features/teams";
 import { matchLinks } from "../../lib/matchLinks";
+import { TeamPane } from "../../lib/TeamPane";
 import { useContents } from "../../lib/workspace/competition";
 
 const addList = (): void => router.push("/teams/paste");
@@ -32,13 +33,7 @@ export default function TeamsRoute(): ReactNode {
       }
       beside={
         chosen ? (
-          <TeamPage
-            key={chosen}
-            team={chosen}
-            numbered
-            links={matchLinks}
-            onEdit={() => router.push(`/teams/${chosen}/edit`)}
-          />
+          <TeamPane team={chosen} numbered />
         ) : (
           hasTeams && <Empty icon="groups" title="Choose a team" />
         )

@@ -3,4 +3,5 @@ export { Board } from "./ui/Board";
 export { Comparison } from "./ui/Comparison";
 export { PickList } from "./ui/PickList";
 export { PickListMenu } from "./ui/PickListMenu";
+export { PickRemarks } from "./ui/PickRemarks";
 export { usePickList } from "./usePickList";

@@ -42,20 +42,18 @@ export function AnswerDialog({
           : (refusal ?? `${lead} invites ${team}`)
       }
       onClose={onClose}
+      dismiss="Cancel"
       actions={
-        <>
-          {!refusal && (
-            <>
-              <Button
-                variant="accent"
-                label="Accepted"
-                onPress={() => onStep("accept")}
-              />
-              <Button label="Declined" onPress={() => onStep("decline")} />
-            </>
-          )}
-          <Button variant="plain" label="Cancel" onPress={onClose} />
-        </>
+        !refusal && (
+          <>
+            <Button
+              variant="accent"
+              label="Accepted"
+              onPress={() => onStep("accept")}
+            />
+            <Button label="Declined" onPress={() => onStep("decline")} />
+          </>
+        )
       }
     >
       {about ? <Txt kind="control">{about}</Txt> : null}

@@ -22,10 +22,17 @@ type Props = {
   teams: number[];
   links: MatchLinks;
   onChange(teams: number[]): void;
+  onAddTeam(): void;
 };
 
 /** Two to four teams side by side. */
-export function Comparison({ list, teams, links, onChange }: Props): ReactNode {
+export function Comparison({
+  list,
+  teams,
+  links,
+  onChange,
+  onAddTeam,
+}: Props): ReactNode {
   const { figures, candidates } = list;
   const chosen = [...new Set(teams)]
     .flatMap((team) => candidates.get(team) ?? [])
@@ -34,6 +41,24 @@ export function Comparison({ list, teams, links, onChange }: Props): ReactNode {
   const [choosing, setChoosing] = useState(chosen.length < 2);
   const [explained, setExplained] = useState<number>();
 
+  if (candidates.size < 2)
+    return (
+      <Pane>
+        <ViewingNotice />
+        <Empty
+          icon="balance"
+          title="No teams to compare"
+          hint="It takes at least two."
+        >
+          <Button
+            variant="accent"
+            icon="add"
+            label="Add team"
+            onPress={onAddTeam}
+          />
+        </Empty>
+      </Pane>
+    );
   if (choosing || chosen.length < 2)
     return (
       <Pane
@@ -49,17 +74,9 @@ export function Comparison({ list, teams, links, onChange }: Props): ReactNode {
         }
       >
         <ViewingNotice />
-        {candidates.size < 2 ? (
-          <Empty
-            icon="balance"
-            title="No teams to compare"
-            hint="Add the line-up, or scout two teams."
-          />
-        ) : (
-          <Txt kind="heading" role="heading">
-            Choose two to four teams
-          </Txt>
-        )}
+        <Txt kind="heading" role="heading">
+          Choose two to four teams
+        </Txt>
         <TeamKeys
           keys={[...candidates.values()].map(({ team, isOurs, markText }) => ({
             team,

@@ -30,6 +30,7 @@ type Props = {
   onCompare(teams: number[]): void;
   /** Absent while the board stands beside the list. */
   onBoard?(): void;
+  onPlayoffs(): void;
 };
 
 /** Enough for the last pick of a selection, and for a small event's declines. */
@@ -44,6 +45,7 @@ export function PickList({
   onAddTeam,
   onCompare,
   onBoard,
+  onPlayoffs,
 }: Props): ReactNode {
   const { figures, view, candidates, shortlist, ranked, filterTexts } = list;
   const actions = usePickActions(figures.contents);
@@ -165,36 +167,46 @@ export function PickList({
         </>
       }
       footer={
-        <Row>
-          {view.tab === "shortlist" && shortlist.length > 0 ? (
-            <Button
-              {...half}
-              label="Clear shortlist"
-              onPress={async () =>
-                showToast("Shortlist cleared", await actions.clear())
-              }
-            />
-          ) : (
-            <Button
-              {...half}
-              label="Fill shortlist"
-              disabled={best.length === 0}
-              onPress={fill}
-            />
-          )}
-          {onBoard && (
-            <Button
-              {...half}
-              variant="accent"
-              label={
-                final.length + steps.length > 0
-                  ? "Selection board"
-                  : "Start selection"
-              }
-              onPress={onBoard}
-            />
-          )}
-        </Row>
+        final.length > 0 ? (
+          onBoard && (
+            <Row>
+              <Button {...half} label="Selection board" onPress={onBoard} />
+              <Button
+                {...half}
+                variant="accent"
+                label="Playoffs"
+                onPress={onPlayoffs}
+              />
+            </Row>
+          )
+        ) : (
+          <Row>
+            {view.tab === "shortlist" && shortlist.length > 0 ? (
+              <Button
+                {...half}
+                label="Clear shortlist"
+                onPress={async () =>
+                  showToast("Shortlist cleared", await actions.clear())
+                }
+              />
+            ) : (
+              <Button
+                {...half}
+                label="Fill shortlist"
+                disabled={best.length === 0}
+                onPress={fill}
+              />
+            )}
+            {onBoard && (
+              <Button
+                {...half}
+                variant="accent"
+                label={steps.length > 0 ? "Selection board" : "Start selection"}
+                onPress={onBoard}
+              />
+            )}
+          </Row>
+        )
       }
     >
       {body()}

@@ -82,13 +82,19 @@ export function BreakdownCards({ draft }: Props): ReactNode {
       {ranking &&
         alliances.map((alliance) => {
           const { total, forResult, bonuses } = ranking[alliance];
+          const isTie = ranking.red.forResult === ranking.blue.forResult;
           return (
             <Card key={alliance} style={styles.card}>
               <Txt kind="label" color={colors[alliance].light}>
                 {isEmptySheet(columns)
                   ? allianceNames[alliance]
-                  : `${allianceNames[alliance]}: ${total} RP, ${forResult} for the result`}
+                  : `${allianceNames[alliance]}: ${total} RP`}
               </Txt>
+              {forResult > 0 && !isEmptySheet(columns) && (
+                <Txt
+                  color={colors.good}
+                >{`${forResult} RP for the ${isTie ? "tie" : "win"}`}</Txt>
+              )}
               {bonuses.map(({ key, earned, text }) => (
                 <Txt key={key} color={earned ? colors.good : undefined}>
                   {text}

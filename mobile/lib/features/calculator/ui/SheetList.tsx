@@ -28,10 +28,16 @@ function SheetRow({
   const season = useSeasons().find(({ id }) => id === sheet.seasonId);
   const competition = useCompetitionOf(sheet.competitionId);
   const score = season && scoreMatch(season, sheet);
+  // A timed run has one alliance on the field.
+  const sides = sheet.timerMode
+    ? alliances.filter((alliance) =>
+        Object.values(sheet[alliance]).some(Boolean),
+      )
+    : alliances;
   const detail = [
     sheet.seasonId !== workspace.seasonId && season?.name,
     competition?.name,
-    dayAndTime(Date.parse(sheet.createdAt), now),
+    dayAndTime(Date.parse(sheet.startedAt ?? sheet.createdAt), now),
     [sheet.redTeams.join(" "), sheet.blueTeams.join(" ")]
       .filter(Boolean)
       .join(" v "),
@@ -48,7 +54,7 @@ function SheetRow({
       right={
         score && (
           <View style={styles.totals}>
-            {alliances.map((alliance) => (
+            {sides.map((alliance) => (
               <Badge
                 key={alliance}
                 alliance={alliance}
@@ -84,6 +90,7 @@ export function SheetList({
           variant="accent"
           icon="calculate"
           label="Open the calculator"
+          maxFontSizeMultiplier={1.5}
           onPress={onNew}
         />
       }

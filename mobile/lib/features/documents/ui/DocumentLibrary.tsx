@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
 import { colors } from "../../../colors";
 import { Button } from "../../../components/Button";
-import { Empty } from "../../../components/Card";
+import { Card, Empty } from "../../../components/Card";
 import { ListPane } from "../../../components/Pane";
 import { ErrorText, Txt } from "../../../components/Txt";
 import { useAccount } from "../../../storage/account";
+import { ConnectButton } from "../../../workspace/ConnectButton";
 import { useRefresh } from "../../../workspace/useRefresh";
 import { useOnline } from "../../../workspace/useSyncDriver";
 import {
@@ -44,8 +45,10 @@ function AddedRow({
 /** `onOpen` can come late, when a download ends. */
 export function DocumentLibrary({
   onOpen,
+  onConnect,
 }: {
   onOpen(id: string): void;
+  onConnect(): void;
 }): ReactNode {
   const library = useLibrary();
   const { added } = useAddedDocuments();
@@ -79,10 +82,12 @@ export function DocumentLibrary({
             <AddedRow added={item} onOpen={() => onOpen(item.id)} />
           ),
         ListHeaderComponent: !signedIn ? (
-          <Txt role="status">
-            The list of official manuals comes through a team’s server. Connect
-            to one in Settings.
-          </Txt>
+          <Card>
+            <Txt role="status">
+              The list of official manuals comes through a team’s server.
+            </Txt>
+            <ConnectButton onPress={onConnect} />
+          </Card>
         ) : !online ? (
           <Txt role="status">
             You’re offline. Documents on this phone still open.

@@ -10,6 +10,7 @@ import { ErrorText, Txt } from "../../../components/Txt";
 import { useNow } from "../../../components/useNow";
 import { InAppBrowser } from "../../../device/InAppBrowser";
 import { useAccount } from "../../../storage/account";
+import { ConnectButton } from "../../../workspace/ConnectButton";
 import { useRefresh } from "../../../workspace/useRefresh";
 import { useConnected } from "../../../workspace/useSyncDriver";
 import { articleIdOf, refreshNews, useNews } from "../news";
@@ -17,8 +18,7 @@ import type { NewsItem } from "../parseFeed";
 
 type Props = { onOpen(articleId: string): void };
 
-const needsServer =
-  "News comes through a team’s server. Connect to one in Settings.";
+const needsServer = "News comes through a team’s server.";
 
 function Age({ since }: { since: number }): ReactNode {
   const now = useNow(30_000);
@@ -56,7 +56,10 @@ function Headline({
   return <ListRow title={title} detail={detail} onPress={open} />;
 }
 
-export function NewsList({ onOpen }: Props): ReactNode {
+export function NewsList({
+  onOpen,
+  onConnect,
+}: Props & { onConnect(): void }): ReactNode {
   const { items, fetchedAt } = useNews();
   const { refresh, busy, error } = useRefresh(refreshNews);
   const connected = useConnected();
@@ -104,7 +107,9 @@ export function NewsList({ onOpen }: Props): ReactNode {
             hint={
               signedIn ? "Refresh when you have a connection." : needsServer
             }
-          />
+          >
+            {!signedIn && <ConnectButton onPress={onConnect} />}
+          </Empty>
         ),
       }}
     />

@@ -54,7 +54,7 @@ export function SharePits({
     ...ticks.keys(),
   ].filter(
     (person, at, all) =>
-      all.findIndex((other) => isSameName(other, person)) === at,
+      person && all.findIndex((other) => isSameName(other, person)) === at,
   );
   const isTicked = (person: string): boolean =>
     ticks.get(person) ??

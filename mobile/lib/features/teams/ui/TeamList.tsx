@@ -5,10 +5,11 @@ import { scoreMeasure } from "@toolbox/rules/stats";
 import { counted, search } from "@toolbox/rules/text";
 import { useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { Button } from "../../../components/Button";
-import { Empty } from "../../../components/Card";
+import { Empty, Row } from "../../../components/Card";
 import type { Option } from "../../../components/Choices";
 import { Field } from "../../../components/Field";
 import { ListPane } from "../../../components/Pane";
+import { useBreakpoint } from "../../../components/useBreakpoint";
 import { useEditedList } from "../../../editing/useDraft";
 import { useEarlierContents } from "../../../workspace/competition";
 import { useWorkspace } from "../../../workspace/hooks";
@@ -53,6 +54,7 @@ export function TeamList({
   const { records, hasUnsavedNew, marksOf } = useEditedList("team-scouts");
   const [query, setQuery] = useState("");
   const view = useListView();
+  const { landscape, short } = useBreakpoint();
   const orders = ordersOf(season);
   const order = orders.some(({ value }) => value === view.order)
     ? view.order
@@ -110,26 +112,38 @@ export function TeamList({
     );
   }
 
+  const canSearch =
+    teams.length + records.length + Object.keys(roster).length > 0;
+  // A footer would leave a phone on its side room for one row.
+  const addsAtTop = canSearch && landscape && short;
+  const addButton = (
+    <Button
+      variant="accent"
+      icon="add"
+      label={hasUnsavedNew ? "Continue unsaved team" : "Add team"}
+      maxFontSizeMultiplier={1.5}
+      onPress={onAdd}
+    />
+  );
   return (
     <ListPane
       top={
-        <Field
-          label="Search teams"
-          hideLabel
-          placeholder="Search by number, name or city"
-          autoCorrect={false}
-          value={query}
-          onChangeText={setQuery}
-        />
+        canSearch && (
+          <Row>
+            <Field
+              label="Search teams"
+              hideLabel
+              placeholder="Search teams"
+              autoCorrect={false}
+              value={query}
+              onChangeText={setQuery}
+              style={{ flex: 1 }}
+            />
+            {addsAtTop && addButton}
+          </Row>
+        )
       }
-      footer={
-        <Button
-          variant="accent"
-          icon="add"
-          label={hasUnsavedNew ? "Continue unsaved team" : "Add team"}
-          onPress={onAdd}
-        />
-      }
+      footer={!addsAtTop && addButton}
       list={{
         data: query
           ? search(teams, query, ({ team, name, city }) => [team, name, city])

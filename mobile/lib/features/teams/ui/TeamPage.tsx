@@ -3,6 +3,7 @@ import { reliabilityOf, reliabilityText } from "@toolbox/rules/stats";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { BelowTheFold } from "../../../components/BelowTheFold";
+import { Button } from "../../../components/Button";
 import { Fold } from "../../../components/Fold";
 import { Pane } from "../../../components/Pane";
 import { Txt } from "../../../components/Txt";
@@ -46,11 +47,21 @@ type Props = {
   /** For a pane with no header of its own to give the number. */
   numbered?: boolean;
   links: Pick<MatchLinks, "match" | "entry">;
+  /** Shown under the team's name. */
+  remarks: ReactNode;
   onEdit(): void;
+  onCompare(): void;
 };
 
 /** One team: where it stands and how it is going first, then its averages, and the rest folded away. */
-export function TeamPage({ team, numbered, links, onEdit }: Props): ReactNode {
+export function TeamPage({
+  team,
+  numbered,
+  links,
+  remarks,
+  onEdit,
+  onCompare,
+}: Props): ReactNode {
   const figures = useFigures();
   const { season, contents } = figures;
   const known = useKnownTeams(contents)(team);
@@ -75,6 +86,7 @@ export function TeamPage({ team, numbered, links, onEdit }: Props): ReactNode {
   return (
     <Pane footer={<PitActions {...{ contents, known, onEdit }} />}>
       <TeamHeading known={known} numbered={numbered} />
+      {remarks}
       <ClashNotice name="team-scouts" record={pit} />
       <Headline figures={figures} team={team} links={links} />
       <NextMatch figures={figures} team={team} onOpen={links.match} />
@@ -117,6 +129,13 @@ export function TeamPage({ team, numbered, links, onEdit }: Props): ReactNode {
           <Txt center>
             Scout one of this team’s matches to see its averages here.
           </Txt>
+        )}
+        {contents.teams.length > 1 && contents.teams.includes(team) && (
+          <Button
+            icon="balance"
+            label="Compare with others"
+            onPress={onCompare}
+          />
         )}
         <RosterButton contents={contents} known={known} />
       </BelowTheFold>

@@ -4,6 +4,7 @@ import { colors, radius } from "../../../colors";
 import { ListRow } from "../../../components/Card";
 import { Icon } from "../../../components/Icon";
 import { Txt } from "../../../components/Txt";
+import { useLargeText } from "../../../components/useLargeText";
 
 type Props = Pick<
   ComponentProps<typeof ListRow>,
@@ -23,18 +24,23 @@ export const TeamRow = memo(function TeamRow({
   onOpen,
   ...row
 }: Props): ReactNode {
+  // A figure at the right would leave large text one word to a line.
+  const figureBelow = useLargeText() && figure;
   return (
     <ListRow
       {...row}
+      detail={figureBelow ? `${figure} · ${row.detail}` : row.detail}
       left={
         <View style={[styles.mark, visited && styles.ticked]}>
           {visited && <Icon name="check" size={16} color={colors.page} />}
         </View>
       }
       right={
-        <Txt kind="heading" maxFontSizeMultiplier={1.3}>
-          {figure}
-        </Txt>
+        !figureBelow && (
+          <Txt kind="heading" maxFontSizeMultiplier={1.3}>
+            {figure}
+          </Txt>
+        )
       }
       onPress={() => onOpen(team)}
     />

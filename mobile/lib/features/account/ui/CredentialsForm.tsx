@@ -45,6 +45,8 @@ type Props = {
   mode: keyof typeof modes;
   /** The address to offer, if not the last one used. */
   server?: string;
+  /** Another button on the screen has the accent. */
+  secondary?: boolean;
   /** From Sign in to Sign up, or back. */
   onSwitch(): void;
 };
@@ -52,6 +54,7 @@ type Props = {
 export function CredentialsForm({
   mode,
   server: offered,
+  secondary,
   onSwitch,
 }: Props): ReactNode {
   const { title, schema, other, passwordField } = modes[mode];
@@ -119,7 +122,7 @@ export function CredentialsForm({
           style={styles.grow}
         />
         <Button
-          variant="accent"
+          variant={secondary ? "neutral" : "accent"}
           label={title}
           working={busy}
           onPress={submit}

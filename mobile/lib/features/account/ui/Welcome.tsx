@@ -21,12 +21,9 @@ export function Welcome({
     workspaces.every(({ origin }) => origin === "demo"),
   );
   const needsAccount = Boolean(signOutReason ?? invitation);
+  const startsHere = isNew && !needsAccount;
   const waysIn = (
-    <WaysIn
-      {...ways}
-      start="Start without an account"
-      leading={isNew && !needsAccount}
-    />
+    <WaysIn {...ways} start="Start without an account" leading={startsHere} />
   );
   return (
     <Pane width="main">
@@ -45,7 +42,11 @@ export function Welcome({
       <Txt kind="heading" role="heading">
         Sign in
       </Txt>
-      <CredentialsForm mode="login" onSwitch={onSignUp} />
+      <CredentialsForm
+        mode="login"
+        secondary={startsHere}
+        onSwitch={onSignUp}
+      />
       {needsAccount && waysIn}
     </Pane>
   );

@@ -2,3 +2,4 @@ export { HandoverHub } from "./ui/HandoverHub";
 export { ReceiveCodes } from "./ui/ReceiveCodes";
 export { ScanToStart } from "./ui/ScanToStart";
 export { SendCodes } from "./ui/SendCodes";
+export { WholeCode } from "./ui/WholeCode";

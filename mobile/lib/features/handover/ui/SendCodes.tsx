@@ -5,7 +5,6 @@ import { Button } from "../../../components/Button";
 import { Empty } from "../../../components/Card";
 import { Segments } from "../../../components/Choices";
 import { Pane } from "../../../components/Pane";
-import { QrCode } from "../../../components/QrCode";
 import { Txt } from "../../../components/Txt";
 import { messageOf } from "../../../components/useAction";
 import { useWorkspace } from "../../../workspace/hooks";
@@ -13,6 +12,7 @@ import { lastCopyStore } from "../../../workspace/lastCopy";
 import { codesFor, recordsToSend, type Scope } from "../outgoing";
 import { describeBundle } from "../words";
 import { KeepAwake } from "./KeepAwake";
+import { WholeCode } from "./WholeCode";
 
 /** A camera at 30 pictures a second gets three of each code. */
 const fastMs = 100;
@@ -44,7 +44,7 @@ function CodeLoop({
   return (
     <>
       <KeepAwake />
-      <QrCode text={loop[step] ?? ""} label="Hand-over code" />
+      <WholeCode text={loop[step] ?? ""} label="Hand-over code" />
       <Txt kind="control" center>
         {what}
       </Txt>

@@ -3,13 +3,13 @@ import { useState, type ReactNode } from "react";
 import { serverUrl } from "../../../api/client";
 import { Button } from "../../../components/Button";
 import { Pane } from "../../../components/Pane";
-import { QrCode } from "../../../components/QrCode";
 import { showToast } from "../../../components/Toast";
 import { Txt } from "../../../components/Txt";
 import { joinAddress } from "../../../device/joinAddress";
 import { sendText } from "../../../device/sendText";
 import { useCompetition } from "../../../workspace/competition";
 import { usePhoneWorkspace, useWorkspace } from "../../../workspace/hooks";
+import { WholeCode } from "../../handover";
 import { AskForTeam } from "../../profile";
 
 export function Invite(): ReactNode {
@@ -41,7 +41,7 @@ export function Invite(): ReactNode {
       width="main"
       footer={<Button icon="share" label="Share as a link" onPress={share} />}
     >
-      <QrCode text={link} label="Invitation code" />
+      <WholeCode text={link} label="Invitation code" />
       <Txt center>
         A teammate opens the app and taps Scan an invitation. Neither of you
         needs a signal.

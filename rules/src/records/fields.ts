@@ -29,6 +29,9 @@ export const longText = z
   .max(limits.longText, `Use at most ${limits.longText} characters.`);
 export const teamList = z.array(teamNumberSchema).max(4);
 
+const isInStoredForm = (time: string): boolean =>
+  time.length === 24 && time.endsWith("Z");
+
 /** Any ISO time with a zone, rewritten in UTC to the millisecond so that times compare as text. */
 export const timeSchema = z.iso
   .datetime({
@@ -37,7 +40,9 @@ export const timeSchema = z.iso
     error: "Use an ISO time such as 2027-01-09T16:30:00.000Z.",
   })
   .overwrite((time) =>
-    Number.isNaN(Date.parse(time)) ? time : new Date(time).toISOString(),
+    isInStoredForm(time) || Number.isNaN(Date.parse(time))
+      ? time
+      : new Date(time).toISOString(),
   )
   .regex(/^\d{4}-/, "Use a time from the years 0000 to 9999.");
 /** A place on the field, as a share of its side. */

@@ -18,8 +18,7 @@ const firstWords = [
 export const vocabulary: readonly string[] = [
   ...firstWords,
   ...`startedAt play didNothingMore matches picks fieldAuthors by answers scouts result total
-  foulPoints status timeZone roster city About sender ownerId server joinCode competition
-  biobuzz-2026`.split(
+  foulPoints status timeZone roster city About sender ownerId server joinCode competition`.split(
     /\s+/,
   ),
 ];

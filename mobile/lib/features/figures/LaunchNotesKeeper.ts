@@ -16,6 +16,9 @@ import { carryingOver } from "./carriedOver";
 import { leagueMeetsOf } from "./leagueMeets";
 import { useInIdleTime } from "./useInIdleTime";
 
+/** Over twice a Championship division. They are read in one go, and a resumed match waits for them. */
+const mostListed = 2500;
+
 function* notesOn(
   session: Session,
   season: Season | undefined,
@@ -40,17 +43,18 @@ function* notesOn(
       .map(({ id }) => id);
   const ranked = [here, ...leagueMeetsOf(competitions, here)];
   const { pits } = sharedContents(session, records, here.id);
+  const ids = {
+    competitions: [...competitions.keys()],
+    "scheduled-matches": [...records["scheduled-matches"].keys()],
+    matches: idsAt(ranked, "matches"),
+    "score-sheets": idsAt(ranked, "score-sheets"),
+    "match-scouts": idsAt([here], "match-scouts"),
+    picks: idsAt([here], "picks"),
+    "team-scouts": pits.map(({ id }) => id),
+  };
   return {
     competitionId: here.id,
-    ids: {
-      competitions: [...competitions.keys()],
-      "scheduled-matches": [...records["scheduled-matches"].keys()],
-      matches: idsAt(ranked, "matches"),
-      "score-sheets": idsAt(ranked, "score-sheets"),
-      "match-scouts": idsAt([here], "match-scouts"),
-      picks: idsAt([here], "picks"),
-      "team-scouts": pits.map(({ id }) => id),
-    },
+    ids: Object.values(ids).flat().length <= mostListed ? ids : undefined,
     carriedOver: yield* carryingOver(
       season,
       contentsOfEach(earlierCompetitions(competitions, here)),

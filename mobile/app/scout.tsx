@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from "expo-router";
+import { router, useLocalSearchParams, useNavigation } from "expo-router";
 import { useDeferredValue, useState, type ReactNode } from "react";
 import { Screen } from "../lib/components/Screen";
 import { goBack } from "../lib/device/goBack";
@@ -8,6 +8,7 @@ import {
   Review,
   SetUp,
   SetUpFromLink,
+  useLinkDroppedOnLeaving,
   useScoutingStep,
 } from "../lib/features/matchScouting";
 import { matchLinks } from "../lib/matchLinks";
@@ -19,6 +20,7 @@ export default function ScoutRoute(): ReactNode {
     match?: string;
     team?: string;
   }>();
+  useLinkDroppedOnLeaving(match !== undefined, useNavigation());
   const step = useScoutingStep();
   const [opensOnReview, setOpensOnReview] = useState(step === "review");
   if (opensOnReview && step !== "review") setOpensOnReview(false);

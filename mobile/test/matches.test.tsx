@@ -339,4 +339,6 @@ test("before our first match we have no rank, Schedule leads to its briefing, an
   await open(`/matches/${third}`);
   await tap("Scout it");
   await sees(/^Q3 · (Red|Blue) \d$/);
+  await act(async () => router.dismissAll());
+  await button(/^Scout Q2 ·/);
 });

@@ -5,6 +5,6 @@ export { Replay } from "./ui/Replay";
 export { DiscardMatchButton, Review } from "./ui/Review";
 export { ScoutButton } from "./ui/ScoutButton";
 export { SetUp } from "./ui/SetUp";
-export { SetUpFromLink } from "./ui/SetUpFromLink";
+export { SetUpFromLink, useLinkDroppedOnLeaving } from "./ui/SetUpFromLink";
 export { Summary } from "./ui/Summary";
 export { useScoutingStep } from "./useScoutingStep";

@@ -1,11 +1,12 @@
 import { hasStarted } from "@toolbox/rules/scouting";
 import { parseWholeNumber } from "@toolbox/rules/typed";
-import { useEffect, useEffectEvent, type ReactNode } from "react";
+import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { Loading } from "../../../components/Loading";
 import { showToast } from "../../../components/Toast";
+import { useDraft } from "../../../editing/useDraft";
 import { useIsRead } from "../../../workspace/hooks";
 import { useMatch } from "../../matches";
-import { formTitle } from "../form";
+import { entryKind, formTitle } from "../form";
 import { useCanSetUp, useSetUp } from "../useSetUp";
 
 type Props = {
@@ -34,4 +35,20 @@ function Follow({ matchId, team, onDone }: Props): ReactNode {
 export function SetUpFromLink(props: Props): ReactNode {
   const isRead = useIsRead(useMatch(props.matchId)?.match.competitionId);
   return useCanSetUp() && isRead ? <Follow {...props} /> : <Loading />;
+}
+
+/** Drops a link's set-up that the scout leaves unstarted. Home would offer it in place of their next job. */
+export function useLinkDroppedOnLeaving(
+  hasLink: boolean,
+  screen: { isFocused(): boolean },
+): void {
+  const draft = useDraft(entryKind);
+  const [cameByLink] = useState(hasLink);
+  const drop = useEffectEvent(() => {
+    // A screen that goes while it is in front was closed with the app, and not left.
+    const wasLeft = !screen.isFocused();
+    if (cameByLink && wasLeft && draft.read().values.step === "setup")
+      draft.discard();
+  });
+  useEffect(() => () => drop(), []);
 }

@@ -9,6 +9,8 @@ type Props = {
   options: readonly string[];
   chosen: readonly string[];
   onChange(option: string, on: boolean): void;
+  /** What a screen reader calls an option whose own words say too little. */
+  spokenOf?(option: string): string;
   /** Follows the last chip, such as a button that adds one. */
   children?: ReactNode;
 };
@@ -19,6 +21,7 @@ export function Chips({
   options,
   chosen,
   onChange,
+  spokenOf,
   children,
 }: Props): ReactNode {
   return (
@@ -30,7 +33,7 @@ export function Chips({
             key={option}
             role="checkbox"
             aria-checked={on}
-            aria-label={option}
+            aria-label={spokenOf?.(option) ?? option}
             shades={on ? colors.accent : colors.neutral}
             onPress={() => onChange(option, !on)}
             style={styles.chip}

@@ -1,14 +1,14 @@
 import { counted } from "@toolbox/rules/text";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { colors, space } from "../../../colors";
+import { space } from "../../../colors";
 import { Button } from "../../../components/Button";
 import { Row } from "../../../components/Card";
+import { Chips } from "../../../components/Chips";
 import { CheckRow, Segments } from "../../../components/Choices";
 import { Dialog } from "../../../components/Dialog";
 import { Field } from "../../../components/Field";
 import { RowsCard } from "../../../components/RowsCard";
-import { Touchable } from "../../../components/Touchable";
 import { ErrorText, Txt } from "../../../components/Txt";
 import { ticked } from "../../../editing/ticked";
 import type { Column } from "../columns";
@@ -65,28 +65,15 @@ function TickedFilter({
   const offered = [...new Set([...options, ...chosen])];
   if (offered.length === 0) return null;
   return (
-    <View role="group" aria-label={label} style={styles.question}>
+    <View style={styles.question}>
       <Txt kind="label">{label}</Txt>
-      <View style={styles.options}>
-        {offered.map((option) => {
-          const on = chosen.includes(option);
-          return (
-            <Touchable
-              key={option}
-              role="checkbox"
-              aria-checked={on}
-              aria-label={`${label}: ${option}`}
-              shades={on ? colors.accent : colors.neutral}
-              onPress={() => onChange(ticked(chosen, option, !on))}
-              style={styles.option}
-            >
-              <Txt kind="label" center color={on ? colors.page : undefined}>
-                {option}
-              </Txt>
-            </Touchable>
-          );
-        })}
-      </View>
+      <Chips
+        label={label}
+        options={offered}
+        chosen={chosen}
+        spokenOf={(option) => `${label}: ${option}`}
+        onChange={(option, on) => onChange(ticked(chosen, option, on))}
+      />
     </View>
   );
 }
@@ -193,6 +180,4 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   number: { width: 84 },
   question: { gap: space.label },
-  options: { flexDirection: "row", flexWrap: "wrap", gap: space.label },
-  option: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 12 },
 });

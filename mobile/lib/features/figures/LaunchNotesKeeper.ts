@@ -19,6 +19,12 @@ import { useInIdleTime } from "./useInIdleTime";
 /** Over twice a Championship division. They are read in one go, and a resumed match waits for them. */
 const mostListed = 2500;
 
+const noNotes = {
+  competitionId: undefined,
+  ids: undefined,
+  carriedOver: undefined,
+};
+
 function* notesOn(
   session: Session,
   season: Season | undefined,
@@ -26,8 +32,7 @@ function* notesOn(
 ): Sliced<LaunchNotes> {
   const { competitions } = records;
   const here = season && currentCompetition(competitions, season.id);
-  if (!here)
-    return { competitionId: undefined, ids: undefined, carriedOver: undefined };
+  if (!here) return noNotes;
 
   function* contentsOfEach(list: Competition[]): Generator<Contents> {
     for (const { id } of list) yield sharedContents(session, records, id);
@@ -62,6 +67,15 @@ function* notesOn(
   };
 }
 
+/** An error here would stop the whole app, a live match included. With no notes, it shows only on screens with figures. */
+function* orNoNotes(work: Sliced<LaunchNotes>): Sliced<LaunchNotes> {
+  try {
+    return yield* work;
+  } catch {
+    return noNotes;
+  }
+}
+
 /** Keeps the launch notes in step with the records, between taps. */
 export function LaunchNotesKeeper(): null {
   const session = useWorkspace();
@@ -72,7 +86,7 @@ export function LaunchNotesKeeper(): null {
   );
   const latest = useInIdleTime(
     useMemo(
-      () => records && (() => notesOn(session, season, records)),
+      () => records && (() => orNoNotes(notesOn(session, season, records))),
       [session, season, records],
     ),
   );

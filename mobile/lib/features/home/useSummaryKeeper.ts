@@ -28,6 +28,18 @@ function summaryOf({ workspace }: Session, records: HeldRecords): HomeSummary {
   };
 }
 
+/** A launch shows some records before it has checked them, and a damaged one must not stop the app. */
+function summarise(session: Session, records: HeldRecords): void {
+  try {
+    storeHomeSummary(summaryOf(session, records));
+  } catch {
+    storeHomeSummary({
+      team: workspaceTitle(session.workspace),
+      matchDays: [],
+    });
+  }
+}
+
 /** Keeps Home's summary in step with the open workspace, and erases it when there is none. */
 export function useSummaryKeeper(): void {
   const { started, open } = useSession();
@@ -35,10 +47,10 @@ export function useSummaryKeeper(): void {
     if (!started) return;
     if (!open) return storeHomeSummary(undefined);
     const { store } = open.engine;
-    storeHomeSummary(summaryOf(open, store.getState().records));
+    summarise(open, store.getState().records);
     return store.subscribe(({ records }, before) => {
       if (summarised.some((name) => records[name] !== before.records[name]))
-        storeHomeSummary(summaryOf(open, records));
+        summarise(open, records);
     });
   }, [started, open]);
 }

@@ -1,5 +1,5 @@
 import { postponeCaching } from "./support/caching";
-import { putEvent } from "./support/events";
+import { madeUpEvent, putEvent } from "./support/events";
 import { expect, test } from "./support/fixtures";
 import { doubleText, expectUsable, smallPhone } from "./support/looks";
 import { button, tap } from "./support/scouting";
@@ -109,4 +109,22 @@ test("a timed run is listed with its start and its own score, and a win's rankin
   await tap(page, /^Practice run/);
   await tap(page, /Show the breakdown/);
   await expect(page.getByText(/RP for the/)).toHaveText("3 RP for the win");
+});
+
+test("before a second competition's first match, the pick list gives the rating that the team's page does", async ({
+  captain,
+  page,
+}) => {
+  await putEvent(captain, {
+    ...madeUpEvent([...teams, 11, 12, 13, 14], { rounds: 2 }),
+    date: "2026-11-07",
+  });
+  await putEvent(captain, { roster, name: "Second", date: "2026-12-05" });
+  await captain.open("/teams/20001");
+  await page.getByText("Earlier this season").waitFor();
+  const [rating] = (
+    await button(page, /^Rating \d+ ±/).getAttribute("aria-label")
+  ).split(",");
+  await captain.open("/alliance");
+  await expect(button(page, `20001, ${rating}`)).toBeVisible();
 });

@@ -60,9 +60,7 @@ export function useEstimates(figures: Figures): Estimates {
   const list =
     answer ?? (last.competitionId === competitionId ? last.answer : undefined);
   return useMemo(() => {
-    const listed = new Set(ratings?.teams.map(({ team }) => team));
-    const isRated = (team: number): boolean =>
-      listed.has(team) && figures.isKnown(team);
+    const isRated = figures.isKnown;
     const known = list?.filter(({ team }) => isRated(team));
     const partners = known && new Map(known.map((one) => [one.team, one]));
     return { ourTeam, ratings, isRated, partners };

@@ -94,7 +94,7 @@ test("the typed line-up's keys and table grow with large text, and show every di
   await expectUsable(page, "the typed line-up");
 });
 
-test("a timed run is listed with its start and its own score, and a win's ranking points are named", async ({
+test("a timed run is listed with its start and its own score, and only a match has a win's ranking points", async ({
   captain,
   page,
 }) => {
@@ -104,9 +104,19 @@ test("a timed run is listed with its start and its own score, and a win's rankin
     red: { autoTips: 1 },
     startedAt: new Date(2026, 11, 1, 10, 42).toISOString(),
   });
+  await captain.put("score-sheets", {
+    mode: "match",
+    matchNumber: 1,
+    red: { autoTips: 1 },
+  });
   await captain.open("/sheets");
   await expect(button(page, /^Practice run/)).toHaveText(/10:42.*Red 20$/);
   await tap(page, /^Practice run/);
+  await tap(page, /Show the breakdown/);
+  await expect(page.getByText("Red: 0 RP")).toBeVisible();
+  await expect(page.getByText(/RP for the|Red by/)).toHaveCount(0);
+  await captain.open("/sheets");
+  await tap(page, /^Match Q1/);
   await tap(page, /Show the breakdown/);
   await expect(page.getByText(/RP for the/)).toHaveText("3 RP for the win");
 });

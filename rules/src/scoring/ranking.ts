@@ -1,4 +1,4 @@
-import type { Alliance } from "../records";
+import type { Alliance, ScoreSheet } from "../records";
 import type { Season, Tier } from "../season";
 import { allianceNames } from "./edits";
 import {
@@ -6,6 +6,7 @@ import {
   maxOf,
   pointsFor,
   scoreMatch,
+  tally,
   type Columns,
   type Counts,
 } from "./score";
@@ -29,6 +30,16 @@ export type RankingPoints = {
 };
 export type Outcome = { winner: Alliance | undefined; margin: number };
 
+/** A sheet's counts, with what shows that it is a timed run. */
+export type PlayedColumns = Columns &
+  Partial<Pick<ScoreSheet, "mode" | "timerMode">>;
+
+/** A timed run has one alliance on the field, unless someone has since scored the other. */
+export function isUnopposed(season: Season, sheet: PlayedColumns): boolean {
+  if (sheet.mode !== "practice" || !sheet.timerMode) return false;
+  return [sheet.red, sheet.blue].some((side) => !tally(season, side).own);
+}
+
 export function outcomeOf(score: Record<Alliance, { total: number }>): Outcome {
   const lead = score.red.total - score.blue.total;
   return {
@@ -39,6 +50,13 @@ export function outcomeOf(score: Record<Alliance, { total: number }>): Outcome {
 
 export function outcomeText({ winner, margin }: Outcome): string {
   return winner ? `${allianceNames[winner]} by ${margin}` : "Tie";
+}
+
+/** "Red by 12", "Tie" or "No opponent". */
+export function sheetOutcomeText(season: Season, sheet: PlayedColumns): string {
+  return isUnopposed(season, sheet)
+    ? "No opponent"
+    : outcomeText(outcomeOf(scoreMatch(season, sheet)));
 }
 
 export function measured(
@@ -89,24 +107,23 @@ function progress(
   };
 }
 
-/** What a qualification match with this sheet earns. Absent for a season with no ranking points. */
+/** What a qualification match with this sheet earns: with no opponent, only bonuses. Absent for a season with no ranking points. */
 export function rankingPoints(
   season: Season,
-  columns: Columns,
+  columns: PlayedColumns,
   tier: Tier = "regular",
 ): Record<Alliance, RankingPoints> | undefined {
   const { ranking } = season;
   if (!ranking) return undefined;
   const { winner } = outcomeOf(scoreMatch(season, columns));
+  const { win, tie } = isUnopposed(season, columns)
+    ? { win: 0, tie: 0 }
+    : ranking;
   const earnedBy = (alliance: Alliance): RankingPoints => {
     const bonuses = ranking.bonuses.map((bonus) =>
       progress(season, bonus, columns[alliance], tier),
     );
-    const forResult = !winner
-      ? ranking.tie
-      : winner === alliance
-        ? ranking.win
-        : 0;
+    const forResult = !winner ? tie : winner === alliance ? win : 0;
     return {
       total: forResult + bonuses.filter(({ earned }) => earned).length,
       forResult,

@@ -11,6 +11,7 @@ import {
   scoreMatch,
   setCounts,
   sheetNotes,
+  sheetOutcomeText,
   sheetProblems,
   sheetTeams,
   sheetText,
@@ -43,6 +44,23 @@ test("a tie pays each alliance 1, and bonuses say what is missing", () => {
   })!;
   expect([points.red.total, points.blue.total]).toEqual([1, 1]);
   expect(nearestBonus(points.red)?.text).toBe("1 more tip for Pollinator 1");
+});
+
+test("a timed run earns its bonuses but no win, until the other side scores", () => {
+  const read = (sheet) => [
+    sheetOutcomeText(biobuzz, sheet),
+    rankingPoints(biobuzz, sheet)!.red.total,
+  ];
+  const run = {
+    mode: "practice",
+    timerMode: "full",
+    red: { teleopTips: 7 },
+    blue: {},
+  };
+  expect(read(run)).toEqual(["No opponent", 2]);
+  expect(read({ ...run, red: { majorFouls: 1 } })).toEqual(["No opponent", 0]);
+  expect(read({ ...run, blue: { teleopTips: 1 } })).toEqual(["Red by 120", 5]);
+  expect(read({ ...run, mode: "match" })).toEqual(["Red by 140", 5]);
 });
 
 test("an unannounced threshold earns nothing and says so", () => {

@@ -3,7 +3,7 @@ import { matchLabel } from "../records/matches";
 import type { Season } from "../season";
 import { allianceNames } from "./edits";
 import { sectionNames } from "./layout";
-import { outcomeOf, outcomeText } from "./ranking";
+import { sheetOutcomeText, type PlayedColumns } from "./ranking";
 import { scoreMatch, type Columns } from "./score";
 
 type Named = Pick<ScoreSheet, "mode" | "level" | "matchNumber" | "play">;
@@ -37,7 +37,7 @@ export function breakdownOf(season: Season, columns: Columns): BreakdownLine[] {
 export function sheetText(
   season: Season,
   sheet: Named &
-    Columns & { redTeams: number[]; blueTeams: number[]; note: string },
+    PlayedColumns & { redTeams: number[]; blueTeams: number[]; note: string },
 ): string {
   const score = scoreMatch(season, sheet);
   const sides = (["red", "blue"] as const).map((alliance) => {
@@ -47,7 +47,7 @@ export function sheetText(
   return [
     `${season.name} · ${sheetTitle(sheet)}`,
     sides.join(" – "),
-    outcomeText(outcomeOf(score)),
+    sheetOutcomeText(season, sheet),
     ...breakdownOf(season, sheet).map(
       ({ label, red, blue }) => `${label}: ${red}–${blue}`,
     ),

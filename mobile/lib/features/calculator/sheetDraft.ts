@@ -9,6 +9,7 @@ import {
   rankingPoints,
   scoreMatch,
   setCounts,
+  sheetOutcomeText,
   type Columns,
   type Counts,
   type RankingPoints,
@@ -24,6 +25,8 @@ export type Sheet = Plain & {
   /** The counts as today's Season record reads them. `values` also has those that it lacks. */
   columns: Columns;
   score: ReturnType<typeof scoreMatch>;
+  /** "Red by 12". A blank sheet is no tie. */
+  result: string;
   /** Whose thresholds its bonuses have. */
   tier: Tier | undefined;
   /** Absent in a match that gives no ranking points. */
@@ -41,8 +44,9 @@ export type SheetDraft = Omit<Draft<"score-sheets", SheetValues>, "read"> &
   };
 
 function scored(plain: Plain, { season, competition }: Rules): Sheet {
-  const { mode, level } = plain.values;
+  const { mode, level, timerMode } = plain.values;
   const columns = fitToSeason(season, plain.values);
+  const played = { ...columns, mode, timerMode };
   const ranked = mode === "practice" || level === "qualification";
   const isSavedRun = mode === "practice" && plain.record?.mode === "practice";
   const tier = isSavedRun ? plain.record?.tier : competition?.tier;
@@ -51,7 +55,10 @@ function scored(plain: Plain, { season, competition }: Rules): Sheet {
     columns,
     tier,
     score: scoreMatch(season, columns),
-    ranking: ranked ? rankingPoints(season, columns, tier) : undefined,
+    result: isEmptySheet(columns)
+      ? "No score"
+      : sheetOutcomeText(season, played),
+    ranking: ranked ? rankingPoints(season, played, tier) : undefined,
   };
 }
 

@@ -9,7 +9,6 @@ import { sendText } from "../../../device/sendText";
 import { useDraftState } from "../../../editing/useDraft";
 import type { SheetDraft } from "../sheetDraft";
 import { sheetFormSchema } from "../sheetForm";
-import { resultOf } from "../words";
 import { BreakdownCards } from "./BreakdownCards";
 
 type Props = { draft: SheetDraft };
@@ -56,7 +55,7 @@ export function BreakdownDialog({
 }: Props & { onClose(): void }): ReactNode {
   return (
     <Dialog
-      title={useDraftState(draft, resultOf)}
+      title={useDraftState(draft, (sheet) => sheet.result)}
       onClose={onClose}
       dismiss="Close"
       actions={<ShareButton draft={draft} />}

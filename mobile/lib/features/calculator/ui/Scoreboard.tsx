@@ -12,7 +12,6 @@ import { Txt } from "../../../components/Txt";
 import { useLargeText } from "../../../components/useLargeText";
 import { useDraftState } from "../../../editing/useDraft";
 import type { SheetDraft } from "../sheetDraft";
-import { resultOf } from "../words";
 
 const capped = { maxFontSizeMultiplier: 1.2 };
 
@@ -74,7 +73,7 @@ export function Scoreboard({
   onOpen?(): void;
 }): ReactNode {
   const score = useDraftState(draft, (sheet) => sheet.score);
-  const result = useDraftState(draft, resultOf);
+  const result = useDraftState(draft, (sheet) => sheet.result);
   const spoken = `Red ${score.red.total}, Blue ${score.blue.total}. ${result}`;
   const board = (
     <>

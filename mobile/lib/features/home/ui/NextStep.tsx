@@ -3,10 +3,12 @@ import { ListRow } from "../../../components/Card";
 import { Icon, type IconName } from "../../../components/Icon";
 import { useWorkspace } from "../../../workspace/hooks";
 import { useTimetable } from "../../competition";
+import { useFiguresOf } from "../../figures";
 import { usePracticeSummary } from "../../practice";
 import { AskForTeam } from "../../profile";
 import type { Opening, Place } from "../tools";
 import { useToday } from "../useToday";
+import { winnersText } from "../winnersText";
 
 type Step = [icon: IconName, place: Place, title: string, detail?: string];
 
@@ -17,6 +19,7 @@ function useStep(): Step | undefined {
   const { atCompetition } = useToday();
   const practice = usePracticeSummary();
   const { competition, slots = [] } = useTimetable() ?? {};
+  const figures = useFiguresOf(atCompetition ? competition?.id : undefined);
   const { teamNumber } = useWorkspace().workspace;
   const lastQualification = slots
     .filter(
@@ -28,8 +31,12 @@ function useStep(): Step | undefined {
   if (!teamNumber) return undefined;
   if (!atCompetition)
     return ["flag", "schedule", noMatches, "Add yours to get a countdown."];
-  if (competition?.alliances?.length)
-    return ["flag", "playoffs", noMatches, "Follow the playoffs."];
+  if (competition?.alliances?.length) {
+    const winners = winnersText(figures);
+    return winners
+      ? ["trophy", "playoffs", winners, "See the bracket."]
+      : ["flag", "playoffs", noMatches, "Follow the playoffs."];
+  }
   if (!lastQualification)
     return ["flag", "matches", noMatches, "Add the line-up to see ours."];
   return lastQualification.played

@@ -1,5 +1,12 @@
+import { shippedSeasons } from "@toolbox/rules/season";
 import { expect, test } from "vitest";
-import { pitFormSchema, pitKind, readTeamNumber, stepped } from "./pitForm";
+import {
+  choiceLabel,
+  pitFormSchema,
+  pitKind,
+  readTeamNumber,
+  stepped,
+} from "./pitForm";
 
 test("a team number is read as people type it", () => {
   expect(["1234", " 01234 ", "#1234"].map(readTeamNumber)).toEqual([
@@ -42,4 +49,18 @@ test("a stepper tells 0 from no answer, and steps from what was typed", () => {
   expect([undefined, "0,1", "two"].map((answer) => stepped(answer, 1))).toEqual(
     [1, 1.1, 1],
   );
+});
+
+test("a start side's choice adds the briefing's word for it, where that says more", () => {
+  const [biobuzz, decode] = shippedSeasons();
+  const choices = ["Audience", "Rear", "Either"];
+  const shown = (season, key) =>
+    choices.map((one) => choiceLabel(season, key, one));
+  expect(shown(biobuzz, "autoStart")).toEqual([
+    "Audience (right)",
+    "Rear (left)",
+    "Either",
+  ]);
+  expect(shown(biobuzz, "another")).toEqual(choices);
+  expect(shown(decode, "autoStart")).toEqual(choices);
 });

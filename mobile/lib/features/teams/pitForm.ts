@@ -5,7 +5,7 @@ import {
   type Answers,
   type TeamScout,
 } from "@toolbox/rules/records";
-import type { Season } from "@toolbox/rules/season";
+import { seasonDetails, type Season } from "@toolbox/rules/season";
 import { answerText } from "@toolbox/rules/text";
 import { parseDecimal } from "@toolbox/rules/typed";
 import { z } from "zod";
@@ -104,4 +104,18 @@ export function pitFormSchema({
     answers,
     photoUrl: z.string().optional(),
   });
+}
+
+/** A choice as the form shows it. A start side also has the name that briefings give it, where that differs. */
+export function choiceLabel(
+  season: Season,
+  key: string,
+  choice: string,
+): string {
+  const { question, sides = [] } = seasonDetails(season).startSides ?? {};
+  const side =
+    question === key && sides.find(({ answer }) => answer === choice);
+  return side && !side.label.toLowerCase().includes(choice.toLowerCase())
+    ? `${choice} (${side.label})`
+    : choice;
 }

@@ -1,4 +1,4 @@
-import type { PitQuestion } from "@toolbox/rules/season";
+import type { PitQuestion, Season } from "@toolbox/rules/season";
 import { answerText } from "@toolbox/rules/text";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -7,10 +7,11 @@ import { Chips } from "../../../components/Chips";
 import { Segments } from "../../../components/Choices";
 import { Field } from "../../../components/Field";
 import { Txt } from "../../../components/Txt";
-import { stepped, type Answer } from "../pitForm";
+import { choiceLabel, stepped, type Answer } from "../pitForm";
 import { Stepper } from "./Stepper";
 
 type Props = {
+  season: Season;
   question: PitQuestion;
   answer: Answer | undefined;
   error?: string;
@@ -23,12 +24,13 @@ const listOf = (answer: Answer | undefined): string[] =>
 
 /** One pit question. Tapping the chosen segment again leaves it unanswered. */
 export function QuestionField({
+  season,
   question,
   answer,
   error,
   onChange,
 }: Props): ReactNode {
-  const { label, kind } = question;
+  const { key, label, kind } = question;
   // An option that the question has since dropped stays in the answer.
   const options = [
     ...new Set([...(question.options ?? []), ...listOf(answer)]),
@@ -40,7 +42,10 @@ export function QuestionField({
     return (
       <Segments
         label={label}
-        options={values.map((value) => ({ value, label: answerText(value) }))}
+        options={values.map((value) => ({
+          value,
+          label: choiceLabel(season, key, answerText(value)),
+        }))}
         value={answer}
         onChange={(value) =>
           onChange((now) => (value === now ? undefined : value))

@@ -77,6 +77,7 @@ export function TeamForm({
       {questions.map((question) => (
         <QuestionField
           key={question.key}
+          season={season}
           question={question}
           answer={values.answers[seasonId]?.[question.key]}
           error={form.errorOf(`answers.${seasonId}.${question.key}`)}

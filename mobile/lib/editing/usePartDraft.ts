@@ -19,11 +19,17 @@ function keepingOverwritten(edit: Edit): Edit {
   };
 }
 
+type FinishOptions = {
+  /** The user has been shown what a teammate saved meanwhile. */
+  warned?: boolean;
+  /** Edits that are stored with this one, or not at all. */
+  also?: Edit[];
+};
+
 /**
  * The draft of one part of a record that has a screen of its own, such as a match's result. `part` is
  * the record's id with a name added, and `values` the part as it is now, kept with `useMemo`.
- * End it with `finish`, which saves the edit and offers Undo. `warned` says that the user has been
- * shown what a teammate saved meanwhile.
+ * End it with `finish`, which saves the edit and offers Undo.
  */
 export function usePartDraft<
   Name extends CollectionName,
@@ -34,7 +40,7 @@ export function usePartDraft<
   values: Values,
 ): {
   draft: Draft<Name, Values>;
-  finish(edit: Edit, message: string, warned?: boolean): Promise<void>;
+  finish(edit: Edit, message: string, options?: FinishOptions): Promise<void>;
 } {
   const session = useWorkspace();
   const kind = useMemo(
@@ -44,12 +50,12 @@ export function usePartDraft<
   const draft = useDraft(kind, part);
   return {
     draft,
-    async finish(edit, message, warned) {
+    async finish(edit, message, { warned, also = [] } = {}) {
       const { drafts } = draftStoreOf(session).getState();
       const unseen =
         !warned &&
         coversNewerValue(values as Fields, drafts[`${name}/${part}`]?.draft);
-      const edits = [unseen ? keepingOverwritten(edit) : edit];
+      const edits = [unseen ? keepingOverwritten(edit) : edit, ...also];
       showToast(message, await session.engine.saveBatch(edits));
       draft.discard();
     },

@@ -14,6 +14,7 @@ import { messageOf } from "../../components/useAction";
 import { haptic } from "../../device/haptics";
 import { useMatches } from "../../workspace/competition";
 import { useWorkspace } from "../../workspace/hooks";
+import { planEdits } from "../drawPad";
 import { useDraftStore, type Draft } from "./draft";
 
 /** What one tap does to the pad. */
@@ -49,7 +50,8 @@ function withUnsaved(
 
 /** No key waits for a save: a finished match joins the draft, and goes from there into the line-up. */
 export function usePad({ id, seasonId }: Competition): PadControls {
-  const { engine } = useWorkspace();
+  const { engine, workspace } = useWorkspace();
+  const { teamNumber } = workspace;
   const store = useDraftStore(id);
   const matches = useMatches(id);
   const draft = useStore(store);
@@ -67,9 +69,11 @@ export function usePad({ id, seasonId }: Competition): PadControls {
           .getState()
           .unsaved.filter(({ competitionId }) => competitionId === into);
         const { records } = engine.store.getState();
-        await engine.saveBatch(
-          lineupEdits(records, into, withUnsaved([], batch, into)),
-        );
+        const edits = lineupEdits(records, into, withUnsaved([], batch, into));
+        await engine.saveBatch([
+          ...edits,
+          ...planEdits(records, edits, teamNumber),
+        ]);
         const { unsaved } = store.getState();
         void store.update({
           unsaved: unsaved.filter((other) => !batch.includes(other)),
@@ -80,7 +84,7 @@ export function usePad({ id, seasonId }: Competition): PadControls {
       setSaveError(messageOf(error));
     }
     saving.current = false;
-  }, [engine, store]);
+  }, [engine, store, teamNumber]);
 
   useEffect(() => {
     void store.ready.then(() => {

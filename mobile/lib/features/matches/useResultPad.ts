@@ -92,7 +92,7 @@ export function useResultPad(
     await finish(
       matchEdit(stored, { result }),
       `${label}: ${totalsText(result)}`,
-      replacesUnseenTotals(result),
+      { warned: replacesUnseenTotals(result) },
     );
     onSaved();
   }

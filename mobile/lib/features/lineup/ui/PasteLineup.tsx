@@ -19,6 +19,7 @@ import { PasteBox, usePastedText } from "../../../editing/PasteBox";
 import { useMatches } from "../../../workspace/competition";
 import { useSeason, useWorkspace } from "../../../workspace/hooks";
 import { phoneTimeZone } from "../../competition";
+import { planEdits } from "../../drawPad";
 import { MatchCard } from "../../matches";
 import { changeSummary, labelsOf, replacedText } from "../changeWords";
 import { useDraftStore } from "../draft";
@@ -36,7 +37,7 @@ function ChangedMatch({ change }: { change: MatchChange }): ReactNode {
 type Props = { competition: Competition; onSaved(): void };
 
 export function PasteLineup({ competition, onSaved }: Props): ReactNode {
-  const { engine } = useWorkspace();
+  const { engine, workspace } = useWorkspace();
   const lineup = useMatches(competition.id);
   const [removesRest, setRemovesRest] = useState(false);
   const pasted = usePastedText(useDraftStore(competition.id));
@@ -61,8 +62,10 @@ export function PasteLineup({ competition, onSaved }: Props): ReactNode {
   async function save(): Promise<void> {
     const { records } = engine.store.getState();
     const changed = changes.map(({ match }) => match);
+    const edits = lineupEdits(records, competition.id, changed);
     const undo = await engine.saveBatch([
-      ...lineupEdits(records, competition.id, changed),
+      ...edits,
+      ...planEdits(records, edits, workspace.teamNumber),
       ...matchRemovals(records, removed),
     ]);
     showToast(`Saved in ${competition.name}`, undo);

@@ -26,6 +26,8 @@ import { DraftNotice } from "../../../editing/DraftNotice";
 import { ticked } from "../../../editing/ticked";
 import { useDraftForm } from "../../../editing/useDraftForm";
 import { usePartDraft } from "../../../editing/usePartDraft";
+import { useWorkspace } from "../../../workspace/hooks";
+import { planEdits } from "../../drawPad";
 import type { OpenMatch } from "../useMatch";
 
 const schema = teamsFormSchema.and(
@@ -46,6 +48,7 @@ export function MatchCorrection({
   open: OpenMatch;
   onSaved(): void;
 }): ReactNode {
+  const { engine, workspace } = useWorkspace();
   const { stored, label, slot } = open;
   const { competition } = open.timetable;
   const { timeZone } = competition;
@@ -77,7 +80,9 @@ export function MatchCorrection({
             chosen && fromVenueClock(chosen, timeZone),
           )),
       });
-      await finish(edit, `${label} corrected`);
+      const { records } = engine.store.getState();
+      const also = planEdits(records, [edit], workspace.teamNumber);
+      await finish(edit, `${label} corrected`, { also });
       onSaved();
     },
   });

@@ -53,3 +53,16 @@ test("a result that was typed but not saved marks its match's row", async () => 
   await screen.findByRole("button", { name: /^Q1,/ }, slowly);
   screen.getByRole("button", { name: /^Q1, Unsaved/ });
 });
+
+test("a correction can still be opened and saved after a teammate has deleted its match", async () => {
+  await open(`/matches/${id}/edit`);
+  await type("Red 2", "55");
+  await teammateSaves("matches", id, { deleted: true });
+  await restart();
+  await open("/matches");
+  await press("button", /Q1’s teams/);
+  await screen.findByText(/This was deleted/, {}, slowly);
+  await press("button", "Save");
+  expect(recordOf("matches", id).red).toEqual([11, 55]);
+  expect(recordOf("matches", id).deleted).toBeFalsy();
+});

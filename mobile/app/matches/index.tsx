@@ -18,6 +18,12 @@ const adding = {
   onType: () => router.push("/lineup/type"),
 };
 
+const editors = {
+  result: matchLinks.result,
+  teams: matchLinks.edit,
+  times: (id: string) => router.push(`/schedule/${id}`),
+};
+
 export default function MatchesRoute(): ReactNode {
   const { wide } = useBreakpoint();
   const { teamNumber } = useWorkspace().workspace;
@@ -49,7 +55,7 @@ export default function MatchesRoute(): ReactNode {
           figures={figures}
           selectedId={wide ? shown?.id : undefined}
           onOpen={wide ? setChosenId : matchLinks.match}
-          onResult={matchLinks.result}
+          editors={editors}
           onPlayoffs={() => router.push("/playoffs")}
           onStandings={() => router.push("/standings")}
         />

@@ -5,7 +5,7 @@ import { NotFound, Screen } from "../../lib/components/Screen";
 import { goBack } from "../../lib/device/goBack";
 import { DeleteButton } from "../../lib/editing/buttons";
 import { NEW } from "../../lib/editing/types";
-import { useMatch } from "../../lib/features/matches";
+import { useEditedMatch } from "../../lib/features/matches";
 import {
   DeleteListedMatch,
   ListedMatchEditor,
@@ -16,12 +16,16 @@ import { useRecord } from "../../lib/workspace/hooks";
 export default function ScheduledMatchRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const match = useRecord("scheduled-matches", id);
-  const listed = useMatch(id);
+  const listed = useEditedMatch(id);
   if (listed)
     return (
       <Screen
         title={`Edit ${listed.label}`}
-        right={<DeleteListedMatch open={listed} onDeleted={goBack} />}
+        right={
+          !listed.stored.deleted && (
+            <DeleteListedMatch open={listed} onDeleted={goBack} />
+          )
+        }
         pane={
           <ListedMatchEditor
             key={id}

@@ -38,6 +38,8 @@ type Props = {
   draft: SomeDraft;
   /** The user was working on this draft a moment ago, in another step of the same screen. */
   continued?: boolean;
+  /** For the draft of a part, which doesn't hold its record. */
+  recordDeleted?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -45,7 +47,12 @@ type Props = {
  * Every editor starts with this. It says that a draft came back, where it will be saved, that its
  * record was deleted or that it can't be stored, and it asks the question on Back.
  */
-export function DraftNotice({ draft, continued, style }: Props): ReactNode {
+export function DraftNotice({
+  draft,
+  continued,
+  recordDeleted,
+  style,
+}: Props): ReactNode {
   const unsaved = useDraftState(draft, (state) => state.unsaved);
   const deleted = useDraftState(draft, (state) => state.record?.deleted);
   const writeError = useDraftState(draft, (state) => state.writeError);
@@ -55,7 +62,7 @@ export function DraftNotice({ draft, continued, style }: Props): ReactNode {
   const words = [
     restored && "Your unsaved changes are back.",
     unsaved && place && `This will be saved in ${place}.`,
-    deleted && "This was deleted. Saving brings it back.",
+    (deleted || recordDeleted) && "This was deleted. Saving brings it back.",
   ]
     .filter(Boolean)
     .join(" ");

@@ -2,11 +2,11 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { NotFound, Screen } from "../../../lib/components/Screen";
 import { goBack } from "../../../lib/device/goBack";
-import { ResultEntry, useMatch } from "../../../lib/features/matches";
+import { ResultEntry, useEditedMatch } from "../../../lib/features/matches";
 
 export default function ResultRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const open = useMatch(id);
+  const open = useEditedMatch(id);
   if (!open) return <NotFound what="match" />;
   return (
     <Screen

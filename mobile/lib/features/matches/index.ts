@@ -9,5 +9,5 @@ export { MatchList } from "./ui/MatchList";
 export { MatchCard, MatchRow, matchRowText } from "./ui/MatchRow";
 export { ResultEntry } from "./ui/ResultEntry";
 export { ResultOffer } from "./ui/ResultOffer";
-export { useMatch, type OpenMatch } from "./useMatch";
+export { useEditedMatch, useMatch, type OpenMatch } from "./useMatch";
 export { dotted, startText } from "./words";

@@ -1,4 +1,4 @@
-import { findMatch } from "@toolbox/rules/competition";
+import { contentsOf, findMatch } from "@toolbox/rules/competition";
 import { stationOf } from "@toolbox/rules/lineup";
 import {
   labelOf,
@@ -6,9 +6,15 @@ import {
   type MatchRecord,
 } from "@toolbox/rules/records";
 import type { Slot, Timetable } from "@toolbox/rules/schedule";
-import { useSyncState, useWorkspace } from "../../workspace/hooks";
+import { useMemo } from "react";
+import { useSeason, useSyncState, useWorkspace } from "../../workspace/hooks";
 import { sharedTimetable } from "../competition";
-import { useFiguresOf, type Figures, type ShownMatch } from "../figures";
+import {
+  figuresOf,
+  useFiguresOf,
+  type Figures,
+  type ShownMatch,
+} from "../figures";
 
 /** One match, with the figures of its own competition. */
 export type OpenMatch = {
@@ -24,11 +30,12 @@ export type OpenMatch = {
   ours: Alliance | undefined;
 };
 
-export function useMatch(id: string): OpenMatch | undefined {
-  const { teamNumber } = useWorkspace().workspace;
-  const found = useSyncState(({ records }) => findMatch(records, id));
-  const figures = useFiguresOf(found?.competitionId);
-  const isFound = (one: MatchRecord): boolean => one.id === found?.id;
+function matchIn(
+  figures: Figures,
+  id: string | undefined,
+  teamNumber: number,
+): OpenMatch | undefined {
+  const isFound = (one: MatchRecord): boolean => one.id === id;
   const match = figures.matches.find(isFound);
   const stored = figures.contents.matches.find(isFound);
   const timetable = sharedTimetable(figures.season, figures.contents);
@@ -44,4 +51,32 @@ export function useMatch(id: string): OpenMatch | undefined {
     slot,
     ours,
   };
+}
+
+export function useMatch(id: string): OpenMatch | undefined {
+  const { teamNumber } = useWorkspace().workspace;
+  const found = useSyncState(({ records }) => findMatch(records, id));
+  return matchIn(useFiguresOf(found?.competitionId), found?.id, teamNumber);
+}
+
+/** For editors. A deleted match opens as if it were back in the line-up, so that its draft can be saved. */
+export function useEditedMatch(id: string): OpenMatch | undefined {
+  const { teamNumber } = useWorkspace().workspace;
+  const listed = useMatch(id);
+  const held = useSyncState(({ records }) =>
+    !listed && records.matches.get(id)?.deleted ? records : undefined,
+  );
+  const stored = held?.matches.get(id);
+  const season = useSeason(stored?.seasonId);
+  const deleted = useMemo(() => {
+    if (!held || !stored) return undefined;
+    const matches = new Map(held.matches).set(stored.id, {
+      ...stored,
+      deleted: false,
+    });
+    const contents = contentsOf({ ...held, matches }, stored);
+    const open = matchIn(figuresOf(season, contents), stored.id, teamNumber);
+    return open && { ...open, stored };
+  }, [held, stored, season, teamNumber]);
+  return listed ?? deleted;
 }

@@ -95,7 +95,7 @@ export function MatchCorrection({
   );
   return (
     <Pane footer={<SaveButton form={form} />}>
-      <DraftNotice draft={draft} />
+      <DraftNotice draft={draft} recordDeleted={stored.deleted} />
       {alliances.map((side) => (
         <Row key={side} style={styles.teams}>
           {fields

@@ -21,6 +21,7 @@ import {
 } from "../../competition";
 import type { Figures, ShownMatch } from "../../figures";
 import { AskForTeam } from "../../profile";
+import { DeletedDrafts, type PartLinks } from "./DeletedDrafts";
 import { MatchRow, matchRowHeight, matchRowText } from "./MatchRow";
 import { awaitedResult, ResultButton } from "./ResultOffer";
 
@@ -116,7 +117,7 @@ function Rows({
 type Props = RowProps & {
   /** The match whose briefing is beside the list. */
   selectedId?: string;
-  onResult(id: string): void;
+  editors: PartLinks;
   onStandings(): void;
   onPlayoffs(): void;
   onPaste(): void;
@@ -129,7 +130,7 @@ const filters = [
 ];
 
 export function MatchList({
-  onResult,
+  editors,
   onStandings,
   onPlayoffs,
   onPaste,
@@ -140,10 +141,17 @@ export function MatchList({
   const { teamNumber } = useWorkspace().workspace;
   const { landscape, short } = useBreakpoint();
   const [onlyOurs, setOnlyOurs] = useState(false);
+  const deletedDrafts = (
+    <DeletedDrafts
+      competitionId={figures.contents.competitionId}
+      editors={editors}
+    />
+  );
   if (figures.matches.length === 0)
     return (
       <Pane>
         <ViewingNotice />
+        {deletedDrafts}
         <Empty
           icon="table"
           title="No line-up yet"
@@ -172,6 +180,7 @@ export function MatchList({
       top={
         <>
           <ViewingNotice />
+          {deletedDrafts}
           <Row style={styles.controls}>
             <View style={styles.filter}>
               <Segments
@@ -208,7 +217,11 @@ export function MatchList({
               timetable={sharedTimetable(figures.season, figures.contents)}
               matchId={figures.matches[figures.playedCount]?.id}
             />
-            <ResultButton match={toEnter} variant="accent" onOpen={onResult} />
+            <ResultButton
+              match={toEnter}
+              variant="accent"
+              onOpen={editors.result}
+            />
           </View>
         )
       }

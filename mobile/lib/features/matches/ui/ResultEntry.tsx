@@ -68,7 +68,7 @@ export function ResultEntry({
   return (
     <View style={styles.screen}>
       <Pane width="main" footer={!sideways && keys}>
-        <DraftNotice draft={pad.draft} />
+        <DraftNotice draft={pad.draft} recordDeleted={open.stored.deleted} />
         {result && standIn && (
           <Txt color={colors.stale}>
             A calculator sheet stands in for now: {totalsText(result)}.

@@ -90,7 +90,7 @@ export function ListedMatchEditor({
   });
   return (
     <Pane footer={<SaveButton form={form} />}>
-      <DraftNotice draft={draft} />
+      <DraftNotice draft={draft} recordDeleted={stored.deleted} />
       <ClashNotice name="matches" record={useRecord("matches", stored.id)} />
       <MatchCard match={stored} />
       <Txt>{`From the line-up of ${competition.name}. Times are on the venue’s clock.`}</Txt>
@@ -99,10 +99,12 @@ export function ListedMatchEditor({
         lateMinutes={slot.lateMinutes}
         onChange={draft.edit}
       />
-      <RowsCard>
-        <ListRow title="Briefing" onPress={onBriefing} />
-        <ListRow title="Correct its teams" onPress={onTeams} />
-      </RowsCard>
+      {!stored.deleted && (
+        <RowsCard>
+          <ListRow title="Briefing" onPress={onBriefing} />
+          <ListRow title="Correct its teams" onPress={onTeams} />
+        </RowsCard>
+      )}
     </Pane>
   );
 }

@@ -29,7 +29,7 @@ const lastingDamage = 0.5;
 /** The share of the weaker auto that is lost when it has to start on its other side. */
 const lostInClash = 0.5;
 
-/** Every other team as our playoff partner, best first. Empty without data. */
+/** Every other team, seen here or earlier, as our playoff partner, best first. Empty without data. */
 export function bestWithUs(
   input: RatingInput & {
     ourTeam: number;
@@ -51,7 +51,7 @@ export function bestWithUs(
     ({ team }) => outlook.fouls([team]) ?? 0,
   );
 
-  return ratings.teams
+  return [...ratings.teams, ...ratings.seenEarlier]
     .filter(({ team }) => team !== ourTeam)
     .map((them): Partnership => {
       const { team, rating } = them;

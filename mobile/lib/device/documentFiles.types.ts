@@ -1,7 +1,7 @@
 import type { Transfer } from "./download.types";
 
 /** What the server says of a file. Its version is the first 12 digits of the file's SHA-256. */
-export type Promised = { sizeBytes: number; version: string };
+type Promised = { sizeBytes: number; version: string };
 
 /** Stored PDFs and their text, by name. Full storage rejects with a StorageError. */
 export interface DocumentFiles {

@@ -11,7 +11,7 @@ import type { Season } from "@toolbox/rules/season";
 import type { Changes, Step } from "../storage/storedDraft";
 
 /** What a draft's changes lie over. */
-export type Ground = {
+type Ground = {
   name: CollectionName;
   season: Season | undefined;
   record: Fields | undefined;

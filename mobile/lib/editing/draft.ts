@@ -26,7 +26,7 @@ import {
   type Place,
 } from "./types";
 
-export type DraftDeps = {
+type DraftDeps = {
   store: DraftStore;
   engine: Pick<Engine, "store" | "saveBatch">;
   /** Where the team is now. */

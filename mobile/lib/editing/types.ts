@@ -37,7 +37,7 @@ export type DraftState<Name extends CollectionName, Values> = Place & {
   writeError: string | undefined;
 };
 
-export type SaveOptions<Values> = {
+type SaveOptions<Values> = {
   /** Saves to this id instead: a copy, or the id that a typed number gives. */
   as?: string;
   /** Edits that are stored with this one, or not at all. */

@@ -1,5 +1,5 @@
 /** One merge unit as its user left it, and the record's value when they first changed it. Null is none. */
-export type UnitChange = { value: unknown; replaced: unknown };
+type UnitChange = { value: unknown; replaced: unknown };
 export type Changes = Record<string, UnitChange>;
 /** New changes by unit. Null takes a unit's change away. */
 export type Step = Record<string, UnitChange | null>;

@@ -65,7 +65,7 @@ export type Change<Name extends CollectionName> = {
 };
 
 /** One record's part in a batch. A unit is what merges as one, such as `notes` or one pit answer. */
-export type EditOf<Name extends CollectionName> = {
+type EditOf<Name extends CollectionName> = {
   name: Name;
   id: string;
   /** New values by field. `deleted` deletes the record or brings it back. */

@@ -4,7 +4,7 @@ import { storageKeys } from "../storage/keys";
 import { parseStored } from "../storage/parseStored";
 
 /** A signed-out user's workspaces are noted, since the server may not list them at the next sign-in. */
-export type FormerUser = {
+type FormerUser = {
   server: string;
   user: User;
   workspaces: Workspace[];

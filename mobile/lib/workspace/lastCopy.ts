@@ -3,7 +3,7 @@ import { localStore } from "./hooks";
 import type { Session } from "./session";
 
 /** When a workspace's work last left this phone, other than for a server. */
-export type LastCopy = {
+type LastCopy = {
   backedUpAt?: number;
   handedOverAt?: number;
   /** When to ask for a backup. Absent while the last one holds everything. */

@@ -27,7 +27,7 @@ import {
 // This file keeps them in step with the current season's answers and the current competition's picks.
 
 /** Where the team is, and its picks there by team number. */
-export type CurrentPicks = {
+type CurrentPicks = {
   scope: Scope;
   picks: Map<number, TeamPick>;
   boardMarks: Map<number, PickStatus>;

@@ -33,7 +33,7 @@ export type Put = Actor & {
   body: unknown;
 };
 /** The server's copy after a write, as JSON, and whether the write had its way in any field. */
-export type PutResult = { won: boolean; json: string };
+type PutResult = { won: boolean; json: string };
 
 /** The marks that a team scout's write carries go to the team's pick. */
 async function putTeamScout(

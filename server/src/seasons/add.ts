@@ -11,7 +11,7 @@ export type AddOptions = {
   dryRun?: boolean;
 };
 
-export type SeasonChange = {
+type SeasonChange = {
   outcome: "added" | "corrected" | "unchanged";
   changes: string[];
   rescored: number;

@@ -21,7 +21,7 @@ const verdicts: Record<InvitationAdvice["advice"], string> = {
 };
 
 /** `verdict` follows "If it’s us:", and `text` gives its reason. */
-export type Advice = { verdict: string; text: string };
+type Advice = { verdict: string; text: string };
 
 /** What to answer the alliance whose turn it is. None when it can't invite us. */
 export function useInvitationAdvice({

@@ -15,7 +15,7 @@ import {
 import { whyLeftOut } from "@toolbox/rules/stats";
 import type { Figures } from "../figures";
 
-export type CellLook = "scouted" | "planned" | "mine" | "empty" | "wrong";
+type CellLook = "scouted" | "planned" | "mine" | "empty" | "wrong";
 
 /** One robot in one match. */
 export type Cell = {

@@ -2,7 +2,7 @@ import type { Season } from "@toolbox/rules/season";
 import type { Point } from "./drawing";
 
 type Field = Season["fieldImage"];
-export type FieldLabel = {
+type FieldLabel = {
   text: string;
   /** Absent on top of a shape, where its own colour would be hard to read. */
   color?: Field["shapes"][number]["color"];

@@ -4,7 +4,7 @@ import type { Point } from "./drawing";
 /** Strokes are drawn on a square of this many units, whatever the size of the screen. */
 export const PAD_UNITS = 360;
 
-export type InkPath = Pick<Stroke, "color" | "width"> & { d: string };
+type InkPath = Pick<Stroke, "color" | "width"> & { d: string };
 
 function pairOf(point: Point): string {
   const tenths = 10 * PAD_UNITS;

@@ -2,7 +2,7 @@ import { recordables, type Recordable } from "@toolbox/rules/scouting";
 import type { Season } from "@toolbox/rules/season";
 
 /** For a right hand, from the top and from the left. A left hand's is its mirror image. */
-export type ZoneLayout = {
+type ZoneLayout = {
   /** Low rows of the rare actions. */
   far: Recordable[][];
   near: Recordable[][];

@@ -56,7 +56,7 @@ export function reportsOf(
   return played ? reportsIn(figures.season, played) : [];
 }
 
-export type TeamMatch = {
+type TeamMatch = {
   /** The match or, where the line-up has no place for an entry, that entry. */
   opens: "match" | "entry";
   id: string;

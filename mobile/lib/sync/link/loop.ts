@@ -1,4 +1,4 @@
-export type Loop = {
+type Loop = {
   /** Runs the task now, or again after the run under way. Resolves to whether it worked. */
   run(): Promise<boolean>;
   /** Runs it soon, if active. */

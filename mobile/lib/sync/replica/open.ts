@@ -7,7 +7,7 @@ import { Replica } from "./replica";
 /** How long the rest waits, unless someone asks for it, so that the first competition's figures are drawn undisturbed. */
 const headStartMs = 300;
 
-export type OpenReplica = {
+type OpenReplica = {
   replica: Replica;
   /** Resolves once every record has been read. After a failure it reads again. */
   load(): Promise<void>;

@@ -19,9 +19,9 @@ import { isTeamCopy, Queue } from "./queue";
 import { Writer, type Step } from "./writer";
 import { onlyItsChanges } from "./writes";
 
-export type QueueChange = { enqueue?: QueueItem[]; dequeue?: QueueItem[] };
+type QueueChange = { enqueue?: QueueItem[]; dequeue?: QueueItem[] };
 /** What sync has learnt from the server. */
-export type ServerChange = QueueChange & {
+type ServerChange = QueueChange & {
   copies?: Copy[];
   dropCopies?: Copy[];
   position?: Position;

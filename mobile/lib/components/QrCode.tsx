@@ -11,8 +11,13 @@ type Drawing = { path: string; side: number };
 
 function draw(text: string): Drawing {
   // Packed data looks random, so a search for the best mask or mix of modes would take most of a code's turn for nothing.
-  const content: Parameters<typeof create>[0] = /^[\dA-Z $%*+./:-]+$/.test(text) ? [{ data: text, mode: "alphanumeric" }] : text;
-  const { size, data } = create(content, { errorCorrectionLevel: "M", maskPattern: 2 }).modules;
+  const content: Parameters<typeof create>[0] = /^[\dA-Z $%*+./:-]+$/.test(text)
+    ? [{ data: text, mode: "alphanumeric" }]
+    : text;
+  const { size, data } = create(content, {
+    errorCorrectionLevel: "M",
+    maskPattern: 2,
+  }).modules;
   let path = "";
   for (let y = 0; y < size; y++) {
     const row = data.subarray(y * size, (y + 1) * size).join("");

@@ -41,7 +41,8 @@ export function cycleTimesIn(season: Season): (run: PracticeRun) => number[] {
     for (const element of elements)
       for (const time of scoringTimes(run, element.key)) {
         const half = time < teleopStart ? "auto" : "teleop";
-        if (time < buzzer && half === halfOfElement(element)) times[half].push(time);
+        if (time < buzzer && half === halfOfElement(element))
+          times[half].push(time);
       }
     return gapsBetween(times.auto).concat(gapsBetween(times.teleop));
   };

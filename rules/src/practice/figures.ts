@@ -27,7 +27,9 @@ function detailsOf(season: Season, runs: readonly PracticeRun[]): Details[] {
   const cycleTimes = cycleTimesIn(season);
   // Each bonus is measured on its own few elements, since there can be thousands of runs.
   const measures = (season.ranking?.bonuses ?? []).map((bonus) => {
-    const elements = season.elements.filter(({ key }) => bonus.of.includes(key));
+    const elements = season.elements.filter(({ key }) =>
+      bonus.of.includes(key),
+    );
     const narrowed = { ...season, elements };
     return (run: PracticeRun) => measured(narrowed, bonus, run.counts);
   });

@@ -86,6 +86,12 @@ export function useSeasons(): Season[] {
   }, [linked, fetched, received]);
 }
 
+/** False from a change of season until its rules have been fetched. `useSeason` throws meanwhile. */
+export function useHasSeason(): boolean {
+  const { seasonId } = useWorkspace().workspace;
+  return useSeasons().some(({ id }) => id === seasonId);
+}
+
 /** A record's season, or with no id the workspace's. */
 export function useSeason(id?: string): Season {
   const { workspace } = useWorkspace();

@@ -9,8 +9,8 @@ import { painted } from "../../../components/useAction";
 import { prepareScanner } from "../../../device/Scanner";
 import { useViewedCompetition } from "../../../workspace/competition";
 import {
+  useHasSeason,
   usePhoneWorkspace,
-  useSeasons,
   useSyncState,
   useWorkspace,
 } from "../../../workspace/hooks";
@@ -74,9 +74,7 @@ export function HandoverHub({
   const session = useWorkspace();
   const intake = useIntake(session, onNewWorkspace);
   // Only the export needs the season's rules.
-  const hasSeason = useSeasons().some(
-    ({ id }) => id === session.workspace.seasonId,
-  );
+  const hasSeason = useHasSeason();
   const ended = useSyncState((state) => state.ended);
   // Leaving the demo erases it, so real records stay out of it.
   const takesIn = usePhoneWorkspace()?.origin !== "demo" && !ended;

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, type ReactNode } from "react";
 import { BelowTheFold } from "../../../components/BelowTheFold";
 import { DraftsGate } from "../../../editing/DraftsGate";
 import { useDraft, useDraftState } from "../../../editing/useDraft";
+import { useHasSeason } from "../../../workspace/hooks";
 import { beginMatch, entryKind, formTitle } from "../form";
 import { formSchema } from "../formSchema";
 import { useCanSetUp, useSetUp } from "../useSetUp";
@@ -41,7 +42,8 @@ function BegunOrNext(props: Props): ReactNode {
   const begun = useDraftState(useDraft(entryKind), ({ values }) =>
     (values.step ?? "setup") === "setup" ? undefined : formTitle(values),
   );
-  const canSetUp = useCanSetUp();
+  const hasSeason = useHasSeason();
+  const canSetUp = useCanSetUp() && hasSeason;
   if (begun) return <Resume title={begun} {...props} />;
   return (
     canSetUp && (

@@ -2,9 +2,9 @@
 import { chromium } from "@playwright/test";
 import { mkdirSync } from "node:fs";
 import sharp from "sharp";
-import { button } from "../e2e/support/scouting";
-import { startServer } from "../e2e/support/server";
-import { launchOptions } from "./browser.mjs";
+import { button } from "./support/scouting";
+import { startServer } from "./support/server";
+import { launchOptions } from "../scripts/browser.mjs";
 
 const folder = "docs/pictures";
 const strips = {

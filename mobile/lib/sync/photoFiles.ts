@@ -1,5 +1,5 @@
 import { mayMentionPhotos, storageKeys } from "../storage/keys";
-import type { KeyValue } from "../device/keyValue.types";
+import type { KeyValue } from "../storage/disk";
 import type { PhotoFiles } from "./types";
 
 /** Those of `ids` that nothing stored on this device refers to. */

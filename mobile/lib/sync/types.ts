@@ -3,7 +3,7 @@ import type { CollectionName, Conflict, Records } from "@toolbox/rules/records";
 import type { Season } from "@toolbox/rules/season";
 import type { StoreApi } from "zustand/vanilla";
 import type { ServedChanges, ServedRecord } from "../api/served";
-import type { KeyValue } from "../device/keyValue.types";
+import type { KeyValue } from "../storage/disk";
 
 /** The calls that sync makes. Each rejects with an `ApiError`. */
 export type SyncApi = {

@@ -83,7 +83,12 @@ test("the replay's own result stays", () => {
 
 test("a mark from a phone with no line-up leaves a teammate's line-up whole", () => {
   const { workspace, list, scout, match } = team();
-  const [{ change }] = replayEdits(workspace.held, scout(1, 0), "replay");
+  const [{ change }] = replayEdits(
+    workspace.held,
+    scout(1, 0),
+    "replay",
+    Date.parse(workspace.now()),
+  );
   list(q1);
   const write = writeForChange("matches", undefined, change, at(50));
   expect(afterWrites("matches", match(), [write])).toMatchObject({

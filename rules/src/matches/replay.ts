@@ -97,7 +97,7 @@ export function replayEdits(
   held: HeldRecords,
   entry: Saved,
   play: Play,
-  now = Date.now(),
+  now: number,
 ): RecordEdit[] {
   const { competition, matches, entries } = contentsOf(held, entry);
   const reports = entries.filter(

@@ -57,6 +57,7 @@ export function Review({ continued, onSaved }: Props): ReactNode {
             records,
             { ...entry, seasonId: season.id, createdAt },
             "replay",
+            Date.parse(createdAt),
           )
         : [];
     onSaved((await draft.save(entry, { also })).id);

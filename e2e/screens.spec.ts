@@ -61,6 +61,10 @@ test("every route is usable with the demo's data and 200% text", async ({
       await captain.open(addressOf(route, records));
       await page.waitForFunction(isDrawn);
       if (route === "/") await page.getByText(/% to win/).waitFor();
+      // The end of a long screen is drawn after its top.
+      await page.evaluate(
+        () => new Promise((resolve) => requestIdleCallback(resolve)),
+      );
       await expectUsable(page, route);
       if (!withTwoPanes.includes(route)) return;
       await page.setViewportSize({ width: 1280, height: 800 });

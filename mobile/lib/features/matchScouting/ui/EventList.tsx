@@ -35,10 +35,12 @@ export const EventList = memo(function EventList({
           <View style={styles.line}>
             <Txt style={styles.time}>{time}</Txt>
             <View style={[styles.dot, { backgroundColor: color }]} />
-            <Txt kind="label" style={styles.fill}>
-              {label}
-            </Txt>
-            <Txt style={styles.shrink}>{periodNames[event.period]}</Txt>
+            <View style={styles.words}>
+              <Txt kind="label" style={styles.fill}>
+                {label}
+              </Txt>
+              <Txt style={styles.shrink}>{periodNames[event.period]}</Txt>
+            </View>
             {onPick && <Icon name="edit" size={18} />}
           </View>
         );
@@ -70,6 +72,13 @@ const styles = StyleSheet.create({
   },
   time: { minWidth: 50, textAlign: "right" },
   dot: { width: 10, height: 10, borderRadius: radius.pill },
+  // With large text the period goes under the name.
+  words: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: space.label,
+  },
   fill: { flexGrow: 1, flexShrink: 1 },
   shrink: { flexShrink: 1 },
 });

@@ -2,25 +2,26 @@ import type { KeyboardEvent, ReactNode } from "react";
 import { View } from "react-native";
 import { touchableStyle, useKeyPress, type KeyProps } from "./Touchable";
 
-/** A finger that lands on something this soon after it scrolled is stopping it. */
+/** A finger that lands on something this soon after a swipe moved it is stopping it. */
 const glideMs = 100;
-const scrolledAt = new WeakMap<EventTarget, number>();
+/** Only a swipe glides. A page also scrolls by itself, as when a notice comes in above. */
+let swipe: { lastScroll?: Event } | undefined;
 let stoppingScroll = false;
 const early = { capture: true, passive: true };
+window.addEventListener("pointercancel", () => (swipe = {}), early);
 window.addEventListener(
   "scroll",
-  ({ target, timeStamp }) => target && scrolledAt.set(target, timeStamp),
+  (lastScroll) => (swipe &&= { lastScroll }),
   early,
 );
 window.addEventListener(
   "pointerdown",
-  (event) => {
-    stoppingScroll = event
-      .composedPath()
-      .some(
-        (under) =>
-          event.timeStamp - (scrolledAt.get(under) ?? -Infinity) < glideMs,
-      );
+  (landing) => {
+    const { target, timeStamp = -Infinity } = swipe?.lastScroll ?? {};
+    swipe = undefined;
+    stoppingScroll =
+      landing.timeStamp - timeStamp < glideMs &&
+      landing.composedPath().some((under) => under === target);
   },
   early,
 );

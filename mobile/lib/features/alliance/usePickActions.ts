@@ -8,22 +8,19 @@ import { inShortlistOrder } from "@toolbox/rules/playoffs";
 import type { TeamPick } from "@toolbox/rules/records";
 import { ranksAfterMove, shortlistGap } from "@toolbox/rules/stats";
 import { useMemo } from "react";
+import { draftStoreOf, type DraftStore } from "../../editing/draftStore";
 import { oneAtATime } from "../../sync/oneAtATime";
 import type { Edit, Engine, Undo } from "../../sync/types";
 import { useWorkspace } from "../../workspace/hooks";
 import type { Candidate } from "./candidates";
+import { saveTypedRemarks } from "./typedRemarks";
 
 type Listed = Pick<Candidate, "team" | "shortlistRank">;
 
 export type PickActions = {
-  /** `replaced` holds the values that the user saw, so that a teammate's newer one is kept as a clash. */
-  change(
-    team: number,
-    change: FieldChanges<"picks">,
-    replaced?: Edit["replaced"],
-  ): Promise<Undo>;
-  /** Words why a team is ruled out. It does nothing once the team no longer is. */
-  giveReason(team: number, reason: string, seen: string): Promise<Undo>;
+  change(team: number, change: FieldChanges<"picks">): Promise<Undo>;
+  /** Saves the notes and reasons that have been typed. */
+  saveTyped(): Promise<void>;
   setListed(team: number, listed: boolean): Promise<Undo>;
   move(team: number, to: number): Promise<Undo>;
   /** Puts these teams at the top of the shortlist. Those that it already held follow them. */
@@ -33,6 +30,7 @@ export type PickActions = {
 
 function pickActions(
   engine: Engine,
+  drafts: DraftStore,
   scope: Scope,
   ourTeam: number,
 ): PickActions {
@@ -55,16 +53,8 @@ function pickActions(
   }
 
   return {
-    change: (team, change, replaced) =>
-      inTurn(() => [{ ...editOf(team, change), replaced }]),
-    giveReason: (team, doNotPick, seen) =>
-      inTurn(() =>
-        picks().some(
-          (pick) => pick.teamNumber === team && pick.doNotPick !== undefined,
-        )
-          ? [{ ...editOf(team, { doNotPick }), replaced: { doNotPick: seen } }]
-          : [],
-      ),
+    change: (team, change) => inTurn(() => [editOf(team, change)]),
+    saveTyped: () => afterLastSave(() => saveTypedRemarks(engine, drafts)),
     setListed: (team, listed) =>
       inTurn(() => {
         const last = shortlist().at(-1)?.shortlistRank ?? 0;
@@ -104,10 +94,17 @@ export function usePickActions({
   seasonId,
   competitionId,
 }: Scope): PickActions {
-  const { engine, workspace } = useWorkspace();
+  const session = useWorkspace();
+  const { engine, workspace } = session;
+  const drafts = draftStoreOf(session);
   return useMemo(
     () =>
-      pickActions(engine, { seasonId, competitionId }, workspace.teamNumber),
-    [engine, seasonId, competitionId, workspace.teamNumber],
+      pickActions(
+        engine,
+        drafts,
+        { seasonId, competitionId },
+        workspace.teamNumber,
+      ),
+    [engine, drafts, seasonId, competitionId, workspace.teamNumber],
   );
 }

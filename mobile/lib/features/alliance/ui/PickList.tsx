@@ -1,5 +1,5 @@
 import { counted } from "@toolbox/rules/text";
-import { useCallback, useState, type ReactNode } from "react";
+import { useCallback, useEffect, useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { colors, space } from "../../../colors";
 import { Button, IconButton } from "../../../components/Button";
@@ -56,6 +56,12 @@ export function PickList({
       void actions.setListed(team, listed).catch(showFailure),
     [actions],
   );
+  // What was typed is saved when its dialog goes or, if the app went with it, when the list is back.
+  useEffect(() => {
+    const save = (): void => void actions.saveTyped().catch(showFailure);
+    if (openTeam) return save;
+    save();
+  }, [actions, openTeam]);
   if ([...candidates.values()].every(({ isOurs }) => isOurs))
     return (
       <Pane>

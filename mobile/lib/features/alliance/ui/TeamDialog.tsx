@@ -4,8 +4,7 @@ import { StyleSheet } from "react-native";
 import { colors } from "../../../colors";
 import { Button } from "../../../components/Button";
 import { Row } from "../../../components/Card";
-import { CheckRow, Segments } from "../../../components/Choices";
-import { RowsCard } from "../../../components/RowsCard";
+import { Segments } from "../../../components/Choices";
 import { ErrorText, Txt } from "../../../components/Txt";
 import { useFailure } from "../../../components/useAction";
 import { ClashNotice } from "../../../editing/ClashNotice";
@@ -15,7 +14,7 @@ import { MatchesBehind, type MatchLinks } from "../../matches";
 import { markNames, type Candidate } from "../candidates";
 import type { PickActions } from "../usePickActions";
 import type { PickListState } from "../usePickList";
-import { SelfSavingLine } from "./SelfSavingLine";
+import { RemarkFields } from "./RemarkFields";
 
 const marks = pickStatuses
   .filter((value) => value !== "none")
@@ -39,7 +38,7 @@ export function TeamDialog({
   onCompare,
   onClose,
 }: Props): ReactNode {
-  const { team, isOurs, mark, note, doNotPick, shortlistRank } = candidate;
+  const { team, isOurs, mark } = candidate;
   const { seasonId, competitionId } = figures.contents;
   const { report, error } = useFailure();
   const record = useRecord(
@@ -92,34 +91,10 @@ export function TeamDialog({
               }
             />
           )}
-          <RowsCard>
-            <CheckRow
-              label="On the shortlist"
-              checked={shortlistRank !== undefined}
-              onChange={(listed) => report(actions.setListed(team, listed))}
-            />
-            <CheckRow
-              label="Do not pick"
-              checked={doNotPick !== undefined}
-              onChange={(on) =>
-                report(actions.change(team, { doNotPick: on ? "" : null }))
-              }
-            />
-          </RowsCard>
-          {doNotPick !== undefined && (
-            <SelfSavingLine
-              label="Why not"
-              saved={doNotPick}
-              onSave={(text, seen) => actions.giveReason(team, text, seen)}
-            />
-          )}
-          <SelfSavingLine
-            label="Note"
-            placeholder="Shows on the team’s row"
-            saved={note}
-            onSave={(text, seen) =>
-              actions.change(team, { note: text }, { note: seen })
-            }
+          <RemarkFields
+            scope={figures.contents}
+            candidate={candidate}
+            actions={actions}
           />
           <ClashNotice name="picks" record={record} />
         </>

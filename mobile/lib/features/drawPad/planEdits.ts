@@ -1,7 +1,7 @@
 import { findMatch } from "@toolbox/rules/competition";
 import type { HeldRecords, MatchRecord } from "@toolbox/rules/records";
 import type { Edit } from "../../sync/types";
-import { markersOf, type Robots } from "./markers";
+import { markersOf, teamOnField, type Robots } from "./markers";
 import { newPlan } from "./planDraft";
 
 /** The markers whose team has left its alliance, each with the team that came in. */
@@ -9,13 +9,17 @@ function replacedRobots(
   robots: Robots,
   before: MatchRecord,
   after: MatchRecord,
+  ourTeam: number,
 ): Robots {
   const replaced: Robots = {};
   for (const { key, station, team, at } of markersOf(robots)) {
     const [was, now] = [before[station.alliance], after[station.alliance]];
     const left = was.filter((one) => !now.includes(one));
     if (!team || !left.includes(team)) continue;
-    const came = now.filter((one) => !was.includes(one))[left.indexOf(team)];
+    const came =
+      left.length === was.length
+        ? teamOnField(after, station, ourTeam)
+        : now.filter((one) => !was.includes(one))[left.indexOf(team)];
     replaced[key] = came ? { team: came, at } : { at };
   }
   return replaced;
@@ -29,7 +33,8 @@ export function planEdits(
 ): Edit[] {
   const plans = [...held.plans.values()].filter(({ deleted }) => !deleted);
   return plans.flatMap(({ id, matchId, name, robots = {} }): Edit | [] => {
-    const before = findMatch(held, matchId);
+    // A match that was taken out can come back with other teams.
+    const before = findMatch(held, matchId) ?? held.matches.get(matchId ?? "");
     const edit = edits.find((one) => one.id === before?.id);
     if (!before || edit?.name !== "matches") return [];
     const after = {
@@ -37,7 +42,7 @@ export function planEdits(
       red: edit.change?.red ?? before.red,
       blue: edit.change?.blue ?? before.blue,
     };
-    const replaced = replacedRobots(robots, before, after);
+    const replaced = replacedRobots(robots, before, after, ourTeam);
     if (Object.keys(replaced).length === 0) return [];
     const change = {
       robots: { ...robots, ...replaced },

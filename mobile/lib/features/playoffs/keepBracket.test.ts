@@ -4,6 +4,8 @@ import { lineupTeams } from "@toolbox/rules/lineup";
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
 import { officialEvents } from "../../../../rules/src/test/officialData";
+import { markersOf } from "../drawPad/markers";
+import { newPlan } from "../drawPad/planDraft";
 import { scores, twoPhonesAt } from "./test/event";
 
 const alliances = [
@@ -66,6 +68,30 @@ test("a corrected result mends what follows and keeps the entries, and Undo brin
     await undo();
     expect([ann.lineup(), ann.clashes()]).toEqual([before, []]);
   }
+});
+
+test("a plan follows its match on both phones when that is redrawn, or taken out and drawn again", async () => {
+  const { ann, bob, sync } = await twoPhonesAt({ alliances });
+  for (const number of [1, 2, 3, 4]) await ann.enter(`M${number}`, 9, number);
+  for (const label of ["M4", "M5"])
+    await ann.engine.save("plans", randomUUID(), newPlan(ann.match(label), 1));
+  const plans = (app) =>
+    [...app.held().plans.values()]
+      .map(({ name, robots, conflicts = [] }) =>
+        [name, markersOf(robots).map(({ team }) => team), ...conflicts].join(
+          " ",
+        ),
+      )
+      .sort();
+  await sync();
+  expect(plans(bob)).toEqual(["M4 with 5 1,5,2,6", "M5 2,6,4,8"]);
+
+  for (const app of [ann, bob]) await app.enter("M1", 1, 9);
+  await sync();
+  for (const label of ["M3", "M4"]) await bob.enter(label, 9, 1);
+  await sync();
+  for (const app of [ann, bob])
+    expect(plans(app)).toEqual(["M4 4,8,2,6", "M5 with 5 2,6,1,5"]);
 });
 
 test("partners that were mixed up on the board are corrected without losing a result", async () => {

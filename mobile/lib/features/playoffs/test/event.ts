@@ -8,6 +8,9 @@ import { figuresOf } from "../../figures/figures";
 import { keepBracket, mendsOf } from "../keepBracket";
 import { selectionOf } from "../selection";
 
+// The rest of that feature needs React Native.
+vi.mock("../../drawPad", () => import("../../drawPad/planEdits"));
+
 export const upTo = (count) => Array.from({ length: count }, (_, at) => at + 1);
 export const scores = (red, blue) => ({
   red: { total: red },
@@ -16,7 +19,7 @@ export const scores = (red, blue) => ({
 /** No two writes share a millisecond, so the later one always wins. */
 const tick = () => vi.setSystemTime(Date.now() + 1000);
 
-/** What the app does on one phone, with the bracket kept after each action. */
+/** What the app does on one phone, with the bracket kept after each action. We are team 1. */
 function appOn(phone, scope) {
   const { engine } = phone;
   const held = () => phone.state().records;
@@ -46,7 +49,7 @@ function appOn(phone, scope) {
       for (let before; before !== held();) {
         before = held();
         tick();
-        await keepBracket(engine, app.figures());
+        await keepBracket(engine, app.figures(), 1);
       }
     },
     async save(edits) {

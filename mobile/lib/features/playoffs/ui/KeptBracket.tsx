@@ -10,7 +10,8 @@ export function KeptBracket({
 }: {
   competitionId: string;
 }): ReactNode {
-  const { engine } = useWorkspace();
+  const { engine, workspace } = useWorkspace();
+  const ourTeam = workspace.teamNumber;
   const records = useSyncState((state) => state.records);
   const figures = useFiguresOf(competitionId);
   // The status pill already says when the phone can't store anything.
@@ -22,7 +23,7 @@ export function KeptBracket({
   }, [failed]);
   useEffect(() => {
     if (!failed && records === engine.store.getState().records)
-      keepBracket(engine, figures).catch(() => setFailed(true));
-  }, [engine, records, figures, failed]);
+      keepBracket(engine, figures, ourTeam).catch(() => setFailed(true));
+  }, [engine, records, figures, ourTeam, failed]);
   return null;
 }

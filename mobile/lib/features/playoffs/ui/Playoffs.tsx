@@ -13,7 +13,7 @@ import { useSyncState, useWorkspace } from "../../../workspace/hooks";
 import { ViewingNotice } from "../../competition";
 import type { Figures, ShownMatch } from "../../figures";
 import { type MatchLinks } from "../../matches";
-import { mendsOf } from "../keepBracket";
+import { editsOf, mendsOf } from "../keepBracket";
 import { selectionOf } from "../selection";
 import { AllianceChances } from "./AllianceChances";
 import { NoAlliances } from "./NoAlliances";
@@ -31,13 +31,15 @@ function Differences({
   figures,
   onBoard,
 }: Pick<Props, "figures" | "onBoard">): ReactNode {
-  const { engine } = useWorkspace();
+  const { engine, workspace } = useWorkspace();
   const records = useSyncState((state) => state.records);
   const mends = mendsOf(records, figures).filter(({ overruled }) => overruled);
   if (mends.length === 0) return null;
   const labels = mends.map(({ overruled }) => overruled).join(", ");
   async function follow(): Promise<void> {
-    const undo = await engine.saveBatch(mends.flatMap(({ edits }) => edits));
+    const undo = await engine.saveBatch(
+      editsOf(records, mends, workspace.teamNumber),
+    );
     showToast(`${labels} changed`, undo);
   }
   return (

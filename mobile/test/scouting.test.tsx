@@ -201,14 +201,20 @@ describe("the set-up", () => {
     screen.getByText("Q2 · Red");
   });
 
-  test("with no signal, leads a first scout to share the field", async () => {
+  test("with no signal, one tap keeps a first scout to an alliance", async () => {
     await atCompetition();
     await act(() => engine().sync());
     await tap(/^Scout Q1/);
     await see(/Others scouting too/);
-    await tap("Change match or team", "Blue only", "Scout this match");
+    screen.getByText("Q1 · Red");
+    await tap("I take blue");
     await see("Q1 · Blue");
     expect(screen.queryByText(/Others scouting too/)).toBeNull();
+    await tap("Start match");
+    await end();
+    await tap("Save");
+    await see(/^Scout Q2 · 2[34]$/);
+    expect([13, 14]).toContain(stored("match-scouts")[0].teamNumber);
   });
 
   test("keeps a station, gives way to the rota, and drops a typed match that has gone by", async () => {

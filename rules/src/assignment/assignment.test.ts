@@ -77,19 +77,23 @@ describe("the robot to watch", () => {
     robotsToWatch({ season, matches, entries, ourTeam }, match, scout)[0];
 
   /** For each match, the team that each scout was sent to. */
-  function scoutTheDay(scouts, { signal }) {
+  function scoutTheDay(scouts, { signal, lostAfter = Infinity }) {
     const entries = [];
     return lineup.map((match) => {
       const teams = scouts.map((scout) => {
         const known = entries.filter(
-          (one) => signal || one.scoutName === scout.name,
+          (one) =>
+            (signal && one.matchNumber <= lostAfter) ||
+            one.scoutName === scout.name,
         );
-        return pick(scout, match, known).team;
+        const isCutOff = !signal || match.number > lostAfter;
+        return pick({ ...scout, isCutOff }, match, known).team;
       });
       teams.forEach((team, at) =>
-        entries.push(
-          simulateEntry(event, match, team, { ...scouts[at], misses: 0 }),
-        ),
+        entries.push({
+          ...simulateEntry(event, match, team, { ...scouts[at], misses: 0 }),
+          createdBy: scouts[at].id,
+        }),
       );
       return teams;
     });
@@ -127,6 +131,29 @@ describe("the robot to watch", () => {
       expect(new Set(later)).toEqual(new Set([scouts.length]));
     },
   );
+
+  test.each([[[ana, ben]], [[ana, ben, cy]]])(
+    "goes on differing after the phones have lost each other",
+    (scouts) => {
+      const day = scoutTheDay(scouts, { signal: true, lostAfter: 1 });
+      expect(new Set(robotsPerMatch(day).slice(1))).toEqual(
+        new Set([scouts.length]),
+      );
+    },
+  );
+
+  test("is any robot again once a teammate has stopped, or has handed over the same phone", () => {
+    const theirs = entry(1, { createdBy: ana.id });
+    const sides = (scout, entries) =>
+      new Set(
+        lineup.slice(5).map((match) => pick(scout, match, entries).alliance),
+      );
+    expect(sides({ ...ben, isCutOff: true }, [theirs]).size).toBe(1);
+    expect(sides(ben, [theirs]).size).toBe(2);
+    expect(sides({ ...ben, id: ana.id, isCutOff: true }, [theirs]).size).toBe(
+      2,
+    );
+  });
 
   test("is in most matches not the same on three phones that never meet", () => {
     const day = robotsPerMatch(scoutTheDay([ana, ben, cy], { signal: false }));

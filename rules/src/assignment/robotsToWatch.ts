@@ -18,6 +18,22 @@ export type RobotToWatch = Station & { team: number; reason: string };
 /** Whoever scouted one of this many matches before is taken to be scouting still. */
 const recentMatches = 4;
 
+/** Who else is scouting. Where their later entries can't arrive, it goes by the last that did. */
+function teammates(
+  { matches = [], entries = [] }: WatchInput,
+  match: Match,
+  { id, isCutOff }: Scout,
+): string[] {
+  const entriesOf = entriesByMatch(
+    isCutOff ? entries.filter(({ createdBy }) => createdBy !== id) : entries,
+  );
+  const earlier = inPlayingOrder(matches)
+    .filter((one) => compareMatches(matchRefOf(one), matchRefOf(match)) < 0)
+    .map(entriesOf);
+  while (isCutOff && earlier.at(-1)?.length === 0) earlier.pop();
+  return earlier.slice(-recentMatches).flat().map(scoutKey);
+}
+
 /**
  * One scout's part of the field. Two take an alliance each, and more split those into stations. Phones
  * that hold different entries still agree on that, as they might not on an order of robots.
@@ -74,15 +90,11 @@ export function robotsToWatch(
   match: Match,
   scout: Scout,
 ): RobotToWatch[] {
-  const { matches = [], entries = [] } = input;
-  const me = keyOf(scout);
+  const { entries = [] } = input;
   const robots = suggested(input, match, scout);
 
   const entriesOf = entriesByMatch(entries);
-  const recent = inPlayingOrder(matches)
-    .filter((one) => compareMatches(matchRefOf(one), matchRefOf(match)) < 0)
-    .slice(-recentMatches);
-  const share = shareOf(me, recent.flatMap(entriesOf).map(scoutKey));
+  const share = shareOf(keyOf(scout), teammates(input, match, scout));
   // Until the first entries show who is scouting, the lead's robot is left to the lead.
   const [leads] =
     entries.length === 0 && !scout.leads ? watchSuggestions(input, match) : [];

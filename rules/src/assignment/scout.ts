@@ -13,6 +13,8 @@ export type Scout = {
   leads?: boolean;
   /** What they chose to watch in every match. */
   keeps?: Watched;
+  /** Teammates' entries can't reach their phone by themselves. */
+  isCutOff?: boolean;
 };
 
 /** The `scoutKey` of the entries that they make. */

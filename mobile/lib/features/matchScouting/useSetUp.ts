@@ -28,6 +28,7 @@ import {
   type EntryValues,
 } from "./form";
 import { useScoutSettings } from "./scoutSettings";
+import { useIsCutOff } from "./useIsCutOff";
 
 export type SetUpState = {
   draft: EntryDraft;
@@ -42,6 +43,7 @@ export type SetUpState = {
   change(change: Partial<EntryValues>): void;
   /** Replaces the form with a team in a match of any competition. NaN takes the suggested team. */
   startOver(match: OpenMatch, team: number): void;
+  /** It also changes the robot of a match that is waiting for its start. */
   keepTo(station: Watched | undefined): void;
 };
 
@@ -87,6 +89,7 @@ export function useSetUp({ inUse }: { inUse: boolean }): SetUpState {
     name: user.displayName,
     leads: competition?.createdBy === user.id,
     keeps: useStore(settings, ({ station }) => station),
+    isCutOff: useIsCutOff(),
   };
 
   const here = useFiguresOf(competition?.id);
@@ -98,7 +101,9 @@ export function useSetUp({ inUse }: { inUse: boolean }): SetUpState {
     values.step === "setup" &&
     !(inUse ? sameValue(values, dropped) : hasGoneBy(values, next));
 
-  const competitionId = (isTyped && values.competitionId) || competition?.id;
+  const isBegun = values.step === "live";
+  const competitionId =
+    ((isTyped || isBegun) && values.competitionId) || competition?.id;
   const figures = useFiguresOf(competitionId);
   function robotsIn(
     ref: MatchRef,
@@ -160,8 +165,14 @@ export function useSetUp({ inUse }: { inUse: boolean }): SetUpState {
     },
     keepTo(station) {
       void settings.update({ station });
-      const kept = robotsIn(typedMatch(form), { ...scout, keeps: station });
-      if (isTyped && kept.length > 0) change(firstOf(kept));
+      const kept = robotsIn(typedMatch(isBegun ? values : form), {
+        ...scout,
+        keeps: station,
+      });
+      if (kept.length === 0) return;
+      if (isTyped) change(firstOf(kept));
+      else if (isBegun && values.alliance !== station?.alliance)
+        draft.edit(firstOf(kept));
     },
   };
 }

@@ -15,19 +15,23 @@ import { typedMatch, type EntryForm } from "../form";
 import type { LiveRun } from "../liveRun";
 import { useScoutSettings } from "../scoutSettings";
 import { useIsCutOff } from "../useIsCutOff";
+import { AllianceEach } from "./AllianceEach";
 import { TeamPhoto } from "./TeamPhoto";
 
 // It lies over the zones and can't scroll.
 const words = { maxFontSizeMultiplier: 1.2 };
 
-function useHint(season: Season, form: EntryForm): string {
+/** Whether another scout's phone, knowing nothing of this one, may name the same robots all day. */
+function useMayShare(form: EntryForm): boolean {
   const { matches, entries } = useContentsOf(form.competitionId);
   const match = findLineupMatch(matches, typedMatch(form));
   const keepsStation = useStore(useScoutSettings(), ({ station }) => !!station);
   const isSuggested =
     match && !keepsStation && Object.keys(match.scouts).length === 0;
-  if (useIsCutOff() && isSuggested && entries.length === 0)
-    return "Others scouting too? With no signal they may get this robot as well. Tap Change, and take an alliance each.";
+  return Boolean(useIsCutOff() && isSuggested && entries.length === 0);
+}
+
+function hintOf(season: Season): string {
   const start = "Start when the field clock does.";
   return season.actions.some(({ maxCount }) => maxCount > 1)
     ? `${start} One tap on a number records a whole ${seasonDetails(season).words.volley.one}.`
@@ -39,7 +43,7 @@ export function Ready({ live }: { live: LiveRun }): ReactNode {
   const form = useDraftState(live.draft, ({ values }) => values);
   const settings = useScoutSettings();
   const leftHanded = useStore(settings, (state) => state.leftHanded);
-  const hint = useHint(live.season, form);
+  const mayShare = useMayShare(form);
   return (
     <View style={styles.cover}>
       <View style={styles.card}>
@@ -50,9 +54,12 @@ export function Ready({ live }: { live: LiveRun }): ReactNode {
             width={110}
           />
           <Txt {...words} center style={styles.fill}>
-            {hint}
+            {mayShare
+              ? "Others scouting too? With no signal, take one alliance each."
+              : hintOf(live.season)}
           </Txt>
         </Row>
+        {mayShare && <AllianceEach />}
         <Row style={styles.choices}>
           <Button
             {...words}

@@ -19,7 +19,7 @@ jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
 const session = () => useSession.getState().open;
 
-test("a phone with no server invites and backs up, and an empty one joins by the link and opens the backup with its photo", async () => {
+test("a phone with no server or team name invites and backs up, and an empty one joins by the link and opens the backup with its photo", async () => {
   const share = jest.spyOn(Share, "share").mockResolvedValue({});
   renderRouter({ appDir: join(__dirname, "../app"), overrides: {} });
   await press("button", "Start without an account");
@@ -27,7 +27,6 @@ test("a phone with no server invites and backs up, and an empty one joins by the
   await press("button", /^Invitation/);
   await press("button", /^Add your team number/);
   await type("Team number", "4321");
-  await type("Team name", "Gears");
   await press("button", "Save");
   await press("button", "Share as a link");
   const link = share.mock.calls[0][0].message;
@@ -63,7 +62,7 @@ test("a phone with no server invites and backs up, and an empty one joins by the
   expect(session()).toMatchObject({
     linked: false,
     user: { displayName: "Ana" },
-    workspace: { id: workspace.id, teamNumber: 4321 },
+    workspace: { id: workspace.id, teamNumber: 4321, teamName: "" },
   });
   getDocumentAsync.mockResolvedValue({
     assets: [{ uri: shareAsync.mock.calls[0][0] }],

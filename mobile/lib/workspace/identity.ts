@@ -6,7 +6,7 @@ export function workspaceTitle({
   teamNumber,
   teamName,
 }: Pick<Workspace, "teamNumber" | "teamName">): string {
-  return teamNumber ? `${teamNumber} ${teamName}` : "My team";
+  return teamNumber ? `${teamNumber} ${teamName}`.trim() : "My team";
 }
 
 export function isCaptain({

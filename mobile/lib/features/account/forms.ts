@@ -9,6 +9,13 @@ export const typedTeamSchema = z.object({
     .pipe(teamSchema.shape.teamNumber),
   teamName: teamSchema.shape.teamName,
 });
+/** Only a server needs the name, so Connect asks for it. */
+export const typedPhoneTeamSchema = typedTeamSchema.extend({
+  teamName: z
+    .string()
+    .transform((name) => name.trim() || undefined)
+    .pipe(teamSchema.shape.teamName.default("")),
+});
 export type TypedTeam = z.input<typeof typedTeamSchema>;
 export type Team = z.output<typeof typedTeamSchema>;
 

@@ -1,4 +1,4 @@
-export { typedTeamOf, typedTeamSchema } from "./forms";
+export { typedPhoneTeamSchema, typedTeamOf, typedTeamSchema } from "./forms";
 export { Account } from "./ui/Account";
 export { ConfirmAfterSending } from "./ui/ConfirmAfterSending";
 export { Connect } from "./ui/Connect";

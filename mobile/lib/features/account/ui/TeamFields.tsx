@@ -5,8 +5,10 @@ import type { SimpleForm } from "../useSimpleForm";
 
 export function TeamFields({
   form: { control, submit },
+  isNameOptional,
 }: {
   form: SimpleForm<TypedTeam, Team>;
+  isNameOptional?: boolean;
 }): ReactNode {
   return (
     <>
@@ -20,6 +22,7 @@ export function TeamFields({
         control={control}
         name="teamName"
         label="Team name"
+        placeholder={isNameOptional ? "Optional" : undefined}
         returnKeyType="go"
         onSubmitEditing={submit}
       />

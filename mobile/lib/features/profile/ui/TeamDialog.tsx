@@ -4,6 +4,7 @@ import { changeWorkspace } from "../../../workspace/phoneWorkspaces";
 import {
   FormDialog,
   TeamFields,
+  typedPhoneTeamSchema,
   typedTeamOf,
   typedTeamSchema,
   useSimpleForm,
@@ -12,13 +13,13 @@ import {
 export function TeamDialog({ onClose }: { onClose(): void }): ReactNode {
   const session = useWorkspace();
   const form = useSimpleForm({
-    schema: typedTeamSchema,
+    schema: session.linked ? typedTeamSchema : typedPhoneTeamSchema,
     values: typedTeamOf(session.workspace),
     send: (team) => changeWorkspace(session, team).then(onClose),
   });
   return (
     <FormDialog title="Number and name" form={form} onClose={onClose}>
-      <TeamFields form={form} />
+      <TeamFields form={form} isNameOptional={!session.linked} />
     </FormDialog>
   );
 }

@@ -1,7 +1,6 @@
 import {
   DarkTheme,
   SplashScreen,
-  Stack,
   ThemeProvider,
   useIsFocused,
 } from "expo-router";
@@ -27,6 +26,7 @@ import { useAppFonts } from "../lib/device/fonts";
 import { GestureRoot } from "../lib/device/GestureRoot";
 import { goBack } from "../lib/device/goBack";
 import { KeyboardProvider } from "../lib/device/keyboard";
+import { ScreenStack } from "../lib/device/ScreenStack";
 import { readHomeSummary, useHomeSummary } from "../lib/features/home";
 import { Download } from "../lib/launch/Download";
 import { EndedNotice } from "../lib/workspace/EndedNotice";
@@ -91,12 +91,7 @@ const Screens = memo(function Screens(): ReactNode {
           <StatusBar style="light" />
           <TouchWatcher>
             <DialogHost>
-              <Stack
-                // Since iOS 26 a swipe to the right anywhere goes back, unless it is kept to the edge.
-                screenOptions={{
-                  headerShown: false,
-                  fullScreenGestureEnabled: false,
-                }}
+              <ScreenStack
                 screenLayout={({ route, children }) => (
                   <RouteFrame route={route.name}>{children}</RouteFrame>
                 )}
@@ -128,8 +123,8 @@ function WithWorkspace({ children }: { children: ReactNode }): ReactNode {
 function useHasStoredHome(): boolean | undefined {
   const [found, setFound] = useState<boolean>();
   useEffect(() => {
-    void readHomeSummary().then(setFound);
-    void Access.preload();
+    // The rest of the code is fetched while Home is being drawn.
+    void readHomeSummary().then(setFound).then(Access.preload);
     // When another browser tab changes the user, the workspace opens anew, and the old one's Home must not show.
     return useSession.subscribe(({ started }) => started && setFound(false));
   }, []);

@@ -26,6 +26,17 @@
       #root {
         display: flex;
       }
+      .screen {
+        position: absolute;
+        inset: 0;
+        display: flex;
+        flex-direction: column;
+        background: #1f1f1f;
+        contain: strict;
+      }
+      .screen[aria-hidden="true"] {
+        display: none;
+      }
       [data-key]:not(:disabled) {
         cursor: pointer;
         touch-action: pan-y pinch-zoom;

@@ -1,7 +1,6 @@
 // It has to listen before the router does.
 import "./browserBack";
 import { loadFonts } from "./fonts.web";
-import { loadSharedScript } from "./sharedScript.web";
 
 // The content policy forbids eval, which zod would otherwise try.
 Object.assign(globalThis, { __zod_globalConfig: { jitless: true } });
@@ -10,12 +9,9 @@ Object.assign(globalThis, { __zod_globalConfig: { jitless: true } });
 if (location.pathname === "/app/index.html")
   history.replaceState(null, "", "/app/");
 
-// Both are fetched while Home is being drawn. A request from the script's top level would have
-// Chrome parse all of it again whenever its developer tools are listening.
-queueMicrotask(() => {
-  loadFonts();
-  void loadSharedScript();
-});
+// A request from the script's top level would have Chrome parse all of it again whenever its
+// developer tools are listening.
+queueMicrotask(loadFonts);
 
 // It exists only on HTTPS and localhost, and Safari can lack it even there.
 navigator.storage?.persist?.().catch(console.warn);

@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from "react";
 import { LaunchNotesKeeper } from "../features/figures";
-import { useSummaryKeeper } from "../features/home";
+import { OursKeeper, useSummaryKeeper } from "../features/home";
 import { BracketKeeper } from "../features/playoffs";
 import { ReminderKeeper } from "../features/schedule";
 import { startSession } from "../workspace/session";
@@ -22,6 +22,7 @@ export function Background(): ReactNode {
       {started && !isReading && <ReminderKeeper />}
       {open && <BracketKeeper />}
       {open && <LaunchNotesKeeper />}
+      {open && <OursKeeper />}
     </>
   );
 }

@@ -148,17 +148,23 @@ export function useContents(): Contents {
 }
 
 /** What each of the season's competitions before this one holds, oldest first. `choose` can take fewer. */
-export function useEarlierContents(
+export function earlierContents(
+  session: Session,
+  records: Records,
   competition: Competition | undefined,
   choose = earlierCompetitions,
 ): Contents[] {
+  return (competition ? choose(records.competitions, competition) : []).map(
+    ({ id }) => sharedContents(session, records, id),
+  );
+}
+
+export function useEarlierContents(
+  competition: Competition | undefined,
+): Contents[] {
   const session = useWorkspace();
   return useSyncState(
-    useShallow(({ records }) =>
-      (competition ? choose(records.competitions, competition) : []).map(
-        ({ id }) => sharedContents(session, records, id),
-      ),
-    ),
+    useShallow(({ records }) => earlierContents(session, records, competition)),
   );
 }
 

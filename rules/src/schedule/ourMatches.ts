@@ -231,10 +231,3 @@ export function inScheduleOrder(
     ...matches.filter((match) => isPast(match, now)).reverse(),
   ];
 }
-
-export function nextMatch(
-  matches: readonly OurMatch[],
-  now: number,
-): OurMatch | undefined {
-  return matches.find((match) => !isPast(match, now));
-}

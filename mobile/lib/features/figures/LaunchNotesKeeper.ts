@@ -1,20 +1,19 @@
 import {
   currentCompetition,
   earlierCompetitions,
+  findMatch,
   recordsAt,
   type Contents,
 } from "@toolbox/rules/competition";
 import type { Sliced } from "@toolbox/rules/rating";
-import type { Competition, HeldRecords } from "@toolbox/rules/records";
-import type { Season } from "@toolbox/rules/season";
-import { useEffect, useMemo } from "react";
+import type { Competition } from "@toolbox/rules/records";
+import { useEffect } from "react";
 import { sharedContents } from "../../workspace/competition";
-import { useSeasons, useSyncState, useWorkspace } from "../../workspace/hooks";
+import { useWorkspace } from "../../workspace/hooks";
 import { launchNotes, type LaunchNotes } from "../../workspace/launchNotes";
-import type { Session } from "../../workspace/sessionStore";
 import { carryingOver } from "./carriedOver";
 import { leagueMeetsOf } from "./leagueMeets";
-import { useInIdleTime } from "./useInIdleTime";
+import { useKeptUp, type AllRead } from "./useKeptUp";
 
 /** Over twice a Championship division. They are read in one go, and a resumed match waits for them. */
 const mostListed = 2500;
@@ -25,13 +24,9 @@ const noNotes = {
   carriedOver: undefined,
 };
 
-function* notesOn(
-  session: Session,
-  season: Season | undefined,
-  records: HeldRecords,
-): Sliced<LaunchNotes> {
+function* notesOn({ session, season, records }: AllRead): Sliced<LaunchNotes> {
   const { competitions } = records;
-  const here = season && currentCompetition(competitions, season.id);
+  const here = currentCompetition(competitions, season.id);
   if (!here) return noNotes;
 
   function* contentsOfEach(list: Competition[]): Generator<Contents> {
@@ -55,6 +50,11 @@ function* notesOn(
     "score-sheets": idsAt(ranked, "score-sheets"),
     "match-scouts": idsAt([here], "match-scouts"),
     picks: idsAt([here], "picks"),
+    plans: [...records.plans.values()]
+      .filter(
+        ({ matchId }) => findMatch(records, matchId)?.competitionId === here.id,
+      )
+      .map(({ id }) => id),
     "team-scouts": pits.map(({ id }) => id),
   };
   return {
@@ -67,29 +67,10 @@ function* notesOn(
   };
 }
 
-/** An error here would stop the whole app, a live match included. With no notes, it shows only on screens with figures. */
-function* orNoNotes(work: Sliced<LaunchNotes>): Sliced<LaunchNotes> {
-  try {
-    return yield* work;
-  } catch {
-    return noNotes;
-  }
-}
-
 /** Keeps the launch notes in step with the records, between taps. */
 export function LaunchNotesKeeper(): null {
-  const session = useWorkspace();
-  const { owner, workspace } = session;
-  const season = useSeasons().find(({ id }) => id === workspace.seasonId);
-  const records = useSyncState((state) =>
-    state.loaded ? state.records : undefined,
-  );
-  const latest = useInIdleTime(
-    useMemo(
-      () => records && (() => orNoNotes(notesOn(session, season, records))),
-      [session, season, records],
-    ),
-  );
+  const { owner } = useWorkspace();
+  const latest = useKeptUp(notesOn, noNotes);
   useEffect(() => {
     const notes = launchNotes(owner);
     // A part that is as before keeps its identity, so that no rating is worked out again.

@@ -1,3 +1,4 @@
+export { OursKeeper } from "./OursKeeper";
 export { readHomeSummary, useHomeSummary } from "./summary";
 export type { Place } from "./tools";
 export { Home } from "./ui/Home";

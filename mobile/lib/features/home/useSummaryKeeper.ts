@@ -4,19 +4,19 @@ import { competitionDays, spanOfDay, venueDay } from "@toolbox/rules/schedule";
 import { useLayoutEffect } from "react";
 import { workspaceTitle } from "../../workspace/identity";
 import { useSession, type Session } from "../../workspace/sessionStore";
-import { storeHomeSummary, type HomeSummary } from "./summary";
+import { storeHomeSummary, useHomeSummary, type HomeSummary } from "./summary";
 
 const summarised = ["competitions", "matches", "scheduled-matches"] as const;
 
-function summaryOf({ workspace }: Session, records: HeldRecords): HomeSummary {
-  const { seasonId } = workspace;
+type Days = Pick<HomeSummary, "competition" | "matchDays">;
+
+function daysIn(records: HeldRecords, seasonId: string): Days {
   const here = currentCompetition(records.competitions, seasonId);
   const matches = matchesAt(records, { seasonId, competitionId: here?.id });
   const matchDays = [...records["scheduled-matches"].values()]
     .filter(({ deleted }) => !deleted)
     .map(({ startTime }) => venueDay(startTime));
   return {
-    team: workspaceTitle(workspace),
     competition: here && {
       id: here.id,
       name: here.name,
@@ -29,14 +29,17 @@ function summaryOf({ workspace }: Session, records: HeldRecords): HomeSummary {
 }
 
 /** A launch shows some records before it has checked them, and a damaged one must not stop the app. */
-function summarise(session: Session, records: HeldRecords): void {
+function summarise({ owner, workspace }: Session, records: HeldRecords): void {
+  const before = useHomeSummary.getState();
+  const whose = {
+    owner,
+    team: workspaceTitle(workspace),
+    ours: before?.owner === owner ? before.ours : undefined,
+  };
   try {
-    storeHomeSummary(summaryOf(session, records));
+    storeHomeSummary({ ...whose, ...daysIn(records, workspace.seasonId) });
   } catch {
-    storeHomeSummary({
-      team: workspaceTitle(session.workspace),
-      matchDays: [],
-    });
+    storeHomeSummary({ ...whose, matchDays: [] });
   }
 }
 

@@ -1,4 +1,4 @@
-import { nextMatch, onFieldEdits, ourMatches, timetableOf } from "..";
+import { isPast, onFieldEdits, ourMatches, timetableOf } from "..";
 import { matchLabel } from "../../records";
 import { shippedSeasons } from "../../season";
 
@@ -70,7 +70,7 @@ export const scheduleOf = (day = {}) =>
     ...day,
   });
 export const nextAt = (day, ...time) => {
-  const next = nextMatch(scheduleOf(day), at(...time));
+  const next = scheduleOf(day).find((one) => !isPast(one, at(...time)));
   return next && matchLabel(next);
 };
 export const delayOf = (day) => tableOf(day).delays.get("2027-01-09") ?? 0;

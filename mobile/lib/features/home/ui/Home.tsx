@@ -10,7 +10,8 @@ import { ScoutButton } from "../../matchScouting";
 import type { Opening } from "../tools";
 import { useToday } from "../useToday";
 import { Title, TopBar } from "./HomeHeader";
-import { NextMatch, Notices, OnTheField } from "./laterParts";
+import { Notices, OnTheField } from "./laterParts";
+import { NextMatch } from "./NextMatch";
 import { ToolGrid } from "./ToolGrid";
 
 const between = (least: number, value: number, most: number): number =>

@@ -10,7 +10,7 @@ import { Txt } from "../../../components/Txt";
 import { useBreakpoint } from "../../../components/useBreakpoint";
 import { useHomeSummary } from "../summary";
 import type { Opening } from "../tools";
-import { OurRank, StatusPill } from "./laterParts";
+import { StatusPill } from "./laterParts";
 
 export const TopBar = memo(function TopBar({ onOpen }: Opening): ReactNode {
   const { width } = useBreakpoint();
@@ -42,7 +42,7 @@ export function Title({
   atCompetition,
   onOpen,
 }: Opening & { atCompetition: boolean }): ReactNode {
-  const { team = "", competition } = useHomeSummary() ?? {};
+  const { team = "", competition, ours } = useHomeSummary() ?? {};
   const { short, wide } = useBreakpoint();
   const here = atCompetition ? competition : undefined;
   const title = here?.name ?? team;
@@ -71,7 +71,11 @@ export function Title({
         {here ? (
           <Row style={styles.line}>
             <Txt {...line}>{team}</Txt>
-            <OurRank key={here.id} competitionId={here.id} />
+            {ours?.rank && (
+              <Txt kind="label" maxFontSizeMultiplier={1.4} style={styles.rank}>
+                {`\u00a0· we are ${ours.rank}`}
+              </Txt>
+            )}
           </Row>
         ) : (
           <Row style={styles.line}>
@@ -111,4 +115,5 @@ const styles = StyleSheet.create({
   names: { flex: 1 },
   line: { gap: 0 },
   name: { flexShrink: 1 },
+  rank: { flexShrink: 0 },
 });

@@ -1,11 +1,9 @@
-import { nextMatch } from "@toolbox/rules/schedule";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useNow } from "../../../components/useNow";
-import { useIsRead } from "../../../workspace/hooks";
-import { NextMatchCard, useSchedule } from "../../schedule";
+import { useHomeSummary } from "../summary";
 import type { Opening } from "../tools";
-import { NextStep } from "./NextStep";
-import { OurChance } from "./OurFigures";
+import { MarkDone, NextStep } from "./laterParts";
+import { NextMatchCard } from "./NextMatchCard";
 
 /** Our next match or, without one, the next step. */
 export function NextMatch({
@@ -13,25 +11,22 @@ export function NextMatch({
   onOpen,
 }: Opening & { tall: boolean }): ReactNode {
   const now = useNow(5000);
-  const match = nextMatch(useSchedule(), now);
-  if (!useIsRead(match?.listed?.competitionId)) return null;
-  if (!match) return <NextStep onOpen={onOpen} />;
-  const { listed, alliance } = match;
+  const coming = useHomeSummary((summary) => summary?.ours?.coming);
+  const [doneId, setDoneId] = useState<string>();
+  if (!coming) return null;
+  const match = coming.find(({ lapsesAt }) => now < lapsesAt);
   return (
-    <NextMatchCard
-      match={match}
-      now={now}
-      tall={tall}
-      aside={
-        listed && (
-          <OurChance
-            key={listed.competitionId}
-            match={listed}
-            alliance={alliance}
-          />
-        )
-      }
-      onOpen={() => onOpen(listed ? `matches/${listed.id}` : "schedule")}
-    />
+    <>
+      {doneId && <MarkDone id={doneId} onEnd={() => setDoneId(undefined)} />}
+      {match ? (
+        <NextMatchCard
+          {...{ match, now, tall }}
+          onOpen={() => onOpen(match.place)}
+          onDone={() => setDoneId(match.id)}
+        />
+      ) : (
+        <NextStep onOpen={onOpen} />
+      )}
+    </>
   );
 }

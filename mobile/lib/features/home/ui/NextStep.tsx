@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { ListRow } from "../../../components/Card";
 import { Icon, type IconName } from "../../../components/Icon";
-import { useWorkspace } from "../../../workspace/hooks";
+import { useSyncState, useWorkspace } from "../../../workspace/hooks";
 import { useTimetable } from "../../competition";
 import { useFiguresOf } from "../../figures";
 import { usePracticeSummary } from "../../practice";
@@ -49,8 +49,7 @@ function useStep(): Step | undefined {
     : ["trophy", "alliance", noMatches, "Get the pick list ready."];
 }
 
-/** With no match to come: the last practice night, or what the competition needs next. */
-export function NextStep({ onOpen }: Opening): ReactNode {
+function StepRow({ onOpen }: Opening): ReactNode {
   const step = useStep();
   if (!step) return <AskForTeam why="to see your own matches" />;
   const [icon, place, title, detail] = step;
@@ -62,4 +61,9 @@ export function NextStep({ onOpen }: Opening): ReactNode {
       onPress={() => onOpen(place)}
     />
   );
+}
+
+/** With no match to come: the last practice night, or what the competition needs next. */
+export function NextStep(props: Opening): ReactNode {
+  return useSyncState(({ loaded }) => loaded) && <StepRow {...props} />;
 }

@@ -1,9 +1,8 @@
 // One file, so that the web app fetches them as one script.
 import type { ComponentType, ReactNode } from "react";
 import { useHasSeason } from "../../../workspace/hooks";
-import { NextMatch as NextMatchCard } from "./NextMatch";
+import { NextStep as StepRow } from "./NextStep";
 import { OnTheField as FieldList } from "./OnTheField";
-import { OurRank as RankText } from "./OurFigures";
 
 /** Without the season's rules, Home must still lead to Hand over and Settings. */
 function withSeasonOnly<Props extends object>(
@@ -15,7 +14,7 @@ function withSeasonOnly<Props extends object>(
 }
 
 export { StatusPill } from "../../syncStatus";
+export { MarkDone } from "./MarkDone";
 export { Notices } from "./Notices";
-export const NextMatch = withSeasonOnly(NextMatchCard);
+export const NextStep = withSeasonOnly(StepRow);
 export const OnTheField = withSeasonOnly(FieldList);
-export const OurRank = withSeasonOnly(RankText);

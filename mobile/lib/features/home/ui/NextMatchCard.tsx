@@ -1,51 +1,40 @@
-import { matchLabel } from "@toolbox/rules/records";
-import { doneEdits, venueDay, type OurMatch } from "@toolbox/rules/schedule";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, space } from "../../../colors";
 import { Icon } from "../../../components/Icon";
-import { showToast } from "../../../components/Toast";
 import { Touchable } from "../../../components/Touchable";
 import { Txt } from "../../../components/Txt";
-import { messageOf } from "../../../components/useAction";
-import { usePreferences } from "../../../storage/preferences";
-import { serverNow } from "../../../sync/serverNow";
-import { useCompetition } from "../../../workspace/competition";
-import { useWorkspace } from "../../../workspace/hooks";
-import { nextMatchWords, sideText } from "../words";
+import type { ComingMatch } from "../summary";
 
 type Props = {
-  match: OurMatch;
+  match: ComingMatch;
   now: number;
   /** Its frame has room for a larger title. */
   tall: boolean;
-  /** Drawn at the end of the last line. */
-  aside?: ReactNode;
   onOpen(): void;
+  onDone(): void;
 };
 
 const mostGrowth = 1.4;
+
+function countdown(milliseconds: number): string {
+  const minutes = Math.ceil(milliseconds / 60_000);
+  const hours = Math.floor(minutes / 60);
+  if (hours >= 48) return `${Math.floor(hours / 24)} days`;
+  return hours >= 1 ? `${hours} h ${minutes % 60} min` : `${minutes} min`;
+}
 
 /** Our next match in its alliance's colour. It fills the frame that it is put in. */
 export function NextMatchCard({
   match,
   now,
   tall,
-  aside,
   onOpen,
+  onDone,
 }: Props): ReactNode {
-  const { engine } = useWorkspace();
-  const lead = usePreferences((state) => state.reminderLeadMinutes);
-  const hereId = useCompetition()?.id;
-  const { over, title, urgent } = nextMatchWords(match, lead, now, hereId);
-  const mayBeOver =
-    urgent || (!match.start && match.day <= venueDay(now, match.timeZone));
-  const done = `${matchLabel(match)} is done`;
-  const markDone = (): void =>
-    void engine.saveBatch(doneEdits(match, serverNow(engine))).then(
-      (undo) => showToast(done, undo),
-      (error) => showToast(messageOf(error)),
-    );
+  const { over, title, countsDownTo, urgent, mayBeOver } = match.stages.reduce(
+    (reached, stage) => (stage.from <= now ? stage : reached),
+  );
   const shades = { ...colors.neutral, rest: colors[match.alliance].deep };
   return (
     <View style={styles.card}>
@@ -64,7 +53,7 @@ export function NextMatchCard({
           maxFontSizeMultiplier={tall ? 1 : 1.2}
           style={tall && styles.large}
         >
-          {title}
+          {countsDownTo ? `${title} ${countdown(countsDownTo - now)}` : title}
         </Txt>
         <View style={styles.last}>
           <Txt
@@ -73,16 +62,24 @@ export function NextMatchCard({
             numberOfLines={1}
             style={styles.side}
           >
-            {sideText(match)}
+            {match.side}
           </Txt>
-          {aside}
+          {match.chance && (
+            <Txt
+              kind="label"
+              color={colors.text.white}
+              maxFontSizeMultiplier={1.2}
+            >
+              {`${match.chance} to win`}
+            </Txt>
+          )}
         </View>
       </Touchable>
       {mayBeOver && (
         <Touchable
-          aria-label={done}
+          aria-label={`${match.label} is done`}
           shades={shades}
-          onPress={markDone}
+          onPress={onDone}
           style={styles.done}
         >
           <Icon name="check" />

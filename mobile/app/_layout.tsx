@@ -121,10 +121,12 @@ function WithWorkspace({ children }: { children: ReactNode }): ReactNode {
 
 /** Whether the last run left a summary to draw Home from. Undefined until storage has answered. */
 function useHasStoredHome(): boolean | undefined {
-  const [found, setFound] = useState<boolean>();
+  const [found, setFound] = useState<boolean | undefined>(
+    () => useHomeSummary.getState() && true,
+  );
   useEffect(() => {
-    // The rest of the code is fetched while Home is being drawn.
-    void readHomeSummary().then(setFound).then(Access.preload);
+    void readHomeSummary().then(setFound);
+    void Access.preload();
     // When another browser tab changes the user, the workspace opens anew, and the old one's Home must not show.
     return useSession.subscribe(({ started }) => started && setFound(false));
   }, []);

@@ -2,9 +2,13 @@ import { ExpoRoot } from "expo-router";
 import { useEffect, type ComponentType, type ReactNode } from "react";
 import { later, loadAllLater } from "../lib/components/later";
 import { keepOfflineCopy } from "../lib/device/offlineCopy.web";
+import { readHomeSummary } from "../lib/features/home";
 import { Download } from "../lib/launch/Download.web";
 
 type RouteFile = { default: ComponentType };
+
+/** Storage opens while the routes below are set up, so the first drawing can be Home. */
+export const summaryRead = readHomeSummary();
 
 /** These are in the script that loads at start. Every other route has a script of its own. */
 const firstRoutes = require.context(

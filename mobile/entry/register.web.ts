@@ -1,6 +1,6 @@
 // Fast Refresh needs this before React, and the root component in a file of its own.
 import "@expo/metro-runtime";
 import { registerRootComponent } from "expo";
-import { App } from "./App.web";
+import { App, summaryRead } from "./App.web";
 
-registerRootComponent(App);
+void summaryRead.then(() => registerRootComponent(App));

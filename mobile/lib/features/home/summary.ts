@@ -57,6 +57,7 @@ const key = storageKeys.store("home");
 
 /** Resolves to whether there is one. */
 export async function readHomeSummary(): Promise<boolean> {
+  if (useHomeSummary.getState()) return true;
   const stored = parseStored<HomeSummary>(
     await disk.get(key).catch(() => null),
   );

@@ -15,7 +15,7 @@ export function BracketKeeper(): ReactNode {
   const seasons = useSeasons();
   // Halfway through a long sync, a match can be here before the result that leads to it.
   const isWhole = useSyncState(
-    ({ loaded, receiving, ended }) => loaded && !receiving && !ended,
+    ({ loaded, receiving, ended }) => loaded && !receiving?.done && !ended,
   );
   return [...new Set([useCompetition(), useViewedCompetition()])].map(
     (competition) =>

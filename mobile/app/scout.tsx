@@ -25,7 +25,9 @@ export default function ScoutRoute(): ReactNode {
   const [opensOnReview, setOpensOnReview] = useState(step === "review");
   if (opensOnReview && step !== "review") setOpensOnReview(false);
   // A saved entry leaves for its summary a moment after its draft has gone, and no set-up need be drawn between.
-  if (useDeferredValue(step === "review") && step === "setup") return null;
+  const [saved, setSaved] = useState(false);
+  const wasInReview = useDeferredValue(step === "review");
+  if (saved || (wasInReview && step === "setup")) return null;
 
   if (match)
     return (
@@ -63,7 +65,10 @@ export default function ScoutRoute(): ReactNode {
       pane={
         <Review
           continued={!opensOnReview}
-          onSaved={(id) => router.replace(`/entries/${id}`)}
+          onSaved={(id) => {
+            setSaved(true);
+            router.replace(`/entries/${id}`);
+          }}
         />
       }
     />

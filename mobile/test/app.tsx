@@ -31,9 +31,13 @@ export async function type(label, text) {
 export const open = (route) =>
   act(async () => require("expo-router").router.push(route));
 
-/** Draws the app from Home. `overrides` replaces or adds route files. */
-export async function mount(overrides = {}) {
+/** Starts the app. `overrides` replaces or adds route files. */
+export const draw = (overrides = {}) =>
   renderRouter({ appDir: join(__dirname, "../app"), overrides });
+
+/** Draws the app from Home. */
+export async function mount(overrides?) {
+  draw(overrides);
   await screen.findByRole("button", { name: "Settings" }, slowly);
   // Home shows before the workspace has opened.
   await waitFor(() => expect(useSession.getState().started).toBe(true), slowly);

@@ -1,4 +1,4 @@
-import { engine, launch, press, slowly, stored } from "./app";
+import { draw, engine, launch, press, slowly, stored } from "./app";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { chanceText, forecast, rateTeams } from "@toolbox/rules/rating";
 import { matchId } from "@toolbox/rules/records";
@@ -6,8 +6,13 @@ import { shippedSeasons } from "@toolbox/rules/season";
 import { simulateCompetition } from "@toolbox/rules/simulation";
 import { act, screen, waitFor } from "expo-router/testing-library";
 import { v4 } from "uuid";
+import { useHomeSummary } from "../lib/features/home";
 import { disk } from "../lib/storage/disk";
-import { signOutHere } from "../lib/workspace/session";
+import {
+  openWorkspace,
+  signOutHere,
+  useSession,
+} from "../lib/workspace/session";
 import { restart } from "./teammate";
 
 const season = shippedSeasons()[0];
@@ -66,7 +71,9 @@ test("a restart shows this competition's figures while the earlier ones are unre
   await restart();
   await screen.findByText(chanceAfter(past), {}, slowly);
   await press("button", "Matches");
-  await screen.findByRole("button", { name: /^Q1, our match/ }, slowly);
+  await press("button", /^Q1, our match/);
+  await screen.findByText("Enter result", {}, slowly);
+  await press("button", "Back");
   await press("button", "Back");
   expect(stored("matches")).toHaveLength(1);
 
@@ -76,6 +83,52 @@ test("a restart shows this competition's figures while the earlier ones are unre
     if (result && number > 2) await act(() => engine().remove("matches", id));
   expect(chanceAfter(past.slice(0, 2))).not.toBe(chanceAfter(past));
   await screen.findByText(chanceAfter(past.slice(0, 2)), {}, slowly);
+});
+
+test("before the workspace opens, Home counts down to our match, moves on from a lapsed one, and takes a tap on Done", async () => {
+  await launch();
+  const matches = [30, 180, 240].map((minutes, at) => ({
+    ...ours,
+    number: at + 1,
+    startTime: new Date(Date.now() + minutes * 60_000).toISOString(),
+  }));
+  await goTo("Meet", 0, matches);
+  await screen.findByText("Q1 in 30 min", {}, slowly);
+
+  const { getMany } = disk;
+  let letOpen;
+  const held = new Promise((resolve) => (letOpen = resolve));
+  jest.spyOn(disk, "getMany").mockImplementation(async (keys) => {
+    await held;
+    return getMany(keys);
+  });
+  screen.unmount();
+  engine().close();
+  useSession.setState({ started: false, open: undefined });
+  useHomeSummary.setState(undefined, true);
+  const later = Date.now() + 170 * 60_000;
+  draw();
+  jest.setSystemTime(later);
+  await screen.findByText("Q2 in 10 min", {}, slowly);
+  expect(screen.getByText(/^Queue now · starts/)).toBeOnTheScreen();
+  await press("button", "Q2 is done");
+  await press("button", "Q2 is done");
+  expect(useSession.getState().open).toBeUndefined();
+
+  letOpen();
+  await screen.findByText("Q3 in 1 h 10 min", {}, slowly);
+  await press("button", "Undo: Q2 is done");
+  await screen.findByText("Q2 in 10 min", {}, slowly);
+});
+
+test("another workspace's Home shows none of the last one's matches", async () => {
+  await launch();
+  await goTo("Meet", 0, [ours]);
+  await screen.findByText("Q1, up now", {}, slowly);
+  const { workspace } = useSession.getState().open;
+  await act(() => openWorkspace({ ...workspace, id: v4(), teamNumber: 99 }));
+  expect(screen.getByText("99 Test")).toBeOnTheScreen();
+  expect(screen.queryByText("Q1, up now")).toBeNull();
 });
 
 test("signing out leaves no Home for the next launch to draw", async () => {

@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from "react";
 import { colors } from "../colors";
-import { Glyph } from "./Glyph";
+import { Path, Svg } from "./svg";
 
 /** Replaced at build time with the Material Symbols paths: see inlineIcons.babel.js. */
 declare function inlineIcons<const Name extends string>(
@@ -94,6 +94,8 @@ export function isIconName(name: string | undefined): name is IconName {
   return name !== undefined && Object.hasOwn(paths, name);
 }
 
+const keepsItsSize = { flexShrink: 0 };
+
 export const Icon = memo(function Icon({
   name,
   size = 24,
@@ -104,11 +106,14 @@ export const Icon = memo(function Icon({
   color?: string;
 }): ReactNode {
   return (
-    <Glyph
+    <Svg
+      width={size}
+      height={size}
       viewBox="0 -960 960 960"
-      path={paths[name]}
-      size={size}
-      color={color}
-    />
+      aria-hidden
+      style={keepsItsSize}
+    >
+      <Path d={paths[name]} fill={color} />
+    </Svg>
   );
 });

@@ -4,11 +4,12 @@ import { recordables } from "@toolbox/rules/scouting";
 import type { Season } from "@toolbox/rules/season";
 import { stopsOf, type Observed } from "@toolbox/rules/stats";
 import { counted } from "@toolbox/rules/text";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import Svg, { Path } from "react-native-svg";
+import { weakMapMemoize } from "reselect";
 import { colors } from "../colors";
 import { Legend } from "./Legend";
+import { Path, Svg } from "./svg";
 import { Txt } from "./Txt";
 
 /** Room at each end, in percent, so that a mark at the buzzer is drawn whole. */
@@ -17,12 +18,10 @@ const markWidth = 1.1;
 /** The gap in a broken mark, as a share of one of its pieces. */
 const gapShare = 0.7;
 
-const Shape = memo(Path);
-
 type Look = { label: string; color: string; maxCount: number; pieces: number };
 
 /** Each action's mark, by its key. The first of a colour is whole, the second is in two pieces, and so on. */
-function looksOf(season: Season): Map<string, Look> {
+const looksOf = weakMapMemoize((season: Season): Map<string, Look> => {
   const used = new Map<string, number>();
   return new Map(
     recordables(season).map(({ key, label, color, maxCount }) => {
@@ -31,7 +30,7 @@ function looksOf(season: Season): Map<string, Look> {
       return [key, { label, color: colors.zone[color], maxCount, pieces }];
     }),
   );
-}
+});
 
 type Props = {
   season: Season;
@@ -92,28 +91,25 @@ export function Timeline({
           viewBox={`0 0 100 ${height}`}
           preserveAspectRatio="none"
         >
-          <Shape
+          <Path
             d={band(0, starts.end)}
             fill={colors.neutral.rest}
             opacity={0.45}
           />
-          <Shape
-            d={band(starts.transition, starts.teleop)}
-            fill={colors.page}
-          />
-          <Shape
+          <Path d={band(starts.transition, starts.teleop)} fill={colors.page} />
+          <Path
             d={band(starts.endgame, starts.end)}
             fill={colors.accent.rest}
             opacity={0.12}
           />
           {stops.length > 0 && (
-            <Shape d={stops.join("")} fill={colors.danger.rest} opacity={0.4} />
+            <Path d={stops.join("")} fill={colors.danger.rest} opacity={0.4} />
           )}
           {[...marks].map(([color, path]) => (
-            <Shape key={color} d={path} fill={color} />
+            <Path key={color} d={path} fill={color} />
           ))}
           {cursor !== undefined && (
-            <Shape
+            <Path
               d={`M${across(cursor) - 0.3} 0h0.6V${height}h-0.6Z`}
               fill={colors.text.white}
             />

@@ -11,8 +11,11 @@ import { SessionContext, useSession } from "./sessionStore";
 
 type Props = { route: string; children: ReactNode };
 
-/** These need no stored entry or sheet to begin, so a match resumes as fast whatever the phone holds. */
-const shownAtOnce = ["calculator", "scout", "timer"];
+/**
+ * These need no stored entry or sheet to begin, so a match resumes as fast whatever the phone holds.
+ * A briefing waits by itself, for the competition of its match.
+ */
+const shownAtOnce = ["calculator", "scout", "timer", "matches/[id]/index"];
 /** These list one competition's figures, and hold no form that a record still unread could contradict. */
 const aboutOneCompetition = [
   "matches/index",
@@ -23,12 +26,16 @@ const aboutOneCompetition = [
   "playoffs",
 ];
 
-function AfterLoading({ route, children }: Props): ReactNode {
+/** Holds its children back until one competition's records have been read or, with none, every record. */
+export function AfterReading({
+  competitionId,
+  children,
+}: {
+  competitionId: string | undefined;
+  children: ReactNode;
+}): ReactNode {
   const { engine } = useWorkspace();
-  const viewedId = useViewedCompetition()?.id;
-  const isRead = useIsRead(
-    aboutOneCompetition.includes(route) ? viewedId : undefined,
-  );
+  const isRead = useIsRead(competitionId);
   const failure = useSyncState((state) => state.readFailure);
   useEffect(() => {
     // A failure shows as `readFailure`.
@@ -46,6 +53,17 @@ function AfterLoading({ route, children }: Props): ReactNode {
         <Button variant="accent" label="Try again" onPress={engine.load} />
       </Empty>
     </Screen>
+  );
+}
+
+function AfterLoading({ route, children }: Props): ReactNode {
+  const viewedId = useViewedCompetition()?.id;
+  return (
+    <AfterReading
+      competitionId={aboutOneCompetition.includes(route) ? viewedId : undefined}
+    >
+      {children}
+    </AfterReading>
   );
 }
 

@@ -157,9 +157,11 @@ function wasWrittenAt(
   { seasonId, chosenAt }: Competition,
 ): (pit: TeamScout) => boolean {
   if (!chosenAt) return () => false;
-  const choices = competitionsOf(competitions, seasonId)
-    .flatMap((other) => other.chosenAt ?? [])
-    .sort();
+  const choices = remembered(competitions, `choices in ${seasonId}`, () =>
+    competitionsOf(competitions, seasonId)
+      .flatMap((other) => other.chosenAt ?? [])
+      .sort(),
+  );
   const leftAt = choices.find((time) => time > chosenAt);
   const isFirst = choices[0] === chosenAt;
   return (pit) =>
@@ -171,6 +173,19 @@ function wasWrittenAt(
     );
 }
 
+function teamsWatchedIn(entries: MatchScout[]): Set<number> {
+  return remembered(
+    entries,
+    "teams",
+    () =>
+      new Set(
+        entries.flatMap(({ training, teamNumber }) =>
+          training ? [] : teamNumber,
+        ),
+      ),
+  );
+}
+
 /** What "this competition" holds, for lists, figures, hand-over and export alike. */
 export function contentsOf(
   held: Holding<Placed> & Pick<HeldRecords, "team-scouts">,
@@ -180,7 +195,9 @@ export function contentsOf(
   const matches = matchesAt(held, scope);
   const entries = shownAt(held, "match-scouts", scope);
   const picks = picksAt(held, scope);
-  const pits = [...held["team-scouts"].values()].filter((pit) => !pit.deleted);
+  const pits = remembered(held["team-scouts"], "shown", () =>
+    [...held["team-scouts"].values()].filter((pit) => !pit.deleted),
+  );
   const visited = new Set(
     competition ? pits.filter(wasWrittenAt(held, competition)) : pits,
   );
@@ -188,7 +205,7 @@ export function contentsOf(
   const isHere = (team: number): boolean => !roster[team]?.removed;
   const listed = [
     ...Object.keys(roster).map(Number).filter(isHere),
-    ...lineupTeams(matches),
+    ...remembered(matches, "teams", () => lineupTeams(matches)),
   ];
   const namesThisOne = ({ visits = {} }: TeamScout): boolean =>
     Object.keys(visits).some(
@@ -197,13 +214,13 @@ export function contentsOf(
     );
   // Until a roster or a line-up says who is here, the pits that were visited do.
   const met = [
-    ...entries.filter(({ training }) => !training),
     ...picks.filter(isMarked),
     ...pits.filter(namesThisOne),
     ...(listed.length > 0 ? [] : visited),
   ];
   const teams = new Set([
     ...listed,
+    ...teamsWatchedIn(entries),
     ...met.map(({ teamNumber }) => teamNumber),
   ]);
   return {

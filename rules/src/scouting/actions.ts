@@ -30,11 +30,14 @@ function fromElement(element: ScoringElement): Recordable {
   };
 }
 
+const fromElements = new WeakMap<Season, Recordable[]>();
+
 /** The season's scouting actions or, when it has none, one for each scoring element. */
 export function recordables(season: Season): Recordable[] {
-  return season.actions.length > 0
-    ? season.actions
-    : season.elements.map(fromElement);
+  if (season.actions.length > 0) return season.actions;
+  const made = fromElements.get(season) ?? season.elements.map(fromElement);
+  fromElements.set(season, made);
+  return made;
 }
 
 export function findRecordable(

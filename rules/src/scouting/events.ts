@@ -28,12 +28,11 @@ function withinLimits(
   season: Season,
   events: readonly MatchEvent[],
 ): MatchEvent[] {
-  const actions = new Map(recordables(season).map((a) => [a.key, a]));
   const replaced = replacedEvents(season, events);
   const used = new Map<string, number>();
   return events.filter((event) => {
     const { key, period, count } = event;
-    const action = actions.get(key);
+    const action = findRecordable(season, key);
     if (!action?.limit || replaced.has(event)) return true;
     const { limit, countsAs } = action;
     const half = halfOf(period);

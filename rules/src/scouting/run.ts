@@ -146,6 +146,8 @@ export function advanceRun(
   run: Run,
   step: RunStep,
   now: number,
+  /** The run's own, if they are at hand. */
+  events?: readonly MatchEvent[],
 ): Run {
   if (!hasStarted(run))
     return step.type === "start" ? { ...run, startedAt: now } : run;
@@ -166,7 +168,7 @@ export function advanceRun(
       );
     case "tap": {
       const tap = { at: now, key: step.key, count: step.count };
-      return tapRefusal(season, run, tap, now)
+      return tapRefusal(season, run, tap, now, events)
         ? run
         : { ...run, taps: [...run.taps, tap] };
     }

@@ -9,9 +9,11 @@ import {
   useMatch,
 } from "../../../lib/features/matches";
 import { matchLinks } from "../../../lib/matchLinks";
+import { useRecord } from "../../../lib/workspace/hooks";
+import { AfterReading } from "../../../lib/workspace/RouteGate";
 
-export default function BriefingRoute(): ReactNode {
-  const open = useMatch(useLocalSearchParams<{ id: string }>().id);
+function BriefingScreen({ id }: { id: string }): ReactNode {
+  const open = useMatch(id);
   const [leaving, setLeaving] = useState(false);
   if (!open) return leaving ? null : <NotFound what="match" />;
   function leave(): void {
@@ -24,5 +26,14 @@ export default function BriefingRoute(): ReactNode {
       right={<MatchActions open={open} links={matchLinks} onDeleted={leave} />}
       pane={<Briefing open={open} links={matchLinks} />}
     />
+  );
+}
+
+export default function BriefingRoute(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <AfterReading competitionId={useRecord("matches", id)?.competitionId}>
+      <BriefingScreen id={id} />
+    </AfterReading>
   );
 }

@@ -2,8 +2,8 @@ import { dayOf, type LooseWork } from "@toolbox/rules/competition";
 import type { Competition } from "@toolbox/rules/records";
 import { tiers, type Tier } from "@toolbox/rules/season";
 import { counted } from "@toolbox/rules/text";
-import { isThisYear } from "date-fns/isThisYear";
 import { parseISO } from "date-fns/parseISO";
+import { shortDate } from "../../device/timeText";
 
 const tierNames: Record<Tier, string> = {
   regular: "Regular",
@@ -22,13 +22,7 @@ export function dayText(competition: Competition): string {
 
 /** "Sat, Nov 7", for 2026-11-07. */
 export function dateText(date: string): string {
-  const day = parseISO(date);
-  return day.toLocaleDateString(undefined, {
-    weekday: "short",
-    month: "short",
-    day: "numeric",
-    year: isThisYear(day) ? undefined : "numeric",
-  });
+  return shortDate(parseISO(date), Date.now());
 }
 
 /** "34 matches, 2 entries". Empty if there is nothing. */

@@ -155,7 +155,8 @@ export function openLiveRun(
     step(step) {
       const now = readClock();
       const before = runNow();
-      const run = advanceRun(season, before, step, now);
+      const { events } = read(moment.getState());
+      const run = advanceRun(season, before, step, now, events);
       if (run === before) {
         if (step.type === "tap")
           moment.setState({ refusal: tapRefusal(season, run, step, now) });

@@ -100,13 +100,35 @@ function teamBrief(figures: Figures, team: number): TeamBrief {
   };
 }
 
-export function briefOf(
-  { figures, match, ours }: Pick<OpenMatch, "figures" | "match" | "ours">,
-  ourTeam: number,
-): MatchBrief {
+type Briefed = Pick<OpenMatch, "figures" | "match" | "ours">;
+
+/** Ours first. */
+export function sidesOf({
+  figures,
+  match,
+  ours,
+}: Briefed): Pick<SideBrief, "alliance" | "heading">[] {
+  const first = ours ?? "red";
+  return [first, opposite[first]].map((alliance) => {
+    const seed = seedOf(
+      figures.contents.competition?.alliances ?? [],
+      match[alliance],
+    );
+    return {
+      alliance,
+      heading: dotted(
+        allianceNames[alliance],
+        match.level === "playoff" && seed !== undefined && `Alliance ${seed}`,
+        ours && (alliance === ours ? "With us" : "Against us"),
+      ),
+    };
+  });
+}
+
+export function briefOf(open: Briefed, ourTeam: number): MatchBrief {
+  const { figures, match, ours } = open;
   const others = (alliance: Alliance): number[] =>
     match[alliance].filter((team) => team !== ourTeam);
-  const first = ours ?? "red";
   return {
     forecast: figures.forecastOf(match),
     warnings: (ours ? others(ours) : []).flatMap((partner) => {
@@ -116,20 +138,12 @@ export function briefOf(
       );
       return side ? `${partner}’s auto starts ${side}, as ours does.` : [];
     }),
-    sides: [first, opposite[first]].map((alliance) => {
-      const seed = seedOf(
-        figures.contents.competition?.alliances ?? [],
-        match[alliance],
-      );
+    sides: sidesOf(open).map(({ alliance, heading }) => {
       const hasBonuses =
         match.level === "qualification" && alliance === (ours ?? alliance);
       return {
         alliance,
-        heading: dotted(
-          allianceNames[alliance],
-          match.level === "playoff" && seed !== undefined && `Alliance ${seed}`,
-          ours && (alliance === ours ? "With us" : "Against us"),
-        ),
+        heading,
         teams: others(alliance).map((team) => teamBrief(figures, team)),
         bonuses: hasBonuses ? figures.outlook.bonuses(match[alliance]) : [],
       };

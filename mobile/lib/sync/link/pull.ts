@@ -1,5 +1,4 @@
 import { sameValue } from "@toolbox/rules/merge";
-import { unconfirmed } from "@toolbox/rules/records";
 import type { Replica } from "../replica/replica";
 import type { LinkDeps } from "../types";
 import { fetchPage, showProgress, type Page } from "./page";
@@ -37,9 +36,7 @@ async function storePage(replica: Replica, page: Page): Promise<void> {
     await replica.storeSynced({ copies, enqueue, position });
   if (page.changes.more) return;
   // The phone's migration made these, and the server's has not: its line-up had moved on.
-  const dropCopies = replica.copies
-    .all()
-    .filter(({ record }) => record.syncedAt === unconfirmed);
+  const dropCopies = replica.copies.unconfirmed();
   if (dropCopies.length > 0) await replica.storeSynced({ dropCopies });
 }
 

@@ -1,6 +1,7 @@
 import { readRecord } from "@toolbox/rules/merge";
 import {
   collectionNames,
+  unconfirmed,
   type AnyRecord,
   type CollectionName,
 } from "@toolbox/rules/records";
@@ -14,6 +15,8 @@ export class Copies {
     collectionNames.map((name) => [name, new Map()]),
   );
   private readonly unreadable = new Set<RawRecord | undefined>();
+
+  private readonly awaited = new Map<RawRecord | undefined, Copy>();
 
   get unreadableCount(): number {
     return this.unreadable.size;
@@ -35,6 +38,11 @@ export class Copies {
     );
   }
 
+  /** Those that a migration made, and no copy from the server has replaced. */
+  unconfirmed(): Copy[] {
+    return [...this.awaited.values()];
+  }
+
   /** Takes a record from the server, and returns it as it is to be stored. */
   addServed({ name, record }: Copy): RawRecord {
     const read = readRecord(name, record);
@@ -51,7 +59,9 @@ export class Copies {
   }
 
   delete(name: CollectionName, id: string): void {
-    this.unreadable.delete(this.raw(name, id));
+    const record = this.raw(name, id);
+    this.unreadable.delete(record);
+    this.awaited.delete(record);
     this.byName.get(name)?.delete(id);
   }
 
@@ -64,6 +74,8 @@ export class Copies {
     const byId = this.byName.get(name) ?? new Map<string, RawRecord>();
     this.byName.set(name, byId.set(record.id, record));
     if (!readable) this.unreadable.add(record);
+    if (record.syncedAt === unconfirmed)
+      this.awaited.set(record, { name, record });
     return record;
   }
 }

@@ -54,12 +54,11 @@ export function parsePosition(text: string | null): Position {
 
 /** The record with each list of objects cut to its first, which is enough to check its shape quickly. */
 export function sampleOf(record: RawRecord): unknown {
-  return Object.fromEntries(
-    Object.entries(record).map(([field, value]) => [
-      field,
-      Array.isArray(value) && typeof value[0] === "object"
-        ? value.slice(0, 1)
-        : value,
-    ]),
-  );
+  const sample: Record<string, unknown> = { ...record };
+  for (const field in sample) {
+    const value = sample[field];
+    if (Array.isArray(value) && typeof value[0] === "object")
+      sample[field] = value.slice(0, 1);
+  }
+  return sample;
 }

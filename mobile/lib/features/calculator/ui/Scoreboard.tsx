@@ -3,6 +3,7 @@ import {
   allianceNames,
   isEmptySheet,
   nearestBonus,
+  type RankingPoints,
 } from "@toolbox/rules/scoring";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -12,10 +13,18 @@ import { Txt } from "../../../components/Txt";
 import { useLargeText } from "../../../components/useLargeText";
 import { useDraftState } from "../../../editing/useDraft";
 import type { SheetDraft } from "../sheetDraft";
+import { SheetText } from "./SheetText";
 
 const capped = { maxFontSizeMultiplier: 1.2 };
 
-const Side = memo(function Side({
+function hintFor(points: RankingPoints | undefined): string | undefined {
+  if (!points?.bonuses.length) return undefined;
+  const hint = nearestBonus(points)?.text ?? "Every bonus earned";
+  // A bonus's number stays on a line with its name.
+  return hint.replace(/ (?=\d+$)/, "\u00a0");
+}
+
+function Side({
   draft,
   alliance,
 }: {
@@ -23,15 +32,6 @@ const Side = memo(function Side({
   alliance: Alliance;
 }): ReactNode {
   const roomy = !useLargeText();
-  const total = useDraftState(draft, ({ score }) => score[alliance].total);
-  const points = useDraftState(draft, ({ ranking, columns }) =>
-    isEmptySheet(columns) ? undefined : ranking?.[alliance].total,
-  );
-  const hint = useDraftState(draft, ({ ranking }) =>
-    ranking?.[alliance].bonuses.length
-      ? (nearestBonus(ranking[alliance])?.text ?? "Every bonus earned")
-      : undefined,
-  );
   return (
     <View style={[styles.side, { backgroundColor: colors[alliance].deep }]}>
       <View style={styles.top}>
@@ -39,27 +39,65 @@ const Side = memo(function Side({
           <Txt {...capped} kind="label">
             {allianceNames[alliance]}
           </Txt>
-          {points !== undefined && (
-            <Txt {...capped} kind="badge">{`${points} RP`}</Txt>
-          )}
+          <SheetText
+            {...capped}
+            kind="badge"
+            draft={draft}
+            says={({ ranking, columns }) =>
+              isEmptySheet(columns)
+                ? undefined
+                : ranking && `${ranking[alliance].total} RP`
+            }
+          />
         </View>
-        <Txt
+        <SheetText
           {...capped}
           kind="count"
           testID={`${alliance}-total`}
           color={colors.text.white}
           style={styles.total}
-        >
-          {total}
-        </Txt>
+          draft={draft}
+          says={({ score }) => score[alliance].total}
+        />
       </View>
-      {roomy && hint !== undefined && (
-        <Txt kind="badge" style={styles.hint}>
-          {/* A bonus's number stays on a line with its name. */}
-          {hint.replace(/ (?=\d+$)/, "\u00a0")}
-        </Txt>
+      {roomy && (
+        <SheetText
+          kind="badge"
+          style={styles.hint}
+          draft={draft}
+          says={({ ranking }) => hintFor(ranking?.[alliance])}
+        />
       )}
     </View>
+  );
+}
+
+const Totals = memo(function Totals({
+  draft,
+  opens,
+}: {
+  draft: SheetDraft;
+  opens: boolean;
+}): ReactNode {
+  return (
+    <>
+      <Side draft={draft} alliance="red" />
+      <View style={styles.middle}>
+        <SheetText
+          {...capped}
+          kind="badge"
+          center
+          draft={draft}
+          says={({ result }) => result}
+        />
+        {opens && (
+          <Txt {...capped} kind="badge" center color={colors.accent.rest}>
+            Details
+          </Txt>
+        )}
+      </View>
+      <Side draft={draft} alliance="blue" />
+    </>
   );
 });
 
@@ -72,25 +110,12 @@ export function Scoreboard({
   /** Absent while the breakdown stands beside it. */
   onOpen?(): void;
 }): ReactNode {
-  const score = useDraftState(draft, (sheet) => sheet.score);
-  const result = useDraftState(draft, (sheet) => sheet.result);
-  const spoken = `Red ${score.red.total}, Blue ${score.blue.total}. ${result}`;
-  const board = (
-    <>
-      <Side draft={draft} alliance="red" />
-      <View style={styles.middle}>
-        <Txt {...capped} kind="badge" center>
-          {result}
-        </Txt>
-        {onOpen && (
-          <Txt {...capped} kind="badge" center color={colors.accent.rest}>
-            Details
-          </Txt>
-        )}
-      </View>
-      <Side draft={draft} alliance="blue" />
-    </>
+  const spoken = useDraftState(
+    draft,
+    ({ score, result }) =>
+      `Red ${score.red.total}, Blue ${score.blue.total}. ${result}`,
   );
+  const board = <Totals draft={draft} opens={onOpen !== undefined} />;
   return onOpen ? (
     <Touchable
       aria-label={`${spoken}. Show the breakdown`}

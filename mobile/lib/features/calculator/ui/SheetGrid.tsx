@@ -22,6 +22,7 @@ import type { Sheet, SheetDraft } from "../sheetDraft";
 import { useDraftState } from "../../../editing/useDraft";
 import type { RowProps, Target } from "./elementControls";
 import { ElementRow } from "./ElementRow";
+import { SheetText } from "./SheetText";
 import { ValuePad } from "./ValuePad";
 
 function Drawer({
@@ -79,21 +80,20 @@ function Subtotal({
   alliance: Alliance;
   section: Section;
 }): ReactNode {
-  const points = useDraftState(draft, ({ score }) =>
-    section === "penalty"
-      ? `gives ${score[alliance].given}`
-      : score[alliance][section],
-  );
   return (
-    <Txt
+    <SheetText
       kind="badge"
       center
       maxFontSizeMultiplier={1.5}
       color={colors[alliance].light}
       style={styles.side}
-    >
-      {`${allianceNames[alliance]} ${points}`}
-    </Txt>
+      draft={draft}
+      says={({ score }) =>
+        section === "penalty"
+          ? `${allianceNames[alliance]} gives ${score[alliance].given}`
+          : `${allianceNames[alliance]} ${score[alliance][section]}`
+      }
+    />
   );
 }
 

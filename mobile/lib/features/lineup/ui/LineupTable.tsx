@@ -84,6 +84,8 @@ export function LineupTable({ pad, lineup, press }: Typing): ReactNode {
         offset: index * rowHeight,
       })}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      // A long line-up opens at its end, so the rows at its top would be drawn for nothing.
+      initialNumToRender={newest > 10 ? 1 : 10}
       windowSize={3}
     />
   );

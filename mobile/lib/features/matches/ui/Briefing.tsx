@@ -68,7 +68,7 @@ export function Briefing({
   const { figures, match, ours } = open;
   const { teamNumber } = useWorkspace().workspace;
   const brief = useMemo(
-    () => briefOf({ figures, match, ours }, teamNumber),
+    () => !match.result && briefOf({ figures, match, ours }, teamNumber),
     [figures, match, ours, teamNumber],
   );
   const plan = usePlanOf(match);
@@ -80,7 +80,7 @@ export function Briefing({
         {match.replayedAt && (
           <Txt color={colors.stale}>Replayed: only the new play counts.</Txt>
         )}
-        {!match.result && (
+        {brief && (
           <>
             <ExpectedStart timetable={open.timetable} matchId={match.id} />
             <Prospects
@@ -129,7 +129,6 @@ export function Briefing({
         )}
         <Played
           open={open}
-          brief={brief}
           links={links}
           onTeam={(team) => setExplained([team])}
         />

@@ -14,7 +14,7 @@ import {
 } from "../../../components/Timeline";
 import { Touchable } from "../../../components/Touchable";
 import { Txt } from "../../../components/Txt";
-import type { MatchBrief } from "../briefing";
+import { sidesOf } from "../briefing";
 import type { MatchLinks } from "../links";
 import { reportsOf } from "../teamMatches";
 import type { OpenMatch } from "../useMatch";
@@ -67,10 +67,7 @@ function Robot({
 }
 
 /** A match that has been played: its result, beside what scouts saw each robot do. */
-export function Played({
-  brief,
-  ...props
-}: Props & { brief: MatchBrief }): ReactNode {
+export function Played(props: Props): ReactNode {
   const { figures, match, ours } = props.open;
   const { season } = figures;
   const { result, sheetId } = match;
@@ -103,7 +100,7 @@ export function Played({
           onPress={() => props.links.sheet(sheetId)}
         />
       )}
-      {brief.sides.map(({ alliance, heading }) => {
+      {sidesOf(props.open).map(({ alliance, heading }) => {
         const details = result
           ? dotted(...resultDetails(season, result[alliance]))
           : "";

@@ -1,5 +1,5 @@
-import { launch, open, stored, type } from "./app";
-import { arrive, q, sees, tap, totals } from "./meet";
+import { launch, open, press, stored, type } from "./app";
+import { arrive, button, q, sees, tap, totals } from "./meet";
 import { tap as tapLabels } from "./tap";
 import { restart } from "./teammate";
 
@@ -66,3 +66,39 @@ test("a typed line-up outlasts a restart, and a correction keeps the match's res
   await tapLabels(/^Q2 Red 1/, "Surrogate");
   expect(stored("matches")[1].surrogates ?? []).toEqual([]);
 });
+
+test.each([
+  ["whole", [], "5-0-0"],
+  ["cut off", ["The line-up goes on with Q9"], "6-0-0"],
+])(
+  "a paste that ends with two teams a match ahead can be %s",
+  async (_, ticks, record) => {
+    await arrive([]);
+    const rows = [
+      "1 2 3 4",
+      "1 5 6 2",
+      "3 4 5 6",
+      "1 3 2 5",
+      "1 4 6 3",
+      "2 4 5 6",
+      "1 6 2 3",
+      "1 4 2 5",
+    ];
+    await open("/lineup/paste");
+    await type(
+      "Matches or results",
+      [
+        "Match,Red 1,Red 2,Blue 1,Blue 2,Red score,Blue score",
+        ...rows.map(
+          (row, at) =>
+            `Q${at + 1},${row.split(" ").map((team) => team.repeat(4))},30,20`,
+        ),
+      ].join("\n"),
+    );
+    await sees(/the third match of 1111 and 2222/);
+    for (const tick of ticks) await press("checkbox", tick);
+    await tap("Save 8 matches");
+    await open("/standings");
+    await button(new RegExp(`1111, .*${record}`));
+  },
+);

@@ -1,4 +1,5 @@
 export { lineupChanges, type MatchChange } from "./lineupChanges";
+export { openEnd } from "./openEnd";
 export { opposite, resultText, resultDetails, winnerOf } from "./outcome";
 export {
   latestPlayStart,
@@ -13,9 +14,4 @@ export {
   type Box,
   type ResultValues,
 } from "./resultForm";
-export {
-  stationFields,
-  teamsFormSchema,
-  teamsValuesOf,
-  type TeamsValues,
-} from "./teamsForm";
+export { stationFields, teamsFormSchema, teamsValuesOf } from "./teamsForm";

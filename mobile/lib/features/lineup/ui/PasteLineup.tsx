@@ -4,7 +4,11 @@ import {
   matchRemovals,
 } from "@toolbox/rules/competition";
 import { parseLineup } from "@toolbox/rules/lineupText";
-import { lineupChanges, type MatchChange } from "@toolbox/rules/matches";
+import {
+  lineupChanges,
+  openEnd,
+  type MatchChange,
+} from "@toolbox/rules/matches";
 import { labelOf, type Competition } from "@toolbox/rules/records";
 import { counted } from "@toolbox/rules/text";
 import { useMemo, useState, type ReactNode } from "react";
@@ -40,6 +44,7 @@ export function PasteLineup({ competition, onSaved }: Props): ReactNode {
   const { engine, workspace } = useWorkspace();
   const lineup = useMatches(competition.id);
   const [removesRest, setRemovesRest] = useState(false);
+  const [goesOn, setGoesOn] = useState(false);
   const pasted = usePastedText(useDraftStore(competition.id));
   const { text } = pasted;
   const season = useSeason(competition.seasonId);
@@ -52,6 +57,8 @@ export function PasteLineup({ competition, onSaved }: Props): ReactNode {
     () => lineupChanges(lineup, matches),
     [lineup, matches],
   );
+  const changed = changes.map(({ match }) => match);
+  const end = openEnd(lineup, changed);
   // A list of results leaves out every match that is still to be played, which is no reason to remove them.
   const rest = matches.every(({ result }) => result)
     ? []
@@ -61,8 +68,8 @@ export function PasteLineup({ competition, onSaved }: Props): ReactNode {
 
   async function save(): Promise<void> {
     const { records } = engine.store.getState();
-    const changed = changes.map(({ match }) => match);
-    const edits = lineupEdits(records, competition.id, changed);
+    const saved = end && goesOn ? [...changed, end.next] : changed;
+    const edits = lineupEdits(records, competition.id, saved);
     const undo = await engine.saveBatch([
       ...edits,
       ...planEdits(records, edits, workspace.teamNumber),
@@ -124,6 +131,14 @@ export function PasteLineup({ competition, onSaved }: Props): ReactNode {
                   </Txt>
                 )}
               </View>
+            )}
+            {end && (
+              <CheckRow
+                label={`The line-up goes on with ${labelOf(end.next)}`}
+                detail={`If it ends here, the third match of ${end.teams.join(" and ")} is a surrogate one, which doesn’t count for rank.`}
+                checked={goesOn}
+                onChange={setGoesOn}
+              />
             )}
             {rest.length > 0 && (
               <CheckRow

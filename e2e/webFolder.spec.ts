@@ -4,6 +4,7 @@ import { startFileHost } from "./support/fileHost";
 import { expect, test as base } from "./support/fixtures";
 import { addMember } from "./support/members";
 import { button, tap } from "./support/scouting";
+import { writesFinished } from "./support/storage";
 
 /** `hostAt(path)` writes the folder with the real command, and serves it. */
 const test = base.extend({
@@ -63,6 +64,29 @@ test("a folder at /my-team/ signs in to a server elsewhere, installs, and reload
   await expect(button(page, "Reset")).toBeVisible();
   await page.goto(`${host.url}teams/new`);
   await expect(page.getByLabel("Team name")).toBeVisible();
+});
+
+test("a folder at /scout/ opens Home, and reaches the screen of the same name, offline too", async ({
+  page,
+  hostAt,
+}) => {
+  const host = await hostAt("/scout/");
+  await page.goto(`${host.url}join/`);
+  await expect(page).toHaveURL(/\/scout\/screens\/join/);
+  await expect(
+    page.getByRole("heading", { name: "Join a team" }),
+  ).toBeVisible();
+  await page.goto(host.url);
+  await tap(page, "Start without an account");
+  await button(page, "Settings").waitFor();
+  await cacheApp(page);
+  await writesFinished(page);
+  await host.stop();
+  await page.goto(host.url);
+  await tap(page, "Scout a match");
+  await expect(page).toHaveURL(`${host.url}screens/scout`);
+  await page.reload();
+  await expect(button(page, "Scout this match")).toBeVisible();
 });
 
 test("a folder at / opens a deep link on a first visit, from a host's 404.html", async ({

@@ -22,7 +22,7 @@ function setUp() {
     writeFileSync(at(name), text);
   }
   put("built/index.html", "<title></title>");
-  put("built/routes.json", '["/", "/scout", "/teams/new"]');
+  put("built/routes.json", '["/", "/scout", "/teams/new", "/teams/[number]/"]');
   put("built/_expo/one.js", '"/app" "/app/sw.js" "/apple" `${server}/app/`');
   return {
     at,
@@ -47,13 +47,23 @@ test.each([
   );
 });
 
+test.each(["/scout", "/team", "/teams", "/teams/4321"])(
+  "at %s/, which a screen's address starts with, the files stay and the screens go a level down",
+  (base) => {
+    const { write, read } = setUp();
+    expect(write(base)).toContain(`at ${base}/.`);
+    expect(read("site/_expo/one.js")).toContain(
+      `"${base}/screens" "${base}/sw.js"`,
+    );
+    expect(read("site/screens/index.html")).toBe(read("site/index.html"));
+  },
+);
+
 test.each([
   ["/my team/", "is not a path"],
   ['/"><b>/', "is not a path"],
   ["/../", "is not a path"],
   ["/$&/", "is not a path"],
-  ["/scout/", "screen at /scout"],
-  ["/team/", "screen at /teams/new"],
 ])("the path %s is refused, and nothing is written", (path, message) => {
   const { write, at } = setUp();
   expect(() => write(path)).toThrow(message);

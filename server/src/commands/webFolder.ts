@@ -27,7 +27,7 @@ const policy = Object.entries({
   .join("; ");
 
 /** "/my-team" for a path or a whole address, with or without its slashes, and "" for the top of a site. */
-function basePath(given: string, routes: string[]): string {
+function basePath(given: string): string {
   const parts = given
     .replace(/^https?:\/\/[^/]+/i, "")
     .split("/")
@@ -36,25 +36,38 @@ function basePath(given: string, routes: string[]): string {
     throw new PlainError(
       `"${given}" is not a path such as /my-team/. Use letters, digits, hyphens and slashes.`,
     );
-  const base = parts.map((part) => `/${part}`).join("");
-  // The router cuts its base off the front of every address, even of one that leads from screen to screen.
-  const hidden = base && routes.find((route) => route.startsWith(base));
-  if (hidden)
-    throw new PlainError(
-      `${base}/ would hide the app's own screen at ${hidden}. Choose another path, such as /my-${base.slice(1)}/.`,
-    );
-  return base;
+  return parts.map((part) => `/${part}`).join("");
+}
+
+/**
+ * The router cuts its base off the front of every address, even of one that leads from screen to
+ * screen. So where a screen's address could start with the folder's, the screens go a level down.
+ */
+function routerBase(base: string, routes: string[]): string {
+  const isHidden = (route: string): boolean => {
+    const [fixed = "", parameter] = route.split("[");
+    return fixed.startsWith(base) || (!!parameter && base.startsWith(fixed));
+  };
+  return base && routes.some(isHidden) ? `${base}/screens` : base;
 }
 
 /** The built app's files, moved from /app to `base`. */
 function movedFiles(
   webDir: string,
   base: string,
+  routes: string[],
 ): Map<string, string | Buffer> {
+  const screens = routerBase(base, routes);
   const read = (name: string): string | Buffer => {
     const bytes = readFileSync(join(webDir, name));
     if (!/\.(js|html|json)$/.test(name)) return bytes;
-    const text = bytes.toString().replace(/(?<=["'`])\/app(?=[/"'`])/g, base);
+    // The router's base is the only address with nothing after it.
+    const text = bytes
+      .toString()
+      .replace(
+        /(?<=["'`])\/app([/"'`])/g,
+        (_, next) => (next === "/" ? base : screens) + next,
+      );
     return name.endsWith(".html")
       ? text.replace(
           "<title>",
@@ -75,6 +88,8 @@ function movedFiles(
     ["404.html", read("index.html")],
     // An invitation is often a first visit, on any host.
     ["join/index.html", read("index.html")],
+    // Home can be reloaded on any host.
+    [join(screens.slice(base.length + 1), "index.html"), read("index.html")],
     // Without it, GitHub Pages leaves out folders whose names begin with an underscore.
     [".nojekyll", ""],
     ...names.map((name) => [name, read(name)] as const),
@@ -92,8 +107,9 @@ export function writeWebFolder(
     throw new PlainError(
       `${webDir} holds no built web app. Run npm run build first.`,
     );
-  const base = basePath(path, JSON.parse(readFileSync(routesFile, "utf8")));
-  const files = movedFiles(webDir, base);
+  const base = basePath(path);
+  const routes = JSON.parse(readFileSync(routesFile, "utf8"));
+  const files = movedFiles(webDir, base, routes);
 
   const page = join(folder, "index.html");
   const ours = existsSync(page) && readFileSync(page, "utf8").includes(mark);

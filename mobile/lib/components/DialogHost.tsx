@@ -24,6 +24,10 @@ export type DialogProps = {
 /** The open dialogs by id, the top one last. */
 const useDialogs = create<Record<string, DialogProps>>(() => ({}));
 
+export function useHasDialog(): boolean {
+  return useDialogs((dialogs) => Object.keys(dialogs).length > 0);
+}
+
 /** Shows `dialog` in the host for as long as the caller is mounted. */
 export function useHosted(dialog: DialogProps): void {
   const id = useId();

@@ -7,6 +7,7 @@ import { IconButton } from "./Button";
 import { Empty } from "./Card";
 import { headerLook, Pane, type PaneProps } from "./Pane";
 import { BackAction } from "./screenContext";
+import { useRoomForUndo } from "./Toast";
 import { Txt } from "./Txt";
 import { useBreakpoint } from "./useBreakpoint";
 
@@ -43,6 +44,7 @@ export function TitleBar({
   right,
 }: HeaderProps): ReactNode {
   const back = use(BackAction);
+  const room = useRoomForUndo();
   return (
     <View style={styles.bar}>
       <View style={styles.side}>
@@ -68,7 +70,7 @@ export function TitleBar({
           </Txt>
         ) : null}
       </View>
-      <View style={[styles.side, styles.right]}>{right}</View>
+      <View style={[styles.side, styles.right, room]}>{right}</View>
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Screen } from "../lib/components/Screen";
 import { WorkspaceChoice } from "../lib/features/account";
-import { startAtHome } from "../lib/startAtHome";
+import { startAtHome, startConnected } from "../lib/startAtHome";
 
 export default function Workspaces(): ReactNode {
   return (
@@ -10,6 +10,7 @@ export default function Workspaces(): ReactNode {
       pane={
         <WorkspaceChoice
           onOpened={startAtHome}
+          onConnected={startConnected}
           onInvitation={() => router.push("/join")}
           onAccount={() => router.push("/account")}
         />

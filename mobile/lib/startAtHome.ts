@@ -7,3 +7,10 @@ export function startAt(route: Href): void {
 }
 
 export const startAtHome = (): void => startAt("/");
+
+/** Work that came from another competition may be ours under another name, so that is asked first. */
+export function startConnected(otherCompetitionId: string | undefined): void {
+  startAt(
+    otherCompetitionId ? `/competition?arrived=${otherCompetitionId}` : "/",
+  );
+}

@@ -1,14 +1,17 @@
 import { engine, launch, mount, open, press, slowly } from "./app";
 import NetInfo from "@react-native-community/netinfo";
+import { teamScoutId } from "@toolbox/rules/records";
 import { shippedSeasons } from "@toolbox/rules/season";
 import axios from "axios";
 import { act, screen } from "expo-router/testing-library";
 import { v4 } from "uuid";
 import { ApiError } from "../lib/api/errors";
 import { StorageError } from "../lib/device/storageError";
+import { useAccount } from "../lib/storage/account";
 import { disk } from "../lib/storage/disk";
 import { usePreferences } from "../lib/storage/preferences";
 import { fakeServer } from "../lib/sync/test/fakeApi";
+import { startOnPhone } from "../lib/workspace/phoneWorkspaces";
 import { useSession } from "../lib/workspace/session";
 
 const spies = [];
@@ -79,6 +82,48 @@ test("the pill shows a clash, and full storage until what was not written has be
   for (const name of ["A", "B"]) await savePlan(name, id, null);
   await press("button", "1 clash · 0 pending");
   await see("Clashes (1)");
+});
+
+test("a clash keeps its place when its other version is taken", async () => {
+  await launch("/sync");
+  const { id: workspaceId } = useSession.getState().open.workspace;
+  for (const teamNumber of [11, 22])
+    for (const text of ["A", "B"]) {
+      jest.setSystemTime(Date.now() + 1000);
+      const [id, change] = [
+        teamScoutId(workspaceId, teamNumber),
+        { teamNumber, drivetrain: text, notes: text },
+      ];
+      await act(() => engine().save("team-scouts", id, change, null));
+    }
+  const cards = () =>
+    screen.getAllByText(/^Team \d+ · /).map(({ props }) => props.children);
+  const before = cards();
+  expect(before).toHaveLength(4);
+  await press("button", `Use other: ${before[2]}`);
+  await see("Versions swapped");
+  expect(cards()).toEqual(before);
+});
+
+test("a phone that connects from another competition is asked whether it is the same one", async () => {
+  await launchOnline();
+  const choose = (name) =>
+    act(() =>
+      engine().save("competitions", v4(), {
+        name,
+        chosenAt: new Date().toISOString(),
+      }),
+    );
+  await choose("State Champs");
+  const user = { ...useAccount.getState().user, email: "ana@example.org" };
+  await act(() => useAccount.update({ user }));
+  await act(() => startOnPhone({ teamNumber: 4321 }));
+  await choose("State Championship");
+  await open("/connect");
+  await press("button", /^4321 Gears/);
+  await press("button", "Yes, merge them");
+  await see("Merged into State Champs");
+  expect(screen).toHavePathname("/");
 });
 
 test("the app goes on syncing when the system never says that the connection is back", async () => {

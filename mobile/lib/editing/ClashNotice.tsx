@@ -16,6 +16,7 @@ import { Txt } from "../components/Txt";
 import type { ClashChoice } from "../sync/types";
 import { useWorkspace } from "../workspace/hooks";
 import { useMemberName } from "../workspace/useMemberName";
+import { clashesInOrder } from "./clashOrder";
 import { canKeepBoth, unitLabel } from "./unitWords";
 import { useWording, Versions } from "./Versions";
 
@@ -130,7 +131,7 @@ export function ClashNotice({
   if (!record?.conflicts?.length || record.deleted) return null;
   return (
     <View style={style}>
-      <Clashes name={name} record={record} conflicts={record.conflicts} />
+      <Clashes name={name} record={record} conflicts={clashesInOrder(record)} />
     </View>
   );
 }

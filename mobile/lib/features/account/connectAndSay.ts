@@ -3,15 +3,12 @@ import { showToast } from "../../components/Toast";
 import type { PhoneWorkspace } from "../../storage/phone";
 import { connect } from "../../workspace/connect";
 
-/** Connects, and says where the work went. */
+/** Connects, and says so. Resolves to the id of the phone's competition, if the team is at another. */
 export async function connectAndSay(
   unlinked: PhoneWorkspace,
   workspace: Workspace,
-): Promise<void> {
+): Promise<string | undefined> {
   const { question } = await connect(unlinked, workspace);
-  showToast(
-    question
-      ? `This phone’s work is under ${question.theirs.name}`
-      : "This phone’s work came along",
-  );
+  showToast("This phone’s work came along");
+  return question?.theirs.id;
 }

@@ -6,6 +6,7 @@ import {
   type Conflict,
   type Records,
 } from "@toolbox/rules/records";
+import { clashesInOrder } from "../../editing/clashOrder";
 import { isTeamCopy } from "../../sync/replica/queue";
 import type { EngineState, QueueItem } from "../../sync/types";
 
@@ -41,11 +42,12 @@ function recordsThat(
   );
 }
 
+/** In an order that deciding one of them doesn't change. */
 export function clashRows(records: EngineState["records"]): SyncRow[] {
   return recordsThat(records, ({ deleted, conflicts }) => conflicts && !deleted)
-    .sort((a, b) => latestFirst(a.record.updatedAt, b.record.updatedAt))
+    .sort((a, b) => latestFirst(a.record.createdAt, b.record.createdAt))
     .flatMap((named) =>
-      (named.record.conflicts ?? []).map((conflict) => ({
+      clashesInOrder(named.record).map((conflict) => ({
         ...named,
         kind: "clash" as const,
         key: `${named.name}/${named.record.id}/${conflict.id}`,
@@ -87,7 +89,7 @@ export function syncRows(
       refused.map(rowOf),
       "They stay here until you decide.",
     ),
-    ...section("Clashes", clashRows(records), "The later change is in use."),
+    ...section("Clashes", clashRows(records)),
     ...section(
       "Waiting to send",
       waiting.filter((item) => !isTeamCopy(item)).map(rowOf),

@@ -11,8 +11,12 @@ import { connectAndSay } from "../connectAndSay";
 import { CredentialsForm } from "./CredentialsForm";
 import { Create, Join, OwnWorkspaces } from "./ServerWorkspaces";
 
+export type ConnectProps = {
+  onConnected(otherCompetitionId: string | undefined): void;
+};
+
 /** Leads from a workspace on this phone, through an account, to a new or an existing one on a server. */
-export function Connect({ onConnected }: { onConnected(): void }): ReactNode {
+export function Connect({ onConnected }: ConnectProps): ReactNode {
   const captain = isCaptain(useWorkspace());
   const unlinked = usePhoneWorkspace();
   const email = useAccount(({ user }) => user?.email);
@@ -51,13 +55,17 @@ export function Connect({ onConnected }: { onConnected(): void }): ReactNode {
     teamNumber && teamNumber !== workspace.teamNumber
       ? setOtherTeam(workspace)
       : moveTo(workspace);
-  const create = <Create enter={moveTo} from={unlinked} />;
+  const create = <Create enter={moveTo} from={unlinked} isMain={captain} />;
   return (
     <Pane width="main">
       <Txt>{`Signed in as ${email}. Choose where this phone’s work goes.`}</Txt>
       <OwnWorkspaces enter={enter} />
       {captain && create}
-      <Join enter={enter} joinCode={unlinked.workspace.joinCode} />
+      <Join
+        enter={enter}
+        joinCode={unlinked.workspace.joinCode}
+        isMain={!captain}
+      />
       {!captain && create}
       {otherTeam && (
         <Confirm

@@ -22,6 +22,9 @@ import { TeamFields } from "./TeamFields";
 
 type Entering = { enter(workspace: Workspace): Promise<void> };
 
+/** Of the two ways into a workspace, the likelier one has the accent. */
+type WayIn = Entering & { isMain?: boolean };
+
 export function OwnWorkspaces({ enter }: Entering): ReactNode {
   const { workspaces, user } = useAccount();
   const [ended, setEnded] = useState<string[]>([]);
@@ -61,7 +64,8 @@ export function OwnWorkspaces({ enter }: Entering): ReactNode {
 export function Join({
   enter,
   joinCode: offered = "",
-}: Entering & { joinCode?: string }): ReactNode {
+  isMain,
+}: WayIn & { joinCode?: string }): ReactNode {
   const { control, submit, busy, error } = useSimpleForm({
     schema: joinSchema,
     values: { joinCode: offered },
@@ -85,7 +89,12 @@ export function Join({
         onSubmitEditing={submit}
       />
       <ErrorText>{error}</ErrorText>
-      <Button variant="accent" label="Join" working={busy} onPress={submit} />
+      <Button
+        variant={isMain ? "accent" : "neutral"}
+        label="Join"
+        working={busy}
+        onPress={submit}
+      />
     </Card>
   );
 }
@@ -94,7 +103,8 @@ export function Join({
 export function Create({
   enter,
   from,
-}: Entering & { from?: PhoneWorkspace }): ReactNode {
+  isMain,
+}: WayIn & { from?: PhoneWorkspace }): ReactNode {
   const [id] = useState(() => v4());
   const form = useSimpleForm({
     schema: typedTeamSchema,
@@ -114,6 +124,7 @@ export function Create({
       <TeamFields form={form} />
       <ErrorText>{form.error}</ErrorText>
       <Button
+        variant={isMain ? "accent" : "neutral"}
         label="Create workspace"
         working={form.busy}
         onPress={form.submit}

@@ -11,6 +11,7 @@ import { workOnPhoneFor } from "../../../workspace/connect";
 import { workspaceTitle } from "../../../workspace/identity";
 import { openWorkspace } from "../../../workspace/session";
 import { connectAndSay } from "../connectAndSay";
+import type { ConnectProps } from "./Connect";
 import { PhoneWorkspaces } from "./PhoneWorkspaces";
 import { Create, Join, OwnWorkspaces } from "./ServerWorkspaces";
 import { SignedInAs } from "./SignedInAs";
@@ -18,8 +19,9 @@ import { WaysIn, type WaysInProps } from "./WaysIn";
 
 export function WorkspaceChoice({
   onAccount,
+  onConnected,
   ...ways
-}: WaysInProps & { onAccount(): void }): ReactNode {
+}: WaysInProps & ConnectProps & { onAccount(): void }): ReactNode {
   const { onOpened } = ways;
   const [asking, setAsking] = useState<[PhoneWorkspace, Workspace]>();
   const invitedWith = useAccount(({ invitation }) => invitation?.joinCode);
@@ -31,14 +33,16 @@ export function WorkspaceChoice({
     const found = workOnPhoneFor(workspace);
     if (found && !found.surely && isNew)
       return setAsking([found.unlinked, workspace]);
-    if (!found?.surely) await openWorkspace(workspace);
-    else
-      await connectAndSay(found.unlinked, workspace).catch((error: unknown) => {
+    const open = (): Promise<void> => openWorkspace(workspace).then(onOpened);
+    if (!found?.surely) return open();
+    await connectAndSay(found.unlinked, workspace).then(
+      onConnected,
+      (error: unknown) => {
         // With no signal, the work comes along the next time.
-        if (error instanceof ApiError) return openWorkspace(workspace);
+        if (error instanceof ApiError) return open();
         throw error;
-      });
-    onOpened();
+      },
+    );
   }
 
   return (
@@ -48,7 +52,7 @@ export function WorkspaceChoice({
       </Txt>
       <OwnWorkspaces enter={(workspace) => enter(workspace, false)} />
       <PhoneWorkspaces onOpened={onOpened} />
-      <Join enter={enter} joinCode={invitedWith ?? joinedWith} />
+      <Join enter={enter} joinCode={invitedWith ?? joinedWith} isMain />
       <Create enter={enter} />
       <SignedInAs onAccount={onAccount} />
       <WaysIn {...ways} start="Start one on this phone only" />
@@ -61,7 +65,7 @@ export function WorkspaceChoice({
               <Button
                 variant="accent"
                 label="Bring it along"
-                onPress={() => connectAndSay(...asking).then(onOpened)}
+                onPress={() => connectAndSay(...asking).then(onConnected)}
               />
               <Button
                 label="Keep it apart"

@@ -7,7 +7,7 @@ import { Txt } from "../../../components/Txt";
 /** With the gap around it. */
 export const keyHeight = touchSize + 2;
 /** How far text can grow before it is taller than a key. */
-export const mostGrowth = 1.75;
+export const mostGrowth = 2;
 
 type Props = {
   label: string;
@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
   place: { padding: 1 },
   // A phone gives each key its least width before it shares out the rest, so this needs the digits' own.
   fill: { flex: 1, minWidth: touchSize },
-  label: { fontSize: 15 },
+  label: { fontSize: 15, lineHeight: 20 },
 });

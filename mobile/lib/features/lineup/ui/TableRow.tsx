@@ -18,8 +18,10 @@ import { colors } from "../../../colors";
 import { Touchable } from "../../../components/Touchable";
 import { Txt } from "../../../components/Txt";
 import type { Typing } from "../usePad";
-import { keyHeight, mostGrowth } from "./PadKey";
+import { keyHeight } from "./PadKey";
 
+/** How far text can grow before a match's name and two teams no longer fit across a small phone. */
+const mostGrowth = 1.75;
 type Props = Pick<Typing, "press"> & {
   level: Level;
   matchNumber: number;

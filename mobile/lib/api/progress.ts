@@ -4,7 +4,7 @@ const slowestBytesPerMs = 2;
 /** The server gives up on a request's body after this long. */
 const longestDrainMs = 120_000;
 
-export type Progress = {
+type Progress = {
   signal: AbortSignal;
   /** `bytes` of the request have been sent in all. */
   sent(bytes: number): void;

@@ -10,7 +10,7 @@ import {
 } from "./teamRows";
 import { readMatchText } from "./textMatches";
 
-export type ParsedTeamList = { teams: ListedTeam[]; problems: LineupProblem[] };
+type ParsedTeamList = { teams: ListedTeam[]; problems: LineupProblem[] };
 
 const mostTeams = 1000;
 

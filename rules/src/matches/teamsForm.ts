@@ -11,7 +11,7 @@ const positions = [1, 2, 3, 4] as const;
 type StationName = `${Alliance}${(typeof positions)[number]}`;
 
 /** A match's teams as they are typed, and the stations whose teams are surrogates. */
-export type TeamsValues = Record<StationName, string> & {
+type TeamsValues = Record<StationName, string> & {
   marked: StationName[];
 };
 

@@ -3,7 +3,7 @@ import type { HeldMatch } from "../standings";
 import { bracket, storedPlayoffs, type PlayoffMatch } from "./bracket";
 import { isBetween, resultBetween, seedOf, type Alliances } from "./plays";
 
-export type BracketChanges<Held> = {
+type BracketChanges<Held> = {
   /** Pairings that no stored match holds yet. */
   add: PlayoffMatch[];
   /** Stored matches with the wrong teams. `result` is absent unless only a partner was wrong. */

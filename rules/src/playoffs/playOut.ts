@@ -1,14 +1,14 @@
 import { lossesToBeOut, type Pairing, type SlotSource } from "./formats";
 
 /** The seeds in one match, as far as they are known. */
-export type Meeting = {
+type Meeting = {
   red?: number;
   blue?: number;
   winner?: number;
   loser?: number;
 };
 
-export type PlayedOut = {
+type PlayedOut = {
   /** One for each pairing, up to the one that decides the playoffs. */
   meetings: Meeting[];
   /** The seeds that have lost twice, first out first. */

@@ -155,7 +155,7 @@ export function finalAlliances({
 }
 
 /** `units` are laid over the record as it is when the edit is stored, so a teammate's steps stay. */
-export type SelectionEdit = {
+type SelectionEdit = {
   name: "competitions";
   id: string;
   change: Pick<Competition, "alliances">;

@@ -1,8 +1,8 @@
 // The app runs a module that is listed by name only when one of those names is used.
 export { cycleTimesIn } from "./cycles";
 export { runFigures, type RunFigures } from "./figures";
-export { practiceKeys, type KeyGroup, type PracticeKeys } from "./keys";
-export { noiseBetween, sampleOf, type Sample } from "./noise";
+export { practiceKeys } from "./keys";
+export { noiseBetween, sampleOf } from "./noise";
 export {
   bestScore,
   byNight,

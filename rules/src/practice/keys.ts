@@ -8,10 +8,10 @@ import {
 } from "../season";
 import type { TimerMode } from "../timer";
 
-export type KeyGroup = { section: Section; rows: ScoringElement[][] };
+type KeyGroup = { section: Section; rows: ScoringElement[][] };
 
 /** Each element of a run is in one of these, in rows. */
-export type PracticeKeys = {
+type PracticeKeys = {
   /** What the robot scores again and again in this half. They lie under the thumb. */
   main: ScoringElement[][];
   fouls: ScoringElement[][];

@@ -1,2 +1,2 @@
-export { markup, type Markup, type Printable } from "./markup";
+export { markup, type Markup } from "./markup";
 export { printedPage, printedTable, shortened } from "./page";

@@ -12,7 +12,7 @@ table { width: 100%; border-collapse: collapse; font-size: inherit; font-variant
 th, td { padding: 0.1em 0.6em 0.1em 0; border-bottom: 0.5pt solid; text-align: left; vertical-align: top }
 tr { break-inside: avoid }`;
 
-export type Page = {
+type Page = {
   title: string;
   /** At the right of the title, such as the competition and the time. */
   subtitle?: string;

@@ -5,8 +5,8 @@ export {
   isSameName,
   scoutNamesIn,
 } from "./crew";
-export { jobOf, stationOfScout, type Job } from "./job";
-export { planRota, type RotaInput } from "./planRota";
+export { jobOf, stationOfScout } from "./job";
+export { planRota } from "./planRota";
 export {
   rotaProblems,
   withScoutAt,

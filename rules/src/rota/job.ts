@@ -2,7 +2,7 @@ import { stationKey, stations, teamAt, type Station } from "../lineup";
 import { labelOf, type Match } from "../records";
 import { isSameName } from "./crew";
 
-export type Job<Listed extends Match = Match> = {
+type Job<Listed extends Match = Match> = {
   /** "You: Q12, 16464" or "Free until Q19". */
   text: string;
   /** Absent after the scout's last match. */

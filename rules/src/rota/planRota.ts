@@ -18,10 +18,7 @@ import { drivingMatches } from "./crew";
 import { createSeating } from "./seating";
 import { planShifts } from "./shifts";
 
-export type RotaInput<Listed extends Match = Match> = Omit<
-  WatchInput,
-  "matches"
-> & {
+type RotaInput<Listed extends Match = Match> = Omit<WatchInput, "matches"> & {
   matches: readonly Listed[];
   crew: readonly CrewMember[];
   /** How many of the matches lie behind us. */

@@ -4,7 +4,7 @@ import type { Entry } from "../stats";
 import { MINUTE } from "./venueClock";
 
 /** How many minutes late a competition was at some time. Below 0 is early. */
-export type Lateness = { at: number; minutes: number };
+type Lateness = { at: number; minutes: number };
 
 /** As far as a record's delay goes, either way. */
 export const MOST_DELAY = 600;

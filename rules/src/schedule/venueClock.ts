@@ -2,7 +2,7 @@ import { tzOffset } from "@date-fns/tz/tzOffset";
 
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
-export const DAY = 24 * HOUR;
+const DAY = 24 * HOUR;
 
 const offsetsAtMidnight = new Map<string, number>();
 

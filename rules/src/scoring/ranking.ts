@@ -35,7 +35,7 @@ export type PlayedColumns = Columns &
   Partial<Pick<ScoreSheet, "mode" | "timerMode">>;
 
 /** A timed run has one alliance on the field, unless someone has since scored the other. */
-export function isUnopposed(season: Season, sheet: PlayedColumns): boolean {
+function isUnopposed(season: Season, sheet: PlayedColumns): boolean {
   if (sheet.mode !== "practice" || !sheet.timerMode) return false;
   return [sheet.red, sheet.blue].some((side) => !tally(season, side).own);
 }

@@ -6,7 +6,7 @@ const hourMs = 3_600_000;
 const jumpMs = 300_000;
 
 /** What happened between two readings of the phone's clock. */
-export type ClockGap = {
+type ClockGap = {
   from: number;
   to: number;
   /** What passed on a clock that nobody can set, and that may stop in sleep. Unknown after a restart. */

@@ -1,9 +1,7 @@
 import type { Season, Tiebreak } from "./schema";
 import { shippedSeasons } from "./shipped";
 
-export type SeasonDetails = Required<
-  Pick<Season, "tiebreaks" | "words" | "cycle">
-> &
+type SeasonDetails = Required<Pick<Season, "tiebreaks" | "words" | "cycle">> &
   Pick<Season, "startSides" | "ftcScout">;
 
 const plainTiebreaks: Tiebreak[] = [

@@ -1,4 +1,4 @@
-export { seasonDetails, gameTiebreaks, type SeasonDetails } from "./details";
+export { seasonDetails, gameTiebreaks } from "./details";
 export { keySchema } from "./fields";
 export { seasonSchema, readServedSeasons } from "./reading";
 export { seasonRevision, seasonAtRevision } from "./revisions";

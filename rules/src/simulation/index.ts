@@ -1,3 +1,3 @@
 export * from "./competition";
-export type { FieldOfRobots, SimulatedRobot } from "./robots";
+export type { SimulatedRobot } from "./robots";
 export * from "./scouts";

@@ -1,7 +1,7 @@
 import { test } from "vitest";
 import { officialEvents, type OfficialEvent } from "./officialData";
 
-export { readOfficial, type OfficialEvent } from "./officialData";
+export { readOfficial } from "./officialData";
 
 /** A test on whole official events. They are kept outside the project, so it skips without them. */
 export function testOnEvents(

@@ -3,7 +3,6 @@ export {
   scopeOfMarks,
   withQueuedChoice,
   type NamedRecord,
-  type NamedWrite,
   type OldCompetition,
   type UpgradeContext,
 } from "./release1";

@@ -20,7 +20,7 @@ export type WatchInput = RatingInput & {
   favour?(team: number): number;
 };
 
-export type WatchSuggestion = {
+type WatchSuggestion = {
   team: number;
   alliance: Alliance;
   /** "our partner in Q20, not seen yet". */

@@ -1,6 +1,6 @@
 import { escapeForPattern } from "@toolbox/rules/text";
 
-export interface PageMatch {
+interface PageMatch {
   page: number;
   before: string;
   found: string;

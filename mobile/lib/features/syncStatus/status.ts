@@ -20,7 +20,7 @@ export type Facts = Pick<
 };
 
 /** `word` fits on the pill, and `sentence` explains it on the Sync screen. */
-export type Notice = {
+type Notice = {
   word: string;
   sentence: string;
   tone: "good" | "waiting" | "bad";

@@ -12,7 +12,7 @@ import { columnKeys, widthOf, type Column } from "../columns";
 /** How far the table's text grows with the phone's. Its columns grow as much, and it scrolls sideways. */
 export const mostGrowth = 1.5;
 
-export type Cell = {
+type Cell = {
   key: string;
   label: string;
   text: string;

@@ -153,7 +153,7 @@ export function checkWholeRecord(
   context: Pick<WriteContext, "workspaceId" | "findSeason" | "queued">,
 ): AnyRecord | undefined {
   const { lists, retired, naturalKey } = collectionOf(name);
-  if (lists || retired || naturalKey) return undefined;
+  if (lists || retired) return undefined;
   // Half the limit leaves room for what the schema and the season fill in.
   if (mostBytes(sent, limits.nesting) > limits.recordBytes / 2)
     return undefined;
@@ -163,6 +163,7 @@ export function checkWholeRecord(
     season &&
     record.id === sent.id &&
     record.workspaceId === context.workspaceId &&
+    (!naturalKey || naturalKey.id(record) === record.id) &&
     (context.queued || !seasonRules[name]?.problems(record, season).length);
   return fits ? withTotals(name, record, season) : undefined;
 }

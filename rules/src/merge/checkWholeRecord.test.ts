@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { limits } from "../records";
+import { limits, recordSchemas, teamScoutId } from "../records";
 import { shippedSeasons } from "../season";
 import { scoutedEntries } from "../test/scoutedEntries";
 import { checkWholeRecord } from "./applyWrite";
@@ -30,3 +30,13 @@ test.each([
     expect(withNewer(past)).toBeUndefined();
   },
 );
+
+test("the quick check takes a pit record only under the id that its team number gives", () => {
+  const pit = recordSchemas["team-scouts"].parse(entry);
+  const id = teamScoutId(pit.workspaceId, pit.teamNumber);
+  expect(checkWholeRecord("team-scouts", pit, context)).toBeUndefined();
+  expect(checkWholeRecord("team-scouts", { ...pit, id }, context)).toEqual({
+    ...pit,
+    id,
+  });
+});

@@ -61,3 +61,17 @@ test("a rule that spans a list or an object is asked every time", () => {
     fitsAsIs(range, { a: 2, b: 2 }),
   ]).toEqual([true, false]);
 });
+
+test.each([
+  [z.number().min(0).max(4), true],
+  [z.int().min(0).max(4), false],
+  [z.number().max(4).multipleOf(2), false],
+])("a number between two that fit is still held to its rules", (schema, fits) =>
+  expect([0, 4, 1.5, 5, NaN].map((value) => fitsAsIs(schema, value))).toEqual([
+    true,
+    true,
+    fits,
+    false,
+    false,
+  ]),
+);

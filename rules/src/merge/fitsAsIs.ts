@@ -24,6 +24,18 @@ function valueTest(schema: z.ZodType): Test {
   };
 }
 
+/** For a number that only has bounds: whatever lies between two that passed passes too. */
+function rangeTest(schema: z.ZodType): Test {
+  let [least, most] = [Infinity, -Infinity];
+  return (value) => {
+    if (typeof value !== "number") return false;
+    if (value >= least && value <= most) return true;
+    if (!schema.safeParse(value).success) return false;
+    [least, most] = [Math.min(least, value), Math.max(most, value)];
+    return true;
+  };
+}
+
 function objectTest({ shape }: z.ZodObject): Test {
   const tests = new Map<string, { test: Test; isNeeded: boolean }>();
   for (const [key, field] of Object.entries<z.ZodType>(shape)) {
@@ -60,11 +72,13 @@ function listTest(schema: z.ZodArray<z.ZodType>): Test {
 /** An object or list with a rule that spans its parts is judged whole, like a single value. */
 function testFor(schema: z.ZodType): Test {
   const { type, checks = [] } = schema.def;
-  if (
-    type === "array" &&
-    checks.every((check) => check._zod.def.check.endsWith("_length"))
-  )
+  const onlyChecks = (kind: RegExp): boolean =>
+    checks.every((check) => kind.test(check._zod.def.check));
+  if (type === "array" && onlyChecks(/_length$/))
     return listTest(schema as z.ZodArray<z.ZodType>);
+  // A format, such as whole numbers, leaves gaps.
+  if (type === "number" && onlyChecks(/_than$/) && !("format" in schema.def))
+    return rangeTest(schema);
   if (checks.length > 0) return valueTest(schema);
   if (type === "object" && !(schema as z.ZodObject).def.catchall)
     return objectTest(schema as z.ZodObject);

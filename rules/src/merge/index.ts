@@ -36,7 +36,7 @@ export {
   sameValue,
   type Fields,
 } from "./values";
-export { writeForChange, writeForCopy } from "./write";
+export { withoutSyncedAt, writeForChange, writeForCopy } from "./write";
 export {
   readWrite,
   recordFormat,

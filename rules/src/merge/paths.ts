@@ -1,5 +1,5 @@
 import { inIdOrder, itemsIn, type Item } from "./items";
-import { isFields, type Fields } from "./values";
+import { child, isFields, type Fields } from "./values";
 
 // A unit is what wins or loses as one. Its name says where its value is:
 //   a field          notes
@@ -34,10 +34,6 @@ function findItem(list: unknown, id: string): Item | undefined {
       new Map(itemsIn(list).map((item) => [item.id, item])),
     );
   return itemIndexes.get(list)?.get(id);
-}
-
-function child(value: unknown, key: string): unknown {
-  return isFields(value) && Object.hasOwn(value, key) ? value[key] : undefined;
 }
 
 export function readUnit(fields: Fields, unit: string): unknown {

@@ -17,14 +17,26 @@ export function canonical(value: unknown): string {
   );
 }
 
+export function child(value: unknown, key: string): unknown {
+  return isFields(value) && Object.hasOwn(value, key) ? value[key] : undefined;
+}
+
+function sameJson(a: unknown, b: unknown): boolean {
+  if (a === b) return true;
+  if (Array.isArray(a) && Array.isArray(b))
+    return (
+      a.length === b.length && a.every((item, at) => sameValue(item, b[at]))
+    );
+  if (!isFields(a) || !isFields(b)) return false;
+  for (const key in a) if (!sameJson(a[key], child(b, key))) return false;
+  for (const key in b)
+    if (b[key] !== undefined && !Object.hasOwn(a, key)) return false;
+  return true;
+}
+
+/** Whether two values have the same `canonical` text, without writing it. */
 export function sameValue(a: unknown, b: unknown): boolean {
-  if (typeof a !== "object" && typeof b !== "object") return a === b;
-  // Most comparisons are with a blank, and need not write a long value out.
-  if ((a == null || b == null) && typeof (a ?? b) === "object")
-    return (a ?? b) === null;
-  if (Array.isArray(a) && Array.isArray(b) && a.length !== b.length)
-    return false;
-  return a === b || canonical(a) === canonical(b);
+  return sameJson(a ?? null, b ?? null);
 }
 
 /** Names one value of one field at one time, the same on every device. */

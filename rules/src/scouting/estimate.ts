@@ -13,7 +13,8 @@ export function countsFromEvents(
   events: readonly MatchEvent[],
 ): Counts {
   const { actions, elements } = indexOf(season);
-  const counts = new Map<string, number>();
+  // Keys come in any order. Without a prototype, the engine makes no new hidden class for each order.
+  const counts: Record<string, number> = Object.create(null);
   function add({ key, count }: MatchEvent, half: Half): void {
     const action = actions.get(key);
     let left = count;
@@ -22,12 +23,12 @@ export function countsFromEvents(
       if (!element) continue;
       if (element.kind === "choice") {
         const option = action?.countsAs?.option ?? count;
-        counts.set(target, Math.min(option, maxOf(element)));
+        counts[target] = Math.min(option, maxOf(element));
         return;
       }
-      const held = counts.get(target) ?? 0;
+      const held = counts[target] ?? 0;
       const added = Math.min(left, maxOf(element) - held);
-      if (added > 0) counts.set(target, held + added);
+      if (added > 0) counts[target] = held + added;
       left -= added;
     }
   }
@@ -38,7 +39,7 @@ export function countsFromEvents(
     )
       add(event, "teleop");
   for (const event of events) add(event, halfOf(event.period));
-  return Object.fromEntries(counts);
+  return counts;
 }
 
 /** The calculator's formula over one robot's events. Its fouls don't change its own score. */

@@ -1,3 +1,4 @@
+import { withoutSyncedAt } from "@toolbox/rules/merge";
 import { randomUUID } from "node:crypto";
 import { teamScoutId } from "@toolbox/rules/records";
 import { afterEach, expect, test, vi } from "vitest";
@@ -50,7 +51,9 @@ test.each(["edit", "retry", "discard"])(
     expect(phone.state().queue).toEqual([]);
     const stored = server.records().find(({ id }) => id === second);
     expect(stored?.comments).toBe({ edit: "mended", retry: "" }[remedy]);
-    expect(phone.get("match-scouts", second)).toEqual(stored);
+    expect(phone.get("match-scouts", second)).toEqual(
+      stored && withoutSyncedAt(stored),
+    );
   },
 );
 

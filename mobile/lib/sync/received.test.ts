@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { expect, test, vi } from "vitest";
+import { scoutedEntries } from "../../../rules/src/test/scoutedEntries";
 import { pits, storedText, twoPhones } from "./test/team";
 
 /** `other` saves a plan and hands it to `phone`. */
@@ -89,4 +90,30 @@ test("a newer app's collection is passed on, unless its name is not a plain one"
   expect(await phone.engine.receive({ awards })).toMatchObject({ added: 1 });
   await phone.engine.sync();
   expect(server.records().at(-1)).toMatchObject({ id, prize: "Inspire" });
+});
+
+test("a large backup reports its progress, and is stored only once all of it has passed", async () => {
+  const { phone } = await twoPhones();
+  const entries = scoutedEntries(1250).map((entry) => ({
+    ...entry,
+    workspaceId: phone.workspaceId,
+  }));
+  const keysBefore = phone.storage.data.size;
+  const steps = [];
+  const receive = (list) =>
+    phone.engine.receive(
+      { "match-scouts": list },
+      {
+        onProgress: (share) =>
+          steps.push([share, phone.storage.data.size - keysBefore]),
+      },
+    );
+  const wrong = { ...entries[0], id: randomUUID(), teamNumber: 0 };
+  await expect(receive([...entries, wrong])).rejects.toThrow("team number");
+  expect(await receive(entries)).toMatchObject({ added: 1250 });
+  expect(steps).toEqual([
+    [1000 / 1251, 0],
+    [0.8, 0],
+    [1, 0],
+  ]);
 });

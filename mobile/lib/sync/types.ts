@@ -153,7 +153,10 @@ export type EngineState = {
   readFailure?: unknown;
   /** Why the last write to this phone failed. */
   writeFailure?: unknown;
-  /** Server copies with the queue laid over them, deleted ones included. A newer server's collections are further keys. */
+  /**
+   * Server copies with the queue laid over them, deleted ones included. A newer server's collections are
+   * further keys. They have no `syncedAt`, so a record stays the same object when the server confirms it.
+   */
   records: { [Name in CollectionName]: ReadonlyMap<string, Records[Name]> };
   /** How many stored records and queued changes this app can't read. They stay as they are. */
   unreadable: number;

@@ -19,6 +19,12 @@ export function describeBundle(bundle: Bundle): string {
     .join(", ");
 }
 
+/** Storing takes as long as checking, and can't be counted. */
+export function describeProgress(share = 0): string | undefined {
+  if (share === 1) return "All checked. Now storing them.";
+  return share > 0 ? `${Math.floor(100 * share)}% checked` : undefined;
+}
+
 export function describeReceived({
   added,
   updated,

@@ -8,6 +8,7 @@ import { holdsMore } from "./recover";
 
 const refusals = [400, 413, 415, 422];
 const mostErrorsPerRun = 3;
+const progressMs = 500;
 
 /** Items of one lane go in order. Lanes don't hold each other up. A copy merges in any order. */
 function laneOf(item: QueueItem): string {
@@ -26,6 +27,7 @@ export class Sender {
   private readonly delivered = new Map<QueueItem, string | undefined>();
   /** Items that were already queued when a pull began that has since ended. */
   private readonly pulledSince = new WeakSet<QueueItem>();
+  private showing: ReturnType<typeof setTimeout> | undefined;
 
   constructor(replica: Replica, api: SyncApi) {
     this.replica = replica;
@@ -62,9 +64,7 @@ export class Sender {
     while (planned !== replica.queue.lastOrder && errors < mostErrorsPerRun) {
       planned = replica.queue.lastOrder;
       const items = await this.plan(kind);
-      // Showing progress costs time in proportion to the data, so a long queue shows it in steps.
-      const step = Math.ceil(items.length / 50);
-      for (const [index, item] of items.entries()) {
+      for (const item of items) {
         const lane = laneOf(item);
         if (item.problem !== undefined) blocked.add(lane);
         if (blocked.has(lane) || !this.isQueued(item)) continue;
@@ -81,11 +81,22 @@ export class Sender {
         }
         if (errors >= mostErrorsPerRun || planned !== replica.queue.lastOrder)
           break;
-        if (index % step === 0) replica.publish();
+        this.showSoon();
       }
-      replica.publish();
+      this.showNow();
     }
     if (failure) throw failure;
+  }
+
+  /** Showing the queue redraws screens, so it isn't done for each item. */
+  private showSoon(): void {
+    this.showing ??= setTimeout(() => this.showNow(), progressMs);
+  }
+
+  private showNow(): void {
+    clearTimeout(this.showing);
+    this.showing = undefined;
+    this.replica.publish();
   }
 
   /** The items that can go now, in the order of sending. Received records that the server has are dropped. */

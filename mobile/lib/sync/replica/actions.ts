@@ -26,7 +26,7 @@ export function createActions(commit: Commit): Actions {
         .map((one) => addEdit(batch, one))
         .reverse(),
     );
-    return async () => void (await edit(() => reverse));
+    return async () => void (await edit(() => reverse.map((one) => one())));
   }
   const saveOne =
     (deleted?: false): Actions["save"] =>

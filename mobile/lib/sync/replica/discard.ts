@@ -22,7 +22,7 @@ function removeUpload(batch: Batch, photo: PhotoItem): void {
 }
 
 /** The record already names the photo, so it is changed back to the one before. */
-function discardPhoto(batch: Batch, photo: PhotoItem): Edit[] {
+function discardPhoto(batch: Batch, photo: PhotoItem): (() => Edit)[] {
   const { name, id, photoId, replaces } = photo;
   removeUpload(batch, photo);
   const record = batch.view(name, id);
@@ -78,7 +78,7 @@ export function addDiscard(batch: Batch, key: string): (later: Batch) => void {
     .inOrder()
     .flatMap((next) => queue.get(next.key) ?? []);
   return (later) => {
-    for (const edit of reverse) addEdit(later, edit);
+    for (const edit of reverse) addEdit(later, edit());
     for (const old of rewritten) if (queue.get(old.key)) later.added.add(old);
     for (const old of removed) later.added.add(old);
   };

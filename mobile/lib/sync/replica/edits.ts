@@ -38,12 +38,14 @@ function writeFor(
       ([unit]) => !sameValue(readUnit(next, unit), readUnit(fields, unit)),
     ),
   );
-  return {
+  const write = {
     seasonId: edit.seasonId ?? batch.replica.deps.seasonId(),
     ...writeForChange(name, seen, next, timeAfter(batch, current)),
     ...(dismiss?.length ? { dismiss } : {}),
     ...(reopen?.length ? { reopen } : {}),
   };
+  // As the server will get it, and out of reach of a caller who reuses its objects.
+  return JSON.parse(JSON.stringify(write)) as Write;
 }
 
 /** The edit that leads from `after` back to `before`. */
@@ -72,8 +74,8 @@ function reverseOf(
   };
 }
 
-/** Adds an edit to the batch, and returns the edit that takes it back. */
-export function addEdit(batch: Batch, edit: Edit): Edit {
+/** Adds an edit to the batch, and returns the way to work out the edit that takes it back. */
+export function addEdit(batch: Batch, edit: Edit): () => Edit {
   const { name, id, photoIds = [] } = edit;
   const before = batch.view(name, id);
   const write = writeFor(batch, edit, before);
@@ -87,5 +89,5 @@ export function addEdit(batch: Batch, edit: Edit): Edit {
       photoId,
       replaces: before && "photoUrl" in before ? before.photoUrl : undefined,
     });
-  return reverseOf(batch, edit, before, record);
+  return () => reverseOf(batch, edit, before, record);
 }

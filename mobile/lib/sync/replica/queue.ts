@@ -20,7 +20,7 @@ export function isReceived(item: QueueItem): boolean {
 /** The queue in memory, in order and by record. */
 export class Queue {
   private readonly items = new Map<string, QueueItem>();
-  private readonly writes = new Map<string, WriteItem[]>();
+  private readonly writesById = new Map<string, WriteItem[]>();
   /** Grows whenever something new is queued. */
   lastOrder = 0;
 
@@ -34,7 +34,7 @@ export class Queue {
 
   /** A record's queued writes, in order. */
   writesOf(name: CollectionName, id: string): WriteItem[] {
-    return this.writes.get(`${name}/${id}`) ?? [];
+    return this.writesById.get(id)?.filter((item) => item.name === name) ?? [];
   }
 
   /** The start of a key that sorts after every item's or, with no time, before them. */
@@ -47,21 +47,19 @@ export class Queue {
   }
 
   add(item: QueueItem): void {
-    const { key, name, id } = item;
+    const { key, id } = item;
     this.delete(item);
     this.items.set(key, item);
     this.lastOrder = Math.max(this.lastOrder, orderOf(item));
-    if (item.kind === "write")
-      this.writes.set(
-        `${name}/${id}`,
-        [...this.writesOf(name, id), item].sort(byKey),
-      );
+    if (item.kind !== "write") return;
+    const others = this.writesById.get(id) ?? [];
+    this.writesById.set(id, [...others, item].sort(byKey));
   }
 
-  delete({ key, name, id }: QueueItem): void {
+  delete({ key, id }: QueueItem): void {
     if (!this.items.delete(key)) return;
-    const others = this.writesOf(name, id).filter((item) => item.key !== key);
-    if (others.length > 0) this.writes.set(`${name}/${id}`, others);
-    else this.writes.delete(`${name}/${id}`);
+    const others = this.writesById.get(id)?.filter((item) => item.key !== key);
+    if (others?.length) this.writesById.set(id, others);
+    else this.writesById.delete(id);
   }
 }

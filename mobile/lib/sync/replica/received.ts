@@ -1,6 +1,7 @@
 import {
   checkWholeRecord,
   isTooFarAhead,
+  sameValue,
   writeForCopy,
 } from "@toolbox/rules/merge";
 import {
@@ -20,7 +21,7 @@ function collectionsIn(bundle: RecordLists): CollectionName[] {
   return names as CollectionName[];
 }
 
-const recordsPerStep = 500;
+const recordsPerStep = 1000;
 
 function addRecord(
   batch: Batch,
@@ -31,11 +32,7 @@ function addRecord(
   const { id } = offered;
   const current = batch.view(name, id);
   // Most of a backup is on the phone already, and a merge is slow to find that out.
-  if (
-    current &&
-    JSON.stringify(writeForCopy(current)) ===
-      JSON.stringify(writeForCopy(offered))
-  )
+  if (current && sameValue(writeForCopy(current), writeForCopy(offered)))
     return "unchanged";
   const { workspaceId, findSeason } = batch.replica.deps;
   const whole =
@@ -87,6 +84,7 @@ export async function addReceived(
       await onProgress?.(done / all.length);
     counts[addRecord(batch, name, record, asSaved)] += 1;
   }
+  if (all.length > recordsPerStep) await onProgress?.(1);
   if (photoIds) addUploads(batch, bundle["team-scouts"] ?? [], photoIds);
   return counts;
 }

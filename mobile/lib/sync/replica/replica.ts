@@ -1,4 +1,4 @@
-import { applyWrite, type WriteResult } from "@toolbox/rules/merge";
+import { sameValue, withoutSyncedAt } from "@toolbox/rules/merge";
 import {
   collectionNames,
   type AnyRecord,
@@ -14,6 +14,7 @@ import type {
   ReplicaDeps,
   WriteItem,
 } from "../types";
+import { createApply, recordIn, type Apply } from "./apply";
 import { Copies, type Copy } from "./copies";
 import { isTeamCopy, Queue } from "./queue";
 import { Writer, type Step } from "./writer";
@@ -46,6 +47,7 @@ export class Replica {
     ownUnsent: new Set(),
   }));
   readonly writer: Writer;
+  readonly apply: Apply;
   /** Each job reads what the one before it stored. */
   readonly inTurn = oneAtATime();
   // Only loading changes these directly. Everything else goes through `storeOwn` and `storeSynced`.
@@ -59,10 +61,12 @@ export class Replica {
 
   private readonly changed = new Map<CollectionName, Set<string>>();
   private queueChanged = false;
+  private tabId: string | undefined;
 
   constructor(deps: ReplicaDeps) {
     this.deps = deps;
     this.owner = deps.owner ?? ownerOf(deps.userId, deps.workspaceId);
+    this.apply = createApply(deps);
     this.writer = new Writer(deps.storage, (writeFailure) =>
       this.show({ writeFailure }),
     );
@@ -74,27 +78,10 @@ export class Replica {
 
   /** The random part keeps two tabs on one storage from taking the same key. */
   newKey(place: "first" | "last" = "last"): string {
-    const now = place === "last" ? this.deps.now() : undefined;
-    return `${this.queue.nextOrder(now)}-${this.deps.newId()}`;
-  }
-
-  apply(
-    name: CollectionName,
-    id: string,
-    onto: AnyRecord | undefined,
-    write: unknown,
-    queued = false,
-  ): WriteResult<AnyRecord> {
-    const { workspaceId, userId, findSeason, seasonId } = this.deps;
-    return applyWrite(name, onto, write, {
-      id,
-      workspaceId,
-      userId,
-      seasonId: seasonId(),
-      findSeason,
-      queued,
-      keepUnknown: true,
-    });
+    const { now, newId } = this.deps;
+    return place === "last"
+      ? `${this.queue.nextOrder(now())}-${(this.tabId ??= newId())}`
+      : `${this.queue.nextOrder()}-${newId()}`;
   }
 
   /** The server's copy with the queue laid over it. Someone whose access has ended sees only their own changes. */
@@ -117,10 +104,7 @@ export class Replica {
   ): AnyRecord | undefined {
     return writes.reduce((record, { name, id, write, checked }) => {
       // Checking a large backup again at each launch would take seconds.
-      if (checked && !record) {
-        const { copy, recordFormat, ...whole } = write;
-        return whole as AnyRecord;
-      }
+      if (checked && !record) return recordIn(write);
       const result = this.apply(name, id, record, write, true);
       return "changed" in result && result.changed ? result.record : record;
     }, copy);
@@ -132,7 +116,7 @@ export class Replica {
     for (const copy of records)
       step.set(this.recordKey(copy), JSON.stringify(copy.record));
     await this.writer.now(step);
-    this.changeQueue(change, step);
+    this.changeQueue(change);
     for (const copy of records) {
       this.copies.addChecked(copy);
       this.noteRecord(copy.name, copy.record.id);
@@ -143,7 +127,7 @@ export class Replica {
   storeSynced(change: ServerChange): Promise<void> {
     const { copies = [], dropCopies = [], position } = change;
     const step = this.stepFor(change);
-    this.changeQueue(change, step);
+    this.changeQueue(change);
     if (position) this.moveTo(position);
     // Another tab may have stored newer copies and a later cursor. Ours goes back with our copies.
     if (position || copies.length > 0)
@@ -191,14 +175,9 @@ export class Replica {
     let { records, queue, unsent, ownUnsent } = this.store.getState();
     for (const [name, ids] of this.changed) {
       if (this.unread.has(name)) continue;
-      const shown = new Map<string, AnyRecord>(records[name]);
-      for (const id of ids) {
-        const record = this.view(name, id);
-        if (record) shown.set(id, record);
-        else shown.delete(id);
-      }
+      const shown = this.withViews(name, records[name], ids);
+      if (shown) records = { ...records, [name]: shown };
       this.changed.delete(name);
-      records = { ...records, [name]: shown };
     }
     if (this.queueChanged) {
       const all = this.queue.inOrder();
@@ -223,12 +202,8 @@ export class Replica {
 
   /** Shows some records that have been read before the rest of their collection. */
   publishEarly(name: CollectionName, ids: string[]): void {
-    const shown = new Map<string, AnyRecord>();
-    for (const id of ids) {
-      const record = this.view(name, id);
-      if (record) shown.set(id, record);
-      this.changed.get(name)?.delete(id);
-    }
+    const shown = this.withViews(name, undefined, ids) ?? new Map();
+    for (const id of ids) this.changed.get(name)?.delete(id);
     this.show({ records: { ...this.store.getState().records, [name]: shown } });
   }
 
@@ -238,6 +213,24 @@ export class Replica {
     const fields = Object.keys(change) as (keyof EngineState)[];
     if (fields.some((field) => change[field] !== state[field]))
       this.store.setState(change);
+  }
+
+  /** A copy of `shown` with these records as they are now. Nothing if none differs, as when the server only confirms a save. */
+  private withViews(
+    name: CollectionName,
+    shown: ReadonlyMap<string, AnyRecord> | undefined,
+    ids: Iterable<string>,
+  ): Map<string, AnyRecord> | undefined {
+    let next: Map<string, AnyRecord> | undefined;
+    for (const id of ids) {
+      const view = this.view(name, id);
+      const record = view && withoutSyncedAt(view);
+      if (sameValue(shown?.get(id), record)) continue;
+      next ??= new Map(shown);
+      if (record) next.set(id, record);
+      else next.delete(id);
+    }
+    return next;
   }
 
   private recordKey({ name, record }: Copy): string {
@@ -256,17 +249,10 @@ export class Replica {
     return step;
   }
 
-  private changeQueue(
-    { enqueue = [], dequeue = [] }: QueueChange,
-    step: Step,
-  ): void {
-    for (const item of [...enqueue, ...dequeue]) {
-      const text = step.get(this.itemKey(item));
-      // Parsed back, so that a caller who reuses its objects can't alter a queued item. Nothing alters a received record.
-      const isOwnCopy = item.kind === "write" && item.checked;
-      if (text) this.queue.add(isOwnCopy ? item : JSON.parse(text));
-      else this.queue.delete(item);
-      this.noteItem(item);
-    }
+  private changeQueue({ enqueue = [], dequeue = [] }: QueueChange): void {
+    // The sender knows an item by its identity, and one that is queued again has to start afresh.
+    for (const item of enqueue) this.queue.add({ ...item });
+    for (const item of dequeue) this.queue.delete(item);
+    for (const item of [...enqueue, ...dequeue]) this.noteItem(item);
   }
 }

@@ -44,9 +44,10 @@ export class Writer {
 
   /** Removes last, so that a crash in between leaves something twice and loses nothing. */
   private async write(step: Step): Promise<void> {
-    const entries = [...step].filter(
-      (entry): entry is [string, string] => entry[1] !== null,
-    );
+    const entries = [...step]
+      .filter((entry): entry is [string, string] => entry[1] !== null)
+      // A database takes many keys more quickly in their order.
+      .sort((a, b) => (a[0] < b[0] ? -1 : 1));
     const removed = removedBy(step);
     try {
       if (entries.length > 0) await this.storage.set(entries);

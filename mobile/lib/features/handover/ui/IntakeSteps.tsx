@@ -5,7 +5,7 @@ import { Pane } from "../../../components/Pane";
 import { Txt } from "../../../components/Txt";
 import { workspaceTitle } from "../../../workspace/identity";
 import type { Intake, Step } from "../useIntake";
-import { describeBundle } from "../words";
+import { describeBundle, describeProgress } from "../words";
 import { KeepAwake } from "./KeepAwake";
 import { Received } from "./Received";
 
@@ -94,7 +94,7 @@ export function IntakeSteps({
           <Empty
             icon="download"
             title="Taking the records in…"
-            hint={step.share ? `${Math.floor(100 * step.share)}%` : undefined}
+            hint={describeProgress(step.share)}
           />
         </Pane>
       );

@@ -10,32 +10,29 @@ const formulaAtStart = /^(?=[\s"]*[=+\-@])/;
  */
 const formulaInside = /[;\t\r\n](?=(?:[^\S\t\r\n]|")*[=+\-@])/g;
 
-const asText = (cell: Cell): Cell =>
-  typeof cell === "string"
-    ? cell.replace(formulaAtStart, "'").replace(formulaInside, "$&'")
-    : cell;
+const asText = (text: string): string =>
+  text.replace(formulaAtStart, "'").replace(formulaInside, "$&'");
 
 export const rounded = (value: number | undefined): number | undefined =>
   value && Math.round(value * 1000) / 1000;
-
-const batchRows = 1000;
-
-/** Joining makes one string of what papaparse adds up cell by cell, which frees the pieces. */
-const linesOf = (rows: Cell[][]): string =>
-  [Papa.unparse(rows.map((row) => row.map(asText))), ""].join("\r\n");
 
 /** CSV for Excel: a byte-order mark so that accents survive, and text that never runs as a formula. */
 export function toCsv<Item>(
   items: readonly Item[],
   columns: readonly CsvColumn<Item>[],
 ): string {
-  const parts = ["\uFEFF", linesOf([columns.map(([heading]) => heading)])];
-  // A batch at a time, since cells take several times the memory of their text.
-  for (let at = 0; at < items.length; at += batchRows) {
-    const rows = items
-      .slice(at, at + batchRows)
-      .map((item) => columns.map(([, read]) => read(item)));
-    parts.push(linesOf(rows));
+  // Most texts stand in many rows, and each is quoted only once.
+  const quoted = new Map([["", ""]]);
+  function write(cell: Cell): Cell {
+    if (typeof cell !== "string") return cell;
+    let text = quoted.get(cell);
+    if (text === undefined)
+      quoted.set(cell, (text = Papa.unparse([[asText(cell)]])));
+    return text;
   }
-  return parts.join("");
+  const headings = columns.map(([heading]) => write(heading)).join(",");
+  const rows = items.map((item) =>
+    columns.map(([, read]) => write(read(item))).join(","),
+  );
+  return [`\uFEFF${headings}`, ...rows, ""].join("\r\n");
 }

@@ -15,12 +15,12 @@ const perByte = (radix: number): number => Math.floor(8 / Math.log2(radix));
 function asDigits(values: readonly number[], radix: number): number[] {
   const out = [radix];
   const size = perByte(radix);
-  for (let at = 0; at < values.length; at += size)
-    out.push(
-      values
-        .slice(at, at + size)
-        .reduceRight((sum, value) => sum * radix + value),
-    );
+  for (let from = 0; from < values.length; from += size) {
+    let byte = 0;
+    for (let at = Math.min(from + size, values.length) - 1; at >= from; at--)
+      byte = byte * radix + (values[at] ?? 0);
+    out.push(byte);
+  }
   return out;
 }
 
@@ -33,8 +33,42 @@ function asVarints(head: number[], values: readonly number[] = []): number[] {
 const asRice = (head: number[], values: readonly number[]): number[] =>
   asVarints(head).concat(riceBytes(values));
 
-const shorter = (a: number[], b: number[]): number[] =>
-  b.length < a.length ? b : a;
+/** Steps only rise. They wrap round at the radix, as event times do when the next entry starts. */
+const gapsIn = (values: readonly number[], radix: number): number[] =>
+  values.map((value, at) => (value - (values[at - 1] ?? 0) + radix) % radix);
+
+type Way = (values: readonly number[]) => number[];
+
+/** Trying every way on all of a backup's values would take most of its time. */
+const sampleSize = 10_000;
+
+function shortestWay(values: readonly number[]): Way {
+  const least = values.reduce((a, b) => Math.min(a, b));
+  const radix = values.reduce((a, b) => Math.max(a, b)) + 1;
+  const inBytes: Way[] =
+    radix < steps
+      ? [(run) => asDigits(run, radix)]
+      : [
+          (run) => asVarints([plain], run),
+          (run) => asVarints([steps, radix], gapsIn(run, radix)),
+        ];
+  const inBits: Way[] = [
+    (run) =>
+      asRice(
+        [rice, least],
+        run.map((value) => value - least),
+      ),
+    (run) => asRice([riceSteps, radix], gapsIn(run, radix)),
+  ];
+  const sample = values.slice(0, sampleSize);
+  return (radix <= riceLimit ? [...inBytes, ...inBits] : inBytes)
+    .map((way) => ({
+      way,
+      // Deflate finds repeats only in whole bytes, so bits have to be clearly shorter.
+      cost: way(sample).length * (inBytes.includes(way) ? 0.9 : 1),
+    }))
+    .reduce((best, next) => (next.cost < best.cost ? next : best)).way;
+}
 
 export function writeIntegers(out: number[], values: readonly number[]): void {
   const [first] = values;
@@ -43,28 +77,7 @@ export function writeIntegers(out: number[], values: readonly number[]): void {
     if (values.length > 1) out.push(same);
     return pushVarint(out, first);
   }
-  const least = values.reduce((a, b) => Math.min(a, b));
-  const radix = values.reduce((a, b) => Math.max(a, b)) + 1;
-  // Steps only rise. They wrap round at the radix, as event times do when the next entry starts.
-  const gaps = values.map(
-    (value, at) => (value - (values[at - 1] ?? 0) + radix) % radix,
-  );
-  let bytes =
-    radix < steps
-      ? asDigits(values, radix)
-      : shorter(asVarints([plain], values), asVarints([steps, radix], gaps));
-  if (radix <= riceLimit) {
-    const bits = shorter(
-      asRice(
-        [rice, least],
-        values.map((value) => value - least),
-      ),
-      asRice([riceSteps, radix], gaps),
-    );
-    // Deflate finds repeats only in whole bytes, so bits have to be clearly shorter.
-    if (bits.length < 0.9 * bytes.length) bytes = bits;
-  }
-  for (const byte of bytes) out.push(byte);
+  for (const byte of shortestWay(values)(values)) out.push(byte);
 }
 
 /** Gives a function that reads the next value of a run. */

@@ -11,12 +11,15 @@ import { kind, mostDecimals, vocabulary, wordTag } from "./vocabulary";
 const uuid = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const isoTime = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
 
+const scales = Array.from({ length: mostDecimals + 1 }, (_, at) => 10 ** at);
+
 function fits(value: number, places: number): boolean {
-  const scaled = Math.round(value * 10 ** places);
+  const scale = scales[places] ?? NaN;
+  const scaled = Math.round(value * scale);
   return (
     scaled >= 0 &&
     scaled < 2 ** 49 &&
-    Object.is(Math.abs(scaled) / 10 ** places, value)
+    Object.is(Math.abs(scaled) / scale, value)
   );
 }
 
@@ -45,10 +48,39 @@ function placesFor(values: readonly unknown[]): number {
 function indexed(values: readonly string[]): [string[], number[]] {
   const seen = new Map<string, number>();
   const places = values.map((value) => {
-    if (!seen.has(value)) seen.set(value, seen.size);
-    return seen.get(value) ?? 0;
+    const place = seen.get(value) ?? seen.size;
+    if (place === seen.size) seen.set(value, place);
+    return place;
   });
   return [[...seen.keys()], places];
+}
+
+/** The values by key, and each object's list of keys as JSON. */
+function intoColumns(objects: Fields[]): {
+  columns: Map<string, unknown[]>;
+  shapeOfEach: string[];
+} {
+  const columns = new Map<string, unknown[]>();
+  // Neighbours nearly always have the same keys, so the last object's are tried first.
+  const last: { key: string; column: unknown[] }[] = [];
+  let shape: string | undefined;
+  const shapeOfEach = objects.map((object) => {
+    let count = 0;
+    for (const key in object) {
+      const value = object[key];
+      if (value === undefined) continue;
+      if (last[count]?.key !== key) {
+        const column = columns.get(key) ?? [];
+        columns.set(key, column);
+        last[count] = { key, column };
+        shape = undefined;
+      }
+      last[count++]?.column.push(value);
+    }
+    if (count < last.length) [last.length, shape] = [count, undefined];
+    return (shape ??= JSON.stringify(last.map(({ key }) => key)));
+  });
+  return { columns, shapeOfEach };
 }
 
 export function pack(data: unknown): Uint8Array {
@@ -112,27 +144,9 @@ export function pack(data: unknown): Uint8Array {
   };
 
   const writeObjects = (objects: Fields[], depth: number): void => {
-    const columns = new Map<string, unknown[]>();
-    // Neighbours nearly always have the same keys, and then share one text for them.
-    let last = { keys: [] as string[], shape: "[]" };
-    const [shapes, places] = indexed(
-      objects.map((object) => {
-        const keys = Object.keys(object).filter(
-          (key) => object[key] !== undefined,
-        );
-        for (const key of keys) {
-          weight += key.length;
-          if (!columns.has(key)) columns.set(key, []);
-          columns.get(key)?.push(object[key]);
-        }
-        if (
-          keys.length !== last.keys.length ||
-          keys.some((key, at) => key !== last.keys[at])
-        )
-          last = { keys, shape: JSON.stringify(keys) };
-        return last.shape;
-      }),
-    );
+    const { columns, shapeOfEach } = intoColumns(objects);
+    for (const [key, { length }] of columns) weight += key.length * length;
+    const [shapes, places] = indexed(shapeOfEach);
     pushVarint(out, shapes.length);
     for (const keys of shapes.map((shape) => JSON.parse(shape) as string[])) {
       writeKeys(keys);

@@ -148,8 +148,10 @@ export function unpack(bytes: Uint8Array, vocabulary = latestWords): unknown {
       let at = 0;
       return numbers.map((length) => items.slice(at, (at += length)));
     }
-    if (each !== kind.time)
-      return numbers.map((value) => value / 10 ** (each - kind.decimal));
+    if (each !== kind.time) {
+      const scale = 10 ** (each - kind.decimal);
+      return scale === 1 ? numbers : numbers.map((value) => value / scale);
+    }
     const times = numbers.map((value) => unzigzag(value) + (epoch ?? 0));
     epoch ??= times[0];
     return times.map((time) => new Date(time).toJSON());

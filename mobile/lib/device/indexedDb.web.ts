@@ -1,19 +1,28 @@
-import { promisifyRequest, type UseStore } from "idb-keyval";
+import { promisifyRequest } from "idb-keyval";
 import { StorageError } from "./storageError";
 
 /** The pause before each new connection, while failures follow one another. */
 const pausesMs = [0, 100, 500, 2000];
 /** A lost connection can also just fall silent. Each further try waits longer, in case storage is only slow. */
 const patienceMs = 5000;
+/** A whole backup takes longer than that on a slow phone, and must not be stored again for it. */
+const patiencePerKeyMs = 2;
 
 type Connection = { database: Promise<IDBDatabase>; close(): void };
 
 type Job = {
   mode: IDBTransactionMode;
   work(table: IDBObjectStore): unknown;
+  keyCount: number;
   resolve(result: unknown): void;
   reject(error: StorageError): void;
 };
+
+type Table = <Result>(
+  mode: IDBTransactionMode,
+  work: (table: IDBObjectStore) => Result | PromiseLike<Result>,
+  keyCount?: number,
+) => Promise<Result>;
 
 /**
  * When Safari's network process ends, as it can while the app is in the background, the page's own
@@ -63,7 +72,7 @@ function transact(
  *
  * Store bytes as an ArrayBuffer: a private tab in Safari refuses Blobs.
  */
-export function openTable(name: string, table: string): UseStore {
+export function openTable(name: string, table: string): Table {
   const unfinished = new Set<Job>();
   let connection: Connection | undefined;
   let pausing = false;
@@ -77,7 +86,8 @@ export function openTable(name: string, table: string): UseStore {
     if (oldest)
       silence = setTimeout(
         () => recover(oldest, new Error("IndexedDB gave no answer.")),
-        patienceMs * (1 + failuresInARow),
+        (patienceMs + patiencePerKeyMs * oldest.keyCount) *
+          (1 + failuresInARow),
       );
   }
 
@@ -121,9 +131,9 @@ export function openTable(name: string, table: string): UseStore {
     }, pauseMs);
   }
 
-  return (mode, work) =>
+  return (mode, work, keyCount = 0) =>
     new Promise((resolve, reject) => {
-      const job: Job = { mode, work, resolve, reject };
+      const job: Job = { mode, work, keyCount, resolve, reject };
       unfinished.add(job);
       if (pausing) return;
       if (unfinished.size === 1) watchOldestJob();

@@ -39,14 +39,18 @@ export const keyValue: KeyValue = {
     } while (after !== undefined);
   },
   async set(entries) {
-    await store("readwrite", (table) => {
-      for (const [key, value] of entries) table.put(value, key);
-      return promisifyRequest(table.transaction);
-    });
+    await store(
+      "readwrite",
+      (table) => {
+        for (const [key, value] of entries) table.put(value, key);
+        return promisifyRequest(table.transaction);
+      },
+      entries.length,
+    );
     otherTabs.postMessage(entries.map(([key]) => key));
   },
   async remove(keys) {
-    await delMany(keys, store);
+    await delMany(keys, (mode, work) => store(mode, work, keys.length));
     otherTabs.postMessage(keys);
   },
   watch(prefix, onChange) {

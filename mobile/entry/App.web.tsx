@@ -1,7 +1,6 @@
 import { ExpoRoot } from "expo-router";
-import { useEffect, type ComponentType, type ReactNode } from "react";
-import { later, loadAllLater } from "../lib/components/later";
-import { keepOfflineCopy } from "../lib/device/offlineCopy.web";
+import type { ComponentType, ReactNode } from "react";
+import { later } from "../lib/components/later";
 import { readHomeSummary } from "../lib/features/home";
 import { Download } from "../lib/launch/Download.web";
 
@@ -25,25 +24,6 @@ function urgencyOf(path: string): number {
   return place < 0 ? mostNeeded.length : place;
 }
 
-const idleMoment = (): Promise<unknown> =>
-  new Promise((resolve) =>
-    // Safari has no idle callback.
-    typeof requestIdleCallback === "function"
-      ? requestIdleCallback(resolve, { timeout: 100 })
-      : setTimeout(resolve),
-  );
-
-let warming: ReturnType<typeof setTimeout> | undefined;
-
-/** Loads the other screens a moment after the first, which by then has drawn its records. */
-function warmUp(): void {
-  if (__DEV__) return;
-  warming ??= setTimeout(
-    () => loadAllLater(idleMoment).then(keepOfflineCopy),
-    300,
-  );
-}
-
 function laterScreen(path: string): ComponentType {
   const Screen = later(
     async () => (await allRoutes<Promise<RouteFile>>(path)).default,
@@ -61,12 +41,7 @@ function routeFile(path: string): RouteFile {
     : laterScreen(path);
   // One element, so that the screen is not drawn again whenever the router draws its route.
   const screen = <Screen />;
-  return {
-    default: function Route(): ReactNode {
-      useEffect(() => warmUp(), []);
-      return screen;
-    },
-  };
+  return { default: () => screen };
 }
 
 // The router's own async routes use React's lazy, whose faults `later` describes.

@@ -6,6 +6,7 @@ import { ReminderKeeper } from "../features/schedule";
 import { startSession } from "../workspace/session";
 import { useOpenState, useSession } from "../workspace/sessionStore";
 import { useSyncDriver } from "../workspace/useSyncDriver";
+import { warmUp } from "./warmUp";
 
 /** Opens the workspace, and runs all that goes on whichever screen is showing. It draws nothing. */
 export function Background(): ReactNode {
@@ -17,9 +18,11 @@ export function Background(): ReactNode {
   );
   useSyncDriver(isReading ? undefined : open?.engine);
   useSummaryKeeper();
+  const isSettled = started && !isReading;
+  useEffect(() => void (isSettled && warmUp()), [isSettled]);
   return (
     <>
-      {started && !isReading && <ReminderKeeper />}
+      {isSettled && <ReminderKeeper />}
       {open && <BracketKeeper />}
       {open && <LaunchNotesKeeper />}
       {open && <OursKeeper />}

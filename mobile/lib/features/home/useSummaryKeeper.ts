@@ -50,9 +50,15 @@ export function useSummaryKeeper(): void {
     if (!started) return;
     if (!open) return storeHomeSummary(undefined);
     const { store } = open.engine;
-    summarise(open, store.getState().records);
-    return store.subscribe(({ records }, before) => {
-      if (summarised.some((name) => records[name] !== before.records[name]))
+    const first = store.getState();
+    // The stored one will do while a launch has more urgent work.
+    if (first.loaded || useHomeSummary.getState()?.owner !== open.owner)
+      summarise(open, first.records);
+    return store.subscribe(({ records, loaded }, before) => {
+      if (
+        loaded !== before.loaded ||
+        summarised.some((name) => records[name] !== before.records[name])
+      )
         summarise(open, records);
     });
   }, [started, open]);

@@ -34,6 +34,7 @@ export type SetUpState = {
   draft: EntryDraft;
   /** What the scout typed or, until they type, what comes next. */
   form: EntryValues;
+  isTyped: boolean;
   /** Why this robot is worth watching, if the line-up has it. */
   reason?: string;
   /** The rota's words, when the form is the scout's job on it. */
@@ -147,6 +148,7 @@ export function useSetUp({ inUse }: { inUse: boolean }): SetUpState {
   return {
     draft,
     form,
+    isTyped,
     reason: robot?.reason,
     job: isTyped ? undefined : job,
     isNextListed: Boolean(findLineupMatch(here.matches, next)?.red.length),

@@ -1,10 +1,10 @@
 import { matchLabel } from "@toolbox/rules/records";
+import { parseWholeNumber } from "@toolbox/rules/typed";
 import { useEffect, useEffectEvent, type ReactNode } from "react";
-import { BelowTheFold } from "../../../components/BelowTheFold";
 import { DraftsGate } from "../../../editing/DraftsGate";
 import { useDraft, useDraftState } from "../../../editing/useDraft";
 import { useHasSeason } from "../../../workspace/hooks";
-import { beginMatch, entryKind, formTitle } from "../form";
+import { beginMatch, entryKind, formTitle, typedMatch } from "../form";
 import { formSchema } from "../formSchema";
 import { useCanSetUp, useSetUp } from "../useSetUp";
 
@@ -13,15 +13,20 @@ export type Offer = { label: string; note?: string; begin?(): void };
 type Props = { onOffer(offer: Offer | undefined): void };
 
 function Finder({ onOffer }: Props): ReactNode {
-  const { draft, form, job, reason } = useSetUp({ inUse: false });
-  const { data } = formSchema.safeParse(form);
-  const offer = data && {
-    begin: () => beginMatch(draft, form),
-    label: `Scout ${matchLabel(data)} · ${data.teamNumber}`,
-    note: form.training
-      ? "Training run"
-      : (job ?? (reason && `${data.teamNumber}: ${reason}`)),
-  };
+  const { draft, form, isTyped, job, reason } = useSetUp({ inUse: false });
+  // The line-up's own robot needs no check, and a launch's first one takes longer than the ratings.
+  const isWhole = !isTyped || formSchema.safeParse(form).success;
+  const team = parseWholeNumber(form.teamNumber);
+  const offer =
+    !isWhole || !team
+      ? undefined
+      : {
+          begin: () => beginMatch(draft, form),
+          label: `Scout ${matchLabel(typedMatch(form))} · ${team}`,
+          note: form.training
+            ? "Training run"
+            : (job ?? (reason && `${team}: ${reason}`)),
+        };
   const report = useEffectEvent(() => onOffer(offer));
   const content = JSON.stringify([offer, form]);
   useEffect(() => report(), [content, draft]);
@@ -45,16 +50,10 @@ function BegunOrNext(props: Props): ReactNode {
   const hasSeason = useHasSeason();
   const canSetUp = useCanSetUp() && hasSeason;
   if (begun) return <Resume title={begun} {...props} />;
-  return (
-    canSetUp && (
-      <BelowTheFold>
-        <Finder {...props} />
-      </BelowTheFold>
-    )
-  );
+  return canSetUp && <Finder {...props} />;
 }
 
-/** Draws nothing. It reports the match in progress or, once its screen is showing, the robot to scout next. */
+/** Draws nothing. It reports the match in progress, or the robot to scout next. */
 export function NextRobot(props: Props): ReactNode {
   return (
     <DraftsGate quiet>

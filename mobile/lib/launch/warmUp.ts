@@ -1,0 +1,2 @@
+/** A phone has all of the app's code already. */
+export async function warmUp(): Promise<void> {}

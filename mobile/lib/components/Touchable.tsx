@@ -19,7 +19,7 @@ type Props = Omit<PressableProps, "style" | "onPress"> & {
 
 export type KeyProps = Pick<
   Props,
-  "role" | "aria-label" | "aria-checked" | "style"
+  "role" | "aria-label" | "aria-checked" | "aria-live" | "style"
 > & {
   shades: Shades;
   disabled?: boolean;

@@ -1,6 +1,7 @@
 import type { KeyboardEvent, ReactNode } from "react";
 import { View } from "react-native";
 import { touchableStyle, useKeyPress, type KeyProps } from "./Touchable";
+import { usePointers } from "./usePointers.web";
 
 /** A finger that lands on something this soon after a swipe moved it is stopping it. */
 const glideMs = 100;
@@ -33,20 +34,14 @@ window.addEventListener(
 export function TwoThumbKey(props: KeyProps): ReactNode {
   const { onPress, shades, style, disabled, role = "button", ...rest } = props;
   const press = useKeyPress(props);
+  const key = usePointers(({ type, pointerType }) => {
+    if (type === "pointerup" && pointerType === "touch" && !stoppingScroll)
+      press();
+  });
   const web = {
     // index.html shows the press, which spares two renders on every tap.
     dataSet: { key: "" },
     onClick: press,
-    onPointerUp({ nativeEvent }: { nativeEvent: unknown }) {
-      const { pointerType, target } = nativeEvent as PointerEvent;
-      if (pointerType !== "touch") return;
-      // The click that follows would count it again, or hit whatever takes this key's place. The
-      // listener is on the element itself, since React hears nothing from one that the press removed.
-      target?.addEventListener("touchend", (end) => end.preventDefault(), {
-        once: true,
-      });
-      if (!stoppingScroll) press();
-    },
     // A button turns its keys into clicks by itself.
     onKeyDown(event: KeyboardEvent) {
       if (role === "button" || ![" ", "Enter"].includes(event.key)) return;
@@ -58,6 +53,7 @@ export function TwoThumbKey(props: KeyProps): ReactNode {
     <View
       {...rest}
       {...web}
+      ref={key}
       role={role}
       aria-disabled={disabled}
       style={[touchableStyle(shades, { disabled, pressed: false }), style]}

@@ -8,7 +8,7 @@ import {
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, radius } from "../../../colors";
-import { Touchable } from "../../../components/Touchable";
+import { TwoThumbKey } from "../../../components/TwoThumbKey";
 import { Txt } from "../../../components/Txt";
 import { useLargeText } from "../../../components/useLargeText";
 import { useDraftState } from "../../../editing/useDraft";
@@ -117,14 +117,15 @@ export function Scoreboard({
   );
   const board = <Totals draft={draft} opens={onOpen !== undefined} />;
   return onOpen ? (
-    <Touchable
+    <TwoThumbKey
+      shades={colors.clear}
       aria-label={`${spoken}. Show the breakdown`}
       aria-live="polite"
       onPress={onOpen}
       style={styles.board}
     >
       {board}
-    </Touchable>
+    </TwoThumbKey>
   ) : (
     <View accessible role="status" aria-label={spoken} style={styles.board}>
       {board}

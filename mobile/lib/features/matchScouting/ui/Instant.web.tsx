@@ -1,20 +1,8 @@
 import type { ReactNode } from "react";
-import {
-  StyleSheet,
-  View,
-  type PointerEvent,
-  type ViewStyle,
-} from "react-native";
+import { StyleSheet, View, type ViewStyle } from "react-native";
 import { tapCounts } from "../../../components/secondTap";
+import { usePointers } from "../../../components/usePointers.web";
 import type { InstantProps } from "./instantProps";
-
-/** index.html shows the press, which spares two renders on every tap. */
-function showHeld({ currentTarget, type }: PointerEvent): void {
-  (currentTarget as unknown as Element).toggleAttribute(
-    "data-held",
-    type === "pointerdown",
-  );
-}
 
 /** A button that fires on touch. Each finger has its own pointer events. */
 export function Instant({
@@ -24,6 +12,13 @@ export function Instant({
   style,
   children,
 }: InstantProps): ReactNode {
+  const zone = usePointers(({ type, button, pointerType }, element) => {
+    const lands = type === "pointerdown" && button === 0;
+    // index.html shows the press, which spares two renders on every tap.
+    if (lands || type === "pointerup" || type === "pointerout")
+      element.toggleAttribute("data-held", lands);
+    if (lands && pointerType !== "mouse" && tapCounts()) onTap();
+  });
   const web = {
     // A keyboard or screen reader clicks without a pointer, so with no click count.
     onClick: ({ detail }: MouseEvent) => detail === 0 && onTap(),
@@ -34,17 +29,9 @@ export function Instant({
   return (
     <View
       {...web}
+      ref={zone}
       role="button"
       aria-label={label}
-      onPointerDown={(event) => {
-        if (event.nativeEvent.button !== 0) return;
-        showHeld(event);
-        if (event.nativeEvent.pointerType !== "mouse" && tapCounts()) onTap();
-      }}
-      onPointerUp={showHeld}
-      // The touch has counted, so the browser needn't play it again as mouse events.
-      onTouchEnd={(event) => event.preventDefault()}
-      onPointerLeave={showHeld}
       style={[
         style,
         styles.noBrowserGestures,

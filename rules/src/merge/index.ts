@@ -28,14 +28,8 @@ export {
   type Stamps,
 } from "./stamps";
 export { changedUnits, isBlank, unitsOf } from "./units";
-export { parseKeepingUnknown, readRecord } from "./unknown";
-export {
-  definedFields,
-  isFields,
-  onlyFields,
-  sameValue,
-  type Fields,
-} from "./values";
+export { readRecord } from "./unknown";
+export { definedFields, onlyFields, sameValue, type Fields } from "./values";
 export { withoutSyncedAt, writeForChange, writeForCopy } from "./write";
 export {
   readWrite,

@@ -14,7 +14,7 @@ export {
 export { projectRanks, type RankProjection } from "./projectRanks";
 export { rateTeams } from "./rateTeams";
 export { resultQuestions, type ResultQuestion } from "./resultQuestions";
-export { chanceBetter, tellApart, type ToldApart } from "./tellApart";
+export { tellApart, type ToldApart } from "./tellApart";
 export type {
   CarriedOver,
   PastCompetition,

@@ -14,11 +14,7 @@ export type ToldApart = {
 const sureEnough = 0.9;
 
 /** The chance that `team` truly adds more than `other`. */
-export function chanceBetter(
-  ratings: Ratings,
-  team: number,
-  other: number,
-): number {
+function chanceBetter(ratings: Ratings, team: number, other: number): number {
   const [a, b] = [ratingOf(ratings, team), ratingOf(ratings, other)];
   const spread = Math.sqrt(ownVariance(ratings, a) + ownVariance(ratings, b));
   return spread > 0 ? tidy(chanceAbove((a.rating - b.rating) / spread)) : 0.5;

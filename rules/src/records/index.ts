@@ -25,7 +25,6 @@ export type {
 } from "./competition";
 export {
   versionIds,
-  conflictSchema,
   unitPathSchema,
   envelopeShape,
   type Conflict,
@@ -33,13 +32,10 @@ export {
 export {
   teamNumberSchema,
   matchNumberSchema,
-  allianceSchema,
-  levelSchema,
   idSchema,
   itemIdPattern,
   shortText,
   longText,
-  teamList,
   timeSchema,
 } from "./fields";
 export {

@@ -40,7 +40,7 @@ function isUnopposed(season: Season, sheet: PlayedColumns): boolean {
   return [sheet.red, sheet.blue].some((side) => !tally(season, side).own);
 }
 
-export function outcomeOf(score: Record<Alliance, { total: number }>): Outcome {
+function outcomeOf(score: Record<Alliance, { total: number }>): Outcome {
   const lead = score.red.total - score.blue.total;
   return {
     winner: lead === 0 ? undefined : lead > 0 ? "red" : "blue",
@@ -48,7 +48,7 @@ export function outcomeOf(score: Record<Alliance, { total: number }>): Outcome {
   };
 }
 
-export function outcomeText({ winner, margin }: Outcome): string {
+function outcomeText({ winner, margin }: Outcome): string {
   return winner ? `${allianceNames[winner]} by ${margin}` : "Tie";
 }
 

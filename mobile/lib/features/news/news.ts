@@ -1,8 +1,9 @@
 import { v5 } from "uuid";
 import { getFeed } from "../../api/news";
+import { loadLater } from "../../device/loadLater";
 import { useAccount } from "../../storage/account";
 import { persistedStore } from "../../storage/persistedStore";
-import { parseFeed, type NewsItem } from "./parseFeed";
+import type { NewsItem } from "./parseFeed";
 
 export const useNews = persistedStore<{
   items: NewsItem[];
@@ -13,7 +14,11 @@ export const useNews = persistedStore<{
 export async function refreshNews(): Promise<void> {
   if (!useAccount.getState().user) return;
   const { xml, ageMs, stale, origin } = await getFeed();
-  const items = parseFeed(xml, origin);
+  // Its libraries are large, and every launch would load them with the shared script.
+  const reader = await loadLater(() => import("./parseFeed"));
+  if (!reader)
+    throw new Error("The news needs a connection. Try again with one.");
+  const items = reader.parseFeed(xml, origin);
   if (items.length === 0)
     throw new Error("The news site sent no items. Try again later.");
   await useNews.update({ items, fetchedAt: Date.now() - ageMs });

@@ -2,6 +2,7 @@ import { decodeHTMLStrict } from "entities/decode";
 import { XMLParser } from "fast-xml-parser";
 import { parseFeedDate } from "./feedDate";
 import { plainSummary, plainTitle } from "./plainText";
+import { isWebLink } from "./webLink";
 
 export interface NewsItem {
   guid: string;
@@ -55,10 +56,6 @@ function htmlOf(parent: XmlElement, ...names: string[]): string {
     .split(/<!\[CDATA\[([^]*?)(?:\]\]>|$)/)
     .map((part, at) => (at % 2 ? part : decodeHTMLStrict(part)))
     .join("");
-}
-
-export function isWebLink(link: string): boolean {
-  return /^https?:\/\/\S+$/i.test(link);
 }
 
 function resolved(link: string, base?: string): string | undefined {

@@ -1,5 +1,5 @@
 export { ReminderKeeper } from "./ReminderKeeper";
-export { scheduleOf, useSchedule } from "./schedule";
+export { scheduleOf } from "./schedule";
 export { DeleteListedMatch, ListedMatchEditor } from "./ui/ListedMatchEditor";
 export { MatchEditor } from "./ui/MatchEditor";
 export { MatchSchedule } from "./ui/MatchSchedule";

@@ -98,6 +98,7 @@ export function PasteLineup({ competition, onSaved }: Props): ReactNode {
       }
       list={{
         data: changes,
+        initialNumToRender: 5,
         keyExtractor: ({ match }) => labelOf(match),
         renderItem: ({ item }) => <ChangedMatch change={item} />,
         ListHeaderComponent: (

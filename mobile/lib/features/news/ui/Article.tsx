@@ -6,7 +6,7 @@ import { Pane } from "../../../components/Pane";
 import { InAppBrowser } from "../../../device/InAppBrowser";
 import { useConnected } from "../../../workspace/useSyncDriver";
 import type { ArticleLink } from "../news";
-import { isWebLink } from "../parseFeed";
+import { isWebLink } from "../webLink";
 
 const offline = (
   <Empty

@@ -1,0 +1,3 @@
+export function isWebLink(link: string): boolean {
+  return /^https?:\/\/\S+$/i.test(link);
+}

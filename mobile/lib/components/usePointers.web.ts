@@ -5,15 +5,17 @@ type Hear = (event: PointerEvent, key: Element) => void;
 
 const hearers = new WeakMap<object, Hear>();
 
-const dropClick = (end: Event): void => end.preventDefault();
+/** The click that follows a touch would count it again, or hit whatever takes the key's place. */
+function dropClick(end: Event): void {
+  if (end.cancelable) end.preventDefault();
+}
 
 function handOver(event: Event): void {
   const key = event.composedPath().find((under) => hearers.has(under));
   if (!key) return;
   const isTouch = !("pointerType" in event) || event.pointerType === "touch";
   if (isTouch) event.stopPropagation();
-  // The click that follows a touch would count it again, or hit whatever takes the key's place.
-  if (event.type === "touchend" && event.cancelable) dropClick(event);
+  if (event.type === "touchend") dropClick(event);
   // The page hears nothing more from a key that the touch removes.
   if (isTouch && event.type === "pointerdown")
     event.target?.addEventListener("touchend", dropClick, { once: true });

@@ -66,7 +66,7 @@ export function ListPane<Item>({
   return (
     <Pane {...pane} width="list" scroll={false}>
       <FlatList
-        windowSize={7}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.column, styles.content, styles.list]}
         {...list}

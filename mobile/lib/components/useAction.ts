@@ -1,4 +1,5 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
+import { createStore, useStore, type StoreApi } from "zustand";
 
 export function messageOf(error: unknown): string {
   return error instanceof Error
@@ -6,34 +7,39 @@ export function messageOf(error: unknown): string {
     : "Something went wrong. Try again.";
 }
 
-type Action = {
+export type Action = {
   run(task: () => unknown): void;
   busy: boolean;
   error: string | undefined;
 };
 
 /** Runs one task at a time, and keeps its failure to show. */
-export function useAction(): Action {
-  const running = useRef(false);
-  const [busy, setBusy] = useState(false);
-  const [error, setError] = useState<string>();
-  async function run(task: () => unknown): Promise<void> {
-    if (running.current) return;
-    running.current = true;
-    setError(undefined);
-    try {
-      const result = task();
-      if (result instanceof Promise) {
-        setBusy(true);
-        await result;
+export function createAction(): StoreApi<Action> {
+  let running = false;
+  return createStore<Action>((show, shown) => {
+    async function run(task: () => unknown): Promise<void> {
+      if (running) return;
+      running = true;
+      if (shown().error) show({ error: undefined });
+      try {
+        const result = task();
+        if (result instanceof Promise) {
+          show({ busy: true });
+          await result;
+        }
+      } catch (failure) {
+        show({ error: messageOf(failure) });
       }
-    } catch (failure) {
-      setError(messageOf(failure));
+      running = false;
+      if (shown().busy) show({ busy: false });
     }
-    running.current = false;
-    setBusy(false);
-  }
-  return { run: (task) => void run(task), busy, error };
+    return { run: (task) => void run(task), busy: false, error: undefined };
+  });
+}
+
+export function useAction(): Action {
+  const [action] = useState(createAction);
+  return useStore(action);
 }
 
 /** For controls where every tap counts, also one made while the tap before it is being stored. */

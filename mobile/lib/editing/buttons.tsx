@@ -1,5 +1,6 @@
 import { collectionOf, type CollectionName } from "@toolbox/rules/records";
 import type { ReactNode } from "react";
+import { useStore } from "zustand";
 import { Button, IconButton } from "../components/Button";
 import { showToast } from "../components/Toast";
 import { ErrorText } from "../components/Txt";
@@ -16,13 +17,14 @@ export function SaveButton({
   form: Pick<DraftForm<object>, "submit" | "saving" | "problem">;
   label?: string;
 }): ReactNode {
+  const { busy, error } = useStore(form.saving);
   return (
     <>
-      <ErrorText>{form.problem}</ErrorText>
+      <ErrorText>{form.problem ?? error}</ErrorText>
       <Button
         variant="accent"
         label={label}
-        working={form.saving}
+        working={busy}
         onPress={form.submit}
       />
     </>

@@ -1,7 +1,7 @@
 import type { CollectionName, Records } from "@toolbox/rules/records";
 import { useMemo, useState, useSyncExternalStore } from "react";
-import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
+import { useWhileInFront } from "../components/useWhileInFront";
 import { findSeason } from "../storage/seasons";
 import { useCompetition } from "../workspace/competition";
 import { useSyncState, useWorkspace } from "../workspace/hooks";
@@ -46,7 +46,7 @@ export function useDraftState<State, Part>(
 
 /** The ids in a collection that have unsaved changes on this phone, `NEW` among them. */
 export function useUnsavedIds(name: CollectionName): string[] {
-  return useStore(
+  return useWhileInFront(
     draftStoreOf(useWorkspace()),
     useShallow(({ drafts }) =>
       Object.entries(drafts).flatMap(([key, held]) =>

@@ -9,8 +9,9 @@ import {
   type FieldValues,
 } from "react-hook-form";
 import type { z } from "zod";
+import type { StoreApi } from "zustand";
 import { hideToast } from "../components/Toast";
-import { useAction } from "../components/useAction";
+import { createAction, type Action } from "../components/useAction";
 import type { Draft } from "./types";
 import { useDraftState } from "./useDraft";
 
@@ -32,8 +33,9 @@ export type DraftForm<Values extends FieldValues> = {
   /** Save waits until `work` has put its result in the draft, and fails if it does. */
   waitFor(work: Promise<unknown>): void;
   submit(): void;
-  saving: boolean;
-  /** What to fix, or why the save failed. */
+  /** Only `SaveButton` follows it, so that a save doesn't begin by redrawing every field. */
+  saving: StoreApi<Action>;
+  /** What to fix. */
   problem: string | undefined;
 };
 
@@ -53,7 +55,7 @@ export function useDraftForm<
 ): DraftForm<Values> {
   const values = useDraftState(draft, (state) => state.values);
   const [inHand] = useState(() => new Set<Promise<unknown>>());
-  const { run, busy, error } = useAction();
+  const [saving] = useState(createAction);
   const {
     control,
     subscribe,
@@ -102,17 +104,20 @@ export function useDraftForm<
       work.then(done, done);
     },
     submit: () =>
-      run(async () => {
+      saving.getState().run(async () => {
         while (inHand.size > 0) await Promise.all(inHand);
-        await handleSubmit((fields) => {
-          // An Undo that was offered for part of the draft ends with the draft.
-          hideToast();
-          return onSave(fields);
-        })();
+        const parsed = schema.safeParse(draft.read().values);
+        // This marks the wrong fields and moves to the first. It redraws the form even if none is.
+        if (!parsed.success) return handleSubmit(() => undefined)();
+        // An Undo that was offered for part of the draft ends with the draft.
+        hideToast();
+        await onSave(parsed.data);
       }),
-    saving: busy,
+    saving,
     // A lone field's own message is always in view.
     problem:
-      toFix && Object.keys(labels).length !== 1 ? `To fix: ${toFix}` : error,
+      toFix && Object.keys(labels).length !== 1
+        ? `To fix: ${toFix}`
+        : undefined,
   };
 }

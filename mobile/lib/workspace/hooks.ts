@@ -1,7 +1,7 @@
 import { type CollectionName, type Records } from "@toolbox/rules/records";
 import { shippedSeasons, type Season } from "@toolbox/rules/season";
-import { useCallback, useContext, useMemo, useSyncExternalStore } from "react";
-import { WhenInFront } from "../components/screenContext";
+import { useContext, useMemo } from "react";
+import { useWhileInFront } from "../components/useWhileInFront";
 import {
   localStoreName,
   storageKeys,
@@ -29,17 +29,10 @@ export function usePhoneWorkspace(): PhoneWorkspace | undefined {
   );
 }
 
-/** A screen that another covers catches up when it is back in front. */
 export function useSyncState<Slice>(
   select: (state: EngineState) => Slice,
 ): Slice {
-  const { store } = useWorkspace().engine;
-  const whenInFront = useContext(WhenInFront);
-  const subscribe = useCallback(
-    (redraw: () => void) => store.subscribe(() => whenInFront(redraw)),
-    [store, whenInFront],
-  );
-  return useSyncExternalStore(subscribe, () => select(store.getState()));
+  return useWhileInFront(useWorkspace().engine.store, select);
 }
 
 /** Whether what a competition's figures need has been read. For the team's own, that is before the rest. */

@@ -99,6 +99,7 @@ export function PasteLineup({ competition, onSaved }: Props): ReactNode {
       list={{
         data: changes,
         initialNumToRender: 5,
+        windowSize: 3,
         keyExtractor: ({ match }) => labelOf(match),
         renderItem: ({ item }) => <ChangedMatch change={item} />,
         ListHeaderComponent: (

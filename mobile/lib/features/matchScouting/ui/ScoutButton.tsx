@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { BelowTheFold } from "../../../components/BelowTheFold";
 import { Button, IconButton } from "../../../components/Button";
 import { Row } from "../../../components/Card";
 import { Txt } from "../../../components/Txt";
@@ -22,7 +23,9 @@ export function ScoutButton({ onOpen, secondary }: Props): ReactNode {
   const resumes = offer && !offer.begin;
   return (
     <View style={styles.box}>
-      <NextRobot onOffer={setOffer} />
+      <BelowTheFold>
+        <NextRobot onOffer={setOffer} />
+      </BelowTheFold>
       {!secondary && (
         <Txt {...words} numberOfLines={2}>
           {/* The line keeps its room, so nothing moves when it arrives. */}

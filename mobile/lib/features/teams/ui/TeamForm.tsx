@@ -1,6 +1,7 @@
 import { autoAbilitiesOf, noAuto } from "@toolbox/rules/pits";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { BelowTheFold } from "../../../components/BelowTheFold";
 import { Button } from "../../../components/Button";
 import { Row } from "../../../components/Card";
 import { FormField } from "../../../components/FormField";
@@ -74,25 +75,27 @@ export function TeamForm({
         choices={autoAbilitiesOf(season)}
         none={noAuto}
       />
-      {questions.map((question) => (
-        <QuestionField
-          key={question.key}
-          season={season}
-          question={question}
-          answer={values.answers[seasonId]?.[question.key]}
-          error={form.errorOf(`answers.${seasonId}.${question.key}`)}
-          onChange={(change) => answer(question.key, change)}
-        />
-      ))}
-      <FormField {...text("notes")} multiline />
-      {isCaptain(session) && (
-        <Button
-          variant="plain"
-          icon="add"
-          label="Add a question of our own"
-          onPress={onAddQuestion}
-        />
-      )}
+      <BelowTheFold>
+        {questions.map((question) => (
+          <QuestionField
+            key={question.key}
+            season={season}
+            question={question}
+            answer={values.answers[seasonId]?.[question.key]}
+            error={form.errorOf(`answers.${seasonId}.${question.key}`)}
+            onChange={(change) => answer(question.key, change)}
+          />
+        ))}
+        <FormField {...text("notes")} multiline />
+        {isCaptain(session) && (
+          <Button
+            variant="plain"
+            icon="add"
+            label="Add a question of our own"
+            onPress={onAddQuestion}
+          />
+        )}
+      </BelowTheFold>
       {twice && (
         <OldBesideNew
           name="team-scouts"

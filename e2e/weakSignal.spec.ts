@@ -75,6 +75,7 @@ test("at 50 kbit/s with a 1 s round trip, a first sync, a save and photos both w
   await page.getByAltText("Robot photo").waitFor({ state: "attached" });
 
   proxy.throttle(50, 1000);
+  const asked = page.waitForRequest("**/changes*");
   await context.unrouteAll({ behavior: "wait" });
   const [calls, failed] = [[], []];
   page.on(
@@ -93,7 +94,7 @@ test("at 50 kbit/s with a 1 s round trip, a first sync, a save and photos both w
       bytes,
     });
   });
-  await page.waitForRequest("**/changes*");
+  await asked;
   await page.getByRole("button", { name: /^Save/ }).click();
   const slowly = { timeout: 300_000 };
   await expect(page.getByText(/Receiving \d+%/)).toBeVisible(slowly);

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams, useNavigation } from "expo-router";
-import { useDeferredValue, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { Screen } from "../lib/components/Screen";
 import { goBack } from "../lib/device/goBack";
 import {
@@ -24,10 +24,7 @@ export default function ScoutRoute(): ReactNode {
   const step = useScoutingStep();
   const [opensOnReview, setOpensOnReview] = useState(step === "review");
   if (opensOnReview && step !== "review") setOpensOnReview(false);
-  // A saved entry leaves for its summary a moment after its draft has gone, and no set-up need be drawn between.
-  const [saved, setSaved] = useState(false);
-  const wasInReview = useDeferredValue(step === "review");
-  if (saved || (wasInReview && step === "setup")) return null;
+  if (step === "saved") return null;
 
   if (match)
     return (
@@ -65,10 +62,7 @@ export default function ScoutRoute(): ReactNode {
       pane={
         <Review
           continued={!opensOnReview}
-          onSaved={(id) => {
-            setSaved(true);
-            router.replace(`/entries/${id}`);
-          }}
+          onSaved={(id) => router.replace(`/entries/${id}`)}
         />
       }
     />

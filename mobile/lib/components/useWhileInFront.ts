@@ -1,16 +1,20 @@
 import { use, useCallback, useSyncExternalStore } from "react";
-import type { StoreApi } from "zustand";
 import { WhenInFront } from "./screenContext";
+
+type Store<State> = {
+  subscribe(listener: () => void): () => void;
+  getState(): State;
+};
 
 /** Follows a part of a store. A screen that another covers catches up when it is back in front. */
 export function useWhileInFront<State, Part>(
-  store: StoreApi<State>,
+  { subscribe, getState }: Store<State>,
   select: (state: State) => Part,
 ): Part {
   const whenInFront = use(WhenInFront);
-  const subscribe = useCallback(
-    (redraw: () => void) => store.subscribe(() => whenInFront(redraw)),
-    [store, whenInFront],
+  const follow = useCallback(
+    (redraw: () => void) => subscribe(() => whenInFront(redraw)),
+    [subscribe, whenInFront],
   );
-  return useSyncExternalStore(subscribe, () => select(store.getState()));
+  return useSyncExternalStore(follow, () => select(getState()));
 }

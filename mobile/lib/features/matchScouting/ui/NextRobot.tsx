@@ -1,8 +1,9 @@
 import { matchLabel } from "@toolbox/rules/records";
 import { parseWholeNumber } from "@toolbox/rules/typed";
 import { useEffect, useEffectEvent, type ReactNode } from "react";
+import { useWhileInFront } from "../../../components/useWhileInFront";
 import { DraftsGate } from "../../../editing/DraftsGate";
-import { useDraft, useDraftState } from "../../../editing/useDraft";
+import { useDraft } from "../../../editing/useDraft";
 import { useHasSeason } from "../../../workspace/hooks";
 import { beginMatch, entryKind, formTitle, typedMatch } from "../form";
 import { formSchema } from "../formSchema";
@@ -43,8 +44,9 @@ function Resume({ title, onOffer }: Props & { title: string }): null {
 }
 
 function BegunOrNext(props: Props): ReactNode {
-  // It stays under the live match, whose steps must not redraw it.
-  const begun = useDraftState(useDraft(entryKind), ({ values }) =>
+  const { subscribe, read: getState } = useDraft(entryKind);
+  // It stays under the live match, whose steps and save must not redraw it.
+  const begun = useWhileInFront({ subscribe, getState }, ({ values }) =>
     (values.step ?? "setup") === "setup" ? undefined : formTitle(values),
   );
   const hasSeason = useHasSeason();

@@ -16,6 +16,7 @@ import { entryKind, formTitle } from "../form";
 import { returnToMatch } from "../liveRun";
 import { useEntryForm } from "../useEntryForm";
 import { useOtherEntries } from "../useOtherEntries";
+import { noteSaving } from "../useScoutingStep";
 import { DoubleWarning } from "./DoubleWarning";
 import { EntryEditor } from "./EntryEditor";
 import { ReplayMark } from "./Marks";
@@ -60,7 +61,9 @@ export function Review({ continued, onSaved }: Props): ReactNode {
             Date.parse(createdAt),
           )
         : [];
-    onSaved((await draft.save(entry, { also })).id);
+    const saving = draft.save(entry, { also });
+    noteSaving(saving);
+    onSaved((await saving).id);
   });
   const { values } = form;
   const mayBeReplay = useOtherEntries(values).some(

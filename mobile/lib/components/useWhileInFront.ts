@@ -1,20 +1,16 @@
 import { use, useCallback, useSyncExternalStore } from "react";
+import type { StoreApi } from "zustand";
 import { WhenInFront } from "./screenContext";
-
-type Store<State> = {
-  subscribe(listener: () => void): () => void;
-  getState(): State;
-};
 
 /** Follows a part of a store. A screen that another covers catches up when it is back in front. */
 export function useWhileInFront<State, Part>(
-  { subscribe, getState }: Store<State>,
+  store: StoreApi<State>,
   select: (state: State) => Part,
 ): Part {
   const whenInFront = use(WhenInFront);
-  const follow = useCallback(
-    (redraw: () => void) => subscribe(() => whenInFront(redraw)),
-    [subscribe, whenInFront],
+  const subscribe = useCallback(
+    (redraw: () => void) => store.subscribe(() => whenInFront(redraw)),
+    [store, whenInFront],
   );
-  return useSyncExternalStore(follow, () => select(getState()));
+  return useSyncExternalStore(subscribe, () => select(store.getState()));
 }

@@ -1,9 +1,15 @@
 import { matchLabel } from "@toolbox/rules/records";
 import { parseWholeNumber } from "@toolbox/rules/typed";
-import { useEffect, useEffectEvent, type ReactNode } from "react";
-import { useWhileInFront } from "../../../components/useWhileInFront";
+import {
+  use,
+  useEffect,
+  useEffectEvent,
+  useState,
+  type ReactNode,
+} from "react";
+import { InFront } from "../../../components/screenContext";
 import { DraftsGate } from "../../../editing/DraftsGate";
-import { useDraft } from "../../../editing/useDraft";
+import { useDraft, useDraftState } from "../../../editing/useDraft";
 import { useHasSeason } from "../../../workspace/hooks";
 import { beginMatch, entryKind, formTitle, typedMatch } from "../form";
 import { formSchema } from "../formSchema";
@@ -44,11 +50,14 @@ function Resume({ title, onOffer }: Props & { title: string }): null {
 }
 
 function BegunOrNext(props: Props): ReactNode {
-  const { subscribe, read: getState } = useDraft(entryKind);
-  // It stays under the live match, whose steps and save must not redraw it.
-  const begun = useWhileInFront({ subscribe, getState }, ({ values }) =>
+  // It stays under the live match, whose steps must not redraw it.
+  const latest = useDraftState(useDraft(entryKind), ({ values }) =>
     (values.step ?? "setup") === "setup" ? undefined : formTitle(values),
   );
+  // The next robot takes new ratings, which a save under another screen needn't wait for.
+  const [begun, setBegun] = useState(latest);
+  const inFront = use(InFront);
+  if (latest !== begun && (latest || inFront)) setBegun(latest);
   const hasSeason = useHasSeason();
   const canSetUp = useCanSetUp() && hasSeason;
   if (begun) return <Resume title={begun} {...props} />;
